@@ -1,0 +1,127 @@
+import * as z from 'zod';
+
+import { ACTIVITY_TYPES, activityEntrySchema } from './activity';
+import { fields } from './fields';
+import { MAX_ACTIVITY_PAGE } from './limits';
+import { outcomeSchema } from './outcomes';
+import type { PackedRecords } from './packing';
+import {
+  branchSchema,
+  companySchema,
+  itemSchema,
+  membershipSchema,
+  personSchema,
+  stockLevelSchema,
+  userSchema,
+  zoneSchema,
+} from './records';
+import { ROLES } from './roles';
+
+const secret = (label: string) => z.string(`${label} is missing`).max(256);
+
+export const requests = {
+  startSignIn: z.object({ email: fields.email }),
+  verifySignIn: z.object({
+    challengeId: secret('The challenge id'),
+    code: z
+      .string('Enter the six-digit code')
+      .overwrite(code => code.replace(/[\s-]/g, ''))
+      .regex(/^\d{6}$/, 'Enter the six-digit code'),
+    name: fields.personName.optional(),
+  }),
+  refresh: z.object({ refreshToken: secret('The refresh token') }),
+  signOut: z.object({ refreshToken: secret('The refresh token'), others: z.boolean().optional() }),
+  editProfile: z.object({ name: fields.personName, phone: fields.phone }).partial(),
+  createCompany: z.object({
+    id: fields.id.optional(),
+    name: fields.companyName,
+    timeZone: fields.timeZone.optional(),
+  }),
+  editCompany: z
+    .object({
+      name: fields.companyName,
+      timeZone: fields.timeZone,
+      leadTimeDays: fields.leadTimeDays,
+      serviceLevel: fields.serviceLevel,
+    })
+    .partial(),
+  invite: z.object({ email: fields.email, role: fields.role }),
+  changeRole: z.object({ role: fields.role }),
+  snapshotQuery: z.object({
+    since: z.string().max(256).optional(),
+    format: z.enum(['objects', 'packed']).optional(),
+  }),
+  activityQuery: z
+    .object({
+      branchId: fields.id,
+      itemId: fields.id,
+      userId: fields.id,
+      type: z.enum(ACTIVITY_TYPES),
+      before: z.string().regex(/^\d{1,15}$/, 'Pass the last answer’s "next" as "before"'),
+      limit: z.coerce.number<string | number>().int().min(1).max(MAX_ACTIVITY_PAGE),
+    })
+    .partial(),
+};
+
+const companySummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  role: z.enum(ROLES),
+  status: z.enum(['invited', 'active']),
+});
+export type CompanySummary = z.infer<typeof companySummarySchema>;
+
+const serverTime = z.string().describe('The server’s clock, by which a device corrects its own');
+
+const sessionSchema = z.object({
+  token: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+  serverTime,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+const snapshotSchema = z.object({
+  cursor: z.string(),
+  more: z.boolean(),
+  remaining: z.int().describe('About how many records the later pages hold'),
+  reset: z.boolean(),
+  serverTime,
+  role: z.enum(ROLES),
+  company: companySchema,
+  people: z.array(personSchema),
+  outcomes: z.array(outcomeSchema),
+  activity: z
+    .array(activityEntrySchema)
+    .describe('On the last page: the latest entries since the pull’s cursor, oldest first'),
+  branches: z.array(branchSchema),
+  zones: z.array(zoneSchema),
+  items: z.array(itemSchema),
+  stockLevels: z.array(stockLevelSchema),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** The answer to `format=packed`. */
+export type PackedSnapshot = Omit<Snapshot, 'items' | 'stockLevels'> & { packed: PackedRecords };
+
+export const answers = {
+  failure: z.object({ error: z.object({ code: z.string(), message: z.string() }) }),
+  challenge: z.object({ challengeId: z.string() }),
+  session: sessionSchema,
+  user: z.object({ user: userSchema }),
+  company: z.object({ company: companySchema }),
+  companies: z.object({ companies: z.array(companySummarySchema) }),
+  member: z.object({ member: membershipSchema }),
+  members: z.object({ members: z.array(membershipSchema) }),
+  outcomes: z.object({ outcomes: z.array(outcomeSchema) }),
+  snapshot: snapshotSchema,
+  activity: z.object({ entries: z.array(activityEntrySchema), next: z.string().nullable() }),
+};
+export type ActivityPage = z.infer<typeof answers.activity>;
+
+/** The Socket.IO `change` event. */
+export interface ChangeNotice {
+  companyId: string;
+  entityType: string;
+  entityId: string;
+}

@@ -1,0 +1,146 @@
+import type {
+  ActivityType,
+  AdjustmentEntry,
+  CatalogueEntry,
+  MemberEntry,
+  Unlogged,
+} from './activity';
+import type { Operation } from './operations';
+import { formatDelta, formatQuantity } from './quantity';
+import { REASONS } from './reasons';
+import type { Books } from './rules/books';
+import { placeLabel } from './text';
+
+export type Directory = Pick<Books, 'branch' | 'zone' | 'item'>;
+
+/** A change in plain words: what it was about, what happened, and by how much. */
+export interface Description {
+  title: string;
+  detail: string;
+  amount: string | null;
+}
+
+export const ACTIVITY_TYPE_LABELS: Record<ActivityType, string> = {
+  adjustment: 'Adjustments',
+  transfer: 'Transfers',
+  item_created: 'Items created',
+  item_edited: 'Items edited',
+  item_archived: 'Items archived',
+  zone_changed: 'Zone changes',
+  branch_changed: 'Branch changes',
+  member_changed: 'Member changes',
+};
+
+type Noun = 'branch' | 'zone' | 'item';
+type Action = CatalogueEntry['action'];
+
+const ACTIONS: Record<Action, { verb: string; done: string }> = {
+  create: { verb: 'Create', done: 'Created' },
+  update: { verb: 'Edit', done: 'Edited' },
+  archive: { verb: 'Archive', done: 'Archived' },
+  restore: { verb: 'Restore', done: 'Restored' },
+  delete: { verb: 'Delete', done: 'Deleted' },
+};
+
+/** "Depot › A › Aisle 3" */
+export function zonePath(directory: Directory, zoneId: string): string {
+  const zone = directory.zone(zoneId);
+  return zone ? placeLabel(zone, directory.branch(zone.branchId)?.name) : 'Unknown zone';
+}
+
+function nameOf(directory: Directory, noun: Noun, id: string): string {
+  if (noun === 'zone') return zonePath(directory, id);
+  return directory[noun](id)?.name ?? `Unknown ${noun}`;
+}
+
+const route = (directory: Directory, ends: { fromZoneId: string; toZoneId: string }): string =>
+  `${zonePath(directory, ends.fromZoneId)} → ${zonePath(directory, ends.toZoneId)}`;
+
+const fieldLabel = (field: string): string => (field === 'sku' ? 'SKU' : field);
+
+/** A change that is yet to be applied, as an order: "Transfer 25 Bolt M6". */
+export function describeOperation(directory: Directory, operation: Operation): Description {
+  const { kind, payload } = operation;
+  if (kind === 'stock.transfer') {
+    const amount = formatQuantity(payload.quantity);
+    const verb = payload.undoes ? 'Undo transfer of' : 'Transfer';
+    const title = `${verb} ${amount} ${nameOf(directory, 'item', payload.itemId)}`;
+    return { title, detail: route(directory, payload), amount };
+  }
+  if (kind === 'stock.adjust') {
+    const { delta, reason, count, undoes } = payload;
+    const verb = undoes ? `Undo “${REASONS[reason].label}” of` : REASONS[reason].verb;
+    const units = formatQuantity(count?.quantity ?? Math.abs(delta));
+    return {
+      title: `${verb} ${units} ${nameOf(directory, 'item', payload.itemId)}`,
+      detail: zonePath(directory, payload.zoneId),
+      amount: formatDelta(delta),
+    };
+  }
+  const [noun, action] = kind.split('.') as [Noun, Action];
+  const name = 'name' in payload ? payload.name : nameOf(directory, noun, payload.id);
+  const edits = Object.entries('changes' in payload ? payload.changes : {}).map(
+    ([field, value]) => `New ${fieldLabel(field)}: ${value ?? 'none'}`,
+  );
+  const place = 'branchId' in payload ? nameOf(directory, 'branch', payload.branchId) : '';
+  const barcode = 'barcode' in payload ? payload.barcode : '';
+  const detail = barcode || place || edits.join(' · ');
+  return { title: `${ACTIONS[action].verb} ${noun} ${name}`, detail, amount: null };
+}
+
+function adjustmentDeed({ reason, counted, undoes, corrects }: AdjustmentEntry['after']): string {
+  if (corrects) return 'Count corrected for a late change';
+  if (undoes) return `Undid “${REASONS[reason].label}”`;
+  if (counted !== null) return `Counted ${formatQuantity(counted)}`;
+  return reason === 'other' ? 'Adjusted' : REASONS[reason].label;
+}
+
+function memberDeed({ before, after }: Unlogged<MemberEntry>): string {
+  if (after.status === 'removed') return 'Removed from the company';
+  if (before?.status === after.status) return `Role changed from ${before.role} to ${after.role}`;
+  return `${after.status === 'invited' ? 'Invited' : 'Joined'} as ${after.role}`;
+}
+
+function describeCatalogueEntry(
+  directory: Directory,
+  entry: Unlogged<CatalogueEntry>,
+): Description {
+  const noun = entry.type.split('_')[0] as Noun;
+  const edits = Object.entries(entry.action === 'update' ? (entry.after ?? {}) : {}).map(
+    ([field, value]) =>
+      `${fieldLabel(field)} ${entry.before?.[field] ?? 'none'} → ${value ?? 'none'}`,
+  );
+  return {
+    title: nameOf(directory, noun, entry.entityId),
+    detail: [`${ACTIONS[entry.action].done} ${noun}`, ...edits].join(' · '),
+    amount: null,
+  };
+}
+
+/** A line of the activity log: "Bolt M6", "Received · Depot › A", "+50". */
+export function describeEntry(
+  directory: Directory & { personName(userId: string): string | undefined },
+  entry: Unlogged,
+): Description {
+  switch (entry.type) {
+    case 'adjustment':
+      return {
+        title: nameOf(directory, 'item', entry.after.itemId),
+        detail: `${adjustmentDeed(entry.after)} · ${zonePath(directory, entry.after.zoneId)}`,
+        amount: formatDelta(entry.after.delta),
+      };
+    case 'transfer':
+      return {
+        title: nameOf(directory, 'item', entry.after.itemId),
+        detail: `${entry.after.undoes ? 'Undid transfer' : 'Transfer'} · ${route(directory, entry.after)}`,
+        amount: formatQuantity(entry.after.quantity),
+      };
+    case 'member_changed': {
+      const { userId, email } = entry.after;
+      const title = (userId && directory.personName(userId)) || email || 'A new member';
+      return { title, detail: memberDeed(entry), amount: null };
+    }
+    default:
+      return describeCatalogueEntry(directory, entry);
+  }
+}

@@ -1,0 +1,20 @@
+/** Units of one item in one zone. */
+export const MAX_QUANTITY = 1_000_000;
+export const MAX_BATCH_OPERATIONS = 500;
+/** Activity entries that a device keeps for offline reading, and that one pull carries. */
+export const RECENT_ACTIVITY_ENTRIES = 500;
+export const MAX_ACTIVITY_PAGE = 500;
+
+export const MAX_LENGTH = {
+  companyName: 80,
+  personName: 80,
+  placeName: 80,
+  placePart: 40,
+  itemName: 255,
+  sku: 64,
+  barcode: 32,
+  unit: 20,
+  note: 500,
+  email: 254,
+  phone: 32,
+} as const;

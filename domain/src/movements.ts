@@ -1,0 +1,49 @@
+import type { Unlogged } from './activity';
+import type { AdjustReason } from './reasons';
+
+/** One line of the stock ledger. An item's quantity in a zone is the sum of its lines there. */
+export interface Movement {
+  operationId: string;
+  userId: string;
+  itemId: string;
+  zoneId: string;
+  branchId: string;
+  delta: number;
+  reason: AdjustReason | 'transfer';
+  madeAt: string;
+  /** What was on the shelf, if this is a count. */
+  counted: number | null;
+  /** The operation that this reverses. */
+  undoes: string | null;
+  /** The count whose difference this takes back, because a late movement explained it. */
+  corrects: string | null;
+}
+
+/** An adjustment has one line; a transfer has its source's, then its destination's. */
+export function movementsOf(entry: Unlogged): Movement[] {
+  if (entry.type !== 'adjustment' && entry.type !== 'transfer') return [];
+  const { itemId, undoes } = entry.after;
+  const adjustment = entry.type === 'adjustment' ? entry.after : undefined;
+  const line = (zoneId: string, branchId: string, delta: number): Movement => ({
+    operationId: entry.entityId,
+    userId: entry.userId,
+    itemId,
+    zoneId,
+    branchId,
+    delta,
+    reason: adjustment?.reason ?? 'transfer',
+    madeAt: entry.at,
+    counted: adjustment?.counted ?? null,
+    undoes,
+    corrects: adjustment?.corrects ?? null,
+  });
+  if (entry.type === 'adjustment') {
+    return [line(entry.after.zoneId, entry.after.branchId, entry.after.delta)];
+  }
+  const { fromZoneId, fromBranchId, toZoneId, toBranchId, quantity } = entry.after;
+  return [line(fromZoneId, fromBranchId, -quantity), line(toZoneId, toBranchId, quantity)];
+}
+
+export function sumOfDeltas(movements: readonly Movement[]): number {
+  return movements.reduce((sum, movement) => sum + movement.delta, 0);
+}

@@ -1,0 +1,94 @@
+import * as z from 'zod';
+
+import { fields } from './fields';
+
+const { id } = fields;
+
+export const branchFieldsSchema = z.strictObject({
+  name: fields.placeName,
+  kind: fields.branchKind,
+});
+export const zoneFieldsSchema = z.strictObject({
+  name: fields.placeName,
+  aisle: fields.aisle.optional(),
+  shelf: fields.shelf.optional(),
+});
+export const itemFieldsSchema = z.strictObject({
+  name: fields.itemName,
+  sku: fields.sku.optional(),
+  barcode: fields.barcode.optional(),
+  unit: fields.unit.optional(),
+});
+
+const adjustSchema = z
+  .object({
+    itemId: id,
+    zoneId: id,
+    delta: fields.delta,
+    reason: fields.reason,
+    note: fields.note.optional(),
+    count: z.object({ quantity: fields.countedQuantity }).nullish(),
+    undoes: id.nullish(),
+  })
+  .refine(({ count, reason, undoes }) => !count || (reason === 'counted' && !undoes), {
+    error: 'A count needs the reason "counted", and cannot be an undo',
+    path: ['count'],
+  });
+
+const transferSchema = z.object({
+  itemId: id,
+  fromZoneId: id,
+  toZoneId: id,
+  quantity: fields.transferQuantity,
+  note: fields.note.optional(),
+  undoes: id.nullish(),
+});
+
+const edit = <Changes extends z.ZodType<object, object>>(changes: Changes) =>
+  z.object({
+    id,
+    changes: changes.refine(edited => Object.keys(edited).length > 0, 'Name a field to change'),
+    updatedAt: fields.time,
+  });
+const target = z.object({ id });
+
+const operation = <Kind extends string, Payload extends z.ZodType>(kind: Kind, payload: Payload) =>
+  z.object({ id, companyId: id, kind: z.literal(kind), payload, clientCreatedAt: fields.time });
+
+export const operationSchema = z.discriminatedUnion(
+  'kind',
+  [
+    operation('stock.adjust', adjustSchema),
+    operation('stock.transfer', transferSchema),
+    operation('branch.create', target.extend(branchFieldsSchema.shape)),
+    operation('branch.update', edit(branchFieldsSchema.partial())),
+    operation('branch.archive', target),
+    operation('branch.restore', target),
+    operation('branch.delete', target),
+    operation('zone.create', target.extend({ branchId: id, ...zoneFieldsSchema.shape })),
+    operation('zone.update', edit(zoneFieldsSchema.partial())),
+    operation('zone.archive', target),
+    operation('zone.restore', target),
+    operation('zone.delete', target),
+    operation('item.create', target.extend(itemFieldsSchema.shape)),
+    operation('item.update', edit(itemFieldsSchema.partial())),
+    operation('item.archive', target),
+    operation('item.restore', target),
+    operation('item.delete', target),
+  ],
+  'Unknown kind of operation',
+);
+
+export type Operation = z.infer<typeof operationSchema>;
+export type OperationKind = Operation['kind'];
+export type OperationOf<Kind extends OperationKind> = Extract<Operation, { kind: Kind }>;
+export type StockOperation = OperationOf<'stock.adjust' | 'stock.transfer'>;
+
+export function isStockOperation(candidate: Operation): candidate is StockOperation {
+  return candidate.kind === 'stock.adjust' || candidate.kind === 'stock.transfer';
+}
+
+/** The zones whose stock the operation changes. */
+export function zoneIdsOf({ kind, payload }: StockOperation): string[] {
+  return kind === 'stock.adjust' ? [payload.zoneId] : [payload.fromZoneId, payload.toZoneId];
+}

@@ -1,0 +1,79 @@
+import { barcodeTypeOf } from './barcode';
+import { type Item, type StockLevel, stockLevelIdOf } from './records';
+import { toIso } from './time';
+
+// Items and stock levels are nearly all of a company's data. As tuples they are a fraction of the
+// size and parse several times faster, so devices pull them and store them in this form.
+
+export type PackedItem = readonly [
+  id: string,
+  name: string,
+  sku: string | null,
+  barcode: string | null,
+  unit: string,
+  archived: 0 | 1,
+  updatedAtMs: number,
+  deletedAtMs: number | null,
+  fieldTimes: Record<string, string> | null,
+];
+
+export type PackedLevel = readonly [
+  zoneId: string,
+  quantity: number,
+  version: number,
+  updatedAtMs: number,
+  countedAtMs: number | null,
+];
+
+/** A level on the wire names its zone by a position in the page's `zoneIds`. */
+export type WireLevel = readonly [
+  itemId: string,
+  zoneIndex: number,
+  quantity: number,
+  version: number,
+  updatedAtMs: number,
+  countedAtMs: number | null,
+];
+
+export interface PackedRecords {
+  items: readonly PackedItem[];
+  zoneIds: readonly string[];
+  levels: readonly WireLevel[];
+}
+
+const optionalIso = (epochMs: number | null): string | null =>
+  epochMs === null ? null : toIso(epochMs);
+
+export function unpackItem(companyId: string, packed: PackedItem): Item {
+  const [id, name, sku, barcode, unit, archived, updatedAtMs, deletedAtMs, fieldTimes] = packed;
+  return {
+    id,
+    companyId,
+    name,
+    sku,
+    barcode,
+    barcodeType: barcodeTypeOf(barcode),
+    unit,
+    archived: archived === 1,
+    updatedAt: toIso(updatedAtMs),
+    deletedAt: optionalIso(deletedAtMs),
+    fieldTimes,
+  };
+}
+
+export function unpackLevel(
+  { companyId, itemId, branchId }: Pick<StockLevel, 'companyId' | 'itemId' | 'branchId'>,
+  [zoneId, quantity, version, updatedAtMs, countedAtMs]: PackedLevel,
+): StockLevel {
+  return {
+    id: stockLevelIdOf(itemId, zoneId),
+    companyId,
+    itemId,
+    zoneId,
+    branchId,
+    quantity,
+    version,
+    updatedAt: toIso(updatedAtMs),
+    countedAt: optionalIso(countedAtMs),
+  };
+}

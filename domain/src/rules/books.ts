@@ -1,0 +1,40 @@
+import type { Unlogged } from '../activity';
+import type { Movement } from '../movements';
+import type { Branch, Item, StockLevel, Zone } from '../records';
+
+/** What the rules may read of one company. The server and the device each provide it. */
+export interface Books {
+  /** By id, deleted records included. */
+  branch(id: string): Branch | undefined;
+  zone(id: string): Zone | undefined;
+  item(id: string): Item | undefined;
+  level(itemId: string, zoneId: string): StockLevel | undefined;
+
+  /** By unique key, deleted records left out. */
+  itemByBarcode(barcodeKey: string): Item | undefined;
+  itemBySku(skuKey: string): Item | undefined;
+  zoneByPlace(branchId: string, placeKey: string): Zone | undefined;
+  zonesOf(branchId: string): Zone[];
+
+  unitsOfItem(itemId: string): number;
+  unitsInZone(zoneId: string): number;
+
+  /**
+   * Lines made after `time`, in order of arrival. Asked only by a count when the level's
+   * `updatedAt` is after `time`, and by any movement when the level's `countedAt` is.
+   */
+  movementsAfter(itemId: string, zoneId: string, time: string): Movement[];
+  /** The lines of an operation, and those that undo or correct it. Asked only by an undo. */
+  movementsAbout(operationId: string): Movement[];
+}
+
+/** Everything that one applied operation writes. */
+export interface Effects {
+  branches?: Branch[];
+  zones?: Zone[];
+  items?: Item[];
+  levels?: StockLevel[];
+  entries: Unlogged[];
+  /** What an adjustment really applied. */
+  delta?: number;
+}

@@ -1,0 +1,66 @@
+import type { Operation, OperationKind } from '../operations';
+import type { Outcome, Rejection } from '../outcomes';
+import { can, explainForbidden, type Permission, type Role } from '../roles';
+import { earlierOf } from '../time';
+import { adjust } from './adjust';
+import type { Books, Effects } from './books';
+import { branchRules } from './branches';
+import { itemRules } from './items';
+import { Refusal, refuse, type Rule } from './rule';
+import { transfer } from './transfer';
+import { zoneRules } from './zones';
+
+const RULES: { [Kind in OperationKind]: [Permission, Rule<Kind>] } = {
+  'stock.adjust': ['moveStock', adjust],
+  'stock.transfer': ['moveStock', transfer],
+  'branch.create': ['editBranches', branchRules.create],
+  'branch.update': ['editBranches', branchRules.update],
+  'branch.archive': ['editBranches', branchRules.archive],
+  'branch.restore': ['editBranches', branchRules.restore],
+  'branch.delete': ['editBranches', branchRules.delete],
+  'zone.create': ['editZones', zoneRules.create],
+  'zone.update': ['editZones', zoneRules.update],
+  'zone.archive': ['editZones', zoneRules.archive],
+  'zone.restore': ['editZones', zoneRules.restore],
+  'zone.delete': ['editZones', zoneRules.delete],
+  'item.create': ['editItems', itemRules.create],
+  'item.update': ['editItems', itemRules.update],
+  'item.archive': ['editItems', itemRules.archive],
+  'item.restore': ['editItems', itemRules.restore],
+  'item.delete': ['editItems', itemRules.delete],
+};
+
+export interface Actor {
+  userId: string;
+  role: Role;
+  /** The server's clock. A device leaves it out, and its times stand as they are. */
+  now?: string;
+}
+
+export type Decision =
+  { effects: Effects; rejection?: undefined } | { effects?: undefined; rejection: Rejection };
+
+/** When the user acted, by the device's clock. */
+export function actedAt({ payload, clientCreatedAt }: Operation): string {
+  return 'updatedAt' in payload ? payload.updatedAt : clientCreatedAt;
+}
+
+/** What an operation does to the books, or why it is refused. It changes nothing. */
+export function decide(books: Books, operation: Operation, { userId, role, now }: Actor): Decision {
+  const [permission, rule] = RULES[operation.kind] as [Permission, Rule<OperationKind>];
+  const at = now ? earlierOf(actedAt(operation), now) : actedAt(operation);
+  const { id: operationId, companyId, payload } = operation;
+  try {
+    if (!can(role, permission)) refuse('forbidden', explainForbidden(role, permission));
+    return { effects: rule(payload, { books, companyId, operationId, userId, at }) };
+  } catch (thrown) {
+    if (thrown instanceof Refusal) return { rejection: thrown.rejection };
+    throw thrown;
+  }
+}
+
+export function outcomeOf(id: string, { effects, rejection }: Decision): Outcome {
+  if (rejection) return { id, status: 'rejected', ...rejection };
+  const { delta } = effects;
+  return delta === undefined ? { id, status: 'applied' } : { id, status: 'applied', delta };
+}

@@ -1,0 +1,122 @@
+import type { CatalogueEntry, Unlogged } from '../activity';
+import { formatQuantity } from '../quantity';
+import type { CatalogueRecord } from '../records';
+import { laterOf } from '../time';
+import type { Books, Effects } from './books';
+import { existing, refuse, type RuleContext } from './rule';
+
+type Action = CatalogueEntry['action'];
+type Values = NonNullable<CatalogueEntry['after']>;
+
+/** What sets branches, zones and items apart; creating, editing and deleting them is the same. */
+export interface CatalogueKind<T extends CatalogueRecord> {
+  noun: string;
+  editableFields: readonly (keyof T & string)[];
+  find(books: Books, id: string): T | undefined;
+  unitsHeld(books: Books, id: string): number;
+  /** Refuses a state that the record may not take. `before` is missing for a new record. */
+  check(books: Books, record: T, before?: T): void;
+  logAs(record: T, action: Action): Pick<CatalogueEntry, 'type' | 'itemId' | 'branchId'>;
+  write(books: Books, record: T): Omit<Effects, 'entries'>;
+}
+
+function valuesOf<T>(record: Partial<T>, names: readonly (keyof T & string)[]): Values {
+  return Object.fromEntries(names.map(name => [name, record[name]])) as Values;
+}
+
+function effectsOf<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+  record: T,
+  { books, companyId, userId, at }: RuleContext,
+  change: Pick<CatalogueEntry, 'action' | 'before' | 'after'>,
+): Effects {
+  const entry: Unlogged<CatalogueEntry> = {
+    ...kind.logAs(record, change.action),
+    ...change,
+    companyId,
+    entityId: record.id,
+    userId,
+    at,
+    toBranchId: null,
+  };
+  return { ...kind.write(books, record), entries: [entry] };
+}
+
+export function createRecord<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+  values: Omit<T, keyof CatalogueRecord> & Pick<CatalogueRecord, 'id' | 'name'>,
+  context: RuleContext,
+): Effects {
+  const { books, companyId, at } = context;
+  if (kind.find(books, values.id)) refuse('already_exists', `That ${kind.noun} already exists`);
+  const fresh = { companyId, archived: false, updatedAt: at, deletedAt: null, fieldTimes: null };
+  const record = { ...values, ...fresh } as T;
+  kind.check(books, record);
+  const after = valuesOf(record, kind.editableFields);
+  return effectsOf(kind, record, context, { action: 'create', before: null, after });
+}
+
+/** The last write wins for each field, and a tie goes to the later arrival. */
+export function editRecord<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+  { id, changes, action = 'update' }: { id: string; changes: Partial<T>; action?: Action },
+  context: RuleContext,
+): Effects {
+  const { books, at } = context;
+  const before = existing(kind.noun, kind.find(books, id));
+  const names: (keyof T & string)[] = [...kind.editableFields, 'archived'];
+  const timeOf = (name: string): string => before.fieldTimes?.[name] ?? before.updatedAt;
+  const won = names.filter(name => changes[name] !== undefined && at >= timeOf(name));
+  if (won.length === 0) return { entries: [] };
+
+  const record: T = {
+    ...before,
+    ...valuesOf<T>(changes, won),
+    updatedAt: laterOf(before.updatedAt, at),
+    fieldTimes: Object.fromEntries(
+      names.map(name => [name, won.includes(name) ? at : timeOf(name)]),
+    ),
+  };
+  kind.check(books, record, before);
+  const changed = won.filter(name => record[name] !== before[name]);
+  // An edit to the same value logs nothing, but its time still beats an older edit on its way.
+  if (changed.length === 0) return { ...kind.write(books, record), entries: [] };
+  const change = { action, before: valuesOf(before, changed), after: valuesOf(record, changed) };
+  return effectsOf(kind, record, context, change);
+}
+
+export function describeHolding(record: CatalogueRecord, units: number): string {
+  return `${record.name} still has ${formatQuantity(units)} in stock`;
+}
+
+function deleteRecord<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+  id: string,
+  context: RuleContext,
+): Effects {
+  const { books, at } = context;
+  if (kind.find(books, id)?.deletedAt) return { entries: [] };
+  const before = existing(kind.noun, kind.find(books, id));
+  const units = kind.unitsHeld(books, id);
+  if (units > 0)
+    refuse('holds_stock', `${describeHolding(before, units)}, so it cannot be deleted`);
+  const record = { ...before, deletedAt: at, updatedAt: laterOf(before.updatedAt, at) };
+  const lastValues = valuesOf(before, kind.editableFields);
+  return effectsOf(kind, record, context, { action: 'delete', before: lastValues, after: null });
+}
+
+type TargetRule = (payload: { id: string }, context: RuleContext) => Effects;
+
+export function retirementRules<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+): Record<'archive' | 'restore' | 'delete', TargetRule> {
+  const setArchived =
+    (action: Action, archived: boolean): TargetRule =>
+    ({ id }, context) =>
+      editRecord(kind, { id, action, changes: { archived } as Partial<T> }, context);
+  return {
+    archive: setArchived('archive', true),
+    restore: setArchived('restore', false),
+    delete: ({ id }, context) => deleteRecord(kind, id, context),
+  };
+}

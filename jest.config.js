@@ -1,0 +1,15 @@
+const nodeProject = (displayName, folder) => ({
+  displayName,
+  roots: [`<rootDir>/${folder}`],
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject('domain', 'domain'),
+    nodeProject('sync', 'packages/sync'),
+    nodeProject('server', 'packages/server'),
+  ],
+};
