@@ -19,3 +19,4 @@ export * from './rules/draft';
 export * from './rules/ledger';
 export * from './text';
 export * from './time';
+export * from './tokens';
