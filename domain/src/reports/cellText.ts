@@ -1,0 +1,19 @@
+// CSV has no types, so a spreadsheet guesses: it runs `=1+1`, drops the zero of 0301, rounds a
+// 13-digit barcode and reads 1-2 as a date. A leading apostrophe keeps such text as text.
+const FORMULA = /^\s*[=+\-@＝＋－＠]/;
+const NUMBER_OR_DATE = /^\d[\d.,/:%eE+-]*$/;
+const SURVIVES_AS_NUMBER = /^(0|[1-9]\d{0,6})$/;
+
+function needsGuard(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+  return FORMULA.test(bare) || (NUMBER_OR_DATE.test(bare) && !SURVIVES_AS_NUMBER.test(bare));
+}
+
+export function guardCell(text: string): string {
+  return needsGuard(text) ? `'${text}` : text;
+}
+
+/** The exact inverse of `guardCell`. */
+export function unguardCell(text: string): string {
+  return text.startsWith("'") && needsGuard(text) ? text.slice(1) : text;
+}
