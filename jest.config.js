@@ -11,5 +11,6 @@ module.exports = {
     nodeProject('domain', 'domain'),
     nodeProject('sync', 'packages/sync'),
     nodeProject('server', 'packages/server'),
+    '<rootDir>/mobile',
   ],
 };

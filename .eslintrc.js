@@ -1,0 +1,72 @@
+const SERVER = ['@mbi/server', '@mbi/server/*'];
+const SYNC = ['@mbi/sync', '@mbi/sync/*'];
+const APPS = ['@mbi/mobile', '@mbi/mobile/*', '@mbi/dashboard', '@mbi/dashboard/*'];
+const REACT_NATIVE = ['react-native*', '@react-native*', '@react-navigation/*'];
+const NODE = ['node:*'];
+const TESTS = ['*.test.*', '*.spec.*', '*.stories.*', '**/testing/**'];
+
+/** Imports point one way: mobile → sync → domain, server → domain, dashboard → domain. */
+const mayNotImport = (folder, group) => ({
+  files: [`${folder}/src/**`],
+  excludedFiles: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { group, message: `${folder} may not depend on this: see docs/architecture.md.` },
+          {
+            group: ['domain', 'mobile', 'sync', 'server', 'dashboard'].map(
+              workspace => `../**/${workspace}/src`,
+            ),
+            message: 'Import another workspace by its package name.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['simple-import-sort'],
+  env: { es2022: true },
+  reportUnusedDisableDirectives: true,
+  ignorePatterns: ['dist/', 'mobile/android/', 'mobile/ios/', 'storybook-static/', '!.storybook'],
+  rules: {
+    'simple-import-sort/imports': 'error',
+    'simple-import-sort/exports': 'error',
+    'max-lines': ['error', 300],
+    'no-bitwise': 'off',
+    // `void promise` marks a promise that is left to run on purpose.
+    'no-void': ['error', { allowAsStatement: true }],
+  },
+  overrides: [
+    {
+      files: ['*.js', '*.mjs'],
+      parser: 'espree',
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+      env: { node: true },
+    },
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        'no-undef': 'off',
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      },
+    },
+    {
+      files: [...TESTS, 'e2e/**'],
+      rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+    },
+    mayNotImport('domain', [...SYNC, ...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
+    mayNotImport('packages/sync', [...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
+    mayNotImport('packages/server', [...SYNC, ...APPS, ...REACT_NATIVE]),
+    mayNotImport('packages/dashboard', [...SYNC, ...SERVER, '@mbi/mobile', ...REACT_NATIVE]),
+    mayNotImport('mobile', [...SERVER, '@mbi/dashboard', ...NODE]),
+  ],
+};

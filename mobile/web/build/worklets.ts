@@ -1,0 +1,29 @@
+import { transformAsync } from '@babel/core';
+import type { Plugin } from 'vite';
+
+const APP_OR_ANIMATION_SOURCE =
+  /(mobile\/src|node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|gesture-handler)))\/.*\.[jt]sx?$/;
+
+/** Without this Babel plugin, animated hooks do not see their inputs and silently stop updating. */
+export function worklets(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: APP_OR_ANIMATION_SOURCE, code: /worklet|reanimated|gesture-handler/ },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          parserOpts: {
+            plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
+          },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
+        });
+        return { code: result?.code ?? source, map: null };
+      },
+    },
+  };
+}

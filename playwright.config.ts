@@ -1,0 +1,25 @@
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './e2e/support/chromium';
+import { DIST } from './e2e/support/server';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: path.join('test-results', path.basename(DIST)),
+  globalSetup: './e2e/support/installChromium.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,3 @@
+import { bringUpToDate } from './build/update.mjs';
+
+await bringUpToDate(process.argv.slice(2));

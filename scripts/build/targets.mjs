@@ -1,0 +1,68 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { DIST, ROOT, run } from './workspace.mjs';
+
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build', 'domain/src'];
+
+/** @returns {Promise<void>} */
+async function bundleServer() {
+  const esbuild = await import('esbuild');
+  await esbuild.build({
+    absWorkingDir: ROOT,
+    entryPoints: ['packages/server/src/cli/main.ts'],
+    outfile: path.join(DIST, 'server.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    external: ['better-sqlite3'],
+    // Bundled CommonJS libraries expect these.
+    banner: {
+      js: `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);
+const __dirname = import.meta.dirname;`,
+    },
+  });
+  await writeFile(path.join(DIST, 'package.json'), '{ "type": "module" }\n');
+}
+
+/**
+ * @param {string} workspace
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+function bundleWithVite(workspace, folder) {
+  const vite = path.join(ROOT, 'node_modules/vite/bin/vite.js');
+  const flags = ['--outDir', path.join(DIST, folder), '--emptyOutDir', '--logLevel', 'warn'];
+  return run(process.execPath, [vite, 'build', ...flags], {
+    cwd: path.join(ROOT, workspace),
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+}
+
+/** @type {Record<string, { inputs: string[], output: string, build: () => Promise<void> }>} */
+export const TARGETS = {
+  server: {
+    inputs: [...SHARED_INPUTS, 'packages/server/src'],
+    output: 'server.js',
+    build: bundleServer,
+  },
+  app: {
+    inputs: [
+      ...SHARED_INPUTS,
+      'packages/sync/src',
+      'mobile/src',
+      'mobile/web',
+      'mobile/app.json',
+      'mobile/vite.config.mts',
+    ],
+    output: 'app/index.html',
+    build: () => bundleWithVite('mobile', 'app'),
+  },
+  dashboard: {
+    inputs: [...SHARED_INPUTS, 'packages/dashboard'],
+    output: 'dashboard/index.html',
+    build: () => bundleWithVite('packages/dashboard', 'dashboard'),
+  },
+};
