@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { radius, size, space, useColors } from '@/theme';
+
+import { Icon, type IconName } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  icon?: IconName;
+  primary?: boolean;
+  disabled?: boolean;
+}
+
+/** A list that may have gaps, as `[allowed && entry]` leaves them. */
+export type Sparse<T> = readonly (T | false | null | undefined | '')[];
+export const present = <T,>(list: Sparse<T> = []): T[] => list.filter(Boolean) as T[];
+
+interface Props extends Action {
+  /** Text alone, without a shape. */
+  plain?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  icon,
+  primary,
+  plain,
+  disabled,
+  style,
+  onPress,
+}: Props): ReactNode {
+  const colors = useColors();
+  const solid = disabled ? colors.pressed : colors.ink;
+  const shape = primary
+    ? { backgroundColor: solid, borderColor: solid }
+    : { backgroundColor: colors.card, borderColor: colors.line };
+  const inkTone = primary && !plain ? 'onInk' : 'ink';
+  const tone = disabled ? 'muted' : inkTone;
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, !plain && [styles.shaped, shape], style]}
+    >
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text strong={!plain || primary} center tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({
+  icon,
+  label,
+  disabled,
+  onPress,
+}: Action & { icon: IconName }): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={26} tone={disabled ? 'muted' : 'ink'} />
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, which stack when their labels need the room. */
+export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
+  return (
+    <View style={styles.bar}>
+      {present(actions).map((action, index) => (
+        <Button key={index} {...action} style={styles.share} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.target,
+    minWidth: size.target,
+    paddingHorizontal: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.md,
+  },
+  shaped: {
+    minHeight: size.row,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  share: { flexGrow: 1, minWidth: 128, maxWidth: '100%' },
+});

@@ -1,0 +1,99 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, space, useColors } from '@/theme';
+
+import { ActionBar } from '../Button/Button';
+import { useDismissKey } from '../Frame/dismissKey';
+import { holdFocus } from '../Frame/focus';
+import { Inert } from '../Overlay/Inert';
+import { Overlay } from '../Overlay/Overlay';
+import { createSlot } from '../Overlay/slot';
+import { Text } from '../Text/Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** Names what will happen, such as "Delete Depot". */
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+type OpenQuestion = Question & { answer(confirmed: boolean): void };
+const questionSlot = createSlot<OpenQuestion>();
+
+export function confirm(question: Question): Promise<boolean> {
+  questionSlot.get()?.answer(false);
+  Keyboard.dismiss();
+  return new Promise(resolve =>
+    questionSlot.set({
+      ...question,
+      answer(confirmed) {
+        questionSlot.set(null);
+        resolve(confirmed);
+      },
+    }),
+  );
+}
+
+export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
+  const question = questionSlot.useValue();
+  return (
+    <>
+      <Inert when={question !== null}>{children}</Inert>
+      {question && <Dialog {...question} />}
+    </>
+  );
+}
+
+function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuestion): ReactNode {
+  const colors = useColors();
+  const card = useRef<View>(null);
+  useDismissKey(() => answer(false));
+  useEffect(() => holdFocus(card.current), []);
+  return (
+    <Overlay modal>
+      <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View
+          ref={card}
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={() => answer(false)}
+          style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }]}
+        >
+          <ScrollView contentContainerStyle={styles.texts}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="label" tone="muted">
+                {message}
+              </Text>
+            ) : null}
+          </ScrollView>
+          <ActionBar
+            actions={[
+              { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
+              { label: confirmLabel, primary: true, onPress: () => answer(true) },
+            ]}
+          />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'center', padding: space.md },
+  card: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    padding: space.lg,
+    gap: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  texts: { gap: space.sm },
+});

@@ -1,0 +1,23 @@
+const listeners: (() => boolean)[] = [];
+
+// In the capture phase, because text inputs keep their keys from bubbling.
+document.addEventListener(
+  'keydown',
+  ({ key, repeat, isComposing }) => {
+    if (key === 'Escape' && !repeat && !isComposing) listeners.findLast(listener => listener());
+  },
+  true,
+);
+
+/** Escape. The latest listener is asked first, and true keeps the key from the rest. */
+export function onDismissKey(listener: () => boolean): () => void {
+  listeners.push(listener);
+  return () => void listeners.splice(listeners.indexOf(listener), 1);
+}
+
+/** Has the browser ask before the page is closed or reloaded. */
+export function askBeforeUnload(): (() => void) | undefined {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

@@ -1,0 +1,83 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, size, space, useColors } from '@/theme';
+
+import { Text } from '../Text/Text';
+
+export interface GroupTexts {
+  header?: string;
+  footer?: string;
+  /** Stands in the card while there are no rows. */
+  placeholder?: string;
+}
+
+/** An inset card of rows, with a small header above and an explanation below. */
+export function Group({
+  header,
+  footer,
+  placeholder,
+  children,
+}: GroupTexts & { children?: ReactNode }): ReactNode {
+  const hasRows = Children.toArray(children).length > 0;
+  if (!hasRows && !placeholder) return null;
+  return (
+    <GroupSlice first last header={header} footer={footer}>
+      {hasRows ? children : <Placeholder text={placeholder} />}
+    </GroupSlice>
+  );
+}
+
+interface SliceProps extends Omit<GroupTexts, 'placeholder'> {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}
+
+/** A part of a group, so that a virtualised list can draw one a row at a time. */
+export function GroupSlice({ first, last, header, footer, children }: SliceProps): ReactNode {
+  const backgroundColor = useColors().card;
+  return (
+    <View style={last && styles.group}>
+      {first && header ? (
+        <Text role="heading" aria-level={2} variant="caption" tone="muted" style={styles.header}>
+          {header}
+        </Text>
+      ) : null}
+      <View style={[styles.card, first && styles.top, last && styles.bottom, { backgroundColor }]}>
+        <View style={first && styles.withoutFirstLine}>{children}</View>
+      </View>
+      {last && footer ? (
+        <Text variant="caption" tone="muted" style={styles.footer}>
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Placeholder({ text }: { text?: string }): ReactNode {
+  return (
+    <View style={styles.placeholder}>
+      <Text variant="label" tone="muted">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Every row draws the line above itself, and the card clips the first. */
+export function useRowLine(): { borderTopWidth: number; borderTopColor: string } {
+  return { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: useColors().line };
+}
+
+const styles = StyleSheet.create({
+  group: { paddingBottom: space.lg },
+  header: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  footer: { paddingHorizontal: space.md, paddingTop: space.sm },
+  card: { overflow: 'hidden' },
+  top: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  bottom: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  withoutFirstLine: { marginTop: -StyleSheet.hairlineWidth },
+  placeholder: { minHeight: size.row, padding: space.md, justifyContent: 'center' },
+});

@@ -1,0 +1,38 @@
+import { type ReactNode, useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { radius, space, useColors } from '@/theme';
+
+import { announce } from '../Announcer/announce';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+
+/** Why something cannot be saved, as an inverted pill that screen readers speak. */
+export function Problem({ message }: { message: string }): ReactNode {
+  const backgroundColor = useColors().ink;
+  useEffect(() => {
+    // Browsers speak an alert by themselves.
+    if (Platform.OS !== 'web') announce(message);
+  }, [message]);
+  return (
+    <View role="alert" style={[styles.pill, { backgroundColor }]}>
+      <Icon name="alert-outline" size={16} tone="onInk" />
+      <Text variant="caption" tone="onInk" strong style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+  },
+  message: { flexShrink: 1 },
+});

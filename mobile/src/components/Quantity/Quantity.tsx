@@ -1,0 +1,51 @@
+import { formatQuantity } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+
+interface Props {
+  /** A number is grouped by the device's locale; text such as "+5" is shown as it is. */
+  value: number | string;
+  unit?: string;
+  /** Includes a change that the server has not confirmed yet. */
+  pending?: boolean;
+  large?: boolean;
+}
+
+export function Quantity({ value, unit, pending, large }: Props): ReactNode {
+  const clock = pending && (
+    <Icon name="clock-outline" size={large ? 20 : 16} tone="muted" label="Pending" />
+  );
+  return (
+    <View style={large ? styles.large : styles.small}>
+      {!large && clock && <View style={styles.clock}>{clock}</View>}
+      <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
+        {typeof value === 'number' ? formatQuantity(value) : value}
+      </Text>
+      {unit ? (
+        <Text variant={large ? 'body' : 'caption'} tone="muted" numberOfLines={1}>
+          {unit}
+        </Text>
+      ) : null}
+      {large && clock}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  small: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+    maxWidth: '50%',
+  },
+  large: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  clock: { alignSelf: 'center', marginEnd: space.xs },
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space, useColors } from '@/theme';
+
+import { useRowLine } from '../Group/Group';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Quantity } from '../Quantity/Quantity';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+
+interface Props {
+  title: string;
+  detail?: string | null;
+  quantity?: number | string | null;
+  unit?: string;
+  /** Grey text at the end, such as a role or a setting's value. */
+  value?: string;
+  pending?: boolean;
+  icon?: IconName;
+  /** Depth in a tree. */
+  indent?: number;
+  strong?: boolean;
+  /** Open in the detail pane. */
+  selected?: boolean;
+  /** Makes the row one choice of several. */
+  checked?: boolean;
+  problem?: boolean;
+  chevron?: boolean;
+  onPress?: () => unknown;
+  /** Controls beside the row, which are targets of their own. */
+  trailing?: ReactNode;
+}
+
+export function Row(props: Props): ReactNode {
+  const { indent = 0, selected, checked, problem, onPress, trailing } = props;
+  const colors = useColors();
+  const line = useRowLine();
+  const body = [styles.body, { paddingStart: space.md * (1 + indent) }];
+  return (
+    <View
+      style={[
+        styles.row,
+        line,
+        selected && { backgroundColor: colors.pressed },
+        problem && { backgroundColor: colors.ink },
+      ]}
+    >
+      {onPress ? (
+        <Touchable
+          role={checked === undefined ? 'button' : 'radio'}
+          aria-checked={checked}
+          accessibilityState={{ selected }}
+          onPress={onPress}
+          style={body}
+          pressedStyle={problem ? undefined : { backgroundColor: colors.pressed }}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View accessible style={body}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+function RowContent(props: Props): ReactNode {
+  const { title, detail, quantity, unit, value, pending, strong, checked, problem } = props;
+  const { icon = problem ? 'alert-outline' : undefined } = props;
+  const { chevron = Boolean(props.onPress) && checked === undefined && !props.trailing } = props;
+  const [tone, quietTone] = problem
+    ? (['onInk', 'onInkMuted'] as const)
+    : (['ink', 'muted'] as const);
+  const hasQuantity = quantity !== undefined && quantity !== null;
+  return (
+    <>
+      {icon && <Icon name={icon} size={22} tone={tone} />}
+      <View style={styles.texts}>
+        <Text tone={tone} strong={strong} numberOfLines={problem ? undefined : 3}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone={quietTone}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="label" tone={quietTone} numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasQuantity && <Quantity value={quantity} unit={unit} pending={pending} />}
+      {pending && !hasQuantity && (
+        <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />
+      )}
+      {checked && <Icon name="check" size={20} tone={tone} />}
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={20} tone={quietTone} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingEnd: space.md,
+    paddingVertical: 11,
+    outlineOffset: -2,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  chevron: { marginHorizontal: -space.xs },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+});

@@ -1,0 +1,122 @@
+import { type ReactNode, useContext, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  RefreshControl,
+  type RefreshControlProps,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { size, space, useColors } from '@/theme';
+
+import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
+import { FrameContext } from '../Frame/FrameContext';
+import { Problem } from '../Problem/Problem';
+import { SearchField, type SearchProps } from '../SearchField/SearchField';
+import { type Section, SectionList } from '../SectionList/SectionList';
+import { LargeTitle, TopBar } from './ScreenHeader';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Those with an icon stand beside the title, the others in the top bar. */
+  actions?: Sparse<Action>;
+  search?: SearchProps | false;
+  bottomActions?: Sparse<Action>;
+  /** Why the bottom action failed. */
+  error?: string;
+  /** Virtualised groups, below the children. */
+  sections?: Sparse<Section>;
+  onEndReached?: () => void;
+  children?: ReactNode;
+}
+
+const TITLE_GONE_AT = 44;
+
+function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
+  const { onRefresh } = useContext(FrameContext);
+  const { muted } = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  const refresh = (): void => {
+    setRefreshing(true);
+    onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={muted}
+      colors={[muted]}
+    />
+  );
+}
+
+/** The frame of every screen: a top bar, a large title, content, and actions under the thumb. */
+export function Screen(props: Props): ReactNode {
+  const { title, subtitle, leading, search, error, sections, onEndReached, children } = props;
+  const actions = present(props.actions);
+  const bottomActions = present(props.bottomActions);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const backgroundColor = useColors().ground;
+  const [scrolled, setScrolled] = useState(false);
+
+  const scrolling = {
+    contentContainerStyle: styles.content,
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: usePullToSync(),
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setScrolled(nativeEvent.contentOffset.y > TITLE_GONE_AT),
+  } as const;
+  const heading = <LargeTitle title={title} subtitle={subtitle} actions={actions} />;
+  // A search field stays in place with its title, so that results never scroll it away.
+  const head = (
+    <>
+      {!search && heading}
+      {children}
+    </>
+  );
+  return (
+    <View style={[styles.screen, safe, { backgroundColor }]}>
+      <View style={styles.column}>
+        <TopBar leading={leading} actions={actions} title={scrolled && !search ? title : ''} />
+        {search && (
+          <View style={styles.content}>
+            {heading}
+            <SearchField {...search} />
+          </View>
+        )}
+        {sections ? (
+          <SectionList
+            sections={present(sections)}
+            scrollResetKey={search ? search.value : undefined}
+            ListHeaderComponent={head}
+            onEndReached={onEndReached}
+            {...scrolling}
+          />
+        ) : (
+          <ScrollView {...scrolling}>{head}</ScrollView>
+        )}
+        {(bottomActions.length > 0 || Boolean(error)) && (
+          <View style={styles.bottom}>
+            {error ? <Problem message={error} /> : null}
+            <ActionBar actions={bottomActions} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.content },
+  content: { paddingHorizontal: space.md, paddingBottom: space.md },
+  bottom: { padding: space.md, paddingTop: space.sm, gap: space.sm },
+});

@@ -1,0 +1,93 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+
+import { Group, GroupSlice, type GroupTexts } from '../Group/Group';
+
+export interface Section extends GroupTexts {
+  key: string;
+  count: number;
+  keyAt(index: number): string;
+  renderAt(index: number): ReactNode;
+}
+
+interface SectionSource<T> extends GroupTexts {
+  key: string;
+  data: readonly T[];
+  keyOf(entry: T): string;
+  renderRow(entry: T): ReactNode;
+}
+
+/** Hides the type of the entries, so that one list can hold sections of different things. */
+export function section<T>({ data, keyOf, renderRow, ...rest }: SectionSource<T>): Section {
+  return {
+    ...rest,
+    count: data.length,
+    keyAt: index => keyOf(data[index] as T),
+    renderAt: index => renderRow(data[index] as T),
+  };
+}
+
+interface Cell {
+  of: Section;
+  index: number;
+}
+
+const FIRST_CELLS = 100;
+
+function firstCells(sections: readonly Section[], limit: number): Cell[] {
+  const cells: Cell[] = [];
+  for (const of of sections) {
+    const count = of.count || (of.placeholder ? 1 : 0);
+    for (let index = 0; index < count && cells.length < limit; index++) cells.push({ of, index });
+  }
+  return cells;
+}
+
+const keyOfCell = ({ of, index }: Cell): string => `${of.key}/${of.count ? of.keyAt(index) : ''}`;
+
+function renderCell({ item: { of, index } }: { item: Cell }): React.JSX.Element {
+  const { header, footer, placeholder, count } = of;
+  if (count === 0) return <Group header={header} footer={footer} placeholder={placeholder} />;
+  return (
+    <GroupSlice first={index === 0} last={index === count - 1} header={header} footer={footer}>
+      {of.renderAt(index)}
+    </GroupSlice>
+  );
+}
+
+interface Props extends Omit<FlashListProps<Cell>, 'data' | 'renderItem'> {
+  sections: readonly Section[];
+  /** The list returns to its start when this changes. */
+  scrollResetKey?: string;
+}
+
+const ROWS_MAY_MOVE = { disabled: true };
+
+/**
+ * Groups as a virtualised list. FlashList lays out every entry that it is given, so it is given
+ * only as many as the user has scrolled towards: a keystroke costs the same at any length.
+ */
+export function SectionList({ sections, scrollResetKey, onEndReached, ...rest }: Props): ReactNode {
+  const [limit, setLimit] = useState(FIRST_CELLS);
+  const cells = firstCells(sections, limit);
+  const list = useRef<FlashListRef<Cell>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+    setLimit(FIRST_CELLS);
+  }, [scrollResetKey]);
+  return (
+    <FlashList
+      ref={list}
+      data={cells}
+      keyExtractor={keyOfCell}
+      renderItem={renderCell}
+      maintainVisibleContentPosition={ROWS_MAY_MOVE}
+      onEndReachedThreshold={2}
+      onEndReached={() => {
+        if (firstCells(sections, limit + 1).length <= limit) onEndReached?.();
+        if (cells.length === limit) setLimit(limit * 2);
+      }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, size, space, useColors } from '@/theme';
+
+import { Button, IconButton } from '../Button/Button';
+import { InsetContext, SubmitContext } from '../Field/Field';
+import { holdFocus } from '../Frame/focus';
+import { useAttempt } from '../Frame/useAttempt';
+import { useLeaveGuard } from '../Frame/useLeaveGuard';
+import { Problem } from '../Problem/Problem';
+import { dismissSnackbar } from '../Snackbar/snackbarMessages';
+import { Text } from '../Text/Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Holds typed work that is worth a question before it is dropped. */
+  dirty?: boolean;
+  error?: string;
+  saveLabel?: string;
+  canSave?: boolean;
+  /** Throw to show why it failed, or return false to stay open. Otherwise the sheet closes. */
+  onSave?: () => unknown;
+  children: ReactNode;
+}
+
+const SLIDE = { duration: 160 };
+const HANDLE_HEIGHT = 20;
+
+/** The whole content of a route presented as a sheet. Its Save never scrolls away. */
+export function Sheet(props: Props): ReactNode {
+  const { title, subtitle, dirty = false, saveLabel = 'Save', canSave = true, onSave } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const sheet = useRef<BottomSheet>(null);
+  const dialog = useRef<View>(null);
+  const [room, setRoom] = useState<{ width: number; height: number }>();
+  const leave = useLeaveGuard(dirty, () => sheet.current?.expand());
+  const { attempt, failure } = useAttempt({ once: true });
+  const inFront = useIsFocused();
+  useEffect(dismissSnackbar, []);
+  useEffect(() => (inFront ? holdFocus(dialog.current) : undefined), [inFront]);
+
+  const close = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const save = (): Promise<void> =>
+    attempt(async () => {
+      if (!canSave || (await onSave?.()) === false) return false;
+      return leave();
+    });
+  const error = failure ?? props.error;
+  const fit = {
+    maxHeight: room && room.height - insets.top - HANDLE_HEIGHT - space.sm,
+    paddingBottom: insets.bottom + space.md,
+  };
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={close}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <View style={styles.column}>
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          animationConfigs={SLIDE}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={close}
+        >
+          <BottomSheetView>
+            <View
+              ref={dialog}
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={close}
+              style={fit}
+            >
+              <Heading title={title} subtitle={subtitle} onClose={close} />
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <SubmitContext value={save}>
+                  <InsetContext value={false}>{props.children}</InsetContext>
+                </SubmitContext>
+              </ScrollView>
+              <View style={styles.footer}>
+                {error ? <Problem message={error} /> : null}
+                {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
+              </View>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+function Heading(props: { title: string; subtitle?: string; onClose(): void }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading">
+          {props.title}
+        </Text>
+        {props.subtitle ? (
+          <Text variant="label" tone="muted" numberOfLines={2}>
+            {props.subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton icon="close" label="Close" onPress={props.onClose} />
+    </View>
+  );
+}
+
+function Handle(): ReactNode {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: useColors().line }]} />
+    </View>
+  );
+}
+
+function Background(): ReactNode {
+  const backgroundColor = useColors().card;
+  return <View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor }]} />;
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.dialog, pointerEvents: 'box-none' },
+  background: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 36, height: space.xs, borderRadius: radius.pill },
+  heading: {
+    flexDirection: 'row',
+    paddingStart: space.lg,
+    paddingEnd: 12,
+    alignItems: 'flex-start',
+  },
+  titles: { flex: 1, gap: 2, paddingTop: 10, paddingBottom: space.md },
+  body: { paddingHorizontal: space.lg, gap: 12 },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+});

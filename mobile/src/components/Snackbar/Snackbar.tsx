@@ -1,0 +1,73 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, size, space, useColors, useIsWide } from '@/theme';
+
+import { Overlay } from '../Overlay/Overlay';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { dismissSnackbar, snackbarSlot } from './snackbarMessages';
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
+// It floats above a screen's bottom actions and the tab bar, so the next job need not wait for it.
+const ACTIONS_HEIGHT = 84;
+const TAB_BAR_HEIGHT = 56;
+
+export function SnackbarHost(): ReactNode {
+  const snack = snackbarSlot.useValue();
+  const backgroundColor = useColors().ink;
+  const bottom = useSafeAreaInsets().bottom + ACTIONS_HEIGHT + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
+  useEffect(() => {
+    if (!snack) return;
+    const timer = setTimeout(dismissSnackbar, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [snack]);
+  if (!snack) return null;
+
+  const { message, action } = snack;
+  const act = (): unknown => {
+    if (snackbarSlot.get() !== snack) return;
+    dismissSnackbar();
+    return action?.onPress();
+  };
+  return (
+    <Overlay modal={false}>
+      <View style={[styles.place, { bottom }]}>
+        <View role="status" style={[styles.bar, { backgroundColor }]}>
+          <Text variant="label" tone="onInk" numberOfLines={4} style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable onPress={act} style={styles.action}>
+              <Text variant="label" tone="onInk" strong>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    start: space.md,
+    end: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: size.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingHorizontal: space.md, paddingVertical: 14, pointerEvents: 'none' },
+  action: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.md },
+});

@@ -1,0 +1,19 @@
+import { announce } from '../Announcer/announce';
+import { createSlot } from '../Overlay/slot';
+
+interface SnackbarMessage {
+  message: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export const snackbarSlot = createSlot<SnackbarMessage>();
+
+export function showSnackbar(snack: SnackbarMessage): void {
+  snackbarSlot.set(snack);
+  announce(snack.message);
+}
+
+export const dismissSnackbar = (): void => snackbarSlot.set(null);
+
+export const messageOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);

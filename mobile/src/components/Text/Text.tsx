@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+
+import { textSize, useColors } from '@/theme';
+
+export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
+
+interface Props extends TextProps {
+  variant?: keyof typeof textSize;
+  tone?: Tone;
+  strong?: boolean;
+  center?: boolean;
+}
+
+/** Text that is already large grows less with the system's setting, so that it still fits. */
+export const LARGE_TEXT_MAX_SCALE = 1.3;
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  strong,
+  center,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = useColors()[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={textSize[variant] >= textSize.title ? LARGE_TEXT_MAX_SCALE : 2}
+      style={[
+        variants[variant],
+        strong && styles.strong,
+        center && styles.center,
+        { color },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export const variants = StyleSheet.create({
+  caption: { fontSize: textSize.caption, lineHeight: 18 },
+  label: { fontSize: textSize.label, lineHeight: 20 },
+  body: { fontSize: textSize.body, lineHeight: 22 },
+  heading: { fontSize: textSize.heading, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
+  title: { fontSize: textSize.title, lineHeight: 38, fontWeight: '700', letterSpacing: -0.6 },
+  quantity: {
+    fontSize: textSize.quantity,
+    lineHeight: 64,
+    fontWeight: '300',
+    fontVariant: ['tabular-nums'],
+    letterSpacing: -1,
+  },
+});
+
+const styles = StyleSheet.create({
+  strong: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StackActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components';
+import { ForcedDark, space, useColors, useIsWide } from '@/theme';
+
+import { TABS } from './tabs';
+
+const BAR_HEIGHT = 56;
+const RAIL_WIDTH = 88;
+
+/** The five tabs: a bar under the thumb, or a rail in a wide window. */
+export function TabBar(props: BottomTabBarProps): ReactNode {
+  const { index, routes } = props.state;
+  const overCamera = TABS[index]?.camera && (routes[index]?.state?.routes.length ?? 1) === 1;
+  return (
+    <ForcedDark when={Boolean(overCamera)}>
+      <TabButtons {...props} />
+    </ForcedDark>
+  );
+}
+
+function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const colors = useColors();
+  const wide = useIsWide();
+  const shape = wide
+    ? [styles.rail, { paddingTop: insets.top + space.md, paddingLeft: insets.left }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+  return (
+    <View
+      role="tablist"
+      style={[shape, { backgroundColor: colors.card, borderColor: colors.line }]}
+    >
+      {TABS.map(({ home, icon, camera }, index) => {
+        const selected = index === state.index;
+        const tone = selected ? 'ink' : 'muted';
+        const press = (): void => {
+          const { name, state: stack } = state.routes[index]!;
+          if ((selected || camera) && stack && stack.routes.length > 1) {
+            navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+          }
+          navigation.navigate(name);
+        };
+        return (
+          <Touchable
+            key={home}
+            role="tab"
+            aria-selected={selected}
+            onPress={press}
+            style={[styles.tab, wide ? styles.railTab : styles.barTab]}
+          >
+            <Icon name={icon} tone={tone} />
+            <Text
+              tone={tone}
+              strong={selected}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}
+            >
+              {home}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  rail: { borderEndWidth: StyleSheet.hairlineWidth },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2, outlineOffset: -2 },
+  barTab: { flex: 1, height: BAR_HEIGHT },
+  railTab: { width: RAIL_WIDTH, flexBasis: 76, flexShrink: 1 },
+  label: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,0 +1,99 @@
+import { useNavigationState } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import {
+  type Frame,
+  FrameContext,
+  Inert,
+  KeyboardRoom,
+  SafeEdges,
+  useDismissKey,
+} from '@/components';
+import { radius, size, space, useColors, useIsWide } from '@/theme';
+
+import { Cover } from './Cover';
+import { useBack } from './hooks';
+import type { Route } from './routes';
+import { presentationOf } from './routeTable';
+import { Scheme } from './Scheme';
+
+export const TRANSITION_MS = 200;
+
+export function optionsOf(
+  { title, presentation }: Route,
+  { wide, still }: { wide: boolean; still: boolean },
+): NativeStackNavigationOptions {
+  if (!presentation) return { title, animation: 'none' };
+  const moving = presentation === 'sheet' || wide ? 'fade' : 'slide_from_bottom';
+  return {
+    title,
+    presentation: 'transparentModal',
+    animation: still ? 'none' : moving,
+    animationDuration: TRANSITION_MS,
+  };
+}
+
+// Keeps a covered screen's layout and scroll position, but not its paint or its text in a search.
+const UNPAINTED = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+
+/** One screen of the root stack, as its route asks to be presented. */
+export function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
+  const { of, routeKey, children } = props;
+  const wide = useIsWide();
+  const inFront = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
+  const covered = useNavigationState(({ routes }) =>
+    routes.slice(routes.findIndex(({ key }) => key === routeKey) + 1).some(({ name }) => {
+      const presentation = presentationOf(name);
+      return presentation === 'fullScreen' || (presentation === 'modal' && !wide);
+    }),
+  );
+  return (
+    <GestureHandlerRootView style={[styles.fill, covered && UNPAINTED]}>
+      <Cover covered={covered}>
+        <Inert when={!inFront}>
+          <Scheme dark={of.dark}>
+            {of.presentation ? <Presented of={of}>{children}</Presented> : children}
+          </Scheme>
+        </Inert>
+      </Cover>
+    </GestureHandlerRootView>
+  );
+}
+
+function Presented({ of, children }: { of: Route; children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const back = useBack();
+  const kind = of.presentation === 'modal' ? 'cancel' : 'back';
+  const frame = useMemo<Frame>(() => ({ exit: { kind, onPress: back } }), [back, kind]);
+  const floating = useIsWide() && of.presentation === 'modal';
+  useDismissKey(back);
+  const ground = of.presentation !== 'sheet' && { backgroundColor: colors.ground };
+  return (
+    <View style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}>
+      <KeyboardRoom>
+        <View style={floating ? styles.around : styles.fill}>
+          <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>
+            <SafeEdges without={floating && 'all'}>
+              <FrameContext value={frame}>{children}</FrameContext>
+            </SafeEdges>
+          </View>
+        </View>
+      </KeyboardRoom>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  around: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  card: {
+    width: size.dialog,
+    maxHeight: 680,
+    borderRadius: radius.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+});

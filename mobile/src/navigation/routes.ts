@@ -1,0 +1,39 @@
+import type { NavigationProp, ParamListBase } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+/** Each feature adds its routes' params here. They live in the URL, so they are text. */
+export interface RouteParams {}
+
+/** What a picker hands back to the screen that asked. */
+export interface RouteAnswers {}
+
+export type RouteName = keyof RouteParams;
+
+export interface ScreenProps<Name extends RouteName> {
+  route: { key: string; params: RouteParams[Name] };
+}
+
+interface RouteOptions {
+  /** For the browser's tab and history. */
+  title: string;
+  /** A tab's first screen has the tab's path, and none of its own. */
+  path?: string;
+  /** Without one, the screen is pushed in whichever tab is open. */
+  presentation?: 'modal' | 'sheet' | 'fullScreen';
+  dark?: boolean;
+}
+
+export interface Route extends RouteOptions {
+  name: string;
+  component: ComponentType;
+}
+
+export function route<Name extends RouteName>(
+  name: Name,
+  component: ComponentType<ScreenProps<NoInfer<Name>>>,
+  options: RouteOptions,
+): Route {
+  return { name, component: component as ComponentType, ...options };
+}
+
+export type Navigation = NavigationProp<ParamListBase>;

@@ -1,0 +1,29 @@
+import { type Palette, palettes, size } from '@mbi/domain';
+import { createContext, type ReactNode, useContext } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+export { radius, size, space, textSize } from '@mbi/domain';
+
+const DarkContext = createContext(false);
+const WideContext = createContext(false);
+
+/** Follows the system's scheme and the window's width, with one listener for the whole app. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const dark = useColorScheme() === 'dark';
+  const wide = useWindowDimensions().width >= size.wideWindow;
+  return (
+    <DarkContext value={dark}>
+      <WideContext value={wide}>{children}</WideContext>
+    </DarkContext>
+  );
+}
+
+/** For what lies over the camera. */
+export function ForcedDark(props: { when?: boolean; children: ReactNode }): ReactNode {
+  const { when = true, children } = props;
+  return <DarkContext value={useIsDark() || when}>{children}</DarkContext>;
+}
+
+export const useIsDark = (): boolean => useContext(DarkContext);
+export const useIsWide = (): boolean => useContext(WideContext);
+export const useColors = (): Palette => palettes[useIsDark() ? 'dark' : 'light'];
