@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { precompress } from './precompress.mjs';
 import { DIST, ROOT, run } from './workspace.mjs';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build', 'domain/src'];
@@ -19,7 +20,8 @@ async function bundleServer() {
     external: ['better-sqlite3'],
     // Bundled CommonJS libraries expect these.
     banner: {
-      js: `import { createRequire as createBundleRequire } from 'node:module';
+      js: `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);
 const __dirname = import.meta.dirname;`,
     },
@@ -32,13 +34,14 @@ const __dirname = import.meta.dirname;`,
  * @param {string} folder
  * @returns {Promise<void>}
  */
-function bundleWithVite(workspace, folder) {
+async function bundleWithVite(workspace, folder) {
   const vite = path.join(ROOT, 'node_modules/vite/bin/vite.js');
   const flags = ['--outDir', path.join(DIST, folder), '--emptyOutDir', '--logLevel', 'warn'];
-  return run(process.execPath, [vite, 'build', ...flags], {
+  await run(process.execPath, [vite, 'build', ...flags], {
     cwd: path.join(ROOT, workspace),
     env: { ...process.env, NODE_ENV: 'production' },
   });
+  await precompress(path.join(DIST, folder));
 }
 
 /** @type {Record<string, { inputs: string[], output: string, build: () => Promise<void> }>} */

@@ -1,0 +1,3 @@
+export const defaultServerUrl: string | null = location.origin;
+
+export const isInsecureAddress: boolean = !isSecureContext;
