@@ -1,0 +1,57 @@
+import type { ChangeNotice } from '@mbi/domain';
+import type { AxiosAdapter } from 'axios';
+
+/** The part of AsyncStorage that the device uses. `setMany` writes every entry or none. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** One secret text: the session's tokens. */
+export interface SecretStorage {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type Cancel = () => void;
+
+export interface Clock {
+  now(): number;
+  after(delayMs: number, task: () => void): Cancel;
+}
+
+export interface NoticeListener {
+  token(): string | undefined;
+  onChange(notice: ChangeNotice): void;
+  /** The line came up or went down, so notices may have been missed. */
+  onLineChange(isUp: boolean): void;
+}
+
+/** The line that carries `change` notices. */
+export interface NoticeLine {
+  /** Listens to the company, reconnecting first if the server had refused the line. */
+  follow(companyId: string): void;
+  close(): void;
+}
+
+/** Everything that the device takes from its platform. */
+export interface Ports {
+  /** Opens the storage of that name. Names hold letters, digits and hyphens only. */
+  openStorage(name: string): KeyValueStorage;
+  secrets: SecretStorage;
+  newId(): string;
+  /** The server to use when the user names none. */
+  defaultServerUrl?: string;
+  /** Reports the connection being lost and regained. Subscribed anew for each signed-in server. */
+  watchConnection(serverUrl: string, onChange: (isOnline: boolean) => void): Cancel;
+  watchForeground(onForeground: () => void): Cancel;
+
+  /** These default to the real clock, axios's own adapter and Socket.IO. */
+  clock?: Clock;
+  httpAdapter?: AxiosAdapter;
+  openNoticeLine?(serverUrl: string, listener: NoticeListener): NoticeLine;
+}
