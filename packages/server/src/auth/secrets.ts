@@ -1,0 +1,6 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+
+/** Only hashes are stored, so a copy of the database signs nobody in. */
+export const hashOf = (secret: string): string => hash('sha256', secret, 'base64url');

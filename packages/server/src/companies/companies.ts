@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Company,
+  type CompanySummary,
+  DEFAULT_COMPANY_SETTINGS,
+  type requests,
+  sortNaturally,
+} from '@mbi/domain';
+import type * as z from 'zod';
+
+import type { Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import { companyOf } from '../database/rows';
+import { ApiError } from '../errors';
+import { requireMember } from './access';
+import { addOwner, findMembership } from './members';
+
+export async function listCompanies({ db }: Context, { email }: Caller): Promise<CompanySummary[]> {
+  const companies = await db
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.companyId')
+    .select(['companies.id', 'name', 'role', 'status'])
+    .where('email', '=', email)
+    .where('status', '!=', 'removed')
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .$narrowType<Pick<CompanySummary, 'status'>>()
+    .execute();
+  return sortNaturally(companies, company => company.name);
+}
+
+export function createCompany(
+  { commits, now }: Context,
+  caller: Caller,
+  { id = randomUUID(), ...settings }: z.output<typeof requests.createCompany>,
+): Promise<Company> {
+  const origin = { createdBy: caller.id, createdAt: now(), deletedAt: null };
+  return commits.create(
+    { id, ...DEFAULT_COMPANY_SETTINGS, ...settings, ...origin },
+    async commit => {
+      const { company } = commit;
+      if (company.stamp === 0) await addOwner(commit, caller);
+      const membership = await findMembership(commit, 'email', caller.email);
+      if (
+        company.createdBy !== caller.id ||
+        company.deletedAt !== null ||
+        membership?.status !== 'active'
+      ) {
+        throw new ApiError(409, 'already_exists', 'A company with this id exists. Use a new id.');
+      }
+      return companyOf(company);
+    },
+  );
+}
+
+export function editCompany(
+  { commits }: Context,
+  caller: Caller,
+  companyId: string,
+  changes: z.output<typeof requests.editCompany>,
+): Promise<Company> {
+  return commits.run(companyId, async commit => {
+    await requireMember(commit.tx, caller, companyId, 'editCompany');
+    await commit.editCompany(changes);
+    return companyOf({ ...commit.company, ...changes });
+  });
+}
+
+/** The rows stay, so that a resent operation still gets its first outcome. */
+export async function deleteCompany(
+  { commits, realtime }: Context,
+  caller: Caller,
+  companyId: string,
+): Promise<void> {
+  await commits.run(companyId, async commit => {
+    await requireMember(commit.tx, caller, companyId, 'deleteCompany');
+    await commit.editCompany({ deletedAt: commit.nowMs });
+  });
+  realtime.closeRoom(companyId);
+}

@@ -1,0 +1,99 @@
+import { answers, requests } from '@mbi/domain';
+import * as z from 'zod';
+
+import { spend } from '../auth/rateLimits';
+import { readUser } from '../auth/users';
+import type { App, Context } from '../context';
+import { NO_CONTENT } from '../http/openapi';
+import { companyParams as params, requireMember } from './access';
+import { changeMember, invite, join, listMembers } from './members';
+
+const memberParams = params.extend({ memberId: z.string() });
+const response = { 200: answers.member };
+const invitationAnswer = answers.member.extend({
+  mailFailed: z.boolean().describe('The invitation stands, but its email could not be sent'),
+});
+
+export async function invitationRoutes(app: App, context: Context): Promise<void> {
+  const { db, commits, mailer } = context;
+
+  app.post(
+    '/companies/:id/members',
+    {
+      schema: {
+        summary: 'Invite a member',
+        params,
+        body: requests.invite,
+        response: { 201: invitationAnswer },
+      },
+    },
+    async ({ caller, params: { id }, body, log }, reply) => {
+      const company = await requireMember(db, caller, id, 'manageMembers');
+      await spend(context, 'invitationsByUser', caller.id);
+      const member = await commits.run(id, commit => invite(commit, caller, body));
+      const inviter = (await readUser(context, caller.id)).name || caller.email;
+      const mailFailed = await mailer
+        .sendInvitation({ ...body, companyName: company.name, inviter })
+        .then(
+          () => false,
+          (error: Error) => {
+            log.error(`Cannot send an invitation: ${error.message}`);
+            return true;
+          },
+        );
+      return reply.code(201).send({ member, mailFailed });
+    },
+  );
+
+  app.post(
+    '/companies/:id/join',
+    { schema: { summary: 'Accept an invitation', params, response } },
+    async ({ caller, params: { id } }) => ({
+      member: await commits.run(id, commit => join(commit, caller)),
+    }),
+  );
+}
+
+export async function memberRoutes(app: App, { db, commits, realtime }: Context): Promise<void> {
+  app.get(
+    '/companies/:id/members',
+    {
+      schema: {
+        summary: 'List members and open invitations',
+        params,
+        response: { 200: answers.members },
+      },
+    },
+    async ({ caller, params: { id } }) => {
+      await requireMember(db, caller, id, 'manageMembers');
+      return { members: await listMembers(db, id) };
+    },
+  );
+
+  app.patch(
+    '/companies/:id/members/:memberId',
+    {
+      schema: {
+        summary: 'Change a member’s role',
+        params: memberParams,
+        body: requests.changeRole,
+        response,
+      },
+    },
+    async ({ caller, params: { id, memberId }, body }) => ({
+      member: await commits.run(id, commit => changeMember(commit, caller, memberId, body)),
+    }),
+  );
+
+  app.delete(
+    '/companies/:id/members/:memberId',
+    { schema: { summary: 'Remove a member', params: memberParams, response: NO_CONTENT } },
+    async ({ caller, params: { id, memberId } }, reply) => {
+      const { userId } = await commits.run(id, commit =>
+        changeMember(commit, caller, memberId, { status: 'removed' }),
+      );
+      if (userId) realtime.expel(id, userId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,36 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { Sessions } from './auth/sessions';
+import type { Database, Db } from './database/database';
+import type { Mailer } from './mail';
+import type { Realtime } from './realtime/realtime';
+import type { Commits } from './writing/commits';
+import type { OperationQueue } from './writing/queue';
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** What the routes share. Each group of routes is a Fastify plugin that takes it as its options. */
+export interface Context {
+  database: Database;
+  db: Db;
+  /** Epoch milliseconds. */
+  now: () => number;
+  sessions: Sessions;
+  commits: Commits;
+  operations: OperationQueue;
+  realtime: Realtime;
+  mailer: Mailer;
+}

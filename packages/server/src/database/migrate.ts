@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+import type { Db, Engine } from './database';
+import { initial } from './migrations/initial';
+
+/** Each gives its statements for an engine. Add to the end, and never edit a released one. */
+const MIGRATIONS: readonly ((engine: Engine) => string[])[] = [initial];
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+const SCHEMA_LOCK = 0x6d6269;
+
+/**
+ * Brings the schema up to `target` inside the caller's transaction, so that a crash leaves none of
+ * it half made. Kysely's own migrator uses no transaction on SQLite.
+ */
+export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): Promise<void> {
+  if (engine === 'postgres') await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(tx);
+  await sql`create table if not exists "schemaVersion" (version integer not null)`.execute(tx);
+  const stored = await tx.selectFrom('schemaVersion').select('version').executeTakeFirst();
+  const version = stored?.version ?? 0;
+  if (version > SCHEMA_VERSION) {
+    throw new Error('The database was written by a newer release. Upgrade this server to open it.');
+  }
+  if (version >= target) return;
+  for (const statement of MIGRATIONS.slice(version, target).flatMap(step => step(engine))) {
+    await sql.raw(statement).execute(tx);
+  }
+  await tx.deleteFrom('schemaVersion').execute();
+  await tx.insertInto('schemaVersion').values({ version: target }).execute();
+}

@@ -1,0 +1,54 @@
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import { conflictClause, type Database, quoted } from './database';
+import type { Tables } from './tables';
+
+export const CONNECT_TIMEOUT_MS = 10_000;
+// A process that hangs inside a transaction must not keep its company locked for the others.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+function createPool(url: string): pg.Pool {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  // A lost connection fails its query and is replaced. Unheard, its event would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return pool;
+}
+
+export function connectPostgres(url: string): Database {
+  return {
+    engine: 'postgres',
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPool(url) }) }),
+
+    async findRows(tx, { table, companyId, by, keys }) {
+      if (keys.length === 0) return [];
+      const columns = by.map(quoted);
+      const wanted = keys.map(key => Object.fromEntries(by.map((name, at) => [name, key[at]])));
+      // "offset 0" keeps this one index probe a key, however stale the planner's statistics are.
+      const select = `
+        select found.* from json_populate_recordset(null::${quoted(table)}, $2) wanted, lateral (
+          select * from ${quoted(table)} where "companyId" = $1
+          and ${columns.map(column => `${column} = wanted.${column}`).join(' and ')} offset 0
+        ) found`;
+      const query = CompiledQuery.raw(select, [companyId, JSON.stringify(wanted)]);
+      return (await tx.executeQuery<Tables[typeof table]>(query)).rows;
+    },
+
+    async saveRows(tx, { table, rows, replaceBy }) {
+      if (!rows[0]) return;
+      const insert = `
+        insert into ${quoted(table)} select * from json_populate_recordset(null::${quoted(table)}, $1)
+        ${conflictClause(Object.keys(rows[0]), replaceBy)}`;
+      await tx.executeQuery(CompiledQuery.raw(insert, [JSON.stringify(rows)]));
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import {
+  barcodeKeyOf,
+  type Branch,
+  type CatalogueRecord,
+  type Company,
+  type Item,
+  type Movement,
+  type PackedItem,
+  skuKeyOf,
+  type StockLevel,
+  toIso,
+  unpackItem,
+  unpackLevel,
+  type User,
+  type Zone,
+} from '@mbi/domain';
+
+import type {
+  BranchRow,
+  CatalogueRow,
+  CompanyRow,
+  ItemRow,
+  LevelRow,
+  MovementRow,
+  UserRow,
+  ZoneRow,
+} from './tables';
+
+export const optionalIso = (epochMs: number | null): string | null =>
+  epochMs === null ? null : toIso(epochMs);
+const optionalMs = (iso: string | null): number | null => (iso === null ? null : Date.parse(iso));
+const fieldTimesOf = (json: string | null): CatalogueRecord['fieldTimes'] =>
+  json && JSON.parse(json);
+
+export function userOf({ id, email, name, phone, createdAt }: UserRow): User {
+  return { id, email, name, phone, createdAt: toIso(createdAt) };
+}
+
+export function companyOf(row: CompanyRow): Company {
+  const { id, name, timeZone, leadTimeDays, serviceLevel, createdBy } = row;
+  const times = { createdAt: toIso(row.createdAt), deletedAt: optionalIso(row.deletedAt) };
+  return { id, name, timeZone, leadTimeDays, serviceLevel, createdBy, ...times };
+}
+
+function catalogueRecordOf(row: CatalogueRow): CatalogueRecord {
+  return {
+    id: row.id,
+    companyId: row.companyId,
+    name: row.name,
+    archived: row.archived === 1,
+    updatedAt: toIso(row.updatedAt),
+    deletedAt: optionalIso(row.deletedAt),
+    fieldTimes: fieldTimesOf(row.fieldTimes),
+  };
+}
+
+function catalogueRowOf(record: CatalogueRecord, stamp: number): CatalogueRow {
+  return {
+    companyId: record.companyId,
+    id: record.id,
+    stamp,
+    name: record.name,
+    archived: record.archived ? 1 : 0,
+    updatedAt: Date.parse(record.updatedAt),
+    deletedAt: optionalMs(record.deletedAt),
+    fieldTimes: record.fieldTimes && JSON.stringify(record.fieldTimes),
+  };
+}
+
+export function branchOf(row: BranchRow): Branch {
+  return { ...catalogueRecordOf(row), kind: row.kind };
+}
+
+export function branchRowOf(branch: Branch, stamp: number): BranchRow {
+  return { ...catalogueRowOf(branch, stamp), kind: branch.kind };
+}
+
+export function zoneOf(row: ZoneRow): Zone {
+  const { branchId, aisle, shelf } = row;
+  return { ...catalogueRecordOf(row), branchId, aisle, shelf };
+}
+
+export function zoneRowOf(zone: Zone, stamp: number): ZoneRow {
+  const { branchId, aisle, shelf } = zone;
+  return { ...catalogueRowOf(zone, stamp), branchId, aisle, shelf };
+}
+
+export function packedItemOf(
+  row: Omit<ItemRow, 'companyId' | 'stamp' | `${string}Key`>,
+): PackedItem {
+  const { id, name, sku, barcode, unit, archived, updatedAt, deletedAt, fieldTimes } = row;
+  return [id, name, sku, barcode, unit, archived, updatedAt, deletedAt, fieldTimesOf(fieldTimes)];
+}
+
+export function itemOf(row: ItemRow): Item {
+  return unpackItem(row.companyId, packedItemOf(row));
+}
+
+export function itemRowOf(item: Item, stamp: number): ItemRow {
+  const { sku, barcode, unit, deletedAt } = item;
+  const skuKey = sku && !deletedAt ? skuKeyOf(sku) : null;
+  const barcodeKey = barcode && !deletedAt ? barcodeKeyOf(barcode) : null;
+  return Object.assign(catalogueRowOf(item, stamp), { sku, barcode, unit, skuKey, barcodeKey });
+}
+
+export function levelOf(row: LevelRow): StockLevel {
+  return unpackLevel(row, [row.zoneId, row.quantity, row.version, row.updatedAt, row.countedAt]);
+}
+
+export function levelRowOf(level: StockLevel, stamp: number): LevelRow {
+  const { companyId, itemId, zoneId, branchId, quantity, version } = level;
+  const updatedAt = Date.parse(level.updatedAt);
+  const countedAt = optionalMs(level.countedAt);
+  return { companyId, itemId, zoneId, branchId, stamp, quantity, version, updatedAt, countedAt };
+}
+
+export function movementOf(row: MovementRow): Movement {
+  return { ...row, madeAt: toIso(row.madeAt) };
+}

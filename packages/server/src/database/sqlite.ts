@@ -1,0 +1,74 @@
+import Sqlite from 'better-sqlite3';
+import { type DatabaseConnection, type Driver, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+
+import { conflictClause, type Database, quoted } from './database';
+import type { Tables } from './tables';
+
+const MAX_CACHED_STATEMENTS = 500;
+const CACHE_KIB = 48_000;
+const CHECKPOINT_PAGES = 8000;
+
+type Statement = Sqlite.Statement<unknown[]>;
+
+function cachingPrepare(handle: Sqlite.Database): (sql: string) => Statement {
+  const statements = new Map<string, Statement>();
+  return sql => {
+    if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
+    const statement = statements.get(sql) ?? handle.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  };
+}
+
+function dialectOf(handle: Sqlite.Database, prepare: (sql: string) => Statement): SqliteDialect {
+  const config = { database: { prepare, close: () => handle.close() } };
+  // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide the cause.
+  class TolerantDriver extends SqliteDriver {
+    override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+      if (handle.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+  return new (class extends SqliteDialect {
+    override createDriver(): Driver {
+      return new TolerantDriver(config);
+    }
+  })(config);
+}
+
+/** There is one connection, so the bulk steps are inside whichever transaction holds it. */
+export function connectSqlite(file: string): Database {
+  const handle = new Sqlite(file);
+  try {
+    handle.pragma('journal_mode = WAL');
+  } catch (error) {
+    handle.close();
+    throw error;
+  }
+  handle.pragma('synchronous = FULL');
+  handle.pragma('fullfsync = ON');
+  handle.pragma(`cache_size = -${CACHE_KIB}`);
+  handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  const prepare = cachingPrepare(handle);
+
+  return {
+    engine: 'sqlite',
+    db: new Kysely<Tables>({ dialect: dialectOf(handle, prepare) }),
+
+    async findRows(_tx, { table, companyId, by, keys }) {
+      if (keys.length === 0) return [];
+      const matches = by.map(column => `${quoted(column)} = ?`).join(' and ');
+      const select = prepare(`select * from ${quoted(table)} where companyId = ? and ${matches}`);
+      return keys.flatMap(key => select.all(companyId, key) as Tables[typeof table][]);
+    },
+
+    async saveRows(_tx, { table, rows, replaceBy }) {
+      if (!rows[0]) return;
+      const columns = Object.keys(rows[0]) as (keyof (typeof rows)[0] & string)[];
+      const insert = prepare(
+        `insert into ${quoted(table)} (${columns.map(quoted).join()})
+         values (${columns.map(() => '?').join()}) ${conflictClause(columns, replaceBy)}`,
+      );
+      for (const row of rows) insert.run(...columns.map(column => row[column]));
+    },
+  };
+}

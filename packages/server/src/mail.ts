@@ -1,0 +1,62 @@
+import { type Role, ROLE_LABELS } from '@mbi/domain';
+import { createTransport } from 'nodemailer';
+
+import { CODE_LIFE_MINUTES } from './auth/challenges';
+
+const PRODUCT = 'Multi Branch Inventory';
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Invitation {
+  email: string;
+  companyName: string;
+  inviter: string;
+  role: Role;
+}
+
+export interface Mailer {
+  sendCode(email: string, code: string): Promise<void>;
+  sendInvitation(invitation: Invitation): Promise<void>;
+}
+
+export const terminalMailer: Mailer = {
+  sendCode: async (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
+  sendInvitation: async ({ email, companyName }) =>
+    console.log(`${email} is invited to ${companyName}, and can accept after signing in.`),
+};
+
+interface SmtpSettings {
+  smtpUrl: string;
+  mailFrom?: string;
+  publicUrl?: string;
+}
+
+export function smtpMailer({ smtpUrl, mailFrom, publicUrl }: SmtpSettings): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const domain = new URL(publicUrl ?? 'http://localhost').hostname;
+  const from = mailFrom ?? { name: PRODUCT, address: `no-reply@${domain}` };
+  const send = async (address: string, subject: string, lines: string[]): Promise<void> => {
+    await transport.sendMail({
+      from,
+      to: { name: '', address },
+      subject,
+      text: lines.join('\n\n'),
+    });
+  };
+  return {
+    sendCode: (email, code) =>
+      send(email, `${code} is your sign-in code`, [
+        `Your sign-in code for ${PRODUCT} is ${code}.`,
+        `It works once, for ${CODE_LIFE_MINUTES} minutes. If you did not ask for it, ignore this email.`,
+      ]),
+    sendInvitation: ({ email, companyName, inviter, role }) =>
+      send(email, `Join ${companyName} on ${PRODUCT}`, [
+        `${inviter} invited you to ${companyName}, with the role ${ROLE_LABELS[role]}.`,
+        `To accept, sign in to ${publicUrl ?? PRODUCT} as ${email}.`,
+      ]),
+  };
+}

@@ -1,0 +1,145 @@
+import { type AddressInfo, isIPv6 } from 'node:net';
+
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+
+import { activityRoutes } from './activity/routes';
+import { emailCodeRoutes, profileRoutes, sessionRoutes } from './auth/routes';
+import { Sessions } from './auth/sessions';
+import { invitationRoutes, memberRoutes } from './companies/memberRoutes';
+import { companyRoutes } from './companies/routes';
+import type { App, Context } from './context';
+import type { Database } from './database/database';
+import { openDatabase, type Storage } from './database/open';
+import { codeOf, explained } from './errors';
+import { requireSignIn } from './http/authentication';
+import { sendFailure } from './http/failures';
+import { addSafeHeaders, compressLargeAnswers } from './http/headers';
+import { speakJson } from './http/json';
+import { serveOpenApi } from './http/openapi';
+import { type PageFolders, servePages } from './http/pages';
+import { type Mailer, terminalMailer } from './mail';
+import { Realtime } from './realtime/realtime';
+import { snapshotRoutes } from './snapshot/routes';
+import { standInRoutes } from './standIn/routes';
+import { Commits } from './writing/commits';
+import { OperationQueue } from './writing/queue';
+import { operationRoutes } from './writing/routes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+const SIGNED_IN_ROUTES = [
+  profileRoutes,
+  companyRoutes,
+  invitationRoutes,
+  memberRoutes,
+  operationRoutes,
+  snapshotRoutes,
+  activityRoutes,
+];
+
+export interface ServerOptions extends Storage, PageFolders {
+  /** Signs any email in at once, with fixed tokens. */
+  standIn?: boolean;
+  sample?: boolean;
+  mailer?: Mailer;
+  /** Epoch milliseconds. */
+  now?: () => number;
+  trustProxy?: FastifyServerOptions['trustProxy'];
+  logger?: FastifyServerOptions['logger'];
+}
+
+export interface RunningServer {
+  app: App;
+  url: string;
+  close(): Promise<void>;
+}
+
+function createContext(app: App, database: Database, options: ServerOptions): Context {
+  const { now = Date.now, mailer = terminalMailer, standIn = false } = options;
+  const { db } = database;
+  const sessions = new Sessions(db, now, standIn);
+  const realtime = new Realtime(app, db, sessions);
+  const commits = new Commits(database, now, notice => realtime.announce(notice));
+  return {
+    database,
+    db,
+    now,
+    mailer,
+    sessions,
+    realtime,
+    commits,
+    operations: new OperationQueue(commits),
+  };
+}
+
+async function addCalls(
+  api: App,
+  context: Context,
+  { standIn, sample }: ServerOptions,
+): Promise<void> {
+  await compressLargeAnswers(api);
+  const health = {
+    summary: 'Check that the server is up',
+    response: { 200: z.object({ status: z.literal('ok') }) },
+  };
+  api.get('/health', { schema: health }, async () => ({ status: 'ok' as const }));
+  if (standIn) api.register(standInRoutes, { context, sample });
+  else api.register(emailCodeRoutes, context);
+  api.register(sessionRoutes, context);
+  api.register(async (signedIn: App) => {
+    requireSignIn(signedIn, context.sessions);
+    for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, context);
+  });
+}
+
+/** The whole server, ready for `inject` but not listening. `close` releases the database. */
+export async function buildServer(options: ServerOptions = {}): Promise<App> {
+  const database = await openDatabase(options);
+  const app = Fastify({
+    logger: options.logger,
+    trustProxy: options.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    pluginTimeout: 0,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.addHook('onClose', () => database.db.destroy());
+  try {
+    const context = createContext(app, database, options);
+    if (options.databaseUrl) await context.realtime.connectPeers(options.databaseUrl);
+    speakJson(app);
+    app.setErrorHandler(sendFailure);
+    await addSafeHeaders(app);
+    await serveOpenApi(app);
+    await servePages(app, options);
+    await app.register((api: App) => addCalls(api, context, options));
+    await app.ready();
+    return app;
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}
+
+/** Port 0, the default, takes any free one. */
+export async function startServer({
+  port = 0,
+  host = '127.0.0.1',
+  ...options
+}: ServerOptions & { port?: number; host?: string } = {}): Promise<RunningServer> {
+  const app = await buildServer(options);
+  try {
+    await app.listen({ port, host });
+  } catch (error) {
+    await app.close();
+    throw codeOf(error) === 'EADDRINUSE'
+      ? new Error(`Port ${port} is in use. Stop what is using it, or choose another with --port.`)
+      : explained(`Cannot listen on ${host}, port ${port}`, error);
+  }
+  const url = `http://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  return { app, url, close: () => app.close() };
+}

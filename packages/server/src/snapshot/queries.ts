@@ -1,0 +1,89 @@
+import { RECENT_ACTIVITY_ENTRIES } from '@mbi/domain';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+
+import type { Db } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
+
+export const PAGE_RECORDS = 4000;
+
+/** The rows of a company with `after < stamp <= upTo`. */
+export interface Span {
+  companyId: string;
+  userId: string;
+  after: number;
+  /** Like `after`, for the user's outcomes. */
+  outcomesAfter: number;
+  upTo: number;
+}
+
+function within({ companyId, upTo }: Span, after: number): Expression<SqlBool> {
+  const row = expressionBuilder<Tables, 'commits'>();
+  return row.and([
+    row('companyId', '=', companyId),
+    row('stamp', '>', after),
+    row('stamp', '<=', upTo),
+  ]);
+}
+
+const changed = <Table extends 'branches' | 'zones' | 'items' | 'stockLevels'>(table: Table) =>
+  prepared((db, span: Span) => ({
+    compile: () =>
+      sql<
+        Tables[Table]
+      >`select * from ${sql.table(table)} where ${within(span, span.after)} order by stamp`.compile(
+        db,
+      ),
+  }));
+
+export const changedBranches = changed('branches');
+export const changedZones = changed('zones');
+export const changedItems = changed('items');
+export const changedLevels = changed('stockLevels');
+
+const ownOutcomes = (db: Db, span: Span) =>
+  db
+    .selectFrom('outcomes')
+    .where('userId', '=', span.userId)
+    .where(within(span, span.outcomesAfter));
+
+export const newOutcomes = prepared((db, span: Span) =>
+  ownOutcomes(db, span).select('outcome').orderBy('stamp'),
+);
+
+const stampsIn = (db: Db, span: Span) =>
+  (['branches', 'zones', 'items', 'stockLevels'] as const).reduce(
+    (stamps, table) =>
+      stamps.unionAll(db.selectFrom(table).select('stamp').where(within(span, span.after))),
+    ownOutcomes(db, span).select('stamp'),
+  );
+
+/** The stamp of the first record that does not fit on the page. It reads indexes only. */
+export const firstBeyondPage = prepared((db, span: Span) =>
+  stampsIn(db, span).orderBy('stamp').limit(1).offset(PAGE_RECORDS),
+);
+
+export const countRecords = prepared((db, span: Span) =>
+  db
+    .selectFrom(stampsIn(db, span).as('stamps'))
+    .select(row => row.fn.countAll<number>().as('count')),
+);
+
+export const latestActivity = prepared(
+  (db, { companyId, origin }: { companyId: string; origin: number }) =>
+    db
+      .selectFrom('activity')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where('position', '>', origin)
+      .orderBy('position', 'desc')
+      .limit(sql.lit(RECENT_ACTIVITY_ENTRIES)),
+);
+
+export const everyMemberEver = prepared((db, { companyId }: { companyId: string }) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['users.id', 'users.name'])
+    .where('companyId', '=', companyId),
+);

@@ -1,0 +1,27 @@
+import { answers, requests } from '@mbi/domain';
+import * as z from 'zod';
+
+import { companyParams as params } from '../companies/access';
+import type { App, Context } from '../context';
+import { asObjects, asTuples } from './formats';
+import { readPage } from './page';
+
+const packedSnapshot = answers.snapshot
+  .omit({ items: true, stockLevels: true })
+  .extend({ packed: z.unknown().describe('With format=packed: items and stock levels as tuples') });
+
+export async function snapshotRoutes(app: App, context: Context): Promise<void> {
+  const schema = {
+    summary: 'Pull what changed since a cursor, a page at a time',
+    params,
+    // Any unreadable cursor gets a reset. Refusing a long one would strand the device that holds it.
+    querystring: requests.snapshotQuery.extend({ since: z.string().optional() }),
+    response: { 200: z.union([answers.snapshot, packedSnapshot]) },
+  };
+  app.get('/companies/:id/snapshot', { schema }, ({ caller, params: { id }, query }) => {
+    const request = { caller, companyId: id, since: query.since };
+    return query.format === 'packed'
+      ? readPage(context, request, asTuples)
+      : readPage(context, request, asObjects);
+  });
+}

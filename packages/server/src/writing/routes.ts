@@ -1,0 +1,61 @@
+import {
+  answers,
+  MAX_BATCH_OPERATIONS,
+  operationSchema,
+  type Outcome,
+  outcomeSchema,
+} from '@mbi/domain';
+import * as z from 'zod';
+
+import type { App, Context } from '../context';
+import { validatorOf } from '../http/json';
+
+const MAX_BATCH_BYTES = 4 * 1024 * 1024;
+const STATUS_BY_CODE: Partial<Record<string, 400 | 403>> = {
+  malformed: 400,
+  forbidden: 403,
+  not_a_member: 403,
+};
+
+const batchOf = <Member extends z.ZodType>(member: Member) =>
+  z.object({
+    ops: z
+      .array(member, 'Send the operations as a list')
+      .max(MAX_BATCH_OPERATIONS, `A batch can hold at most ${MAX_BATCH_OPERATIONS} operations`),
+  });
+
+// The schemas of operations are here for the OpenAPI document. The queue validates each one alone,
+// since a malformed operation gets an outcome too.
+export async function operationRoutes(app: App, { operations }: Context): Promise<void> {
+  const outcomeOrFailure = z.union([outcomeSchema, answers.failure]);
+  app.post(
+    '/ops',
+    {
+      schema: {
+        summary: 'Apply one operation',
+        body: operationSchema,
+        response: { 200: outcomeSchema, 400: outcomeOrFailure, 403: outcomeSchema },
+      },
+      validatorCompiler: () => validatorOf(z.unknown()),
+    },
+    async ({ caller, body }, reply) => {
+      const [outcome] = (await operations.submit(caller, [body])) as [Outcome];
+      const status = outcome.status === 'rejected' ? STATUS_BY_CODE[outcome.code] : undefined;
+      return reply.code(status ?? 200).send(outcome);
+    },
+  );
+
+  app.post(
+    '/ops/batch',
+    {
+      schema: {
+        summary: 'Apply operations in order',
+        body: batchOf(operationSchema),
+        response: { 200: answers.outcomes },
+      },
+      validatorCompiler: () => validatorOf(batchOf(z.unknown())),
+      bodyLimit: MAX_BATCH_BYTES,
+    },
+    async ({ caller, body }) => ({ outcomes: await operations.submit(caller, body.ops) }),
+  );
+}

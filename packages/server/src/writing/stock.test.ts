@@ -1,0 +1,188 @@
+import { randomUUID } from 'node:crypto';
+
+import { ENGINES, northGoods, openBeside, startTestServer, type TestServer } from '../testing';
+
+describe.each(ENGINES)('stock on %s', engine => {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startTestServer(engine);
+  });
+  const minutesAgo = (minutes: number) => server.now() - minutes * 60_000;
+  const counted = (quantity: number) => ({ count: { quantity } });
+
+  test('a transfer sent twice at once is applied once, with one entry', async () => {
+    const { owner, company, transfer, stock } = await northGoods(server);
+    const op = transfer(20);
+    const answers = await Promise.all([1, 2].map(() => owner.call('POST', '/ops', op)));
+    expect(answers.map(({ status, body }) => [status, body])).toEqual(
+      Array(2).fill([200, { id: op.id, status: 'applied' }]),
+    );
+    expect(await stock()).toEqual([30, 20]);
+    expect((await company.activity('type=transfer')).entries).toHaveLength(1);
+  });
+
+  test('twenty requests at once each take 1 from 10', async () => {
+    const { owner, company, adjust, stock } = await northGoods(server);
+    await company.apply([adjust(-40, 'sold')]);
+    const answers = await Promise.all(
+      Array.from({ length: 20 }, () => owner.call('POST', '/ops', adjust(-1, 'sold'))),
+    );
+    expect(answers.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+      ...Array(10).fill('applied'),
+      ...Array(10).fill('insufficient_stock'),
+    ]);
+    expect(await stock()).toEqual([0, 0]);
+  });
+
+  describe.each(['one batch', 'separate requests'])('counts, in %s', grouping => {
+    // A step is [minutes ago, delta, the counted quantity if it is a count], in order of arrival.
+    test.each([
+      [
+        'two devices both count 48',
+        [
+          [20, -2, 48],
+          [10, -2, 48],
+        ],
+        48,
+      ],
+      [
+        'a count of 48 arrives after a later sale of 5',
+        [
+          [10, -5],
+          [20, -2, 48],
+        ],
+        43,
+      ],
+      [
+        'a count of 40 follows an unheard-of sale of 10',
+        [
+          [20, -10],
+          [10, -10, 40],
+        ],
+        40,
+      ],
+      [
+        'that sale arrives after the count',
+        [
+          [10, -10, 40],
+          [20, -10],
+        ],
+        40,
+      ],
+      [
+        'a tally of 20 is saved after 3 are sold',
+        [
+          [10, -3],
+          [20, -30, 20],
+        ],
+        17,
+      ],
+      [
+        'an earlier count arrives after a later one',
+        [
+          [10, -5, 45],
+          [20, -2, 48],
+        ],
+        45,
+      ],
+    ])('%s', async (_name, steps, expected) => {
+      const { company, adjust, stock } = await northGoods(server);
+      const ops = steps.map(([ago, delta, count]) =>
+        count === undefined
+          ? adjust(delta, 'sold', {}, minutesAgo(ago))
+          : adjust(delta, 'counted', counted(count), minutesAgo(ago)),
+      );
+      for (const group of grouping === 'one batch' ? [ops] : ops.map(op => [op]))
+        await company.apply(group);
+      expect(await stock()).toEqual([expected, 0]);
+    });
+  });
+
+  test('a count that disagrees is rejected with both figures, and can then be kept', async () => {
+    const { owner, company, adjust, stock } = await northGoods(server);
+    await company.apply([adjust(-10, 'sold', {}, minutesAgo(20))]);
+    const [outcome] = await owner.batch([adjust(-12, 'counted', counted(38), minutesAgo(10))]);
+    expect(outcome).toMatchObject({
+      code: 'count_conflict',
+      book: 40,
+      reason: expect.stringMatching(/38.*40/),
+    });
+    await company.apply([adjust(-2, 'counted', counted(38), minutesAgo(10))]);
+    expect(await stock()).toEqual([38, 0]);
+  });
+
+  test('an undo works once, also in a later request', async () => {
+    const { owner, company, transfer, zoneA, zoneB, stock } = await northGoods(server);
+    const first = transfer(20);
+    await company.apply([transfer(25), first]);
+    const undo = () => transfer(20, { fromZoneId: zoneB, toZoneId: zoneA, undoes: first.id });
+    await company.apply([undo()]);
+    expect(await owner.batch([undo()])).toMatchObject([{ code: 'cannot_undo' }]);
+    expect(await stock()).toEqual([25, 25]);
+  });
+
+  test('an applied transfer is still applied when resent after a removal or a deletion', async () => {
+    const { owner, company, transfer } = await northGoods(server);
+    const staff = await company.addMember('staff');
+    const op = transfer(20);
+    await company.apply([op], staff);
+    await owner.call('DELETE', staff.memberPath);
+    expect(await staff.batch([op, transfer(1)])).toMatchObject([
+      { status: 'applied' },
+      { code: 'not_a_member' },
+    ]);
+    await owner.call('DELETE', company.path);
+    expect(await staff.call('POST', '/ops', op)).toMatchObject({
+      status: 200,
+      body: { status: 'applied' },
+    });
+    expect(await owner.batch([transfer(1)])).toMatchObject([{ code: 'not_a_member' }]);
+  });
+
+  test('a refused creation takes its stock with it, but not an unrelated change', async () => {
+    const { owner, company, adjust } = await northGoods(server);
+    const id = randomUUID();
+    const outcomes = await owner.batch([
+      company.op('item.create', { id, name: 'Twin', barcode: '4006381333931' }),
+      adjust(5, 'received', { itemId: id }),
+      adjust(5, 'received'),
+    ]);
+    expect(outcomes).toMatchObject([
+      { reason: 'Used by Bolt M6' },
+      { code: 'not_found' },
+      { status: 'applied', delta: 5 },
+    ]);
+  });
+
+  test('two items swap barcodes and SKUs in one batch', async () => {
+    const { company, bolt } = await northGoods(server);
+    const nut = await company.create('item', { name: 'Nut', barcode: '050000463916', sku: 'N' });
+    const edit = (id: string, changes: object) =>
+      company.op('item.update', { id, changes, updatedAt: new Date().toISOString() });
+    await company.apply([
+      edit(bolt, { barcode: null }),
+      edit(nut, { barcode: '4006381333931', sku: null }),
+      edit(bolt, { barcode: '0050000463916', sku: 'n' }),
+    ]);
+    expect((await company.page()).items).toMatchObject([
+      { barcode: '0050000463916', sku: 'n' },
+      { barcode: '4006381333931' },
+    ]);
+  });
+
+  test('the database itself refuses what the rules never write', async () => {
+    const { company, bolt } = await northGoods(server);
+    await company.create('item', { name: 'Nut', barcode: '050000463916' });
+    const db = await openBeside(server.storage);
+    await expect(
+      db.updateTable('stockLevels').set({ quantity: -1 }).where('itemId', '=', bolt).execute(),
+    ).rejects.toThrow(/check constraint/i);
+    await expect(
+      db.updateTable('items').set({ barcodeKey: '0050000463916' }).where('id', '=', bolt).execute(),
+    ).rejects.toThrow(/unique constraint/i);
+    await expect(db.updateTable('activity').set({ at: 0 }).execute()).rejects.toThrow(
+      'append-only',
+    );
+    await expect(db.deleteFrom('activity').execute()).rejects.toThrow('append-only');
+  });
+});
