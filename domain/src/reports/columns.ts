@@ -31,6 +31,8 @@ export const MOVEMENT_REASON_LABELS = {
   transfer: 'Transfer',
 };
 
+export const SHORTAGE_LABELS = { out: 'Out of stock', low: 'Low' };
+
 /** Every column of every report. The label heads it on screen and in an export. */
 export const COLUMNS = {
   name: column('Name', 'text'),

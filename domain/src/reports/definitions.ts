@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import { fields } from '../fields';
 import { ADJUST_REASONS } from '../reasons';
-import type { Permission } from '../roles';
+import { companySchema } from '../records';
+import { type Permission, ROLES } from '../roles';
 import { type ColumnKey, type ReportRow, rowSchemaOf } from './columns';
 
 export const MAX_REPORT_PAGE = 1000;
@@ -177,11 +178,15 @@ export function reportPageSchema(name: ReportName): z.ZodType<ReportPage> {
 }
 
 const named = z.object({ id: z.string(), name: z.string() });
+const place = named.extend({ archived: z.boolean() });
 
 /** What the reports can be filtered by. */
 export const reportChoicesSchema = z.object({
+  company: companySchema,
+  role: z.enum(ROLES),
   today: z.string().describe('In the company’s time zone'),
-  branches: z.array(named),
+  branches: z.array(place),
+  zones: z.array(place.extend({ branchId: z.string() })).describe('Named with aisle and shelf'),
   people: z.array(named),
 });
 export type ReportChoices = z.infer<typeof reportChoicesSchema>;

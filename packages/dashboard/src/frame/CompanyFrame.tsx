@@ -1,0 +1,55 @@
+import { can, explainForbidden } from '@mbi/domain';
+import type { ReportChoices } from '@mbi/domain/src/reports';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Link, Navigate, useParams } from 'react-router';
+
+import { call } from '../api/client';
+import { CompanyContext, useCompany } from '../company/useCompany';
+import { Empty, Loaded } from '../components/States';
+import { PAGE_GROUPS } from '../pages';
+import { Lobby } from './Lobby';
+import { Page } from './Page';
+import { Sidebar } from './Sidebar';
+
+function CurrentPage(): ReactElement {
+  const { company, role } = useCompany();
+  const path = useParams()['*'];
+  const page = Object.values(PAGE_GROUPS)
+    .flat()
+    .find(candidate => candidate.path === path);
+  if (!page) return <Navigate to={`/${company.id}/stock`} replace />;
+  if (!page.permission || can(role, page.permission)) return <page.Component />;
+  return (
+    <Page title={page.title}>
+      <Empty title="Not for your role">{explainForbidden(role, page.permission)}</Empty>
+    </Page>
+  );
+}
+
+export function CompanyFrame(): ReactElement {
+  const { companyId = '' } = useParams();
+  const query = useQuery({
+    queryKey: [companyId, 'choices'],
+    queryFn: () =>
+      call<ReportChoices>('GET', `/companies/${encodeURIComponent(companyId)}/reports`),
+  });
+  if (!query.data) {
+    return (
+      <Lobby title="Dashboard">
+        <Loaded query={query}>{() => null}</Loaded>
+        <Link to="/">Choose another company</Link>
+      </Lobby>
+    );
+  }
+  return (
+    <CompanyContext value={query.data}>
+      <div className="frame">
+        <Sidebar />
+        <main className="page" key={companyId}>
+          <CurrentPage />
+        </main>
+      </div>
+    </CompanyContext>
+  );
+}

@@ -1,0 +1,50 @@
+import { can } from '@mbi/domain';
+import type { ReportRow } from '@mbi/domain/src/reports';
+import { type ReactElement, useState } from 'react';
+
+import { useCompany } from '../company/useCompany';
+import { Button } from '../components/Button';
+import { Report } from './Report';
+import type { ReportColumn } from './tableColumns';
+import { TransferDialog } from './TransferDialog';
+
+function reviewColumn(review: (row: ReportRow) => void): ReportColumn {
+  return {
+    id: 'action',
+    header: 'Confirm',
+    numeric: true,
+    cell: row => (
+      <Button aria-label={`Review ${row.name} to ${row.to}`} onClick={() => review(row)}>
+        Review
+      </Button>
+    ),
+  };
+}
+
+export function SuggestionsPage(): ReactElement {
+  const { role } = useCompany();
+  const [reviewed, setReviewed] = useState<ReportRow | null>(null);
+  const [done, setDone] = useState('');
+  return (
+    <Report
+      name="suggestions"
+      lead="A low branch is filled to its target, the reorder point plus one lead time of demand, from what another holds above its own."
+      empty={{
+        title: 'No transfers to suggest',
+        advice: 'They appear when one branch is low on an item that another can spare.',
+      }}
+      adaptColumns={columns =>
+        can(role, 'moveStock') ? [...columns, reviewColumn(setReviewed)] : columns
+      }
+    >
+      {done && (
+        <p role="status" className="card padded">
+          {done}
+        </p>
+      )}
+      {reviewed && (
+        <TransferDialog suggestion={reviewed} onDone={setDone} onClose={() => setReviewed(null)} />
+      )}
+    </Report>
+  );
+}

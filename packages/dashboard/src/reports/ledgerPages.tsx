@@ -1,0 +1,98 @@
+import { formatDelta } from '@mbi/domain';
+import type { ReportPage } from '@mbi/domain/src/reports';
+import { lazy, type ReactElement, Suspense } from 'react';
+
+import { Headline } from './Headline';
+import { Report } from './Report';
+import { formatCell } from './tableColumns';
+
+const MovementsChart = lazy(() => import('./MovementsChart'));
+
+const LONGER_PERIOD = 'Choose a longer period, or fewer filters.';
+
+const stockSummary = ({ totals }: ReportPage): ReactElement => (
+  <Headline figures={{ 'Units in stock': formatCell(totals, 'quantity') }} />
+);
+
+export function StockPage(): ReactElement {
+  return (
+    <Report
+      name="stock"
+      lead="What is where, now or at the end of any day."
+      empty={{ title: 'No stock', advice: 'Receive stock in the app, or import a file.' }}
+      summary={stockSummary}
+    />
+  );
+}
+
+const movementsSummary = ({ totals, series }: ReportPage): ReactElement => (
+  <>
+    <Headline
+      figures={{
+        'Units in': formatCell(totals, 'unitsIn'),
+        'Units out': formatCell(totals, 'unitsOut'),
+        Net: formatCell(totals, 'net'),
+      }}
+    />
+    <Suspense fallback={<div className="card chart" />}>
+      {series && <MovementsChart {...series} />}
+    </Suspense>
+  </>
+);
+
+export function MovementsPage(): ReactElement {
+  return (
+    <Report
+      name="movements"
+      lead="What came into a zone or left it, on the day when it was recorded on the device."
+      empty={{ title: 'No movements in this period', advice: LONGER_PERIOD }}
+      summary={movementsSummary}
+    />
+  );
+}
+
+const balancesSummary = ({ totals }: ReportPage): ReactElement => (
+  <Headline
+    figures={{
+      Opening: formatCell(totals, 'opening'),
+      Movements: formatDelta((totals.closing ?? 0) - (totals.opening ?? 0)),
+      Closing: formatCell(totals, 'closing'),
+    }}
+  />
+);
+
+export function BalancesPage(): ReactElement {
+  return (
+    <Report
+      name="balances"
+      lead="The stock at the start of a period, plus its movements, is the stock at its end."
+      empty={{ title: 'No stock in this period', advice: LONGER_PERIOD }}
+      summary={balancesSummary}
+    />
+  );
+}
+
+const transfersSummary = ({ totals }: ReportPage): ReactElement => (
+  <Headline figures={{ 'Units moved': formatCell(totals, 'quantity') }} />
+);
+
+export function TransfersPage(): ReactElement {
+  return (
+    <Report
+      name="transfers"
+      lead="Stock that went from one branch to another. An undo is taken off its route."
+      empty={{ title: 'No transfers between branches in this period', advice: LONGER_PERIOD }}
+      summary={transfersSummary}
+    />
+  );
+}
+
+export function RejectionsPage(): ReactElement {
+  return (
+    <Report
+      name="rejections"
+      lead="Changes that the server refused, and why. None of them changed the stock."
+      empty={{ title: 'Nothing was rejected in this period', advice: LONGER_PERIOD }}
+    />
+  );
+}

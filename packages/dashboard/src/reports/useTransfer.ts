@@ -1,0 +1,28 @@
+import type { OperationOf, Outcome } from '@mbi/domain';
+import type { ReportRow } from '@mbi/domain/src/reports';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+
+import { call } from '../api/client';
+import { useCompany, useRefreshCompany } from '../company/useCompany';
+
+/** Sends one transfer. Its id is fixed, so however often it is sent, it is applied once. */
+export function useTransfer(suggestion: ReportRow): UseMutationResult<Outcome, Error, number> {
+  const { company } = useCompany();
+  const refresh = useRefreshCompany();
+  const [id] = useState(() => uuid());
+  const { itemId = '', fromZoneId = '', toZoneId = '' } = suggestion;
+  return useMutation({
+    mutationFn: (quantity: number) =>
+      call<Outcome>('POST', '/ops', {
+        id,
+        companyId: company.id,
+        kind: 'stock.transfer',
+        payload: { itemId, fromZoneId, toZoneId, quantity, note: 'Suggested transfer' },
+        clientCreatedAt: new Date().toISOString(),
+      } satisfies OperationOf<'stock.transfer'>),
+    // Also after a lost answer: if it was applied, its suggestion must not stay on offer.
+    onSettled: () => refresh(),
+  });
+}
