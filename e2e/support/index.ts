@@ -3,5 +3,5 @@ export { chromiumOptions } from './chromium';
 export { SCREENS, TestDevice } from './device';
 export { test } from './fixtures';
 export { BOLT_BARCODE, type NorthGoods, OWNER } from './northGoods';
-export { Server } from './server';
+export { DIST, Server } from './server';
 export { expect } from '@playwright/test';

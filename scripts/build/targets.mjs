@@ -47,7 +47,7 @@ async function bundleWithVite(workspace, folder) {
 /** @type {Record<string, { inputs: string[], output: string, build: () => Promise<void> }>} */
 export const TARGETS = {
   server: {
-    inputs: [...SHARED_INPUTS, 'packages/server/src'],
+    inputs: [...SHARED_INPUTS, 'packages/server'],
     output: 'server.js',
     build: bundleServer,
   },

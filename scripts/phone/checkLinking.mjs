@@ -22,7 +22,7 @@ const config = JSON.parse(execSync('npx react-native config', { cwd, encoding: '
 const lockfile = JSON.parse(readFileSync(path.join(ROOT, 'package-lock.json'), 'utf8'));
 // The lockfile also lists what came in as another package's peer, which autolinking overlooks.
 const folders = Object.entries(lockfile.packages)
-  .filter(([folder, { dev }]) => folder.includes('node_modules/') && !dev)
+  .filter(([folder, { dev, link }]) => folder.includes('node_modules/') && !dev && !link)
   .map(([folder]) => folder)
   .filter(folder => folder !== 'node_modules/react-native' && existsSync(path.join(ROOT, folder)));
 
