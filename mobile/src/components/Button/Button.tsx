@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  share: { flexGrow: 1, minWidth: 128, maxWidth: '100%' },
+  share: { flexGrow: 1, minWidth: 112, maxWidth: '100%' },
 });
