@@ -1,0 +1,63 @@
+import type { CompanyApi } from '../api/companyApi';
+import { type ActionSources, CompanyActions } from '../company/companyActions';
+import { COMPANY_SHAPE } from '../company/companyState';
+import { Replica, type ReplicaSettings } from '../company/replica';
+import type { KeyValueStorage } from '../ports';
+import { DurableStore } from '../storage/durableStore';
+
+export interface OpenCompany {
+  replica: Replica;
+  actions: CompanyActions;
+}
+
+export interface ShelfSettings
+  extends Pick<ReplicaSettings, 'clock' | 'userId' | 'onChange' | 'onRoundEnd'>, ActionSources {
+  storageOf(companyId: string): KeyValueStorage;
+  apiOf(companyId: string): CompanyApi;
+}
+
+/** One user's companies in memory and in storage. Callers take turns: it is not re-entrant. */
+export class ReplicaShelf {
+  readonly open = new Map<string, OpenCompany>();
+
+  constructor(private readonly settings: ShelfSettings) {}
+
+  get replicas(): Replica[] {
+    return Array.from(this.open.values(), ({ replica }) => replica);
+  }
+
+  async load(summary: ReplicaSettings['summary']): Promise<void> {
+    if (this.open.has(summary.id)) return;
+    const { settings } = this;
+    const store = await DurableStore.open(settings.storageOf(summary.id), COMPANY_SHAPE);
+    const api = settings.apiOf(summary.id);
+    const replica = new Replica({ ...settings, summary, store, api });
+    this.open.set(summary.id, { replica, actions: new CompanyActions(replica, api, settings) });
+  }
+
+  async unload(companyId: string): Promise<void> {
+    const company = this.open.get(companyId);
+    this.open.delete(companyId);
+    await company?.replica.close();
+  }
+
+  /** Whether a queue is stored, found without loading the company's records. */
+  async hasQueue(companyId: string): Promise<boolean> {
+    const { queue } = await this.settings.storageOf(companyId).getMany(['queue']);
+    return (JSON.parse(queue ?? '[]') as string[]).length > 0;
+  }
+
+  /** Erases a company unless it has a queue or a tally, or cannot be read. True if it was erased. */
+  async eraseUnlessBusy(companyId: string): Promise<boolean> {
+    await this.unload(companyId);
+    const storage = this.settings.storageOf(companyId);
+    try {
+      const { tally } = await storage.getMany(['tally']);
+      if (JSON.parse(tally ?? 'null') || (await this.hasQueue(companyId))) return false;
+      await storage.clear();
+      return true;
+    } catch {
+      return false;
+    }
+  }
+}

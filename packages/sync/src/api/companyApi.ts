@@ -1,0 +1,86 @@
+import {
+  type ActivityFilter,
+  type ActivityPage,
+  answers,
+  type Membership,
+  type Operation,
+  type Outcome,
+  type PackedSnapshot,
+  type Role,
+} from '@mbi/domain';
+import * as z from 'zod';
+
+import type { Patience } from './http';
+import type { SignedSession } from './session';
+
+// Enough to tell this server's page from a stranger's answer; a page is too large to check whole.
+const pageEnvelope = z.object({
+  cursor: z.string(),
+  more: z.boolean(),
+  packed: z.object({ items: z.custom(Array.isArray), levels: z.custom(Array.isArray) }),
+});
+const pageAnswer = z.custom<PackedSnapshot>(page => pageEnvelope.safeParse(page).success);
+
+/** The server's calls about one company. Each needs a connection, and throws an ApiError. */
+export class CompanyApi {
+  private readonly path: string;
+
+  constructor(
+    private readonly session: SignedSession,
+    companyId: string,
+  ) {
+    this.path = `/companies/${companyId}`;
+  }
+
+  async push(ops: readonly Operation[], patience: Patience): Promise<Outcome[]> {
+    const answer = answers.outcomes.refine(({ outcomes }) =>
+      ops.every((operation, index) => operation.id === outcomes[index]?.id),
+    );
+    const call = { method: 'POST', path: '/ops/batch', body: { ops }, answer } as const;
+    return (await this.session.call({ ...call, ...patience })).outcomes;
+  }
+
+  pull(since: string | null, patience: Patience): Promise<PackedSnapshot> {
+    const query = { since: since ?? undefined, format: 'packed' };
+    const path = `${this.path}/snapshot`;
+    return this.session.call({ method: 'GET', path, query, answer: pageAnswer, ...patience });
+  }
+
+  activity(query: ActivityFilter & { before?: string; limit?: number }): Promise<ActivityPage> {
+    const path = `${this.path}/activity`;
+    return this.session.call({ method: 'GET', path, query, answer: answers.activity });
+  }
+
+  async members(): Promise<Membership[]> {
+    const path = `${this.path}/members`;
+    return (await this.session.call({ method: 'GET', path, answer: answers.members })).members;
+  }
+
+  async invite(body: { email: string; role: Role }): Promise<void> {
+    const path = `${this.path}/members`;
+    await this.session.call({ method: 'POST', path, body, answer: answers.member });
+  }
+
+  async changeRole(memberId: string, role: Role): Promise<void> {
+    const path = `${this.path}/members/${memberId}`;
+    await this.session.call({ method: 'PATCH', path, body: { role }, answer: answers.member });
+  }
+
+  removeMember(memberId: string): Promise<void> {
+    return this.session.call({ method: 'DELETE', path: `${this.path}/members/${memberId}` });
+  }
+
+  async join(): Promise<void> {
+    const answer = z.object({});
+    await this.session.call({ method: 'POST', path: `${this.path}/join`, body: {}, answer });
+  }
+
+  async rename(name: string): Promise<void> {
+    const { path } = this;
+    await this.session.call({ method: 'PATCH', path, body: { name }, answer: answers.company });
+  }
+
+  delete(): Promise<void> {
+    return this.session.call({ method: 'DELETE', path: this.path });
+  }
+}

@@ -1,0 +1,43 @@
+import { io } from 'socket.io-client';
+
+import type { NoticeLine, NoticeListener } from '../ports';
+
+export function openSocketLine(serverUrl: string, listener: NoticeListener): NoticeLine {
+  const [, origin = serverUrl, prefix = ''] = /^(\w+:\/\/[^/]+)(.*)$/.exec(serverUrl) ?? [];
+  const socket = io(origin, {
+    path: `${prefix}/socket.io`,
+    auth: send => send({ token: listener.token() }),
+    transports: ['websocket', 'polling'],
+    tryAllTransports: true,
+    autoConnect: false,
+    forceNew: true,
+  });
+  let wanted: string | undefined;
+  let joined: string | undefined;
+
+  function join(): void {
+    if (!socket.connected || joined === wanted) return;
+    joined = wanted;
+    socket.emit('join', { companyId: wanted }, ({ ok }: { ok: boolean }) => {
+      if (ok) listener.onLineChange(true);
+      else joined = undefined;
+    });
+  }
+
+  socket.on('connect', join);
+  socket.on('change', listener.onChange);
+  socket.on('disconnect', reason => {
+    joined = undefined;
+    if (reason !== 'io client disconnect') listener.onLineChange(false);
+  });
+
+  return {
+    follow(companyId) {
+      wanted = companyId;
+      // Socket.IO gives up for good once the server has refused it, as with an expired token.
+      if (!socket.active) socket.connect();
+      join();
+    },
+    close: () => void socket.disconnect(),
+  };
+}

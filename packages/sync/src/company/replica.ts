@@ -1,0 +1,81 @@
+import type { Actor, CompanySummary } from '@mbi/domain';
+
+import type { CompanyApi } from '../api/companyApi';
+import { Pusher } from '../loop/pusher';
+import { SyncLoop } from '../loop/syncLoop';
+import { syncRound } from '../loop/syncRound';
+import type { Cancel, Clock } from '../ports';
+import type { DurableStore } from '../storage/durableStore';
+import { CompanyView } from '../view/companyView';
+import { ItemSearch } from '../view/itemSearch';
+import { Replay } from '../view/replay';
+import type { CompanyState } from './companyState';
+import { listsOf } from './queue';
+
+// Lets the first screen paint before the indexes are built.
+const WARM_UP_DELAY_MS = 50;
+
+export interface ReplicaSettings {
+  /** The name and role to show until the first pull brings them. */
+  summary: Pick<CompanySummary, 'id' | 'name' | 'role'>;
+  store: DurableStore<CompanyState>;
+  api: CompanyApi;
+  clock: Clock;
+  userId(): string;
+  onChange(): void;
+  onRoundEnd(): void;
+}
+
+/** One company on this device: its store, the view of it, and the loop that keeps it in step. */
+export class Replica {
+  readonly store: DurableStore<CompanyState>;
+  readonly loop: SyncLoop;
+  readonly replay: Replay;
+  view: CompanyView;
+
+  private readonly search: ItemSearch;
+  private cancelWarmUp: Cancel | undefined;
+  private warmedItems: CompanyState['items'] | undefined;
+
+  constructor(private readonly settings: ReplicaSettings) {
+    const { store, api, clock, summary } = settings;
+    const parts = { store, api, pusher: new Pusher(store, api) };
+    this.store = store;
+    this.loop = new SyncLoop(clock, syncRound.bind(null, parts), settings.onRoundEnd);
+    this.replay = new Replay(summary.id);
+    this.search = new ItemSearch(this.replay);
+    this.view = this.currentView();
+    store.onCommit = () => {
+      this.view = this.currentView();
+      settings.onChange();
+    };
+  }
+
+  get actor(): Actor {
+    const role = this.store.state.role ?? this.settings.summary.role;
+    return { userId: this.settings.userId(), role };
+  }
+
+  async close(): Promise<void> {
+    await this.loop.stop();
+    await this.store.close();
+    this.cancelWarmUp?.();
+  }
+
+  private currentView(): CompanyView {
+    const { state } = this.store;
+    const { actor } = this;
+    const { id: companyId, name } = state.company ?? this.settings.summary;
+    this.replay.update(state, listsOf(state.queue), actor);
+    if (state.items !== this.warmedItems) this.warmUpAfter(WARM_UP_DELAY_MS);
+    return new CompanyView({ companyId, name, role: actor.role }, state, this.replay, this.search);
+  }
+
+  private warmUpAfter(delayMs: number): void {
+    this.cancelWarmUp ??= this.settings.clock.after(delayMs, () => {
+      this.cancelWarmUp = undefined;
+      if (this.replay.confirmed.warmUp()) this.warmUpAfter(0);
+      else this.warmedItems = this.store.state.items;
+    });
+  }
+}

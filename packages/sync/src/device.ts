@@ -1,0 +1,199 @@
+import { answers, type Session } from '@mbi/domain';
+import * as z from 'zod';
+
+import {
+  ACCOUNT_SHAPE,
+  type AccountState,
+  afterSignOut,
+  type Profile,
+  withProfile,
+} from './account/accountState';
+import { Workspace, type WorkspaceSettings } from './account/workspace';
+import { ApiError, type HttpSettings, request } from './api/http';
+import { openSocketLine } from './api/noticeLine';
+import { serverAddressField } from './api/serverAddress';
+import { SignedSession } from './api/session';
+import { correctedOffsetMs, systemClock } from './clock';
+import type { CompanyActions } from './company/companyActions';
+import { createDeviceStore, published, stateOf } from './deviceState';
+import type { Ports } from './ports';
+import { DurableStore } from './storage/durableStore';
+import { Serial } from './storage/serial';
+
+const STORED_OFFSET_TOLERANCE_MS = 1_000;
+const startAnswer = z.union([answers.session, answers.challenge]);
+
+/** A sign-in that is waiting for its code. */
+export interface Challenge {
+  challengeId: string;
+  serverUrl: string;
+}
+
+/** One installation of the app: who is signed in, and the store that the screens read. */
+export class Device {
+  readonly store = createDeviceStore();
+
+  private readonly ports: WorkspaceSettings['ports'];
+  private readonly turns = new Serial();
+  private account: DurableStore<AccountState> | null = null;
+  private signedIn: Workspace | null = null;
+  private clockOffsetMs = 0;
+
+  constructor(ports: Ports) {
+    this.ports = { clock: systemClock, openNoticeLine: openSocketLine, ...ports };
+  }
+
+  /** The signed-in user's companies and profile. */
+  get workspace(): Workspace {
+    if (!this.signedIn) throw new Error('Nobody is signed in');
+    return this.signedIn;
+  }
+
+  /** The open company's actions. */
+  get company(): CompanyActions {
+    const actions = this.workspace.current?.actions;
+    if (!actions) throw new Error('No company is open');
+    return actions;
+  }
+
+  readonly newId = (): string => this.ports.newId();
+
+  /** Resolves when what is stored is on show. It does not wait for the network. */
+  start(): Promise<void> {
+    return this.turns.run(async () => {
+      if (this.account) return;
+      try {
+        const account = await DurableStore.open(this.ports.openStorage('account'), ACCOUNT_SHAPE);
+        this.account = account;
+        this.clockOffsetMs = account.state.clockOffsetMs;
+        const { profiles, signedInProfileId } = account.state;
+        const profile = profiles.find(({ id }) => id === signedInProfileId);
+        if (profile) await this.enter(account, profile);
+        account.onCommit = () => this.publish();
+        this.publish();
+      } catch (error) {
+        await this.shutDown();
+        const storageProblem = (error as Error).message;
+        this.store.dispatch(published({ phase: 'unreadable', storageProblem }));
+      }
+    });
+  }
+
+  /** Resolves when nothing more will be written. */
+  stop(): Promise<void> {
+    return this.turns.run(async () => {
+      this.store.dispatch(published({}));
+      await this.shutDown();
+    });
+  }
+
+  /** Returns the challenge to answer with `verifyCode`, or null if the server needs no code. */
+  async signIn(email: string, serverAddress?: string): Promise<Challenge | null> {
+    const known = this.ports.defaultServerUrl ?? this.account?.state.lastServerUrl;
+    const { data: serverUrl, error } = serverAddressField.safeParse(serverAddress ?? known);
+    if (error) throw new ApiError('refused', error.issues[0]?.message ?? '', 'server_address');
+    const call = { method: 'POST', path: '/auth/start', answer: startAnswer } as const;
+    const answer = await request(this.http(serverUrl), { ...call, body: { email } });
+    if ('challengeId' in answer) return { ...answer, serverUrl };
+    await this.turns.run(() => this.adoptSession(serverUrl, answer));
+    return null;
+  }
+
+  async verifyCode({ challengeId, serverUrl }: Challenge, code: string): Promise<void> {
+    const call = { method: 'POST', path: '/auth/verify', answer: answers.session } as const;
+    const session = await request(this.http(serverUrl), { ...call, body: { challengeId, code } });
+    await this.turns.run(() => this.adoptSession(serverUrl, session));
+  }
+
+  /** Syncs first. What is still unsent stays on the device for this user's next sign-in. */
+  signOut(): Promise<void> {
+    return this.turns.run(async () => {
+      await this.signedIn?.syncNow();
+      await this.leave();
+    });
+  }
+
+  private async adoptSession(serverUrl: string, session: Session): Promise<void> {
+    const { account } = this;
+    const { user } = session;
+    if (!account) throw new Error('The device has not started');
+    const isSamePerson = (profile: Profile): boolean =>
+      profile.serverUrl === serverUrl && profile.user.email === user.email;
+    if (this.signedIn && !isSamePerson(this.signedIn.profile)) await this.leave();
+
+    const blank = { companies: [], storedCompanyIds: [], openCompanyId: null, unsentCount: 0 };
+    const known = account.state.profiles.find(isSamePerson) ?? { id: this.newId(), ...blank };
+    const profile = { ...known, serverUrl, user };
+    await account.commit(state => ({
+      ...withProfile(state, profile),
+      signedInProfileId: profile.id,
+      lastServerUrl: serverUrl,
+    }));
+    if (this.signedIn) {
+      await this.signedIn.session.adopt(session);
+      this.signedIn.syncNow();
+    } else await this.enter(account, profile, session);
+    // The picker asks again, and shows the failure.
+    await this.workspace.refreshCompanies().catch(() => {});
+    this.publish();
+  }
+
+  private async enter(
+    account: DurableStore<AccountState>,
+    profile: Profile,
+    fresh?: Session,
+  ): Promise<void> {
+    const { ports, newId } = this;
+    const session = new SignedSession(this.http(profile.serverUrl), ports.secrets, profile.id);
+    await (fresh ? session.adopt(fresh) : session.load());
+    const onChange = (): void => {
+      if (this.signedIn === workspace) this.publish();
+    };
+    const nowMs = (): number => ports.clock.now() + this.clockOffsetMs;
+    const workspace = new Workspace({ ports, account, session, profile, newId, nowMs, onChange });
+    session.onChange = onChange;
+    await workspace.resume().catch(async (error: unknown) => {
+      await workspace.close();
+      throw error;
+    });
+    this.signedIn = workspace;
+  }
+
+  private async leave(): Promise<void> {
+    const workspace = this.signedIn;
+    if (!workspace) return;
+    this.signedIn = null;
+    this.publish();
+    const [profile] = await Promise.all([workspace.leave(), workspace.session.end()]);
+    await this.account?.commit(state => afterSignOut(state, profile));
+  }
+
+  private async shutDown(): Promise<void> {
+    const { signedIn, account } = this;
+    this.signedIn = null;
+    this.account = null;
+    await signedIn?.close();
+    await account?.close();
+  }
+
+  private http(serverUrl: string): HttpSettings {
+    return {
+      serverUrl,
+      clock: this.ports.clock,
+      adapter: this.ports.httpAdapter,
+      onServerTime: reading => {
+        const clockOffsetMs = (this.clockOffsetMs = correctedOffsetMs(this.clockOffsetMs, reading));
+        const driftMs = Math.abs(clockOffsetMs - (this.account?.state.clockOffsetMs ?? 0));
+        if (driftMs <= STORED_OFFSET_TOLERANCE_MS) return;
+        // The next answer stores it if this write fails.
+        this.account?.commit(state => ({ ...state, clockOffsetMs })).catch(() => {});
+      },
+    };
+  }
+
+  private publish(): void {
+    if (this.account) this.store.dispatch(published(stateOf(this.account.state, this.signedIn)));
+  }
+}
+
+export const createDevice = (ports: Ports): Device => new Device(ports);

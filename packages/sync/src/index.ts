@@ -1,0 +1,15 @@
+export type { KnownCompany } from './account/accountState';
+export { ApiError } from './api/http';
+export { serverAddressField } from './api/serverAddress';
+export { type Badge, badgeOf } from './badge';
+export type { Change, Correction, MovementEntry } from './company/changes';
+export type { SaveResult } from './company/companyActions';
+export type { PendingOp, RejectedGroup } from './company/queue';
+export * from './company/tally';
+export { type Challenge, createDevice, type Device } from './device';
+export type { DeviceState } from './deviceState';
+export type * from './ports';
+export { StorageError } from './storage/durableStore';
+export type { CompanyView, ShownEntry } from './view/companyView';
+export type { ItemScope } from './view/itemSearch';
+export { usualZoneId } from './view/usualZone';

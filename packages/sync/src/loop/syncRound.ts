@@ -1,0 +1,88 @@
+import { MAX_BATCH_OPERATIONS, type Operation, type PackedSnapshot } from '@mbi/domain';
+
+import type { CompanyApi } from '../api/companyApi';
+import { ApiError, type Patience } from '../api/http';
+import type { CompanyState } from '../company/companyState';
+import {
+  afterRemoval,
+  isFullPull,
+  nextCursor,
+  withFinishedPull,
+  withStagedPage,
+} from '../company/pullSteps';
+import { listsOf } from '../company/queue';
+import type { DurableStore } from '../storage/durableStore';
+import { allOf } from '../storage/shards';
+import type { Pusher } from './pusher';
+
+// Only a pull takes operations off the queue, so a long queue pauses for one now and then.
+const OPERATIONS_BETWEEN_PULLS = 4 * MAX_BATCH_OPERATIONS;
+
+/** Which operations the pages pulled so far are known to contain. */
+class Coverage {
+  readonly coveredIds = new Set<string>();
+  /** Answered "applied" since the last page that had no more after it. */
+  readonly appliedIds = new Set<string>();
+  private readonly unlistedIds = new Set<string>();
+
+  takeIn({ reset, outcomes, more }: PackedSnapshot): void {
+    if (reset) [this.coveredIds, this.appliedIds, this.unlistedIds].forEach(ids => ids.clear());
+    for (const { id } of outcomes) if (id) this.coveredIds.add(id);
+    if (more) return;
+    // Applied but not listed: either it is older than the cursor, or a restore has lost it.
+    // Sending it again settles which, since a lost one is then applied anew and listed.
+    for (const id of this.appliedIds) {
+      (this.unlistedIds.has(id) ? this.coveredIds : this.unlistedIds).add(id);
+    }
+    this.appliedIds.clear();
+  }
+
+  needsSending({ id }: Operation): boolean {
+    return !this.coveredIds.has(id) && !this.appliedIds.has(id);
+  }
+}
+
+export interface RoundParts {
+  store: DurableStore<CompanyState>;
+  api: CompanyApi;
+  pusher: Pusher;
+}
+
+function nullIfRemoved(error: unknown): null {
+  if (error instanceof ApiError && error.code === 'not_a_member') return null;
+  throw error;
+}
+
+/** Pushes and pulls until the queue has no waiting change and the records are the server's. */
+export async function syncRound(
+  { store, api, pusher }: RoundParts,
+  patience: Patience,
+  onPage: () => void,
+): Promise<void> {
+  const coverage = new Coverage();
+  const unsent = (): Operation[] =>
+    listsOf(store.state.queue)
+      .waiting.map(pending => pending.operation)
+      .filter(operation => coverage.needsSending(operation));
+  for (const page of allOf(store.state.staged)) coverage.takeIn(page);
+
+  do {
+    const appliedIds = await pusher.push(unsent().slice(0, OPERATIONS_BETWEEN_PULLS), patience);
+    for (const id of appliedIds) coverage.appliedIds.add(id);
+
+    const page = await api.pull(nextCursor(store.state), patience).catch(nullIfRemoved);
+    onPage();
+    if (!page) {
+      const applied = new Set([...coverage.appliedIds, ...coverage.coveredIds]);
+      await store.commit(state => afterRemoval(state, applied));
+      continue;
+    }
+    coverage.takeIn(page);
+    // A full pull may already hold operations that it does not list. Showing it before they are
+    // accounted for would count them twice.
+    const mustWait = page.more || (isFullPull(store.state, page) && unsent().length > 0);
+    await store.commit(state =>
+      mustWait ? withStagedPage(state, page) : withFinishedPull(state, page, coverage.coveredIds),
+    );
+  } while (store.state.staged[0] || listsOf(store.state.queue).waiting.length > 0);
+}

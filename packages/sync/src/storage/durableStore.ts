@@ -1,0 +1,114 @@
+import { configureStore, createAction, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  type PersistConfig,
+  type Persistor,
+  persistReducer,
+  type PersistState,
+  persistStore,
+} from 'redux-persist';
+
+import type { KeyValueStorage } from '../ports';
+import { Serial } from './serial';
+import { ShardEngine } from './shardEngine';
+
+/** Raise it with any change to what is stored, and migrate the older form in `open`. */
+export const STORAGE_FORMAT = 1;
+
+export class StorageError extends Error {}
+
+export interface StoredShape<State> {
+  initial: State;
+  shardedFields: readonly (keyof State & string)[];
+}
+
+const replaced = createAction<object>('replaced');
+
+/**
+ * A Redux store whose changes are transactions: one at a time, on disk before anyone sees them,
+ * and taken back when the write fails. So memory never holds what a restart would lose.
+ */
+export class DurableStore<State extends object> {
+  /** The state as it is on disk. */
+  state: State;
+  onCommit: () => void = () => {};
+
+  private readonly serial = new Serial();
+  private writeFailure: unknown;
+  private isClosed = false;
+  private readonly redux: Store<State>;
+  private readonly persistor: Persistor;
+
+  /** Reads before redux-persist starts, which would answer a failed read by overwriting. */
+  static async open<State extends object>(
+    storage: KeyValueStorage,
+    { initial, shardedFields }: StoredShape<State>,
+  ): Promise<DurableStore<State>> {
+    const engine = new ShardEngine(storage, shardedFields);
+    const { _persist: format, ...stored } = await engine.read().catch((cause: unknown) => {
+      throw new StorageError('The data on this device could not be read. Try again.', { cause });
+    });
+    if (((format as PersistState | undefined)?.version ?? 0) > STORAGE_FORMAT) {
+      throw new StorageError('A newer version of the app saved this data. Update the app.');
+    }
+    return new DurableStore(engine, { ...initial, ...stored });
+  }
+
+  private constructor(engine: ShardEngine, opened: State) {
+    this.state = opened;
+    const config = {
+      key: 'state',
+      version: STORAGE_FORMAT,
+      storage: {
+        getItem: async () => undefined,
+        setItem: (_key: string, state: Record<string, unknown>) => engine.write(state),
+        removeItem: async () => {},
+      },
+      serialize: false,
+      timeout: 0,
+      writeFailHandler: (failure: unknown) => (this.writeFailure = failure ?? 'unknown'),
+    } satisfies PersistConfig<State>;
+    // Not a slice: Immer would walk and freeze every record of a large company.
+    const reducer = (state: State = opened, action: UnknownAction): State =>
+      replaced.match(action) ? (action.payload as State) : state;
+    this.redux = configureStore({
+      reducer: persistReducer(config, reducer),
+      middleware: () => [] as never,
+      devTools: false,
+    }) as Store<State>;
+    let onReady = (): void => {};
+    const ready = new Promise<void>(resolve => (onReady = resolve));
+    this.persistor = persistStore(this.redux, undefined, onReady);
+    this.serial.run(() => ready.then(() => this.persistor.flush()));
+  }
+
+  /** Resolves once the change is on disk. Rejects with a StorageError, having changed nothing. */
+  commit(change: (state: State) => State): Promise<void> {
+    return this.serial.run(async () => {
+      if (this.isClosed) throw new StorageError('This company is no longer open on this device.');
+      const next = change(this.state);
+      if (next === this.state) return;
+      const cause = await this.persist(next);
+      if (cause) {
+        await this.persist(this.state);
+        const message = 'This device could not save the change. Free some storage and try again.';
+        throw new StorageError(message, { cause });
+      }
+      this.state = next;
+      this.onCommit();
+    });
+  }
+
+  /** Waits for the changes under way, and refuses later ones. */
+  close(): Promise<void> {
+    return this.serial.run(() => {
+      this.isClosed = true;
+    });
+  }
+
+  private async persist(state: State): Promise<unknown> {
+    this.writeFailure = undefined;
+    this.redux.dispatch(replaced(state));
+    await this.persistor.flush();
+    return this.writeFailure;
+  }
+}

@@ -1,0 +1,64 @@
+import type { KeyValueStorage } from '../ports';
+
+type Fields = Record<string, unknown>;
+
+interface Write {
+  entries: Record<string, string>;
+  unlistedKeys: string[];
+}
+
+function addChangedShards(write: Write, field: string, was: Fields, is: Fields): void {
+  const goneShards = Object.keys(was).filter(shard => !(shard in is));
+  let isListChanged = goneShards.length > 0;
+  for (const shard in is) {
+    if (is[shard] === was[shard]) continue;
+    write.entries[`${field}/${shard}`] = JSON.stringify(is[shard]);
+    isListChanged ||= !(shard in was);
+  }
+  if (isListChanged) write.entries[field] = JSON.stringify(Object.keys(is));
+  write.unlistedKeys.push(...goneShards.map(shard => `${field}/${shard}`));
+}
+
+/**
+ * Stores each field of a state under its own key. A sharded field's key lists its shards, and each
+ * is under "field/number". A write holds only what changed identity, and is all or nothing.
+ */
+export class ShardEngine {
+  private written: Fields = {};
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly shardedFields: readonly string[],
+  ) {}
+
+  async read(): Promise<Fields> {
+    const texts = await this.storage.getMany(await this.storage.getAllKeys());
+    const parse = (key: string): unknown => JSON.parse(texts[key] ?? '');
+    const state: Fields = {};
+    for (const field of Object.keys(texts).filter(key => !key.includes('/'))) {
+      state[field] = parse(field);
+      if (!this.shardedFields.includes(field)) continue;
+      const shards = (state[field] as string[]).map(shard => [shard, parse(`${field}/${shard}`)]);
+      state[field] = Object.fromEntries(shards);
+    }
+    this.written = state;
+    return state;
+  }
+
+  async write(state: Fields): Promise<void> {
+    const next = { ...state };
+    const write: Write = { entries: {}, unlistedKeys: [] };
+    for (const [field, value] of Object.entries(next)) {
+      const previous = this.written[field];
+      if (value === previous) continue;
+      if (this.shardedFields.includes(field)) {
+        addChangedShards(write, field, (previous ?? {}) as Fields, value as Fields);
+      } else write.entries[field] = JSON.stringify(value);
+    }
+    if (Object.keys(write.entries).length > 0) await this.storage.setMany(write.entries);
+    this.written = next;
+    if (write.unlistedKeys.length === 0) return;
+    // An unlisted shard is never read, so failing to remove it loses nothing.
+    await this.storage.removeMany(write.unlistedKeys).catch(() => {});
+  }
+}

@@ -1,0 +1,195 @@
+import {
+  type ActivityEntry,
+  type ActivityFilter,
+  type Branch,
+  type Draft,
+  type Item,
+  matchesFilter,
+  placeLabel,
+  type Role,
+  sortNaturally,
+  type StockLevel,
+  stockLevelIdOf,
+  unitsInBranch,
+  type Unlogged,
+  type Zone,
+  zonePath,
+} from '@mbi/domain';
+
+import type { CompanyState } from '../company/companyState';
+import type { Habits } from '../company/habits';
+import { type PullProgress, pullProgressOf } from '../company/pullSteps';
+import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
+import type { Tally } from '../company/tally';
+import { allOf } from '../storage/shards';
+import type { ItemScope, ItemSearch } from './itemSearch';
+import type { Replay } from './replay';
+
+/** An entry of the log, or one that a waiting change will write. Only the former has an `id`. */
+export type ShownEntry = ActivityEntry | (Unlogged & { id?: undefined });
+
+/**
+ * What the screens show of one company: the confirmed records with the waiting changes replayed
+ * over them. A new view replaces it after every change, and only the latest may be read.
+ */
+export class CompanyView {
+  readonly companyId: string;
+  readonly name: string;
+  readonly role: Role;
+  /** False until the first pull has finished. */
+  readonly isLoaded: boolean;
+  readonly isRemoved: boolean;
+  readonly wasRestored: boolean;
+  readonly pullProgress: PullProgress | null;
+  readonly waiting: readonly PendingOp[];
+  readonly rejected: readonly PendingOp[];
+  readonly habits: Habits;
+  readonly tally: Tally | null;
+
+  private readonly books: Draft;
+  private readonly lists = new Map<string, unknown>();
+
+  constructor(
+    identity: Pick<CompanyView, 'companyId' | 'name' | 'role'>,
+    private readonly state: CompanyState,
+    private readonly replay: Replay,
+    private readonly search: ItemSearch,
+  ) {
+    ({ companyId: this.companyId, name: this.name, role: this.role } = identity);
+    ({ waiting: this.waiting, rejected: this.rejected } = listsOf(state.queue));
+    ({ isRemoved: this.isRemoved, wasRestored: this.wasRestored } = state);
+    ({ habits: this.habits, tally: this.tally } = state);
+    this.isLoaded = state.cursor !== null;
+    this.pullProgress = pullProgressOf(state);
+    this.books = replay.draft;
+  }
+
+  /** By id. Deleted records are found too, since history keeps their names. */
+  branch(id: string): Branch | undefined {
+    return this.books.branch(id);
+  }
+
+  zone(id: string): Zone | undefined {
+    return this.books.zone(id);
+  }
+
+  item(id: string): Item | undefined {
+    return this.books.item(id);
+  }
+
+  itemByBarcode(barcodeKey: string): Item | undefined {
+    return this.books.itemByBarcode(barcodeKey);
+  }
+
+  personName(userId: string): string | undefined {
+    return this.state.people[userId] || undefined;
+  }
+
+  personIds(): string[] {
+    return sortNaturally(Object.keys(this.state.people), id => this.personName(id) ?? '');
+  }
+
+  /** Lists are in natural order, with archived records and without deleted ones. */
+  branches(): readonly Branch[] {
+    return this.listed('branches', () => {
+      const confirmed = this.state.branches.filter(({ id }) => !this.books.branches.has(id));
+      const live = [...confirmed, ...this.books.branches.values()].filter(b => !b.deletedAt);
+      return sortNaturally(live, branch => branch.name);
+    });
+  }
+
+  zonesOf(branchId: string): readonly Zone[] {
+    return this.listed(`zones ${branchId}`, () =>
+      // A tab sorts before any letter, which keeps "A" and all its aisles ahead of "A B".
+      sortNaturally(this.books.zonesOf(branchId), zone => placeLabel(zone).replaceAll(' › ', '\t')),
+    );
+  }
+
+  zoneCount(branchId: string): number {
+    return this.books.zonesOf(branchId).filter(zone => !zone.archived).length;
+  }
+
+  searchItemIds(query: string, scope: ItemScope = 'active'): readonly string[] {
+    return this.search.find(query, scope);
+  }
+
+  /** Items that the zone holds, and those whose change to zero is still waiting. */
+  itemIdsInZone(zoneId: string, query = ''): readonly string[] {
+    return this.listed(`held ${zoneId} ${query}`, () => {
+      const itemIds = new Set(this.replay.confirmed.itemIdsIn(zoneId));
+      for (const level of this.books.levels.values()) {
+        if (level.zoneId === zoneId) itemIds.add(level.itemId);
+      }
+      return itemIds.size > 0 ? this.search.findAmong(itemIds, query) : [];
+    });
+  }
+
+  /** Every zone that the item has ever been in, by path. Some may now hold zero. */
+  levelsOfItem(itemId: string): readonly StockLevel[] {
+    return this.listed(`levels ${itemId}`, () => {
+      const zoneIds = new Set(this.replay.confirmed.levelsOf(itemId).map(([zoneId]) => zoneId));
+      for (const level of this.isItemPending(itemId) ? this.books.levels.values() : []) {
+        if (level.itemId === itemId) zoneIds.add(level.zoneId);
+      }
+      const live = [...zoneIds].filter(zoneId => !this.zone(zoneId)?.deletedAt);
+      const sorted = sortNaturally(live, zoneId => zonePath(this, zoneId));
+      return sorted.flatMap(zoneId => this.books.level(itemId, zoneId) ?? []);
+    });
+  }
+
+  quantity(itemId: string, zoneId: string): number {
+    return this.books.level(itemId, zoneId)?.quantity ?? 0;
+  }
+
+  unitsOfItem(itemId: string): number {
+    return this.books.unitsOfItem(itemId);
+  }
+
+  unitsInZone(zoneId: string): number {
+    return this.books.unitsInZone(zoneId);
+  }
+
+  unitsInBranch(branchId: string): number {
+    return unitsInBranch(this.books, branchId);
+  }
+
+  isLevelPending(itemId: string, zoneId: string): boolean {
+    return this.books.levels.has(stockLevelIdOf(itemId, zoneId));
+  }
+
+  isItemPending(itemId: string): boolean {
+    return this.books.itemDeltas.has(itemId) || this.books.items.has(itemId);
+  }
+
+  isZonePending(zoneId: string): boolean {
+    return this.books.zoneDeltas.has(zoneId) || this.books.zones.has(zoneId);
+  }
+
+  isBranchPending(branchId: string): boolean {
+    const zones = this.books.zonesOf(branchId);
+    return this.books.branches.has(branchId) || zones.some(zone => this.isZonePending(zone.id));
+  }
+
+  /** Waiting changes, then the recent log, newest first. */
+  activity(filter: ActivityFilter = {}): readonly ShownEntry[] {
+    return this.listed(`activity ${JSON.stringify(filter)}`, () =>
+      [...allOf(this.state.activity), ...this.books.entries]
+        .filter(entry => matchesFilter(entry, filter))
+        .reverse(),
+    );
+  }
+
+  /** As far as this device knows. */
+  isUndone(operationId: string): boolean {
+    return this.books.movementsAbout(operationId).some(line => line.undoes === operationId);
+  }
+
+  rejectedGroups(): readonly RejectedGroup[] {
+    return this.listed('rejected', () => groupRejected(this.rejected));
+  }
+
+  private listed<T>(key: string, list: () => T): T {
+    if (!this.lists.has(key)) this.lists.set(key, list());
+    return this.lists.get(key) as T;
+  }
+}
