@@ -17,7 +17,7 @@ import {
 } from './records';
 import { ROLES } from './roles';
 
-const secret = (label: string) => z.string(`${label} is missing`).max(256);
+const secret = (label: string): z.ZodString => z.string(`${label} is missing`).max(256);
 
 export const requests = {
   startSignIn: z.object({ email: fields.email }),

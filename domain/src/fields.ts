@@ -18,7 +18,7 @@ export const BRANCH_KIND_LABELS: Record<BranchKind, string> = {
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
 const LINE_SPACING = /[\t\r\n]/g;
 
-function text(label: string, maxLength: number, { multiline = false } = {}) {
+function text(label: string, maxLength: number, { multiline = false } = {}): z.ZodString {
   return z
     .string(`${label} must be text`)
     .trim()
@@ -34,15 +34,18 @@ function text(label: string, maxLength: number, { multiline = false } = {}) {
     .meta({ maxLength });
 }
 
-const name = (maxLength: number) => text('The name', maxLength).min(1, 'Enter a name');
+const name = (maxLength: number): z.ZodString => text('The name', maxLength).min(1, 'Enter a name');
 
 /** Empty text and null both mean "none". */
-const clearable = (field: z.ZodString) => field.nullable().overwrite(value => value || null);
+const clearable = (field: z.ZodString): z.ZodNullable<z.ZodString> =>
+  field.nullable().overwrite(value => value || null);
 
-const choice = <const T extends readonly string[]>(label: string, values: T) =>
-  z.enum(values, `${label} must be one of ${values.join(', ')}`);
+const choice = <Value extends string>(
+  label: string,
+  values: readonly Value[],
+): z.ZodEnum<{ [V in Value]: V }> => z.enum(values, `${label} must be one of ${values.join(', ')}`);
 
-const wholeNumber = (label: string, min: number, max: number) => {
+const wholeNumber = (label: string, min: number, max: number): z.ZodInt => {
   const range = `${label} must be from ${min.toLocaleString('en')} to ${max.toLocaleString('en')}`;
   return z.int(`${label} must be a whole number`).min(min, range).max(max, range);
 };

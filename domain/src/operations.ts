@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { fields } from './fields';
 
 const { id } = fields;
+type Id = typeof fields.id;
+type Time = typeof fields.time;
 
 export const branchFieldsSchema = z.strictObject({
   name: fields.placeName,
@@ -44,7 +46,9 @@ const transferSchema = z.object({
   undoes: id.nullish(),
 });
 
-const edit = <Changes extends z.ZodType<object, object>>(changes: Changes) =>
+const edit = <Changes extends z.ZodType<object, object>>(
+  changes: Changes,
+): z.ZodObject<{ id: Id; changes: Changes; updatedAt: Time }> =>
   z.object({
     id,
     changes: changes.refine(edited => Object.keys(edited).length > 0, 'Name a field to change'),
@@ -52,8 +56,16 @@ const edit = <Changes extends z.ZodType<object, object>>(changes: Changes) =>
   });
 const target = z.object({ id });
 
-const operation = <Kind extends string, Payload extends z.ZodType>(kind: Kind, payload: Payload) =>
-  z.object({ id, companyId: id, kind: z.literal(kind), payload, clientCreatedAt: fields.time });
+const operation = <Kind extends string, Payload extends z.ZodType>(
+  kind: Kind,
+  payload: Payload,
+): z.ZodObject<{
+  id: Id;
+  companyId: Id;
+  kind: z.ZodLiteral<Kind>;
+  payload: Payload;
+  clientCreatedAt: Time;
+}> => z.object({ id, companyId: id, kind: z.literal(kind), payload, clientCreatedAt: fields.time });
 
 export const operationSchema = z.discriminatedUnion(
   'kind',

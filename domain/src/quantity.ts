@@ -17,11 +17,18 @@ export type TypedQuantity = { valid: true; quantity: number } | { valid: false; 
 // Groups of three, or the Indian 10,00,000, with one kind of separator throughout.
 const GROUPED = /^[1-9]\d{0,2}([,.\s'’])(?:\d{2,3}\1)*\d{3}$/;
 
+/** A comma or a point groups digits only where the device does so; elsewhere it starts a fraction. */
+function isGrouped(typed: string): boolean {
+  const separator = GROUPED.exec(typed)?.[1];
+  if (!separator) return false;
+  return !',.'.includes(separator) || formatQuantity(MAX_QUANTITY).includes(separator);
+}
+
 /** Reads a quantity as a person types it or a screen shows it. A fraction is refused, never cut. */
 export function readTypedQuantity(text: string): TypedQuantity {
   const typed = text.trim();
   if (typed === '') return { valid: false, cause: 'Enter a quantity' };
-  if (!/^\d+$/.test(typed) && !GROUPED.test(typed)) {
+  if (!/^\d+$/.test(typed) && !isGrouped(typed)) {
     return { valid: false, cause: 'Enter a whole number' };
   }
   const quantity = Number(typed.replace(/\D/g, ''));

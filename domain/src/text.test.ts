@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import { fold, hasEveryWord, placeLabel, searchWords, sortNaturally } from './text';
+
+const sorted = names => sortNaturally(names, name => name);
+
+test.each([
+  ['etagere', 'Étagère blanche'],
+  ['ÉTAGÈRE', 'Étagère blanche'],
+  ['blanche eta', 'Étagère blanche'],
+  ['strasse', 'Straße'],
+  ['lodz', 'Łódź'],
+  ['ЕЛКА', 'ёлка'],
+  ["men's", 'Men’s shirt'],
+])('a search for %s finds %s', (query, name) => {
+  expect(hasEveryWord(fold(name), searchWords(query))).toBe(true);
+});
+
+test('a search needs every word', () => {
+  expect(hasEveryWord(fold('Étagère blanche'), searchWords('etagere noire'))).toBe(false);
+});
+
+test('sorting is natural', () => {
+  expect(sorted(['Shelf 10', 'Shelf 2'])).toEqual(['Shelf 2', 'Shelf 10']);
+  expect(sorted(['Zinc', 'fig', 'Éclair', 'Date'])).toEqual(['Date', 'Éclair', 'fig', 'Zinc']);
+});
+
+test('numbers in names sort by value, with or without leading zeros', () => {
+  const bin = fc.record({ number: fc.maxSafeNat(), width: fc.nat(5) });
+  const sortsByValue = fc.property(fc.array(bin), bins => {
+    const names = bins.map(({ number, width }) => `Bin ${String(number).padStart(width, '0')}`);
+    const numbers = sorted(names).map(name => Number(name.slice(4)));
+    expect(numbers).toEqual(bins.map(({ number }) => number).sort((a, b) => a - b));
+  });
+  fc.assert(sortsByValue, { seed: 1 });
+});
+
+test('a place names its aisle and shelf once', () => {
+  expect(placeLabel({ name: 'A', aisle: '3', shelf: 'Shelf 2' }, 'Depot')).toBe(
+    'Depot › A › Aisle 3 › Shelf 2',
+  );
+});
