@@ -8,11 +8,13 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Multi Branch Inventory</title>
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
     <noscript>Multi Branch Inventory needs JavaScript.</noscript>
     <div id="root"></div>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>

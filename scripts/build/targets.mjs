@@ -39,7 +39,7 @@ async function bundleWithVite(workspace, folder) {
   const flags = ['--outDir', path.join(DIST, folder), '--emptyOutDir', '--logLevel', 'warn'];
   await run(process.execPath, [vite, 'build', ...flags], {
     cwd: path.join(ROOT, workspace),
-    env: { ...process.env, NODE_ENV: 'production' },
+    env: { ...process.env, NODE_ENV: 'production', VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
   });
   await precompress(path.join(DIST, folder));
 }

@@ -1,15 +1,15 @@
 import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
-const APP_OR_ANIMATION_SOURCE =
-  /(mobile\/src|node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|gesture-handler)))\/.*\.[jt]sx?$/;
+// In a browser only the callers of animated hooks need it, not Reanimated itself.
+const ANIMATED_SOURCE = /(mobile\/src|node_modules\/@gorhom\/bottom-sheet)\/.*\.[jt]sx?$/;
 
 /** Without this Babel plugin, animated hooks do not see their inputs and silently stop updating. */
 export function worklets(): Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: { id: APP_OR_ANIMATION_SOURCE, code: /worklet|reanimated|gesture-handler/ },
+      filter: { id: ANIMATED_SOURCE, code: /worklet|reanimated|gesture-handler/ },
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,

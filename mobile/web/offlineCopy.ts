@@ -1,0 +1,23 @@
+import { Workbox } from 'workbox-window';
+
+import { isInsecureAddress } from '@/platform/address';
+
+/** Keeps the app's files in the browser, and asks it not to clear the data when space is short. */
+export async function keepOfflineCopy(): Promise<void> {
+  if (isInsecureAddress) return;
+  void navigator.storage.persist();
+  await new Workbox('/sw.js').register();
+}
+
+/**
+ * A release that was fetched in the background waits for the next opening, when no work can be
+ * under way. This switches to it by reloading, and says whether it did.
+ */
+export async function switchToNewRelease(): Promise<boolean> {
+  if (isInsecureAddress) return false;
+  const waiting = (await navigator.serviceWorker.getRegistration())?.waiting;
+  if (!waiting) return false;
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+  return true;
+}
