@@ -1,4 +1,5 @@
 export { announce } from './Announcer/announce';
+export { Banner } from './Banner/Banner';
 export { type Action, ActionBar, Button, IconButton } from './Button/Button';
 export { Chip, Chips } from './Chips/Chips';
 export { confirm, ConfirmHost } from './Confirm/Confirm';
@@ -9,9 +10,10 @@ export { FormField, useZodForm } from './Field/FormField';
 export { useDismissKey } from './Frame/dismissKey';
 export { type Frame, FrameContext } from './Frame/FrameContext';
 export { KeyboardRoom } from './Frame/KeyboardRoom';
+export { SafeEdges } from './Frame/SafeEdges';
 export { useAttempt } from './Frame/useAttempt';
 export { useLeaveGuard } from './Frame/useLeaveGuard';
-export { Group } from './Group/Group';
+export { Group, useRowLine } from './Group/Group';
 export { Icon, type IconName } from './Icon/Icon';
 export { Inert } from './Overlay/Inert';
 export { Problem } from './Problem/Problem';
@@ -28,4 +30,3 @@ export { dismissSnackbar, messageOf, showSnackbar } from './Snackbar/snackbarMes
 export { Text } from './Text/Text';
 export { TimeAgo, useTimeAgo } from './TimeAgo/TimeAgo';
 export { Touchable } from './Touchable/Touchable';
-export { SafeEdges } from './Frame/SafeEdges';

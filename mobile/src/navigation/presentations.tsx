@@ -16,9 +16,10 @@ import { radius, size, space, useColors, useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
 import { useBack } from './hooks';
-import type { Route } from './routes';
+import type { Layout, Route } from './routes';
 import { presentationOf } from './routeTable';
 import { Scheme } from './Scheme';
+import { TABS_ROUTE } from './tabs';
 
 export const TRANSITION_MS = 200;
 
@@ -39,8 +40,16 @@ export function optionsOf(
 // Keeps a covered screen's layout and scroll position, but not its paint or its text in a search.
 const UNPAINTED = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
 
+export const layoutOf =
+  (of: Route): Layout =>
+  ({ route, children }) => (
+    <Layer of={of} routeKey={route.key}>
+      {children}
+    </Layer>
+  );
+
 /** One screen of the root stack, as its route asks to be presented. */
-export function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
+function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
   const { of, routeKey, children } = props;
   const wide = useIsWide();
   const inFront = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
@@ -55,11 +64,24 @@ export function Layer(props: { of: Route; routeKey: string; children: ReactNode 
       <Cover covered={covered}>
         <Inert when={!inFront}>
           <Scheme dark={of.dark}>
-            {of.presentation ? <Presented of={of}>{children}</Presented> : children}
+            {of.presentation && <Presented of={of}>{children}</Presented>}
+            {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
           </Scheme>
         </Inert>
       </Cover>
     </GestureHandlerRootView>
+  );
+}
+
+/** A screen on the way in, which in a wide window keeps a form's proportions. */
+function Entry({ children }: { children: ReactNode }): ReactNode {
+  const wide = useIsWide();
+  return (
+    <KeyboardRoom>
+      <View style={wide ? styles.around : styles.fill}>
+        <View style={[styles.fill, wide && styles.form]}>{children}</View>
+      </View>
+    </KeyboardRoom>
   );
 }
 
@@ -75,7 +97,12 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
     <View style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}>
       <KeyboardRoom>
         <View style={floating ? styles.around : styles.fill}>
-          <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>
+          <View
+            style={[
+              styles.fill,
+              floating && [styles.form, styles.card, { borderColor: colors.line }],
+            ]}
+          >
             <SafeEdges without={floating && 'all'}>
               <FrameContext value={frame}>{children}</FrameContext>
             </SafeEdges>
@@ -89,9 +116,8 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   around: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  form: { width: size.dialog, maxHeight: 680 },
   card: {
-    width: size.dialog,
-    maxHeight: 680,
     borderRadius: radius.lg,
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 /** Each feature adds its routes' params here. They live in the URL, so they are text. */
 export interface RouteParams {}
@@ -35,5 +35,10 @@ export function route<Name extends RouteName>(
 ): Route {
   return { name, component: component as ComponentType, ...options };
 }
+
+/** So that a screen opened by a bare URL still has params to read. */
+export const NO_PARAMS = {};
+
+export type Layout = (props: { route: { key: string }; children: ReactElement }) => ReactElement;
 
 export type Navigation = NavigationProp<ParamListBase>;

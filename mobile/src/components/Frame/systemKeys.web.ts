@@ -12,7 +12,9 @@ document.addEventListener(
 /** Escape. The latest listener is asked first, and true keeps the key from the rest. */
 export function onDismissKey(listener: () => boolean): () => void {
   listeners.push(listener);
-  return () => void listeners.splice(listeners.indexOf(listener), 1);
+  return () => {
+    listeners.splice(listeners.indexOf(listener), 1);
+  };
 }
 
 /** Has the browser ask before the page is closed or reloaded. */

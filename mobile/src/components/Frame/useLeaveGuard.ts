@@ -26,6 +26,6 @@ export function useLeaveGuard(dirty: boolean, onStay?: () => void): () => void {
   });
   return () => {
     saved.current = true;
-    if (navigation.canGoBack()) navigation.goBack();
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   };
 }

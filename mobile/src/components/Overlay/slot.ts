@@ -13,7 +13,9 @@ export function createSlot<T>(): Slot<T> {
   const get = (): T | null => current;
   const subscribe = (listener: () => void): (() => void) => {
     listeners.add(listener);
-    return () => void listeners.delete(listener);
+    return () => {
+      listeners.delete(listener);
+    };
   };
   return {
     get,

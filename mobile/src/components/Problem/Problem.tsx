@@ -1,19 +1,16 @@
-import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, useColors } from '@/theme';
 
-import { announce } from '../Announcer/announce';
+import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 
 /** Why something cannot be saved, as an inverted pill that screen readers speak. */
 export function Problem({ message }: { message: string }): ReactNode {
   const backgroundColor = useColors().ink;
-  useEffect(() => {
-    // Browsers speak an alert by themselves.
-    if (Platform.OS !== 'web') announce(message);
-  }, [message]);
+  useSpokenAlert(message);
   return (
     <View role="alert" style={[styles.pill, { backgroundColor }]}>
       <Icon name="alert-outline" size={16} tone="onInk" />

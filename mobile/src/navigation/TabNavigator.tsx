@@ -4,12 +4,15 @@ import { type ReactNode, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Frame, FrameContext, SafeEdges } from '@/components';
+import { SyncBadge } from '@/features/sync/SyncBadge';
+import { device } from '@/platform/device';
 import { useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
 import { useBack } from './hooks';
 import { PaneStack } from './PaneStack';
 import { TRANSITION_MS } from './presentations';
+import { type Layout, NO_PARAMS } from './routes';
 import { routesOfTab } from './routeTable';
 import { Scheme } from './Scheme';
 import { TabBar } from './TabBar';
@@ -18,7 +21,7 @@ import { type Tab, tabRouteOf, TABS } from './tabs';
 const BottomTabs = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
-export function Tabs(): ReactNode {
+export function TabNavigator(): ReactNode {
   const wide = useIsWide();
   return (
     <BottomTabs.Navigator
@@ -54,12 +57,9 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
               key={name}
               name={name}
               component={component}
+              initialParams={NO_PARAMS}
               options={{ title }}
-              layout={({ route, children }) => (
-                <Pane routeKey={route.key} split={split}>
-                  <Scheme dark={dark}>{children}</Scheme>
-                </Pane>
-              )}
+              layout={paneLayout(split, dark)}
             />
           ))}
         </PaneStack.Navigator>
@@ -68,14 +68,26 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
   );
 }
 
+const paneLayout =
+  (split: boolean, dark?: boolean): Layout =>
+  ({ route, children }) => (
+    <Pane routeKey={route.key} split={split}>
+      <Scheme dark={dark}>{children}</Scheme>
+    </Pane>
+  );
+
 function Pane(props: { routeKey: string; split: boolean; children: ReactNode }): ReactNode {
   const { routeKey, split, children } = props;
   const first = useNavigationState(({ routes }) => routes[0]?.key === routeKey);
   const last = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
   const back = useBack();
   const frame = useMemo<Frame>(
-    () => ({ exit: first ? undefined : { kind: 'back', onPress: back } }),
-    [back, first],
+    () => ({
+      exit: first ? undefined : { kind: 'back', onPress: back },
+      badge: (first || !split) && <SyncBadge quiet={!first} />,
+      onRefresh: () => device.workspace.syncNow(),
+    }),
+    [back, first, split],
   );
   return (
     <Cover covered={!last && !(first && split)}>

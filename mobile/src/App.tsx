@@ -1,0 +1,47 @@
+import { type ReactNode, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { ConfirmHost, SnackbarHost } from '@/components';
+import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/TroubleScreens';
+import { useDevice } from '@/hooks';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { device } from '@/platform/device';
+import { ThemeProvider, useColors, useIsDark } from '@/theme';
+
+export function App(): ReactNode {
+  useEffect(() => {
+    device.start();
+  }, []);
+  return (
+    <Provider store={device.store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <Window />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+function Window(): ReactNode {
+  const phase = useDevice(state => state.phase);
+  const backgroundColor = useColors().ground;
+  return (
+    <GestureHandlerRootView style={[styles.window, { backgroundColor }]}>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ConfirmHost>
+          {phase === 'unreadable' && <UnreadableStorageScreen />}
+          {(phase === 'signedIn' || phase === 'signedOut') && <AppNavigator />}
+          <SnackbarHost />
+        </ConfirmHost>
+      </ErrorBoundary>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1 } });

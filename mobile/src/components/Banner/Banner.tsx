@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { size, space, useColors, useIsDark } from '@/theme';
+
+import { useSpokenAlert } from '../Announcer/useSpokenAlert';
+import type { Action } from '../Button/Button';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+
+interface Props {
+  title: string;
+  message: string;
+  action?: Action;
+  onDismiss: () => unknown;
+}
+
+/** News that must not be missed. It takes the top of the window until it is dismissed. */
+export function Banner({ title, message, action, onDismiss }: Props): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  useSpokenAlert(`${title}. ${message}`);
+  return (
+    <View style={[styles.banner, safe, { backgroundColor: useColors().ink }]}>
+      <StatusBar barStyle={useIsDark() ? 'dark-content' : 'light-content'} />
+      <View role="alert" style={styles.texts}>
+        <Text variant="label" tone="onInk" strong>
+          <Icon name="alert-outline" size={15} tone="onInk" /> {title}
+        </Text>
+        <Text variant="caption" tone="onInkMuted" numberOfLines={3}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.control}>
+          <Text variant="label" tone="onInk" strong>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.control}>
+        <Icon name="close" size={20} tone="onInk" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 2, paddingVertical: 12, paddingStart: space.md, paddingEnd: space.sm },
+  control: {
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,33 @@
+import { requests } from '@mbi/domain';
+import type { ReactNode } from 'react';
+
+import { FormField, Group, useZodForm } from '@/components';
+import { device } from '@/platform/device';
+
+import { Step } from './Step';
+
+const nameSchema = requests.editProfile.pick({ name: true }).required();
+
+export function NameScreen(): ReactNode {
+  const form = useZodForm(nameSchema, { name: '' });
+  return (
+    <Step
+      title="Welcome"
+      subtitle="What should your colleagues call you?"
+      form={form}
+      onContinue={values => device.workspace.editUser(values)}
+      otherwise={{ label: 'Sign out', onPress: () => device.signOut() }}
+    >
+      <Group footer="It is shown beside your changes in Activity.">
+        <FormField
+          control={form.control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoComplete="name"
+          autoFocus
+        />
+      </Group>
+    </Step>
+  );
+}

@@ -1,0 +1,37 @@
+import { requests } from '@mbi/domain';
+import type { ReactNode } from 'react';
+
+import { Editor, FormField, Group, useZodForm } from '@/components';
+import { useDevice } from '@/hooks';
+import { device } from '@/platform/device';
+
+export function ProfileEditor(): ReactNode {
+  const user = useDevice(state => state.user);
+  const form = useZodForm(requests.editProfile, { name: user?.name, phone: user?.phone ?? '' });
+  return (
+    <Editor
+      title="Profile"
+      subtitle={user?.email}
+      form={form}
+      onSave={values => device.workspace.editUser(values)}
+    >
+      <Group footer="Colleagues see your name. Saving needs a connection.">
+        <FormField
+          control={form.control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+        <FormField
+          control={form.control}
+          name="phone"
+          label="Phone"
+          placeholder="Optional"
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </Group>
+    </Editor>
+  );
+}

@@ -1,0 +1,134 @@
+import { requests } from '@mbi/domain';
+import { serverAddressField } from '@mbi/sync';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FormField, Group, Icon, Row, Screen, Text, useAttempt, useZodForm } from '@/components';
+import { countOfChanges } from '@/features/sync/wording';
+import { useDevice } from '@/hooks';
+import { useBack } from '@/navigation';
+import { defaultServerUrl } from '@/platform/address';
+import { device } from '@/platform/device';
+import { space } from '@/theme';
+
+import { CodeStep, type SentCode } from './CodeStep';
+import { InsecureAddressNotice } from './InsecureAddressNotice';
+import { Step } from './Step';
+
+const signInSchema = requests.startSignIn.extend({ server: serverAddressField });
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+function useSentCode(): [
+  SentCode | null,
+  (email: string, server?: string) => Promise<void>,
+  () => void,
+] {
+  const [sent, setSent] = useState<SentCode | null>(null);
+  const send = async (email: string, server?: string): Promise<void> => {
+    const challenge = await device.signIn(email, server);
+    if (challenge) setSent({ email, challenge });
+  };
+  return [sent, send, () => setSent(null)];
+}
+
+export function SignInScreen(): ReactNode {
+  const lastServer = useDevice(state => state.serverUrl);
+  const unsentWork = useDevice(state => state.unsentWork);
+  const form = useZodForm(signInSchema, {
+    email: '',
+    server: defaultServerUrl ?? lastServer ?? '',
+  });
+  const [sent, send, startOver] = useSentCode();
+  if (sent) return <CodeStep {...sent} onChangeEmail={startOver} />;
+  return (
+    <Step
+      title="Sign in"
+      subtitle="Stock at every branch, with or without a signal."
+      leading={<Wordmark />}
+      form={form}
+      onContinue={({ email, server }) => send(email, server)}
+    >
+      <Group footer="There is no password. New here? The same steps create your account.">
+        <FormField
+          control={form.control}
+          name="email"
+          label="Email"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoFocus
+          {...VERBATIM}
+        />
+        {defaultServerUrl === null && (
+          <FormField
+            control={form.control}
+            name="server"
+            label="Server address"
+            placeholder="stock.example.com"
+            inputMode="url"
+            {...VERBATIM}
+          />
+        )}
+      </Group>
+      <Group header="Waiting on this device" footer="They are sent when that person signs in.">
+        {unsentWork.map(({ email, count }) => (
+          <Row key={email} title={`${countOfChanges(count)} not sent`} detail={email} pending />
+        ))}
+      </Group>
+      <InsecureAddressNotice />
+    </Step>
+  );
+}
+
+/** For a session that has ended. It lies over the user's work, which stays where it is. */
+export function SignInAgainScreen(): ReactNode {
+  const { email = '' } = useDevice(state => state.user) ?? {};
+  const server = useDevice(state => state.serverUrl ?? undefined);
+  const needsSignIn = useDevice(state => state.needsSignIn);
+  const waitingCount = useDevice(state => state.view?.waiting.length ?? 0);
+  const [sent, send] = useSentCode();
+  const { attempt, busy, failure } = useAttempt();
+  const back = useBack();
+  useEffect(() => {
+    if (!needsSignIn) back();
+  }, [needsSignIn, back]);
+  if (sent) return <CodeStep {...sent} />;
+  return (
+    <Screen
+      title="Sign in again"
+      subtitle="Your sign-in has expired. Your work is kept on this device, and syncs once you sign in."
+      error={failure}
+      bottomActions={[
+        { label: 'Work offline', onPress: back },
+        {
+          label: 'Continue',
+          primary: true,
+          disabled: busy,
+          onPress: () => attempt(() => send(email, server)),
+        },
+      ]}
+    >
+      <Group>
+        <Row icon="account-outline" title={email} />
+        {waitingCount > 0 && (
+          <Row icon="clock-outline" title={`${countOfChanges(waitingCount)} waiting`} />
+        )}
+      </Group>
+    </Screen>
+  );
+}
+
+function Wordmark(): ReactNode {
+  return (
+    <View style={styles.wordmark}>
+      <Icon name="package-variant-closed" size={22} />
+      <Text variant="label" strong>
+        Multi Branch Inventory
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.md },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { type Action, Screen, SubmitContext, useAttempt } from '@/components';
+
+interface Props<Typed extends FieldValues, Parsed> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  form: UseFormReturn<Typed, unknown, Parsed>;
+  onContinue: (values: Parsed) => Promise<void>;
+  /** A way out, beside Continue. */
+  otherwise?: Action;
+  children: ReactNode;
+}
+
+/** One step of signing in. */
+export function Step<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
+  const { form, onContinue, otherwise, children, ...titles } = props;
+  const { attempt, busy, failure } = useAttempt();
+  const submit = (): Promise<void> => attempt(form.handleSubmit(onContinue));
+  const next = { label: 'Continue', primary: true, disabled: busy, onPress: submit };
+  return (
+    <SubmitContext value={submit}>
+      <Screen {...titles} error={failure} bottomActions={[otherwise, next]}>
+        {children}
+      </Screen>
+    </SubmitContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { ROLE_LABELS } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components';
+import { useRole, useView } from '@/hooks';
+import { useGo } from '@/navigation';
+import { size, space } from '@/theme';
+
+/** Home's header: the open company and the user's role in it. */
+export function CompanySwitch(): ReactNode {
+  const name = useView(view => view.name);
+  const role = ROLE_LABELS[useRole()];
+  const go = useGo();
+  return (
+    <Touchable
+      aria-label={`${name}, ${role}. Switch company`}
+      onPress={() => go('SwitchCompany')}
+      style={styles.control}
+    >
+      <Text variant="label" strong numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="label" tone="muted">
+        {role} <Icon name="chevron-down" size={15} />
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The role drops to a second line when a long name or a long badge needs the room.
+  control: {
+    flexShrink: 1,
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+  },
+  name: { maxWidth: '100%' },
+});

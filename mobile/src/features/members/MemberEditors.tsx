@@ -1,0 +1,117 @@
+import { type Membership, requests, type Role } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import {
+  confirm,
+  Editor,
+  EmptyState,
+  FormField,
+  Group,
+  Row,
+  Screen,
+  showSnackbar,
+  useZodForm,
+} from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useBack } from '@/navigation';
+import { device } from '@/platform/device';
+
+import { Allowed } from './Allowed';
+import { MembersMissing } from './MembersScreen';
+import { RoleChoice } from './RoleChoice';
+import { refreshMembers, useMembers } from './useMembers';
+
+export function InviteEditor(): ReactNode {
+  const form = useZodForm(requests.invite, { email: '', role: 'staff' });
+  const { field: role } = useController({ control: form.control, name: 'role' });
+  return (
+    <Allowed to="manageMembers" title="Invite">
+      <Editor
+        title="Invite"
+        saveLabel="Send invite"
+        form={form}
+        onSave={invitation => device.company.server.invite(invitation)}
+        afterSave={({ email }) => {
+          refreshMembers();
+          showSnackbar({ message: `Invited ${email}` });
+        }}
+      >
+        <Group footer="They find the invitation when they sign in with this address.">
+          <FormField
+            control={form.control}
+            name="email"
+            label="Email"
+            placeholder="name@example.com"
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus
+          />
+        </Group>
+        <RoleChoice value={role.value} onChange={role.onChange} />
+      </Editor>
+    </Allowed>
+  );
+}
+
+export function MemberEditor({ route }: ScreenProps<'Member'>): ReactNode {
+  const query = useMembers();
+  const member = query.data?.find(({ id }) => id === route.params.memberId);
+  const missing = query.data ? (
+    <EmptyState icon="account-off-outline" title="No longer a member" />
+  ) : (
+    <MembersMissing query={query} />
+  );
+  return (
+    <Allowed to="manageMembers" title="Member">
+      {member ? <MemberForm member={member} /> : <Screen title="Member">{missing}</Screen>}
+    </Allowed>
+  );
+}
+
+function MemberForm({ member }: { member: Membership }): ReactNode {
+  const { id, email, status } = member;
+  const name = member.name || email;
+  const company = useView(view => view.name);
+  const form = useZodForm(requests.changeRole, { role: member.role });
+  const { field } = useController({ control: form.control, name: 'role' });
+  const back = useBack();
+
+  const save = async ({ role }: { role: Role }): Promise<void> => {
+    if (role !== member.role) await device.company.server.changeRole(id, role);
+  };
+  const remove = async (): Promise<void> => {
+    const confirmed = await confirm({
+      title: `Remove ${name}?`,
+      message: `They lose access to ${company}, and changes that they have not sent yet will be rejected. Their history stays.`,
+      confirmLabel: 'Remove',
+    });
+    if (!confirmed) return;
+    form.reset();
+    await device.company.server.removeMember(id);
+    back();
+    refreshMembers();
+    showSnackbar({ message: `Removed ${name}` });
+  };
+  return (
+    <Editor
+      title={name}
+      subtitle={status === 'invited' ? 'Invited, and has not joined yet' : email}
+      form={form}
+      onSave={save}
+      afterSave={refreshMembers}
+    >
+      <RoleChoice value={field.value} onChange={field.onChange} />
+      <Group>
+        <Row
+          icon="account-remove-outline"
+          title="Remove from company"
+          chevron={false}
+          onPress={remove}
+        />
+      </Group>
+    </Editor>
+  );
+}

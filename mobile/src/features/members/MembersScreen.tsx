@@ -1,0 +1,64 @@
+import { canManageRole, type Membership, ROLE_LABELS, sortNaturally } from '@mbi/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { EmptyState, Group, Row, Screen, section } from '@/components';
+import { useDevice, useRole } from '@/hooks';
+import { useGo } from '@/navigation';
+
+import { Allowed } from './Allowed';
+import { useMembers } from './useMembers';
+
+export function MembersScreen(): ReactNode {
+  const query = useMembers();
+  const go = useGo();
+  const members = section({
+    key: 'members',
+    footer: query.error?.message ?? 'Changing members needs a connection.',
+    data: sortNaturally(query.data ?? [], ({ name, email }) => name || email),
+    keyOf: ({ id }) => id,
+    renderRow: member => <MemberRow member={member} />,
+  });
+  return (
+    <Allowed to="manageMembers" title="Members">
+      <Screen
+        title="Members"
+        sections={[members]}
+        bottomActions={[
+          query.data && { label: 'Invite', primary: true, onPress: () => go('Invite') },
+        ]}
+      >
+        {!query.data && <MembersMissing query={query} />}
+      </Screen>
+    </Allowed>
+  );
+}
+
+export function MembersMissing({ query }: { query: UseQueryResult }): ReactNode {
+  if (query.isPending) return <Group placeholder="Loading…" />;
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title="Members could not be loaded"
+      message={query.error?.message}
+      action={{ label: 'Try again', onPress: () => query.refetch() }}
+    />
+  );
+}
+
+function MemberRow({ member }: { member: Membership }): ReactNode {
+  const { id, userId, name, email, role, status } = member;
+  const isSelf = useDevice(state => state.user?.id === userId);
+  const mayEdit = canManageRole(useRole(), role);
+  const go = useGo();
+  return (
+    <Row
+      title={`${name || email}${isSelf ? ' (you)' : ''}`}
+      detail={[name && email, status === 'invited' ? 'Invited' : 'Active']
+        .filter(Boolean)
+        .join(' · ')}
+      value={ROLE_LABELS[role]}
+      onPress={mayEdit ? () => go('Member', { memberId: id }) : undefined}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { route } from '@/navigation';
+
+import { InviteEditor, MemberEditor } from './MemberEditors';
+import { MembersScreen } from './MembersScreen';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Members: undefined;
+    Invite: undefined;
+    Member: { memberId: string };
+  }
+}
+
+export const memberRoutes = [
+  route('Members', MembersScreen, { title: 'Members', path: 'members' }),
+  route('Invite', InviteEditor, { title: 'Invite', path: 'invite', presentation: 'modal' }),
+  route('Member', MemberEditor, {
+    title: 'Member',
+    path: 'edit-member/:memberId',
+    presentation: 'modal',
+  }),
+];

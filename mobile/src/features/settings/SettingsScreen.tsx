@@ -1,0 +1,89 @@
+import { ROLE_LABELS } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Group, Row, Screen } from '@/components';
+import { InsecureAddressNotice } from '@/features/account/InsecureAddressNotice';
+import { signOut, signOutOthers } from '@/features/account/signOut';
+import { SyncGroups } from '@/features/sync/SyncGroups';
+import { useCan, useDevice, useRole, useView } from '@/hooks';
+import { useGo, useOpenDetail } from '@/navigation';
+
+export function SettingsScreen(): ReactNode {
+  const user = useDevice(state => state.user);
+  const serverUrl = useDevice(state => state.serverUrl);
+  const mayDelete = useCan('deleteCompany');
+  const go = useGo();
+  return (
+    <Screen title="Settings">
+      <Group>
+        <Row
+          icon="account-outline"
+          title={user?.name ?? ''}
+          detail={[user?.email, user?.phone].filter(Boolean).join(' · ')}
+          onPress={() => go('Profile')}
+        />
+      </Group>
+      <SyncGroups />
+      <CompanyGroup />
+      <InsecureAddressNotice />
+      <Group header="Account" footer={`Signed in to ${serverUrl}`}>
+        <Row icon="logout" title="Sign out" chevron={false} onPress={signOut} />
+        <Row
+          icon="cellphone-off"
+          title="Sign out other devices"
+          chevron={false}
+          onPress={signOutOthers}
+        />
+      </Group>
+      <Group>
+        {mayDelete && (
+          <Row
+            icon="trash-can-outline"
+            title="Delete company"
+            onPress={() => go('DeleteCompany')}
+          />
+        )}
+      </Group>
+    </Screen>
+  );
+}
+
+function CompanyGroup(): ReactNode {
+  const name = useView(view => view.name);
+  const role = useRole();
+  const dashboardUrl = useDevice(state => `${state.serverUrl}/dashboard/${state.view?.companyId}`);
+  const mayManageMembers = useCan('manageMembers');
+  const mayRename = useCan('editCompany');
+  const membersOpen = useOpenDetail('Members') !== undefined;
+  const go = useGo();
+  return (
+    <Group header="Company">
+      <Row
+        icon="domain"
+        title={name}
+        detail="Switch company"
+        value={ROLE_LABELS[role]}
+        onPress={() => go('SwitchCompany')}
+      />
+      {mayManageMembers && (
+        <Row
+          icon="account-multiple-outline"
+          title="Members"
+          selected={membersOpen}
+          onPress={() => go('Members')}
+        />
+      )}
+      {mayRename && (
+        <Row icon="pencil-outline" title="Rename company" onPress={() => go('RenameCompany')} />
+      )}
+      <Row
+        icon="open-in-new"
+        title="Dashboard"
+        detail="Reports and import, in a browser"
+        chevron={false}
+        onPress={() => Linking.openURL(dashboardUrl)}
+      />
+    </Group>
+  );
+}

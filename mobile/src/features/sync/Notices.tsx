@@ -1,0 +1,102 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, SafeEdges } from '@/components';
+import { useDevice, useView } from '@/hooks';
+import { useGo } from '@/navigation';
+import { device } from '@/platform/device';
+import { haptics } from '@/platform/haptics';
+
+import { countOfChanges, explainRejection } from './wording';
+
+/** Asks once for each expiry, and waits until no sheet or editor is open. */
+function useSignInPrompt(): void {
+  const needsSignIn = useDevice(state => state.needsSignIn);
+  const inFront = useIsFocused();
+  const asked = useRef(false);
+  const go = useGo();
+  useEffect(() => {
+    if (!needsSignIn) asked.current = false;
+    else if (inFront && !asked.current) {
+      asked.current = true;
+      go('SignInAgain');
+    }
+  }, [needsSignIn, inFront, go]);
+}
+
+const rejectedTitle = (count: number): string =>
+  count > 1 ? `${countOfChanges(count)} were rejected` : 'A change was rejected';
+
+function useRejectionBanner(): ReactNode {
+  const rejected = useView(view => view.rejected);
+  const [seenIds, setSeenIds] = useState<ReadonlySet<string>>(new Set());
+  const go = useGo();
+  const news = rejected.filter(({ operation }) => !seenIds.has(operation.id));
+  const [first] = news;
+  const firstId = first?.operation.id;
+  useEffect(() => {
+    if (firstId) haptics.warning();
+  }, [firstId]);
+  if (!first) return null;
+
+  const dismiss = (): void => setSeenIds(new Set(rejected.map(({ operation }) => operation.id)));
+  return (
+    <Banner
+      title={rejectedTitle(news.length)}
+      message={`${first.description.title}: ${explainRejection(first.rejection)}`}
+      action={{
+        label: 'Review',
+        onPress() {
+          dismiss();
+          go('Pending');
+        },
+      }}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+/** A queue keeps draining after its company is left, so a rejection can arrive in another. */
+function useOtherCompanyBanner(): ReactNode {
+  const [seenCounts, setSeenCounts] = useState<Record<string, number>>({});
+  const company = useDevice(({ companies, view }) =>
+    companies.find(
+      ({ id, rejectedCount }) => id !== view?.companyId && rejectedCount > (seenCounts[id] ?? 0),
+    ),
+  );
+  if (!company) return null;
+  const { id, name, rejectedCount } = company;
+  return (
+    <Banner
+      title={rejectedTitle(rejectedCount)}
+      message={`In ${name}, which is not open now.`}
+      action={{ label: 'Open', onPress: () => device.workspace.openCompany(id) }}
+      onDismiss={() => setSeenCounts({ ...seenCounts, [id]: rejectedCount })}
+    />
+  );
+}
+
+/** What sync has to tell the user, above whichever tab is open. */
+export function Notices({ children }: { children: ReactNode }): ReactNode {
+  useSignInPrompt();
+  const rejectionBanner = useRejectionBanner();
+  const otherCompanyBanner = useOtherCompanyBanner();
+  const banner = useView(view => view.wasRestored) ? (
+    <Banner
+      title="The server was restored from a backup"
+      message="Changes that it confirmed after the backup are gone. Your unsent changes were kept."
+      onDismiss={() => device.company.dismissRestoreNotice()}
+    />
+  ) : (
+    (rejectionBanner ?? otherCompanyBanner)
+  );
+  return (
+    <View style={styles.fill}>
+      {banner}
+      <SafeEdges without={banner !== null && 'top'}>{children}</SafeEdges>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

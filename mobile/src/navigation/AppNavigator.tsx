@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { dismissSnackbar } from '@/components';
+import { useDevice } from '@/hooks';
+import { useColors, useIsDark, useIsWide } from '@/theme';
+
+import { linkingOf } from './linking';
+import { layoutOf, optionsOf } from './presentations';
+import { NO_PARAMS } from './routes';
+import { stageOf } from './stages';
+
+const RootStack = createNativeStackNavigator();
+
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }): string =>
+    [options?.title, 'Multi Branch Inventory'].filter(Boolean).join(' · '),
+};
+
+export function AppNavigator(): ReactNode {
+  const stage = useDevice(stageOf);
+  const companyId = useDevice(state => state.view?.companyId);
+  const linking = useMemo(() => linkingOf(stage), [stage]);
+  const surroundings = { wide: useIsWide(), still: useReducedMotion() };
+  const dark = useIsDark();
+  const { ground, card, ink, line } = useColors();
+  const theme = useMemo(() => {
+    const colors = { background: ground, card, text: ink, border: line };
+    return { ...DefaultTheme, dark, colors: { ...colors, primary: ink, notification: ink } };
+  }, [dark, ground, card, ink, line]);
+  // An Undo must not outlive the company that it belongs to.
+  useEffect(() => dismissSnackbar, [companyId]);
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        {/* A new key drops every open screen, so nothing of one company is shown in another. */}
+        <RootStack.Group navigationKey={`${stage[0].name} ${companyId}`}>
+          {stage.map(of => (
+            <RootStack.Screen
+              key={of.name}
+              name={of.name}
+              component={of.component}
+              initialParams={NO_PARAMS}
+              options={optionsOf(of, surroundings)}
+              layout={layoutOf(of)}
+            />
+          ))}
+        </RootStack.Group>
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
