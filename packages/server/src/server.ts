@@ -19,8 +19,10 @@ import { addSafeHeaders, compressLargeAnswers } from './http/headers';
 import { speakJson } from './http/json';
 import { serveOpenApi } from './http/openapi';
 import { type PageFolders, servePages } from './http/pages';
+import { importRoutes } from './imports/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
+import { reportRoutes } from './reports/routes';
 import { snapshotRoutes } from './snapshot/routes';
 import { standInRoutes } from './standIn/routes';
 import { Commits } from './writing/commits';
@@ -38,6 +40,8 @@ const SIGNED_IN_ROUTES = [
   operationRoutes,
   snapshotRoutes,
   activityRoutes,
+  reportRoutes,
+  importRoutes,
 ];
 
 export interface ServerOptions extends Storage, PageFolders {
@@ -113,7 +117,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<App> {
     if (options.databaseUrl) await context.realtime.connectPeers(options.databaseUrl);
     speakJson(app);
     app.setErrorHandler(sendFailure);
-    await addSafeHeaders(app);
+    addSafeHeaders(app);
     await serveOpenApi(app);
     await servePages(app, options);
     await app.register((api: App) => addCalls(api, context, options));

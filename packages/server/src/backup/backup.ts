@@ -32,7 +32,7 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   stockLevels: ['companyId', 'itemId', 'zoneId'],
   movements: ['companyId', 'position', 'line'],
   activity: ['companyId', 'position'],
-  outcomes: ['operationId', 'userId', 'companyId'],
+  outcomes: ['companyId', 'operationId', 'userId'],
 };
 
 type Row = Record<string, unknown>;

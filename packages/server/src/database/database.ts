@@ -21,12 +21,21 @@ export interface RowBatch<Table extends TableName> {
   replaceBy?: readonly ColumnOf<Table>[];
 }
 
-/** Kysely, and the two bulk steps that each engine does fastest in a way of its own. */
+export interface TupleSearch<Table extends TableName> {
+  table: Table;
+  columns: readonly ColumnOf<Table>[];
+  /** The company's rows with `after < stamp <= upTo`. */
+  span: { companyId: string; after: number; upTo: number };
+}
+
+/** Kysely, and the bulk steps that each engine does fastest in a way of its own. */
 export interface Database {
   engine: Engine;
   db: Db;
   findRows<Table extends TableName>(tx: Db, search: RowSearch<Table>): Promise<Tables[Table][]>;
   saveRows<Table extends TableName>(tx: Db, batch: RowBatch<Table>): Promise<void>;
+  /** The engine writes the rows as one JSON text, several times faster than handing them over. */
+  readTuples<Table extends TableName>(tx: Db, search: TupleSearch<Table>): Promise<unknown[][]>;
 }
 
 /** Runs `read` on one unchanging state of the database. */

@@ -43,6 +43,14 @@ export function connectPostgres(url: string): Database {
       return (await tx.executeQuery<Tables[typeof table]>(query)).rows;
     },
 
+    async readTuples(tx, { table, columns, span }) {
+      const select = `
+        select json_agg(json_build_array(${columns.map(quoted).join()})) as tuples
+        from ${quoted(table)} where "companyId" = $1 and stamp > $2 and stamp <= $3`;
+      const query = CompiledQuery.raw(select, [span.companyId, span.after, span.upTo]);
+      return (await tx.executeQuery<{ tuples: unknown[][] | null }>(query)).rows[0]?.tuples ?? [];
+    },
+
     async saveRows(tx, { table, rows, replaceBy }) {
       if (!rows[0]) return;
       const insert = `

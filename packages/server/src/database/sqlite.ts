@@ -1,12 +1,13 @@
 import Sqlite from 'better-sqlite3';
 import { type DatabaseConnection, type Driver, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
+import { Checkpointer } from './checkpointer';
 import { conflictClause, type Database, quoted } from './database';
 import type { Tables } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
-const CACHE_KIB = 48_000;
-const CHECKPOINT_PAGES = 8000;
+const CACHE_KIB = 32_000;
+const CHECKPOINT_PAGES = 32_000;
 
 type Statement = Sqlite.Statement<unknown[]>;
 
@@ -20,17 +21,31 @@ function cachingPrepare(handle: Sqlite.Database): (sql: string) => Statement {
   };
 }
 
-function dialectOf(handle: Sqlite.Database, prepare: (sql: string) => Statement): SqliteDialect {
+function dialectOf(
+  handle: Sqlite.Database,
+  prepare: (sql: string) => Statement,
+  checkpointer?: Checkpointer,
+): SqliteDialect {
   const config = { database: { prepare, close: () => handle.close() } };
-  // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide the cause.
-  class TolerantDriver extends SqliteDriver {
+  class EmbeddedDriver extends SqliteDriver {
+    override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+      await super.commitTransaction(connection);
+      checkpointer?.afterCommit();
+    }
+
+    override async destroy(): Promise<void> {
+      await checkpointer?.close();
+      await super.destroy();
+    }
+
+    // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide the cause.
     override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
       if (handle.inTransaction) await super.rollbackTransaction(connection);
     }
   }
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
-      return new TolerantDriver(config);
+      return new EmbeddedDriver(config);
     }
   })(config);
 }
@@ -49,16 +64,25 @@ export function connectSqlite(file: string): Database {
   handle.pragma(`cache_size = -${CACHE_KIB}`);
   handle.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const prepare = cachingPrepare(handle);
+  const checkpointer = handle.memory ? undefined : new Checkpointer(file);
 
   return {
     engine: 'sqlite',
-    db: new Kysely<Tables>({ dialect: dialectOf(handle, prepare) }),
+    db: new Kysely<Tables>({ dialect: dialectOf(handle, prepare, checkpointer) }),
 
     async findRows(_tx, { table, companyId, by, keys }) {
       if (keys.length === 0) return [];
       const matches = by.map(column => `${quoted(column)} = ?`).join(' and ');
       const select = prepare(`select * from ${quoted(table)} where companyId = ? and ${matches}`);
       return keys.flatMap(key => select.all(companyId, key) as Tables[typeof table][]);
+    },
+
+    async readTuples(_tx, { table, columns, span }) {
+      const select = prepare(
+        `select json_group_array(json_array(${columns.map(quoted).join()})) from ${quoted(table)}
+         where companyId = ? and stamp > ? and stamp <= ?`,
+      );
+      return JSON.parse(select.pluck().get(span.companyId, span.after, span.upTo) as string);
     },
 
     async saveRows(_tx, { table, rows, replaceBy }) {
@@ -69,6 +93,7 @@ export function connectSqlite(file: string): Database {
          values (${columns.map(() => '?').join()}) ${conflictClause(columns, replaceBy)}`,
       );
       for (const row of rows) insert.run(...columns.map(column => row[column]));
+      checkpointer?.count(rows.length);
     },
   };
 }

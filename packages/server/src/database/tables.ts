@@ -137,6 +137,9 @@ export interface OutcomeRow extends Stamped {
   kind: string | null;
   payload: string | null;
   madeAt: number | null;
+  /** The activity entries of an applied movement. */
+  firstPosition: number | null;
+  lastPosition: number | null;
 }
 
 export interface Tables {

@@ -1,15 +1,15 @@
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import type { App } from '../context';
 
 const COMPRESS_FROM_BYTES = 8192;
 
 /** Nothing here presumes https, since a shop may run the server on its own network without it. */
-export async function addSafeHeaders(app: App): Promise<void> {
-  await app.register(helmet, {
+export function addSafeHeaders(app: App): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -31,6 +31,10 @@ export async function addSafeHeaders(app: App): Promise<void> {
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   });
+  // Fastify's plugin for helmet would build the policy anew for each request.
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 export async function compressLargeAnswers(app: App): Promise<void> {

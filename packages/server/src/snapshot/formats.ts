@@ -1,24 +1,59 @@
-import type { PackedSnapshot, Snapshot, WireLevel } from '@mbi/domain';
+import type { PackedRecords, PackedSnapshot, Snapshot } from '@mbi/domain';
 
-import type { Db } from '../database/database';
-import { itemOf, levelOf, packedItemOf } from '../database/rows';
+import type { Database, Db } from '../database/database';
+import { itemOf, levelOf } from '../database/rows';
 import { changedItems, changedLevels, type Span } from './queries';
 
 /** Reads a page's items and stock levels in one of the two encodings. */
-export type Format<Records> = (tx: Db, span: Span) => Promise<Records>;
+export type Format<Records> = (tx: Db, span: Span, database: Database) => Promise<Records>;
 
 export const asObjects: Format<Pick<Snapshot, 'items' | 'stockLevels'>> = async (tx, span) => ({
   items: (await changedItems(tx, span)).map(itemOf),
   stockLevels: (await changedLevels(tx, span)).map(levelOf),
 });
 
-export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span) => {
-  const zoneIndexes = new Map<string, number>();
-  const levels = (await changedLevels(tx, span)).map((row): WireLevel => {
-    const zoneIndex = zoneIndexes.get(row.zoneId) ?? zoneIndexes.size;
-    zoneIndexes.set(row.zoneId, zoneIndex);
-    return [row.itemId, zoneIndex, row.quantity, row.version, row.updatedAt, row.countedAt];
+// In the order of PackedItem and WireLevel.
+const ITEM_COLUMNS = [
+  'id',
+  'name',
+  'sku',
+  'barcode',
+  'unit',
+  'archived',
+  'updatedAt',
+  'deletedAt',
+  'fieldTimes',
+] as const;
+const LEVEL_COLUMNS = [
+  'itemId',
+  'zoneId',
+  'quantity',
+  'version',
+  'updatedAt',
+  'countedAt',
+] as const;
+const FIELD_TIMES = ITEM_COLUMNS.indexOf('fieldTimes');
+const ZONE = LEVEL_COLUMNS.indexOf('zoneId');
+
+export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span, database) => {
+  const items = await database.readTuples(tx, { table: 'items', columns: ITEM_COLUMNS, span });
+  for (const item of items) item[FIELD_TIMES] &&= JSON.parse(item[FIELD_TIMES] as string);
+
+  const levels = await database.readTuples(tx, {
+    table: 'stockLevels',
+    columns: LEVEL_COLUMNS,
+    span,
   });
-  const items = (await changedItems(tx, span)).map(packedItemOf);
-  return { packed: { items, zoneIds: [...zoneIndexes.keys()], levels } };
+  const zoneIndexes = new Map<unknown, number>();
+  for (const level of levels) {
+    const zoneIndex = zoneIndexes.get(level[ZONE]) ?? zoneIndexes.size;
+    zoneIndexes.set(level[ZONE], zoneIndex);
+    level[ZONE] = zoneIndex;
+  }
+  const packed: Record<keyof PackedRecords, unknown> = {
+    items,
+    zoneIds: [...zoneIndexes.keys()],
+    levels,
+  };
+  return { packed: packed as PackedRecords };
 };

@@ -44,7 +44,7 @@ async function progressAfterPage(
  * and the last page reaches the latest commit, so the pages together are that commit's state.
  */
 export function readPage<Records>(
-  { db, now }: Context,
+  { database, db, now }: Context,
   { caller, companyId, since }: PageRequest,
   format: Format<Records>,
 ): Promise<Omit<Snapshot, 'items' | 'stockLevels'> & Records> {
@@ -71,7 +71,7 @@ export function readPage<Records>(
       activity: activity.reverse().map(row => entryOf(row, company.role)),
       branches: (await changedBranches(tx, span)).map(branchOf),
       zones: (await changedZones(tx, span)).map(zoneOf),
-      ...(await format(tx, span)),
+      ...(await format(tx, span, database)),
     };
   });
 }

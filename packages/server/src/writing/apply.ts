@@ -8,10 +8,10 @@ import {
 } from '@mbi/domain';
 
 import type { Caller } from '../auth/sessions';
-import type { OutcomeRow } from '../database/tables';
+import type { ActivityRow, OutcomeRow } from '../database/tables';
 import { LoadedBooks } from './books';
-import type { Commit } from './commit';
-import { saveDraft } from './saveDraft';
+import { type Commit, keysOf } from './commit';
+import { saveRecords } from './saveRecords';
 import { refusalOf, requestOf, type Submission, submissionOf } from './submission';
 
 export interface Request {
@@ -52,7 +52,19 @@ function outcomeRowOf(
     kind,
     payload,
     madeAt,
+    firstPosition: null,
+    lastPosition: null,
   };
+}
+
+function linkEntries(outcomes: Map<string, OutcomeRow>, entries: readonly ActivityRow[]): void {
+  for (const { type, userId, entityId, position } of entries) {
+    const outcome =
+      type === 'adjustment' || type === 'transfer' ? outcomes.get(userId + entityId) : undefined;
+    if (!outcome) continue;
+    outcome.firstPosition ??= position;
+    outcome.lastPosition = position;
+  }
 }
 
 function announce(commit: Commit, operation: Operation): void {
@@ -69,11 +81,7 @@ export async function applyRequests(
   requests: readonly Request[],
 ): Promise<Outcome[][]> {
   const known = await loadOutcomes(commit, requests);
-  const emails = Array.from(new Set(requests.map(({ caller }) => caller.email)), email => [email]);
-  const memberships = await commit.findRows('memberships', ['email'], emails);
-  const active = memberships.filter(
-    ({ status }) => status === 'active' && commit.company.deletedAt === null,
-  );
+  const emails = keysOf(requests.map(({ caller }) => caller.email));
   const roles = new Map(active.map(({ email, role }) => [email, role]));
   const undecided = requests
     .filter(({ caller }) => roles.has(caller.email))
@@ -85,7 +93,7 @@ export async function applyRequests(
   const books = await LoadedBooks.load(commit, undecided);
   const draft = new Draft(books);
   const now = toIso(commit.nowMs);
-  const rows: OutcomeRow[] = [];
+  const rows = new Map<string, OutcomeRow>();
 
   const settle = (caller: Caller, submission: Submission): Outcome => {
     const { id, operation } = submission;
@@ -96,7 +104,7 @@ export async function applyRequests(
     known.set(caller.id + id, outcome);
     // Outsiders leave no trace in a company.
     if (role || memberships.some(({ email }) => email === caller.email)) {
-      rows.push(outcomeRowOf(commit, caller, submission, outcome));
+      rows.set(caller.id + id, outcomeRowOf(commit, caller, submission, outcome));
     }
     return outcome;
   };
@@ -105,8 +113,9 @@ export async function applyRequests(
       submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
     ),
   );
-  await saveDraft(commit, draft, books);
-  await commit.saveRows({ table: 'outcomes', rows });
+  await saveRecords(commit, draft, books);
+  linkEntries(rows, await commit.log(draft.entries));
+  await commit.saveRows({ table: 'outcomes', rows: [...rows.values()] });
   return outcomes;
 }
 

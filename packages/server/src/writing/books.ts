@@ -1,7 +1,6 @@
 import {
   type Books,
   type Branch,
-  earlierOf,
   type Item,
   Ledger,
   type Movement,
@@ -9,29 +8,13 @@ import {
   placeKeyOf,
   type StockLevel,
   stockLevelIdOf,
-  toIso,
   type Zone,
 } from '@mbi/domain';
 
-import { prepared } from '../database/prepared';
-import { branchOf, itemOf, levelOf, movementOf, zoneOf } from '../database/rows';
-import type { MovementRow } from '../database/tables';
-import type { Commit } from './commit';
+import { branchOf, itemOf, levelOf, zoneOf } from '../database/rows';
+import { type Commit, keysOf } from './commit';
+import { loadLedger } from './ledger';
 import { Needs } from './needs';
-
-const keysOf = (values: Iterable<string>): string[][] =>
-  Array.from(new Set(values), value => [value]);
-
-const findLinesAfter = prepared(
-  (db, line: Pick<MovementRow, 'companyId' | 'itemId' | 'zoneId' | 'madeAt'>) =>
-    db
-      .selectFrom('movements')
-      .selectAll()
-      .where('companyId', '=', line.companyId)
-      .where('itemId', '=', line.itemId)
-      .where('zoneId', '=', line.zoneId)
-      .where('madeAt', '>', line.madeAt),
-);
 
 /** The part of a company's books that some operations read, loaded ahead so that rules never wait. */
 export class LoadedBooks implements Books {
@@ -43,7 +26,7 @@ export class LoadedBooks implements Books {
   private readonly itemsBySku = new Map<string | null, Item>();
   private readonly levels = new Map<string, StockLevel>();
   private readonly units = { itemId: new Map<string, number>(), zoneId: new Map<string, number>() };
-  private readonly ledger = new Ledger();
+  private ledger = new Ledger();
 
   private constructor(
     private readonly commit: Commit,
@@ -55,7 +38,7 @@ export class LoadedBooks implements Books {
     await books.loadPlaces();
     await books.loadItems();
     await books.loadStock();
-    await books.loadLedger();
+    books.ledger = await loadLedger(commit, books.needs, books.levels);
     return books;
   }
 
@@ -125,27 +108,5 @@ export class LoadedBooks implements Books {
     for (const row of await this.commit.findRows('stockLevels', [by], keysOf(ids))) {
       units.set(row[by], (units.get(row[by]) ?? 0) + row.quantity);
     }
-  }
-
-  private async loadLedger(): Promise<void> {
-    const { commit, needs } = this;
-    const found: MovementRow[][] = [];
-    for (const by of ['operationId', 'undoes', 'corrects'] as const) {
-      found.push(await commit.findRows('movements', [by], keysOf(needs.undoneIds)));
-    }
-    const now = toIso(commit.nowMs);
-    for (const [id, { earliestAt, hasCount }] of needs.levels) {
-      const level = this.levels.get(id);
-      const at = earlierOf(earliestAt, now);
-      // A count in the batch makes the operations behind it look back too, so it loads for them all.
-      if (level && (hasCount ? level.updatedAt : (level.countedAt ?? '')) > at) {
-        found.push(await findLinesAfter(commit.tx, { ...level, madeAt: Date.parse(at) }));
-      }
-    }
-    const distinct = new Map(found.flat().map(row => [`${row.position}.${row.line}`, row]));
-    const inArrivalOrder = [...distinct.values()].sort(
-      (a, b) => a.position - b.position || a.line - b.line,
-    );
-    for (const row of inArrivalOrder) this.ledger.add(movementOf(row));
   }
 }

@@ -5,9 +5,13 @@ import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 import { activityRowOf } from '../activity/rows';
 import type { Database, Db, RowBatch, RowSearch } from '../database/database';
 import { prepared } from '../database/prepared';
-import type { CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
+import type { ActivityRow, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
 
 export const newTag = (): string => randomUUID().slice(-12);
+
+/** One-column keys for `findRows`, each once. */
+export const keysOf = (values: Iterable<string>): string[][] =>
+  Array.from(new Set(values), value => [value]);
 
 const moveHead = prepared((db, head: Pick<CompanyRow, 'id' | 'stamp' | 'tag' | 'peopleStamp'>) =>
   db
@@ -66,7 +70,7 @@ export class Commit {
   }
 
   /** Appends entries to the activity log, and their lines to the ledger. */
-  async log(entries: readonly Unlogged[]): Promise<void> {
+  async log(entries: readonly Unlogged[]): Promise<ActivityRow[]> {
     const lines: MovementRow[] = [];
     const rows = entries.map(entry => {
       const row = activityRowOf(entry, this.nextStamp(), this.nowMs);
@@ -85,6 +89,7 @@ export class Commit {
     });
     await this.saveRows({ table: 'activity', rows });
     await this.saveRows({ table: 'movements', rows: lines });
+    return rows;
   }
 
   /** Makes this commit the company's latest, if it wrote anything. */

@@ -68,6 +68,8 @@ const catalogue = (dialect: Dialect): string[] => [
     where "barcodeKey" is not null`,
 ];
 
+// The ledger is reached through outcomes and activity_by_item. Each index on a random id makes
+// every operation write one more page, which is most of what an operation costs.
 const stock = ({ key, int, heap, clustered }: Dialect): string[] => [
   `create table "stockLevels" (
     "companyId" ${key} not null, "itemId" ${key} not null, "zoneId" ${key} not null,
@@ -82,8 +84,6 @@ const stock = ({ key, int, heap, clustered }: Dialect): string[] => [
     "itemId" ${key} not null, "zoneId" ${key} not null, "branchId" ${key} not null,
     delta ${int} not null, reason text not null, counted ${int}, undoes ${key}, corrects ${key},
     primary key ("companyId", position, line)) ${clustered}`,
-  `create index movements_by_level on movements ("companyId", "itemId", "zoneId", "madeAt")`,
-  `create index movements_by_operation on movements ("companyId", "operationId")`,
   `create index movements_by_undone on movements ("companyId", undoes) where undoes is not null`,
   `create index movements_by_corrected on movements ("companyId", corrects)
     where corrects is not null`,
@@ -94,7 +94,8 @@ const history = ({ key, int, heap }: Dialect): string[] => [
     "companyId" ${key} not null, "userId" ${key} not null, "operationId" ${key} not null,
     stamp ${int} not null, status text not null, outcome text not null,
     "receivedAt" ${int} not null, kind text, payload text, "madeAt" ${int},
-    primary key ("operationId", "userId", "companyId")) ${heap}`,
+    "firstPosition" ${int}, "lastPosition" ${int},
+    primary key ("companyId", "operationId", "userId")) ${heap}`,
   `create index outcomes_by_stamp on outcomes ("companyId", "userId", stamp)`,
   `create index outcomes_rejected on outcomes ("companyId", "receivedAt") where status = 'rejected'`,
   `create table activity (
@@ -104,7 +105,7 @@ const history = ({ key, int, heap }: Dialect): string[] => [
     primary key ("companyId", position)) ${heap}`,
   `create index activity_by_type on activity ("companyId", type, position)`,
   `create index activity_by_user on activity ("companyId", "userId", type, position)`,
-  `create index activity_by_item on activity ("companyId", "itemId", type, position)
+  `create index activity_by_item on activity ("companyId", "itemId", type, position, at)
     where "itemId" is not null`,
   ...['branchId', 'toBranchId'].flatMap(end => [
     `create index activity_by_${end} on activity ("companyId", "${end}", type, position)

@@ -5,7 +5,7 @@ import type { Commit } from './commit';
 
 const RECORD_KEY = ['companyId', 'id'] as const;
 
-export async function saveDraft(commit: Commit, draft: Draft, base: Books): Promise<void> {
+export async function saveRecords(commit: Commit, draft: Draft, base: Books): Promise<void> {
   const stamped = <T, Row>(
     records: Map<string, T>,
     rowOf: (record: T, stamp: number) => Row,
@@ -34,5 +34,4 @@ export async function saveDraft(commit: Commit, draft: Draft, base: Books): Prom
     rows: stamped(draft.levels, levelRowOf),
     replaceBy: ['companyId', 'itemId', 'zoneId'],
   });
-  await commit.log(draft.entries);
 }
