@@ -82,7 +82,14 @@ export const COLUMNS = {
 };
 export type ColumnKey = keyof typeof COLUMNS;
 
-const ID_KEYS = ['itemId', 'branchId', 'zoneId', 'userId', 'fromZoneId', 'toZoneId'] as const;
+export const ID_KEYS = [
+  'itemId',
+  'branchId',
+  'zoneId',
+  'userId',
+  'fromZoneId',
+  'toZoneId',
+] as const;
 
 /** A row has the cells of its view's columns, and the ids of the records that it is about. */
 export type ReportRow = {

@@ -6,12 +6,18 @@ import { companySchema } from '../records';
 import { type Permission, ROLES } from '../roles';
 import { type ColumnKey, type ReportRow, rowSchemaOf } from './columns';
 
-export const MAX_REPORT_PAGE = 1000;
+const MAX_REPORT_PAGE = 1000;
+export const REPORT_DAYS = { min: '1970-01-01', max: '2999-12-31' };
 export const MOVEMENT_REASONS = [...ADJUST_REASONS, 'transfer'] as const;
 export const EXPORT_FORMATS = ['csv', 'xlsx'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-const day = z.iso.date('A day is written as 2030-01-31');
+const day = z.iso
+  .date('A day is written as 2030-01-31')
+  .refine(
+    text => text >= REPORT_DAYS.min && text <= REPORT_DAYS.max,
+    `A day must be from ${REPORT_DAYS.min} to ${REPORT_DAYS.max}`,
+  );
 const filtersSchema = z
   .object({
     asOf: day.describe('The stock at the end of this day; now, if left out'),

@@ -1,5 +1,6 @@
 import {
   MOVEMENT_REASON_LABELS,
+  REPORT_DAYS,
   type ReportFilters,
   SHORTAGE_LABELS,
 } from '@mbi/domain/src/reports';
@@ -65,7 +66,7 @@ export function Filters({ filters, report: { params, change, query } }: Props): 
     />
   );
   const day = (key: string, label: string, value?: string): ReactElement =>
-    typed(key, label, { type: 'date', min: '1970-01-01', max: '9999-12-31', value });
+    typed(key, label, { type: 'date', ...REPORT_DAYS, value });
   const choice = (key: string, label: string, all: string, options: Choice[]): ReactElement => (
     <SelectField
       key={key}

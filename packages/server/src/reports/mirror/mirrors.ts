@@ -1,0 +1,70 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Db } from '../../database/database';
+import type { CompanyRow } from '../../database/tables';
+import { readCursor, writeCursor } from '../../snapshot/cursor';
+import { Catalogue } from './catalogue';
+import { LedgerColumns } from './ledger';
+
+const MAX_BYTES = 256 * 1024 * 1024;
+const IDLE_MS = 60 * 60_000;
+const ESTIMATED_BYTES = { company: 10_000, item: 600, level: 120, line: 50 };
+
+/** What the reports read of one company, in memory. */
+export interface Mirror {
+  catalogue: Catalogue;
+  ledger: LedgerColumns;
+  /** The last commit that it caught up with. A restored database no longer has it. */
+  cursor: string;
+}
+
+function bytesOf({ catalogue, ledger }: Mirror): number {
+  const { company, item, level, line } = ESTIMATED_BYTES;
+  return (
+    company + catalogue.items.length * item + ledger.levels.length * level + ledger.length * line
+  );
+}
+
+/** Keeps the mirrors of the companies whose reports are in use. */
+export class Mirrors {
+  private readonly kept = new LRUCache<string, Mirror>({
+    maxSize: MAX_BYTES,
+    // The largest company pushes the others out, but is kept itself.
+    sizeCalculation: mirror => Math.min(bytesOf(mirror), MAX_BYTES),
+    ttl: IDLE_MS,
+    ttlAutopurge: true,
+  });
+  private readonly queues = new Map<string, Promise<unknown>>();
+
+  constructor(private readonly db: Db) {}
+
+  /** One company's readers take turns, so that none sees the mirror change. */
+  use<T>(company: CompanyRow, read: (mirror: Mirror) => Promise<T>): Promise<T> {
+    const { id } = company;
+    const result = (this.queues.get(id) ?? Promise.resolve()).then(async () => {
+      const mirror = await this.open(company);
+      return read(mirror).finally(() => this.kept.set(id, mirror));
+    });
+    const turn = Promise.allSettled([result]).then(() => {
+      if (this.queues.get(id) === turn) this.queues.delete(id);
+    });
+    this.queues.set(id, turn);
+    return result;
+  }
+
+  clear(): void {
+    this.kept.clear();
+  }
+
+  private async open(company: CompanyRow): Promise<Mirror> {
+    const { db } = this;
+    const kept = this.kept.get(company.id);
+    // It is put back once it is whole, so a failure half-way leaves nothing behind.
+    this.kept.delete(company.id);
+    const usable = kept && (await readCursor(db, company, kept.cursor)) ? kept : undefined;
+    const catalogue = usable?.catalogue ?? new Catalogue(db, company.id);
+    const ledger = usable?.ledger ?? new LedgerColumns(db, company.id, catalogue);
+    await catalogue.catchUp();
+    return { catalogue, ledger, cursor: writeCursor(company) };
+  }
+}

@@ -1,0 +1,109 @@
+import {
+  EXPORT_FORMATS,
+  reportChoicesSchema,
+  type ReportName,
+  reportPageSchema,
+  type ReportQuery,
+  reportQuerySchema,
+  REPORTS,
+  type ViewOf,
+} from '@mbi/domain/src/reports';
+import * as z from 'zod';
+
+import type { Caller } from '../auth/sessions';
+import { companyParams as params, requireMember } from '../companies/access';
+import type { App, Context } from '../context';
+import { companyOf } from '../database/rows';
+import { choicesIn } from './choices';
+import { dayAt } from './days';
+import { type Sheet, WRITERS } from './export';
+import { Mirrors } from './mirror/mirrors';
+import type { Source } from './scope';
+import { rowOf, sorted, type Table, totalsOf } from './table';
+import { balancesTable } from './tables/balances';
+import { movementsTable } from './tables/movements';
+import { calculationsTable, lowStockTable } from './tables/planning';
+import { rejectionsTable } from './tables/rejections';
+import { stockTable } from './tables/stock';
+import { suggestionsTable } from './tables/suggestions';
+import { transfersTable } from './tables/transfers';
+
+type Builder<View = string> = (source: Source, query: ReportQuery<View>) => Promise<Table>;
+
+const BUILDERS: { [Name in ReportName]: Builder<ViewOf<Name>> } = {
+  stock: stockTable,
+  movements: movementsTable,
+  balances: balancesTable,
+  transfers: transfersTable,
+  'low-stock': lowStockTable,
+  calculations: calculationsTable,
+  suggestions: suggestionsTable,
+  rejections: rejectionsTable,
+};
+
+interface ReportRequest {
+  caller: Caller;
+  params: { id: string };
+  query: ReportQuery;
+}
+
+function addReport(app: App, { database, now }: Context, mirrors: Mirrors, name: ReportName): void {
+  const { title, permission, views } = REPORTS[name];
+  const path = `/companies/:id/reports/${name}`;
+  const request = { params, querystring: reportQuerySchema(name) };
+
+  async function build({ caller, params: { id }, query }: ReportRequest): Promise<Table & Sheet> {
+    const company = await requireMember(database.db, caller, id, permission);
+    const { timeZone } = company;
+    return mirrors.use(company, async ({ catalogue, ledger }) => {
+      await ledger.catchUp(company.stamp);
+      const source = { database, company, today: dayAt(now(), timeZone), catalogue, ledger };
+      const table = await (BUILDERS[name] as Builder)(source, query);
+      const entries = await sorted(table.entries, query);
+      return { ...table, entries, title, timeZone, columns: views[query.by]! };
+    });
+  }
+
+  const response = { 200: reportPageSchema(name) };
+  app.get(path, { schema: { summary: `Report: ${title}`, ...request, response } }, async asked => {
+    const { offset, limit } = asked.query;
+    const { entries, columns, period, series, policy } = await build(asked);
+    const rows = entries.slice(offset, offset + limit).map(entry => rowOf(entry, columns));
+    const totals = await totalsOf(entries, columns);
+    return { columns: [...columns], rows, count: entries.length, totals, period, series, policy };
+  });
+
+  for (const format of EXPORT_FORMATS) {
+    const { type, write } = WRITERS[format];
+    const schema = {
+      summary: `Export every row as ${format.toUpperCase()}: ${title}`,
+      ...request,
+      produces: [type],
+      response: { 200: z.unknown().describe('The file') },
+    };
+    app.get(`${path}.${format}`, { schema }, async (asked, reply) => {
+      const file = write(await build(asked));
+      const disposition = `attachment; filename="${name}.${format}"`;
+      return reply.type(type).header('content-disposition', disposition).send(file);
+    });
+  }
+}
+
+export async function reportRoutes(app: App, context: Context): Promise<void> {
+  const mirrors = new Mirrors(context.db);
+  app.addHook('onClose', async () => mirrors.clear());
+
+  const schema = {
+    summary: 'Read the company’s settings, and what its reports can be filtered by',
+    params,
+    response: { 200: reportChoicesSchema },
+  };
+  app.get('/companies/:id/reports', { schema }, async ({ caller, params: { id } }) => {
+    const access = await requireMember(context.db, caller, id);
+    const choices = await mirrors.use(access, async ({ catalogue }) => choicesIn(catalogue));
+    const today = dayAt(context.now(), access.timeZone);
+    return { company: companyOf(access), role: access.role, today, ...choices };
+  });
+
+  for (const name of Object.keys(REPORTS) as ReportName[]) addReport(app, context, mirrors, name);
+}

@@ -1,0 +1,48 @@
+import { setImmediate } from 'node:timers/promises';
+
+const TURN_MS = 4;
+const STEPS_BETWEEN_CLOCK_READS = 256;
+const SORT_RUN = 2048;
+
+let turnEndsAt = 0;
+
+/** Lets waiting requests run, if this work has held the event loop for a turn. */
+export async function giveWay(): Promise<void> {
+  if (performance.now() < turnEndsAt) return;
+  await setImmediate();
+  turnEndsAt = performance.now() + TURN_MS;
+}
+
+export async function countInSlices(count: number, step: (index: number) => void): Promise<void> {
+  for (let start = 0; start < count; start += STEPS_BETWEEN_CLOCK_READS) {
+    const end = Math.min(start + STEPS_BETWEEN_CLOCK_READS, count);
+    for (let index = start; index < end; index++) step(index);
+    await giveWay();
+  }
+}
+
+export function eachInSlices<T>(
+  values: readonly T[],
+  visit: (value: T, index: number) => void,
+): Promise<void> {
+  return countInSlices(values.length, index => visit(values[index]!, index));
+}
+
+/** A stable merge sort, since the built-in one cannot give way. */
+export async function sortInSlices<T>(values: T[], compare: (a: T, b: T) => number): Promise<T[]> {
+  await giveWay();
+  if (values.length <= SORT_RUN) return values.toSorted(compare);
+  const middle = values.length >> 1;
+  const left = await sortInSlices(values.slice(0, middle), compare);
+  const right = await sortInSlices(values.slice(middle), compare);
+  const merged: T[] = [];
+  let [l, r] = [0, 0];
+  await countInSlices(values.length, () => {
+    const takeLeft = r === right.length || (l < left.length && compare(left[l]!, right[r]!) <= 0);
+    merged.push(takeLeft ? left[l++]! : right[r++]!);
+  });
+  return merged;
+}
+
+export const ascending = <T extends string | number>(a: T, b: T): number =>
+  a < b ? -1 : Number(a > b);

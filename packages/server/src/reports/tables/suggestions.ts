@@ -1,0 +1,87 @@
+import { MAX_QUANTITY } from '@mbi/domain';
+import {
+  type Holding,
+  rebalance,
+  type Rebalancing,
+  type ReportQuery,
+  targetStock,
+} from '@mbi/domain/src/reports';
+
+import { Groups } from '../groups';
+import type { BranchNode, Level, ZoneNode } from '../mirror/records';
+import type { Source } from '../scope';
+import { eachInSlices } from '../slices';
+import { type Entry, sorted, type Table } from '../table';
+import { outlookOf, type Position } from './demand';
+import { pathOf } from './transfers';
+
+interface Stocked extends Holding {
+  position: Position;
+  /** Where new stock would go. */
+  zone: ZoneNode | undefined;
+}
+
+const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
+  !record.archived && !record.deletedAt;
+
+function holdingOf(position: Position): Stocked {
+  const { quantity, figures, units, levels } = position;
+  const branch = position.branch!;
+  const [usual] = levels
+    .filter(level => isOpen(level.zone))
+    .sort((a, b) => b.lastMovedMs - a.lastMovedMs);
+  const zone = usual?.zone ?? branch.zones.find(isOpen);
+  const onlyStores = branch.record.kind === 'warehouse' && units === 0;
+  return { position, zone, quantity, figures, onlyStores, canReceive: isOpen(branch) && !!zone };
+}
+
+/** A transfer leaves one zone, so what a branch gives is taken from its fullest zones in turn. */
+function transfersOf(
+  { from, to, quantity: wanted }: Rebalancing<Stocked>,
+  taken: Map<Level, number>,
+  leadTimeDays: number,
+): Entry[] {
+  const leftIn = (level: Level): number => level.quantity - (taken.get(level) ?? 0);
+  const entries: Entry[] = [];
+  let needed = Math.min(wanted, MAX_QUANTITY - to.quantity);
+  for (const level of from.position.levels.toSorted((a, b) => leftIn(b) - leftIn(a))) {
+    const quantity = Math.min(needed, leftIn(level));
+    if (quantity <= 0) break;
+    const cells = {
+      fromZoneId: level.zone.record.id,
+      toZoneId: to.zone!.record.id,
+      from: pathOf(level.zone),
+      to: pathOf(to.zone!),
+      available: level.quantity,
+      held: to.quantity,
+      daysOfCover: to.figures!.daysOfCover,
+      target: targetStock(to.figures!, leadTimeDays),
+      quantity,
+    };
+    entries.push({ item: level.item, cells });
+    taken.set(level, (taken.get(level) ?? 0) + quantity);
+    needed -= quantity;
+  }
+  return entries;
+}
+
+export async function suggestionsTable(source: Source, query: ReportQuery): Promise<Table> {
+  const { leadTimeDays } = source.company;
+  const { positions, ...notes } = await outlookOf(source, { ...query, branchId: undefined }, true);
+  const byItem = new Groups<unknown, Position[]>(() => []);
+  await eachInSlices(positions, position => {
+    if (!position.item.archived) byItem.of(position.item).push(position);
+  });
+
+  const isChosen = ({ position }: Stocked): boolean =>
+    !query.branchId || position.branch?.record.id === query.branchId;
+  const taken = new Map<Level, number>();
+  const entries: Entry[] = [];
+  await eachInSlices([...byItem.values()], ofOneItem => {
+    for (const move of rebalance(ofOneItem.map(holdingOf), leadTimeDays)) {
+      const transfers = transfersOf(move, taken, leadTimeDays);
+      if (isChosen(move.from) || isChosen(move.to)) entries.push(...transfers);
+    }
+  });
+  return { ...notes, entries: await sorted(entries, { sort: 'daysOfCover', order: 'asc' }) };
+}
