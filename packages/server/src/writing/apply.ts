@@ -82,6 +82,10 @@ export async function applyRequests(
 ): Promise<Outcome[][]> {
   const known = await loadOutcomes(commit, requests);
   const emails = keysOf(requests.map(({ caller }) => caller.email));
+  const memberships = await commit.findRows('memberships', ['email'], emails);
+  const active = memberships.filter(
+    ({ status }) => status === 'active' && commit.company.deletedAt === null,
+  );
   const roles = new Map(active.map(({ email, role }) => [email, role]));
   const undecided = requests
     .filter(({ caller }) => roles.has(caller.email))
