@@ -2,7 +2,9 @@ const nodeProject = (displayName, folder) => ({
   displayName,
   roots: [`<rootDir>/${folder}`],
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // hucre ships as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!hucre/)'],
 });
 
 module.exports = {

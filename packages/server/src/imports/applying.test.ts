@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+
+import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
+import { actionsOf, csv, importing, searchOf } from './testing/importing';
+
+const LINES = 1200;
+const longFile = csv(
+  'Name,Branch,Zone,Qty',
+  ...Array.from({ length: LINES }, (_, index) => `Part ${index},Yard,Z${index % 7},${index + 1}`),
+);
+const longHoldings = {
+  'Bolt M6 in Depot/A': 50,
+  ...Object.fromEntries(
+    Array.from({ length: LINES }, (_, index) => [`Part ${index} in Yard/Z${index % 7}`, index + 1]),
+  ),
+};
+
+describe.each(ENGINES)('on %s', engine => {
+  let server;
+  let goods;
+
+  beforeAll(async () => {
+    server = await startTestServer(engine);
+  });
+  beforeEach(async () => {
+    goods = await importing(server);
+  });
+
+  test('a preview changes nothing, and says just what the import then does', async () => {
+    const before = await goods.cursor();
+    const preview = await goods.preview(longFile);
+    expect(await goods.cursor()).toBe(before);
+    expect(await goods.apply(longFile)).toEqual(preview);
+    expect(await goods.holdings()).toEqual(longHoldings);
+  });
+
+  test('the changes are in the activity log, with the file’s name', async () => {
+    await goods.apply(csv('Name,Qty', 'Nut,5'), { zoneId: goods.zoneA, filename: 'monday.csv' });
+    expect((await goods.company.activity('limit=2')).entries).toMatchObject([
+      { userId: goods.owner.id, after: { delta: 5, note: 'Imported from monday.csv' } },
+      { type: 'item_created', after: { name: 'Nut' } },
+    ]);
+  });
+
+  test('the same file twice changes nothing', async () => {
+    await goods.apply(longFile);
+    const before = await goods.cursor();
+    expect((await goods.apply(longFile, { overwrite: true })).counts.unchanged).toBe(LINES);
+    expect(await goods.cursor()).toBe(before);
+  });
+
+  test('the same file at once, through two servers, is imported once', async () => {
+    const peer = engine === 'postgres' ? await startTestServer(engine, server.storage) : server;
+    const results = await Promise.all([
+      goods.apply(longFile),
+      goods.apply(longFile, {}, new TestUser(peer, goods.owner.session)),
+    ]);
+    expect(results[0].counts.create + results[1].counts.create).toBe(LINES);
+    expect(await goods.items()).toHaveLength(LINES + 1);
+    expect(await goods.holdings()).toEqual(longHoldings);
+  });
+
+  test('progress comes as lines of JSON, and the result last', async () => {
+    const { body } = await goods.send(longFile, { progress: true });
+    const events = body.trim().split('\n').map(JSON.parse);
+    expect(events[0].progress.done).toBeLessThan(LINES);
+    expect(events.at(-2)).toEqual({ progress: { done: LINES, total: LINES } });
+    expect(events.at(-1).result.counts.create).toBe(LINES);
+  });
+
+  test('an import goes on when its caller hangs up', async () => {
+    const response = await fetch(
+      `${server.url}${goods.company.path}/imports?${searchOf({ progress: true })}`,
+      {
+        method: 'POST',
+        headers: { authorization: `Bearer ${goods.owner.session.token}` },
+        body: longFile,
+      },
+    );
+    await response.body.cancel();
+    while ((await goods.items()).length <= LINES);
+    expect(await goods.holdings()).toEqual(longHoldings);
+  });
+
+  test.each(['csv', 'xlsx'])('a stock export as %s imports again unchanged', async format => {
+    const { company, depot } = goods;
+    const zoneId = await company.create('zone', { branchId: depot, name: '-1', aisle: '03' });
+    const odd = [
+      { name: '=1+1', sku: '007', barcode: '030955168463' },
+      { name: '\'=a, "b"  c', sku: '1-2', unit: '+m' },
+      { name: "'Tis", sku: "'12" },
+      { name: 'Total' },
+      { name: 'Bolt M6' },
+    ];
+    for (const fields of odd) {
+      const itemId = await company.create('item', fields);
+      const received = { itemId, zoneId, delta: 1200, reason: 'received' };
+      await company.apply([company.op('stock.adjust', received)]);
+    }
+    const response = await fetch(`${server.url}${company.path}/reports/stock.${format}`, {
+      headers: { authorization: `Bearer ${goods.owner.session.token}` },
+    });
+    const result = await goods.apply(Buffer.from(await response.arrayBuffer()), {
+      overwrite: true,
+    });
+    expect(result.problems).toEqual([]);
+    expect(actionsOf(result)).toEqual(Array(odd.length + 1).fill('unchanged'));
+    expect(result.rows).toEqual(
+      expect.arrayContaining(odd.map(fields => expect.objectContaining(fields))),
+    );
+  });
+});
+
+test('an import that fails half-way leaves whole lines, and finishes when run again', async () => {
+  const server = await startTestServer('sqlite');
+  const goods = await importing(server);
+  const db = await openBeside(server.storage);
+  await sql`create trigger failing before insert on stockLevels when new.quantity = 700
+    begin select raise(abort, 'failing'); end`.execute(db);
+  const { body } = await goods.send(longFile, { progress: true });
+  const events = body.trim().split('\n').map(JSON.parse);
+  expect(events.at(-1).error.code).toBe('internal');
+  const { done } = events.at(-2).progress;
+  expect(await goods.items()).toHaveLength(done + 1);
+  expect(Object.keys(await goods.holdings())).toHaveLength(done + 1);
+
+  await sql`drop trigger failing`.execute(db);
+  expect((await goods.apply(longFile)).counts).toMatchObject({ unchanged: done, skip: 0 });
+  expect(await goods.holdings()).toEqual(longHoldings);
+});
+
+test('any file without problems changes nothing the second time', async () => {
+  const server = await startTestServer('sqlite', { standIn: true });
+  const anyLine = fc
+    .tuple(
+      fc.constantFrom('', 'Nut', 'nut', 'Pin', 'Bolt M6'),
+      fc.constantFrom('', '', 'S-1', 'S-2'),
+      fc.constantFrom('', '', '4006381333931', '050000463916'),
+      fc.constantFrom('', '', 'box', 'kg'),
+      fc.constantFrom('', 'Depot', 'Yard'),
+      fc.constantFrom('', 'A', 'C'),
+      fc.constantFrom('', '0', '1', '2'),
+    )
+    .map(cells => cells.join());
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(anyLine, { maxLength: 8 }),
+      fc.boolean(),
+      async (lines, overwrite) => {
+        const goods = await importing(server);
+        const headings = 'Name,SKU,Barcode,Unit,Branch,Zone,Qty';
+        const { problems } = await goods.preview(csv(headings, ...lines), { overwrite });
+        const sound = lines.filter((_, index) => problems.every(({ line }) => line !== index + 2));
+        const file = csv(headings, ...sound);
+        fc.pre((await goods.apply(file, { overwrite })).problems.length === 0);
+        const before = await goods.cursor();
+        await goods.apply(file, { overwrite });
+        expect(await goods.cursor()).toBe(before);
+      },
+    ),
+    { seed: 7, numRuns: 60 },
+  );
+});

@@ -1,0 +1,139 @@
+import {
+  barcodeKeyOf,
+  type Books,
+  type Branch,
+  fold,
+  type Item,
+  type Movement,
+  placeKeyOf,
+  skuKeyOf,
+  type StockLevel,
+  stockLevelIdOf,
+  type Zone,
+} from '@mbi/domain';
+
+import { Groups } from './groups';
+
+export interface Records {
+  branches?: Iterable<Branch>;
+  zones?: Iterable<Zone>;
+  items?: Iterable<Item>;
+  levels?: Iterable<StockLevel>;
+}
+
+export interface Codes {
+  hasSku: boolean;
+  hasBarcode: boolean;
+}
+
+/** More namesakes than this are too many to tell apart anyway. */
+const MAX_NAMESAKES = 100;
+
+const nameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
+  `${Number(hasSku)}${Number(hasBarcode)}${name.toLowerCase()}`;
+
+/** One company's records in memory, with the look-ups by name that only an import needs. */
+export class Catalogue implements Books {
+  private readonly branches = new Map<string, Branch>();
+  private readonly zones = new Map<string, Zone>();
+  private readonly items = new Map<string, Item>();
+  private readonly levels = new Map<string, StockLevel>();
+
+  private readonly branchesByName = new Groups<Branch>();
+  private readonly zonesByBranch = new Groups<Zone>();
+  private readonly zonesByPlace = new Groups<Zone>();
+  private readonly itemsByBarcode = new Groups<Item>();
+  private readonly itemsBySku = new Groups<Item>();
+  private readonly itemsByName = new Groups<Item>();
+
+  absorb({ branches = [], zones = [], items = [], levels = [] }: Records): void {
+    for (const branch of branches) {
+      this.branches.set(branch.id, branch);
+      this.branchesByName.file(branch, fold(branch.name));
+    }
+    for (const zone of zones) {
+      this.zones.set(zone.id, zone);
+      this.zonesByBranch.file(zone, zone.branchId);
+      this.zonesByPlace.file(zone, placeKeyOf(zone));
+    }
+    for (const item of items) {
+      const { name, sku, barcode } = item;
+      this.items.set(item.id, item);
+      this.itemsByBarcode.file(item, barcode && barcodeKeyOf(barcode));
+      this.itemsBySku.file(item, sku && skuKeyOf(sku));
+      this.itemsByName.file(item, nameKeyOf(name, { hasSku: !!sku, hasBarcode: !!barcode }));
+    }
+    for (const level of levels) this.levels.set(level.id, level);
+  }
+
+  openBranches(): Branch[] {
+    return [...this.branches.values()].filter(branch => !branch.deletedAt && !branch.archived);
+  }
+
+  branchesNamed(name: string): Branch[] {
+    return this.branchesByName.under(fold(name));
+  }
+
+  /** In any branch. */
+  zonesAt(placeKey: string): Zone[] {
+    return this.zonesByPlace.under(placeKey);
+  }
+
+  itemsNamed(name: string, codes: Codes): Item[] {
+    return this.itemsByName.under(nameKeyOf(name, codes), MAX_NAMESAKES);
+  }
+
+  branch(id: string): Branch | undefined {
+    return this.branches.get(id);
+  }
+
+  zone(id: string): Zone | undefined {
+    return this.zones.get(id);
+  }
+
+  item(id: string): Item | undefined {
+    return this.items.get(id);
+  }
+
+  level(itemId: string, zoneId: string): StockLevel | undefined {
+    return this.levels.get(stockLevelIdOf(itemId, zoneId));
+  }
+
+  itemByBarcode(barcodeKey: string): Item | undefined {
+    return this.itemsByBarcode.under(barcodeKey)[0];
+  }
+
+  itemBySku(skuKey: string): Item | undefined {
+    return this.itemsBySku.under(skuKey)[0];
+  }
+
+  zoneByPlace(branchId: string, placeKey: string): Zone | undefined {
+    return this.zonesAt(placeKey).find(zone => zone.branchId === branchId);
+  }
+
+  zonesOf(branchId: string): Zone[] {
+    return this.zonesByBranch.under(branchId);
+  }
+
+  unitsOfItem(itemId: string): number {
+    return this.unitsWhere(level => level.itemId === itemId);
+  }
+
+  unitsInZone(zoneId: string): number {
+    return this.unitsWhere(level => level.zoneId === zoneId);
+  }
+
+  /** An import's operations are dated now, so no movement is later. */
+  movementsAfter(): Movement[] {
+    return [];
+  }
+
+  /** An import undoes nothing. */
+  movementsAbout(): Movement[] {
+    return [];
+  }
+
+  private unitsWhere(matches: (level: StockLevel) => boolean): number {
+    return [...this.levels.values()].filter(matches).reduce((sum, at) => sum + at.quantity, 0);
+  }
+}

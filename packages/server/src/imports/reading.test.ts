@@ -1,0 +1,219 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
+import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
+import iconv from 'iconv-lite';
+
+import { startTestServer } from '../testing';
+import { actionsOf, csv, importing, problem, workbook } from './testing/importing';
+
+let goods;
+const preview = (file, query = {}) => goods.preview(file, { zoneId: goods.zoneA, ...query });
+const refusal = async (file, query = {}) => {
+  const { status, body } = await goods.send(file, { preview: true, ...query });
+  return `${status} ${body.error?.message}`;
+};
+const brief = ({ rows }) => rows.map(({ line, name, quantity }) => [line, name, quantity]);
+
+beforeAll(async () => {
+  goods = await importing(await startTestServer('sqlite'));
+});
+
+test.each([
+  ['utf8', false],
+  ['utf8', true],
+  ['utf16le', true],
+  ['utf16be', true],
+  ['utf16le', false],
+  ['windows-1252', false],
+])('two lines in %s (byte-order mark: %s) give the same row', async (encoding, addBOM) => {
+  const { rows } = await preview(iconv.encode('Name;Qty\r\nMöhre;5', encoding, { addBOM }));
+  const unsaid = { sku: null, barcode: null, unit: null, branch: null, zone: null };
+  expect(rows).toMatchObject([
+    { line: 2, action: 'create', name: 'Möhre', quantity: 5, aisle: null, shelf: null, ...unsaid },
+  ]);
+});
+
+test.each(['utf8', 'windows-1252'])('a lone accent far down a file is read in %s', async name => {
+  const file = csv('Name,Notes', `Nut,${'plain '.repeat(60_000)}`, 'Café €,');
+  expect((await preview(iconv.encode(file, name))).rows[1].name).toBe('Café €');
+});
+
+test.each(['application/x-www-form-urlencoded', 'application/json', 'multipart/form-data'])(
+  'the body is the file under the content type %s',
+  async type => {
+    const { body } = await goods.send('Name\nNut', { preview: true }, goods.owner, type);
+    expect(actionsOf(body)).toEqual(['create']);
+  },
+);
+
+test.each([
+  ['tabs', 'Name\tQty\nNut, hex\t5\n', 2],
+  ['bare carriage returns', 'Name;Qty\rNut, hex;5\r', 2],
+  ['spaces after separators', 'NAME , qty \n "Nut, hex", 5\n', 2],
+  ['a sep= line', 'sep=~\r\nName~Qty\r\nNut, hex~5\r\n', 3],
+  ['a title with commas', 'Stock, by item, on Monday\n\nName;Qty\n;\n  \nNut, hex;5\n;\n', 6],
+  ['details above', 'Store,Depot\nItem,All\n"Name","Quantity (pcs)"\n"Nut, hex","5"', 4],
+  ['German headings', 'Menge;Bezeichnung;\n5,00;Nut, hex;\n', 2],
+])('a file with %s is read like the clean one', async (_, file, line) => {
+  const result = await preview(file);
+  expect(result.problems).toEqual([]);
+  expect(brief(result)).toEqual([[line, 'Nut, hex', 5]]);
+});
+
+test('line numbers count the line breaks inside cells', async () => {
+  const file = 'Name,Notes,Qty\r\n"Nut\r\nhex","a\r\n\r\nb",1\r\n\r\n6" pipe,,2\r\n"Top" hat,,3';
+  expect(brief(await preview(file))).toEqual([
+    [2, 'Nut hex', 1],
+    [7, '6" pipe', 2],
+    [8, '"Top" hat', 3],
+  ]);
+});
+
+test('no line is dropped silently', async () => {
+  const result = await preview(
+    csv(
+      'Stock list',
+      'Name,SKU,Qty',
+      'Total,T-1,1',
+      'Name,SKU,Qty',
+      'Nut, hex,N-1,2',
+      ',,3',
+      '"Open,O-1,4',
+      'Pipe 6",P-1,5',
+      'Total,,15',
+      'Printed on Monday',
+    ),
+  );
+  expect(result.notices).toEqual([expect.stringContaining('Line 1 (“Stock list”)')]);
+  expect(actionsOf(result)).toEqual(['create', ...Array(6).fill('skip')]);
+  expect(result.problems).toEqual([
+    problem(4, 'Name', 'repeats the headings'),
+    problem(5, 'Name', 'more cells'),
+    problem(6, 'Name', 'no name'),
+    problem(7, 'Name', 'quote'),
+    problem(9, 'Name', 'totals row'),
+    problem(10, 'Name', 'a note'),
+  ]);
+});
+
+test('a barcode gets its lost zero back, and a rounded one is a problem', async () => {
+  const result = await preview(csv('Name,Barcode', "Soap,'30955168463", 'Pen,4.00638E+12'));
+  expect(result.rows[0]).toMatchObject({ action: 'create', barcode: '030955168463' });
+  expect(result.problems).toEqual([problem(3, 'Barcode', 'spreadsheet rounded')]);
+});
+
+test('an ambiguous quantity is a problem until the decimal mark is chosen', async () => {
+  const file = csv('Name;Qty', 'Nut;1.200');
+  expect((await preview(file)).problems).toEqual([problem(2, 'Qty', '1200 or 1.2')]);
+  expect(brief(await preview(file, { decimal: 'comma' }))).toEqual([[2, 'Nut', 1200]]);
+});
+
+test('variants are named from their product and options', async () => {
+  const result = await preview(
+    csv(
+      'Handle,Title,Option1 Name,Option1 Value,Option2 Value,Variant SKU,Variant Inventory Qty,Image Src',
+      'tee,T-shirt,Colour,Red,S,T-1,1,a.png',
+      'tee,,,Blue,M,,2,',
+      'tee,,,,,,,b.png',
+      'cap,Cap,Title,Default Title,,C-1,3,',
+    ),
+  );
+  expect(brief(result)).toEqual([
+    [2, 'T-shirt - Red / S', 1],
+    [3, 'T-shirt - Blue / M', 2],
+    [4, null, null],
+    [5, 'Cap', 3],
+  ]);
+  expect(result.problems).toEqual([problem(4, 'Handle', 'picture')]);
+});
+
+test.each([
+  ['ID,SKU,Name,Description,In stock?,Stock', 'ignore sku name ignore ignore quantity'],
+  ['Product code,Product name,Bin location,OB QOH,Physical QOH', 'sku name zone ignore quantity'],
+  ['Item Name,Location,Company,Quantity', 'name branch ignore quantity'],
+  ['Item,Warehouse,Location,Qty', 'name branch zone quantity'],
+  ['Item,Shop,Qty', 'name branch quantity'],
+  ['Désignation,Référence,Code-barres,Quantité', 'name sku barcode quantity'],
+])('%s is mapped to %s', async (headings, targets) => {
+  const { columns } = await preview(headings);
+  expect(columns.map(column => column.target).join(' ')).toBe(targets);
+});
+
+test('unknown headings are offered for mapping, and not imported without it', async () => {
+  const file = csv('Ware,Zahl,Zahl', 'Nut,1,2');
+  const unmapped = await preview(file);
+  expect(unmapped.problems).toEqual([problem(1, 'Ware', 'Map the columns')]);
+  expect(actionsOf(unmapped)).toEqual(['skip']);
+  expect((await goods.send(file)).status).toBe(400);
+  const mapping = { Ware: 'name', [unmapped.columns[2].heading]: 'quantity' };
+  expect(brief(await preview(file, { mapping }))).toEqual([[2, 'Nut', 2]]);
+});
+
+test('a workbook is read from its sheet with headings, by its own row numbers', async () => {
+  const file = await workbook({
+    Cover: [['Our stock']],
+    Stock: [['Monday'], [], ['Name', 'EAN', 'Qty'], ["'=A", 30955168463, 1200], ['B', '', 1.234]],
+    More: [['Name'], ['C']],
+  });
+  const result = await preview(file);
+  expect(result.rows[0]).toMatchObject({ line: 4, name: "'=A", barcode: '030955168463' });
+  expect(result.problems).toEqual([problem(5, 'Qty', 'not a whole number')]);
+  expect(result.notices.join()).toMatch(/“Cover” was not read.*“More” was not read/);
+  expect(brief(await preview(file, { sheet: 'More' }))).toEqual([[2, 'C', null]]);
+});
+
+test.each([
+  ['', /400 .*empty/],
+  ['\n  \n', /400 .*empty/],
+  ['Name,Qty\nNut,1\n"Open,2\nPin,3\n', /400 .*line 3.*quote/],
+  [Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), /400 .*neither/],
+  [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /400 .*old XLS/],
+  [Buffer.from('PK\x03\x04 cut off'), /400 .*damaged/],
+])('the unreadable file %# is refused with its cause', async (file, cause) => {
+  expect(await refusal(file)).toMatch(cause);
+});
+
+test.each([
+  [{ mapping: '{' }, /400 .*JSON/],
+  [{ mapping: { Name: 'title' } }, /400 A column maps to/],
+  [{ mapping: { Ware: 'name' } }, /400 .*no column “Ware”/],
+  [{ mapping: { Name: 'sku', Qty: 'sku' } }, /400 Only one column/],
+  [{ zoneId: '00000000-0000-4000-8000-000000000000' }, /400 .*no zone/],
+  [{ preview: 'maybe' }, /400 .*preview/],
+])('the query %j is refused', async (query, cause) => {
+  expect(await refusal(csv('Name,Qty', 'Nut,1'), query)).toMatch(cause);
+});
+
+describe('past a limit', () => {
+  /** The workbook, with the size that its directory states for its sheet changed. */
+  const stating = async (bytes, rows) => {
+    const file = Buffer.from(await workbook({ Stock: rows }));
+    const nameToUnpackedSize = 22;
+    file.writeUInt32LE(bytes, file.lastIndexOf('xl/worksheets/sheet1.xml') - nameToUnpackedSize);
+    return file;
+  };
+
+  test('of rows, columns or bytes', async () => {
+    const { rows, columns, megabytes } = IMPORT_LIMITS;
+    expect(await refusal(`Name\n${'a\n'.repeat(rows + 1)}`)).toMatch(/413 .*100,000 rows/);
+    expect(await refusal(`Name${',a'.repeat(columns)}`)).toMatch(/413 .*256 columns/);
+    const upload = request(`${goods.owner.server.url}${goods.company.path}/imports`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${goods.owner.session.token}`,
+        'content-length': megabytes * MEGABYTE + 1,
+      },
+    });
+    upload.flushHeaders();
+    const [response] = await once(upload, 'response');
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
+  test('a workbook that unpacks to gigabytes, or to more than it states', async () => {
+    expect(await refusal(await stating(3000 * MEGABYTE, [['Name']]))).toMatch(/413 .*unpack/);
+    const long = Array(2000).fill(['Name']);
+    expect(await refusal(await stating(100, long))).toMatch(/400 .*too many bytes/);
+  });
+});

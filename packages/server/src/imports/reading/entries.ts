@@ -1,0 +1,149 @@
+import {
+  IMPORT_FIELD_LABELS,
+  type ImportField,
+  type ImportLocation,
+  type ImportProblem,
+  type ImportTarget,
+} from '@mbi/domain/src/imports';
+import { unguardCell } from '@mbi/domain/src/reports';
+
+import { readText, TEXT_FIELDS, type TextField } from './cells';
+import { isLocation } from './columns';
+import { headingKeyOf } from './headings';
+import { decimalMarkOf, type NumberStyle, readQuantity } from './quantities';
+import { isFilled, type Line, refuseAbove } from './sheet';
+import type { Table } from './table';
+
+export interface Amount {
+  column: string;
+  /** Null in a plain quantity column, where the line says the place. */
+  location: ImportLocation | null;
+  quantity: number;
+}
+
+/** What one line of the file says. */
+export interface Entry {
+  line: number;
+  values: Record<TextField, string | null>;
+  amounts: Amount[];
+  problems: ImportProblem[];
+}
+
+const TOTAL =
+  /^((grand|sub)?totals?|totale|totaal|sum|summe|gesamt(summe)?|zwischensumme|totalgeneral|razem)$/;
+/** Shopify's and Square's option for a product that has no variants. */
+const NO_OPTION = /^(default title|regular)?$/i;
+
+/** Reads a table's lines, which must be given in order: a variant takes its product's title. */
+export class EntryReader {
+  private readonly quantityColumns: number[];
+  private readonly optionColumns: number[];
+  private readonly numberStyle: NumberStyle;
+  private readonly titleByHandle = new Map<string, string>();
+
+  constructor(
+    private readonly table: Table,
+    private readonly targets: ImportTarget[],
+    decimal: NumberStyle['chosen'],
+  ) {
+    const columnsOf = (wanted: (target: ImportTarget) => boolean): number[] =>
+      targets.flatMap((target, index) => (wanted(target) ? index : []));
+    this.optionColumns = columnsOf(target => target === 'option');
+    this.quantityColumns = columnsOf(target => target === 'quantity' || isLocation(target));
+    const quantities = table.lines.flatMap(({ cells }) =>
+      this.quantityColumns.map(index => cells[index] ?? '').filter(isFilled),
+    );
+    refuseAbove('quantities', quantities.length);
+    this.numberStyle = { chosen: decimal, shown: decimalMarkOf(quantities) };
+  }
+
+  /** The field's column, or the field's own name where the file has none for it. */
+  readonly headingOf = (field: ImportField): string =>
+    this.table.headings[this.targets.indexOf(field)] ?? IMPORT_FIELD_LABELS[field];
+
+  read(line: Line): Entry {
+    const values = {} as Entry['values'];
+    const problems: ImportProblem[] = [];
+    const note = (column: string, message: string): void => {
+      problems.push({ line: line.number, column, message });
+    };
+    for (const field of TEXT_FIELDS) {
+      const text = field === 'name' ? this.nameIn(line) : this.textIn(line, field);
+      const reading = text ? readText(field, text) : undefined;
+      values[field] = (reading?.value ?? text) || null;
+      if (reading?.problem) note(this.headingOf(field), reading.problem);
+    }
+    const amounts = this.quantityColumns.flatMap((index): Amount | [] => {
+      const cell = line.cells[index] ?? '';
+      if (cell === '') return [];
+      const [column = '', target = 'quantity'] = [this.table.headings[index], this.targets[index]];
+      const { value, problem } = readQuantity(cell, this.numberStyle);
+      if (problem !== undefined) note(column, problem);
+      const location = isLocation(target) ? target : null;
+      return value === undefined ? [] : { column, location, quantity: value };
+    });
+    const message = this.whyNotARow(line, values);
+    const column = this.table.headings[0] ?? '';
+    const flaws = message ? [{ line: line.number, column, message }] : problems;
+    return { line: line.number, values, amounts, problems: flaws };
+  }
+
+  private textAt({ cells }: Line, index: number): string {
+    const text = String(cells[index] ?? '');
+    return this.table.separator ? unguardCell(text) : text;
+  }
+
+  private textIn(line: Line, field: ImportField): string {
+    const index = this.targets.indexOf(field);
+    return index < 0 ? '' : this.textAt(line, index);
+  }
+
+  /** "T-shirt - Red / M", from the product's title and the variant's options. */
+  private nameIn(line: Line): string {
+    const handle = this.textIn(line, 'handle');
+    const ownTitle = this.textIn(line, 'name');
+    if (handle && ownTitle) this.titleByHandle.set(handle, ownTitle);
+    const options = this.optionColumns.map(index => this.textAt(line, index));
+    const isVariant = options.some(Boolean) || this.textIn(line, 'sku') !== '';
+    const title = ownTitle || (isVariant && this.titleByHandle.get(handle)) || '';
+    const distinctive = options.filter(option => option !== title && !NO_OPTION.test(option));
+    return title && distinctive.length > 0 ? `${title} - ${distinctive.join(' / ')}` : title;
+  }
+
+  /** Why the line as a whole is no row of the table, if it is none. */
+  private whyNotARow(line: Line, values: Entry['values']): string | undefined {
+    const { headings, separator } = this.table;
+    const { cells } = line;
+    const texts = TEXT_FIELDS.flatMap(field => values[field] ?? []);
+    if (cells.findLastIndex(isFilled) >= headings.length) {
+      return `This line has more cells than there are headings. Put quotes around text that contains “${separator}”.`;
+    }
+    if (separator && texts.length > 0 && this.swallowsLines(line, separator)) {
+      return 'A quote (") is not closed, so the next lines were read as a part of this one.';
+    }
+    if (headings.length > 1 && headings.slice(0, 2).every((text, at) => text === cells[at])) {
+      return 'This line repeats the headings.';
+    }
+    const label = texts[0] ?? String(cells.find(isFilled));
+    if (texts.length <= 1 && TOTAL.test(headingKeyOf(label))) {
+      return 'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
+    }
+    if (separator && cells.length === 1 && headings.length > 2) {
+      return `This looks like a note: it has no “${separator}” between columns.`;
+    }
+    if (texts.length === 0 && this.titleByHandle.has(this.textIn(line, 'handle'))) {
+      return 'This line is no variant: it only adds a picture to its product.';
+    }
+    return undefined;
+  }
+
+  private swallowsLines({ cells }: Line, separator: string): boolean {
+    return cells.some(
+      (cell, index) =>
+        this.targets[index] !== 'ignore' &&
+        typeof cell === 'string' &&
+        cell.includes('\n') &&
+        cell.split(separator).length >= this.table.headings.length,
+    );
+  }
+}

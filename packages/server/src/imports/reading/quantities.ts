@@ -1,0 +1,75 @@
+import { formatQuantity, MAX_QUANTITY } from '@mbi/domain';
+import type { ImportQuery } from '@mbi/domain/src/imports';
+
+import { quote, type Reading } from './cells';
+import type { Cell } from './sheet';
+
+type DecimalMark = ImportQuery['decimal'];
+
+/** 1.200 is twelve hundred in Berlin, and a little over one in London. */
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const NUMBER = /^(\d[\d.,\s'’]*?)(?:([.,])(\d*))?(e[+-]?\d+)?$/i;
+/** Plain, or grouped in any country's way: a file's country need not be the server's. */
+const INTEGER = /^\d+$|^[1-9]\d{0,2}(\D)(\d{2,3}\1)*\d{3}$/;
+const MAX_NUMBER_LENGTH = 32;
+
+const markOf = (sign: string): DecimalMark => (sign === ',' ? 'comma' : 'point');
+
+/** The decimal mark that the other quantities show: 12,5 and 1.000.000 both show a comma. */
+export function decimalMarkOf(cells: Cell[]): DecimalMark {
+  const shown = new Set<DecimalMark>();
+  for (const cell of cells) {
+    if (typeof cell === 'number') continue;
+    if (/\d,\d{1,2}$|\.\d{3}[.,]\d/.test(cell)) shown.add('comma');
+    if (/\d\.\d{1,2}$|,\d{3}[.,]\d/.test(cell)) shown.add('point');
+  }
+  return shown.size === 1 ? [...shown][0] : undefined;
+}
+
+function unsignedNumberOf(text: string): number {
+  const [, whole = '', mark = '', fraction = '', exponent = ''] = NUMBER.exec(text) ?? [];
+  const isLastGroup = mark !== '' && whole.includes(mark);
+  const integer = isLastGroup ? whole + mark + fraction : whole;
+  const value = Number(`${integer.replace(/\D/g, '')}.${isLastGroup ? '' : fraction}${exponent}`);
+  return INTEGER.test(integer) ? value : NaN;
+}
+
+export interface NumberStyle {
+  chosen: DecimalMark;
+  shown: DecimalMark;
+}
+
+function readNumber(cell: string, { chosen, shown }: NumberStyle): Reading<number> {
+  const [, sign, text = ''] = /^'?([+−-]?)(.*)$/s.exec(cell.normalize('NFKC')) ?? [];
+  const signed = (value: number): Reading<number> => ({
+    value: sign && sign !== '+' ? 0 - value : value,
+  });
+  if (!AMBIGUOUS.test(text)) {
+    return signed(text.length > MAX_NUMBER_LENGTH ? NaN : unsignedNumberOf(text));
+  }
+  const mark = markOf(text.charAt(text.length - 4));
+  const thousands = Number(text.replace(/\D/, ''));
+  if (chosen) return signed(chosen === mark ? thousands / 1000 : thousands);
+  // A stray 2.5 is too little proof that 1.000 means one, so only thousands are inferred.
+  if (shown && shown !== mark) return signed(thousands);
+  return {
+    problem: `“${text}” could be ${thousands} or ${thousands / 1000}. Choose the decimal mark, or write it without the ${mark}.`,
+  };
+}
+
+function flawOf(value: number): string | undefined {
+  if (Number.isNaN(value)) return 'is not a number';
+  if (value < 0) return 'is below zero, and stock cannot be';
+  if (value > MAX_QUANTITY) return `is above the limit of ${formatQuantity(MAX_QUANTITY)}`;
+  return Number.isInteger(value) ? undefined : 'is not a whole number';
+}
+
+export function readQuantity(cell: Cell, style: NumberStyle): Reading<number> {
+  // A formula's result can be a hair off a whole number, beyond the 15 digits that Excel shows.
+  const reading: Reading<number> =
+    typeof cell === 'number' ? { value: Number(cell.toPrecision(15)) } : readNumber(cell, style);
+  const { value } = reading;
+  if (value === undefined) return reading;
+  const flaw = flawOf(value);
+  return flaw ? { problem: `${quote(cell)} ${flaw}.` } : { value };
+}

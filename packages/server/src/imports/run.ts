@@ -1,0 +1,92 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { type Operation, type Role, toIso } from '@mbi/domain';
+import type { ImportProgress, ImportResult } from '@mbi/domain/src/imports';
+
+import type { Caller } from '../auth/sessions';
+import { requireMember } from '../companies/access';
+import type { Context } from '../context';
+import { ApiError } from '../errors';
+import { applyOperations } from '../writing/apply';
+import type { Commit } from '../writing/commit';
+import type { Job } from './job';
+import { loadChanges } from './loading';
+import { skipped } from './planning/planner';
+import { addToResult, emptyResult } from './result';
+
+/** A slice holds the company's lock and the event loop, so it is kept to some milliseconds. */
+const SLICE_LINES = 500;
+const SLICE_OPERATIONS = 500;
+
+interface Turn {
+  caller: Caller;
+  role: Role;
+  nowMs: number;
+}
+
+/** Plans the next whole lines, and gives their operations. */
+function planSlice(job: Job, result: ImportResult, { caller, role, nowMs }: Turn): Operation[] {
+  const author = { companyId: job.company.id, userId: caller.id, role, now: toIso(nowMs) };
+  const operations: Operation[] = [];
+  const start = result.rows.length;
+  for (const entry of job.entries.slice(start, start + SLICE_LINES)) {
+    const plan = job.obstacle ? skipped(entry, []) : job.planner.plan(entry, author);
+    addToResult(result, plan);
+    if (operations.push(...plan.operations) >= SLICE_OPERATIONS) break;
+  }
+  return operations;
+}
+
+export async function previewJob(
+  { now }: Context,
+  caller: Caller,
+  job: Job,
+): Promise<ImportResult> {
+  const result = emptyResult(job);
+  if (job.obstacle) result.problems.push(job.obstacle);
+  while (result.rows.length < job.entries.length) {
+    await setImmediate();
+    planSlice(job, result, { caller, role: job.company.role, nowMs: now() });
+  }
+  return result;
+}
+
+/** Throwing rolls the whole slice back, so that no line is ever half applied. */
+async function write(commit: Commit, caller: Caller, operations: Operation[]): Promise<void> {
+  const outcomes = await applyOperations(commit, caller, operations);
+  const rejected = outcomes.find(outcome => outcome.status === 'rejected');
+  if (rejected) {
+    const message = `The import stopped: ${rejected.reason}. Import the file again to finish it.`;
+    throw new ApiError(409, rejected.code, message);
+  }
+}
+
+/**
+ * Each slice is planned inside the company's lock, on its latest records. So whatever happens
+ * meanwhile, another import of the same file included, is seen before anything is written.
+ */
+export async function applyJob(
+  { commits }: Context,
+  caller: Caller,
+  job: Job,
+  onProgress?: (progress: ImportProgress) => void,
+): Promise<ImportResult> {
+  const result = emptyResult(job);
+  const { id } = job.company;
+  let knownStamp = job.company.stamp;
+  while (result.rows.length < job.entries.length) {
+    await setImmediate();
+    knownStamp = await commits.run(id, async commit => {
+      const { role, stamp } = await requireMember(commit.tx, caller, id, 'importFiles');
+      if (stamp > knownStamp)
+        await loadChanges(commit.tx, job.catalogue, { id, stamp: knownStamp });
+      const operations = planSlice(job, result, { caller, role, nowMs: commit.nowMs });
+      if (operations.length === 0) return stamp;
+      await write(commit, caller, operations);
+      // The catalogue already has what was just written, so it need not read that back.
+      return commit.nextStamp();
+    });
+    onProgress?.({ done: result.rows.length, total: job.entries.length });
+  }
+  return result;
+}
