@@ -5,6 +5,7 @@ import {
   mdiChartBar,
   mdiCogOutline,
   mdiCubeOutline,
+  mdiFileUploadOutline,
   mdiFunctionVariant,
   mdiScaleBalance,
   mdiSwapHorizontal,
@@ -13,6 +14,7 @@ import {
 } from '@mdi/js';
 import type { ComponentType } from 'react';
 
+import { ImportPage } from './import/ImportPage';
 import {
   BalancesPage,
   MovementsPage,
@@ -52,6 +54,13 @@ export const PAGE_GROUPS: Record<string, PageEntry[]> = {
     report('suggestions', mdiTruckOutline, SuggestionsPage),
   ],
   Company: [
+    {
+      path: 'import',
+      title: 'Import',
+      icon: mdiFileUploadOutline,
+      permission: 'importFiles',
+      Component: ImportPage,
+    },
     {
       path: 'settings',
       title: 'Settings',

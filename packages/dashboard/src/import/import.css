@@ -1,0 +1,77 @@
+.file-drop {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: var(--space-sm);
+  min-height: 22rem;
+  border: 1px dashed var(--muted);
+}
+.file-drop[data-hovered='true'] {
+  border-style: solid;
+  background: var(--pressed);
+}
+.file-drop:has(:focus-visible) .button {
+  outline: 2px solid var(--ink);
+  outline-offset: 2px;
+}
+.file-drop .icon {
+  font-size: var(--text-title);
+}
+.file-drop .button {
+  margin-top: var(--space-md);
+}
+.file-drop input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+.import-form {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+.import-fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(12rem, 1fr));
+  gap: var(--space-md);
+}
+.import-fields :is(label, small) {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.import-fields [data-ignored='true'] {
+  color: var(--muted);
+}
+.import-options {
+  padding-top: var(--space-md);
+  border-top: 1px solid var(--line);
+}
+.import-choice {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  min-height: var(--size-target);
+  cursor: pointer;
+}
+.import-choice input {
+  flex: none;
+  width: var(--space-lg);
+  height: var(--space-lg);
+}
+.import-go {
+  column-gap: var(--space-md);
+}
+.import-link {
+  text-decoration: none;
+}
+.import-rows .column-detail {
+  width: 50%;
+}
+.import-progress progress {
+  width: 100%;
+}
