@@ -28,7 +28,9 @@ function matchByCode(
     attempt.fail('barcode', `Used by ${scanned.name}, whose SKU is ${quote(scanned.sku)}.`);
   }
   if (scanned) return { item: scanned, by: 'barcode' };
-  const item = sku ? catalogue.itemBySku(skuKeyOf(sku)) : undefined;
+  if (!sku) return undefined;
+  // Reading drops a spreadsheet's apostrophe, but an item's SKU may really start with one.
+  const item = catalogue.itemBySku(skuKeyOf(sku)) ?? catalogue.itemBySku(skuKeyOf(`'${sku}`));
   if (item?.barcode && barcode) {
     attempt.fail('sku', `SKU used by ${item.name}, whose barcode is ${item.barcode}.`);
   }
