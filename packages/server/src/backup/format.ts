@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
@@ -50,7 +50,8 @@ export async function* readBackup(file: string): AsyncGenerator<Header | Chunk> 
   } catch (error) {
     const code = codeOf(error);
     if (code.startsWith('E')) throw explained(`Cannot read ${file}`, error);
-    if (code === 'Z_BUF_ERROR') throw new Error(`${file} is cut short. Use a complete backup.`);
+    if (code === 'Z_BUF_ERROR' && statSync(file).size > 0)
+      throw new Error(`${file} is cut short. Use a complete backup.`);
     if (header) throw explained(`${file} is damaged`, error);
   }
   if (!header) throw new Error(`${file} is not a backup of Multi Branch Inventory.`);

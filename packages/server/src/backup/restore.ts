@@ -7,7 +7,7 @@ import { type Database, type Db, readConsistently, type RowBatch } from '../data
 import { migrate } from '../database/migrate';
 import { openDatabase, type Storage } from '../database/open';
 import type { TableName } from '../database/tables';
-import { codeOf } from '../errors';
+import { codeOf, explained } from '../errors';
 import { newTag } from '../writing/commit';
 import { BACKUP_KEYS, writeBackup } from './backup';
 import { checkBackup, readBackup } from './format';
@@ -71,6 +71,10 @@ export async function restore(file: string, storage: Storage): Promise<Restored>
   const { createdAt } = await checkBackup(file);
   const safetyCopy = await keepExistingData(storage, dirname(storage.databaseFile ?? file));
   const database = await openDatabase(storage);
-  await replaceEverything(database, file).finally(() => database.db.destroy());
+  await replaceEverything(database, file)
+    .catch(error => {
+      throw explained('The restore failed, and nothing was changed', error);
+    })
+    .finally(() => database.db.destroy());
   return { createdAt, safetyCopy };
 }

@@ -174,15 +174,16 @@ describe.each(ENGINES)('stock on %s', engine => {
     const { company, bolt } = await northGoods(server);
     await company.create('item', { name: 'Nut', barcode: '050000463916' });
     const db = await openBeside(server.storage);
+    const saying = (cause: RegExp) => ({ message: expect.stringMatching(cause) });
     await expect(
       db.updateTable('stockLevels').set({ quantity: -1 }).where('itemId', '=', bolt).execute(),
-    ).rejects.toThrow(/check constraint/i);
+    ).rejects.toMatchObject(saying(/check constraint/i));
     await expect(
       db.updateTable('items').set({ barcodeKey: '0050000463916' }).where('id', '=', bolt).execute(),
-    ).rejects.toThrow(/unique constraint/i);
-    await expect(db.updateTable('activity').set({ at: 0 }).execute()).rejects.toThrow(
-      'append-only',
+    ).rejects.toMatchObject(saying(/unique constraint/i));
+    await expect(db.updateTable('activity').set({ at: 0 }).execute()).rejects.toMatchObject(
+      saying(/append-only/),
     );
-    await expect(db.deleteFrom('activity').execute()).rejects.toThrow('append-only');
+    await expect(db.deleteFrom('activity').execute()).rejects.toMatchObject(saying(/append-only/));
   });
 });
