@@ -68,3 +68,12 @@ export function readBarcode(text: string): BarcodeReading {
     ? { valid: true, digits, type, key }
     : { valid: false, cause: causeOfRefusal(digits, type) };
 }
+
+/**
+ * A camera's read in the form printed on the pack, or null if it is not valid.
+ * Some decoders report a UPC-A as an EAN-13 that starts with 0, and others as its 12 digits.
+ */
+export function readScannedBarcode(text: string): Barcode | null {
+  const reading = readBarcode(text.replace(/^0(?=\d{12}$)/, ''));
+  return reading.valid ? { digits: reading.digits, type: reading.type, key: reading.key } : null;
+}

@@ -1,0 +1,37 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
+
+import type { HardwareScannerProps } from './camera';
+
+/** Phones send keys only to a focused field, so an unseen one waits for a scanner's. */
+export function HardwareScanner({ onText }: HardwareScannerProps): ReactNode {
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidHide', () => {
+      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
+    });
+    return () => listener.remove();
+  }, []);
+  return (
+    <TextInput
+      ref={input}
+      testID="hardware-scanner"
+      aria-hidden
+      autoFocus
+      showSoftInputOnFocus={false}
+      caretHidden
+      autoCorrect={false}
+      autoCapitalize="none"
+      submitBehavior="submit"
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        input.current?.clear();
+        if (text !== '') onText(text);
+      }}
+      style={styles.unseen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, padding: 0, opacity: 0 },
+});

@@ -1,0 +1,58 @@
+import { ReadConfirmer } from './ReadConfirmer';
+
+const CODES = { A: '4006381333931', B: '9780201310054', X: '4006381333932' };
+const NAMES = Object.fromEntries(Object.entries(CODES).map(([name, text]) => [text, name]));
+
+/** Frames are words: the codes in view from the centre outwards, "." for none, "|" for a pause. */
+function readsOf(film, { frameMs = 100 } = {}) {
+  const confirmer = new ReadConfirmer();
+  let nowMs = 0;
+  return film.split(' ').flatMap(frame => {
+    nowMs += frame === '|' ? 60_000 : frameMs;
+    if (frame === '|') return confirmer.pause() ?? [];
+    const sightings = [...frame].flatMap((name, offCentre) =>
+      name in CODES ? { text: CODES[name], offCentre } : [],
+    );
+    return NAMES[confirmer.see(sightings.reverse(), nowMs)?.digits] ?? [];
+  });
+}
+
+const empty = frames => Array(frames).fill('.').join(' ');
+
+test.each([
+  ['one frame is not enough', 'A . . .', ''],
+  ['a code reported ten times fires once', 'A A A A A A A A A A', 'A'],
+  ['a stray misread is ignored', 'A B A A', 'A'],
+  ['codes that keep disagreeing are never read', 'A B A B A B', ''],
+  ['a wrong check digit is never read', 'X X X', ''],
+  ['an empty frame may lie between the two that agree', 'A . A', 'A'],
+  ['two sightings far apart in time do not agree', `A ${empty(10)} A`, ''],
+  ['dropped frames do not count a code again', `A A . . A ${empty(6)} A A . A A`, 'A'],
+  ['a code that left the view counts again', `A A ${empty(8)} A A`, 'AA'],
+  ['the next product is read at once', 'A A B B', 'AB'],
+  ['a quick look at another code does not count the first again', 'A A B B A A', 'AB'],
+  ['the code nearest the centre wins', 'AB AB AB AB', 'A'],
+  ['a neighbour does not slip in while the nearest flickers', 'AB AB .B .B .B AB AB', 'A'],
+  ['a neighbour is read once it is aimed at', 'AB AB BA BA AB AB', 'AB'],
+  ['a code still in view after a pause is not read again', 'A A | A A A', 'A'],
+  ['nor while the camera takes a second to focus', `A A | ${empty(14)} A A`, 'A'],
+  ['but it is once it has left', `A A | ${empty(25)} A A`, 'AA'],
+  ['another code is read straight after a pause', 'A A | B B', 'AB'],
+  ['frames on both sides of a pause do not agree', 'A | A', ''],
+])('%s', (_, film, reads) => {
+  expect(readsOf(film).join('')).toBe(reads);
+});
+
+test('a slow device does not take its own slowness for a code leaving', () => {
+  expect(readsOf('A A A . A A . . A A', { frameMs: 2000 })).toEqual(['A']);
+});
+
+test('the forms in which decoders report a UPC-A agree, and it is read as printed', () => {
+  const confirmer = new ReadConfirmer();
+  confirmer.see([{ text: '0050000463916', offCentre: 0 }], 0);
+  expect(confirmer.see([{ text: '050000463916', offCentre: 0 }], 30)).toEqual({
+    digits: '050000463916',
+    type: 'upca',
+    key: '0050000463916',
+  });
+});
