@@ -6,6 +6,7 @@ import {
   type Item,
   matchesFilter,
   placeLabel,
+  RECENT_ACTIVITY_ENTRIES,
   type Role,
   sortNaturally,
   type StockLevel,
@@ -179,9 +180,21 @@ export class CompanyView {
     );
   }
 
+  /** The positions of the log that the device holds. Unless it is whole, the server has older. */
+  activitySpan(): { oldest: number; newest: number; isWhole: boolean } {
+    return this.listed('span', () => {
+      const held = allOf(this.state.activity);
+      const [oldest, newest] = [held[0]?.position ?? 0, held.at(-1)?.position ?? 0];
+      return { oldest, newest, isWhole: held.length < RECENT_ACTIVITY_ENTRIES };
+    });
+  }
+
   /** As far as this device knows. */
   isUndone(operationId: string): boolean {
-    return this.books.movementsAbout(operationId).some(line => line.undoes === operationId);
+    const isUndo = ({ operation: { payload } }: PendingOp): boolean =>
+      'undoes' in payload && payload.undoes === operationId;
+    const related = this.books.movementsAbout(operationId);
+    return related.some(line => line.undoes === operationId) || this.waiting.some(isUndo);
   }
 
   rejectedGroups(): readonly RejectedGroup[] {
