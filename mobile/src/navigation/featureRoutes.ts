@@ -1,8 +1,13 @@
 import { accountRoutes } from '@/features/account/routes';
+import { activityRoutes } from '@/features/activity/routes';
+import { branchRoutes } from '@/features/branches/routes';
 import { companyRoutes } from '@/features/companies/routes';
+import { itemRoutes } from '@/features/items/routes';
 import { memberRoutes } from '@/features/members/routes';
 import { settingsRoutes } from '@/features/settings/routes';
+import { stockRoutes } from '@/features/stock/routes';
 import { syncRoutes } from '@/features/sync/routes';
+import { zoneRoutes } from '@/features/zones/routes';
 
 import type { Route } from './routes';
 
@@ -13,4 +18,9 @@ export const featureRoutes: Route[] = [
   ...memberRoutes,
   ...settingsRoutes,
   ...syncRoutes,
+  ...activityRoutes,
+  ...branchRoutes,
+  ...itemRoutes,
+  ...stockRoutes,
+  ...zoneRoutes,
 ];

@@ -1,7 +1,8 @@
 import { AccessibilityInfo, type TextInput, type View } from 'react-native';
 
-export function focusInPlace(input: TextInput | null): void {
+export function focusAndSelect(input: TextInput | null, length: number): void {
   input?.focus();
+  input?.setSelection(0, length);
 }
 
 /** Moves a screen reader into a dialog. The system moves it back when the dialog goes. */

@@ -1,8 +1,12 @@
 import type { TextInput, View } from 'react-native';
 
-/** Without scrolling, which would drag the page after a sheet that is still sliding in. */
-export function focusInPlace(input: TextInput | View | null): void {
-  (input as unknown as HTMLElement | null)?.focus({ preventScroll: true });
+// Scrolling would drag the page after a sheet that is still sliding in.
+const IN_PLACE = { preventScroll: true };
+
+export function focusAndSelect(input: TextInput | null, length: number): void {
+  const element = input as unknown as HTMLInputElement | null;
+  element?.focus(IN_PLACE);
+  element?.setSelectionRange(0, length);
 }
 
 /** Moves the focus into a dialog, and returns the way to give it back. */
@@ -12,6 +16,6 @@ export function holdFocus(dialog: View | null): (() => void) | undefined {
   if (!element || element.contains(opener)) return undefined;
   element.tabIndex = -1;
   element.style.outline = 'none';
-  focusInPlace(dialog);
-  return () => opener?.focus({ preventScroll: true });
+  element.focus(IN_PLACE);
+  return () => opener?.focus(IN_PLACE);
 }

@@ -1,12 +1,12 @@
 import { MAX_QUANTITY, readTypedQuantity } from '@mbi/domain';
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
 import { radius, space, textSize, useColors } from '@/theme';
 
 import { SubmitContext, WITHOUT_RING } from '../Field/Field';
-import { focusInPlace } from '../Frame/focus';
+import { focusAndSelect } from '../Frame/focus';
 import { Icon } from '../Icon/Icon';
 import { Text, variants } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -19,21 +19,25 @@ interface Props {
   sign?: string;
   min?: number;
   autoFocus?: boolean;
+  /** With `autoFocus`, the number takes the focus back whenever this changes. */
+  focusKey?: unknown;
   onStep?: (step: 1 | -1) => void;
 }
 
 const FIGURE_WIDTH_EM = 0.64;
+const MAX_CHARACTERS = 12;
 const BUTTON_SIDE = 56;
 
 export function QuantityStepper(props: Props): ReactNode {
-  const { label, value, onChange, sign = '', min = 0, autoFocus, onStep } = props;
+  const { label, value, onChange, sign = '', min = 0, autoFocus, focusKey, onStep } = props;
   const colors = useColors();
   const submit = useContext(SubmitContext);
   const input = useRef<TextInput>(null);
   const [room, setRoom] = useState(Infinity);
+  const takeFocus = useEffectEvent(() => focusAndSelect(input.current, value.length));
   useEffect(() => {
-    if (autoFocus) focusInPlace(input.current);
-  }, [autoFocus]);
+    if (autoFocus) takeFocus();
+  }, [autoFocus, focusKey]);
 
   const step = (by: 1 | -1): void => {
     haptics.tick();
@@ -52,7 +56,7 @@ export function QuantityStepper(props: Props): ReactNode {
       <StepButton icon="minus" label="Decrease" onPress={() => step(-1)} />
       <View
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
-        onTouchEnd={() => focusInPlace(input.current)}
+        onTouchEnd={() => input.current?.focus()}
         style={styles.figure}
       >
         {sign ? (
@@ -69,7 +73,7 @@ export function QuantityStepper(props: Props): ReactNode {
           blurOnSubmit={false}
           inputMode="numeric"
           autoComplete="off"
-          maxLength={12}
+          maxLength={MAX_CHARACTERS}
           selectTextOnFocus
           allowFontScaling={false}
           placeholder="0"

@@ -25,6 +25,8 @@ interface Props {
   selected?: boolean;
   /** Makes the row one choice of several. */
   checked?: boolean;
+  /** Makes the row open and close the rows below it. */
+  expanded?: boolean;
   problem?: boolean;
   chevron?: boolean;
   onPress?: () => unknown;
@@ -50,6 +52,7 @@ export function Row(props: Props): ReactNode {
         <Touchable
           role={checked === undefined ? 'button' : 'radio'}
           aria-checked={checked}
+          aria-expanded={props.expanded}
           accessibilityState={{ selected }}
           onPress={onPress}
           style={body}
@@ -65,6 +68,11 @@ export function Row(props: Props): ReactNode {
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
+}
+
+function chevronOf(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) return 'chevron-right';
+  return expanded ? 'chevron-up' : 'chevron-down';
 }
 
 function RowContent(props: Props): ReactNode {
@@ -100,7 +108,7 @@ function RowContent(props: Props): ReactNode {
       {checked && <Icon name="check" size={20} tone={tone} />}
       {chevron && (
         <View style={styles.chevron}>
-          <Icon name="chevron-right" size={20} tone={quietTone} />
+          <Icon name={chevronOf(props.expanded)} size={20} tone={quietTone} />
         </View>
       )}
     </>

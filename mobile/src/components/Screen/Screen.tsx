@@ -2,6 +2,7 @@ import { type ReactNode, useContext, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  Platform,
   RefreshControl,
   type RefreshControlProps,
   ScrollView,
@@ -69,6 +70,8 @@ export function Screen(props: Props): ReactNode {
   const scrolling = {
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
+    // A browser takes every scroll for a drag, also the one that shows a focused field.
+    keyboardDismissMode: search && Platform.OS !== 'web' ? 'on-drag' : 'none',
     refreshControl: usePullToSync(),
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

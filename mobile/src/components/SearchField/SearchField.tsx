@@ -34,6 +34,9 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
+        // A hardware scanner ends each code with Enter, and needs the focus for the next.
+        submitBehavior="submit"
+        blurOnSubmit={false}
         style={[styles.input, { color: colors.ink }]}
         {...rest}
       />

@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import { useRole, useView } from '@/hooks';
@@ -21,9 +21,12 @@ export function CompanySwitch(): ReactNode {
       <Text variant="label" strong numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Text variant="label" tone="muted">
-        {role} <Icon name="chevron-down" size={15} />
-      </Text>
+      <View style={styles.role}>
+        <Text variant="label" tone="muted">
+          {role}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </View>
     </Touchable>
   );
 }
@@ -40,5 +43,6 @@ const styles = StyleSheet.create({
     paddingStart: space.md,
     paddingEnd: space.sm,
   },
+  role: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { maxWidth: '100%' },
 });

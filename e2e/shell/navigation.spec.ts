@@ -1,0 +1,126 @@
+import { expect, OWNER, SCREENS, test } from '../support';
+import { answer, button, field, heading, openSetting, openTab, text } from './controls';
+import { startSale } from './moves';
+
+test.beforeEach(({ device, northGoods }) => device.enter(OWNER, northGoods.company.name));
+
+test('a screen’s URL survives a reload, with the way back beneath it', async ({
+  page,
+  northGoods: { bolt },
+}) => {
+  await openTab(page, 'Items');
+  await button(page, /Bolt M6/).click();
+  await expect(page).toHaveURL(`/items/item/${bolt}`);
+  await page.reload();
+  await expect(heading(page, 'Bolt M6')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Items')).toBeVisible();
+
+  await page.goto('/invite');
+  await button(page, 'Cancel').click();
+  await expect(heading(page, 'Branches')).toBeVisible();
+  await page.goto('/no/such/screen');
+  await expect(heading(page, 'Branches')).toBeVisible();
+});
+
+test('the browser’s Back retraces sheets, screens and tabs', async ({ page }) => {
+  await openTab(page, 'Items');
+  await button(page, /Bolt M6/).click();
+  await button(page, 'Adjust').click();
+  await expect(page).toHaveURL(/adjust/);
+
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(heading(page, 'Bolt M6')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Items')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Branches')).toBeVisible();
+  await page.goForward();
+  await expect(heading(page, 'Items')).toBeVisible();
+});
+
+test('an editor asks before dropping typed text, on every way out', async ({ page }) => {
+  await openSetting(page, /ann@example.com/);
+  await field(page, 'Name').fill('Anna');
+  const waysOut = [
+    () => button(page, 'Cancel').click(),
+    () => page.keyboard.press('Escape'),
+    () => page.evaluate('history.back()'),
+  ];
+  for (const leave of waysOut) {
+    await leave();
+    await answer(page, 'Keep editing');
+    await expect(field(page, 'Name')).toHaveValue('Anna');
+    await expect(page).toHaveURL('/profile');
+  }
+  await page.evaluate('history.back()');
+  await answer(page, 'Discard');
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await expect(page).toHaveURL('/settings');
+});
+
+test('a sheet keeps the keyboard to itself, and Escape closes it', async ({ page }) => {
+  await openTab(page, 'Items');
+  await button(page, /Bolt M6/).click();
+  await button(page, 'Adjust').click();
+  await expect(field(page, 'Quantity')).toBeFocused();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  for (let presses = 0; presses < 20; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus:not([role=dialog] *)')).toHaveCount(0);
+  }
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(heading(page, 'Bolt M6')).toBeVisible();
+});
+
+test('a sheet’s quantity and Save stay in the room that a keyboard leaves', async ({ page }) => {
+  await startSale(page, 5);
+  await page.setViewportSize({ width: 320, height: 330 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await expect(field(page, 'Quantity')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a covered screen stands still, and has caught up when it is shown', async ({
+  page,
+  northGoods: { company, depot },
+}) => {
+  await openTab(page, 'Activity');
+  await company.apply(
+    company.operation('branch.update', {
+      id: depot,
+      changes: { name: 'Yard' },
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+  await expect(text(page, 'Depot → Yard')).toBeVisible();
+  await expect(page.getByText('Depot', { exact: true })).toBeHidden();
+  await expect(page.getByText('Depot', { exact: true })).toHaveCount(1);
+
+  await openTab(page, 'Branches');
+  await expect(button(page, /^Yard/)).toBeVisible();
+});
+
+test('a tablet shows list and detail side by side, and rotation keeps the place', async ({
+  page,
+  northGoods: { company },
+}) => {
+  await company.addItem('Washer');
+  await page.setViewportSize(SCREENS.tablet);
+  await openTab(page, 'Items');
+  await button(page, /^Bolt M6/).click();
+  await button(page, /^Washer/).click();
+  const list = await heading(page, 'Items').boundingBox();
+  const detail = await heading(page, 'Washer').boundingBox();
+  const rail = await page.getByRole('tablist').boundingBox();
+  expect(rail!.x + rail!.width).toBeLessThan(list!.x);
+  expect(list!.x + list!.width).toBeLessThan(detail!.x);
+
+  await page.setViewportSize({ width: 744, height: 1024 });
+  await expect(heading(page, 'Items')).toHaveCount(0);
+  await expect(heading(page, 'Washer')).toBeVisible();
+  // The second item took the first one's place, so Back leads to the list.
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Items')).toBeVisible();
+});
