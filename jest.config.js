@@ -13,6 +13,7 @@ module.exports = {
     nodeProject('domain', 'domain'),
     nodeProject('sync', 'packages/sync'),
     nodeProject('server', 'packages/server'),
+    nodeProject('simulation', 'simulation'),
     '<rootDir>/mobile',
   ],
 };

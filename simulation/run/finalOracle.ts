@@ -1,0 +1,131 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { ActivityEntry } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
+
+import type { Records } from '../world/office';
+import { add, linesOf, linesOfEntry, ownEntries, type Quantities } from './arithmetic';
+import type { Journal } from './journal';
+
+/** One company as the server's public calls give it. */
+export interface Truth extends Records {
+  companyId: string;
+  log: ActivityEntry[];
+}
+
+/** The last checks of a run, when the faults have stopped and every queue has drained. */
+export class FinalOracle {
+  constructor(
+    private readonly journal: Journal,
+    private readonly truths: readonly Truth[],
+  ) {}
+
+  checkServer(): void {
+    for (const truth of this.truths) {
+      this.checkLedger(truth);
+      this.checkAppliedOnce(truth);
+      this.checkLastWrites(truth);
+    }
+  }
+
+  checkView(who: string, view: CompanyView, isMember: boolean): void {
+    this.requireSame(`whether ${who} was removed`, view.isRemoved, !isMember);
+    const truth = this.truths.find(({ companyId }) => companyId === view.companyId);
+    if (!truth || !isMember) return;
+    const same = (what: string, shown: unknown, held: unknown): void =>
+      this.requireSame(`${what} on ${who}`, shown, held);
+    const liveIds = (records: readonly { id: string; deletedAt: string | null }[]): string[] =>
+      records.flatMap(({ id, deletedAt }) => (deletedAt ? [] : id)).sort();
+    for (const branch of truth.branches) same('a branch', view.branch(branch.id), branch);
+    for (const zone of truth.zones) same('a zone', view.zone(zone.id), zone);
+    for (const item of truth.items) same('an item', view.item(item.id), item);
+    for (const { itemId, zoneId, quantity } of truth.stockLevels) {
+      same('a quantity', view.quantity(itemId, zoneId), quantity);
+    }
+    const zones = view.branches().flatMap(({ id }) => view.zonesOf(id));
+    same('the zones', liveIds(zones), liveIds(truth.zones));
+    same('the items', [...view.searchItemIds('', 'all')].sort(), liveIds(truth.items));
+    const idOf = ({ id }: { id?: string }): string | undefined => id;
+    same('the log', view.activity().map(idOf), truth.log.map(idOf));
+  }
+
+  /** `listedIds` are the changes that their authors can see as rejected. */
+  checkPromise(listedIds: ReadonlySet<string>): void {
+    const { journal } = this;
+    for (const [id, { isWithdrawn }] of journal.saved) {
+      const isApplied = journal.verdicts.get(id)?.outcome.status === 'applied';
+      const isRefused = isWithdrawn || listedIds.has(id);
+      journal.require(!isApplied || !isRefused, `${id} was applied, but shown as rejected`);
+      journal.require(isApplied || isRefused || journal.mayBeLost(id), `${id} was lost`);
+    }
+  }
+
+  checkShelf(shelf: Quantities): void {
+    const levels = this.truths.flatMap(truth => truth.stockLevels);
+    const book = new Map(levels.map(level => [level.itemId + level.zoneId, level.quantity]));
+    for (const spot of new Set([...book.keys(), ...shelf.keys()])) {
+      this.requireSame(
+        `the book against the shelf ${spot}`,
+        book.get(spot) ?? 0,
+        shelf.get(spot) ?? 0,
+      );
+    }
+  }
+
+  private requireSame(what: string, actual: unknown, expected: unknown): void {
+    if (isDeepStrictEqual(actual, expected)) return;
+    const values = `${JSON.stringify(actual)}, not ${JSON.stringify(expected)}`;
+    this.journal.require(false, `${what} is ${values}`);
+  }
+
+  private checkLedger({ log, stockLevels }: Truth): void {
+    const sums: Quantities = new Map();
+    for (const entry of log.toReversed()) {
+      const lowest = Math.min(...add(sums, linesOfEntry(entry)).values());
+      this.journal.require(lowest >= 0, `stock was ${lowest} after ${entry.entityId}`);
+    }
+    const levels = new Map(stockLevels.map(level => [level.id, level.quantity]));
+    this.requireSame('stock against its movements', [...levels].sort(), [...sums].sort());
+  }
+
+  private checkAppliedOnce({ companyId, log }: Truth): void {
+    const entries = ownEntries(log);
+    const applied = [...this.journal.verdicts.values()]
+      .filter(({ outcome }) => outcome.status === 'applied')
+      .map(({ operation }) => operation)
+      .filter(operation => operation.companyId === companyId && linesOf(operation).length > 0);
+    // The owner's opening stock is the oldest part of the log.
+    const ownerId = log.at(-1)?.userId;
+    const loggedIds = entries.filter(e => e.userId !== ownerId).map(entry => entry.entityId);
+    const appliedIds = applied.map(({ id }) => id);
+    this.requireSame('the list of movements', loggedIds.reverse(), appliedIds);
+    for (const operation of applied) {
+      const { id, payload } = operation;
+      const entry = entries.find(({ entityId }) => entityId === id);
+      // The server works out what a count or an undo moves.
+      if (!entry || 'count' in payload || 'undoes' in payload) continue;
+      this.requireSame(`what ${id} moved`, linesOfEntry(entry), linesOf(operation));
+    }
+  }
+
+  private checkLastWrites({ items }: Truth): void {
+    const winners = new Map<string, { atMs: number; value: unknown }>();
+    for (const { operation, outcome, arrivedAtMs } of this.journal.verdicts.values()) {
+      const { kind, payload, clientCreatedAt } = operation;
+      if (outcome.status !== 'applied' || (kind !== 'item.create' && kind !== 'item.update'))
+        continue;
+      const atMs = Math.min(Date.parse(clientCreatedAt), arrivedAtMs);
+      const fields = kind === 'item.create' ? { unit: 'pcs', ...payload } : payload.changes;
+      for (const [field, value] of Object.entries(fields)) {
+        const key = `${field} of ${payload.id}`;
+        if (atMs >= (winners.get(key)?.atMs ?? 0)) winners.set(key, { atMs, value });
+      }
+    }
+    for (const item of items) {
+      for (const field of ['name', 'unit'] as const) {
+        const key = `${field} of ${item.id}`;
+        if (winners.has(key)) this.requireSame(`the ${key}`, item[field], winners.get(key)?.value);
+      }
+    }
+  }
+}
