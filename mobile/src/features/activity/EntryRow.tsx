@@ -1,0 +1,72 @@
+import { describeEntry } from '@mbi/domain';
+import type { ShownEntry } from '@mbi/sync';
+import { memo, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Row, useTimeAgo } from '@/components';
+import { useView } from '@/hooks';
+import { useGo } from '@/navigation';
+
+import { dotted } from '../records/wording';
+import { addressOf, authorOf, isLogged, isMovement } from './entries';
+import { clockTime } from './times';
+import { holdForDetail } from './useMovementEntry';
+
+interface Props {
+  entry: ShownEntry;
+  selected?: boolean;
+}
+
+function useWords(entry: ShownEntry): ReturnType<typeof describeEntry> & { author: string } {
+  return useView(
+    view => ({ ...describeEntry(view, entry), author: authorOf(view, entry) }),
+    shallowEqual,
+  );
+}
+
+/** A movement opens its detail, and another entry the record that it changed. */
+function useOpener(entry: ShownEntry): (() => void) | undefined {
+  const go = useGo();
+  if (isMovement(entry)) {
+    return () => {
+      holdForDetail(entry);
+      go('Movement', addressOf(entry));
+    };
+  }
+  if (entry.type === 'member_changed') return undefined;
+  if (entry.type === 'branch_changed') return () => go('Branch', { branchId: entry.entityId });
+  if (entry.type === 'zone_changed') return () => go('Zone', { zoneId: entry.entityId });
+  return () => go('Item', { itemId: entry.entityId });
+}
+
+/** A line of the log, under the heading of its day. */
+export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
+  const { title, detail, amount, author } = useWords(entry);
+  return (
+    <Row
+      title={title}
+      detail={`${detail}\n${dotted(clockTime(entry.at), author)}`}
+      quantity={amount}
+      pending={!isLogged(entry)}
+      selected={selected}
+      onPress={useOpener(entry)}
+    />
+  );
+});
+
+/** A line on its item's own screen, which need not name the item. */
+export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
+  const { detail, amount, author } = useWords(entry);
+  const [deed = '', ...particulars] = detail.split(' · ');
+  const open = useOpener(entry);
+  const byline = dotted(useTimeAgo(entry.at), author);
+  return (
+    <Row
+      title={deed}
+      detail={particulars.length > 0 ? `${dotted(...particulars)}\n${byline}` : byline}
+      quantity={amount}
+      pending={!isLogged(entry)}
+      onPress={isMovement(entry) ? open : undefined}
+    />
+  );
+});

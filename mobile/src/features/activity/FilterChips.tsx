@@ -1,0 +1,55 @@
+import type { ActivityFilter } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { Chip } from '@/components';
+import { useView } from '@/hooks';
+import { useAsk } from '@/navigation';
+import { space } from '@/theme';
+
+import { type FilterField, FILTERS } from './filters';
+
+const FIELDS = Object.keys(FILTERS) as FilterField[];
+
+interface Props {
+  filter: ActivityFilter;
+  onChange(filter: ActivityFilter): void;
+}
+
+export function FilterChips({ filter, onChange }: Props): ReactNode {
+  const ask = useAsk();
+  const labels = useView(
+    view =>
+      FIELDS.map(field => {
+        const { label, nameOf } = FILTERS[field];
+        const value = filter[field];
+        return value ? `${label}: ${nameOf(view, value) ?? 'Unknown'}` : label;
+      }),
+    shallowEqual,
+  );
+  const choose = (field: FilterField): void => {
+    const apply = (value: string): void => onChange({ ...filter, [field]: value || undefined });
+    if (field === 'itemId') ask('ItemPicker', { purpose: 'filter' }, apply);
+    else ask('FilterPicker', { field, value: filter[field] }, apply);
+  };
+  return (
+    <View role="toolbar" aria-label="Filters" style={styles.chips}>
+      {FIELDS.map((field, index) => (
+        <Chip
+          key={field}
+          label={labels[index] ?? ''}
+          selected={Boolean(filter[field])}
+          onPress={() => choose(field)}
+        />
+      ))}
+      {FIELDS.some(field => filter[field]) && (
+        <Chip label="Clear" icon="close" onPress={() => onChange({})} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Row, Screen, section } from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useAnswer } from '@/navigation';
+
+import { FILTER_LISTS, FILTERS } from './filters';
+
+export function FilterPicker({ route }: ScreenProps<'FilterPicker'>): ReactNode {
+  const { value: chosen = '' } = route.params;
+  const field = Object.hasOwn(FILTER_LISTS, route.params.field) ? route.params.field : 'type';
+  const answer = useAnswer('FilterPicker');
+  const { all, valuesOf } = FILTER_LISTS[field];
+  const { label, nameOf } = FILTERS[field];
+  const names = useView(
+    view => Object.fromEntries(valuesOf(view).map(value => [value, nameOf(view, value)])),
+    shallowEqual,
+  );
+  return (
+    <Screen
+      title={label}
+      sections={[
+        section({
+          key: field,
+          data: ['', ...Object.keys(names)],
+          keyOf: value => value,
+          renderRow: value => (
+            <Row
+              title={names[value] ?? all}
+              checked={value === chosen}
+              onPress={() => answer(value)}
+            />
+          ),
+        }),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ShownEntry } from '@mbi/sync';
+import { useEffect, useState } from 'react';
+
+import { messageOf } from '@/components';
+import { useView } from '@/hooks';
+import { device } from '@/platform/device';
+
+import { type EntryAddress, isAt, isLogged, isMovement, type ShownMovement } from './entries';
+
+let lastOpened: ShownMovement | undefined;
+
+/** An entry that a list read from the server then opens without being asked for again. */
+export function holdForDetail(entry: ShownMovement): void {
+  lastOpened = isLogged(entry) ? entry : undefined;
+}
+
+interface Lookup {
+  entry?: ShownMovement;
+  isLoading?: boolean;
+  failure?: string;
+}
+
+function movementAt(entries: readonly ShownEntry[], address: EntryAddress): Lookup['entry'] {
+  return entries.filter(isMovement).find(entry => isAt(entry, address));
+}
+
+export function useMovementEntry({ operationId, corrects, position }: EntryAddress): Lookup {
+  const address = { operationId, corrects };
+  const onDevice = useView(view => movementAt(view.activity(), address));
+  const [fromServer, setFromServer] = useState<Lookup | undefined>(() =>
+    lastOpened && isAt(lastOpened, address) ? { entry: lastOpened } : undefined,
+  );
+  const isLoading = !onDevice && !fromServer && position !== undefined;
+  useEffect(() => {
+    if (!isLoading) return;
+    device.company.server.activity({ before: String(Number(position) + 1), limit: 1 }).then(
+      ({ entries }) => {
+        setFromServer({ entry: movementAt(entries, { operationId, corrects }) });
+      },
+      error => setFromServer({ failure: messageOf(error) }),
+    );
+  }, [isLoading, operationId, corrects, position]);
+  return onDevice ? { entry: onDevice } : (fromServer ?? { isLoading });
+}

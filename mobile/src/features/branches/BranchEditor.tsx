@@ -1,0 +1,44 @@
+import { BRANCH_KIND_LABELS, BRANCH_KINDS, branchFieldsSchema } from '@mbi/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { FormField, Group, Row, useZodForm } from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useAnswer } from '@/navigation';
+
+import { RecordEditor } from '../records/RecordEditor';
+
+export function BranchEditor({ route }: ScreenProps<'BranchEditor'>): ReactNode {
+  const { branchId } = route.params;
+  const answer = useAnswer('BranchEditor');
+  const branch = useView(view => (branchId ? view.branch(branchId) : undefined));
+  const form = useZodForm(branchFieldsSchema, {
+    name: branch?.name ?? '',
+    kind: branch?.kind ?? 'warehouse',
+  });
+  const { field: kind } = useController({ control: form.control, name: 'kind' });
+  return (
+    <RecordEditor noun="branch" recordId={branchId} record={branch} form={form} onDone={answer}>
+      <Group>
+        <FormField
+          control={form.control}
+          name="name"
+          label="Name"
+          autoFocus={!branchId}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      </Group>
+      <Group header="Kind">
+        {BRANCH_KINDS.map(value => (
+          <Row
+            key={value}
+            title={BRANCH_KIND_LABELS[value]}
+            checked={value === kind.value}
+            onPress={() => kind.onChange(value)}
+          />
+        ))}
+      </Group>
+    </RecordEditor>
+  );
+}

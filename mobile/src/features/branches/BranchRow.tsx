@@ -1,0 +1,35 @@
+import { type Branch, BRANCH_KIND_LABELS } from '@mbi/domain';
+import { memo, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Row } from '@/components';
+import { useView } from '@/hooks';
+import { useGo } from '@/navigation';
+
+import { countOf, dotted } from '../records/wording';
+
+interface Props {
+  branch: Branch;
+  selected: boolean;
+}
+
+export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
+  const go = useGo();
+  const { zoneCount, ...stock } = useView(
+    view => ({
+      zoneCount: view.zoneCount(branch.id),
+      quantity: view.unitsInBranch(branch.id),
+      pending: view.isBranchPending(branch.id),
+    }),
+    shallowEqual,
+  );
+  return (
+    <Row
+      title={branch.name}
+      detail={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(zoneCount, 'zone'))}
+      selected={selected}
+      onPress={() => go('Branch', { branchId: branch.id })}
+      {...stock}
+    />
+  );
+});

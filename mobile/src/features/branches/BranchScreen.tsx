@@ -1,0 +1,59 @@
+import { BRANCH_KIND_LABELS } from '@mbi/domain';
+import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { EmptyState, Screen } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+
+import { ArchivedNotice } from '../records/ArchivedNotice';
+import { Gone } from '../records/Gone';
+import { countOf, dotted } from '../records/wording';
+import { useZoneTreeSections } from '../zones/useZoneTreeSections';
+import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
+
+export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
+  const { branchId } = route.params;
+  const go = useGo();
+  const ask = useAsk();
+  const back = useBack();
+  const canEdit = useCan('editBranches');
+  const canEditZones = useCan('editZones');
+  const branch = useView(view => view.branch(branchId));
+  const zones = useView(view => view.zonesOf(branchId), shallowEqual);
+  const units = useView(view => view.unitsInBranch(branchId));
+  const [query, setQuery] = useState('');
+  const sections = useZoneTreeSections(zones, query);
+
+  if (!branch || branch.deletedAt) return <Gone noun="branch" record={branch} />;
+  const edit = (): void => ask('BranchEditor', { branchId }, ({ deleted }) => deleted && back());
+  const add = canEditZones &&
+    !branch.archived && { label: 'Add zone', onPress: () => go('ZoneEditor', { branchId }) };
+  const isSearchable = zones.length >= SEARCHABLE_FROM || query !== '';
+  return (
+    <Screen
+      title={branch.name}
+      subtitle={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(units, 'unit'))}
+      actions={[
+        canEdit && { label: 'Edit', onPress: edit },
+        add && zones.length > 0 && { ...add, icon: 'plus' },
+      ]}
+      search={isSearchable && { value: query, onChange: setQuery, placeholder: ZONE_SEARCH_HINT }}
+      sections={sections}
+    >
+      <ArchivedNotice noun="branch" record={branch} />
+      {zones.length === 0 && (
+        <EmptyState
+          icon="view-grid-outline"
+          title="No zones yet"
+          message={
+            canEditZones
+              ? 'Stock is kept in zones: a whole area, or one aisle or shelf of it.'
+              : 'Zones appear here once a manager has added them.'
+          }
+          action={add}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Group, Row, Screen, section } from '@/components';
+import { useCan } from '@/hooks';
+import { type ScreenProps, useAnswer, useAsk } from '@/navigation';
+
+import { useRecentItemIds } from './itemLists';
+import { ItemRow } from './ItemRow';
+import { NoItems } from './NoItems';
+import { useItemSearch } from './useItemSearch';
+
+export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
+  const { zoneId, purpose } = route.params;
+  const isFilter = purpose === 'filter';
+  const answer = useAnswer('ItemPicker');
+  const ask = useAsk();
+  const canCreate = useCan('editItems') && !isFilter;
+  const recentIds = useRecentItemIds();
+  const { query, itemIds, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
+  const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
+  const create = (start: object): void => ask('ItemEditor', start, ({ id }) => answer(id));
+  const rows = {
+    keyOf: (id: string) => id,
+    renderRow: (id: string) => (
+      <ItemRow itemId={id} zoneId={zoneId} chevron={false} onPress={answer} />
+    ),
+  };
+
+  return (
+    <Screen
+      title="Choose an item"
+      actions={[
+        canCreate &&
+          itemIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
+      ]}
+      search={{ ...field, autoFocus: true }}
+      sections={[
+        showsRecent && section({ key: 'recent', header: 'Recent', data: recentIds, ...rows }),
+        section({ key: 'all', header: showsRecent ? 'A to Z' : undefined, data: itemIds, ...rows }),
+      ]}
+    >
+      {isFilter && !query && (
+        <Group>
+          <Row title="All items" chevron={false} onPress={() => answer('')} />
+        </Group>
+      )}
+      {itemIds.length === 0 && <NoItems query={query} onCreate={canCreate ? create : undefined} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { memo, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Row } from '@/components';
+import { useView } from '@/hooks';
+
+import { dotted } from '../records/wording';
+
+interface Props {
+  itemId: string;
+  /** Shows what this zone holds, not the item's total. */
+  zoneId?: string;
+  selected?: boolean;
+  chevron?: boolean;
+  onPress(itemId: string): void;
+  renderControls?(item: { id: string; name: string }): ReactNode;
+}
+
+/** Reads its own item, so that a change to one item renders one row. */
+export const ItemRow = memo((props: Props): ReactNode => {
+  const { itemId, zoneId, selected, chevron, onPress, renderControls } = props;
+  const { item, quantity, pending } = useView(
+    view => ({
+      item: view.item(itemId),
+      quantity: zoneId ? view.quantity(itemId, zoneId) : view.unitsOfItem(itemId),
+      pending: zoneId ? view.isLevelPending(itemId, zoneId) : view.isItemPending(itemId),
+    }),
+    shallowEqual,
+  );
+  if (!item) return null;
+  return (
+    <Row
+      title={item.name}
+      detail={dotted(item.archived && 'Archived', item.sku ?? item.barcode)}
+      quantity={quantity}
+      unit={item.unit}
+      pending={pending}
+      selected={selected}
+      chevron={chevron}
+      onPress={() => onPress(itemId)}
+      trailing={renderControls?.(item)}
+    />
+  );
+});

@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { Quantity, Screen } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+import { device } from '@/platform/device';
+import { space } from '@/theme';
+
+import { useRecentActivitySection } from '../activity/useRecentActivitySection';
+import { ArchivedNotice } from '../records/ArchivedNotice';
+import { Gone } from '../records/Gone';
+import { dotted } from '../records/wording';
+import { useStockSections } from './useStockSections';
+
+export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
+  const { itemId, zoneId } = route.params;
+  const go = useGo();
+  const ask = useAsk();
+  const back = useBack();
+  const canEdit = useCan('editItems');
+  const canMove = useCan('moveStock');
+  const item = useView(view => view.item(itemId));
+  const stock = useStockSections(itemId);
+  const activity = useRecentActivitySection(itemId);
+  const exists = item !== undefined && !item.deletedAt;
+  useEffect(() => {
+    if (exists) device.company.noteViewedItem(itemId);
+  }, [exists, itemId]);
+
+  if (!exists) return <Gone noun="item" record={item} />;
+  const edit = (): void => ask('ItemEditor', { itemId }, ({ deleted }) => deleted && back());
+  return (
+    <Screen
+      title={item.name}
+      subtitle={dotted(item.sku, item.barcode)}
+      actions={[canEdit && { label: 'Edit', onPress: edit }]}
+      sections={[...stock, activity]}
+      bottomActions={[
+        canMove && { label: 'Transfer', onPress: () => go('Transfer', { itemId, zoneId }) },
+        canMove && {
+          label: 'Adjust',
+          primary: true,
+          onPress: () => go('Adjust', { itemId, zoneId }),
+        },
+      ]}
+    >
+      <Total itemId={itemId} unit={item.unit} />
+      <ArchivedNotice noun="item" record={item} />
+    </Screen>
+  );
+}
+
+function Total({ itemId, unit }: { itemId: string; unit: string }): ReactNode {
+  const total = useView(
+    view => ({ value: view.unitsOfItem(itemId), pending: view.isItemPending(itemId) }),
+    shallowEqual,
+  );
+  return (
+    <View accessible testID="total" style={styles.total}>
+      <Quantity large unit={`${unit} in all`} {...total} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingStart: space.sm, paddingBottom: space.lg },
+});

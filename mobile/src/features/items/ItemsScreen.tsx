@@ -1,0 +1,61 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen, section, Segmented } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { useGo, useOpenDetail } from '@/navigation';
+import { space } from '@/theme';
+
+import { ItemRow } from './ItemRow';
+import { NoItems } from './NoItems';
+import { useItemSearch } from './useItemSearch';
+
+const SCOPES = [
+  { value: 'active', label: 'In use' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+
+export function ItemsScreen(): ReactNode {
+  const go = useGo();
+  const canEdit = useCan('editItems');
+  const openId = useOpenDetail('Item')?.itemId;
+  const open = useCallback((itemId: string) => go('Item', { itemId }), [go]);
+  const hasArchived = useView(view => view.searchItemIds('', 'archived').length > 0);
+  const [chosenScope, setScope] = useState<'active' | 'archived'>('active');
+  const scope = hasArchived ? chosenScope : 'active';
+  const { query, itemIds, field } = useItemSearch(scope, open);
+  // A search that finds nothing in use may still be for something archived.
+  const archivedIds = useView(view =>
+    query && itemIds.length === 0 ? view.searchItemIds(query, 'archived') : undefined,
+  );
+  const shownIds = archivedIds ?? itemIds;
+  const create = (start: object): void => go('ItemEditor', { ...start, next: 'open' });
+
+  return (
+    <Screen
+      title="Items"
+      actions={[
+        canEdit &&
+          shownIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
+      ]}
+      search={field}
+      sections={[
+        section({
+          key: 'items',
+          data: shownIds,
+          keyOf: id => id,
+          renderRow: id => <ItemRow itemId={id} selected={id === openId} onPress={open} />,
+        }),
+      ]}
+    >
+      {hasArchived && (
+        <View style={styles.scopes}>
+          <Segmented label="Show" options={SCOPES} value={scope} onChange={setScope} />
+        </View>
+      )}
+      {shownIds.length === 0 && <NoItems query={query} onCreate={create} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ scopes: { paddingBottom: space.md } });

@@ -1,0 +1,33 @@
+import type { DeviceState, ItemScope } from '@mbi/sync';
+import { type ComponentProps, useState } from 'react';
+import { useStore } from 'react-redux';
+
+import type { SearchField } from '@/components';
+import { useView } from '@/hooks';
+
+import { ITEM_SEARCH_HINT, itemIdMeantBy } from './itemLists';
+
+interface ItemSearch {
+  query: string;
+  itemIds: readonly string[];
+  field: ComponentProps<typeof SearchField>;
+}
+
+/** Filters as the user types. Enter, as a hardware scanner sends it, chooses the item. */
+export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => void): ItemSearch {
+  const store = useStore<DeviceState>();
+  const [value, setValue] = useState('');
+  const query = value.trim();
+  const onSubmit = (text: string): void => {
+    const { view } = store.getState();
+    const itemId = view && itemIdMeantBy(view, text, scope);
+    if (!itemId) return;
+    setValue('');
+    onChoose(itemId);
+  };
+  return {
+    query,
+    itemIds: useView(view => view.searchItemIds(query, scope)),
+    field: { value, onChange: setValue, onSubmit, placeholder: ITEM_SEARCH_HINT },
+  };
+}

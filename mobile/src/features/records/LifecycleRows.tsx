@@ -1,0 +1,49 @@
+import type { CatalogueRecord } from '@mbi/domain';
+import type { ReactNode } from 'react';
+
+import { Group, Row, useAttempt } from '@/components';
+
+import type { EditorOutcome, RecordNoun } from './kinds';
+import { askToArchive, askToDelete, restoreRecord } from './lifecycle';
+
+interface Props {
+  noun: RecordNoun;
+  record: CatalogueRecord;
+  onRetired(outcome: EditorOutcome): void;
+}
+
+/** Archive, restore and delete, at the foot of an editor. */
+export function LifecycleRows({ noun, record, onRetired }: Props): ReactNode {
+  const { attempt, failure } = useAttempt();
+  const retire = (ask: typeof askToDelete): Promise<void> =>
+    attempt(async () => {
+      const step = await ask(noun, record);
+      if (step) onRetired({ id: record.id, deleted: step === 'delete' });
+    });
+  return (
+    <Group>
+      {record.archived ? (
+        <Row
+          icon="archive-arrow-up-outline"
+          title={`Restore ${noun}`}
+          chevron={false}
+          onPress={() => attempt(() => restoreRecord(noun, record))}
+        />
+      ) : (
+        <Row
+          icon="archive-outline"
+          title={`Archive ${noun}`}
+          chevron={false}
+          onPress={() => retire(askToArchive)}
+        />
+      )}
+      <Row
+        icon="trash-can-outline"
+        title={`Delete ${noun}`}
+        chevron={false}
+        onPress={() => retire(askToDelete)}
+      />
+      {failure && <Row problem title={failure} />}
+    </Group>
+  );
+}

@@ -1,0 +1,72 @@
+import { type CatalogueRecord, type Rejection } from '@mbi/domain';
+import type { Change } from '@mbi/sync';
+import { type ReactNode, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { announce, Editor } from '@/components';
+import { device } from '@/platform/device';
+import { haptics } from '@/platform/haptics';
+
+import { Allowed } from '../members/Allowed';
+import { editedFields } from './editedFields';
+import { Gone } from './Gone';
+import { type EditorOutcome, RECORD_KINDS, type RecordNoun } from './kinds';
+import { LifecycleRows } from './LifecycleRows';
+
+interface Props<Typed extends FieldValues, Parsed> {
+  noun: RecordNoun;
+  /** Both are left out for a new record. */
+  recordId?: string;
+  record?: CatalogueRecord;
+  subtitle?: string;
+  form: UseFormReturn<Typed, unknown, Parsed>;
+  /** What a new record has besides the form's fields. */
+  parent?: { branchId: string };
+  /** Returns true if it has shown the refusal beside a field. */
+  onRefused?(rejection: Rejection): boolean;
+  onDone(outcome: EditorOutcome): void;
+  children: ReactNode;
+}
+
+/** Creates or edits a branch, a zone or an item. */
+export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
+  props: Props<Typed, Parsed>,
+): ReactNode {
+  const { noun, recordId, record, subtitle, form, parent, onRefused, onDone, children } = props;
+  const [opened] = useState(record);
+  const [ids] = useState(() => ({ change: device.newId(), record: recordId ?? device.newId() }));
+  const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
+
+  const save = async (values: Parsed): Promise<boolean> => {
+    const changes = opened && editedFields(values, opened as object);
+    if (changes && Object.keys(changes).length === 0) return true;
+    const change = changes
+      ? { kind: `${noun}.update`, payload: { id: ids.record, changes } }
+      : { kind: `${noun}.create`, payload: { id: ids.record, ...parent, ...values } };
+    const result = await device.company.save([{ id: ids.change, ...change } as Change]);
+    if (!result.saved) {
+      haptics.warning();
+      if (onRefused?.(result.rejection)) return false;
+      throw new Error(result.rejection.reason);
+    }
+    haptics.success();
+    announce(`Saved the ${noun}`);
+    return true;
+  };
+
+  if (recordId && (!opened || opened.deletedAt)) return <Gone noun={noun} record={opened} />;
+  return (
+    <Allowed to={RECORD_KINDS[noun].permission} title={title}>
+      <Editor
+        title={title}
+        subtitle={subtitle}
+        form={form}
+        onSave={save}
+        afterSave={() => onDone({ id: ids.record, deleted: false })}
+      >
+        {children}
+        {record && <LifecycleRows noun={noun} record={record} onRetired={onDone} />}
+      </Editor>
+    </Allowed>
+  );
+}

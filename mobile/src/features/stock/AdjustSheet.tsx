@@ -1,0 +1,124 @@
+import { ADJUST_REASONS, formatQuantity, readTypedQuantity, REASONS, zonePath } from '@mbi/domain';
+import { type Change, usualZoneId } from '@mbi/sync';
+import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Chips, QuantityStepper, Segmented, Sheet } from '@/components';
+import { useView } from '@/hooks';
+import type { ScreenProps } from '@/navigation';
+
+import {
+  type AdjustDraft,
+  adjustmentOf,
+  formOf,
+  withReason,
+  withStep,
+  withText,
+  wordsFor,
+} from './adjustDraft';
+import { DIRECTION_OPTIONS, REASON_OPTIONS } from './choices';
+import { BeforeAndAfter, Effect, EffectLine } from './Effect';
+import { NoteField } from './NoteField';
+import { obstacleToAdjusting } from './obstacles';
+import { ObstacleSheet } from './ObstacleSheet';
+import { refusalOf, useMovement } from './useMovement';
+import { useOpeningValue } from './useOpeningValue';
+import { ZoneField } from './ZoneField';
+
+const MODES = [
+  { value: 'change', label: 'Change by' },
+  { value: 'set', label: 'New quantity' },
+] as const;
+
+const SIGNS = { [1]: '+', [-1]: '−' };
+
+export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
+  const { itemId } = route.params;
+  const itemName = useView(view => view.item(itemId)?.name);
+  const obstacle = useView(view => obstacleToAdjusting(view, itemId), shallowEqual);
+  if (!obstacle) return <AdjustForm route={route} />;
+  return <ObstacleSheet title="Adjust" itemId={itemId} itemName={itemName} obstacle={obstacle} />;
+}
+
+function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
+  const { itemId } = params;
+  const { id, useBooks, save } = useMovement();
+  const [zoneId, setZoneId] = useOpeningValue(view => params.zoneId ?? usualZoneId(view, itemId));
+  const [draft, setDraft] = useOpeningValue<AdjustDraft>(view => ({
+    usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.habits.lastReason,
+  }));
+  const [note, setNote] = useState('');
+  const { item, book, place } = useBooks(view => ({
+    item: view.item(itemId),
+    book: zoneId ? view.quantity(itemId, zoneId) : 0,
+    place: zoneId ? zonePath(view, zoneId) : '',
+  }));
+
+  const form = formOf(draft, book);
+  const { mode, reason, sign, text } = form;
+  const typed = readTypedQuantity(text);
+  const adjustment = typed.valid ? adjustmentOf(form, typed.quantity, book) : undefined;
+  const change: Change | undefined =
+    zoneId && adjustment && (adjustment.delta !== 0 || adjustment.count)
+      ? { id, kind: 'stock.adjust', payload: { itemId, zoneId, note, ...adjustment } }
+      : undefined;
+  const refusal = useBooks(() => refusalOf(change));
+  const problem = typed.valid || text === '' ? refusal : typed.cause;
+  const words = change && adjustment && wordsFor(adjustment, place);
+
+  return (
+    <Sheet
+      title="Adjust"
+      subtitle={item?.name}
+      dirty={Boolean(draft.text || note)}
+      canSave={Boolean(change) && !problem}
+      onSave={() => change && words && save(change, words.done)}
+    >
+      <ZoneField label="Zone" question={{ itemId }} value={zoneId} onChange={setZoneId} />
+      <Segmented
+        label="What the number means"
+        options={MODES}
+        value={mode}
+        onChange={chosen => setDraft({ ...draft, mode: chosen })}
+      />
+      <QuantityStepper
+        autoFocus
+        focusKey={`${zoneId} ${mode} ${reason}`}
+        label="Quantity"
+        value={text}
+        sign={mode === 'change' ? SIGNS[sign] : undefined}
+        onChange={entered => setDraft(withText(draft, form, entered))}
+        onStep={step => setDraft(withStep(draft, form, step))}
+      />
+      <Effect problem={problem}>
+        {words ? (
+          <>
+            <EffectLine>{words.intent}</EffectLine>
+            <EffectLine>
+              <BeforeAndAfter before={book} delta={adjustment.delta} /> {item?.unit}
+            </EffectLine>
+          </>
+        ) : (
+          <EffectLine>
+            {zoneId ? `${formatQuantity(book)} ${item?.unit} here now` : 'Choose a zone above'}
+          </EffectLine>
+        )}
+      </Effect>
+      <Chips
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={reason}
+        onChange={chosen => setDraft(withReason(draft, chosen))}
+      />
+      {mode === 'change' && REASONS[reason].sign === 0 && (
+        <Segmented
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={sign > 0 ? 'add' : 'remove'}
+          onChange={chosen => setDraft({ ...draft, sign: chosen === 'add' ? 1 : -1 })}
+        />
+      )}
+      <NoteField value={note} onChange={setNote} />
+    </Sheet>
+  );
+}

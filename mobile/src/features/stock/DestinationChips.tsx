@@ -1,0 +1,51 @@
+import { zonePath } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
+import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Chip, Chips } from '@/components';
+import { useView } from '@/hooks';
+import { useAsk } from '@/navigation';
+
+import { likelyZoneIds, zoneChoices, type ZoneQuestion } from '../zones/zoneSearch';
+
+const CHIP_COUNT = 3;
+
+interface Props {
+  fromZoneId: string | undefined;
+  itemId?: string;
+  value: string | null | undefined;
+  onChange(zoneId: string): void;
+}
+
+/** Recent destinations first. A company with only a few zones is offered them all. */
+function suggestedIds(view: CompanyView, question: ZoneQuestion): string[] {
+  const zoneCount = view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);
+  const few = zoneCount <= CHIP_COUNT + 1 ? zoneChoices(view, question).map(({ id }) => id) : [];
+  return [...new Set([...likelyZoneIds(view, question), ...few])].slice(0, CHIP_COUNT);
+}
+
+export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props): ReactNode {
+  const ask = useAsk();
+  const question = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
+  const [pickedId, setPickedId] = useState(value);
+  const suggested = useView(view => suggestedIds(view, question), shallowEqual);
+  const ids = [...new Set([...suggested, pickedId, value])].filter(
+    (id): id is string => Boolean(id) && id !== fromZoneId,
+  );
+  const paths = useView(view => ids.map(id => zonePath(view, id)), shallowEqual);
+  const pick = (): void =>
+    ask('ZonePicker', question, zoneId => {
+      setPickedId(zoneId);
+      onChange(zoneId);
+    });
+  return (
+    <Chips
+      label="To"
+      options={ids.map((id, index) => ({ value: id, label: paths[index] ?? '' }))}
+      value={value}
+      onChange={onChange}
+      trailing={<Chip label={ids.length > 0 ? 'Other zone…' : 'Choose a zone…'} onPress={pick} />}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { formatQuantity, readTypedQuantity, zonePath } from '@mbi/domain';
+import { type Change, type CompanyView, usualZoneId } from '@mbi/sync';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { QuantityStepper, Sheet, Text } from '@/components';
+import { useView } from '@/hooks';
+import type { ScreenProps } from '@/navigation';
+
+import { DestinationChips } from './DestinationChips';
+import { BeforeAndAfter, Effect, EffectLine } from './Effect';
+import { NoteField } from './NoteField';
+import { obstacleToTransferring } from './obstacles';
+import { ObstacleSheet } from './ObstacleSheet';
+import { available, refusalOf, useMovement } from './useMovement';
+import { useOpeningValue } from './useOpeningValue';
+import { ZoneField } from './ZoneField';
+
+export function TransferSheet({ route }: ScreenProps<'Transfer'>): ReactNode {
+  const { itemId } = route.params;
+  const itemName = useView(view => view.item(itemId)?.name);
+  const obstacle = useView(view => obstacleToTransferring(view, itemId), shallowEqual);
+  if (!obstacle) return <TransferForm route={route} />;
+  return <ObstacleSheet title="Transfer" itemId={itemId} itemName={itemName} obstacle={obstacle} />;
+}
+
+function usualSourceId(view: CompanyView, itemId: string): string | undefined {
+  const zoneId = usualZoneId(view, itemId);
+  return zoneId && view.quantity(itemId, zoneId) > 0 ? zoneId : undefined;
+}
+
+function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode {
+  const { itemId } = params;
+  const { id, useBooks, save } = useMovement();
+  const [fromZoneId, setFrom] = useOpeningValue(
+    view => params.zoneId ?? usualSourceId(view, itemId),
+  );
+  const [chosenZoneId, setTo] = useState<string>();
+  const toZoneId = chosenZoneId === fromZoneId ? undefined : chosenZoneId;
+  const [text, setText] = useState('');
+  const [note, setNote] = useState('');
+  const { item, atSource, atDestination, destination } = useBooks(view => ({
+    item: view.item(itemId),
+    atSource: fromZoneId ? view.quantity(itemId, fromZoneId) : 0,
+    atDestination: toZoneId ? view.quantity(itemId, toZoneId) : 0,
+    destination: toZoneId ? zonePath(view, toZoneId) : '',
+  }));
+
+  const typed = readTypedQuantity(text);
+  const quantity = typed.valid ? typed.quantity : 0;
+  const change: Change | undefined =
+    fromZoneId && toZoneId && quantity > 0
+      ? { id, kind: 'stock.transfer', payload: { itemId, fromZoneId, toZoneId, quantity, note } }
+      : undefined;
+  const refusal = useBooks(() => refusalOf(change));
+  // Too much is said at once, also before a destination is chosen.
+  const shortage = fromZoneId && quantity > atSource ? available(atSource) : undefined;
+  const problem = typed.valid || text === '' ? (shortage ?? refusal) : typed.cause;
+  const movement = `${formatQuantity(quantity)} to ${destination}`;
+
+  return (
+    <Sheet
+      title="Transfer"
+      subtitle={item?.name}
+      dirty={Boolean(text || note)}
+      canSave={Boolean(change) && !problem}
+      onSave={() => change && save(change, `Moved ${movement}`)}
+    >
+      <ZoneField
+        label="From"
+        question={{ purpose: 'source', itemId }}
+        value={fromZoneId}
+        onChange={setFrom}
+      />
+      <QuantityStepper
+        autoFocus
+        focusKey={`${fromZoneId} ${toZoneId}`}
+        label="Quantity"
+        value={text}
+        onChange={setText}
+      />
+      <Effect problem={problem}>
+        {change ? (
+          <>
+            <EffectLine>Move {movement}</EffectLine>
+            <EffectLine>
+              <BeforeAndAfter before={atSource} delta={-quantity} /> here,{' '}
+              <BeforeAndAfter before={atDestination} delta={quantity} /> there
+            </EffectLine>
+          </>
+        ) : (
+          <EffectLine>{fromZoneId ? available(atSource) : 'Choose a zone above'}</EffectLine>
+        )}
+      </Effect>
+      <View>
+        <Text aria-hidden variant="caption" tone="muted">
+          To
+        </Text>
+        <DestinationChips
+          fromZoneId={fromZoneId}
+          itemId={itemId}
+          value={toZoneId}
+          onChange={setTo}
+        />
+      </View>
+      <NoteField value={note} onChange={setNote} />
+    </Sheet>
+  );
+}

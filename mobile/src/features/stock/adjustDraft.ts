@@ -1,0 +1,88 @@
+import {
+  type AdjustReason,
+  formatQuantity,
+  MAX_QUANTITY,
+  readTypedQuantity,
+  REASONS,
+} from '@mbi/domain';
+
+export type AdjustMode = 'change' | 'set';
+type Sign = 1 | -1;
+
+/** Only what the user chose in this sheet. The rest follows from it, and from `usualReason`. */
+export interface AdjustDraft {
+  usualReason: AdjustReason;
+  reason?: AdjustReason;
+  mode?: AdjustMode;
+  sign?: Sign;
+  text?: string;
+}
+
+export interface AdjustForm {
+  reason: AdjustReason;
+  mode: AdjustMode;
+  sign: Sign;
+  text: string;
+}
+
+/** "Counted" and "New quantity" bring each other along, unless the user has said otherwise. */
+export function formOf(draft: AdjustDraft, book: number): AdjustForm {
+  const mode = draft.mode ?? ((draft.reason ?? draft.usualReason) === 'counted' ? 'set' : 'change');
+  const reason = draft.reason ?? (mode === 'set' ? 'counted' : draft.usualReason);
+  return {
+    mode,
+    reason,
+    sign: draft.sign ?? (REASONS[reason].sign || 1),
+    text: draft.text ?? (mode === 'set' ? formatQuantity(book) : ''),
+  };
+}
+
+export function withReason(draft: AdjustDraft, reason: AdjustReason): AdjustDraft {
+  return { ...draft, reason, sign: REASONS[reason].sign ? undefined : draft.sign };
+}
+
+/** A sign typed on a full keyboard sets the direction, and leaves the field. */
+export function withText(draft: AdjustDraft, { mode }: AdjustForm, text: string): AdjustDraft {
+  if (mode === 'set' || !/^[-−+]/.test(text)) return { ...draft, text };
+  return { ...draft, sign: text.startsWith('+') ? 1 : -1, text: text.slice(1) };
+}
+
+/** Plus always leads to more stock and minus to less, as far as the reason allows. */
+export function withStep(draft: AdjustDraft, form: AdjustForm, step: Sign): AdjustDraft {
+  const typed = readTypedQuantity(form.text);
+  const [sign, onlySign] = form.mode === 'set' ? [1, 1] : [form.sign, REASONS[form.reason].sign];
+  const next = sign * (typed.valid ? typed.quantity : 0) + step;
+  const text = formatQuantity(next * onlySign < 0 ? 0 : Math.min(Math.abs(next), MAX_QUANTITY));
+  const turned = next === 0 ? draft.sign : (Math.sign(next) as Sign);
+  return { ...draft, text, sign: onlySign ? undefined : turned };
+}
+
+export interface Adjustment {
+  delta: number;
+  reason: AdjustReason;
+  count?: { quantity: number };
+}
+
+/** Stock only ever moves by a delta. A count also states what was on the shelf. */
+export function adjustmentOf(form: AdjustForm, quantity: number, book: number): Adjustment {
+  const { mode, reason, sign } = form;
+  if (mode === 'change') return { delta: sign * quantity, reason };
+  return { delta: quantity - book, reason, ...(reason === 'counted' && { count: { quantity } }) };
+}
+
+/** "Sell 5 from Shop › B" before it is saved, and "Sold 5 from Shop › B" after. */
+export function wordsFor(
+  { delta, reason, count }: Adjustment,
+  place: string,
+): { intent: string; done: string } {
+  const isPlain = !count && REASONS[reason].sign === 0;
+  const plain = delta < 0 ? { verb: 'Remove', label: 'Removed' } : { verb: 'Add', label: 'Added' };
+  const { verb, label } = isPlain ? plain : REASONS[reason];
+  const inward = isPlain ? 'to' : 'in';
+  const units = formatQuantity(count?.quantity ?? Math.abs(delta));
+  const rest = `${units} ${delta < 0 && !count ? 'from' : inward} ${place}`;
+  return {
+    intent: `${verb} ${rest}`,
+    done: `${reason === 'damaged' ? 'Wrote off' : label} ${rest}`,
+  };
+}

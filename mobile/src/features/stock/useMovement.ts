@@ -1,0 +1,47 @@
+import { formatQuantity, type Rejection } from '@mbi/domain';
+import type { Change, CompanyView } from '@mbi/sync';
+import { useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { useView } from '@/hooks';
+import { device } from '@/platform/device';
+import { haptics } from '@/platform/haptics';
+
+import { savedOrThrow } from '../records/saving';
+import { offerUndo } from './offerUndo';
+
+interface Movement {
+  /** Fixed when the sheet opens, so that however often it is saved, it is applied once. */
+  id: string;
+  /** Like `useView`, but still while saving: the sheet must not judge its own change again. */
+  useBooks<T>(select: (view: CompanyView) => T): T;
+  save(change: Change, confirmation: string): Promise<void>;
+}
+
+export const available = (units: number): string => `${formatQuantity(units)} available`;
+
+/** Why the rules would refuse the change now. */
+export function refusalOf(change: Change | undefined): string | undefined {
+  const rejection: Rejection | null | undefined = change && device.company.check([change])[0];
+  if (!rejection) return undefined;
+  return rejection.available === undefined ? rejection.reason : available(rejection.available);
+}
+
+export function useMovement(): Movement {
+  const [id] = useState(device.newId);
+  const isSaving = useRef(false);
+  return {
+    id,
+    useBooks: select => useView(select, (a, b) => isSaving.current || shallowEqual(a, b)),
+    async save(change, confirmation) {
+      isSaving.current = true;
+      try {
+        offerUndo(confirmation, await savedOrThrow(device.company.save([change])));
+      } catch (error) {
+        isSaving.current = false;
+        haptics.warning();
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { zoneFieldsSchema } from '@mbi/domain';
+import type { ReactNode } from 'react';
+
+import { FormField, Group, useZodForm } from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useAnswer } from '@/navigation';
+
+import { RecordEditor } from '../records/RecordEditor';
+
+export function ZoneEditor({ route }: ScreenProps<'ZoneEditor'>): ReactNode {
+  const { branchId, zoneId } = route.params;
+  const answer = useAnswer('ZoneEditor');
+  const branchName = useView(view => view.branch(branchId)?.name);
+  const zone = useView(view => (zoneId ? view.zone(zoneId) : undefined));
+  const form = useZodForm(zoneFieldsSchema, {
+    name: zone?.name ?? '',
+    aisle: zone?.aisle ?? '',
+    shelf: zone?.shelf ?? '',
+  });
+  const shared = { control: form.control, autoCorrect: false, autoComplete: 'off' } as const;
+  return (
+    <RecordEditor
+      noun="zone"
+      recordId={zoneId}
+      record={zone}
+      subtitle={branchName && `In ${branchName}`}
+      form={form}
+      parent={{ branchId }}
+      onDone={answer}
+    >
+      <Group footer="Aisle and shelf are optional. Zones with the same name are grouped together.">
+        <FormField name="name" label="Name" autoFocus={!zoneId} {...shared} />
+        <FormField name="aisle" label="Aisle" {...shared} />
+        <FormField name="shelf" label="Shelf" {...shared} />
+      </Group>
+    </RecordEditor>
+  );
+}

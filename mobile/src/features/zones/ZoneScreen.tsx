@@ -1,0 +1,104 @@
+import { placeLabel } from '@mbi/domain';
+import { type ReactNode, useCallback, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { EmptyState, IconButton, Screen, section } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+
+import { ITEM_SEARCH_HINT } from '../items/itemLists';
+import { ItemRow } from '../items/ItemRow';
+import { ArchivedNotice } from '../records/ArchivedNotice';
+import { Gone } from '../records/Gone';
+import { countOf, dotted } from '../records/wording';
+import { SEARCHABLE_FROM } from './zoneSearch';
+
+export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
+  const { zoneId } = route.params;
+  const go = useGo();
+  const ask = useAsk();
+  const back = useBack();
+  const canEdit = useCan('editZones');
+  const canMove = useCan('moveStock');
+  const [query, setQuery] = useState('');
+  const zone = useView(view => view.zone(zoneId));
+  const branch = useView(view => zone && view.branch(zone.branchId));
+  const itemCount = useView(view => view.itemIdsInZone(zoneId).length);
+  const itemIds = useView(view => view.itemIdsInZone(zoneId, query.trim()), shallowEqual);
+  const open = useCallback((itemId: string) => go('Item', { itemId, zoneId }), [go, zoneId]);
+  const renderControls = useCallback(
+    (item: { id: string; name: string }) => <RowControls item={item} zoneId={zoneId} />,
+    [zoneId],
+  );
+
+  if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
+  const edit = (): void =>
+    ask('ZoneEditor', { branchId: zone.branchId, zoneId }, ({ deleted }) => deleted && back());
+  const addItem = (): void =>
+    ask('ItemPicker', { zoneId }, itemId => go('Adjust', { itemId, zoneId, reason: 'received' }));
+  const takesStock = canMove && !zone.archived && !branch?.archived;
+  const isSearchable = itemCount >= SEARCHABLE_FROM || query !== '';
+  return (
+    <Screen
+      title={placeLabel(zone)}
+      subtitle={dotted(branch?.name, countOf(itemCount, 'item'))}
+      actions={[canEdit && { label: 'Edit', onPress: edit }]}
+      search={isSearchable && { value: query, onChange: setQuery, placeholder: ITEM_SEARCH_HINT }}
+      sections={[
+        section({
+          key: 'items',
+          placeholder: query ? `Nothing here matches “${query}”.` : undefined,
+          data: itemIds,
+          keyOf: id => id,
+          renderRow: id => (
+            <ItemRow
+              itemId={id}
+              zoneId={zoneId}
+              onPress={open}
+              renderControls={canMove ? renderControls : undefined}
+            />
+          ),
+        }),
+      ]}
+      bottomActions={[
+        takesStock && { label: 'Add item here', onPress: addItem },
+        canMove &&
+          !zone.archived && {
+            label: 'Scan',
+            icon: 'barcode-scan',
+            primary: true,
+            onPress: () => go('Tally', { zoneId }),
+          },
+      ]}
+    >
+      <ArchivedNotice noun="zone" record={zone} />
+      {itemCount === 0 && !query && (
+        <EmptyState
+          icon="tray"
+          title="Nothing here yet"
+          message={takesStock ? 'Add an item, or scan a whole delivery in.' : undefined}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RowControls(props: { item: { id: string; name: string }; zoneId: string }): ReactNode {
+  const { item, zoneId } = props;
+  const go = useGo();
+  const params = { itemId: item.id, zoneId };
+  return (
+    <>
+      <IconButton
+        icon="swap-horizontal"
+        label={`Transfer ${item.name}`}
+        onPress={() => go('Transfer', params)}
+      />
+      <IconButton
+        icon="plus-minus-variant"
+        label={`Adjust ${item.name}`}
+        onPress={() => go('Adjust', params)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { fold, hasEveryWord, placeLabel, searchWords, type Zone } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
+
+export const ZONE_SEARCH_HINT = 'Zone, aisle or shelf';
+
+/** A shorter list is quicker to read than to search. */
+export const SEARCHABLE_FROM = 10;
+
+export interface ZoneQuestion {
+  purpose?: 'source' | 'destination';
+  /** Shows how much of this item each zone holds. */
+  itemId?: string;
+  exceptZoneId?: string;
+}
+
+const foldedLabels = new WeakMap<Zone, string>();
+
+function foldedLabelOf(zone: Zone): string {
+  let label = foldedLabels.get(zone);
+  if (label === undefined) foldedLabels.set(zone, (label = fold(placeLabel(zone))));
+  return label;
+}
+
+export function zonesMatching(zones: readonly Zone[], query: string, branchName = ''): Zone[] {
+  const words = searchWords(query);
+  const branch = fold(branchName);
+  return zones.filter(zone => hasEveryWord(`${branch} ${foldedLabelOf(zone)}`, words));
+}
+
+/** Stock can leave a zone that holds some, and enter one that is in use. */
+export function isChoice(view: CompanyView, zoneId: string, question: ZoneQuestion): boolean {
+  const { purpose, itemId, exceptZoneId } = question;
+  const zone = view.zone(zoneId);
+  if (!zone || zone.deletedAt || zone.archived || zoneId === exceptZoneId) return false;
+  const holdsSome = (): boolean =>
+    (itemId ? view.quantity(itemId, zoneId) : view.unitsInZone(zoneId)) > 0;
+  if (purpose === 'source') return holdsSome();
+  return !view.branch(zone.branchId)?.archived || (purpose !== 'destination' && holdsSome());
+}
+
+export function zoneChoices(view: CompanyView, question: ZoneQuestion): Zone[] {
+  return view
+    .branches()
+    .flatMap(branch => view.zonesOf(branch.id))
+    .filter(zone => isChoice(view, zone.id, question));
+}
+
+/** The zones used lately, newest first, and then those that hold the item. */
+export function likelyZoneIds(view: CompanyView, question: ZoneQuestion): string[] {
+  const { recentDestinationIds, recentZoneIds } = view.habits;
+  const recentIds = question.purpose === 'destination' ? recentDestinationIds : recentZoneIds;
+  const holdingIds = (question.itemId ? view.levelsOfItem(question.itemId) : [])
+    .filter(level => level.quantity > 0)
+    .map(level => level.zoneId);
+  return [...new Set([...recentIds, ...holdingIds])].filter(id => isChoice(view, id, question));
+}

@@ -1,0 +1,47 @@
+import { aisleLabel, shelfLabel, type Zone } from '@mbi/domain';
+
+/** A row of the tree: one zone, or a heading over the several that share a name or an aisle. */
+export interface TreeRow {
+  key: string;
+  title: string;
+  depth: number;
+  zones: readonly Zone[];
+  /** Only a heading has it. */
+  expanded?: boolean;
+}
+
+const partsOf = ({ name, aisle, shelf }: Zone): string[] =>
+  [name, aisleLabel(aisle), shelfLabel(shelf)].filter(part => part !== null);
+
+function groupedByPart(zones: readonly Zone[], depth: number): Zone[][] {
+  const groups = new Map<string, Zone[]>();
+  for (const zone of zones) {
+    const part = partsOf(zone)[depth]?.toLowerCase() ?? zone.id;
+    const group = groups.get(part);
+    if (group) group.push(zone);
+    else groups.set(part, [zone]);
+  }
+  return [...groups.values()];
+}
+
+/** Zone › aisle › shelf, from sorted zones. A line without siblings takes one row, not three. */
+export function treeRows(
+  zones: readonly Zone[],
+  isExpanded: (key: string) => boolean,
+  depth = 0,
+): TreeRow[] {
+  return groupedByPart(zones, depth).flatMap((group): TreeRow[] => {
+    const first = group[0]!;
+    const parts = partsOf(first);
+    if (group.length === 1) {
+      const title = parts.slice(depth).join(' › ') || `Rest of ${parts.at(-1)}`;
+      return [{ key: first.id, title, depth, zones: group }];
+    }
+    const key = parts
+      .slice(0, depth + 1)
+      .join('\t')
+      .toLowerCase();
+    const heading = { key, title: parts[depth]!, depth, zones: group, expanded: isExpanded(key) };
+    return heading.expanded ? [heading, ...treeRows(group, isExpanded, depth + 1)] : [heading];
+  });
+}
