@@ -28,6 +28,7 @@ export interface Context {
   db: Db;
   /** Epoch milliseconds. */
   now: () => number;
+  pageRecords: number;
   sessions: Sessions;
   commits: Commits;
   operations: OperationQueue;

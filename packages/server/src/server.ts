@@ -23,6 +23,7 @@ import { importRoutes } from './imports/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
 import { reportRoutes } from './reports/routes';
+import { PAGE_RECORDS } from './snapshot/page';
 import { snapshotRoutes } from './snapshot/routes';
 import { standInRoutes } from './standIn/routes';
 import { Commits } from './writing/commits';
@@ -51,6 +52,8 @@ export interface ServerOptions extends Storage, PageFolders {
   mailer?: Mailer;
   /** Epoch milliseconds. */
   now?: () => number;
+  /** The most records on one page of a pull. */
+  pageRecords?: number;
   trustProxy?: FastifyServerOptions['trustProxy'];
   logger?: FastifyServerOptions['logger'];
 }
@@ -62,7 +65,12 @@ export interface RunningServer {
 }
 
 function createContext(app: App, database: Database, options: ServerOptions): Context {
-  const { now = Date.now, mailer = terminalMailer, standIn = false } = options;
+  const {
+    now = Date.now,
+    mailer = terminalMailer,
+    standIn = false,
+    pageRecords = PAGE_RECORDS,
+  } = options;
   const { db } = database;
   const sessions = new Sessions(db, now, standIn);
   const realtime = new Realtime(app, db, sessions);
@@ -71,6 +79,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
     database,
     db,
     now,
+    pageRecords,
     mailer,
     sessions,
     realtime,

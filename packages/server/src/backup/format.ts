@@ -1,6 +1,6 @@
 import { createReadStream, statSync } from 'node:fs';
-import { pipeline } from 'node:stream';
 import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import * as z from 'zod';

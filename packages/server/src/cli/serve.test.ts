@@ -70,6 +70,7 @@ describe.each(ENGINES)('a server process on %s', engine => {
 
     const ended = server.stop('SIGTERM');
     expect((await once(device.socket as never, 'disconnect'))[0]).toBe('transport close');
+    server.stop('SIGINT');
     const [answer] = await once(slow.end(JSON.stringify(transfer(1))), 'response');
     expect(answer.resume().statusCode).toBe(200);
     const { status, output } = await ended;

@@ -16,10 +16,12 @@ function checkCombination({ standIn, sample, data, databaseUrl }: ServeFlags): v
   if (sample && !standIn) throw new Error('--sample needs --stand-in.');
 }
 
-/** Requests under way get their answers first. A second signal ends the process at once. */
+/** Requests under way get their answers first. Under npm, one Ctrl-C arrives twice. */
 function stopOnSignal({ app, close }: RunningServer): void {
+  let isStopping = false;
   const stop = (): void => {
-    process.off('SIGINT', stop).off('SIGTERM', stop);
+    if (isStopping) return;
+    isStopping = true;
     setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     close().then(() => process.exit(0));

@@ -65,8 +65,8 @@ describe.each(ENGINES)('companies and members on %s', engine => {
 
     const ann = await TestUser.signIn(server, 'ann@example.com', 'Ann');
     expect(await companiesOf(ann)).toMatchObject([{ role: 'staff', status: 'invited' }]);
-    for (const _repeat of [1, 2])
-      expect((await ann.call('POST', `${company.path}/join`)).status).toBe(200);
+    const accept = async () => (await ann.call('POST', `${company.path}/join`)).status;
+    expect([await accept(), await accept()]).toEqual([200, 200]);
     expect(await membersOf(company)).toContainEqual(
       expect.objectContaining({ name: 'Ann', userId: ann.id, status: 'active' }),
     );

@@ -34,7 +34,6 @@ export interface Database {
   db: Db;
   findRows<Table extends TableName>(tx: Db, search: RowSearch<Table>): Promise<Tables[Table][]>;
   saveRows<Table extends TableName>(tx: Db, batch: RowBatch<Table>): Promise<void>;
-  /** The engine writes the rows as one JSON text, several times faster than handing them over. */
   readTuples<Table extends TableName>(tx: Db, search: TupleSearch<Table>): Promise<unknown[][]>;
 }
 

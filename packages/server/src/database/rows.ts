@@ -5,7 +5,6 @@ import {
   type Company,
   type Item,
   type Movement,
-  type PackedItem,
   skuKeyOf,
   type StockLevel,
   toIso,
@@ -85,15 +84,20 @@ export function zoneRowOf(zone: Zone, stamp: number): ZoneRow {
   return { ...catalogueRowOf(zone, stamp), branchId, aisle, shelf };
 }
 
-export function packedItemOf(
-  row: Omit<ItemRow, 'companyId' | 'stamp' | `${string}Key`>,
-): PackedItem {
-  const { id, name, sku, barcode, unit, archived, updatedAt, deletedAt, fieldTimes } = row;
-  return [id, name, sku, barcode, unit, archived, updatedAt, deletedAt, fieldTimesOf(fieldTimes)];
-}
-
 export function itemOf(row: ItemRow): Item {
-  return unpackItem(row.companyId, packedItemOf(row));
+  const { companyId, id, name, sku, barcode, unit, archived, updatedAt, deletedAt } = row;
+  const fieldTimes = fieldTimesOf(row.fieldTimes);
+  return unpackItem(companyId, [
+    id,
+    name,
+    sku,
+    barcode,
+    unit,
+    archived,
+    updatedAt,
+    deletedAt,
+    fieldTimes,
+  ]);
 }
 
 export function itemRowOf(item: Item, stamp: number): ItemRow {

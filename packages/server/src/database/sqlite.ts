@@ -50,7 +50,10 @@ function dialectOf(
   })(config);
 }
 
-/** There is one connection, so the bulk steps are inside whichever transaction holds it. */
+/**
+ * There is one connection, so the bulk steps are inside whichever transaction holds it. They read
+ * rows as one JSON text, which is several times faster than taking them from the driver one by one.
+ */
 export function connectSqlite(file: string): Database {
   const handle = new Sqlite(file);
   try {
@@ -72,9 +75,15 @@ export function connectSqlite(file: string): Database {
 
     async findRows(_tx, { table, companyId, by, keys }) {
       if (keys.length === 0) return [];
-      const matches = by.map(column => `${quoted(column)} = ?`).join(' and ');
-      const select = prepare(`select * from ${quoted(table)} where companyId = ? and ${matches}`);
-      return keys.flatMap(key => select.all(companyId, key) as Tables[typeof table][]);
+      const columns = prepare(`select * from ${quoted(table)}`).columns();
+      const fields = columns.map(({ name }) => `'${name}', found.${quoted(name)}`);
+      const matches = by.map((column, at) => `found.${quoted(column)} = wanted.value ->> ${at}`);
+      const select = prepare(
+        `select json_group_array(json_object(${fields.join()}))
+         from json_each(?) wanted cross join ${quoted(table)} found
+         where found.companyId = ? and ${matches.join(' and ')}`,
+      );
+      return JSON.parse(select.pluck().get(JSON.stringify(keys), companyId) as string);
     },
 
     async readTuples(_tx, { table, columns, span }) {

@@ -16,9 +16,10 @@ import {
   firstBeyondPage,
   latestActivity,
   newOutcomes,
-  PAGE_RECORDS,
   type Span,
 } from './queries';
+
+export const PAGE_RECORDS = 4000;
 
 interface PageRequest {
   caller: Caller;
@@ -31,12 +32,13 @@ async function progressAfterPage(
   tx: Db,
   rest: Span,
   progress: Progress,
+  pageRecords: number,
 ): Promise<Progress | undefined> {
-  if (rest.upTo - rest.after <= PAGE_RECORDS) return undefined;
-  const [beyond] = await firstBeyondPage(tx, rest);
+  if (rest.upTo - rest.after <= pageRecords) return undefined;
+  const [beyond] = await firstBeyondPage(tx, { ...rest, pageRecords });
   if (!beyond) return undefined;
   const before = progress.remaining || ((await countRecords(tx, rest))[0]?.count ?? 0);
-  return { ...progress, after: beyond.stamp - 1, remaining: Math.max(1, before - PAGE_RECORDS) };
+  return { ...progress, after: beyond.stamp - 1, remaining: Math.max(1, before - pageRecords) };
 }
 
 /**
@@ -44,7 +46,7 @@ async function progressAfterPage(
  * and the last page reaches the latest commit, so the pages together are that commit's state.
  */
 export function readPage<Records>(
-  { database, db, now }: Context,
+  { database, db, now, pageRecords }: Context,
   { caller, companyId, since }: PageRequest,
   format: Format<Records>,
 ): Promise<Omit<Snapshot, 'items' | 'stockLevels'> & Records> {
@@ -55,7 +57,7 @@ export function readPage<Records>(
     const { after, origin } = progress;
     const outcomesAfter = Math.max(after, progress.outcomesAfter);
     const rest = { companyId, userId: caller.id, after, outcomesAfter, upTo: company.stamp };
-    const next = await progressAfterPage(tx, rest, progress);
+    const next = await progressAfterPage(tx, rest, progress, pageRecords);
     const span = { ...rest, upTo: next?.after ?? rest.upTo };
     const activity = next ? [] : await latestActivity(tx, { companyId, origin });
     return {

@@ -1,11 +1,15 @@
 import { RECENT_ACTIVITY_ENTRIES } from '@mbi/domain';
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
 import type { Db } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-
-export const PAGE_RECORDS = 4000;
 
 /** The rows of a company with `after < stamp <= upTo`. */
 export interface Span {
@@ -26,22 +30,29 @@ function within({ companyId, upTo }: Span, after: number): Expression<SqlBool> {
   ]);
 }
 
-const changed = <Table extends 'branches' | 'zones' | 'items' | 'stockLevels'>(table: Table) =>
-  prepared((db, span: Span) => ({
-    compile: () =>
-      sql<
-        Tables[Table]
-      >`select * from ${sql.table(table)} where ${within(span, span.after)} order by stamp`.compile(
-        db,
-      ),
-  }));
+const RECORD_TABLES = ['branches', 'zones', 'items', 'stockLevels'] as const;
+type RecordTable = (typeof RECORD_TABLES)[number];
+type Stamps = SelectQueryBuilder<Tables, 'outcomes', { stamp: number }>;
+
+function changed<Table extends RecordTable>(
+  table: Table,
+): (db: Db, span: Span) => Promise<Tables[Table][]> {
+  return prepared((db, span: Span) =>
+    db
+      .selectFrom<RecordTable>(table)
+      .selectAll()
+      .where(within(span, span.after))
+      .orderBy('stamp')
+      .$castTo<Tables[Table]>(),
+  );
+}
 
 export const changedBranches = changed('branches');
 export const changedZones = changed('zones');
 export const changedItems = changed('items');
 export const changedLevels = changed('stockLevels');
 
-const ownOutcomes = (db: Db, span: Span) =>
+const ownOutcomes = (db: Db, span: Span): SelectQueryBuilder<Tables, 'outcomes', object> =>
   db
     .selectFrom('outcomes')
     .where('userId', '=', span.userId)
@@ -51,16 +62,16 @@ export const newOutcomes = prepared((db, span: Span) =>
   ownOutcomes(db, span).select('outcome').orderBy('stamp'),
 );
 
-const stampsIn = (db: Db, span: Span) =>
-  (['branches', 'zones', 'items', 'stockLevels'] as const).reduce(
+const stampsIn = (db: Db, span: Span): Stamps =>
+  RECORD_TABLES.reduce(
     (stamps, table) =>
       stamps.unionAll(db.selectFrom(table).select('stamp').where(within(span, span.after))),
     ownOutcomes(db, span).select('stamp'),
   );
 
 /** The stamp of the first record that does not fit on the page. It reads indexes only. */
-export const firstBeyondPage = prepared((db, span: Span) =>
-  stampsIn(db, span).orderBy('stamp').limit(1).offset(PAGE_RECORDS),
+export const firstBeyondPage = prepared((db, span: Span & { pageRecords: number }) =>
+  stampsIn(db, span).orderBy('stamp').limit(1).offset(span.pageRecords),
 );
 
 export const countRecords = prepared((db, span: Span) =>

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type PackedSnapshot, unpackItem, unpackLevel } from '@mbi/domain';
 
 import { ENGINES, northGoods, startTestServer, type TestServer } from '../testing';
-import { PAGE_RECORDS } from './queries';
+import { PAGE_RECORDS } from './page';
 
 describe.each(ENGINES)('pulls on %s', engine => {
   let server: TestServer;

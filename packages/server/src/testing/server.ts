@@ -14,8 +14,12 @@ export async function startTestServer(engine: Engine, options: ServerOptions = {
   const now = options.now ?? (() => Date.now() + offsetMs);
   const running = await startServer({
     mailer: {
-      sendCode: async (email, code) => void codes.set(email, code),
-      sendInvitation: async invitation => void invitations.push(invitation),
+      sendCode: async (email, code) => {
+        codes.set(email, code);
+      },
+      sendInvitation: async invitation => {
+        invitations.push(invitation);
+      },
     },
     ...options,
     ...storage,
@@ -27,7 +31,7 @@ export async function startTestServer(engine: Engine, options: ServerOptions = {
     storage,
     invitations,
     now,
-    advanceMinutes: (minutes: number) => void (offsetMs += minutes * 60_000),
+    advanceMinutes: (minutes: number) => (offsetMs += minutes * 60_000),
     signInCode: async (email: string) => codes.get(email)!,
   };
 }

@@ -8,6 +8,7 @@ import { readSubmission, refusalOf, type Submission } from './submission';
 
 /** Bounds how long a shared commit holds the company. A larger request commits alone. */
 const SHARED_COMMIT_OPERATIONS = 1000;
+const MAX_GATHERING_TURNS = 8;
 
 interface Waiting extends Request {
   resolve(outcomes: Outcome[]): void;
@@ -20,6 +21,14 @@ function takeGroup(line: Waiting[]): Waiting[] {
     ({ submissions }) => (operations += submissions.length) > SHARED_COMMIT_OPERATIONS,
   );
   return line.splice(0, overflow === -1 ? line.length : Math.max(1, overflow));
+}
+
+/** Lets turns of the event loop pass for as long as each brings more requests. */
+async function gather(line: readonly Waiting[]): Promise<void> {
+  for (let turn = 0, seen = 0; turn < MAX_GATHERING_TURNS && seen < line.length; turn++) {
+    seen = line.length;
+    await new Promise(setImmediate);
+  }
 }
 
 /** The one way in for operations. Requests that wait for the same company share a commit. */
@@ -57,8 +66,7 @@ export class OperationQueue {
 
   private async drain(companyId: string, line: Waiting[]): Promise<void> {
     while (line.length > 0) {
-      // One turn of the event loop lets the requests that have already arrived join in.
-      await new Promise(setImmediate);
+      await gather(line);
       await this.commit(companyId, takeGroup(line));
     }
     this.lines.delete(companyId);

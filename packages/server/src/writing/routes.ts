@@ -17,7 +17,7 @@ const STATUS_BY_CODE: Partial<Record<string, 400 | 403>> = {
   not_a_member: 403,
 };
 
-const batchOf = <Member extends z.ZodType>(member: Member) =>
+const batchOf = (member: z.ZodType): z.ZodType<{ ops: unknown[] }> =>
   z.object({
     ops: z
       .array(member, 'Send the operations as a list')

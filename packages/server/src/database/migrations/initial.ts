@@ -70,7 +70,7 @@ const catalogue = (dialect: Dialect): string[] => [
 
 // The ledger is reached through outcomes and activity_by_item. Each index on a random id makes
 // every operation write one more page, which is most of what an operation costs.
-const stock = ({ key, int, heap, clustered }: Dialect): string[] => [
+const stock = ({ key, int, heap }: Dialect): string[] => [
   `create table "stockLevels" (
     "companyId" ${key} not null, "itemId" ${key} not null, "zoneId" ${key} not null,
     "branchId" ${key} not null, stamp ${int} not null, quantity ${int} not null check (quantity >= 0),
@@ -83,7 +83,7 @@ const stock = ({ key, int, heap, clustered }: Dialect): string[] => [
     line ${int} not null, "operationId" ${key} not null, "userId" ${key} not null,
     "itemId" ${key} not null, "zoneId" ${key} not null, "branchId" ${key} not null,
     delta ${int} not null, reason text not null, counted ${int}, undoes ${key}, corrects ${key},
-    primary key ("companyId", position, line)) ${clustered}`,
+    primary key ("companyId", position, line)) ${heap}`,
   `create index movements_by_undone on movements ("companyId", undoes) where undoes is not null`,
   `create index movements_by_corrected on movements ("companyId", corrects)
     where corrects is not null`,
