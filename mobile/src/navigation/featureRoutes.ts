@@ -4,9 +4,11 @@ import { branchRoutes } from '@/features/branches/routes';
 import { companyRoutes } from '@/features/companies/routes';
 import { itemRoutes } from '@/features/items/routes';
 import { memberRoutes } from '@/features/members/routes';
+import { scanRoutes } from '@/features/scan/routes';
 import { settingsRoutes } from '@/features/settings/routes';
 import { stockRoutes } from '@/features/stock/routes';
 import { syncRoutes } from '@/features/sync/routes';
+import { tallyRoutes } from '@/features/tally/routes';
 import { zoneRoutes } from '@/features/zones/routes';
 
 import type { Route } from './routes';
@@ -23,4 +25,6 @@ export const featureRoutes: Route[] = [
   ...itemRoutes,
   ...stockRoutes,
   ...zoneRoutes,
+  ...scanRoutes,
+  ...tallyRoutes,
 ];

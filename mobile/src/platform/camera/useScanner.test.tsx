@@ -50,7 +50,10 @@ function Probe({ inFront = true, visit = 0 }) {
   return scanner.preview;
 }
 
-const settle = (action = () => {}) => act(async () => void action());
+const settle = (action = () => {}) =>
+  act(async () => {
+    action();
+  });
 
 async function open(overrides) {
   resetPhone(overrides);

@@ -24,7 +24,14 @@ import type { CompanyState } from './companyState';
 import { afterSaving, afterViewing } from './habits';
 import { appended, listsOf, type PendingOp, without } from './queue';
 import type { Replica } from './replica';
-import { changesOfTally, type Tally, type TallyPurpose, withLine } from './tally';
+import {
+  changesOfTally,
+  leftAfterSaving,
+  type Tally,
+  type TallyPurpose,
+  withLine,
+  withoutUnknownCode,
+} from './tally';
 
 /** Either every change is on disk and queued, or none is. */
 export type SaveResult =
@@ -83,24 +90,22 @@ export class CompanyActions {
 
   /** Sets the item's line, from what it was, and notes the book and the time of this moment. */
   countInTally(itemId: string, quantityFrom: (previous: number) => number): Promise<void> {
+    return this.editTally(tally => tally && this.withCount(tally, itemId, quantityFrom));
+  }
+
+  /** Moves the scans of a code that was set aside to an item's line, in one write. */
+  resolveUnknownCode(barcode: string, itemId: string): Promise<void> {
     return this.editTally(tally => {
-      if (!tally) return tally;
-      const line = tally.lines.find(candidate => candidate.itemId === itemId);
-      const level = this.replica.replay.draft.level(itemId, tally.zoneId);
-      return withLine(tally, {
-        operationId: line?.operationId ?? this.sources.newId(),
-        itemId,
-        quantity: quantityFrom(line?.quantity ?? 0),
-        book: level?.quantity ?? 0,
-        countedAt: timeAfter(this.sources.nowMs(), [level?.updatedAt]),
-      });
+      const code = tally?.unknownCodes.find(candidate => candidate.barcode === barcode);
+      if (!tally || !code) return tally;
+      return this.withCount(withoutUnknownCode(tally, barcode), itemId, held => held + code.scans);
     });
   }
 
   saveTally(purpose: TallyPurpose): Promise<SaveResult> {
     return this.enqueue(
       ({ tally }) => (tally ? changesOfTally(tally, purpose) : []),
-      state => ({ ...state, tally: null }),
+      state => ({ ...state, tally: leftAfterSaving(state.tally) }),
     );
   }
 
@@ -120,6 +125,22 @@ export class CompanyActions {
     return this.replica.store.commit(state => {
       const value = change(state[field]);
       return value === state[field] ? state : { ...state, [field]: value };
+    });
+  }
+
+  private withCount(
+    tally: Tally,
+    itemId: string,
+    quantityFrom: (previous: number) => number,
+  ): Tally {
+    const line = tally.lines.find(candidate => candidate.itemId === itemId);
+    const level = this.replica.replay.draft.level(itemId, tally.zoneId);
+    return withLine(tally, {
+      operationId: line?.operationId ?? this.sources.newId(),
+      itemId,
+      quantity: quantityFrom(line?.quantity ?? 0),
+      book: level?.quantity ?? 0,
+      countedAt: timeAfter(this.sources.nowMs(), [level?.updatedAt]),
     });
   }
 

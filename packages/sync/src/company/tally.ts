@@ -12,11 +12,20 @@ export interface TallyLine {
   countedAt: string;
 }
 
+/** What was picked in the review so far. `toZoneId` is empty until a destination is chosen. */
+export interface TallyChoices {
+  kind: AdjustReason | 'transfer';
+  sign: 1 | -1;
+  toZoneId: string;
+  note: string;
+}
+
 /** Items scanned in one zone and not yet saved. The latest line is first. */
 export interface Tally {
   zoneId: string;
   lines: readonly TallyLine[];
   unknownCodes: readonly { barcode: string; scans: number }[];
+  choices?: TallyChoices;
 }
 
 export type TallyPurpose = ({ reason: AdjustReason; sign: 1 | -1 } | { toZoneId: string }) & {
@@ -42,6 +51,11 @@ export function withUnknownCode(tally: Tally, barcode: string): Tally {
   const scans = (tally.unknownCodes.find(code => code.barcode === barcode)?.scans ?? 0) + 1;
   const others = withoutUnknownCode(tally, barcode).unknownCodes;
   return { ...tally, unknownCodes: [{ barcode, scans }, ...others] };
+}
+
+/** Unknown codes outlast the saving of the lines: they were set aside, not dropped. */
+export function leftAfterSaving(tally: Tally | null): Tally | null {
+  return tally?.unknownCodes.length ? { ...tally, lines: [] } : null;
 }
 
 function changeOfLine(zoneId: string, line: TallyLine, purpose: TallyPurpose): Change {

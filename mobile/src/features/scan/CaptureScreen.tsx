@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { announce } from '@/components';
+import { useAnswer } from '@/navigation';
+
+import { CameraStage } from './CameraStage';
+import { CodeField } from './CodeField';
+import { useCodeInput } from './useCodeInput';
+
+/** Hands one code back to a form. */
+export function CaptureScreen(): ReactNode {
+  const answer = useAnswer('BarcodeCapture');
+  const input = useCodeInput(({ digits }) => {
+    announce(`Scanned ${digits}`);
+    answer(digits);
+  });
+  return (
+    <CameraStage title="Scan barcode" input={input}>
+      {input.cameraProblem && <CodeField onEnter={input.enter} submitLabel="Use" />}
+    </CameraStage>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Barcode } from '@mbi/domain';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { announce, Group, KeyboardRoom, Row } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { useGo } from '@/navigation';
+import { device } from '@/platform/device';
+
+import { UnsavedTallyRow } from '../tally/UnsavedTallyRow';
+import { CameraStage } from './CameraStage';
+import { CodeField } from './CodeField';
+import { useCodeInput } from './useCodeInput';
+
+export function ScanScreen(): ReactNode {
+  const go = useGo();
+  const navigation = useNavigation();
+  const [last, setLast] = useState<Barcode | null>(null);
+  const [visit, setVisit] = useState(0);
+  // Coming back from an item continues a visit. Coming from another tab starts afresh.
+  useEffect(
+    () =>
+      navigation.getParent()?.addListener('blur', () => {
+        setVisit(count => count + 1);
+        setLast(null);
+      }),
+    [navigation],
+  );
+
+  const input = useCodeInput(barcode => {
+    const item = device.store.getState().view?.itemByBarcode(barcode.key);
+    setLast(barcode);
+    announce(item ? `Scanned ${item.name}` : `Not found: ${barcode.digits}`);
+    if (item) go('Item', { itemId: item.id });
+  }, visit);
+
+  const results = input.inFront && (
+    <>
+      <UnsavedTallyRow />
+      {last && !input.refusal && <LastCode barcode={last} />}
+    </>
+  );
+  return (
+    <KeyboardRoom>
+      <CameraStage title="Scan" input={input} results={results}>
+        <CodeField onEnter={input.enter} />
+      </CameraStage>
+    </KeyboardRoom>
+  );
+}
+
+function LastCode({ barcode: { key, digits } }: { barcode: Barcode }): ReactNode {
+  const go = useGo();
+  const canCreate = useCan('editItems');
+  const item = useView(view => view.itemByBarcode(key));
+  if (item) {
+    return (
+      <Group>
+        <Row
+          title={item.name}
+          detail="Last scanned"
+          onPress={() => go('Item', { itemId: item.id })}
+        />
+      </Group>
+    );
+  }
+  return (
+    <Group>
+      <Row
+        icon="barcode-off"
+        title={canCreate ? 'No item has this barcode' : 'Not found'}
+        detail={canCreate ? digits : `No item has the barcode ${digits}. A manager can add it.`}
+      />
+      {canCreate && (
+        <Row
+          strong
+          icon="plus"
+          title="Create item with this barcode"
+          onPress={() => go('ItemEditor', { barcode: digits, next: 'receive' })}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,87 @@
+import { formatQuantity, readTypedQuantity } from '@mbi/domain';
+import { withoutLine } from '@mbi/sync';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Field, QuantityStepper, Segmented, Sheet } from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useBack } from '@/navigation';
+import { device } from '@/platform/device';
+import { space } from '@/theme';
+
+import { dotted } from '../records/wording';
+import { Effect, EffectLine } from '../stock/Effect';
+import { casesTimesSize } from './casesTimesSize';
+import { editTally } from './tallyActions';
+
+const MODES = [
+  { value: 'number', label: 'Number' },
+  { value: 'cases', label: 'Cases × size' },
+] as const;
+const CASE_FIELDS = [
+  ['cases', 'Cases'],
+  ['size', 'Per case'],
+  ['loose', 'Loose'],
+] as const;
+
+export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
+  const { itemId } = route.params;
+  const back = useBack();
+  const item = useView(view => view.item(itemId));
+  const line = useView(view => view.tally?.lines.find(other => other.itemId === itemId));
+  const book = useView(view => view.tally && view.quantity(itemId, view.tally.zoneId));
+  const [mode, setMode] = useState<'number' | 'cases'>('number');
+  const [text, setText] = useState(formatQuantity(line?.quantity ?? 0));
+  const [packs, setPacks] = useState({ cases: '', size: '', loose: '' });
+
+  const total = mode === 'number' ? readTypedQuantity(text) : casesTimesSize(packs);
+  const isFilledIn = mode === 'number' ? text !== '' : packs.cases !== '' && packs.size !== '';
+  const remove = async (): Promise<void> => {
+    await editTally(tally => withoutLine(tally, itemId));
+    back();
+  };
+  return (
+    <Sheet
+      title="Tally line"
+      subtitle={item?.name}
+      saveLabel="Set"
+      canSave={total.valid && book !== null}
+      onSave={() => total.valid && device.company.countInTally(itemId, () => total.quantity)}
+    >
+      <Segmented label="Enter as" options={MODES} value={mode} onChange={setMode} />
+      {mode === 'number' ? (
+        <QuantityStepper label="Quantity" value={text} onChange={setText} autoFocus />
+      ) : (
+        <View style={styles.cases}>
+          {CASE_FIELDS.map(([name, label]) => (
+            <View key={name} style={styles.field}>
+              <Field
+                label={label}
+                placeholder="0"
+                inputMode="numeric"
+                autoComplete="off"
+                autoFocus={name === 'cases'}
+                value={packs[name]}
+                onChangeText={typed => setPacks({ ...packs, [name]: typed })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <Effect problem={isFilledIn && !total.valid ? total.cause : undefined}>
+        <EffectLine>
+          {dotted(
+            total.valid && `${formatQuantity(total.quantity)} ${item?.unit ?? ''}`,
+            book !== null && `Book ${formatQuantity(book)}`,
+          )}
+        </EffectLine>
+      </Effect>
+      {line && <Button plain label="Remove from tally" onPress={remove} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cases: { flexDirection: 'row', gap: space.md },
+  field: { flex: 1 },
+});

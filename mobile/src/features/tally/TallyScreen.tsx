@@ -1,0 +1,125 @@
+import { formatQuantity, zonePath } from '@mbi/domain';
+import { emptyTally, type Tally } from '@mbi/sync';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionBar, Group, messageOf, Row, Screen, showSnackbar, Text } from '@/components';
+import { useView } from '@/hooks';
+import { type ScreenProps, useAsk, useGo } from '@/navigation';
+import { haptics } from '@/platform/haptics';
+import { space } from '@/theme';
+
+import { Allowed } from '../members/Allowed';
+import { Gone } from '../records/Gone';
+import { countOf } from '../records/wording';
+import { CameraStage } from '../scan/CameraStage';
+import { CodeField } from '../scan/CodeField';
+import { useCodeInput } from '../scan/useCodeInput';
+import { LineRow } from './LineRow';
+import { addOne, addScan, discardTally, hasContents } from './tallyActions';
+import { UnsavedTallyRow } from './UnsavedTallyRow';
+
+/** Below this window height, a line less leaves the camera the room that it needs. */
+const TALL_WINDOW = 700;
+
+export function TallyScreen({ route }: ScreenProps<'Tally'>): ReactNode {
+  return (
+    <Allowed to="moveStock" title="Tally">
+      <ZoneTally zoneId={route.params.zoneId} />
+    </Allowed>
+  );
+}
+
+function ZoneTally({ zoneId }: { zoneId: string }): ReactNode {
+  const zone = useView(view => view.zone(zoneId));
+  const tally = useView(view => view.tally);
+  if (hasContents(tally)) {
+    return tally.zoneId === zoneId ? <TallyCamera tally={tally} /> : <OtherTally tally={tally} />;
+  }
+  if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
+  return <TallyCamera tally={emptyTally(zoneId)} />;
+}
+
+function OtherTally({ tally }: { tally: Tally }): ReactNode {
+  return (
+    <Screen
+      title="Tally"
+      subtitle="Save or discard the tally of another zone first."
+      bottomActions={[{ label: 'Discard it and start here', onPress: () => discardTally(tally) }]}
+    >
+      <UnsavedTallyRow />
+    </Screen>
+  );
+}
+
+function showUncounted(error: unknown): void {
+  haptics.warning();
+  showSnackbar({ message: `That scan was not counted. ${messageOf(error)}` });
+}
+
+function TallyCamera({ tally }: { tally: Tally }): ReactNode {
+  const { zoneId, lines } = tally;
+  const go = useGo();
+  const ask = useAsk();
+  const place = useView(view => zonePath(view, zoneId));
+  const input = useCodeInput(barcode => addScan(zoneId, barcode).catch(showUncounted));
+  const findItem = (): void =>
+    ask('ItemPicker', { zoneId }, itemId => addOne(zoneId, itemId).catch(showUncounted));
+  const review = {
+    label: lines.length > 0 ? `Review ${formatQuantity(lines.length)}` : 'Review',
+    primary: true,
+    disabled: !hasContents(tally),
+    onPress: () => go('TallyReview'),
+  };
+  return (
+    <CameraStage
+      title="Tally"
+      subtitle={place}
+      input={input}
+      results={input.inFront && <LatestLines tally={tally} />}
+    >
+      <View style={styles.controls}>
+        {input.cameraProblem && <CodeField onEnter={input.enter} submitLabel="Add" />}
+        <ActionBar actions={[{ label: 'Find item', onPress: findItem }, review]} />
+      </View>
+    </CameraStage>
+  );
+}
+
+function LatestLines({ tally }: { tally: Tally }): ReactNode {
+  const go = useGo();
+  const { lines, unknownCodes } = tally;
+  const room =
+    (useWindowDimensions().height < TALL_WINDOW ? 2 : 3) - Math.sign(unknownCodes.length);
+  if (lines.length + unknownCodes.length === 0) {
+    return (
+      <Text variant="label" tone="muted" center style={styles.help}>
+        Each scan adds one. Tap a line to type its number.
+      </Text>
+    );
+  }
+  return (
+    <Group>
+      {lines.slice(0, room).map(({ itemId, quantity }, index) => (
+        <LineRow
+          key={itemId}
+          itemId={itemId}
+          quantity={quantity}
+          detail={index === 0 ? 'Latest' : undefined}
+        />
+      ))}
+      {unknownCodes.length > 0 && (
+        <Row
+          icon="barcode-off"
+          title={`${countOf(unknownCodes.length, 'unknown code')} set aside`}
+          onPress={() => go('TallyReview')}
+        />
+      )}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm },
+  help: { paddingBottom: space.md },
+});

@@ -1,0 +1,46 @@
+import { barcodeKeyOf } from '@mbi/domain';
+import { withoutUnknownCode } from '@mbi/sync';
+import { type ReactNode, useEffect } from 'react';
+
+import { Button, Sheet, useAttempt } from '@/components';
+import { useCan, useView } from '@/hooks';
+import { type ScreenProps, useAsk, useBack } from '@/navigation';
+import { device } from '@/platform/device';
+
+import { countOf, dotted } from '../records/wording';
+import { editTally } from './tallyActions';
+
+/** Gives a code's scans to an item, or drops them. */
+export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNode {
+  const { barcode } = route.params;
+  const ask = useAsk();
+  const back = useBack();
+  const canCreate = useCan('editItems');
+  const { attempt, failure } = useAttempt();
+  const code = useView(view => view.tally?.unknownCodes.find(other => other.barcode === barcode));
+  // A colleague may have added the item since the scan.
+  const item = useView(view => view.itemByBarcode(barcodeKeyOf(barcode)));
+  useEffect(() => {
+    if (!code) back();
+  }, [code, back]);
+
+  const countAs = (itemId: string): Promise<void> =>
+    attempt(() => device.company.resolveUnknownCode(barcode, itemId));
+  const create = (): void => ask('ItemEditor', { barcode }, ({ id }) => countAs(id));
+  const remove = (): Promise<void> =>
+    attempt(() => editTally(tally => withoutUnknownCode(tally, barcode)));
+  return (
+    <Sheet
+      title="Unknown code"
+      subtitle={dotted(barcode, code && countOf(code.scans, 'scan'))}
+      error={failure}
+    >
+      {item && <Button primary label={`Count as ${item.name}`} onPress={() => countAs(item.id)} />}
+      {!item && canCreate && (
+        <Button primary label="Create item with this barcode" onPress={create} />
+      )}
+      <Button label="Count as another item" onPress={() => ask('ItemPicker', {}, countAs)} />
+      <Button plain label="Remove from tally" onPress={remove} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { type Barcode, formatQuantity } from '@mbi/domain';
+import { emptyTally, type Tally, withUnknownCode } from '@mbi/sync';
+
+import { announce, confirm } from '@/components';
+import { device } from '@/platform/device';
+import { haptics } from '@/platform/haptics';
+
+import { describeContents } from './wording';
+
+export function hasContents(tally: Tally | null): tally is Tally {
+  return tally !== null && tally.lines.length + tally.unknownCodes.length > 0;
+}
+
+/** Changes the tally, if there is one. */
+export function editTally(change: (tally: Tally) => Tally): Promise<void> {
+  return device.company.editTally(tally => tally && change(tally));
+}
+
+/** A tally begins with its first scan, so merely opening the camera leaves nothing behind. */
+function begin(zoneId: string): Promise<void> {
+  return device.company.editTally(tally => (hasContents(tally) ? tally : emptyTally(zoneId)));
+}
+
+export async function addOne(zoneId: string, itemId: string): Promise<void> {
+  await begin(zoneId);
+  await device.company.countInTally(itemId, quantity => quantity + 1);
+  const { view } = device.store.getState();
+  const quantity = view?.tally?.lines.find(line => line.itemId === itemId)?.quantity ?? 0;
+  announce(`${view?.item(itemId)?.name}, ${formatQuantity(quantity)}`);
+}
+
+export async function addScan(zoneId: string, { key, digits }: Barcode): Promise<void> {
+  const item = device.store.getState().view?.itemByBarcode(key);
+  if (item) return addOne(zoneId, item.id);
+  haptics.warning();
+  await begin(zoneId);
+  await editTally(tally => withUnknownCode(tally, digits));
+  announce(`Unknown code ${digits}, set aside`);
+}
+
+/** Returns whether the user agreed. */
+export async function discardTally(tally: Tally): Promise<boolean> {
+  const agreed = await confirm({
+    title: 'Discard this tally?',
+    message: `It holds ${describeContents(tally)}. No stock will change.`,
+    confirmLabel: 'Discard tally',
+  });
+  if (agreed) await device.company.editTally(() => null);
+  return agreed;
+}
