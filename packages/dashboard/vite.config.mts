@@ -7,6 +7,6 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/dashboard/',
   plugins: [react()],
-  build: { outDir: '../../dist/dashboard', emptyOutDir: true },
+  build: { outDir: '../../dist/dashboard', emptyOutDir: true, chunkSizeWarningLimit: 700 },
   server: { proxy: { '^/(auth|me|companies|ops)\\b': SERVER } },
 });

@@ -50,9 +50,11 @@ const choicesOf = (labels: Record<string, string>): Choice[] =>
 interface Props {
   filters: readonly (keyof ReportFilters)[];
   report: OpenReport;
+  periodLabel?: string;
 }
 
-export function Filters({ filters, report: { params, change, query } }: Props): ReactElement {
+export function Filters({ filters, report, periodLabel = 'Period' }: Props): ReactElement {
+  const { params, change, query } = report;
   const { branches, zones, people, today } = useCompany();
   const period = query.data?.period;
 
@@ -62,7 +64,8 @@ export function Filters({ filters, report: { params, change, query } }: Props): 
       label={label}
       {...input}
       value={params[key] ?? input.value ?? ''}
-      onChange={value => change({ [key]: value })}
+      // Changing one end of a default period must not move the other.
+      onChange={value => change({ ...(key === 'search' ? {} : period), [key]: value })}
     />
   );
   const day = (key: string, label: string, value?: string): ReactElement =>
@@ -87,7 +90,7 @@ export function Filters({ filters, report: { params, change, query } }: Props): 
   const controls: Record<keyof ReportFilters, ReactElement | false> = {
     search: typed('search', 'Search', { type: 'search', placeholder: 'Name, SKU or barcode' }),
     asOf: day('asOf', 'As of', today),
-    from: day('from', 'From', period?.from),
+    from: day('from', `${periodLabel} from`, period?.from),
     to: day('to', 'To', period?.to),
     branchId: choice('branchId', 'Branch', 'All branches', branches),
     zoneId: zonesHere.length > 0 && choice('zoneId', 'Zone', 'All zones', zonesHere),

@@ -15,7 +15,6 @@ const TOOLTIP = {
   contentStyle: { background: 'var(--card)', borderColor: 'var(--line)', borderRadius: 10 },
   itemStyle: { color: 'var(--ink)', padding: 0 },
 };
-const compact = new Intl.NumberFormat(undefined, { notation: 'compact', maximumFractionDigits: 1 });
 
 export default function MovementsChart(props: NonNullable<ReportPage['series']>): ReactElement {
   const { step, points } = props;
@@ -44,12 +43,7 @@ export default function MovementsChart(props: NonNullable<ReportPage['series']>)
           minTickGap={32}
           tickFormatter={(day: string) => tickFormat.format(new Date(day))}
         />
-        <YAxis
-          {...AXIS}
-          width="auto"
-          allowDecimals={false}
-          tickFormatter={units => compact.format(units)}
-        />
+        <YAxis {...AXIS} width="auto" allowDecimals={false} tickFormatter={formatQuantity} />
         <Tooltip
           {...TOOLTIP}
           isAnimationActive={false}

@@ -17,6 +17,7 @@ const VIEW_LABELS: Partial<Record<string, string>> = { line: 'Detail', transfer:
 interface Props {
   name: ReportName;
   lead: string;
+  periodLabel?: string;
   empty: { title: string; advice: string };
   /** What stands above the table. */
   summary?(page: ReportPage): ReactNode;
@@ -58,7 +59,7 @@ function Results(props: Props & { report: OpenReport; page: ReportPage }): React
 
 /** The page of any report: its views, filters, table and exports. */
 export function Report(props: Props): ReactElement {
-  const { name, lead, children } = props;
+  const { name, lead, periodLabel, children } = props;
   const { title, filters, views } = REPORTS[name];
   const report = useReport(name);
   const options = Object.keys(views).map(value => ({
@@ -76,7 +77,7 @@ export function Report(props: Props): ReactElement {
             onChange={by => report.change({ by, sort: '', order: '' })}
           />
         )}
-        <Filters filters={filters} report={report} />
+        <Filters filters={filters} report={report} periodLabel={periodLabel} />
       </div>
       {children}
       <Loaded query={report.query}>

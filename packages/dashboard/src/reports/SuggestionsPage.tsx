@@ -28,7 +28,8 @@ export function SuggestionsPage(): ReactElement {
   return (
     <Report
       name="suggestions"
-      lead="A low branch is filled to its target, the reorder point plus one lead time of demand, from what another holds above its own."
+      periodLabel="Sales"
+      lead="From a branch above its target to one that is low. Target = reorder point + daily demand × lead time."
       empty={{
         title: 'No transfers to suggest',
         advice: 'They appear when one branch is low on an item that another can spare.',

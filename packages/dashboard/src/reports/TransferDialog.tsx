@@ -22,12 +22,18 @@ function readQuantity(text: string, available: number): { quantity: number; erro
   return { quantity: 0, error: `${formatQuantity(available)} available` };
 }
 
-function Effect(props: { place: string; before: number; delta: number }): ReactElement {
+function Effect(props: {
+  place: string;
+  within: string;
+  before: number;
+  delta: number;
+}): ReactElement {
   return (
     <div>
       <dt>{props.place}</dt>
       <dd>
-        {formatQuantity(props.before)} → {formatQuantity(props.before + props.delta)}
+        {formatQuantity(props.before)} → {formatQuantity(props.before + props.delta)} in the{' '}
+        {props.within}
       </dd>
     </div>
   );
@@ -65,8 +71,8 @@ export function TransferDialog({ suggestion, onDone, onClose }: Props): ReactEle
             onChange={({ target }) => setText(target.value)}
           />
           <dl className="formulas">
-            <Effect place={`From ${from}`} before={available} delta={-quantity} />
-            <Effect place={`To ${to}`} before={held} delta={quantity} />
+            <Effect place={`From ${from}`} within="zone" before={available} delta={-quantity} />
+            <Effect place={`To ${to}`} within="branch" before={held} delta={quantity} />
           </dl>
           {rejection && <Problem>Rejected: {rejection}. Nothing was moved.</Problem>}
           {transfer.error && (

@@ -52,7 +52,7 @@ function PlanningReport(props: ComponentProps<typeof Report>): ReactElement {
         };
       });
   return (
-    <Report {...props} adaptColumns={adaptColumns}>
+    <Report {...props} periodLabel="Sales" adaptColumns={adaptColumns}>
       {explained && <FormulaDialog {...explained} onClose={() => setExplained(null)} />}
     </Report>
   );

@@ -17,6 +17,8 @@ export type ReportColumn = TableColumn<ReportRow>;
 // An export has a column for each of these. On screen they are part of another cell.
 const FOLDED: ColumnKey[] = ['sku', 'barcode', 'unit', 'aisle', 'shelf'];
 
+const PATH_SEPARATOR = ' › ';
+
 export function formatCell(row: ReportRow, key: ColumnKey): string {
   const value = row[key];
   if (typeof value !== 'number') return value ?? '';
@@ -36,6 +38,16 @@ function cellOf(row: ReportRow, key: ColumnKey, timeZone: string): ReactNode {
       );
     case 'zone':
       return placeLabel({ name: text, aisle: row.aisle ?? null, shelf: row.shelf ?? null });
+    case 'from':
+    case 'to': {
+      const [branch, ...zone] = text.split(PATH_SEPARATOR);
+      return (
+        <>
+          {branch}
+          <small>{zone.join(PATH_SEPARATOR)}</small>
+        </>
+      );
+    }
     case 'quantity':
       return (
         <>

@@ -4,11 +4,11 @@
   gap: var(--space-sm);
 }
 .filters .field {
-  flex: 1 1 10rem;
+  flex: 1 1 9.75rem;
   max-width: 14rem;
 }
 .filters .field:has([type='search']) {
-  flex: 2 1 14rem;
+  flex: 2 1 12.5rem;
   max-width: 24rem;
 }
 .results {
@@ -61,6 +61,9 @@ td.column-name {
   max-width: 26rem;
   overflow-wrap: anywhere;
 }
+td:is(.column-from, .column-to) {
+  min-width: 10rem;
+}
 td:is(.column-madeAt, .column-day) {
   white-space: nowrap;
 }
@@ -68,7 +71,9 @@ td:is(.column-quantity, .column-closing, .column-net) {
   font-weight: 600;
 }
 .unit {
-  margin-left: var(--space-xs);
+  display: inline-block;
+  min-width: 2.6em;
+  text-align: left;
   color: var(--muted);
   font-size: var(--text-caption);
   font-weight: 400;

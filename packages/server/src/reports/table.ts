@@ -61,9 +61,9 @@ export async function sorted(
   const empty: Entry[] = [];
   await eachInSlices(entries, entry => {
     const value = sort === 'name' ? entry.item?.rank : cellOf(entry, sort);
-    if (value === null || value === undefined) return void empty.push(entry);
     const isText = typeof value === 'string' && COLUMNS[sort].kind === 'text';
-    keyed.push({ key: isText ? textKeys.of(value) : value, entry });
+    if (value === null || value === undefined) empty.push(entry);
+    else keyed.push({ key: isText ? textKeys.of(value) : value, entry });
   });
   const sign = order === 'asc' ? 1 : -1;
   const inOrder = await sortInSlices(keyed, (a, b) => sign * ascending(a.key, b.key));

@@ -29,7 +29,10 @@ async function findTransfers(source: Source, query: Query, span: Span): Promise<
   await source.ledger.each(line => {
     const { level, delta, madeMs } = line;
     if (line.reason !== 'transfer' || madeMs < span.startMs || madeMs >= span.endMs) return;
-    if (delta < 0) return void (origin = level);
+    if (delta < 0) {
+      origin = level;
+      return;
+    }
     if (origin.branch === level.branch || !(chosen[origin.index] || chosen[level.index])) return;
     if (query.userId && line.person.userId !== query.userId) return;
     transfers.push(

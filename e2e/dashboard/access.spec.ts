@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { expect, OWNER, type Server, SCREENS, test } from '../support';
+import { openDashboard, rowsOf, sellInShop } from './support';
+
+test.use({ viewport: SCREENS.desktop });
+
+test('a viewer reads the reports, and is offered nothing else', async ({ page, northGoods }) => {
+  const { company } = northGoods;
+  await sellInShop(northGoods);
+  await company.addMember('viewer');
+  await openDashboard(page, company.id, 'suggestions', 'viewer@example.com');
+  await expect(rowsOf(page)).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Review' })).toHaveCount(0);
+  await expect(page.getByRole('link', { name: /Rejected changes|Settings|Import/ })).toHaveCount(0);
+  await page.goto(`/dashboard/${company.id}/rejections`);
+  await expect(page.getByText('That needs the manager role')).toBeVisible();
+});
+
+test('an ended session asks for a sign-in, and the next person sees none of the last one’s data', async ({
+  page,
+  northGoods,
+}) => {
+  const { company } = northGoods;
+  await openDashboard(page, company.id, 'stock');
+  await expect(rowsOf(page)).toHaveCount(1);
+  await company.user.call('POST', '/stand-in/expire', { email: OWNER });
+  await page.getByRole('link', { name: 'Movements' }).click();
+  await page.getByLabel('Email').fill('stranger@example.com');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('You are not a member');
+  await expect(page.getByText('North Goods')).toHaveCount(0);
+});
+
+test.describe('with emailed codes', () => {
+  test.use({ serverMode: 'real' });
+
+  async function enterCode(page: Page, server: Server, email: string) {
+    await page.getByLabel('Code').fill(await server.signInCode(email));
+    await page.keyboard.press('Enter');
+  }
+
+  test('a newcomer signs in, gives a name, joins and signs out', async ({
+    page,
+    server,
+    northGoods,
+  }) => {
+    const { company } = northGoods;
+    await company.user.call('POST', `/companies/${company.id}/members`, {
+      email: 'ben@example.com',
+      role: 'manager',
+    });
+    await page.goto('/dashboard');
+    await page.getByLabel('Email').fill('Ben@Example.com');
+    await page.keyboard.press('Enter');
+    await page.getByLabel('Code').fill('12');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toHaveText('Enter the six-digit code');
+    await enterCode(page, server, 'ben@example.com');
+    await page.getByLabel('Name').fill('Ben');
+    await page.keyboard.press('Enter');
+    await page.getByRole('button', { name: 'North Goods' }).click();
+    await expect(rowsOf(page)).toHaveCount(1);
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.reload();
+    await expect(page.getByLabel('Email')).toBeVisible();
+  });
+
+  for (const insecure of [false, true]) {
+    test(`two tabs whose token has expired both stay signed in${insecure ? ', on plain HTTP' : ''}`, async ({
+      openDevice,
+      server,
+      northGoods,
+    }) => {
+      const { page, context } = await openDevice({ insecure });
+      await openDashboard(page, northGoods.company.id, 'stock');
+      await enterCode(page, server, OWNER);
+      await expect(rowsOf(page)).toHaveCount(1);
+      const other = await context.newPage();
+
+      const expireAndLoadBoth = async () => {
+        await page.evaluate(key => {
+          const session = JSON.parse(localStorage.getItem(key)!);
+          localStorage.setItem(key, JSON.stringify({ ...session, token: 'expired' }));
+        }, 'dashboard.session.v1');
+        await Promise.all([page.reload(), other.goto(page.url())]);
+        for (const tab of [page, other]) await expect(rowsOf(tab)).toHaveCount(1);
+      };
+      await expireAndLoadBoth();
+      await expireAndLoadBoth();
+    });
+  }
+});
