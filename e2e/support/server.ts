@@ -17,7 +17,10 @@ export class Server {
   private child?: ChildProcess;
   private readonly codesTaken = new Map<string, number>();
 
-  constructor(readonly flags: string[]) {}
+  constructor(
+    readonly flags: string[],
+    readonly dist = DIST,
+  ) {}
 
   get isStandIn(): boolean {
     return this.flags.includes('--stand-in');
@@ -29,7 +32,7 @@ export class Server {
 
   /** Also starts it again after `stop`, on the same data. Devices find it at their old address. */
   async start(): Promise<void> {
-    const args = [path.join(DIST, 'server.js'), 'serve', '--port', '0', ...this.flags];
+    const args = [path.join(this.dist, 'server.js'), 'serve', '--port', '0', ...this.flags];
     // An empty environment, so that a developer's own settings cannot lead a test to real data.
     const child = spawn(process.execPath, args, { env: {} });
     this.child = child;

@@ -1,5 +1,5 @@
 import { createDevice, type Device } from '@mbi/sync';
-import { v4 as uuid } from 'uuid';
+import { v7 as timeOrderedUuid } from 'uuid';
 
 import { defaultServerUrl } from './address';
 import { watchConnection } from './connection';
@@ -11,7 +11,8 @@ import { openStorage } from './storage';
 export const device: Device = createDevice({
   openStorage,
   secrets,
-  newId: () => uuid(),
+  // These land at the end of the server's indexes, and need no secure address.
+  newId: () => timeOrderedUuid(),
   defaultServerUrl: defaultServerUrl ?? undefined,
   watchConnection,
   watchForeground,

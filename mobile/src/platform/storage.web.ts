@@ -21,18 +21,12 @@ function connect(name: string): Promise<IDBPDatabase> {
   return connection;
 }
 
-function explain(error: unknown): never {
-  // Chrome gives this one no message.
-  const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
-  throw isFull ? new Error('The browser’s storage is full', { cause: error }) : error;
-}
-
 /** One IndexedDB database for each name. */
 export function openStorage(name: string): KeyValueStorage {
   async function write(change: (store: WritableStore) => Promise<unknown>[]): Promise<void> {
     const database = await connect(name);
     const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
-    await Promise.all([done, ...change(store)]).catch(explain);
+    await Promise.all([done, ...change(store)]);
   }
 
   return {
