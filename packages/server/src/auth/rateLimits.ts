@@ -18,17 +18,15 @@ export async function spend(
   subject: string,
 ): Promise<void> {
   const limit = LIMITS[name];
-  const { uses, resetsAt } = await db.transaction().execute(async tx => {
-    await tx.deleteFrom('rateLimits').where('resetsAt', '<=', now()).execute();
-    return tx
-      .insertInto('rateLimits')
-      .values({ key: `${name}:${subject}`, uses: 1, resetsAt: now() + limit.minutes * 60_000 })
-      .onConflict(conflict =>
-        conflict.column('key').doUpdateSet(row => ({ uses: row('rateLimits.uses', '+', 1) })),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  });
+  await db.deleteFrom('rateLimits').where('resetsAt', '<=', now()).execute();
+  const { uses, resetsAt } = await db
+    .insertInto('rateLimits')
+    .values({ key: `${name}:${subject}`, uses: 1, resetsAt: now() + limit.minutes * 60_000 })
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet(row => ({ uses: row('rateLimits.uses', '+', 1) })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
   if (uses <= limit.uses) return;
   const waitSeconds = Math.max(1, Math.ceil((resetsAt - now()) / 1000));
   const message = `Too many ${limit.of}. Try again in ${Math.ceil(waitSeconds / 60)} min.`;

@@ -5,6 +5,7 @@ import { spend } from '../auth/rateLimits';
 import { readUser } from '../auth/users';
 import type { App, Context } from '../context';
 import { NO_CONTENT } from '../http/openapi';
+import { terminalMailer } from '../mail';
 import { companyParams as params, requireMember } from './access';
 import { changeMember, invite, join, listMembers } from './members';
 
@@ -29,7 +30,8 @@ export async function invitationRoutes(app: App, context: Context): Promise<void
     },
     async ({ caller, params: { id }, body, log }, reply) => {
       const company = await requireMember(db, caller, id, 'manageMembers');
-      await spend(context, 'invitationsByUser', caller.id);
+      // The limit keeps the server from being used to send spam.
+      if (mailer !== terminalMailer) await spend(context, 'invitationsByUser', caller.id);
       const member = await commits.run(id, commit => invite(commit, caller, body));
       const inviter = (await readUser(context, caller.id)).name || caller.email;
       const mailFailed = await mailer

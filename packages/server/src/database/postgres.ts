@@ -33,10 +33,11 @@ export function connectPostgres(url: string): Database {
       if (keys.length === 0) return [];
       const columns = by.map(quoted);
       const wanted = keys.map(key => Object.fromEntries(by.map((name, at) => [name, key[at]])));
-      // "offset 0" keeps this one index probe a key, however stale the planner's statistics are.
+      // "offset 0" keeps this one index probe a key. The company is hidden from the planner, which
+      // takes one that is newer than its statistics for empty, and then any index for as good.
       const select = `
         select found.* from json_populate_recordset(null::${quoted(table)}, $2) wanted, lateral (
-          select * from ${quoted(table)} where "companyId" = $1
+          select * from ${quoted(table)} where "companyId" = (select $1::text)
           and ${columns.map(column => `${column} = wanted.${column}`).join(' and ')} offset 0
         ) found`;
       const query = CompiledQuery.raw(select, [companyId, JSON.stringify(wanted)]);

@@ -3,6 +3,7 @@ import {
   type Expression,
   expressionBuilder,
   type SelectQueryBuilder,
+  type Simplify,
   sql,
   type SqlBool,
 } from 'kysely';
@@ -36,7 +37,7 @@ type Stamps = SelectQueryBuilder<Tables, 'outcomes', { stamp: number }>;
 
 function changed<Table extends RecordTable>(
   table: Table,
-): (db: Db, span: Span) => Promise<Tables[Table][]> {
+): (db: Db, span: Span) => Promise<Simplify<Tables[Table]>[]> {
   return prepared((db, span: Span) =>
     db
       .selectFrom<RecordTable>(table)

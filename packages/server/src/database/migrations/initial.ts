@@ -7,8 +7,18 @@ const DIALECTS = {
     real: 'real',
     heap: 'strict',
     clustered: 'strict, without rowid',
+    forRanges: '',
   },
-  postgres: { key: 'text collate "C"', int: 'bigint', real: 'float8', heap: '', clustered: '' },
+  postgres: {
+    key: 'text collate "C"',
+    int: 'bigint',
+    real: 'float8',
+    heap: '',
+    clustered: '',
+    // True of every row, but only a query on a range of stamps implies it. So a look-up by id never
+    // walks this index, which it otherwise does until a new company has statistics.
+    forRanges: 'where stamp > 0',
+  },
 };
 type Dialect = (typeof DIALECTS)[Engine];
 
@@ -46,12 +56,16 @@ const companies = ({ key, int, real, heap, clustered }: Dialect): string[] => [
   `create index memberships_by_email on memberships (email)`,
 ];
 
-const catalogueTable = (table: string, columns: string, { key, int, heap }: Dialect): string[] => [
+const catalogueTable = (
+  table: string,
+  columns: string,
+  { key, int, heap, forRanges }: Dialect,
+): string[] => [
   `create table ${table} (
     "companyId" ${key} not null, id ${key} not null, stamp ${int} not null, name text not null,
     archived ${int} not null, "updatedAt" ${int} not null, "deletedAt" ${int}, "fieldTimes" text,
     ${columns}, primary key ("companyId", id)) ${heap}`,
-  `create index ${table}_by_stamp on ${table} ("companyId", stamp)`,
+  `create index ${table}_by_stamp on ${table} ("companyId", stamp) ${forRanges}`,
 ];
 
 const catalogue = (dialect: Dialect): string[] => [
@@ -70,13 +84,13 @@ const catalogue = (dialect: Dialect): string[] => [
 
 // The ledger is reached through outcomes and activity_by_item. Each index on a random id makes
 // every operation write one more page, which is most of what an operation costs.
-const stock = ({ key, int, heap }: Dialect): string[] => [
+const stock = ({ key, int, heap, forRanges }: Dialect): string[] => [
   `create table "stockLevels" (
     "companyId" ${key} not null, "itemId" ${key} not null, "zoneId" ${key} not null,
     "branchId" ${key} not null, stamp ${int} not null, quantity ${int} not null check (quantity >= 0),
     version ${int} not null, "updatedAt" ${int} not null, "countedAt" ${int},
     primary key ("companyId", "itemId", "zoneId")) ${heap}`,
-  `create index levels_by_stamp on "stockLevels" ("companyId", stamp)`,
+  `create index levels_by_stamp on "stockLevels" ("companyId", stamp) ${forRanges}`,
   `create index levels_by_zone on "stockLevels" ("companyId", "zoneId", "itemId")`,
   `create table movements (
     "companyId" ${key} not null, "madeAt" ${int} not null, position ${int} not null,
@@ -89,14 +103,14 @@ const stock = ({ key, int, heap }: Dialect): string[] => [
     where corrects is not null`,
 ];
 
-const history = ({ key, int, heap }: Dialect): string[] => [
+const history = ({ key, int, heap, forRanges }: Dialect): string[] => [
   `create table outcomes (
     "companyId" ${key} not null, "userId" ${key} not null, "operationId" ${key} not null,
     stamp ${int} not null, status text not null, outcome text not null,
     "receivedAt" ${int} not null, kind text, payload text, "madeAt" ${int},
     "firstPosition" ${int}, "lastPosition" ${int},
     primary key ("companyId", "operationId", "userId")) ${heap}`,
-  `create index outcomes_by_stamp on outcomes ("companyId", "userId", stamp)`,
+  `create index outcomes_by_stamp on outcomes ("companyId", "userId", stamp) ${forRanges}`,
   `create index outcomes_rejected on outcomes ("companyId", "receivedAt") where status = 'rejected'`,
   `create table activity (
     "companyId" ${key} not null, position ${int} not null, id text not null, type ${key} not null,

@@ -1,0 +1,47 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { restore } from '../backup/restore';
+import { ENGINES, newStorage, startTestServer, TestCompany, TestUser } from '../testing';
+import { SCHEMA_VERSION } from './migrate';
+
+// Each folder holds a database and a backup as one schema version wrote them, with what its server
+// answered. Never edit one. For a new version, open the latest, then save those two files again.
+const STORED = join(__dirname, '../testing/stored');
+
+test('the current schema version is stored', () => {
+  expect(readdirSync(STORED)).toContain(String(SCHEMA_VERSION));
+});
+
+describe.each(readdirSync(STORED))('data of schema version %s', version => {
+  const file = (name: string) => join(STORED, version, name);
+  const { nowMs, session, companyId, cursor, operations, outcomes, records } = JSON.parse(
+    readFileSync(file('expected.json'), 'utf8'),
+  );
+
+  async function expectIntact(owner: TestUser, reset: boolean) {
+    const company = new TestCompany(companyId, owner);
+    expect(await company.page()).toMatchObject(records);
+    expect(await company.page(cursor)).toMatchObject({ reset });
+    expect(await owner.batch(operations)).toMatchObject(outcomes);
+    const [{ id, payload }] = operations;
+    const back = { fromZoneId: payload.toZoneId, toZoneId: payload.fromZoneId, undoes: id };
+    await company.apply([company.op('stock.transfer', { ...payload, ...back })]);
+    expect(await company.quantity(payload.itemId, payload.fromZoneId)).toBe(48);
+  }
+
+  test('opens, with its sessions and cursors', async () => {
+    const storage = await newStorage('sqlite');
+    writeFileSync(storage.databaseFile!, gunzipSync(readFileSync(file('inventory.sqlite.gz'))));
+    const server = await startTestServer('sqlite', { ...storage, now: () => nowMs });
+    await expectIntact(new TestUser(server, session), false);
+  });
+
+  test.each(ENGINES)('restores into %s', async engine => {
+    const storage = await newStorage(engine);
+    await restore(file('inventory.backup'), storage);
+    const server = await startTestServer(engine, { ...storage, now: () => nowMs });
+    await expectIntact(await TestUser.signIn(server, session.user.email), true);
+  });
+});
