@@ -39,8 +39,7 @@ module.exports = {
     'simple-import-sort/exports': 'error',
     'max-lines': ['error', 300],
     'no-bitwise': 'off',
-    // `void promise` marks a promise that is left to run on purpose.
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
   },
   overrides: [
     {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, OWNER, test } from './support';
 
-const useHere = (tab: Page) => tab.getByRole('button', { name: 'Use here' });
+const handOverButton = (tab: Page) => tab.getByRole('button', { name: 'Use here' });
 const badge = (tab: Page, text: string) => tab.getByText(text, { exact: true }).first();
 
 async function addBranch(tab: Page, name: string) {
@@ -27,13 +27,13 @@ for (const insecure of [false, true]) {
       await device.context.route('/ops/batch', route => route.abort());
       const second = await device.context.newPage();
       await second.goto('/');
-      await expect(useHere(second)).toBeVisible();
+      await expect(handOverButton(second)).toBeVisible();
 
       await addBranch(first, 'From the first tab');
-      await useHere(second).click();
-      await expect(useHere(first)).toBeVisible();
+      await handOverButton(second).click();
+      await expect(handOverButton(first)).toBeVisible();
       await addBranch(second, 'From the second tab');
-      await useHere(first).click();
+      await handOverButton(first).click();
       await expect(badge(first, 'Offline · 2 pending')).toBeVisible();
 
       await device.context.unrouteAll();
@@ -57,7 +57,7 @@ for (const insecure of [false, true]) {
       const openWaitingTab = async () => {
         const tab = await context.newPage();
         await tab.goto('/');
-        await expect(useHere(tab)).toBeVisible();
+        await expect(handOverButton(tab)).toBeVisible();
         return tab;
       };
       await first.goto('/');
@@ -65,10 +65,10 @@ for (const insecure of [false, true]) {
       const second = await openWaitingTab();
       const third = await openWaitingTab();
 
-      await useHere(third).click();
+      await handOverButton(third).click();
       await expect(email(third)).toBeVisible();
-      await expect(useHere(first)).toBeVisible();
-      await expect(useHere(second)).toBeVisible();
+      await expect(handOverButton(first)).toBeVisible();
+      await expect(handOverButton(second)).toBeVisible();
 
       const fourth = await openWaitingTab();
       await third.close();
