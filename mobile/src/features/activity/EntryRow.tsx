@@ -1,4 +1,3 @@
-import { describeEntry } from '@mbi/domain';
 import type { ShownEntry } from '@mbi/sync';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -8,7 +7,7 @@ import { useView } from '@/hooks';
 import { useGo } from '@/navigation';
 
 import { dotted } from '../records/wording';
-import { addressOf, authorOf, isLogged, isMovement } from './entries';
+import { addressOf, isLogged, isMovement, wordsOf } from './entries';
 import { clockTime } from './times';
 import { holdForDetail } from './useMovementEntry';
 
@@ -17,12 +16,7 @@ interface Props {
   selected?: boolean;
 }
 
-function useWords(entry: ShownEntry): ReturnType<typeof describeEntry> & { author: string } {
-  return useView(
-    view => ({ ...describeEntry(view, entry), author: authorOf(view, entry) }),
-    shallowEqual,
-  );
-}
+const stacked = (...lines: string[]): string => lines.filter(Boolean).join('\n');
 
 /** A movement opens its detail, and another entry the record that it changed. */
 function useOpener(entry: ShownEntry): (() => void) | undefined {
@@ -41,11 +35,14 @@ function useOpener(entry: ShownEntry): (() => void) | undefined {
 
 /** A line of the log, under the heading of its day. */
 export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
-  const { title, detail, amount, author } = useWords(entry);
+  const { title, deed, particulars, amount, author } = useView(
+    view => wordsOf(view, entry),
+    shallowEqual,
+  );
   return (
     <Row
       title={title}
-      detail={`${detail}\n${dotted(clockTime(entry.at), author)}`}
+      detail={stacked(dotted(deed, clockTime(entry.at), author), particulars)}
       quantity={amount}
       pending={!isLogged(entry)}
       selected={selected}
@@ -56,14 +53,13 @@ export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
 
 /** A line on its item's own screen, which need not name the item. */
 export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
-  const { detail, amount, author } = useWords(entry);
-  const [deed = '', ...particulars] = detail.split(' · ');
+  const { deed, particulars, amount, author } = useView(view => wordsOf(view, entry), shallowEqual);
   const open = useOpener(entry);
-  const byline = dotted(useTimeAgo(entry.at), author);
+  const when = useTimeAgo(entry.at);
   return (
     <Row
       title={deed}
-      detail={particulars.length > 0 ? `${dotted(...particulars)}\n${byline}` : byline}
+      detail={stacked(particulars, dotted(when, author))}
       quantity={amount}
       pending={!isLogged(entry)}
       onPress={isMovement(entry) ? open : undefined}

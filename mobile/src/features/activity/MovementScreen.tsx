@@ -1,4 +1,4 @@
-import { describeEntry, formatDelta, formatQuantity, movementsOf, zonePath } from '@mbi/domain';
+import { formatDelta, formatQuantity, movementsOf, zonePath } from '@mbi/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -11,7 +11,7 @@ import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
 
 import { savedOrThrow } from '../records/saving';
-import { authorOf, correctedCountOf, isLogged, type ShownMovement } from './entries';
+import { correctedCountOf, isLogged, type ShownMovement, wordsOf } from './entries';
 import { dateAndTime } from './times';
 import { useMovementEntry } from './useMovementEntry';
 
@@ -62,11 +62,10 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const go = useGo();
   const ends = endsOf(entry);
   const paths = useView(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
-  const { title, detail, amount, unit, author, isUndone } = useView(
+  const { title, deed, amount, unit, author, isUndone } = useView(
     view => ({
-      ...describeEntry(view, entry),
+      ...wordsOf(view, entry),
       unit: view.item(itemId)?.unit,
-      author: authorOf(view, entry),
       isUndone: view.isUndone(entry.entityId),
     }),
     shallowEqual,
@@ -75,7 +74,7 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
 
   return (
     <Screen
-      title={detail.split(' · ')[0] ?? detail}
+      title={deed}
       subtitle={isUndone ? `${title} · Reversed` : title}
       bottomActions={[
         canReverse && {

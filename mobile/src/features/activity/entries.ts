@@ -1,5 +1,7 @@
-import type { ActivityEntry } from '@mbi/domain';
+import { type ActivityEntry, describeEntry } from '@mbi/domain';
 import type { CompanyView, MovementEntry, ShownEntry } from '@mbi/sync';
+
+import { dotted } from '../records/wording';
 
 export type ShownMovement = ShownEntry & MovementEntry;
 
@@ -31,5 +33,20 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
 export const keyOfEntry = (entry: ShownEntry): string =>
   entry.id ?? `${entry.entityId} ${entry.at} ${correctedCountOf(entry)}`;
 
-export const authorOf = (view: CompanyView, entry: ShownEntry): string =>
-  view.personName(entry.userId) ?? 'A member';
+export interface EntryWords {
+  /** What it was about: "Bolt M6". */
+  title: string;
+  /** "Received" */
+  deed: string;
+  /** Where, or which fields: "Depot › A". */
+  particulars: string;
+  amount: string | null;
+  author: string;
+}
+
+export function wordsOf(view: CompanyView, entry: ShownEntry): EntryWords {
+  const { title, detail, amount } = describeEntry(view, entry);
+  const [deed = '', ...rest] = detail.split(' · ');
+  const author = view.personName(entry.userId) ?? 'A member';
+  return { title, deed, particulars: dotted(...rest), amount, author };
+}

@@ -17,7 +17,7 @@ import {
   wordsFor,
 } from './adjustDraft';
 import { DIRECTION_OPTIONS, REASON_OPTIONS } from './choices';
-import { BeforeAndAfter, Effect, EffectLine } from './Effect';
+import { BeforeAndAfter, Effect } from './Effect';
 import { NoteField } from './NoteField';
 import { obstacleToAdjusting } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
@@ -42,7 +42,7 @@ export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
 
 function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = params;
-  const { id, useBooks, save } = useMovement();
+  const { id, isInFront, useBooks, save } = useMovement();
   const [zoneId, setZoneId] = useOpeningValue(view => params.zoneId ?? usualZoneId(view, itemId));
   const [draft, setDraft] = useOpeningValue<AdjustDraft>(view => ({
     usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.habits.lastReason,
@@ -64,7 +64,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
       : undefined;
   const refusal = useBooks(() => refusalOf(change));
   const problem = typed.valid || text === '' ? refusal : typed.cause;
-  const words = change && adjustment && wordsFor(adjustment, place);
+  const words = wordsFor(form, adjustment);
 
   return (
     <Sheet
@@ -72,9 +72,8 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
       subtitle={item?.name}
       dirty={Boolean(draft.text || note)}
       canSave={Boolean(change) && !problem}
-      onSave={() => change && words && save(change, words.done)}
+      onSave={() => change && save(change, `${words.done} ${place}`)}
     >
-      <ZoneField label="Zone" question={{ itemId }} value={zoneId} onChange={setZoneId} />
       <Segmented
         label="What the number means"
         options={MODES}
@@ -82,8 +81,8 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         onChange={chosen => setDraft({ ...draft, mode: chosen })}
       />
       <QuantityStepper
-        autoFocus
-        focusKey={`${zoneId} ${mode} ${reason}`}
+        autoFocus={isInFront}
+        focusKey={`${mode} ${reason}`}
         label="Quantity"
         value={text}
         sign={mode === 'change' ? SIGNS[sign] : undefined}
@@ -91,19 +90,15 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         onStep={step => setDraft(withStep(draft, form, step))}
       />
       <Effect problem={problem}>
-        {words ? (
+        {change && adjustment ? (
           <>
-            <EffectLine>{words.intent}</EffectLine>
-            <EffectLine>
-              <BeforeAndAfter before={book} delta={adjustment.delta} /> {item?.unit}
-            </EffectLine>
+            <BeforeAndAfter before={book} delta={adjustment.delta} /> {item?.unit}
           </>
         ) : (
-          <EffectLine>
-            {zoneId ? `${formatQuantity(book)} ${item?.unit} here now` : 'Choose a zone above'}
-          </EffectLine>
+          zoneId && `${formatQuantity(book)} ${item?.unit} here now`
         )}
       </Effect>
+      <ZoneField lead={words.intent} question={{ itemId }} value={zoneId} onChange={setZoneId} />
       <Chips
         label="Reason"
         options={REASON_OPTIONS}

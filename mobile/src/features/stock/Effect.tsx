@@ -3,21 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Problem, Text } from '@/components';
+import { space } from '@/theme';
 
 /** What Save would do, or why it cannot. Its height holds, so that no control moves under a thumb. */
 export function Effect(props: { problem?: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.effect}>
-      {props.problem ? <Problem message={props.problem} /> : props.children}
+      {props.problem ? (
+        <Problem message={props.problem} />
+      ) : (
+        <Text variant="label" tone="muted" center>
+          {props.children}
+        </Text>
+      )}
     </View>
-  );
-}
-
-export function EffectLine({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Text variant="label" tone="muted" center numberOfLines={2}>
-      {children}
-    </Text>
   );
 }
 
@@ -34,5 +33,11 @@ export function BeforeAndAfter({ before, delta }: { before: number; delta: numbe
 }
 
 const styles = StyleSheet.create({
-  effect: { minHeight: 40, alignItems: 'center', justifyContent: 'center' },
+  effect: {
+    minHeight: space.xl,
+    marginTop: -12,
+    marginBottom: -space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -9,7 +9,7 @@ import { useView } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
 import { DestinationChips } from './DestinationChips';
-import { BeforeAndAfter, Effect, EffectLine } from './Effect';
+import { BeforeAndAfter, Effect } from './Effect';
 import { NoteField } from './NoteField';
 import { obstacleToTransferring } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
@@ -32,7 +32,7 @@ function usualSourceId(view: CompanyView, itemId: string): string | undefined {
 
 function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = params;
-  const { id, useBooks, save } = useMovement();
+  const { id, isInFront, useBooks, save } = useMovement();
   const [fromZoneId, setFrom] = useOpeningValue(
     view => params.zoneId ?? usualSourceId(view, itemId),
   );
@@ -57,7 +57,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
   // Too much is said at once, also before a destination is chosen.
   const shortage = fromZoneId && quantity > atSource ? available(atSource) : undefined;
   const problem = typed.valid || text === '' ? (shortage ?? refusal) : typed.cause;
-  const movement = `${formatQuantity(quantity)} to ${destination}`;
+  const units = formatQuantity(quantity);
 
   return (
     <Sheet
@@ -65,17 +65,11 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
       subtitle={item?.name}
       dirty={Boolean(text || note)}
       canSave={Boolean(change) && !problem}
-      onSave={() => change && save(change, `Moved ${movement}`)}
+      onSave={() => change && save(change, `Moved ${units} to ${destination}`)}
     >
-      <ZoneField
-        label="From"
-        question={{ purpose: 'source', itemId }}
-        value={fromZoneId}
-        onChange={setFrom}
-      />
       <QuantityStepper
-        autoFocus
-        focusKey={`${fromZoneId} ${toZoneId}`}
+        autoFocus={isInFront}
+        focusKey={toZoneId}
         label="Quantity"
         value={text}
         onChange={setText}
@@ -83,16 +77,19 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
       <Effect problem={problem}>
         {change ? (
           <>
-            <EffectLine>Move {movement}</EffectLine>
-            <EffectLine>
-              <BeforeAndAfter before={atSource} delta={-quantity} /> here,{' '}
-              <BeforeAndAfter before={atDestination} delta={quantity} /> there
-            </EffectLine>
+            <BeforeAndAfter before={atSource} delta={-quantity} /> here,{' '}
+            <BeforeAndAfter before={atDestination} delta={quantity} /> there
           </>
         ) : (
-          <EffectLine>{fromZoneId ? available(atSource) : 'Choose a zone above'}</EffectLine>
+          fromZoneId && available(atSource)
         )}
       </Effect>
+      <ZoneField
+        lead={quantity > 0 ? `Move ${units} from` : 'Move from'}
+        question={{ purpose: 'source', itemId }}
+        value={fromZoneId}
+        onChange={setFrom}
+      />
       <View>
         <Text aria-hidden variant="caption" tone="muted">
           To

@@ -10,28 +10,29 @@ import { radius, size, space, useColors } from '@/theme';
 import type { ZoneQuestion } from '../zones/zoneSearch';
 
 interface Props {
-  label: string;
+  /** The words before the zone's name, such as "Sell 5 from". */
+  lead: string;
   question: ZoneQuestion;
   value: string | undefined;
   onChange(zoneId: string): void;
 }
 
-/** The zone that a sheet works in. A tap changes it. */
-export function ZoneField({ label, question, value, onChange }: Props): ReactNode {
+/** The movement as a sentence that ends in its zone. A tap changes the zone. */
+export function ZoneField({ lead, question, value, onChange }: Props): ReactNode {
   const ask = useAsk();
   const colors = useColors();
   const path = useView(view => (value ? zonePath(view, value) : 'Choose a zone'));
   return (
     <Touchable
-      aria-label={`${label}: ${path}`}
+      accessibilityHint="Changes the zone"
       onPress={() => ask('ZonePicker', question, onChange)}
       style={[styles.field, { borderColor: value ? colors.line : colors.ink }]}
     >
-      <Text variant="label" tone="muted">
-        {label}
-      </Text>
-      <Text variant="label" strong numberOfLines={2} style={styles.path}>
-        {path}
+      <Text variant="label" tone="muted" numberOfLines={3} style={styles.sentence}>
+        {value && `${lead} `}
+        <Text variant="label" strong>
+          {path}
+        </Text>
       </Text>
       <Icon name="chevron-down" size={20} tone="muted" />
     </Touchable>
@@ -46,9 +47,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingStart: space.md,
     paddingEnd: 12,
-    paddingVertical: space.xs,
+    paddingVertical: 3,
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  path: { flex: 1 },
+  sentence: { flex: 1 },
 });

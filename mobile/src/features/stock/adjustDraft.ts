@@ -70,17 +70,24 @@ export function adjustmentOf(form: AdjustForm, quantity: number, book: number): 
   return { delta: quantity - book, reason, ...(reason === 'counted' && { count: { quantity } }) };
 }
 
-/** "Sell 5 from Shop › B" before it is saved, and "Sold 5 from Shop › B" after. */
+const PLAIN_WORDS = {
+  [1]: { verb: 'Add', label: 'Added', preposition: 'to' },
+  [-1]: { verb: 'Remove', label: 'Removed', preposition: 'from' },
+};
+
+/** The words before the zone's name: "Sell 5 from" in the sheet, and "Sold 5 from" once saved. */
 export function wordsFor(
-  { delta, reason, count }: Adjustment,
-  place: string,
+  { mode, reason, sign }: AdjustForm,
+  adjustment: Adjustment | undefined,
 ): { intent: string; done: string } {
-  const isPlain = !count && REASONS[reason].sign === 0;
-  const plain = delta < 0 ? { verb: 'Remove', label: 'Removed' } : { verb: 'Add', label: 'Added' };
-  const { verb, label } = isPlain ? plain : REASONS[reason];
-  const inward = isPlain ? 'to' : 'in';
-  const units = formatQuantity(count?.quantity ?? Math.abs(delta));
-  const rest = `${units} ${delta < 0 && !count ? 'from' : inward} ${place}`;
+  const isCount = mode === 'set' && reason === 'counted';
+  const direction = (Math.sign(adjustment?.delta ?? 0) || sign) as Sign;
+  const { verb, label, preposition } =
+    isCount || REASONS[reason].sign !== 0
+      ? { ...REASONS[reason], preposition: REASONS[reason].sign < 0 ? 'from' : 'in' }
+      : PLAIN_WORDS[direction];
+  const units = adjustment?.count?.quantity ?? Math.abs(adjustment?.delta ?? 0);
+  const rest = adjustment ? `${formatQuantity(units)} ${preposition}` : preposition;
   return {
     intent: `${verb} ${rest}`,
     done: `${reason === 'damaged' ? 'Wrote off' : label} ${rest}`,
