@@ -86,6 +86,8 @@ test('work left at sign-out waits for its user, and another user neither sees no
   northGoods: { company, bolt, zoneA },
 }) => {
   await company.addMember('staff');
+  // The stand-in's tokens are fixed, so the owner's sign-out below ends the seeding session too.
+  const viewer = await company.addMember('viewer');
   await device.enter('staff@example.com', 'North Goods');
   await device.goOffline();
   await sell(page, 5);
@@ -96,11 +98,11 @@ test('work left at sign-out waits for its user, and another user neither sees no
   await device.enter(OWNER, 'North Goods');
   await button(page, 'Synced').click();
   await expect(text(page, 'Nothing pending')).toBeVisible();
-  expect(await company.quantity(bolt, zoneA)).toBe(50);
+  expect(await viewer.quantity(bolt, zoneA)).toBe(50);
 
   await signOut(page);
   await device.enter('staff@example.com', 'North Goods');
-  expect(await company.quantity(bolt, zoneA)).toBe(45);
+  expect(await viewer.quantity(bolt, zoneA)).toBe(45);
 });
 
 test('the profile takes a name and a phone number, and refuses letters in it', async ({

@@ -50,7 +50,7 @@ test('a save on a full device fails in the open sheet, and works once there is r
     return put;
   });
   await button(page, 'Save').click();
-  await expect(alert(page.getByRole('dialog'), 'full')).toBeVisible();
+  await expect(alert(page.getByRole('dialog'), 'Free some storage')).toBeVisible();
 
   await page.evaluate(put => Object.assign(IDBObjectStore.prototype, { put }) && null, realPut);
   await button(page, 'Save').click();

@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext, type ReactNode, useContext, useLayoutEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
+
+import { Inert } from '@/components';
 
 const CoveredContext = createContext(false);
 
@@ -31,15 +34,28 @@ function pausable(source: Store): { store: Store; setPaused(paused: boolean): vo
   };
 }
 
-/** While covered, the children hear of no change to the store, and so do not render. */
-export function Cover({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+interface Props {
+  covered: boolean;
+  /** Still in sight behind a sheet or a dialog, but out of reach. */
+  behind?: boolean;
+  children: ReactNode;
+}
+
+/** While covered, the children are out of reach and hear of no change to the store. */
+export function Cover({ behind = false, children, ...props }: Props): ReactNode {
+  // The navigation state arrives a commit after the focus does, too late for a field to take it.
+  const covered = !useIsFocused() && props.covered;
   const source = useStore();
   const [{ store, setPaused }] = useState(() => pausable(source));
   const hidden = useCovered() || covered;
   useLayoutEffect(() => setPaused(hidden), [hidden, setPaused]);
   return (
     <CoveredContext value={hidden}>
-      <Provider store={store}>{children}</Provider>
+      <Provider store={store}>
+        <Inert when={covered || behind} unseen={covered}>
+          {children}
+        </Inert>
+      </Provider>
     </CoveredContext>
   );
 }

@@ -1,17 +1,10 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import {
-  type Frame,
-  FrameContext,
-  Inert,
-  KeyboardRoom,
-  SafeEdges,
-  useDismissKey,
-} from '@/components';
+import { type Frame, FrameContext, KeyboardRoom, SafeEdges, useDismissKey } from '@/components';
 import { radius, size, space, useColors, useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
@@ -37,9 +30,6 @@ export function optionsOf(
   };
 }
 
-// Keeps a covered screen's layout and scroll position, but not its paint or its text in a search.
-const UNPAINTED = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
-
 export const layoutOf =
   (of: Route): Layout =>
   ({ route, children }) => (
@@ -52,7 +42,7 @@ export const layoutOf =
 function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
   const { of, routeKey, children } = props;
   const wide = useIsWide();
-  const inFront = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
+  const inFront = useIsFocused();
   const covered = useNavigationState(({ routes }) =>
     routes.slice(routes.findIndex(({ key }) => key === routeKey) + 1).some(({ name }) => {
       const presentation = presentationOf(name);
@@ -60,14 +50,12 @@ function Layer(props: { of: Route; routeKey: string; children: ReactNode }): Rea
     }),
   );
   return (
-    <GestureHandlerRootView style={[styles.fill, covered && UNPAINTED]}>
-      <Cover covered={covered}>
-        <Inert when={!inFront}>
-          <Scheme dark={of.dark}>
-            {of.presentation && <Presented of={of}>{children}</Presented>}
-            {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
-          </Scheme>
-        </Inert>
+    <GestureHandlerRootView style={styles.fill}>
+      <Cover covered={covered} behind={!inFront}>
+        <Scheme dark={of.dark}>
+          {of.presentation && <Presented of={of}>{children}</Presented>}
+          {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
+        </Scheme>
       </Cover>
     </GestureHandlerRootView>
   );

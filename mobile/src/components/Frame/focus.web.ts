@@ -19,3 +19,10 @@ export function holdFocus(dialog: View | null): (() => void) | undefined {
   element.focus(IN_PLACE);
   return () => opener?.focus(IN_PLACE);
 }
+
+/** Tells where the focused field is in `parent`, if it is there. */
+export function measureFocus(parent: View, tell: (top: number, height: number) => void): void {
+  const element = parent as unknown as HTMLElement;
+  const field = element.querySelector('input:focus, textarea:focus')?.getBoundingClientRect();
+  if (field) tell(field.top - element.getBoundingClientRect().top, field.height);
+}

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+// Keeps the layout and the scroll position, but is neither painted nor found by a search.
+const UNPAINTED = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+
+interface Props {
+  when: boolean;
+  /** Nothing of the children can be seen either. */
+  unseen?: boolean;
+  children: ReactNode;
+}
 
 /** While `when` holds, screen readers and the Tab key pass the children by. */
-export function Inert({ when, children }: { when: boolean; children: ReactNode }): ReactNode {
+export function Inert({ when, unseen, children }: Props): ReactNode {
   const forBrowsers = { inert: when };
+  const style = [styles.fill, unseen && UNPAINTED];
   return (
-    <View aria-hidden={when} collapsable={false} style={styles.fill} {...forBrowsers}>
+    <View aria-hidden={when} collapsable={false} style={style} {...forBrowsers}>
       {children}
     </View>
   );

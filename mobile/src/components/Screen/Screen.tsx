@@ -5,7 +5,6 @@ import {
   Platform,
   RefreshControl,
   type RefreshControlProps,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
+import { FormScroll } from '../Frame/FormScroll';
 import { FrameContext } from '../Frame/FrameContext';
 import { Problem } from '../Problem/Problem';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
@@ -104,7 +104,7 @@ export function Screen(props: Props): ReactNode {
             {...scrolling}
           />
         ) : (
-          <ScrollView {...scrolling}>{head}</ScrollView>
+          <FormScroll {...scrolling}>{head}</FormScroll>
         )}
         {(bottomActions.length > 0 || Boolean(error)) && (
           <View style={styles.bottom}>

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space, useColors } from '@/theme';
@@ -9,6 +9,7 @@ import { radius, size, space, useColors } from '@/theme';
 import { Button, IconButton } from '../Button/Button';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
+import { FormScroll } from '../Frame/FormScroll';
 import { useAttempt } from '../Frame/useAttempt';
 import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { Problem } from '../Problem/Problem';
@@ -90,11 +91,11 @@ export function Sheet(props: Props): ReactNode {
               style={fit}
             >
               <Heading title={title} subtitle={subtitle} onClose={close} />
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <FormScroll contentContainerStyle={styles.body}>
                 <SubmitContext value={save}>
                   <InsetContext value={false}>{props.children}</InsetContext>
                 </SubmitContext>
-              </ScrollView>
+              </FormScroll>
               <View style={styles.footer}>
                 {error ? <Problem message={error} /> : null}
                 {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
