@@ -12,11 +12,17 @@ export function Effect(props: { problem?: string; children: ReactNode }): ReactN
       {props.problem ? (
         <Problem message={props.problem} />
       ) : (
-        <Text variant="label" tone="muted" center>
-          {props.children}
-        </Text>
+        <EffectLine>{props.children}</EffectLine>
       )}
     </View>
+  );
+}
+
+export function EffectLine({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text variant="label" tone="muted" center>
+      {children}
+    </Text>
   );
 }
 
