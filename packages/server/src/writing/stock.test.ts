@@ -121,6 +121,15 @@ describe.each(ENGINES)('stock on %s', engine => {
     expect(await stock()).toEqual([25, 25]);
   });
 
+  test('undoing a count gives back only what a late sale had not explained', async () => {
+    const { company, adjust, stock } = await northGoods(server);
+    const count = adjust(-10, 'counted', counted(40), minutesAgo(10));
+    const lateSale = adjust(-7, 'sold', {}, minutesAgo(20));
+    const undo = adjust(10, 'counted', { undoes: count.id });
+    for (const op of [count, lateSale, undo]) await company.apply([op]);
+    expect(await stock()).toEqual([43, 0]);
+  });
+
   test('an applied transfer is still applied when resent after a removal or a deletion', async () => {
     const { owner, company, transfer } = await northGoods(server);
     const staff = await company.addMember('staff');
