@@ -77,6 +77,13 @@ test('a sheet keeps the keyboard to itself, and Escape closes it', async ({ page
 
 test('a sheet’s quantity and Save stay in the room that a keyboard leaves', async ({ page }) => {
   await startSale(page, 5);
+  await field(page, 'Note').evaluate(note => note.scrollIntoView());
+  const gapBelow = async () => {
+    const box = await page.getByRole('dialog').boundingBox();
+    return Math.round(SCREENS.phone.height - box!.y - box!.height);
+  };
+  await expect.poll(gapBelow).toBe(0);
+
   await page.setViewportSize({ width: 320, height: 330 });
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
   await expect(field(page, 'Quantity')).toBeInViewport({ ratio: 0.9 });

@@ -8,7 +8,7 @@ import { SyncBadge } from '@/features/sync/SyncBadge';
 import { device } from '@/platform/device';
 import { useIsWide } from '@/theme';
 
-import { Cover } from './Cover';
+import { Cover, useCovered } from './Cover';
 import { useBack } from './hooks';
 import { PaneStack } from './PaneStack';
 import { TRANSITION_MS } from './presentations';
@@ -80,14 +80,16 @@ function Pane(props: { routeKey: string; split: boolean; children: ReactNode }):
   const { routeKey, split, children } = props;
   const first = useNavigationState(({ routes }) => routes[0]?.key === routeKey);
   const last = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
+  const covered = useCovered();
   const back = useBack();
   const frame = useMemo<Frame>(
     () => ({
       exit: first ? undefined : { kind: 'back', onPress: back },
+      inFront: last && !covered,
       badge: (first || !split) && <SyncBadge quiet={!first} />,
       onRefresh: () => device.workspace.syncNow(),
     }),
-    [back, first, split],
+    [back, covered, first, last, split],
   );
   return (
     <Cover covered={!last && !(first && split)}>

@@ -67,7 +67,7 @@ function Entry({ children }: { children: ReactNode }): ReactNode {
   return (
     <KeyboardRoom>
       <View style={wide ? styles.around : styles.fill}>
-        <View style={[styles.fill, wide && styles.form]}>{children}</View>
+        <View style={[styles.fill, wide && styles.entry]}>{children}</View>
       </View>
     </KeyboardRoom>
   );
@@ -85,12 +85,7 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
     <View style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}>
       <KeyboardRoom>
         <View style={floating ? styles.around : styles.fill}>
-          <View
-            style={[
-              styles.fill,
-              floating && [styles.form, styles.card, { borderColor: colors.line }],
-            ]}
-          >
+          <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>
             <SafeEdges without={floating && 'all'}>
               <FrameContext value={frame}>{children}</FrameContext>
             </SafeEdges>
@@ -104,8 +99,10 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   around: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
-  form: { width: size.dialog, maxHeight: 680 },
+  entry: { width: size.dialog, maxHeight: 540 },
   card: {
+    width: size.dialog,
+    maxHeight: 720,
     borderRadius: radius.lg,
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',

@@ -4,6 +4,8 @@ import { createContext, type ReactNode } from 'react';
 export interface Frame {
   /** How it is left: an arrow in a stack, Cancel in a modal. */
   exit?: { kind: 'back' | 'cancel'; onPress(): void };
+  /** In a tab, with nothing over it. */
+  inFront?: boolean;
   badge?: ReactNode;
   onRefresh?(): Promise<unknown>;
 }

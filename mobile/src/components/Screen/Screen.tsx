@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -18,6 +18,7 @@ import { FrameContext } from '../Frame/FrameContext';
 import { Problem } from '../Problem/Problem';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
+import { freeBottomSlot } from '../Snackbar/snackbarMessages';
 import { LargeTitle, TopBar } from './ScreenHeader';
 
 interface Props {
@@ -66,6 +67,13 @@ export function Screen(props: Props): ReactNode {
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   const backgroundColor = useColors().ground;
   const [scrolled, setScrolled] = useState(false);
+
+  const bottomIsFree = useContext(FrameContext).inFront && bottomActions.length === 0;
+  useEffect(() => {
+    if (!bottomIsFree) return;
+    freeBottomSlot.set(true);
+    return () => freeBottomSlot.set(null);
+  }, [bottomIsFree]);
 
   const scrolling = {
     contentContainerStyle: styles.content,

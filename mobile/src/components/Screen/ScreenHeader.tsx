@@ -68,7 +68,7 @@ export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode 
         )}
       </View>
       {subtitle ? (
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.subtitle}>
           {subtitle}
         </Text>
       ) : null}
@@ -91,4 +91,5 @@ const styles = StyleSheet.create({
   titles: { paddingStart: space.sm, paddingTop: space.xs, paddingBottom: space.md },
   titleRow: { minHeight: size.target, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  subtitle: { paddingEnd: space.sm, paddingBottom: space.sm },
 });

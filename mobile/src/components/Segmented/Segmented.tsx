@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, useColors, useIsDark } from '@/theme';
 
 import type { ChoiceProps } from '../Chips/Chips';
 import { Text } from '../Text/Text';
@@ -11,7 +11,10 @@ import { Touchable } from '../Touchable/Touchable';
 export function Segmented<Value extends string>(props: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   const track = [styles.track, { backgroundColor: colors.fill }];
-  const thumb = { backgroundColor: colors.card, borderColor: colors.line };
+  const thumb = {
+    backgroundColor: useIsDark() ? colors.line : colors.card,
+    borderColor: colors.line,
+  };
   return (
     <View role="radiogroup" aria-label={props.label} style={track}>
       {props.options.map(({ value, label }) => {

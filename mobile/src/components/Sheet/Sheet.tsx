@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space, useColors } from '@/theme';
@@ -31,6 +31,9 @@ interface Props {
 
 const SLIDE = { duration: 160 };
 const HANDLE_HEIGHT = 20;
+// The sheet is detached so that this alone clips it: a browser scrolls what is merely hidden
+// towards a focused field, and would leave the sheet hanging above the bottom edge.
+const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
 /** The whole content of a route presented as a sheet. Its Save never scrolls away. */
 export function Sheet(props: Props): ReactNode {
@@ -68,9 +71,11 @@ export function Sheet(props: Props): ReactNode {
         onPress={close}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <View style={styles.column}>
+      <View style={[styles.column, CLIPPED]}>
         <BottomSheet
           ref={sheet}
+          detached
+          enableOverDrag={false}
           enablePanDownToClose
           enableContentPanningGesture={false}
           animationConfigs={SLIDE}
@@ -153,5 +158,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 2, paddingTop: 10, paddingBottom: space.md },
   body: { paddingHorizontal: space.lg, gap: 12 },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: 12, gap: space.sm },
 });

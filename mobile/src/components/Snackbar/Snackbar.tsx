@@ -7,7 +7,7 @@ import { radius, size, space, useColors, useIsWide } from '@/theme';
 import { Overlay } from '../Overlay/Overlay';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { dismissSnackbar, snackbarSlot } from './snackbarMessages';
+import { dismissSnackbar, freeBottomSlot, snackbarSlot } from './snackbarMessages';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -18,7 +18,8 @@ const TAB_BAR_HEIGHT = 56;
 export function SnackbarHost(): ReactNode {
   const snack = snackbarSlot.useValue();
   const backgroundColor = useColors().ink;
-  const bottom = useSafeAreaInsets().bottom + ACTIONS_HEIGHT + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
+  const lift = freeBottomSlot.useValue() ? space.md : ACTIONS_HEIGHT;
+  const bottom = useSafeAreaInsets().bottom + lift + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
   useEffect(() => {
     if (!snack) return;
     const timer = setTimeout(dismissSnackbar, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: space.md,
     end: space.md,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   bar: {

@@ -8,6 +8,9 @@ interface SnackbarMessage {
 
 export const snackbarSlot = createSlot<SnackbarMessage>();
 
+/** Held by the screen in front while it has no bottom actions for the snackbar to keep clear of. */
+export const freeBottomSlot = createSlot<true>();
+
 export function showSnackbar(snack: SnackbarMessage): void {
   snackbarSlot.set(snack);
   announce(snack.message);

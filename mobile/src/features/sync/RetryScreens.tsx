@@ -51,19 +51,23 @@ export function RetryMovementSheet({ route }: ScreenProps<'RetryMovement'>): Rea
   const { description, rejection } = group.cause;
   const typed = readTypedQuantity(text);
   const stock = available === null ? null : `${formatQuantity(available)} available now.`;
+  const tooMany = typed.valid && typed.quantity > (available ?? Infinity);
+  const shortage = tooMany ? `Only ${stock}` : undefined;
   return (
     <Sheet
       title={description.title}
       subtitle={description.detail}
       saveLabel="Retry"
-      canSave={typed.valid && typed.quantity <= (available ?? Infinity)}
-      error={typed.valid ? undefined : typed.cause}
+      canSave={typed.valid && !tooMany}
+      error={typed.valid ? shortage : typed.cause}
       onSave={() => typed.valid && retry(changesIn(group), { quantity: typed.quantity })}
     >
       <QuantityStepper label="Quantity" value={text} onChange={setText} autoFocus />
-      <Text variant="label" tone="muted" center>
-        {(stock ?? explainRejection(rejection)) + alongWith(group)}
-      </Text>
+      {!tooMany && (
+        <Text variant="label" tone="muted" center>
+          {(stock ?? explainRejection(rejection)) + alongWith(group)}
+        </Text>
+      )}
     </Sheet>
   );
 }
