@@ -106,6 +106,17 @@
   color: var(--ink);
   font-weight: 600;
 }
+@media (max-width: 40rem) {
+  .segmented {
+    flex-wrap: wrap;
+    align-self: stretch;
+  }
+  .segmented button {
+    flex: 1;
+    padding: 0 var(--space-sm);
+    text-align: center;
+  }
+}
 .rows {
   padding: 0;
   overflow: hidden;

@@ -104,6 +104,24 @@ td:is(.column-quantity, .column-closing, .column-net) {
   color: var(--ink);
   font-variant-numeric: tabular-nums;
 }
+table:has(.unit) tfoot .column-quantity::after {
+  display: inline-block;
+  width: 2.9em;
+  content: '';
+  font-size: var(--text-caption);
+  font-weight: 400;
+}
+@media (max-width: 80rem) {
+  .results :is(th, td):not(:first-child, :last-child) {
+    padding-inline: 6px;
+  }
+  td.column-name {
+    min-width: 9rem;
+  }
+  td:is(.column-from, .column-to) {
+    min-width: 7rem;
+  }
+}
 /* On a phone each row becomes a block of labelled figures, and the headings a strip to sort by. */
 @media (max-width: 40rem) {
   .filters .field.field {
@@ -131,7 +149,14 @@ td:is(.column-quantity, .column-closing, .column-net) {
     padding: 12px var(--space-md);
     border-top: 1px solid var(--line);
   }
-  .results td {
+  .results thead tr:has(button)::before {
+    align-self: center;
+    padding-left: var(--space-md);
+    content: 'Sort by';
+    font-size: var(--text-caption);
+    font-weight: 600;
+  }
+  .results [role='region'] :is(tbody, tfoot) tr td {
     height: auto;
     min-width: 0;
     padding: 0;
@@ -140,20 +165,18 @@ td:is(.column-quantity, .column-closing, .column-net) {
     white-space: normal;
     overflow-wrap: anywhere;
   }
-  .results
-    td:is(
-      :first-child,
-      .column-name,
-      .column-action,
-      .column-change,
-      .column-detail,
-      .column-reason
-    ) {
+  .results td:is(:first-child, .column-name, .column-change, .column-detail, .column-reason) {
     grid-column: 1 / -1;
     max-width: none;
   }
   .results td:first-child {
     font-weight: 600;
+  }
+  .results .column-action {
+    grid-column: span 2;
+  }
+  .results .column-action .button {
+    width: 100%;
   }
   .results td:empty {
     display: none;

@@ -28,6 +28,7 @@ th button {
   align-items: center;
   gap: 2px;
   min-height: var(--size-target);
+  padding-block: var(--space-xs);
 }
 th[aria-sort],
 th button:hover {

@@ -35,8 +35,6 @@ export function itemMatcher({ search = '' }: ReportFilters): (item: ItemNode) =>
     words.length === 0 || hasEveryWord(fold(`${name} ${sku ?? ''} ${barcode ?? ''}`), words);
 }
 
-const byPlace = (a: Level, b: Level): number => a.zone.rank - b.zone.rank;
-
 /** Visits the items that the search finds, by name, each with its levels in the chosen place. */
 export function eachItem(
   { catalogue }: Source,
@@ -48,7 +46,7 @@ export function eachItem(
   const isHere = ({ branch, zone }: Level): boolean =>
     (!branchId || branch.record.id === branchId) && (!zoneId || zone.record.id === zoneId);
   return eachInSlices(catalogue.items, item => {
-    if (matches(item)) visit(item, item.levels.filter(isHere).sort(byPlace));
+    if (matches(item)) visit(item, branchId || zoneId ? item.levels.filter(isHere) : item.levels);
   });
 }
 
@@ -63,4 +61,14 @@ export async function groupLevels<Group>(
     for (const level of levels) groups[level.index] = groupOf(level);
   });
   return groups;
+}
+
+/** Whether the level with an index passes the filters. */
+export async function levelFilter(
+  source: Source,
+  filters: ReportFilters,
+): Promise<(level: number) => boolean> {
+  if (!filters.search && !filters.branchId && !filters.zoneId) return () => true;
+  const chosen = await groupLevels(source, filters, () => true);
+  return level => chosen[level] === true;
 }

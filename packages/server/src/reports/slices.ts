@@ -1,16 +1,21 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TURN_MS = 4;
+const TURN_MS = { least: 4, most: 16 };
 const STEPS_BETWEEN_CLOCK_READS = 256;
 const SORT_RUN = 2048;
 
 let turnEndsAt = 0;
 
-/** Lets waiting requests run, if this work has held the event loop for a turn. */
+/**
+ * Lets waiting requests run, if this work has had its turn. The next turn is as long as they took,
+ * within limits, so that a stream of writes cannot starve a report.
+ */
 export async function giveWay(): Promise<void> {
-  if (performance.now() < turnEndsAt) return;
+  const pausedAt = performance.now();
+  if (pausedAt < turnEndsAt) return;
   await setImmediate();
-  turnEndsAt = performance.now() + TURN_MS;
+  const now = performance.now();
+  turnEndsAt = now + Math.min(Math.max(now - pausedAt, TURN_MS.least), TURN_MS.most);
 }
 
 export async function countInSlices(count: number, step: (index: number) => void): Promise<void> {

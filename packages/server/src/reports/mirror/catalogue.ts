@@ -6,7 +6,7 @@ import { branchOf, zoneOf } from '../../database/rows';
 import type { Tables } from '../../database/tables';
 import { everyMemberEver } from '../../snapshot/queries';
 import { ascending, eachInSlices, giveWay, sortInSlices } from '../slices';
-import type { BranchNode, ItemNode, PersonNode, ZoneNode } from './records';
+import { type BranchNode, byPlace, type ItemNode, type PersonNode, type ZoneNode } from './records';
 
 const ROWS_PER_READ = 1000;
 const ITEM_COLUMNS = sql`id, stamp, name, sku, barcode, unit, archived, "deletedAt"`;
@@ -89,6 +89,7 @@ export class Catalogue {
       for (const zone of branch.zones) zone.rank = rank++;
       await giveWay();
     }
+    await eachInSlices(this.items, ({ levels }) => levels.sort(byPlace));
   }
 
   private async readItems(): Promise<void> {

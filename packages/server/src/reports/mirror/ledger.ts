@@ -1,18 +1,18 @@
 import type { Movement } from '@mbi/domain';
-import { MOVEMENT_REASONS } from '@mbi/domain/src/reports';
-import { sql } from 'kysely';
 
 import type { Db } from '../../database/database';
 import { countInSlices, giveWay } from '../slices';
 import type { Catalogue } from './catalogue';
-import type { Level, PersonNode } from './records';
+import { byPlace, type Level, type PersonNode } from './records';
+import { readLines, type StoredLine } from './storedLines';
 
 // A company's counter rises at least once for each line, so this is also the most lines a read has.
 const STAMPS_PER_READ = 6000;
-const FIELDS_PER_LINE = 7;
+const ID_LENGTH = 36;
 
 export interface Line {
-  level: Level;
+  /** An index into `levels`. */
+  level: number;
   person: PersonNode;
   reason: Movement['reason'];
   delta: number;
@@ -21,37 +21,24 @@ export interface Line {
   undoneMs: number | undefined;
 }
 
-/** The drivers take several times longer to hand over rows than one text with the same values. */
-async function readFields(
-  db: Db,
-  companyId: string,
-  after: number,
-  upTo: number,
-): Promise<string[]> {
-  const { rows } = await sql<{ text: string | null }>`
-    select string_agg(fields, ' ') as text from (
-      select concat_ws(' ', "itemId", "zoneId", "userId", reason, delta, "madeAt",
-        case when undoes is null then '-' else (
-          select cast(min(original."madeAt") as text) from movements original
-          where original."companyId" = ${companyId} and original."operationId" = movements.undoes
-            and +original.position < movements.position and original.corrects is null
-        ) end) as fields
-      from movements
-      where "companyId" = ${companyId} and position > ${after} and position <= ${upTo}
-      order by position, line
-    ) lines`.execute(db);
-  return rows[0]?.text?.split(' ') ?? [];
-}
-
-/** A company's movements in order of arrival. They never change, so each is read only once. */
+/**
+ * A company's movements in order of arrival. They never change, so each is read only once.
+ * Columns of numbers are several times smaller than objects, and as much faster to go through.
+ */
 export class LedgerColumns {
+  /** These four have an entry for each level. */
   readonly levels: Level[] = [];
-  private readonly level: Level[] = [];
+  readonly quantities: number[] = [];
+  readonly firstMovedMs: number[] = [];
+  readonly lastMovedMs: number[] = [];
+
+  private readonly level: number[] = [];
   private readonly person: PersonNode[] = [];
   private readonly reason: Movement['reason'][] = [];
   private readonly delta: number[] = [];
   private readonly madeMs: number[] = [];
-  private readonly undoneMs = new Map<number, number>();
+  private readonly undoneMs: (number | undefined)[] = [];
+  private readonly levelById = new Map<string, number>();
   private readUpTo = 0;
 
   constructor(
@@ -67,8 +54,8 @@ export class LedgerColumns {
   async catchUp(stamp: number): Promise<void> {
     while (this.readUpTo < stamp) {
       const upTo = Math.min(stamp, this.readUpTo + STAMPS_PER_READ);
-      const fields = await readFields(this.db, this.companyId, this.readUpTo, upTo);
-      for (let at = 0; at < fields.length; at += FIELDS_PER_LINE) this.append(fields, at);
+      const lines = await readLines(this.db, this.companyId, this.readUpTo, upTo);
+      for (const line of lines) this.append(line);
       this.readUpTo = upTo;
       await giveWay();
     }
@@ -83,42 +70,39 @@ export class LedgerColumns {
         reason: this.reason[index]!,
         delta: this.delta[index]!,
         madeMs: this.madeMs[index]!,
-        undoneMs: this.undoneMs.get(index),
+        undoneMs: this.undoneMs[index],
       }),
     );
   }
 
-  private append(fields: string[], at: number): void {
-    const level = this.levelOf(fields[at]!, fields[at + 1]!);
-    const delta = Number(fields[at + 4]);
-    const madeMs = Number(fields[at + 5]);
-    if (fields[at + 6] !== '-') this.undoneMs.set(this.length, Number(fields[at + 6]));
+  private append([levelId, userId, reason, delta, madeMs, undoneMs]: StoredLine): void {
+    const level = this.levelById.get(levelId) ?? this.addLevel(levelId, madeMs);
     this.level.push(level);
-    this.person.push(this.catalogue.personById.get(fields[at + 2]!)!);
-    this.reason.push(MOVEMENT_REASONS.find(reason => reason === fields[at + 3])!);
+    this.person.push(this.catalogue.personById.get(userId)!);
+    this.reason.push(reason);
     this.delta.push(delta);
     this.madeMs.push(madeMs);
-    level.quantity += delta;
-    level.firstMovedMs = Math.min(level.firstMovedMs, madeMs);
-    level.lastMovedMs = Math.max(level.lastMovedMs, madeMs);
+    this.undoneMs.push(undoneMs);
+    this.quantities[level]! += delta;
+    this.firstMovedMs[level] = Math.min(this.firstMovedMs[level]!, madeMs);
+    this.lastMovedMs[level] = Math.max(this.lastMovedMs[level]!, madeMs);
   }
 
-  private levelOf(itemId: string, zoneId: string): Level {
-    const item = this.catalogue.itemById.get(itemId)!;
-    const zone = this.catalogue.zoneById.get(zoneId)!;
-    const known = item.levels.find(level => level.zone === zone);
-    if (known) return known;
-    const level = {
-      index: this.levels.length,
-      item,
-      zone,
-      branch: this.catalogue.branchById.get(zone.record.branchId)!,
-      quantity: 0,
-      firstMovedMs: Infinity,
-      lastMovedMs: -Infinity,
-    };
+  private addLevel(levelId: string, madeMs: number): number {
+    const item = this.catalogue.itemById.get(levelId.slice(0, ID_LENGTH))!;
+    const zone = this.catalogue.zoneById.get(levelId.slice(ID_LENGTH))!;
+    const branch = this.catalogue.branchById.get(zone.record.branchId)!;
+    const level = { index: this.levels.length, item, zone, branch };
+    this.levelById.set(levelId, level.index);
     this.levels.push(level);
-    item.levels.push(level);
-    return level;
+    this.quantities.push(0);
+    this.firstMovedMs.push(madeMs);
+    this.lastMovedMs.push(madeMs);
+    item.levels = item.levels.toSpliced(
+      item.levels.findLastIndex(other => byPlace(other, level) < 0) + 1,
+      0,
+      level,
+    );
+    return level.index;
   }
 }

@@ -8,7 +8,7 @@ import { LedgerColumns } from './ledger';
 
 const MAX_BYTES = 256 * 1024 * 1024;
 const IDLE_MS = 60 * 60_000;
-const ESTIMATED_BYTES = { company: 10_000, item: 600, level: 120, line: 50 };
+const ESTIMATED_BYTES = { company: 10_000, item: 600, level: 250, line: 60 };
 
 /** What the reports read of one company, in memory. */
 export interface Mirror {

@@ -24,6 +24,7 @@ export interface ItemNode {
   sortKey: string;
   /** Its place among all items, by name. */
   rank: number;
+  /** In the order of their zones. */
   levels: Level[];
 }
 
@@ -39,7 +40,6 @@ export interface Level {
   item: ItemNode;
   zone: ZoneNode;
   branch: BranchNode;
-  quantity: number;
-  firstMovedMs: number;
-  lastMovedMs: number;
 }
+
+export const byPlace = (a: Level, b: Level): number => a.zone.rank - b.zone.rank;

@@ -34,7 +34,7 @@ export async function balancesTable(
     query.by === 'item' ? items.of(item).cells : branches.of(branch).cells,
   );
   await source.ledger.each(({ level, reason, delta, madeMs }) => {
-    const balance = balances[level.index];
+    const balance = balances[level];
     if (!balance || madeMs >= endMs) return;
     balance[madeMs < startMs ? 'opening' : reason] += delta;
     balance.closing += delta;

@@ -16,16 +16,13 @@ import { eachInSlices } from '../slices';
 const DEFAULT_HISTORY_DAYS = 90;
 
 /** An item in one branch, or in the whole company. */
-export interface Position extends SalesHistory {
+export interface Position extends Pick<SalesHistory, 'days' | 'units'> {
   item: ItemNode;
   branch: BranchNode | undefined;
   levels: Level[];
   quantity: number;
-  firstMovedMs: number;
+
   figures: StockFigures | null;
-  /** While the days are added up, the one in hand and its sales so far. */
-  day: number;
-  unitsThatDay: number;
 }
 
 export interface Outlook extends Required<Pick<ReportNotes, 'period' | 'policy'>> {
@@ -33,76 +30,76 @@ export interface Outlook extends Required<Pick<ReportNotes, 'period' | 'policy'>
   positions: Position[];
 }
 
-function emptyPosition(item: ItemNode, branch?: BranchNode): Position {
-  return {
-    item,
-    branch,
-    levels: [],
-    quantity: 0,
-    firstMovedMs: Infinity,
-    figures: null,
-    days: 0,
-    units: 0,
-    sumOfSquares: 0,
-    day: -1,
-    unitsThatDay: 0,
-  };
-}
-
 async function findPositions(
   source: Source,
   filters: ReportFilters,
   perBranch: boolean,
 ): Promise<Position[]> {
+  const { quantities } = source.ledger;
   const positions: Position[] = [];
+  const add = (item: ItemNode, levels: Level[], branch?: BranchNode): void => {
+    const quantity = levels.reduce((sum, { index }) => sum + quantities[index]!, 0);
+    positions.push({ item, branch, levels, quantity, days: 0, units: 0, figures: null });
+  };
   await eachItem(source, filters, (item, levels) => {
     if (item.deleted || (filters.branchId && levels.length === 0)) return;
-    if (!perBranch) positions.push(emptyPosition(item));
-    for (const level of levels) {
-      if (perBranch && level.branch.record.deletedAt) continue;
-      let position = positions.at(-1);
-      if (position?.item !== item || (perBranch && position.branch !== level.branch)) {
-        positions.push((position = emptyPosition(item, level.branch)));
-      }
-      position.levels.push(level);
-      position.quantity += level.quantity;
-      position.firstMovedMs = Math.min(position.firstMovedMs, level.firstMovedMs);
-    }
+    if (!perBranch) return add(item, levels);
+    let start = 0;
+    levels.forEach(({ branch }, at) => {
+      if (levels[at + 1]?.branch === branch) return;
+      if (!branch.record.deletedAt) add(item, levels.slice(start, at + 1), branch);
+      start = at + 1;
+    });
   });
   return positions;
 }
 
-async function addSales(
+/** For each sale of one day, the index of its position and its units. */
+interface DaySales {
+  sellers: number[];
+  units: number[];
+}
+
+async function salesByDay(
   { ledger }: Source,
   positions: Position[],
   span: Span,
   days: Buckets,
-): Promise<void> {
-  const positionOf = new Array<Position | undefined>(ledger.levels.length);
-  await eachInSlices(positions, position => {
-    for (const level of position.levels) positionOf[level.index] = position;
+): Promise<DaySales[]> {
+  const positionOfLevel = new Int32Array(ledger.levels.length).fill(-1);
+  await eachInSlices(positions, ({ levels }, position) => {
+    for (const { index } of levels) positionOfLevel[index] = position;
   });
-  const salesByDay = days.firstDays.map(() => ({ of: [] as Position[], units: [] as number[] }));
+  const sales = days.firstDays.map((): DaySales => ({ sellers: [], units: [] }));
   await ledger.each(({ level, reason, delta, madeMs, undoneMs }) => {
     // An undo counts on the day of its sale, so a mistake leaves no trace in the deviation.
     const soldMs = undoneMs ?? madeMs;
     if (reason !== 'sold' || soldMs < span.startMs || soldMs >= span.endMs) return;
-    const position = positionOf[level.index];
-    if (!position) return;
-    const sales = salesByDay[days.indexOf(soldMs)]!;
-    sales.of.push(position);
-    sales.units.push(-delta);
+    if (positionOfLevel[level] === -1) return;
+    const { sellers, units } = sales[days.indexOf(soldMs)]!;
+    sellers.push(positionOfLevel[level]!);
+    units.push(-delta);
   });
-  for (const [day, sales] of salesByDay.entries()) {
-    await eachInSlices(sales.of, (position, index) => {
-      const units = sales.units[index]!;
-      const before = position.day === day ? position.unitsThatDay : 0;
-      position.day = day;
-      position.unitsThatDay = before + units;
-      position.units += units;
-      position.sumOfSquares += (before + units) ** 2 - before ** 2;
+  return sales;
+}
+
+/** For each position, the sum of its daily sales and the sum of their squares. */
+async function sumSales(
+  sales: DaySales[],
+  count: number,
+): Promise<{ sums: Float64Array; squares: Float64Array }> {
+  const sums = new Float64Array(count);
+  const squares = new Float64Array(count);
+  const thatDay = new Float64Array(count);
+  for (const { sellers, units } of sales) {
+    await eachInSlices(sellers, (position, sale) => (thatDay[position]! += units[sale]!));
+    await eachInSlices(sellers, position => {
+      sums[position]! += thatDay[position]!;
+      squares[position]! += thatDay[position]! ** 2;
+      thatDay[position] = 0;
     });
   }
+  return { sums, squares };
 }
 
 /** By default the sales of the 90 days up to yesterday, since today's are not all in. */
@@ -111,7 +108,7 @@ export async function outlookOf(
   filters: ReportFilters,
   perBranch: boolean,
 ): Promise<Outlook> {
-  const { company, today } = source;
+  const { company, today, ledger } = source;
   // Days that have not come yet are not days without sales.
   const to = filters.to && filters.to > today ? today : filters.to;
   const period = periodOf({ from: filters.from, to }, addDays(today, -1), DEFAULT_HISTORY_DAYS);
@@ -120,11 +117,21 @@ export async function outlookOf(
   const policy = { ...policyOf(company), serviceLevel: company.serviceLevel };
 
   const positions = await findPositions(source, filters, perBranch);
-  await addSales(source, positions, span, days);
-  await eachInSlices(positions, position => {
-    if (position.firstMovedMs >= span.endMs) return;
-    position.days = days.firstDays.length - days.indexOf(position.firstMovedMs);
-    const demand = demandOf(position);
+  const sales = await salesByDay(source, positions, span, days);
+  const { sums, squares } = await sumSales(sales, positions.length);
+  await eachInSlices(positions, (position, at) => {
+    const firstMs = position.levels.reduce(
+      (first, { index }) => Math.min(first, ledger.firstMovedMs[index]!),
+      Infinity,
+    );
+    if (firstMs >= span.endMs) return;
+    position.units = sums[at]!;
+    position.days = days.firstDays.length - days.indexOf(firstMs);
+    const demand = demandOf({
+      days: position.days,
+      units: position.units,
+      sumOfSquares: squares[at]!,
+    });
     position.figures = demand && stockFigures(position.quantity, demand, policy);
   });
   return { period, policy, positions };

@@ -11,7 +11,7 @@ import {
 import { bucketsOf, countDays, type Step } from '../days';
 import { Groups } from '../groups';
 import type { Line } from '../mirror/ledger';
-import { askedPeriod, groupLevels, type Source } from '../scope';
+import { askedPeriod, levelFilter, type Source } from '../scope';
 import { eachInSlices } from '../slices';
 import type { Entry, Table } from '../table';
 
@@ -41,7 +41,7 @@ interface Grouping<Key = unknown> {
 const grouping = <Key>(typed: Grouping<Key>): Grouping => typed;
 
 async function groupingOf(source: Source, by: Query['by'], period: Period): Promise<Grouping> {
-  const { catalogue, company } = source;
+  const { catalogue, company, ledger } = source;
   switch (by) {
     case 'reason':
       return grouping({
@@ -52,7 +52,7 @@ async function groupingOf(source: Source, by: Query['by'], period: Period): Prom
     case 'branch':
       return grouping({
         keys: catalogue.branches,
-        keyOf: line => line.level.branch,
+        keyOf: line => ledger.levels[line.level]!.branch,
         describe: branch => ({ subject: branch.cells }),
       });
     case 'user':
@@ -61,12 +61,14 @@ async function groupingOf(source: Source, by: Query['by'], period: Period): Prom
         keyOf: line => line.person,
         describe: person => ({ subject: person }),
       });
-    case 'item':
+    case 'item': {
+      const ranks = ledger.levels.map(({ item }) => item.rank);
       return grouping({
-        keys: catalogue.items,
-        keyOf: line => line.level.item,
-        describe: item => ({ item }),
+        keys: [...catalogue.items.keys()],
+        keyOf: line => ranks[line.level]!,
+        describe: rank => ({ item: catalogue.items[rank] }),
       });
+    }
     case 'day': {
       const { firstDays, indexOf } = await bucketsOf(period, 'day', company.timeZone);
       return grouping({
@@ -87,14 +89,14 @@ function chartStepOf(period: Period): Step {
 export async function movementsTable(source: Source, query: Query): Promise<Table> {
   const { period, startMs, endMs } = askedPeriod(source, query);
   const { userId, reason } = query;
-  const chosen = await groupLevels(source, query, () => true);
+  const isChosen = await levelFilter(source, query);
   const { keys, keyOf, describe } = await groupingOf(source, query.by, period);
   const step = chartStepOf(period);
   const { firstDays, indexOf } = await bucketsOf(period, step, source.company.timeZone);
   const overTime = firstDays.map(noFlow);
   const flows = new Groups(noFlow);
   await source.ledger.each(line => {
-    if (line.madeMs < startMs || line.madeMs >= endMs || !chosen[line.level.index]) return;
+    if (line.madeMs < startMs || line.madeMs >= endMs || !isChosen(line.level)) return;
     if ((userId && line.person.userId !== userId) || (reason && line.reason !== reason)) return;
     addTo(flows.of(keyOf(line)), line);
     addTo(overTime[indexOf(line.madeMs)]!, line);

@@ -10,11 +10,11 @@ type Query = ReportQuery<ViewOf<'stock'>>;
 type QuantityOf = (level: Level) => number;
 
 async function quantitiesAsOf({ ledger, company }: Source, day?: string): Promise<QuantityOf> {
-  if (!day) return level => level.quantity;
+  if (!day) return level => ledger.quantities[level.index]!;
   const endMs = endOf(day, company.timeZone);
   const quantities = new Float64Array(ledger.levels.length);
   await ledger.each(({ level, delta, madeMs }) => {
-    if (madeMs < endMs) quantities[level.index]! += delta;
+    if (madeMs < endMs) quantities[level]! += delta;
   });
   return level => quantities[level.index]!;
 }

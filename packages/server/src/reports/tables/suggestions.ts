@@ -4,11 +4,13 @@ import {
   rebalance,
   type Rebalancing,
   type ReportQuery,
+  shortageOf,
   targetStock,
 } from '@mbi/domain/src/reports';
 
 import { Groups } from '../groups';
-import type { BranchNode, Level, ZoneNode } from '../mirror/records';
+import type { LedgerColumns } from '../mirror/ledger';
+import type { BranchNode, ItemNode, Level, ZoneNode } from '../mirror/records';
 import type { Source } from '../scope';
 import { eachInSlices } from '../slices';
 import { type Entry, sorted, type Table } from '../table';
@@ -24,12 +26,12 @@ interface Stocked extends Holding {
 const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
   !record.archived && !record.deletedAt;
 
-function holdingOf(position: Position): Stocked {
+function holdingOf(position: Position, { lastMovedMs }: LedgerColumns): Stocked {
   const { quantity, figures, units, levels } = position;
   const branch = position.branch!;
   const [usual] = levels
     .filter(level => isOpen(level.zone))
-    .sort((a, b) => b.lastMovedMs - a.lastMovedMs);
+    .sort((a, b) => lastMovedMs[b.index]! - lastMovedMs[a.index]!);
   const zone = usual?.zone ?? branch.zones.find(isOpen);
   const onlyStores = branch.record.kind === 'warehouse' && units === 0;
   return { position, zone, quantity, figures, onlyStores, canReceive: isOpen(branch) && !!zone };
@@ -39,9 +41,10 @@ function holdingOf(position: Position): Stocked {
 function transfersOf(
   { from, to, quantity: wanted }: Rebalancing<Stocked>,
   taken: Map<Level, number>,
-  leadTimeDays: number,
+  { ledger, company }: Source,
 ): Entry[] {
-  const leftIn = (level: Level): number => level.quantity - (taken.get(level) ?? 0);
+  const leftIn = (level: Level): number =>
+    ledger.quantities[level.index]! - (taken.get(level) ?? 0);
   const entries: Entry[] = [];
   let needed = Math.min(wanted, MAX_QUANTITY - to.quantity);
   for (const level of from.position.levels.toSorted((a, b) => leftIn(b) - leftIn(a))) {
@@ -52,10 +55,10 @@ function transfersOf(
       toZoneId: to.zone!.record.id,
       from: pathOf(level.zone),
       to: pathOf(to.zone!),
-      available: level.quantity,
+      available: ledger.quantities[level.index],
       held: to.quantity,
       daysOfCover: to.figures!.daysOfCover,
-      target: targetStock(to.figures!, leadTimeDays),
+      target: targetStock(to.figures!, company.leadTimeDays),
       quantity,
     };
     entries.push({ item: level.item, cells });
@@ -68,18 +71,22 @@ function transfersOf(
 export async function suggestionsTable(source: Source, query: ReportQuery): Promise<Table> {
   const { leadTimeDays } = source.company;
   const { positions, ...notes } = await outlookOf(source, { ...query, branchId: undefined }, true);
-  const byItem = new Groups<unknown, Position[]>(() => []);
-  await eachInSlices(positions, position => {
-    if (!position.item.archived) byItem.of(position.item).push(position);
+  const shortItems = new Groups<ItemNode, Position[]>(() => []);
+  await eachInSlices(positions, ({ item, quantity, figures }) => {
+    if (!item.archived && shortageOf(quantity, figures)) shortItems.of(item);
   });
+  await eachInSlices(positions, position => shortItems.get(position.item)?.push(position));
 
   const isChosen = ({ position }: Stocked): boolean =>
     !query.branchId || position.branch?.record.id === query.branchId;
   const taken = new Map<Level, number>();
   const entries: Entry[] = [];
-  await eachInSlices([...byItem.values()], ofOneItem => {
-    for (const move of rebalance(ofOneItem.map(holdingOf), leadTimeDays)) {
-      const transfers = transfersOf(move, taken, leadTimeDays);
+  await eachInSlices([...shortItems.values()], ofOneItem => {
+    for (const move of rebalance(
+      ofOneItem.map(position => holdingOf(position, source.ledger)),
+      leadTimeDays,
+    )) {
+      const transfers = transfersOf(move, taken, source);
       if (isChosen(move.from) || isChosen(move.to)) entries.push(...transfers);
     }
   });

@@ -5,7 +5,7 @@ import type { Span } from '../days';
 import { Groups } from '../groups';
 import type { Line } from '../mirror/ledger';
 import type { Level, ZoneNode } from '../mirror/records';
-import { askedPeriod, groupLevels, type Source } from '../scope';
+import { askedPeriod, levelFilter, type Source } from '../scope';
 import { eachInSlices, sortInSlices } from '../slices';
 import type { Entry, Table } from '../table';
 
@@ -23,17 +23,20 @@ export const pathOf = ({ record, cells }: ZoneNode): string =>
   placeLabel(record, cells.branch ?? undefined);
 
 async function findTransfers(source: Source, query: Query, span: Span): Promise<Transfer[]> {
-  const chosen = await groupLevels(source, query, () => true);
+  const { levels } = source.ledger;
+  const isChosen = await levelFilter(source, query);
   const transfers: Transfer[] = [];
   let origin: Level;
   await source.ledger.each(line => {
-    const { level, delta, madeMs } = line;
+    const { delta, madeMs } = line;
     if (line.reason !== 'transfer' || madeMs < span.startMs || madeMs >= span.endMs) return;
+    const level = levels[line.level]!;
     if (delta < 0) {
       origin = level;
       return;
     }
-    if (origin.branch === level.branch || !(chosen[origin.index] || chosen[level.index])) return;
+    if (origin.branch === level.branch || !(isChosen(origin.index) || isChosen(level.index)))
+      return;
     if (query.userId && line.person.userId !== query.userId) return;
     transfers.push(
       line.undoneMs === undefined
