@@ -13,12 +13,16 @@ type Adjustment = OperationOf<'stock.adjust'>['payload'];
 
 function postAdjustment(opened: StockLevel, adjustment: Adjustment, context: RuleContext): Effects {
   const { delta, count } = adjustment;
-  const { level, corrections, quantityBefore } = post(opened, delta, context);
+  const { level, loggedBefore, loggedAfter, quantityBefore } = post(opened, delta, context);
   const details = { ...adjustment, counted: count?.quantity };
   const countedAt = count ? laterOf(level.countedAt ?? '', context.at) : level.countedAt;
   return {
     levels: [{ ...level, countedAt }],
-    entries: [...corrections, adjustmentEntry(level, quantityBefore, details, context)],
+    entries: [
+      ...loggedBefore,
+      adjustmentEntry(level, quantityBefore, details, context),
+      ...loggedAfter,
+    ],
     delta,
   };
 }

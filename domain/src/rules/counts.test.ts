@@ -54,6 +54,17 @@ test('a late sale is applied although the count has already emptied the zone', (
   expect(held()).toBe(0);
 });
 
+test('a late delivery that was counted and then sold logs no quantity below zero', () => {
+  const { adjust, count, books } = stockedWith(5);
+  count(25, { book: 5, at: 2 });
+  adjust(-25, 'sold', 3);
+  adjust(20, 'received', 1);
+  expect(books.entries.slice(-2).map(entry => entry.after)).toMatchObject([
+    { reason: 'received', delta: 20, quantity: 20 },
+    { reason: 'counted', delta: -20, quantity: 0 },
+  ]);
+});
+
 test('a late transfer is offset at the end that was counted only', () => {
   const { transfer, count, held, zoneB } = stockedWith(50);
   count(30, { book: 50, at: 2 });

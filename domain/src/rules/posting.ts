@@ -12,9 +12,13 @@ type AdjustmentDetails = Pick<AdjustmentEntry['after'], 'delta' | 'reason'> &
 
 export interface Posting {
   level: StockLevel;
-  /** Corrections to later counts, to be logged ahead of the movement itself. */
-  corrections: Unlogged<AdjustmentEntry>[];
-  /** The quantity that the movement starts from, after those corrections. */
+  /**
+   * Corrections to later counts. Whatever adds units is logged before whatever takes them, so that
+   * no entry shows a quantity below zero.
+   */
+  loggedBefore: Unlogged<AdjustmentEntry>[];
+  loggedAfter: Unlogged<AdjustmentEntry>[];
+  /** The quantity that the movement starts from. */
   quantityBefore: number;
 }
 
@@ -73,15 +77,17 @@ function refuseUnlessItFits(level: StockLevel, quantity: number, { books }: Rule
 
 /** Moves `delta` units into or out of one level. Every change of stock passes through here. */
 export function post(level: StockLevel, delta: number, context: RuleContext): Posting {
-  let quantityBefore = level.quantity;
+  const isInflow = delta > 0;
+  let corrected = level.quantity + (isInflow ? delta : 0);
   const corrections = correctionsFor(level, delta, context).map(correction => {
     const { operationId: corrects, madeAt: at } = correction.count;
     const details = { delta: correction.delta, reason: 'counted', corrects } as const;
-    const entry = adjustmentEntry(level, quantityBefore, details, { ...context, at });
-    quantityBefore = entry.after.quantity;
+    const entry = adjustmentEntry(level, corrected, details, { ...context, at });
+    corrected = entry.after.quantity;
     return entry;
   });
-  const quantity = quantityBefore + delta;
+  const quantityBefore = isInflow ? level.quantity : corrected;
+  const quantity = isInflow ? corrected : corrected + delta;
   if (quantity < 0) {
     const available = quantityBefore;
     refuse('insufficient_stock', `Only ${formatQuantity(available)} available`, { available });
@@ -90,7 +96,8 @@ export function post(level: StockLevel, delta: number, context: RuleContext): Po
   const updatedAt = laterOf(level.updatedAt, context.at);
   return {
     level: { ...level, quantity, version: level.version + 1, updatedAt },
-    corrections,
+    loggedBefore: isInflow ? [] : corrections,
+    loggedAfter: isInflow ? corrections : [],
     quantityBefore,
   };
 }

@@ -22,7 +22,7 @@ const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
     before: { fromQuantity: from.quantityBefore, toQuantity: to.quantityBefore },
     after: {
       fromQuantity: from.level.quantity,
-      toQuantity: to.level.quantity,
+      toQuantity: to.quantityBefore + quantity,
       quantity,
       itemId,
       fromZoneId,
@@ -35,7 +35,7 @@ const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
   };
   return {
     levels: [from.level, to.level],
-    entries: [...from.corrections, ...to.corrections, entry],
+    entries: [...from.loggedBefore, entry, ...to.loggedAfter],
   };
 };
 
