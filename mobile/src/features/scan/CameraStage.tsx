@@ -1,9 +1,10 @@
+import { INVALID_BARCODE } from '@mbi/domain';
 import { type ReactNode, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FrameContext, IconButton, Problem, Text } from '@/components';
-import { HardwareScanner } from '@/platform/camera';
+import { FrameContext, Group, IconButton, Row, Text } from '@/components';
+import { HardwareScanner, type Scanner } from '@/platform/camera';
 import { size, space, useColors } from '@/theme';
 
 import { CameraTrouble } from './CameraTrouble';
@@ -14,77 +15,82 @@ interface Props {
   title: string;
   subtitle?: string;
   input: CodeInput;
-  /** Above the controls. It scrolls if room is short. */
+  /** These lie over the picture, so that the frame holds still while they come and go. */
   results?: ReactNode;
   /** The controls under the thumb. */
   children?: ReactNode;
 }
 
-function hintFor({ scanner }: CodeInput): string {
-  if (scanner.status === 'starting') return 'Starting the camera…';
-  return scanner.isHolding ? 'Move it away to scan it again' : 'Point at a barcode';
+function hintFor({ status, isHolding }: Scanner): string {
+  if (status === 'starting') return 'Starting the camera…';
+  return isHolding ? 'Move it away to scan it again' : 'Point at a barcode';
 }
 
-/** The frame of every screen that scans: the picture, a bar over it and a panel under it. */
+/** The frame of every screen that scans. */
 export function CameraStage({ title, subtitle, input, results, children }: Props): ReactNode {
   const { scanner, cameraProblem, inFront, readCount, refusal, enter } = input;
-  const { hasTorch, torchOn } = scanner;
-  const { ground, scrim } = useColors();
-  const { exit, badge } = useContext(FrameContext);
+  const backgroundColor = useColors().ground;
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const sides = { paddingLeft: left, paddingRight: right };
+  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <View style={[styles.fill, { backgroundColor: ground }]}>
+    <View style={[styles.fill, { backgroundColor, paddingBottom: bottom }]}>
       <View style={styles.picture}>
         {scanner.preview}
-        {cameraProblem ? (
-          <CameraTrouble problem={cameraProblem} scanner={scanner} />
-        ) : (
-          <Viewfinder readCount={readCount} hint={hintFor(input)} />
+        {!cameraProblem && (
+          <Viewfinder readCount={readCount} hint={inFront ? hintFor(scanner) : ''} />
         )}
-        <View style={[sides, { paddingTop: top, backgroundColor: scrim }]}>
-          <View style={styles.bar}>
-            {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
-            <View style={[styles.fill, !exit && styles.indented]}>
-              <Text role="heading" strong numberOfLines={1}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" numberOfLines={1}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            {badge}
-            {hasTorch && (
-              <IconButton
-                icon={torchOn ? 'flashlight-off' : 'flashlight'}
-                label={torchOn ? 'Turn torch off' : 'Turn torch on'}
-                onPress={scanner.toggleTorch}
-              />
+        <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
+          <Bar title={title} subtitle={subtitle} scanner={scanner} />
+          {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
+          <ScrollView keyboardShouldPersistTaps="handled" style={[styles.column, styles.results]}>
+            {refusal && (
+              <Group>
+                <Row problem title={INVALID_BARCODE} detail={refusal} />
+              </Group>
             )}
-          </View>
+            {results}
+          </ScrollView>
         </View>
       </View>
-      <View style={[styles.panel, { marginBottom: bottom }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
-          {results}
-        </ScrollView>
-        {refusal && (
-          <View style={styles.refusal}>
-            <Problem message={refusal} />
-          </View>
-        )}
-        {children}
-      </View>
+      {children ? <View style={[styles.column, styles.controls]}>{children}</View> : null}
       {inFront && <HardwareScanner onText={enter} />}
+    </View>
+  );
+}
+
+function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): ReactNode {
+  const { hasTorch, torchOn, toggleTorch } = props.scanner;
+  const { exit, badge } = useContext(FrameContext);
+  return (
+    <View style={styles.bar}>
+      {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
+      <View style={[styles.fill, !exit && styles.indented]}>
+        <Text role="heading" strong numberOfLines={1}>
+          {props.title}
+        </Text>
+        {props.subtitle ? (
+          <Text variant="caption" numberOfLines={1}>
+            {props.subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {badge}
+      {hasTorch && (
+        <IconButton
+          icon={torchOn ? 'flashlight-off' : 'flashlight'}
+          label={torchOn ? 'Turn torch off' : 'Turn torch on'}
+          onPress={toggleTorch}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  picture: { flex: 1, minHeight: '36%', overflow: 'hidden' },
+  picture: { flex: 1, overflow: 'hidden' },
+  // A tap between the bar and the results reaches the camera, which focuses there.
+  over: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   bar: {
     minHeight: size.target + space.sm,
     flexDirection: 'row',
@@ -92,13 +98,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   indented: { paddingStart: space.md },
-  panel: {
-    flexShrink: 1,
+  column: {
     width: '100%',
     maxWidth: size.dialog,
     alignSelf: 'center',
-    padding: space.md,
+    paddingHorizontal: space.md,
   },
-  results: { flexGrow: 0 },
-  refusal: { paddingBottom: space.sm },
+  results: { flexGrow: 0, maxHeight: '60%', marginBottom: -space.sm },
+  controls: { paddingVertical: space.md, gap: space.sm },
 });

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { type Action, EmptyState } from '@/components';
 import type { CameraProblem, Scanner } from '@/platform/camera';
-import { useColors } from '@/theme';
+import { space } from '@/theme';
 
 const NO_ACCESS = 'Camera access is off';
 
@@ -48,12 +48,11 @@ function explain(
 /** Stands where the picture would be. */
 export function CameraTrouble(props: { problem: CameraProblem; scanner: Scanner }): ReactNode {
   const [title, remedy, action] = explain(props.problem, props.scanner);
-  const backgroundColor = useColors().ground;
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={[StyleSheet.absoluteFill, { backgroundColor }]}
+      style={styles.fill}
       contentContainerStyle={styles.centre}
     >
       <EmptyState
@@ -66,4 +65,7 @@ export function CameraTrouble(props: { problem: CameraProblem; scanner: Scanner 
   );
 }
 
-const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centre: { flexGrow: 1, justifyContent: 'center', marginVertical: -space.xl },
+});

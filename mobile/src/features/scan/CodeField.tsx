@@ -1,8 +1,9 @@
 import { MAX_LENGTH } from '@mbi/domain';
-import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Button, Field } from '@/components';
+import { focusAndSelect } from '@/components/Frame/focus';
 import { radius, useColors } from '@/theme';
 
 interface Props {
@@ -13,11 +14,11 @@ interface Props {
 /** Manual entry. A refused code stays in the field, selected, to be mended or scanned over. */
 export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNode {
   const [text, setText] = useState('');
-  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  const field = useRef<TextInput>(null);
   const backgroundColor = useColors().card;
   const submit = (typed: string): void => {
     if (typed.trim() === '') return;
-    if (!onEnter(typed)) return setSelection({ start: 0, end: typed.length });
+    if (!onEnter(typed)) return focusAndSelect(field.current, typed.length);
     setText('');
     Keyboard.dismiss();
   };
@@ -28,12 +29,8 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
           label="Barcode"
           placeholder="Type a code"
           value={text}
-          selection={selection}
-          onSelectionChange={() => setSelection(undefined)}
-          onChangeText={typed => {
-            setSelection(undefined);
-            setText(typed);
-          }}
+          ref={field}
+          onChangeText={setText}
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           inputMode="numeric"
           autoComplete="off"

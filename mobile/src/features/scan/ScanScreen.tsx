@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { announce, Group, KeyboardRoom, Row } from '@/components';
 import { useCan, useView } from '@/hooks';
 import { useGo } from '@/navigation';
+import { tabRouteOf } from '@/navigation/tabs';
 import { device } from '@/platform/device';
 
 import { UnsavedTallyRow } from '../tally/UnsavedTallyRow';
@@ -18,14 +19,14 @@ export function ScanScreen(): ReactNode {
   const [last, setLast] = useState<Barcode | null>(null);
   const [visit, setVisit] = useState(0);
   // Coming back from an item continues a visit. Coming from another tab starts afresh.
-  useEffect(
-    () =>
-      navigation.getParent()?.addListener('blur', () => {
-        setVisit(count => count + 1);
-        setLast(null);
-      }),
-    [navigation],
-  );
+  useEffect(() => {
+    const tabs = navigation.getParent();
+    return tabs?.addListener('state', ({ data: { state } }) => {
+      if (state.routes[state.index]?.name === tabRouteOf('Scan')) return;
+      setVisit(count => count + 1);
+      setLast(null);
+    });
+  }, [navigation]);
 
   const input = useCodeInput(barcode => {
     const item = device.store.getState().view?.itemByBarcode(barcode.key);
@@ -34,12 +35,8 @@ export function ScanScreen(): ReactNode {
     if (item) go('Item', { itemId: item.id });
   }, visit);
 
-  const results = input.inFront && (
-    <>
-      <UnsavedTallyRow />
-      {last && !input.refusal && <LastCode barcode={last} />}
-    </>
-  );
+  const results =
+    input.inFront && !input.refusal && (last ? <LastCode barcode={last} /> : <UnsavedTallyRow />);
   return (
     <KeyboardRoom>
       <CameraStage title="Scan" input={input} results={results}>

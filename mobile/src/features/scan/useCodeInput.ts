@@ -2,6 +2,7 @@ import { type Barcode, INVALID_BARCODE, readBarcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { announce } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
 import { haptics } from '@/platform/haptics';
 
@@ -34,11 +35,13 @@ export function useCodeInput(onCode: (barcode: Barcode) => void, visit?: number)
     if (reading.valid) accept(reading);
     else {
       haptics.warning();
-      setRefusal(`${INVALID_BARCODE}\n${reading.cause}`);
+      announce(`${INVALID_BARCODE}. ${reading.cause}`);
+      setRefusal(reading.cause);
     }
     return reading.valid;
   };
   const scanner = useScanner({ inFront, visit, onRead: accept });
+  if (refusal && !inFront) setRefusal(null);
   const { status } = scanner;
   const cameraProblem = status === 'live' || status === 'starting' ? null : status;
   return { scanner, cameraProblem, inFront, readCount, refusal, enter };

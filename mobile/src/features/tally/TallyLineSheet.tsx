@@ -10,7 +10,7 @@ import { device } from '@/platform/device';
 import { space } from '@/theme';
 
 import { dotted } from '../records/wording';
-import { Effect, EffectLine } from '../stock/Effect';
+import { Effect } from '../stock/Effect';
 import { casesTimesSize } from './casesTimesSize';
 import { editTally } from './tallyActions';
 
@@ -69,12 +69,10 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
         </View>
       )}
       <Effect problem={isFilledIn && !total.valid ? total.cause : undefined}>
-        <EffectLine>
-          {dotted(
-            total.valid && `${formatQuantity(total.quantity)} ${item?.unit ?? ''}`,
-            book !== null && `Book ${formatQuantity(book)}`,
-          )}
-        </EffectLine>
+        {dotted(
+          total.valid && `${formatQuantity(total.quantity)} ${item?.unit ?? ''}`,
+          book !== null && `Book ${formatQuantity(book)}`,
+        )}
       </Effect>
       {line && <Button plain label="Remove from tally" onPress={remove} />}
     </Sheet>

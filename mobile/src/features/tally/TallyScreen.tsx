@@ -1,7 +1,7 @@
 import { formatQuantity, zonePath } from '@mbi/domain';
 import { emptyTally, type Tally } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar, Group, messageOf, Row, Screen, showSnackbar, Text } from '@/components';
 import { useView } from '@/hooks';
@@ -76,12 +76,10 @@ function TallyCamera({ tally }: { tally: Tally }): ReactNode {
       title="Tally"
       subtitle={place}
       input={input}
-      results={input.inFront && <LatestLines tally={tally} />}
+      results={<LatestLines tally={tally} />}
     >
-      <View style={styles.controls}>
-        {input.cameraProblem && <CodeField onEnter={input.enter} submitLabel="Add" />}
-        <ActionBar actions={[{ label: 'Find item', onPress: findItem }, review]} />
-      </View>
+      {input.cameraProblem && <CodeField onEnter={input.enter} submitLabel="Add" />}
+      <ActionBar actions={[{ label: 'Find item', onPress: findItem }, review]} />
     </CameraStage>
   );
 }
@@ -93,7 +91,7 @@ function LatestLines({ tally }: { tally: Tally }): ReactNode {
     (useWindowDimensions().height < TALL_WINDOW ? 2 : 3) - Math.sign(unknownCodes.length);
   if (lines.length + unknownCodes.length === 0) {
     return (
-      <Text variant="label" tone="muted" center style={styles.help}>
+      <Text variant="caption" center style={styles.help}>
         Each scan adds one. Tap a line to type its number.
       </Text>
     );
@@ -120,6 +118,5 @@ function LatestLines({ tally }: { tally: Tally }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm },
-  help: { paddingBottom: space.md },
+  help: { paddingBottom: space.lg },
 });

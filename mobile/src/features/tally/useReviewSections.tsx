@@ -18,21 +18,6 @@ export function useReviewSections(tally: Tally, { lines, purpose, choices }: Rev
   const heldIds = choices.kind === 'counted' ? view.itemIdsInZone(zoneId) : [];
   return [
     section({
-      key: 'unknown',
-      header: 'Unknown codes',
-      footer: 'These are not saved. They stay here until you match or remove them.',
-      data: unknownCodes,
-      keyOf: code => code.barcode,
-      renderRow: ({ barcode, scans }) => (
-        <Row
-          icon="barcode-off"
-          title={barcode}
-          value={countOf(scans, 'scan')}
-          onPress={() => go('UnknownCode', { barcode })}
-        />
-      ),
-    }),
-    section({
       key: 'scanned',
       header: 'Scanned',
       data: lines,
@@ -46,6 +31,21 @@ export function useReviewSections(tally: Tally, { lines, purpose, choices }: Rev
             problem?.reason,
           )}
           problem={problem !== undefined}
+        />
+      ),
+    }),
+    section({
+      key: 'unknown',
+      header: 'Unknown codes',
+      footer: 'These are not saved. They stay here until you match or remove them.',
+      data: unknownCodes,
+      keyOf: code => code.barcode,
+      renderRow: ({ barcode, scans }) => (
+        <Row
+          icon="barcode-off"
+          title={barcode}
+          value={countOf(scans, 'scan')}
+          onPress={() => go('UnknownCode', { barcode })}
         />
       ),
     }),

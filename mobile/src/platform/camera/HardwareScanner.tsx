@@ -1,16 +1,19 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import type { HardwareScannerProps } from './camera';
+
+const REFOCUS_EVERY_MS = 250;
 
 /** Phones send keys only to a focused field, so an unseen one waits for a scanner's. */
 export function HardwareScanner({ onText }: HardwareScannerProps): ReactNode {
   const input = useRef<TextInput>(null);
   useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidHide', () => {
+    // No event tells that the last field has lost the focus while a hardware keyboard is attached.
+    const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
-    });
-    return () => listener.remove();
+    }, REFOCUS_EVERY_MS);
+    return () => clearInterval(timer);
   }, []);
   return (
     <TextInput
