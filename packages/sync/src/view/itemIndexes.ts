@@ -25,12 +25,13 @@ export class ZoneTotals implements RowIndex {
 export class ZoneContents implements RowIndex {
   readonly itemIds = new Map<string, Set<string>>();
 
-  update(_before: ItemRow | undefined, after: ItemRow | undefined): void {
+  update(before: ItemRow | undefined, after: ItemRow | undefined): void {
+    // After a restore, a level may be gone altogether.
+    before?.[1].forEach(level => this.itemIds.get(level[0])?.delete(before[0][0]));
     after?.[1].forEach(level => {
       let held = this.itemIds.get(level[0]);
       if (!held) this.itemIds.set(level[0], (held = new Set()));
       if (level[1] > 0) held.add(after[0][0]);
-      else held.delete(after[0][0]);
     });
   }
 }
