@@ -3,7 +3,7 @@ import { type ActionSources, CompanyActions } from '../company/companyActions';
 import { COMPANY_SHAPE } from '../company/companyState';
 import { Replica, type ReplicaSettings } from '../company/replica';
 import type { KeyValueStorage } from '../ports';
-import { DurableStore } from '../storage/durableStore';
+import { DurableStore, failToRead } from '../storage/durableStore';
 
 export interface OpenCompany {
   replica: Replica;
@@ -41,9 +41,15 @@ export class ReplicaShelf {
     await company?.replica.close();
   }
 
+  async unloadUnlessQueued(companyId: string): Promise<void> {
+    const store = this.open.get(companyId)?.replica.store;
+    const isIdle = await store?.closeIf(({ queue }) => Object.keys(queue).length === 0);
+    if (isIdle) await this.unload(companyId);
+  }
+
   /** Whether a queue is stored, found without loading the company's records. */
   async hasQueue(companyId: string): Promise<boolean> {
-    const { queue } = await this.settings.storageOf(companyId).getMany(['queue']);
+    const { queue } = await this.settings.storageOf(companyId).getMany(['queue']).catch(failToRead);
     return (JSON.parse(queue ?? '[]') as string[]).length > 0;
   }
 

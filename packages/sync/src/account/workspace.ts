@@ -86,6 +86,7 @@ export class Workspace {
   /** Shows that company, or with null the picker. Works offline. */
   openCompany(companyId: string | null): Promise<void> {
     return this.turns.run(async () => {
+      if (this.isClosed) return;
       const company = this.profile.companies.find(({ id }) => id === companyId);
       if (company) await this.shelf.load(company);
       await this.editProfile(({ storedCompanyIds }) => ({
@@ -142,9 +143,9 @@ export class Workspace {
 
   /** Closes, and erases each company that has no unsent work. Returns what is left. */
   async leave(): Promise<Profile> {
-    const views = this.shelf.replicas.map(({ view }) => view);
-    const unsentCount = views.flatMap(view => [...view.waiting, ...view.rejected]).length;
+    const { replicas } = this.shelf;
     await this.close();
+    const unsentCount = replicas.flatMap(({ view }) => [...view.waiting, ...view.rejected]).length;
     const storedCompanyIds: string[] = [];
     for (const companyId of this.profile.storedCompanyIds) {
       if (!(await this.shelf.eraseUnlessBusy(companyId))) storedCompanyIds.push(companyId);
@@ -181,11 +182,8 @@ export class Workspace {
   }
 
   private async unloadIdle(): Promise<void> {
-    for (const { view } of this.shelf.replicas) {
-      const isIdle = view.waiting.length + view.rejected.length === 0;
-      if (isIdle && view.companyId !== this.profile.openCompanyId) {
-        await this.shelf.unload(view.companyId);
-      }
+    for (const companyId of [...this.shelf.open.keys()]) {
+      if (companyId !== this.profile.openCompanyId) await this.shelf.unloadUnlessQueued(companyId);
     }
   }
 

@@ -16,6 +16,10 @@ export const STORAGE_FORMAT = 1;
 
 export class StorageError extends Error {}
 
+export function failToRead(cause: unknown): never {
+  throw new StorageError('The data on this device could not be read. Try again.', { cause });
+}
+
 export interface StoredShape<State> {
   initial: State;
   shardedFields: readonly (keyof State & string)[];
@@ -44,9 +48,7 @@ export class DurableStore<State extends object> {
     { initial, shardedFields }: StoredShape<State>,
   ): Promise<DurableStore<State>> {
     const engine = new ShardEngine(storage, shardedFields);
-    const { _persist: format, ...stored } = await engine.read().catch((cause: unknown) => {
-      throw new StorageError('The data on this device could not be read. Try again.', { cause });
-    });
+    const { _persist: format, ...stored } = await engine.read().catch(failToRead);
     if (((format as PersistState | undefined)?.version ?? 0) > STORAGE_FORMAT) {
       throw new StorageError('A newer version of the app saved this data. Update the app.');
     }
@@ -99,10 +101,13 @@ export class DurableStore<State extends object> {
   }
 
   /** Waits for the changes under way, and refuses later ones. */
-  close(): Promise<void> {
-    return this.serial.run(() => {
-      this.isClosed = true;
-    });
+  async close(): Promise<void> {
+    await this.closeIf(() => true);
+  }
+
+  /** Judges the state after the changes under way, so that none slips in before it closes. */
+  closeIf(isDue: (state: State) => boolean): Promise<boolean> {
+    return this.serial.run(() => (this.isClosed ||= isDue(this.state)));
   }
 
   private async persist(state: State): Promise<unknown> {
