@@ -164,8 +164,11 @@ export class Device {
     if (!workspace) return;
     this.signedIn = null;
     this.publish();
-    const [profile] = await Promise.all([workspace.leave(), workspace.session.end()]);
-    await this.account?.commit(state => afterSignOut(state, profile));
+    // What is stored must not wait for the server, or closing the app would undo the sign-out.
+    const leaving = workspace
+      .leave()
+      .then(profile => this.account?.commit(state => afterSignOut(state, profile)));
+    await Promise.all([leaving, workspace.session.end()]);
   }
 
   private async shutDown(): Promise<void> {

@@ -57,21 +57,21 @@ export class SignedSession {
     }
   }
 
-  signOutOthers(): Promise<void> {
-    return this.signOutOnServer({ others: true });
-  }
-
-  async end(): Promise<void> {
-    // Without a connection the tokens are only forgotten, and lapse on the server.
-    await this.signOutOnServer({}).catch(() => {});
-    await this.adopt(null);
-  }
-
-  private async signOutOnServer(options: { others?: true }): Promise<void> {
+  async signOutOthers(): Promise<void> {
     await this.renewal;
     if (!this.tokens) throw signInNeeded();
-    const body = { refreshToken: this.tokens.refreshToken, ...options };
-    await request(this.http, { method: 'POST', path: '/auth/sign-out', body });
+    await this.signOutOnServer(this.tokens, { others: true });
+  }
+
+  /** Forgets the tokens at once. Without a connection, they are left to lapse on the server. */
+  async end(): Promise<void> {
+    const { tokens } = this;
+    await Promise.all([this.adopt(null), tokens && this.signOutOnServer(tokens).catch(() => {})]);
+  }
+
+  private signOutOnServer({ refreshToken }: Tokens, options?: { others: true }): Promise<void> {
+    const body = { refreshToken, ...options };
+    return request(this.http, { method: 'POST', path: '/auth/sign-out', body });
   }
 
   private renew(spent: Tokens): Promise<void> {

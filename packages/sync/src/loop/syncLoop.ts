@@ -48,8 +48,9 @@ export class SyncLoop {
     return (this.running ??= this.runWhileWanted());
   }
 
-  /** As `run`, but first gives up on a request that may be hanging on a dead connection. */
+  /** As `run`, but afresh: it gives up on a request that may be hanging, and on long time-outs. */
   restart(): Promise<void> {
+    this.failures = 0;
     this.aborter.abort();
     return this.run();
   }
