@@ -14,6 +14,7 @@ export function openSocketLine(serverUrl: string, listener: NoticeListener): Not
   });
   let wanted: string | undefined;
   let joined: string | undefined;
+  let refusedToken: string | undefined;
 
   function join(): void {
     if (!socket.connected || joined === wanted) return;
@@ -29,6 +30,12 @@ export function openSocketLine(serverUrl: string, listener: NoticeListener): Not
   socket.on('disconnect', reason => {
     joined = undefined;
     if (reason !== 'io client disconnect') listener.onLineChange(false);
+  });
+  socket.on('connect_error', () => {
+    // The pull that follows renews the token. Once for each token, so that a refusal cannot loop.
+    if (socket.active || refusedToken === listener.token()) return;
+    refusedToken = listener.token();
+    listener.onLineChange(false);
   });
 
   return {
