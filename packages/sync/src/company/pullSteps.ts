@@ -70,7 +70,8 @@ export function pullProgressOf(state: CompanyState): PullProgress | null {
   const last = pages.at(-1);
   if (!last) return null;
   const loaded = pages.reduce(
-    (sum, { packed, zones }) => sum + packed.items.length + packed.levels.length + zones.length,
+    (sum, { packed, zones, branches }) =>
+      sum + packed.items.length + packed.levels.length + zones.length + branches.length,
     0,
   );
   return { loaded, total: loaded + last.remaining };

@@ -25,6 +25,8 @@ function addChangedShards(write: Write, field: string, was: Fields, is: Fields):
  */
 export class ShardEngine {
   private written: Fields = {};
+  /** Shards that are stored but no longer listed. They are never read, only removed. */
+  private unlistedKeys = new Set<string>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -33,7 +35,11 @@ export class ShardEngine {
 
   async read(): Promise<Fields> {
     const texts = await this.storage.getMany(await this.storage.getAllKeys());
-    const parse = (key: string): unknown => JSON.parse(texts[key] ?? '');
+    this.unlistedKeys = new Set(Object.keys(texts));
+    const parse = (key: string): unknown => {
+      this.unlistedKeys.delete(key);
+      return JSON.parse(texts[key] ?? '');
+    };
     const state: Fields = {};
     for (const field of Object.keys(texts).filter(key => !key.includes('/'))) {
       state[field] = parse(field);
@@ -57,8 +63,13 @@ export class ShardEngine {
     }
     if (Object.keys(write.entries).length > 0) await this.storage.setMany(write.entries);
     this.written = next;
-    if (write.unlistedKeys.length === 0) return;
-    // An unlisted shard is never read, so failing to remove it loses nothing.
-    await this.storage.removeMany(write.unlistedKeys).catch(() => {});
+    for (const key in write.entries) this.unlistedKeys.delete(key);
+    for (const key of write.unlistedKeys) this.unlistedKeys.add(key);
+    if (this.unlistedKeys.size === 0) return;
+    // The change is already stored, so a failure here is left to the next write.
+    await this.storage.removeMany([...this.unlistedKeys]).then(
+      () => this.unlistedKeys.clear(),
+      () => {},
+    );
   }
 }
