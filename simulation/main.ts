@@ -11,6 +11,8 @@ import { type Report, runSeed } from './run/runSeed';
 // Outside production, redux-persist prints every failed write, and the runs fail many on purpose.
 process.env.NODE_ENV = 'production';
 
+const PROGRESS_RUNS = 500;
+
 const flagsSchema = z.object({
   runs: z.coerce.number().int().min(1).default(1000),
   from: z.coerce.number().int().min(0).default(1),
@@ -41,7 +43,9 @@ async function replay(seed: number): Promise<void> {
 
 /** Works through the seeds that other processes have not taken. */
 async function work(seeds: Iterable<number>, onReport: (report: Report) => void): Promise<void> {
-  const worker = fork(join(__dirname, 'worker.ts'));
+  const worker = fork(join(__dirname, 'worker.ts'), {
+    execArgv: [...process.execArgv, '--max-semi-space-size=64'],
+  });
   const messages = on(worker, 'message', { close: ['exit'] });
   for (const seed of seeds) {
     worker.send(seed);
@@ -58,7 +62,7 @@ async function runMany({ runs, from, processes }: Flags): Promise<void> {
   let passed = 0;
   const onReport = (report: Report): void => {
     if (report.violations.length > 0) printFailure(report);
-    else passed++;
+    else if (++passed % PROGRESS_RUNS === 0) console.log(`${passed} passed`);
     for (const [event, count] of Object.entries(report.counts)) {
       totals.set(event, (totals.get(event) ?? 0) + count);
     }

@@ -40,7 +40,7 @@ export class Mishaps {
     const phone = random.pick(world.phones) as Phone;
     const email = random.pick(EMAILS) as string;
     const mishaps: Partial<Record<Fault, [weight: number, happen: () => unknown]>> = {
-      offline: [5, () => phone.setOnline(!phone.link.isUp, random.chance(0.7))],
+      offline: [7, () => phone.setOnline(!phone.link.isUp, random.chance(0.7))],
       kill: [4, () => (phone.life.callsLeft = random.between(1, 14))],
       'skewed clock': [2, () => (phone.clockErrorMs = random.between(-48, 48) * HOUR_MS)],
       'expired token': [1, () => scheduler.skip(2 * HOUR_MS)],
@@ -49,7 +49,7 @@ export class Mishaps {
       removal: [2, () => this.changeRole(email, true)],
       'server restart': [1, () => this.dropLines(world.host.restart())],
       restore: [
-        3,
+        6,
         () => (this.backup && random.chance(0.7) ? this.restore(this.backup) : this.backUp()),
       ],
     };

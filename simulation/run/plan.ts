@@ -15,6 +15,7 @@ const HARMLESS_FAULTS = [
 ] as const;
 const FAULTS = [...HARMLESS_FAULTS, 'role change', 'removal', 'skewed clock', 'restore'] as const;
 export type Fault = (typeof FAULTS)[number];
+const SLOW_FAULTS: readonly Fault[] = ['server restart', 'restore', 'ended session'];
 
 export interface Plan {
   /** Clocks are true, and users record exactly what they do to a physical shelf. */
@@ -33,10 +34,12 @@ export function planOf(random: Random): Plan {
   const possible: readonly Fault[] = isTruthful ? HARMLESS_FAULTS : FAULTS;
   return {
     isTruthful,
-    faults: new Set(possible.filter(() => random.chance(0.5))),
+    faults: new Set(
+      possible.filter(fault => random.chance(SLOW_FAULTS.includes(fault) ? 0.3 : 0.5)),
+    ),
     faultRate: random.between(3, 30) / 100,
     phoneCount: random.between(2, 3),
-    stepCount: random.between(30, 70),
-    pageRecords: random.chance(0.5) ? random.between(2, 9) : 4000,
+    stepCount: random.between(20, 50),
+    pageRecords: random.chance(0.4) ? random.between(3, 12) : 4000,
   };
 }

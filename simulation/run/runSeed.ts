@@ -54,9 +54,13 @@ async function play(world: World, plan: Plan, journal: Journal): Promise<void> {
   await new Ending(stage).play();
 }
 
-export async function runSeed(seed: number, sabotage?: Sabotage): Promise<Report> {
+export async function runSeed(
+  seed: number,
+  sabotage?: Sabotage,
+  fixed?: Partial<Plan>,
+): Promise<Report> {
   const random = new Random(seed);
-  const plan = planOf(random);
+  const plan = { ...planOf(random), ...fixed };
   const onDisk = plan.faults.has('restore') || plan.faults.has('server restart');
   const world = new World(random, { onDisk, pageRecords: plan.pageRecords });
   world.note('run', JSON.stringify({ ...plan, faults: [...plan.faults] }));

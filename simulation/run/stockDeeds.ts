@@ -104,18 +104,19 @@ export const undo: Deed = async sitting => {
   );
 };
 
-export const scanIntoTally = atSpot((sitting, itemId, anyZoneId) => {
-  const { view, company } = sitting;
-  const zoneId = view.tally?.zoneId ?? anyZoneId;
-  const quantity = onShelf(sitting, itemId, zoneId);
-  return handle(sitting, { itemId, lines: [] }, async () => {
-    // Opened in the zone that was counted, whatever else is being written.
-    const opening = company.editTally(tally =>
-      tally?.zoneId === zoneId ? tally : emptyTally(zoneId),
-    );
-    await Promise.allSettled([opening.then(() => company.countInTally(itemId, () => quantity))]);
-  });
-});
+export const scanIntoTally = atSpot((sitting, itemId, anyZoneId) =>
+  handle(sitting, { itemId, lines: [] }, async () => {
+    const { company } = sitting;
+    let zoneId = anyZoneId;
+    await Promise.allSettled([
+      company.editTally(tally => {
+        zoneId = tally?.zoneId ?? anyZoneId;
+        return tally ?? emptyTally(zoneId);
+      }),
+      company.countInTally(itemId, () => onShelf(sitting, itemId, zoneId)),
+    ]);
+  }),
+);
 
 export const saveTally: Deed = async sitting => {
   const { stage, random, view, company } = sitting;

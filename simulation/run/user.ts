@@ -87,7 +87,7 @@ export class User {
   private weights(): Weights {
     const { isLoaded, tally, rejected, wasRestored } = this.phone.view;
     const { isTruthful } = this.stage.plan;
-    if (!isLoaded) return ANY_TIME;
+    if (!isLoaded) return { ...ANY_TIME, syncNow: 6 };
     return {
       ...ANY_TIME,
       ...(isTruthful ? TRUTHFUL : CARELESS),

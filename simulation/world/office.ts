@@ -37,8 +37,7 @@ export class Office {
     return JSON.parse(answer.body || 'null');
   }
 
-  async createCompany(name: string): Promise<string> {
-    const id = this.world.random.id();
+  async createCompany(name: string, id = this.world.random.id()): Promise<string> {
     await this.call(OWNER, 'POST', '/companies', { id, name });
     return id;
   }

@@ -1,9 +1,9 @@
-import { setImmediate as afterPromises } from 'node:timers/promises';
-
 import type { Cancel } from '@mbi/sync';
 
 const START_MS = Date.UTC(2030, 0, 7, 9);
 const PATIENCE_MS = 15 * 60_000;
+
+const afterPromises = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
 interface Event {
   dueMs: number;
