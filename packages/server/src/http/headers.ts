@@ -43,6 +43,6 @@ export async function compressLargeAnswers(app: App): Promise<void> {
     encodings: ['gzip'],
     globalDecompression: false,
     // Answers are mostly random ids, in which short matches cost more than they save.
-    zlibOptions: { level: 4, strategy: constants.Z_FILTERED, chunkSize: 256 * 1024 },
+    zlibOptions: { level: 4, strategy: constants.Z_FILTERED, chunkSize: 64 * 1024 },
   });
 }
