@@ -1,4 +1,4 @@
-import { formatDelta, formatQuantity, movementsOf, zonePath } from '@mbi/domain';
+import { formatDelta, formatQuantity, zonePath } from '@mbi/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -11,6 +11,7 @@ import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
 
 import { savedOrThrow } from '../records/saving';
+import { dotted } from '../records/wording';
 import { correctedCountOf, isLogged, type ShownMovement, wordsOf } from './entries';
 import { dateAndTime } from './times';
 import { useMovementEntry } from './useMovementEntry';
@@ -30,10 +31,12 @@ export function MovementScreen({ route }: ScreenProps<'Movement'>): ReactNode {
 }
 
 /** Each zone that the movement touched, with what it held before and after. */
-function endsOf(entry: ShownMovement): { role: string; zoneId: string; was: number; is: number }[] {
+function endsOf(
+  entry: ShownMovement,
+): { role?: string; zoneId: string; was: number; is: number }[] {
   if (entry.type === 'adjustment') {
     const { before, after } = entry;
-    return [{ role: 'Zone', zoneId: after.zoneId, was: before.quantity, is: after.quantity }];
+    return [{ zoneId: after.zoneId, was: before.quantity, is: after.quantity }];
   }
   const { before, after } = entry;
   return [
@@ -43,8 +46,8 @@ function endsOf(entry: ShownMovement): { role: string; zoneId: string; was: numb
 }
 
 async function reverse(entry: ShownMovement, itemName: string, paths: string[]): Promise<void> {
-  const effects = movementsOf(entry).map(
-    ({ delta }, index) => `${formatDelta(0 - delta)} in ${paths[index]}`,
+  const effects = endsOf(entry).map(
+    ({ was, is }, index) => `${formatDelta(was - is)} in ${paths[index]}`,
   );
   const confirmed = await confirm({
     title: `Reverse this ${entry.type}?`,
@@ -90,10 +93,10 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
       <Group header="Before and after">
         {ends.map(({ role, zoneId, was, is }, index) => (
           <Row
-            key={role}
+            key={zoneId}
             title={paths[index] ?? ''}
-            detail={ends.length > 1 ? role : null}
-            quantity={`${formatQuantity(was)} → ${formatQuantity(is)}`}
+            detail={dotted(role, `${formatQuantity(was)} → ${formatQuantity(is)}`)}
+            quantity={formatDelta(is - was)}
             onPress={() => go('Zone', { zoneId })}
           />
         ))}

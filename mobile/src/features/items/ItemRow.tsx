@@ -6,6 +6,8 @@ import { useView } from '@/hooks';
 
 import { dotted } from '../records/wording';
 
+const SHORT_UNIT_LENGTH = 6;
+
 interface Props {
   itemId: string;
   /** Shows what this zone holds, not the item's total. */
@@ -28,12 +30,15 @@ export const ItemRow = memo((props: Props): ReactNode => {
     shallowEqual,
   );
   if (!item) return null;
+  // The name needs the room more than the unit does.
+  const isTight = renderControls !== undefined || item.unit.length > SHORT_UNIT_LENGTH;
+  const code = item.sku ?? (renderControls ? null : item.barcode);
   return (
     <Row
       title={item.name}
-      detail={dotted(item.archived && 'Archived', item.sku ?? item.barcode)}
+      detail={dotted(item.archived && 'Archived', code, isTight && item.unit)}
       quantity={quantity}
-      unit={item.unit}
+      unit={isTight ? undefined : item.unit}
       pending={pending}
       selected={selected}
       chevron={chevron}

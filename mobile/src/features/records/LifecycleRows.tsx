@@ -3,22 +3,24 @@ import type { ReactNode } from 'react';
 
 import { Group, Row, useAttempt } from '@/components';
 
-import type { EditorOutcome, RecordNoun } from './kinds';
+import type { RecordNoun } from './kinds';
 import { askToArchive, askToDelete, restoreRecord } from './lifecycle';
 
 interface Props {
   noun: RecordNoun;
   record: CatalogueRecord;
-  onRetired(outcome: EditorOutcome): void;
+  onArchived(): void;
+  onDeleted(): void;
 }
 
 /** Archive, restore and delete, at the foot of an editor. */
-export function LifecycleRows({ noun, record, onRetired }: Props): ReactNode {
+export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): ReactNode {
   const { attempt, failure } = useAttempt();
   const retire = (ask: typeof askToDelete): Promise<void> =>
     attempt(async () => {
       const step = await ask(noun, record);
-      if (step) onRetired({ id: record.id, deleted: step === 'delete' });
+      if (step === 'archive') onArchived();
+      if (step === 'delete') onDeleted();
     });
   return (
     <Group>

@@ -1,6 +1,6 @@
 import { type CatalogueRecord, type Rejection } from '@mbi/domain';
 import type { Change } from '@mbi/sync';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { announce, Editor } from '@/components';
@@ -35,6 +35,13 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
   const { noun, recordId, record, subtitle, form, parent, onRefused, onDone, children } = props;
   const [opened] = useState(record);
   const [ids] = useState(() => ({ change: device.newId(), record: recordId ?? device.newId() }));
+  const [wasDeletedHere, setDeletedHere] = useState(false);
+  // The form leaves first, so that nobody is asked about unsaved edits to a deleted record.
+  const closeAsDeleted = useEffectEvent(() => onDone({ id: ids.record, deleted: true }));
+  useEffect(() => {
+    if (wasDeletedHere) closeAsDeleted();
+  }, [wasDeletedHere]);
+  const finish = (): void => onDone({ id: ids.record, deleted: false });
   const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
 
   const save = async (values: Parsed): Promise<boolean> => {
@@ -54,18 +61,20 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
     return true;
   };
 
+  if (wasDeletedHere) return null;
   if (recordId && (!opened || opened.deletedAt)) return <Gone noun={noun} record={opened} />;
   return (
     <Allowed to={RECORD_KINDS[noun].permission} title={title}>
-      <Editor
-        title={title}
-        subtitle={subtitle}
-        form={form}
-        onSave={save}
-        afterSave={() => onDone({ id: ids.record, deleted: false })}
-      >
+      <Editor title={title} subtitle={subtitle} form={form} onSave={save} afterSave={finish}>
         {children}
-        {record && <LifecycleRows noun={noun} record={record} onRetired={onDone} />}
+        {record && (
+          <LifecycleRows
+            noun={noun}
+            record={record}
+            onArchived={finish}
+            onDeleted={() => setDeletedHere(true)}
+          />
+        )}
       </Editor>
     </Allowed>
   );

@@ -11,7 +11,7 @@ const DONE = { archive: 'Archived', restore: 'Restored', delete: 'Deleted' } as 
 type Step = keyof typeof DONE;
 
 /** What became of the record; null if the user kept it as it was. */
-export type Retirement = 'archive' | 'delete' | null;
+type Retirement = 'archive' | 'delete' | null;
 
 function changeOf(noun: RecordNoun, step: Step, { id }: CatalogueRecord): Change {
   return { id: device.newId(), kind: `${noun}.${step}`, payload: { id } };

@@ -30,7 +30,7 @@ export function EffectLine({ children }: { children: ReactNode }): ReactNode {
 export function BeforeAndAfter({ before, delta }: { before: number; delta: number }): ReactNode {
   return (
     <>
-      {formatQuantity(before)} →{' '}
+      {formatQuantity(before)}&nbsp;→&nbsp;
       <Text variant="label" strong>
         {formatQuantity(before + delta)}
       </Text>

@@ -77,8 +77,9 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
       <Effect problem={problem}>
         {change ? (
           <>
-            <BeforeAndAfter before={atSource} delta={-quantity} /> here,{' '}
-            <BeforeAndAfter before={atDestination} delta={quantity} /> there
+            <BeforeAndAfter before={atSource} delta={-quantity} />
+            &nbsp;here, <BeforeAndAfter before={atDestination} delta={quantity} />
+            &nbsp;there
           </>
         ) : (
           fromZoneId && available(atSource)

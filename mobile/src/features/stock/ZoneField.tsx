@@ -28,7 +28,7 @@ export function ZoneField({ lead, question, value, onChange }: Props): ReactNode
       onPress={() => ask('ZonePicker', question, onChange)}
       style={[styles.field, { borderColor: value ? colors.line : colors.ink }]}
     >
-      <Text variant="label" tone="muted" numberOfLines={3} style={styles.sentence}>
+      <Text variant="label" tone="muted" style={styles.sentence}>
         {value && `${lead} `}
         <Text variant="label" strong>
           {path}
@@ -41,13 +41,13 @@ export function ZoneField({ lead, question, value, onChange }: Props): ReactNode
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: size.target,
+    minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingStart: space.md,
     paddingEnd: 12,
-    paddingVertical: 3,
+    paddingVertical: 5,
     borderRadius: radius.md,
     borderWidth: 1,
   },

@@ -103,7 +103,6 @@ const Choice = memo((props: ChoiceProps): ReactNode => {
     view => ({
       title: placeLabel(zone, namesBranch ? view.branch(zone.branchId)?.name : undefined),
       quantity: (itemId && view.quantity(itemId, zone.id)) || null,
-      unit: itemId && view.item(itemId)?.unit,
       pending: itemId ? view.isLevelPending(itemId, zone.id) : false,
     }),
     shallowEqual,

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+
+import { button, heading, openTab, text } from '../shell/controls';
+import { BOLT_BARCODE, expect, OWNER, test } from '../support';
+import {
+  choice,
+  expectQuantity,
+  openBranch,
+  openItem,
+  openZone,
+  row,
+  save,
+  ZONE_A,
+} from './screens';
+
+const numbers = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+
+test('search ignores case, accents and word order, and names sort naturally', async ({
+  device,
+  page,
+  northGoods: { company },
+}) => {
+  const names = ['Bolt M10', 'Éclair', 'Étagère blanche', 'Zinc'];
+  for (const name of names.toReversed()) await company.addItem(name);
+  await device.enter(OWNER, company.name);
+  await openTab(page, 'Items');
+  const rows = button(page, /pcs/);
+  await expect(rows).toContainText(['Bolt M6', ...names]);
+
+  for (const query of ['etagere', 'ÉTAGÈRE', 'blanche eta']) {
+    await page.getByRole('searchbox').fill('no such thing');
+    await expect(text(page, 'Not found')).toBeVisible();
+    await page.getByRole('searchbox').fill(query);
+    await expect(rows).toHaveText([/^Étagère blanche/]);
+  }
+});
+
+test('a hardware scanner in the search opens the item, or starts a new one', async ({
+  device,
+  page,
+  northGoods,
+}) => {
+  await device.enter(OWNER, northGoods.company.name);
+  await openTab(page, 'Items');
+  await page.getByRole('searchbox').pressSequentially(`${BOLT_BARCODE}\n`);
+  await expect(heading(page, 'Bolt M6')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('searchbox').pressSequentially('050000463916\n');
+  await button(page, 'Create item with this barcode').click();
+  await expect(page.getByRole('textbox', { name: 'Barcode' })).toHaveValue('050000463916');
+});
+
+test('600 zones fold into a tree with totals, and are searched in the picker', async ({
+  device,
+  page,
+  northGoods: { company, depot, bolt },
+}) => {
+  const shelves = numbers(30).flatMap(aisle =>
+    numbers(20).map(shelf => ({
+      id: randomUUID(),
+      branchId: depot,
+      name: 'Racks',
+      aisle: String(aisle),
+      shelf: String(shelf),
+    })),
+  );
+  await company.apply(shelves.map(shelf => company.operation('zone.create', shelf)));
+  await company.adjust(bolt, shelves[1]!.id, 7);
+  await company.adjust(bolt, shelves[9]!.id, 4);
+  await device.enter(OWNER, company.name);
+
+  await openBranch(page, 'Depot');
+  await expectQuantity(row(page, 'Racks'), 11);
+  await row(page, 'Racks').click();
+  await expectQuantity(row(page, 'Aisle 1'), 11);
+  await row(page, 'Aisle 1').click();
+  await expectQuantity(row(page, 'Shelf 2'), 7);
+  const topOf = async (title: string) => (await row(page, title).boundingBox())!.y;
+  expect(await topOf('Shelf 2')).toBeLessThan(await topOf('Shelf 10'));
+  expect(await page.getByRole('button').count()).toBeLessThan(60);
+
+  await openItem(page, 'Bolt M6');
+  await button(page, 'Transfer').click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('3');
+  await button(page, 'Other zone…').click();
+  await page.getByRole('searchbox').fill('aisle 27 shelf 19');
+  await row(page, 'Racks › Aisle 27 › Shelf 19').click();
+  await expect(choice(page, 'Depot › Racks › Aisle 27 › Shelf 19')).toBeChecked();
+  await save(page);
+  await expectQuantity(row(page, 'Racks › Aisle 27 › Shelf 19'), 3);
+});
+
+test('a zone with many items can be searched', async ({
+  device,
+  page,
+  northGoods: { company, zoneA },
+}) => {
+  for (const size of numbers(12))
+    await company.adjust(await company.addItem(`Washer ${size}`), zoneA, size);
+  await company.addItem('Washer 11, never stocked');
+  await device.enter(OWNER, company.name);
+  await openZone(page, 'Depot', ZONE_A);
+  await expect(text(page, 'Depot · 13 items')).toBeVisible();
+  await page.getByRole('searchbox').fill('washer 11');
+  await expect(button(page, /pcs/)).toHaveText([/^Washer 11/]);
+});
+
+test('staff move stock, but edit neither the catalogue nor the structure', async ({
+  device,
+  page,
+  northGoods: { company, bolt },
+}) => {
+  await device.enter((await company.addMember('staff')).user.email, company.name);
+  await openZone(page, 'Depot', ZONE_A);
+  await expect(button(page, 'Adjust Bolt M6')).toBeVisible();
+  await expect(button(page, 'Edit')).toHaveCount(0);
+  await button(page, 'Add item here').click();
+  await expect(heading(page, 'Choose an item')).toBeVisible();
+  await expect(button(page, 'Add item')).toHaveCount(0);
+
+  await page.goto(`/edit-item?itemId=${bolt}`);
+  await expect(text(page, 'Your role (staff) cannot edit items')).toBeVisible();
+});
