@@ -3,7 +3,7 @@ import { MAX_BATCH_OPERATIONS, type Operation, type Outcome } from '@mbi/domain'
 import type { CompanyApi } from '../api/companyApi';
 import { ApiError, type Patience } from '../api/http';
 import type { CompanyState } from '../company/companyState';
-import { withFailedAttempt, withVerdicts } from '../company/queue';
+import { type Queue, withFailedAttempt, withVerdicts } from '../company/queue';
 import type { DurableStore } from '../storage/durableStore';
 
 /** Sends waiting operations in order, in batches that shrink while requests fail. */
@@ -46,7 +46,7 @@ export class Pusher {
     }
   }
 
-  private changeQueue(change: (queue: CompanyState['queue']) => CompanyState['queue']) {
+  private changeQueue(change: (queue: Queue) => Queue): Promise<void> {
     return this.store.commit(state => {
       const queue = change(state.queue);
       return queue === state.queue ? state : { ...state, queue };

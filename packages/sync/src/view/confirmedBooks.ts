@@ -29,7 +29,13 @@ import { type SearchEntry, SearchIndex } from './searchIndex';
 
 const ROWS_PER_WARM_UP_STEP = 1500;
 
-function indexZones(shards: Shards<Zone>) {
+interface ZoneIndex {
+  byId: Map<string, Zone>;
+  byBranch: Map<string, Zone[]>;
+  byPlace: Map<string, Zone>;
+}
+
+function indexZones(shards: Shards<Zone>): ZoneIndex {
   const byId = new Map<string, Zone>();
   const byBranch = new Map<string, Zone[]>();
   const byPlace = new Map<string, Zone>();

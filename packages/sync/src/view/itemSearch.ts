@@ -62,7 +62,10 @@ export class ItemSearch {
   }
 }
 
-function idsWhere(entries: readonly SearchEntry[], isWanted: (entry: SearchEntry) => boolean) {
+function idsWhere(
+  entries: readonly SearchEntry[],
+  isWanted: (entry: SearchEntry) => boolean,
+): string[] {
   const ids: string[] = [];
   for (let position = 0; position < entries.length; position++) {
     const entry = entries[position]!;
