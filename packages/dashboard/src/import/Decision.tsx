@@ -28,7 +28,7 @@ export function Decision({
   open: OpenImport;
   result: ImportResult;
 }): ReactElement {
-  const { query, change, preview, run, progress } = open;
+  const { query, change, preview, start, run, progress } = open;
   const { counts, quantities } = result;
   const differing = quantities.keep + quantities.replace;
   const changing = counts.create + counts.update;
@@ -53,7 +53,7 @@ export function Decision({
         <Button
           variant="primary"
           disabled={changing === 0 || preview.isFetching || preview.isError}
-          onClick={() => run.mutate()}
+          onClick={start}
         >
           {changing === 0 ? 'Nothing to import' : `Import ${counted(changing, 'row')}`}
         </Button>

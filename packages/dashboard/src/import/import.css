@@ -70,8 +70,19 @@
   text-decoration: none;
 }
 .import-rows .column-detail {
-  width: 50%;
+  min-width: 12rem;
+}
+.import-rows .column-line {
+  font-variant-numeric: tabular-nums;
 }
 .import-progress progress {
   width: 100%;
+}
+@media (max-width: 40rem) {
+  .results.import-rows thead {
+    display: none;
+  }
+  .import-rows td.column-line::before {
+    content: attr(data-label) ' ';
+  }
 }

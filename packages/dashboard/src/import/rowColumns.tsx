@@ -45,6 +45,7 @@ export function rowColumns(
   problemsByLine: Map<number, ImportProblem[]>,
 ): TableColumn<ImportRow>[] {
   return [
+    { id: 'line', header: 'Line', cell: ({ line }) => line },
     {
       id: 'name',
       header: 'Item',
@@ -55,7 +56,6 @@ export function rowColumns(
         </>
       ),
     },
-    { id: 'line', header: 'Line', numeric: true, cell: ({ line }) => line },
     {
       id: 'outcome',
       header: 'Action',

@@ -6,7 +6,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useCompany, useRefreshCompany } from '../company/useCompany';
 import { type ChosenFile, previewImport, runImport } from './importCall';
@@ -15,6 +15,7 @@ export interface OpenImport {
   query: ImportQuery;
   change(changes: ImportQuery): void;
   preview: UseQueryResult<ImportResult>;
+  start(): void;
   run: UseMutationResult<ImportResult, Error, void>;
   progress?: ImportProgress;
 }
@@ -24,11 +25,14 @@ export function useImport(file: ChosenFile): OpenImport {
   const refreshCompany = useRefreshCompany();
   const [query, setQuery] = useState<ImportQuery>({});
   const [progress, setProgress] = useState<ImportProgress>();
+  // A double click's second half comes before the button is gone.
+  const isRunning = useRef(false);
   const run = useMutation({
     mutationFn: () => runImport(company.id, file, query, setProgress),
     onMutate: () => setProgress(undefined),
     // Not awaited, so that the result shows at once.
     onSettled: () => {
+      isRunning.current = false;
       refreshCompany();
     },
   });
@@ -45,5 +49,9 @@ export function useImport(file: ChosenFile): OpenImport {
   // Consent to replace quantities holds for the figures that were seen, not for another mapping's.
   const change = (changes: ImportQuery): void =>
     setQuery({ ...query, overwrite: undefined, ...changes });
-  return { query, change, preview, run, progress };
+  const start = (): void => {
+    if (!isRunning.current) run.mutate();
+    isRunning.current = true;
+  };
+  return { query, change, preview, start, run, progress };
 }

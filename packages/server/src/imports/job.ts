@@ -2,8 +2,8 @@ import type { ImportProblem, ImportQuery, ImportResult } from '@mbi/domain/src/i
 
 import type { Access } from '../companies/access';
 import type { Db } from '../database/database';
+import { eachInSlices } from '../reports/slices';
 import { loadChanges } from './loading';
-import { pace } from './pace';
 import { Catalogue } from './planning/catalogue';
 import { Planner } from './planning/planner';
 import { isLocation, mapColumns } from './reading/columns';
@@ -65,7 +65,12 @@ export async function prepareJob(
 
   const reader = new EntryReader(table, targets, query.decimal);
   const entries: Entry[] = [];
-  for (const line of table.lines) await pace(entries.push(reader.read(line)));
+  const planner = new Planner(catalogue, query, reader.headingOf);
+  await eachInSlices(table.lines, line => {
+    const entry = reader.read(line);
+    planner.survey(entry);
+    entries.push(entry);
+  });
   const columns = targets.map((target, index) => ({
     heading: table.headings[index] ?? '',
     target,
@@ -75,7 +80,7 @@ export async function prepareJob(
   return {
     company,
     catalogue,
-    planner: new Planner(catalogue, query, reader.headingOf, entries),
+    planner,
     entries,
     obstacle: definesRows ? undefined : noItemColumn(table),
     file: { columns, sheets: table.sheets, sheet: table.sheet, notices: table.notices },

@@ -50,8 +50,8 @@ describe('matching', () => {
     ]);
   });
 
-  test('a name in another case finds the item and leaves it alone', async () => {
-    expect(actionsOf(await goods.apply(csv('Name', 'BOLT m6')))).toEqual(['unchanged']);
+  test('a name in another case and spacing finds the item and leaves it alone', async () => {
+    expect(actionsOf(await goods.apply(csv('Name', 'BOLT\u00a0 m6')))).toEqual(['unchanged']);
   });
 });
 
@@ -122,7 +122,7 @@ describe('places', () => {
       'Name,Branch,Zone,Qty',
       'Nut,Yard,,1',
       'Pin,yard,,2',
-      'Nut,depot,C,3',
+      'Nut,depot.,C,3',
       ',Shop,D,',
     );
     expect((await goods.apply(file)).created).toEqual({ items: 2, zones: 3, branches: ['Yard'] });

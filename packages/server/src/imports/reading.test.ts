@@ -97,6 +97,10 @@ test('no line is dropped silently', async () => {
   ]);
 });
 
+test('a line of bare punctuation is no item', async () => {
+  expect(actionsOf(await preview(csv('Name;Qty', 'Nut', '-----')))).toEqual(['create', 'skip']);
+});
+
 test('a barcode gets its lost zero back, and a rounded one is a problem', async () => {
   const result = await preview(csv('Name,Barcode', "Soap,'30955168463", 'Pen,4.00638E+12'));
   expect(result.rows[0]).toMatchObject({ action: 'create', barcode: '030955168463' });

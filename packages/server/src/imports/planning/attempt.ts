@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Actor,
   type Books,
@@ -9,6 +7,8 @@ import {
   type OperationOf,
 } from '@mbi/domain';
 import type { ImportField } from '@mbi/domain/src/imports';
+
+import { nextId } from './ids';
 
 /** Stops the planning of one line. Not an Error: a file may have 100,000 of them. */
 export class LineProblem {
@@ -42,7 +42,7 @@ export class Attempt {
     payload: OperationOf<Kind>['payload'],
   ): void {
     const { companyId, now } = this.author;
-    const operation = { id: randomUUID(), companyId, kind, payload, clientCreatedAt: now };
+    const operation = { id: nextId(), companyId, kind, payload, clientCreatedAt: now };
     const { rejection } = this.draft.apply(operation as Operation, this.author);
     if (rejection) throw new LineProblem(column, rejection.reason.replace(/\.?$/, '.'));
     this.operations.push(operation as Operation);

@@ -30,7 +30,16 @@ export interface Codes {
 const MAX_NAMESAKES = 100;
 
 const nameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
-  `${Number(hasSku)}${Number(hasBarcode)}${name.toLowerCase()}`;
+  `${Number(hasSku)}${Number(hasBarcode)}${name.toLowerCase().replace(/\s+/g, ' ')}`;
+const branchKeyOf = (name: string): string => fold(name).replace(/\.$/, '');
+
+export function codeKeyOf(
+  code: 'sku' | 'barcode',
+  of: Pick<Item, 'sku' | 'barcode'>,
+): string | null {
+  const value = of[code];
+  return value && (code === 'sku' ? skuKeyOf(value) : barcodeKeyOf(value));
+}
 
 /** One company's records in memory, with the look-ups by name that only an import needs. */
 export class Catalogue implements Books {
@@ -42,27 +51,21 @@ export class Catalogue implements Books {
   private readonly branchesByName = new Groups<Branch>();
   private readonly zonesByBranch = new Groups<Zone>();
   private readonly zonesByPlace = new Groups<Zone>();
-  private readonly itemsByBarcode = new Groups<Item>();
-  private readonly itemsBySku = new Groups<Item>();
+  private readonly itemsByBarcode = new Map<string, Item>();
+  private readonly itemsBySku = new Map<string, Item>();
   private readonly itemsByName = new Groups<Item>();
 
   absorb({ branches = [], zones = [], items = [], levels = [] }: Records): void {
     for (const branch of branches) {
       this.branches.set(branch.id, branch);
-      this.branchesByName.file(branch, fold(branch.name));
+      this.branchesByName.file(branch, branchKeyOf(branch.name));
     }
     for (const zone of zones) {
       this.zones.set(zone.id, zone);
       this.zonesByBranch.file(zone, zone.branchId);
       this.zonesByPlace.file(zone, placeKeyOf(zone));
     }
-    for (const item of items) {
-      const { name, sku, barcode } = item;
-      this.items.set(item.id, item);
-      this.itemsByBarcode.file(item, barcode && barcodeKeyOf(barcode));
-      this.itemsBySku.file(item, sku && skuKeyOf(sku));
-      this.itemsByName.file(item, nameKeyOf(name, { hasSku: !!sku, hasBarcode: !!barcode }));
-    }
+    for (const item of items) this.absorbItem(item);
     for (const level of levels) this.levels.set(level.id, level);
   }
 
@@ -71,7 +74,7 @@ export class Catalogue implements Books {
   }
 
   branchesNamed(name: string): Branch[] {
-    return this.branchesByName.under(fold(name));
+    return this.branchesByName.under(branchKeyOf(name));
   }
 
   /** In any branch. */
@@ -100,11 +103,11 @@ export class Catalogue implements Books {
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
-    return this.itemsByBarcode.under(barcodeKey)[0];
+    return this.itemsByBarcode.get(barcodeKey);
   }
 
   itemBySku(skuKey: string): Item | undefined {
-    return this.itemsBySku.under(skuKey)[0];
+    return this.itemsBySku.get(skuKey);
   }
 
   zoneByPlace(branchId: string, placeKey: string): Zone | undefined {
@@ -131,6 +134,22 @@ export class Catalogue implements Books {
   /** An import undoes nothing. */
   movementsAbout(): Movement[] {
     return [];
+  }
+
+  private absorbItem(item: Item): void {
+    const before = this.items.get(item.id);
+    const refile = (code: 'sku' | 'barcode', holders: Map<string, Item>): void => {
+      const oldKey = before && codeKeyOf(code, before);
+      // Another item may have taken the old code already.
+      if (oldKey && holders.get(oldKey) === before) holders.delete(oldKey);
+      const key = item.deletedAt ? null : codeKeyOf(code, item);
+      if (key) holders.set(key, item);
+    };
+    refile('sku', this.itemsBySku);
+    refile('barcode', this.itemsByBarcode);
+    this.items.set(item.id, item);
+    const codes = { hasSku: !!item.sku, hasBarcode: !!item.barcode };
+    this.itemsByName.file(item, nameKeyOf(item.name, codes));
   }
 
   private unitsWhere(matches: (level: StockLevel) => boolean): number {

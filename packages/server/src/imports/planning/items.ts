@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ImportRow } from '@mbi/domain/src/imports';
 
 import { quote } from '../reading/cells';
 import type { Entry } from '../reading/entries';
 import type { Attempt } from './attempt';
+import { nextId } from './ids';
 import type { Match } from './matching';
 
 /** The first line of the file that gave an item's name, and the first that gave its unit. */
@@ -15,7 +14,7 @@ export function createItem(
   { name, sku, barcode, unit }: Entry['values'],
 ): string {
   if (!name) attempt.fail('name', 'No item has this SKU or barcode, and a new item needs a name.');
-  const id = randomUUID();
+  const id = nextId();
   attempt.apply(attempt.headingOf('name'), 'item.create', { id, name, sku, barcode, unit });
   return id;
 }

@@ -1,36 +1,36 @@
-import { barcodeKeyOf, type Item, skuKeyOf } from '@mbi/domain';
+import type { Item } from '@mbi/domain';
 
 import { quote } from '../reading/cells';
 import type { Entry } from '../reading/entries';
 import type { Attempt } from './attempt';
+import { codeKeyOf } from './catalogue';
 import { severalCalled } from './matching';
 
 const CODES = ['barcode', 'sku'] as const;
-
-function keyOf(code: (typeof CODES)[number], values: Pick<Item, 'sku' | 'barcode'>): string | null {
-  const value = values[code];
-  return value && code + (code === 'sku' ? skuKeyOf(value) : barcodeKeyOf(value));
-}
+const SEVERAL = Symbol('several codes');
 
 /**
- * The first name that a file gives each code, whether or not that line can be imported.
+ * How a whole file pairs names with codes, whether or not each line can be imported.
  * Otherwise a second import of the file could settle on another line, and change the item.
  */
 export class NamesByCode {
-  private readonly firstEntries = new Map<string | null, Entry>();
-  private readonly codesByName = new Map<string, Set<string>>();
+  private readonly firstEntries = {
+    barcode: new Map<string | null, Entry>(),
+    sku: new Map<string | null, Entry>(),
+  };
+  private readonly keysByName = {
+    barcode: new Map<string, string | typeof SEVERAL>(),
+    sku: new Map<string, string | typeof SEVERAL>(),
+  };
 
-  constructor(entries: Entry[]) {
-    for (const entry of entries) {
-      const name = entry.values.name?.toLowerCase();
-      if (!name) continue;
-      for (const code of CODES) {
-        const key = keyOf(code, entry.values);
-        if (!key) continue;
-        if (!this.firstEntries.has(key)) this.firstEntries.set(key, entry);
-        const codes = this.codesByName.get(code + name) ?? new Set();
-        this.codesByName.set(code + name, codes.add(key));
-      }
+  add(entry: Entry): void {
+    const name = entry.values.name?.toLowerCase();
+    for (const code of CODES) {
+      const key = codeKeyOf(code, entry.values);
+      if (!name || !key) continue;
+      if (!this.firstEntries[code].has(key)) this.firstEntries[code].set(key, entry);
+      const keys = this.keysByName[code];
+      keys.set(name, (keys.get(name) ?? key) === key ? key : SEVERAL);
     }
   }
 
@@ -38,10 +38,10 @@ export class NamesByCode {
   refuseGuess(attempt: Attempt, item: Item): void {
     if (!item.sku && !item.barcode) return;
     for (const code of CODES) {
-      const keys = this.codesByName.get(code + item.name.toLowerCase()) ?? new Set();
-      const ownKey = keyOf(code, item);
-      const count = keys.size + Number(ownKey !== null && !keys.has(ownKey));
-      if (count > 1) attempt.fail('name', severalCalled(item.name));
+      const key = this.keysByName[code].get(item.name.toLowerCase());
+      if (key === SEVERAL || (key && key !== (codeKeyOf(code, item) ?? key))) {
+        attempt.fail('name', severalCalled(item.name));
+      }
     }
   }
 
@@ -49,7 +49,7 @@ export class NamesByCode {
   nameFor(attempt: Attempt, entry: Entry): string | null {
     let { name } = entry.values;
     for (const code of CODES) {
-      const first = this.firstEntries.get(keyOf(code, entry.values));
+      const first = this.firstEntries[code].get(codeKeyOf(code, entry.values));
       if (!first?.values.name) continue;
       if (name && name.toLowerCase() !== first.values.name.toLowerCase()) {
         const label = code === 'sku' ? 'SKU' : code;

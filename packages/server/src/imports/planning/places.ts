@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { can, fold, type Place, placeKeyOf } from '@mbi/domain';
 import type { ImportLocation, ImportQuery } from '@mbi/domain/src/imports';
 
@@ -7,6 +5,7 @@ import { quote } from '../reading/cells';
 import type { Entry } from '../reading/entries';
 import type { Attempt } from './attempt';
 import type { Catalogue } from './catalogue';
+import { nextId } from './ids';
 import { narrow } from './narrow';
 
 /** Where stock goes in a branch that has no zones, and where a bare aisle or shelf is. */
@@ -21,22 +20,22 @@ export class Places {
   private readonly defaultBranchId: string | undefined;
   /** Taken before the import adds any, so that a line's place does not depend on earlier lines. */
   private readonly soleBranchId: string | undefined;
-  private readonly fileNamesBranches: boolean;
+  private fileNamesBranches = false;
   /** The branches for which the file names zones; the empty name stands for lines without one. */
   private readonly zonedBranchNames = new Set<string>();
 
   constructor(
     private readonly catalogue: Catalogue,
     private readonly chosen: Pick<ImportQuery, 'zoneId' | 'branchId'>,
-    entries: Entry[],
   ) {
-    this.fileNamesBranches = entries.some(({ values }) => values.branch);
-    for (const { values } of entries) {
-      if (namesZone(values)) this.zonedBranchNames.add(fold(values.branch ?? ''));
-    }
     const branches = catalogue.openBranches();
     this.defaultBranchId = chosen.branchId ?? catalogue.zone(chosen.zoneId ?? '')?.branchId;
     this.soleBranchId = branches.length === 1 ? branches[0]?.id : undefined;
+  }
+
+  add(values: Values): void {
+    if (values.branch) this.fileNamesBranches = true;
+    if (namesZone(values)) this.zonedBranchNames.add(fold(values.branch ?? ''));
   }
 
   /** The zone of a quantity. Undefined if neither the line nor the user names a place. */
@@ -64,7 +63,7 @@ export class Places {
     if (!can(attempt.author.role, 'editBranches')) {
       attempt.fail('branch', `There is no branch ${quote(name)}, and adding one needs an admin.`);
     }
-    const id = randomUUID();
+    const id = nextId();
     attempt.apply(attempt.headingOf('branch'), 'branch.create', { id, name, kind: 'other' });
     return id;
   }
@@ -90,7 +89,7 @@ export class Places {
   private zoneIdAt(attempt: Attempt, branchId: string, place: Place): string {
     const zone = attempt.draft.zoneByPlace(branchId, placeKeyOf(place));
     if (zone) return zone.id;
-    const id = randomUUID();
+    const id = nextId();
     attempt.apply(attempt.headingOf('zone'), 'zone.create', { id, branchId, ...place });
     return id;
   }

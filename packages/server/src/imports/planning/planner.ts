@@ -37,7 +37,7 @@ export function skipped(entry: Entry, problems: ImportProblem[]): LinePlan {
 /** Turns a file's lines into operations, each line seeing what the earlier ones did. */
 export class Planner {
   private readonly places: Places;
-  private readonly names: NamesByCode;
+  private readonly names = new NamesByCode();
   private readonly statementsByItem = new Map<string, Statements>();
   private readonly lineByLevel = new Map<string, number>();
 
@@ -45,10 +45,14 @@ export class Planner {
     private readonly catalogue: Catalogue,
     private readonly query: ImportQuery,
     private readonly headingOf: (field: ImportField) => string,
-    entries: Entry[],
   ) {
-    this.places = new Places(catalogue, query, entries);
-    this.names = new NamesByCode(entries);
+    this.places = new Places(catalogue, query);
+  }
+
+  /** Every line is surveyed before the first is planned, since later lines bear on earlier ones. */
+  survey(entry: Entry): void {
+    this.places.add(entry.values);
+    this.names.add(entry);
   }
 
   plan(entry: Entry, author: Author): LinePlan {

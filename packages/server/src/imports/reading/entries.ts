@@ -128,7 +128,7 @@ export class EntryReader {
     if (texts.length <= 1 && TOTAL.test(headingKeyOf(label))) {
       return 'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
     }
-    if (separator && cells.length === 1 && headings.length > 2) {
+    if (separator && cells.length === 1 && (headings.length > 2 || !headingKeyOf(label))) {
       return `This looks like a note: it has no “${separator}” between columns.`;
     }
     if (texts.length === 0 && this.titleByHandle.has(this.textIn(line, 'handle'))) {

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@mbi/domain/src/imports';
 
-import { pace } from '../pace';
+import { giveWay } from '../../reports/slices';
 import { tooLarge } from './refusals';
 
 /** A spreadsheet's numbers stay numbers, so that their spelling is never in doubt. */
@@ -39,8 +39,8 @@ export async function collectLines(source: AsyncIterable<Line>): Promise<Line[]>
   let linesRead = 0;
   let cellsRead = 0;
   for await (const { number, cells } of source) {
-    await pace(++linesRead);
-    if (linesRead > MAX_LINE_NUMBER) refuseAbove('rows', linesRead);
+    await giveWay();
+    if (++linesRead > MAX_LINE_NUMBER) refuseAbove('rows', linesRead);
     const width = cells.findLastIndex(isFilled) + 1;
     if (width > IMPORT_LIMITS.columns) {
       throw tooLarge(`${limit('columns')}. Line ${number} has more.`);
