@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, OWNER, type Server, SCREENS, test } from '../support';
+import { expect, OWNER, SCREENS, type Server, test } from '../support';
 import { openDashboard, rowsOf, sellInShop } from './support';
 
 test.use({ viewport: SCREENS.desktop });

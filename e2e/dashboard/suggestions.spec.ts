@@ -59,3 +59,13 @@ test('a transfer whose stock has gone meanwhile is shown as rejected', async ({
   await page.getByRole('link', { name: 'Rejected changes' }).click();
   await expect(rowsOf(page)).toHaveText([/Transfer 24 Bolt M6.*Only 5 available/]);
 });
+
+test('a browser whose clock is wrong dates the transfer by the server’s', async ({ page }) => {
+  await page.clock.setFixedTime('2020-01-01');
+  await page.reload();
+  await page.getByRole('button', { name: 'Review Bolt M6' }).click();
+  await page.getByRole('button', { name: 'Transfer', exact: true }).click();
+  await expect(page.getByRole('status')).toContainText('Transferred');
+  await page.getByRole('link', { name: 'Transfers', exact: true }).click();
+  await expect(rowsOf(page)).toHaveText([/^DepotShop124/]);
+});

@@ -15,7 +15,7 @@ const CELL_SCHEMAS = {
   /** Null when it cannot be calculated. */
   figure: z.number().nullable(),
 };
-export type CellKind = keyof typeof CELL_SCHEMAS;
+type CellKind = keyof typeof CELL_SCHEMAS;
 
 const column = <Kind extends CellKind>(
   label: string,

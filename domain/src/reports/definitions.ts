@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { answers } from '../calls';
 import { fields } from '../fields';
 import { ADJUST_REASONS } from '../reasons';
 import { companySchema } from '../records';
@@ -33,7 +34,7 @@ const filtersSchema = z
   .partial();
 export type ReportFilters = z.infer<typeof filtersSchema>;
 
-export interface ReportDefinition {
+interface ReportDefinition {
   title: string;
   permission?: Permission;
   filters: readonly (keyof ReportFilters)[];
@@ -191,6 +192,7 @@ export const reportChoicesSchema = z.object({
   company: companySchema,
   role: z.enum(ROLES),
   today: z.string().describe('In the company’s time zone'),
+  serverTime: answers.session.shape.serverTime,
   branches: z.array(place),
   zones: z.array(place.extend({ branchId: z.string() })).describe('Named with aisle and shelf'),
   people: z.array(named),

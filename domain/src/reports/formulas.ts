@@ -4,7 +4,7 @@ import { probit } from 'simple-statistics';
 export const MIN_HISTORY_DAYS = 14;
 export const ABC_SHARES = { A: 0.8, B: 0.95 } as const;
 
-export type AbcClass = 'A' | 'B' | 'C';
+type AbcClass = 'A' | 'B' | 'C';
 
 /** Daily sales in brief. A day without sales adds to `days` and to nothing else. */
 export interface SalesHistory {
@@ -14,12 +14,12 @@ export interface SalesHistory {
 }
 
 /** Units a day. */
-export interface Demand {
+interface Demand {
   mean: number;
   deviation: number;
 }
 
-export interface Policy {
+interface Policy {
   z: number;
   leadTimeDays: number;
 }

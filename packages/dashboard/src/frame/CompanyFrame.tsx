@@ -1,11 +1,9 @@
 import { can, explainForbidden } from '@mbi/domain';
-import type { ReportChoices } from '@mbi/domain/src/reports';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Link, Navigate, useParams } from 'react-router';
 
-import { call } from '../api/client';
-import { CompanyContext, useCompany } from '../company/useCompany';
+import { CompanyContext, readCompany, useCompany } from '../company/useCompany';
 import { Empty, Loaded } from '../components/States';
 import { PAGE_GROUPS } from '../pages';
 import { Lobby } from './Lobby';
@@ -31,8 +29,7 @@ export function CompanyFrame(): ReactElement {
   const { companyId = '' } = useParams();
   const query = useQuery({
     queryKey: [companyId, 'choices'],
-    queryFn: () =>
-      call<ReportChoices>('GET', `/companies/${encodeURIComponent(companyId)}/reports`),
+    queryFn: () => readCompany(companyId),
   });
   if (!query.data) {
     return (

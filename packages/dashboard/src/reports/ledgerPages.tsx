@@ -2,11 +2,15 @@ import { formatDelta } from '@mbi/domain';
 import type { ReportPage } from '@mbi/domain/src/reports';
 import { lazy, type ReactElement, Suspense } from 'react';
 
+import { Problem } from '../components/States';
 import { Headline } from './Headline';
 import { Report } from './Report';
 import { formatCell } from './tableColumns';
 
-const MovementsChart = lazy(() => import('./MovementsChart'));
+const NoChart = (): ReactElement => (
+  <Problem>The chart could not be loaded. Reload the page.</Problem>
+);
+const MovementsChart = lazy(() => import('./MovementsChart').catch(() => ({ default: NoChart })));
 
 const LONGER_PERIOD = 'Choose a longer period, or fewer filters.';
 

@@ -7,7 +7,7 @@ import { useCompany } from '../company/useCompany';
 
 export const PAGE_SIZE = 50;
 
-export type ReportParams = Partial<Record<string, string>>;
+type ReportParams = Partial<Record<string, string>>;
 
 export interface OpenReport {
   params: ReportParams;

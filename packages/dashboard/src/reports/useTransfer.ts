@@ -1,4 +1,4 @@
-import type { OperationOf, Outcome } from '@mbi/domain';
+import { type OperationOf, type Outcome, toIso } from '@mbi/domain';
 import type { ReportRow } from '@mbi/domain/src/reports';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -9,7 +9,7 @@ import { useCompany, useRefreshCompany } from '../company/useCompany';
 
 /** Sends one transfer. Its id is fixed, so however often it is sent, it is applied once. */
 export function useTransfer(suggestion: ReportRow): UseMutationResult<Outcome, Error, number> {
-  const { company } = useCompany();
+  const { company, clockOffsetMs } = useCompany();
   const refresh = useRefreshCompany();
   const [id] = useState(() => uuid());
   const { itemId = '', fromZoneId = '', toZoneId = '' } = suggestion;
@@ -20,7 +20,7 @@ export function useTransfer(suggestion: ReportRow): UseMutationResult<Outcome, E
         companyId: company.id,
         kind: 'stock.transfer',
         payload: { itemId, fromZoneId, toZoneId, quantity, note: 'Suggested transfer' },
-        clientCreatedAt: new Date().toISOString(),
+        clientCreatedAt: toIso(Date.now() + clockOffsetMs),
       } satisfies OperationOf<'stock.transfer'>),
     // Also after a lost answer: if it was applied, its suggestion must not stay on offer.
     onSettled: () => refresh(),

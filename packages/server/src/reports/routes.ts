@@ -1,3 +1,4 @@
+import { toIso } from '@mbi/domain';
 import {
   EXPORT_FORMATS,
   reportChoicesSchema,
@@ -91,7 +92,6 @@ function addReport(app: App, { database, now }: Context, mirrors: Mirrors, name:
 
 export async function reportRoutes(app: App, context: Context): Promise<void> {
   const mirrors = new Mirrors(context.db);
-  app.addHook('onClose', async () => mirrors.clear());
 
   const schema = {
     summary: 'Read the company’s settings, and what its reports can be filtered by',
@@ -102,7 +102,13 @@ export async function reportRoutes(app: App, context: Context): Promise<void> {
     const access = await requireMember(context.db, caller, id);
     const choices = await mirrors.use(access, async ({ catalogue }) => choicesIn(catalogue));
     const today = dayAt(context.now(), access.timeZone);
-    return { company: companyOf(access), role: access.role, today, ...choices };
+    return {
+      company: companyOf(access),
+      role: access.role,
+      today,
+      serverTime: toIso(context.now()),
+      ...choices,
+    };
   });
 
   for (const name of Object.keys(REPORTS) as ReportName[]) addReport(app, context, mirrors, name);

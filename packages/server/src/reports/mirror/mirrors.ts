@@ -7,11 +7,10 @@ import { Catalogue } from './catalogue';
 import { LedgerColumns } from './ledger';
 
 const MAX_BYTES = 256 * 1024 * 1024;
-const IDLE_MS = 60 * 60_000;
 const ESTIMATED_BYTES = { company: 10_000, item: 600, level: 250, line: 60 };
 
 /** What the reports read of one company, in memory. */
-export interface Mirror {
+interface Mirror {
   catalogue: Catalogue;
   ledger: LedgerColumns;
   /** The last commit that it caught up with. A restored database no longer has it. */
@@ -31,8 +30,6 @@ export class Mirrors {
     maxSize: MAX_BYTES,
     // The largest company pushes the others out, but is kept itself.
     sizeCalculation: mirror => Math.min(bytesOf(mirror), MAX_BYTES),
-    ttl: IDLE_MS,
-    ttlAutopurge: true,
   });
   private readonly queues = new Map<string, Promise<unknown>>();
 
@@ -50,10 +47,6 @@ export class Mirrors {
     });
     this.queues.set(id, turn);
     return result;
-  }
-
-  clear(): void {
-    this.kept.clear();
   }
 
   private async open(company: CompanyRow): Promise<Mirror> {

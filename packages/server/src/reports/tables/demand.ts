@@ -25,7 +25,7 @@ export interface Position extends Pick<SalesHistory, 'days' | 'units'> {
   figures: StockFigures | null;
 }
 
-export interface Outlook extends Required<Pick<ReportNotes, 'period' | 'policy'>> {
+interface Outlook extends Required<Pick<ReportNotes, 'period' | 'policy'>> {
   /** By item, then by branch. */
   positions: Position[];
 }
