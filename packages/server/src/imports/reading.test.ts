@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 
 import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
 import { startTestServer } from '../testing';
@@ -213,6 +214,12 @@ describe('past a limit', () => {
     const [response] = await once(upload, 'response');
     upload.destroy();
     expect(response.statusCode).toBe(413);
+  });
+
+  test('of cells, in a small workbook whose rows end far out', async () => {
+    const row = '<row><c r="XFD1"/></row>';
+    const file = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(row.repeat(1000)) });
+    expect(await refusal(file)).toMatch(/413 .*cells/);
   });
 
   test('a workbook that unpacks to gigabytes, or to more than it states', async () => {

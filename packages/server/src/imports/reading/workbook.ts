@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { finished } from 'node:stream/promises';
 import { promisify } from 'node:util';
 
 import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
@@ -7,7 +6,7 @@ import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
 import { type Entry, fromBuffer, type ZipFile } from 'yauzl';
 
 import { asUnreadable, tooLarge, unreadable } from './refusals';
-import { type Cell, collectLines, type Line, type Sheet } from './sheet';
+import { type Cell, collectLines, type Line, refuseAbove, type Sheet } from './sheet';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const OFFICE_97_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
@@ -22,6 +21,28 @@ export function isWorkbook(bytes: Buffer): boolean {
     );
   }
   return signature.equals(ZIP_SIGNATURE);
+}
+
+const CELL_ADDRESS = /\sr\s*=\s*["']\$?([A-Z]+)/gi;
+
+function columnNumberOf(letters: string): number {
+  let number = 0;
+  for (const letter of letters) number = number * 26 + parseInt(letter, 36) - 9;
+  return number;
+}
+
+/** The reader fills each row up to its last cell, however far out, before it can be stopped. */
+async function refuseIfTooManyCells(part: NodeJS.ReadableStream): Promise<void> {
+  let cells = 0;
+  let previous = 0;
+  for await (const text of part.setEncoding('latin1')) {
+    for (const [, letters = ''] of String(text).matchAll(CELL_ADDRESS)) {
+      const column = columnNumberOf(letters);
+      cells += column > previous ? column - previous : column;
+      previous = column;
+    }
+    refuseAbove('cells', cells);
+  }
 }
 
 async function refuseIfItUnpacksTooLarge(bytes: Buffer): Promise<void> {
@@ -40,7 +61,7 @@ async function refuseIfItUnpacksTooLarge(bytes: Buffer): Promise<void> {
   }
   // A stated size may be false: each stream fails as soon as it gives more than it stated.
   const open = promisify<Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
-  for (const part of parts) await finished((await open(part)).resume());
+  for (const part of parts) await refuseIfTooManyCells(await open(part));
 }
 
 /** Checks the workbook's size, and gives the names of its visible sheets. */
