@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expect, OWNER, SCREENS, test } from '../support';
+import { expect, type NorthGoods, OWNER, SCREENS, test } from '../support';
 import { button, field } from './controls';
+import { sell } from './moves';
 
 const LONG_NAME = 'Hexagon head bolt, stainless steel A2, full thread, M6 × 120 mm, box of 500';
 
@@ -36,59 +37,44 @@ async function inspect(page: Page, screen: string) {
   expect.soft(serious, screen).toEqual([]);
 }
 
-for (const [size, colorScheme] of [
-  ['smallPhone', 'light'],
-  ['tablet', 'dark'],
-] as const) {
-  test(`every screen is grey, fits and is accessible: ${size}, ${colorScheme}`, async ({
-    openDevice,
-    northGoods: { company, depot, zoneA, zoneB },
-  }) => {
-    test.slow();
-    const item = await company.addItem(LONG_NAME, { sku: 'HEX-A2-M6-120-FULL-THREAD-0500' });
-    await company.adjust(item, zoneA, 1_000_000);
-    const move = company.operation('stock.transfer', {
-      itemId: item,
-      fromZoneId: zoneA,
-      toZoneId: zoneB,
-      quantity: 1,
-    });
-    await company.apply(move);
-    await company.addMember('staff', 'a.very.long.address.indeed@warehouse.example.com');
-    const device = await openDevice({
-      viewport: SCREENS[size],
-      colorScheme,
-      reducedMotion: 'reduce',
-    });
-    const { page } = device;
-
-    await page.goto('/');
-    await field(page, 'Email').waitFor();
-    await inspect(page, 'sign-in');
-    await device.signIn(OWNER);
-    await inspect(page, 'company picker');
-    await button(page, /North Goods/).click();
-    await button(page, 'Synced').waitFor();
-
-    const paths = [
+/** Long names and large numbers, and the paths of the screens that show them. */
+async function seed({ company, depot, zoneA, zoneB }: NorthGoods) {
+  const itemId = await company.addItem(LONG_NAME, { sku: 'HEX-A2-M6-120-FULL-THREAD-0500' });
+  await company.adjust(itemId, zoneA, 1_000_000);
+  const move = company.operation('stock.transfer', {
+    itemId,
+    fromZoneId: zoneA,
+    toZoneId: zoneB,
+    quantity: 1,
+  });
+  await company.apply(move);
+  await company.addMember('staff', 'a.very.long.address.indeed@warehouse.example.com');
+  return {
+    branches: [
       'branches',
       `branches/branch/${depot}`,
       `branches/zone/${zoneA}`,
       'edit-branch',
       `edit-zone/${depot}`,
       'choose-zone',
+    ],
+    items: [
       'items',
-      `items/item/${item}`,
-      `items/history/${item}`,
-      `edit-item?itemId=${item}`,
+      `items/item/${itemId}`,
+      `edit-item?itemId=${itemId}`,
       'choose-item',
-      `adjust/${item}`,
-      `transfer/${item}`,
+      `adjust/${itemId}`,
+      `transfer/${itemId}`,
+    ],
+    'scan and activity': [
       'scan',
       `tally/${zoneA}`,
       'activity',
+      `items/history/${itemId}`,
       `activity/movement/${move.id}`,
       'filter-activity/type',
+    ],
+    settings: [
       'settings',
       'settings/pending',
       'settings/members',
@@ -97,25 +83,64 @@ for (const [size, colorScheme] of [
       'switch-company',
       'new-company',
       'delete-company',
-    ];
-    for (const path of paths) {
-      await page.goto(`/${path}`);
-      await page.getByRole('button').first().waitFor();
-      await expect(page.getByText('Something went wrong'), path).toHaveCount(0);
-      await expect(page).toHaveURL(`/${path}`);
-      await inspect(page, path);
+    ],
+  };
+}
+
+for (const [size, colorScheme] of [
+  ['smallPhone', 'light'],
+  ['tablet', 'dark'],
+] as const) {
+  test.describe(`grey, fitting and accessible (${size}, ${colorScheme})`, () => {
+    test.slow();
+    const options = { viewport: SCREENS[size], colorScheme, reducedMotion: 'reduce' } as const;
+
+    for (const area of ['branches', 'items', 'scan and activity', 'settings'] as const) {
+      test(`the screens of ${area}`, async ({ openDevice, northGoods }) => {
+        const paths = (await seed(northGoods))[area];
+        const device = await openDevice(options);
+        const { page } = device;
+        await device.enter(OWNER, 'North Goods');
+        for (const path of paths) {
+          await page.goto(`/${path}`);
+          await page.getByRole('button').first().waitFor();
+          await expect(page.getByText('Something went wrong'), path).toHaveCount(0);
+          await expect(page).toHaveURL(`/${path}`);
+          await inspect(page, path);
+        }
+      });
     }
 
-    await page.goto(`/adjust/${item}?zoneId=${zoneB}&reason=sold`);
-    await field(page, 'Quantity').fill('1');
-    await device.goOffline();
-    await button(page, 'Save').click();
-    await company.adjust(item, zoneB, -1);
-    await device.goOnline();
-    await button(page, 'Review').waitFor();
-    await inspect(page, 'rejection banner');
-    await button(page, 'Review').click();
-    await button(page, 'Discard').click();
-    await inspect(page, 'question over the rejected change');
+    test('the way in, and a rejection', async ({
+      openDevice,
+      northGoods: { company, bolt, zoneA },
+    }) => {
+      const device = await openDevice(options);
+      const { page } = device;
+      await page.goto('/');
+      await field(page, 'Email').waitFor();
+      await inspect(page, 'sign-in');
+      await device.signIn(OWNER);
+      await inspect(page, 'company picker');
+      await button(page, /North Goods/).click();
+      await button(page, 'Synced').waitFor();
+
+      await device.goOffline();
+      await sell(page, 50);
+      await company.adjust(bolt, zoneA, -1);
+      await device.goOnline();
+      await button(page, 'Review').waitFor();
+      await inspect(page, 'banner');
+      await button(page, 'Review').click();
+      await inspect(page, 'pending changes');
+      await button(page, 'Discard').click();
+      await inspect(page, 'question');
+
+      // The inspection itself must be able to fail.
+      await page.getByRole('alertdialog').evaluate(card => {
+        card.style.cssText = 'background: red; min-width: 2000px';
+      });
+      expect((await page.evaluate(findFlaws)).join()).toMatch(/rgb\(255, 0, 0\).*overflows/);
+    });
   });
 }

@@ -89,6 +89,24 @@ test('a sheet’s quantity and Save stay in the room that a keyboard leaves', as
   await expect(field(page, 'Quantity')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a sheet that is dragged away asks first, and comes back if it is kept', async ({ page }) => {
+  await startSale(page, 5);
+  const dragAway = async () => {
+    await button(page, 'Save').hover();
+    const { x, y, width } = (await page.getByRole('dialog').boundingBox())!;
+    await page.mouse.move(x + width / 2, y - 10);
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, SCREENS.phone.height - 10, { steps: 10 });
+    await page.mouse.up();
+  };
+  await dragAway();
+  await answer(page, 'Keep editing');
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await dragAway();
+  await answer(page, 'Discard');
+  await expect(heading(page, 'Bolt M6')).toBeVisible();
+});
+
 test('a covered screen stands still, and has caught up when it is shown', async ({
   page,
   northGoods: { company, depot },

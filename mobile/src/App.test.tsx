@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import { device } from '@/platform/device';
 
@@ -20,6 +20,8 @@ jest.mock('react-native-keychain', () => ({
 // Node's build, which reaches a real server from here.
 jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
 
+// React Native's own mock of it lacks this method.
+Object.assign(TextInput.prototype, { setSelection() {} });
 configure({ asyncUtilTimeout: 20_000 });
 
 let server;
@@ -53,6 +55,8 @@ test('the phone’s own screens sign in to a named server, and Back closes a she
   });
   const pressBack = () => act(async () => [...backListeners].findLast(listener => listener()));
   render(<App />);
+  // A real server answers in its own time, which act() cannot wrap.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   fireEvent.changeText(await screen.findByLabelText('Email'), 'ann@example.com');
   await press('button', 'Continue');

@@ -1,9 +1,11 @@
-import type { Meta, StoryObj } from '@storybook/react-vite';
+import type { Meta } from '@storybook/react-vite';
+import type { ReactNode } from 'react';
 
-import { TimeAgo } from './TimeAgo';
+import { Text } from '../Text/Text';
+import { useTimeAgo } from './useTimeAgo';
 
-export default { component: TimeAgo } satisfies Meta<typeof TimeAgo>;
-type Story = StoryObj<typeof TimeAgo>;
+export default {} satisfies Meta;
 
-export const Minutes: Story = { args: { time: new Date(Date.now() - 120_000).toISOString() } };
-export const Years: Story = { args: { time: '2020-01-31T09:00:00Z' } };
+const TWO_MINUTES_AGO = new Date(Date.now() - 120_000).toISOString();
+
+export const Minutes = (): ReactNode => <Text>{useTimeAgo(TWO_MINUTES_AGO)}</Text>;

@@ -70,7 +70,7 @@ export function SignInScreen(): ReactNode {
           />
         )}
       </Group>
-      <Group header="Waiting on this device" footer="They are sent when that person signs in.">
+      <Group header="Waiting on this device" footer="They are kept for that person’s next sign-in.">
         {unsentWork.map(({ email, count }) => (
           <Row key={email} title={`${countOfChanges(count)} not sent`} detail={email} pending />
         ))}

@@ -17,9 +17,7 @@ export function RemovedScreen(): ReactNode {
     footer: 'Pass these on to a member, so that the stock stays right.',
     data: rejected,
     keyOf: ({ operation }) => operation.id,
-    renderRow: ({ description: { title, detail, amount } }) => (
-      <Row title={title} detail={detail} quantity={amount} />
-    ),
+    renderRow: ({ description: { title, detail } }) => <Row title={title} detail={detail} />,
   });
   return (
     <Screen

@@ -1,8 +1,6 @@
 import TimeFormatter from 'javascript-time-ago';
 import en from 'javascript-time-ago/locale/en';
-import { type ComponentProps, type ReactNode, useEffect, useReducer } from 'react';
-
-import { Text } from '../Text/Text';
+import { useEffect, useReducer } from 'react';
 
 TimeFormatter.addLocale(en);
 const formatter = new TimeFormatter('en');
@@ -17,15 +15,4 @@ export function useTimeAgo(time: string): string {
   }, []);
   // Another device's clock may run ahead of this one's.
   return formatter.format(Math.min(Date.parse(time), Date.now()), 'round-minute');
-}
-
-export function TimeAgo({
-  time,
-  ...rest
-}: ComponentProps<typeof Text> & { time: string }): ReactNode {
-  return (
-    <Text variant="caption" tone="muted" {...rest}>
-      {useTimeAgo(time)}
-    </Text>
-  );
 }
