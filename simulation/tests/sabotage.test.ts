@@ -1,11 +1,10 @@
+import './testing/quiet';
+
 import type { Fault } from '../run/plan';
 import { runSeed, type Sabotage } from '../run/runSeed';
 import type { Phone } from '../world/phone';
 
 const MOST_SEEDS = 150;
-
-// redux-persist prints every failed write, and the runs fail many on purpose.
-beforeAll(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 /** The server takes an operation that it has seen before for a new one. */
 const forgetOutcomes: Sabotage = ({ host, random }) => {

@@ -1,3 +1,5 @@
+import './quiet';
+
 import { badgeOf, type Change } from '@mbi/sync';
 
 import type { HostSettings } from '../../world/host';
@@ -15,8 +17,6 @@ const [zoneA, zoneB, bolt] = [fixedId(4), fixedId(5), fixedId(6)];
 
 const worlds: World[] = [];
 
-// redux-persist prints every failed write, and these tests fail many on purpose.
-beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => Promise.all(worlds.splice(0).map(({ host }) => host.close())));
 
 export const badge = (phone: Phone) => badgeOf(phone.state).label;

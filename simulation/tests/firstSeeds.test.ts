@@ -1,0 +1,3 @@
+import { testSeeds } from './testing/seeds';
+
+testSeeds(1, 100);

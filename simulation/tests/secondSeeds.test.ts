@@ -1,0 +1,3 @@
+import { testSeeds } from './testing/seeds';
+
+testSeeds(101, 200);
