@@ -28,16 +28,21 @@ function effectsOf<T extends CatalogueRecord>(
   kind: CatalogueKind<T>,
   record: T,
   { books, companyId, userId, at }: RuleContext,
-  change: Pick<CatalogueEntry, 'action' | 'before' | 'after'>,
+  { action, before, after }: Pick<CatalogueEntry, 'action' | 'before' | 'after'>,
 ): Effects {
+  const { type, itemId, branchId } = kind.logAs(record, action);
   const entry: Unlogged<CatalogueEntry> = {
-    ...kind.logAs(record, change.action),
-    ...change,
+    type,
+    action,
     companyId,
     entityId: record.id,
     userId,
     at,
+    itemId,
+    branchId,
     toBranchId: null,
+    before,
+    after,
   };
   return { ...kind.write(books, record), entries: [entry] };
 }
