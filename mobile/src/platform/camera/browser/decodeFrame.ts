@@ -27,6 +27,8 @@ const TREATMENTS: readonly (Treatment & { matchesShapes?: true })[] = [
 ];
 /** With this many agreeing lines, further treatments would only cost time. */
 const CONCLUSIVE_LINES = 16;
+/** A view with fewer bars than this on every line, such as a wall, is given up at once. */
+const MIN_BARS = 8;
 /** Bounds the time spent on a frame full of stripes. */
 const MAX_SHAPE_MATCHES = 48;
 
@@ -77,6 +79,7 @@ export async function decodeFrame(frame: ImageData): Promise<Sighting[]> {
   const votes = await readAsSeen(frame);
   for (const treatment of TREATMENTS) {
     const rows = scanlines.lines.map(line => barsOf(line, treatment));
+    if (rows.every(bars => bars.length < MIN_BARS)) break;
     votes.push(...(await readRedrawn(rows, scanlines)));
     if (elect(votes).some(code => code.lines >= CONCLUSIVE_LINES)) break;
     if (treatment.matchesShapes) votes.push(...readByShape(rows, scanlines));

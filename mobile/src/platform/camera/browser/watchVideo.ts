@@ -1,38 +1,25 @@
 import { transfer, wrap } from 'comlink';
 
-import { type Sighting, visiblePart } from '../sighting';
+import type { Sighting } from '../sighting';
 import type { DecodeBitmap } from './decoder.worker';
-import { frameSizeFor } from './frameSize';
-
-type Decoder = (bitmap: ImageBitmap) => Promise<Sighting[]>;
 
 /** Started at the first scan and then kept, unless it fails. */
-let decoder: Decoder | null = null;
+let decoder: DecodeBitmap | null = null;
 
-function startDecoder(): Decoder {
+function startDecoder(): DecodeBitmap {
   const worker = new Worker(new URL('./decoder.worker.ts', import.meta.url), { type: 'module' });
   const decode = wrap<DecodeBitmap>(worker);
   let onCrash = (_cause: Error): void => {};
   worker.onerror = () => onCrash(new Error('The decoder could not be loaded'));
-  return bitmap =>
+  return (bitmap, view) =>
     new Promise<Sighting[]>((resolve, reject) => {
       onCrash = reject;
-      decode(transfer(bitmap, [bitmap])).then(resolve, reject);
+      decode(transfer(bitmap, [bitmap]), view).then(resolve, reject);
     }).catch((error: unknown) => {
       worker.terminate();
       decoder = null;
       throw error;
     });
-}
-
-function captureVisiblePart(video: HTMLVideoElement): Promise<ImageBitmap> {
-  const image = { width: video.videoWidth, height: video.videoHeight };
-  const part = visiblePart(image, { width: video.clientWidth, height: video.clientHeight });
-  const { width: resizeWidth, height: resizeHeight } = frameSizeFor(part);
-  const left = (image.width - part.width) / 2;
-  const top = (image.height - part.height) / 2;
-  const scaling = { resizeWidth, resizeHeight, resizeQuality: 'medium' } as const;
-  return createImageBitmap(video, left, top, part.width, part.height, scaling);
 }
 
 /** Decodes the newest frame, one at a time, until aborted. */
@@ -44,10 +31,11 @@ export async function watchVideo(
   for (;;) {
     await new Promise(resolve => video.requestVideoFrameCallback(resolve));
     if (signal.aborted) return;
-    if (video.clientWidth === 0 || video.clientHeight === 0) continue;
-    const bitmap = await captureVisiblePart(video);
+    const view = { width: video.clientWidth, height: video.clientHeight };
+    if (view.width === 0 || view.height === 0) continue;
+    const bitmap = await createImageBitmap(video);
     decoder ??= startDecoder();
-    const sightings = await decoder(bitmap);
+    const sightings = await decoder(bitmap, view);
     if (signal.aborted) return;
     onFrame(sightings);
   }

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, text } from '../shell/controls';
+import { chromiumOptions, expect, test as base } from '../support';
+import { FakeCamera } from './fakeCamera';
+
+export const TAPE_BARCODE = '050000463916';
+export const UNKNOWN_BARCODE = '036000291452';
+
+export const test = base.extend<{ emptyView: void }, { camera: FakeCamera }>({
+  camera: [
+    async ({}, provide) => {
+      const camera = new FakeCamera();
+      await provide(camera);
+      camera.remove();
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: [
+    ({ camera }, provide) =>
+      provide(chromiumOptions([...camera.chromiumArgs, '--deny-permission-prompts'])),
+    { scope: 'worker' },
+  ],
+  emptyView: [({ camera }, provide) => provide(camera.show()), { auto: true }],
+  device: async ({ openDevice }, provide) => provide(await openDevice({ permissions: ['camera'] })),
+});
+
+export const openScan = (page: Page) => openTab(page, 'Scan');
+export const expectReady = (page: Page) => expect(text(page, 'Point at a barcode')).toBeVisible();
+export const expectHolding = (page: Page) => expect(text(page, 'Move it away')).toBeVisible();
+
+/** Shows a code until it is read, and takes it away until the app has noticed. */
+export async function pass(page: Page, camera: FakeCamera, code: string) {
+  camera.show(code);
+  await expectHolding(page);
+  camera.show();
+  await expectReady(page);
+}
+
+/** As a hardware scanner does it: keys and Enter, wherever the focus is. */
+export const typeAsScanner = (page: Page, code: string) => page.keyboard.type(`${code}\n`);
