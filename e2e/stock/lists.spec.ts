@@ -91,6 +91,22 @@ test('600 zones fold into a tree with totals, and are searched in the picker', a
   await expectQuantity(row(page, 'Racks › Aisle 27 › Shelf 19'), 3);
 });
 
+test('an item in many zones shows the first, and the rest a tap away', async ({
+  device,
+  page,
+  northGoods: { company, shop, bolt },
+}) => {
+  for (const bin of numbers(25))
+    await company.adjust(bolt, await company.addZone(shop, `Bin ${bin}`), 2);
+  await device.enter(OWNER, company.name);
+  await openItem(page, 'Bolt M6');
+  await expectQuantity(row(page, ZONE_A), 50);
+  await expect(heading(page, 'Shop · 50 in 25 zones')).toBeVisible();
+  await expect(row(page, 'Bin 11')).toHaveCount(0);
+  await button(page, 'All 25 zones').click();
+  await expectQuantity(row(page, 'Bin 11'), 2);
+});
+
 test('a zone with many items can be searched', async ({
   device,
   page,

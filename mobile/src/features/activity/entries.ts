@@ -33,7 +33,7 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
 export const keyOfEntry = (entry: ShownEntry): string =>
   entry.id ?? `${entry.entityId} ${entry.at} ${correctedCountOf(entry)}`;
 
-export interface EntryWords {
+interface EntryWords {
   /** What it was about: "Bolt M6". */
   title: string;
   /** "Received" */

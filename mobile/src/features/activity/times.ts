@@ -1,17 +1,22 @@
-// Building a format costs far more than using one.
-const CLOCK = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
-const DAY = new Intl.DateTimeFormat(undefined, { dateStyle: 'full' });
-const MOMENT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+/** Building a format costs far more than using one, so it is built once, when first needed. */
+function formatter(options: Intl.DateTimeFormatOptions): (time: string) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return time => (format ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(time));
+}
 
-export const clockTime = (time: string): string => CLOCK.format(new Date(time));
-export const dateAndTime = (time: string): string => MOMENT.format(new Date(time));
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
+export const clockTime = formatter(CLOCK);
+export const dateAndTime = formatter({ ...DATE, ...CLOCK });
+const weekdayAndDate = formatter({ weekday: 'long', ...DATE });
 
 function dayLabel(time: string): string {
   const date = new Date(time);
   const day = new Date();
   if (date.toDateString() === day.toDateString()) return 'Today';
   day.setDate(day.getDate() - 1);
-  return date.toDateString() === day.toDateString() ? 'Yesterday' : DAY.format(date);
+  return date.toDateString() === day.toDateString() ? 'Yesterday' : weekdayAndDate(time);
 }
 
 /** Neighbours of the same local day. A change made offline is logged later, so a day may recur. */

@@ -1,6 +1,6 @@
 import type { ActivityEntry, ActivityFilter } from '@mbi/domain';
 import { ApiError, type DeviceState, type ShownEntry } from '@mbi/sync';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
 import { messageOf } from '@/components';
@@ -68,12 +68,11 @@ export function useActivity(filter: ActivityFilter, pageSize: number): Activity 
   };
 
   const error = failed?.filter === filter ? failed.error : undefined;
-  const latest = useRef({ loadOlder, error });
-  latest.current = { loadOlder, error };
   const isShort = hasOlder && entries.length < pageSize;
-  useEffect(() => {
-    if (isShort || (isOnline && latest.current.error)) void latest.current.loadOlder();
-  }, [filter, isShort, isOnline]);
+  const catchUp = useEffectEvent(() => {
+    if (isShort || (isOnline && error)) void loadOlder();
+  });
+  useEffect(() => catchUp(), [filter, isShort, isOnline]);
 
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
   return {

@@ -8,11 +8,11 @@ import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { useRecentActivitySection } from '../activity/useRecentActivitySection';
+import { RecentActivity } from '../activity/RecentActivity';
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { Gone } from '../records/Gone';
 import { dotted } from '../records/wording';
-import { useStockSections } from './useStockSections';
+import { ItemStock } from './ItemStock';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const { itemId, zoneId } = route.params;
@@ -22,8 +22,6 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const canEdit = useCan('editItems');
   const canMove = useCan('moveStock');
   const item = useView(view => view.item(itemId));
-  const stock = useStockSections(itemId);
-  const activity = useRecentActivitySection(itemId);
   const exists = item !== undefined && !item.deletedAt;
   useEffect(() => {
     if (exists) device.company.noteViewedItem(itemId);
@@ -36,7 +34,6 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
       title={item.name}
       subtitle={dotted(item.sku, item.barcode)}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
-      sections={[...stock, activity]}
       bottomActions={[
         canMove && { label: 'Transfer', onPress: () => go('Transfer', { itemId, zoneId }) },
         canMove && {
@@ -48,6 +45,8 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
     >
       <Total itemId={itemId} unit={item.unit} />
       <ArchivedNotice noun="item" record={item} />
+      <ItemStock itemId={itemId} />
+      <RecentActivity itemId={itemId} />
     </Screen>
   );
 }

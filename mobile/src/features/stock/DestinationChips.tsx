@@ -7,7 +7,7 @@ import { Chip, Chips } from '@/components';
 import { useView } from '@/hooks';
 import { useAsk } from '@/navigation';
 
-import { likelyZoneIds, zoneChoices, type ZoneQuestion } from '../zones/zoneSearch';
+import { likelyZoneIds, zoneChoices, type ZoneQuestion, zonesInUse } from '../zones/zoneSearch';
 
 const CHIP_COUNT = 3;
 
@@ -20,8 +20,8 @@ interface Props {
 
 /** Recent destinations first. A company with only a few zones is offered them all. */
 function suggestedIds(view: CompanyView, question: ZoneQuestion): string[] {
-  const zoneCount = view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);
-  const few = zoneCount <= CHIP_COUNT + 1 ? zoneChoices(view, question).map(({ id }) => id) : [];
+  const few =
+    zonesInUse(view) <= CHIP_COUNT + 1 ? zoneChoices(view, question).map(({ id }) => id) : [];
   return [...new Set([...likelyZoneIds(view, question), ...few])].slice(0, CHIP_COUNT);
 }
 

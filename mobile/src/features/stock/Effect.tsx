@@ -12,17 +12,11 @@ export function Effect(props: { problem?: string; children: ReactNode }): ReactN
       {props.problem ? (
         <Problem message={props.problem} />
       ) : (
-        <EffectLine>{props.children}</EffectLine>
+        <Text variant="label" tone="muted" center>
+          {props.children}
+        </Text>
       )}
     </View>
-  );
-}
-
-export function EffectLine({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Text variant="label" tone="muted" center>
-      {children}
-    </Text>
   );
 }
 

@@ -6,7 +6,7 @@ import {
   REASONS,
 } from '@mbi/domain';
 
-export type AdjustMode = 'change' | 'set';
+type AdjustMode = 'change' | 'set';
 type Sign = 1 | -1;
 
 /** Only what the user chose in this sheet. The rest follows from it, and from `usualReason`. */
@@ -18,7 +18,7 @@ export interface AdjustDraft {
   text?: string;
 }
 
-export interface AdjustForm {
+interface AdjustForm {
   reason: AdjustReason;
   mode: AdjustMode;
   sign: Sign;
@@ -57,7 +57,7 @@ export function withStep(draft: AdjustDraft, form: AdjustForm, step: Sign): Adju
   return { ...draft, text, sign: onlySign ? undefined : turned };
 }
 
-export interface Adjustment {
+interface Adjustment {
   delta: number;
   reason: AdjustReason;
   count?: { quantity: number };

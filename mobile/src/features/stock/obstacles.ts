@@ -1,6 +1,8 @@
 import { can, explainForbidden } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
+import { zonesInUse } from '../zones/zoneSearch';
+
 /** Why a sheet cannot be used at all, and where the user can put that right. */
 export interface Obstacle {
   title: string;
@@ -19,9 +21,6 @@ function needsZone(view: CompanyView, title: string, why: string): Obstacle {
     : { title, message: `${why} Start with the branch that it is in.`, remedy: 'branch' };
 }
 
-const zoneCount = (view: CompanyView): number =>
-  view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);
-
 export function obstacleToAdjusting(view: CompanyView, itemId: string): Obstacle | undefined {
   const item = view.item(itemId);
   if (!can(view.role, 'moveStock')) {
@@ -30,7 +29,7 @@ export function obstacleToAdjusting(view: CompanyView, itemId: string): Obstacle
   if (!item || item.deletedAt) {
     return { title: 'This item is gone', message: 'It was deleted, or is in another company.' };
   }
-  if (zoneCount(view) > 0) return undefined;
+  if (zonesInUse(view) > 0) return undefined;
   return needsZone(view, 'No zones yet', 'Stock is kept in a zone.');
 }
 
@@ -41,6 +40,6 @@ export function obstacleToTransferring(view: CompanyView, itemId: string): Obsta
     const remedy = view.item(itemId)?.archived ? undefined : 'stock';
     return { title: 'Nothing to transfer', message: 'No zone holds any of it.', remedy };
   }
-  if (zoneCount(view) > 1) return undefined;
+  if (zonesInUse(view) > 1) return undefined;
   return needsZone(view, 'Only one zone', 'A transfer needs a second zone to go to.');
 }

@@ -1,4 +1,4 @@
-import { formatQuantity, type Rejection } from '@mbi/domain';
+import { formatQuantity } from '@mbi/domain';
 import type { Change, CompanyView } from '@mbi/sync';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
@@ -25,7 +25,7 @@ export const available = (units: number): string => `${formatQuantity(units)} av
 
 /** Why the rules would refuse the change now. */
 export function refusalOf(change: Change | undefined): string | undefined {
-  const rejection: Rejection | null | undefined = change && device.company.check([change])[0];
+  const rejection = change && device.company.check([change])[0];
   if (!rejection) return undefined;
   return rejection.available === undefined ? rejection.reason : available(rejection.available);
 }

@@ -62,7 +62,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
         placeholder: ZONE_SEARCH_HINT,
       }}
       sections={[
-        isLong && !query && !branchId && group('likely', 'Recent', likely, true),
+        isLong && !query && !branchId && group('likely', 'Suggested', likely, true),
         ...shown.map(branch => group(branch.id, branch.name, branch.zones)),
       ]}
     >

@@ -27,8 +27,11 @@ export function zonesMatching(zones: readonly Zone[], query: string, branchName 
   return zones.filter(zone => hasEveryWord(`${branch} ${foldedLabelOf(zone)}`, words));
 }
 
+export const zonesInUse = (view: CompanyView): number =>
+  view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);
+
 /** Stock can leave a zone that holds some, and enter one that is in use. */
-export function isChoice(view: CompanyView, zoneId: string, question: ZoneQuestion): boolean {
+function isChoice(view: CompanyView, zoneId: string, question: ZoneQuestion): boolean {
   const { purpose, itemId, exceptZoneId } = question;
   const zone = view.zone(zoneId);
   if (!zone || zone.deletedAt || zone.archived || zoneId === exceptZoneId) return false;
