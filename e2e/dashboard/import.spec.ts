@@ -4,14 +4,10 @@ import AxeBuilder from '@axe-core/playwright';
 import type { ActivityPage, Snapshot } from '@mbi/domain';
 import type { Page } from '@playwright/test';
 
-import { expect, OWNER, test } from './support';
+import { expect, test } from '../support';
+import { openDashboard } from './support';
 
-async function openImport(page: Page, companyId: string, email = OWNER): Promise<void> {
-  await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto(`/dashboard/${companyId}/import`);
-  await page.getByLabel('Email').fill(email);
-  await page.keyboard.press('Enter');
-}
+test.beforeEach(({ page }) => page.setViewportSize({ width: 1280, height: 900 }));
 
 function chooseFile(page: Page, content: string | Buffer): Promise<void> {
   const file = { name: 'monday.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
@@ -22,7 +18,7 @@ test('a file is mapped, previewed and imported, and its changes are logged', asy
   page,
   northGoods: { company, bolt, zoneA },
 }) => {
-  await openImport(page, company.id);
+  await openDashboard(page, company.id, 'import');
   await chooseFile(page, 'Ware;Zahl\nMöhre;5\nBolt M6;42\nNuss;-3\n');
   await expect(page.getByRole('alert')).toContainText('Map the columns');
   await page.getByLabel('Ware').selectOption('name');
@@ -56,7 +52,7 @@ test('the sample file imports, and a second time has nothing to import', async (
   page,
   northGoods: { company },
 }) => {
-  await openImport(page, company.id);
+  await openDashboard(page, company.id, 'import');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Sample file' }).click();
   const sample = await readFile(await (await download).path());
@@ -70,7 +66,7 @@ test('the sample file imports, and a second time has nothing to import', async (
 });
 
 test('an unreadable file names its cause', async ({ page, northGoods: { company } }) => {
-  await openImport(page, company.id);
+  await openDashboard(page, company.id, 'import');
   await chooseFile(page, 'Name,Qty\n"Nut,1\n');
   await expect(page.getByRole('alert')).toContainText('from line 2 on: a quote');
 });
