@@ -91,7 +91,7 @@ function addReport(app: App, { database, now }: Context, mirrors: Mirrors, name:
 }
 
 export async function reportRoutes(app: App, context: Context): Promise<void> {
-  const mirrors = new Mirrors(context.db);
+  const mirrors = new Mirrors(context.database);
 
   const schema = {
     summary: 'Read the company’s settings, and what its reports can be filtered by',

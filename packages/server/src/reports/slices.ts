@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TURN_MS = { least: 4, most: 16 };
+// A write on PostgreSQL waits for a turn at each of its queries, so the least is short.
+const TURN_MS = { least: 0.5, most: 16 };
 const STEPS_BETWEEN_CLOCK_READS = 256;
 const SORT_RUN = 2048;
 

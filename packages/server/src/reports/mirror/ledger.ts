@@ -1,13 +1,13 @@
 import type { Movement } from '@mbi/domain';
 
-import type { Db } from '../../database/database';
+import type { Database } from '../../database/database';
 import { countInSlices, giveWay } from '../slices';
 import type { Catalogue } from './catalogue';
 import { byPlace, type Level, type PersonNode } from './records';
-import { readLines, type StoredLine } from './storedLines';
+import { readLines, readUndoneTimes, type StoredLine } from './storedLines';
 
 // A company's counter rises at least once for each line, so this is also the most lines a read has.
-const STAMPS_PER_READ = 6000;
+const STAMPS_PER_READ = 5000;
 const ID_LENGTH = 36;
 
 export interface Line {
@@ -42,7 +42,7 @@ export class LedgerColumns {
   private readUpTo = 0;
 
   constructor(
-    private readonly db: Db,
+    private readonly database: Database,
     private readonly companyId: string,
     private readonly catalogue: Catalogue,
   ) {}
@@ -54,8 +54,9 @@ export class LedgerColumns {
   async catchUp(stamp: number): Promise<void> {
     while (this.readUpTo < stamp) {
       const upTo = Math.min(stamp, this.readUpTo + STAMPS_PER_READ);
-      const lines = await readLines(this.db, this.companyId, this.readUpTo, upTo);
-      for (const line of lines) this.append(line);
+      const lines = await readLines(this.database, this.companyId, this.readUpTo, upTo);
+      const undoneTimes = await readUndoneTimes(this.database, this.companyId, lines);
+      for (const line of lines) this.append(line, undoneTimes);
       this.readUpTo = upTo;
       await giveWay();
     }
@@ -75,14 +76,15 @@ export class LedgerColumns {
     );
   }
 
-  private append([levelId, userId, reason, delta, madeMs, undoneMs]: StoredLine): void {
+  private append(line: StoredLine, undoneTimes: Map<string, number>): void {
+    const [levelId, userId, reason, delta, madeMs, undoes] = line;
     const level = this.levelById.get(levelId) ?? this.addLevel(levelId, madeMs);
     this.level.push(level);
     this.person.push(this.catalogue.personById.get(userId)!);
     this.reason.push(reason);
     this.delta.push(delta);
     this.madeMs.push(madeMs);
-    this.undoneMs.push(undoneMs);
+    this.undoneMs.push(undoes ? undoneTimes.get(undoes + levelId) : undefined);
     this.quantities[level]! += delta;
     this.firstMovedMs[level] = Math.min(this.firstMovedMs[level]!, madeMs);
     this.lastMovedMs[level] = Math.max(this.lastMovedMs[level]!, madeMs);

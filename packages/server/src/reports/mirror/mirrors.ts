@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-import type { Db } from '../../database/database';
+import type { Database } from '../../database/database';
 import type { CompanyRow } from '../../database/tables';
 import { readCursor, writeCursor } from '../../snapshot/cursor';
 import { Catalogue } from './catalogue';
@@ -33,7 +33,7 @@ export class Mirrors {
   });
   private readonly queues = new Map<string, Promise<unknown>>();
 
-  constructor(private readonly db: Db) {}
+  constructor(private readonly database: Database) {}
 
   /** One company's readers take turns, so that none sees the mirror change. */
   use<T>(company: CompanyRow, read: (mirror: Mirror) => Promise<T>): Promise<T> {
@@ -50,13 +50,13 @@ export class Mirrors {
   }
 
   private async open(company: CompanyRow): Promise<Mirror> {
-    const { db } = this;
+    const { db } = this.database;
     const kept = this.kept.get(company.id);
     // It is put back once it is whole, so a failure half-way leaves nothing behind.
     this.kept.delete(company.id);
     const usable = kept && (await readCursor(db, company, kept.cursor)) ? kept : undefined;
     const catalogue = usable?.catalogue ?? new Catalogue(db, company.id);
-    const ledger = usable?.ledger ?? new LedgerColumns(db, company.id, catalogue);
+    const ledger = usable?.ledger ?? new LedgerColumns(this.database, company.id, catalogue);
     await catalogue.catchUp();
     return { catalogue, ledger, cursor: writeCursor(company) };
   }

@@ -1,16 +1,15 @@
-import type { Movement } from '@mbi/domain';
+import { type Movement, stockLevelIdOf } from '@mbi/domain';
 import { sql } from 'kysely';
 
-import type { Db } from '../../database/database';
+import type { Database } from '../../database/database';
 
-/** `undoneMs` is, for an undo, when the movement that it reverses was made. */
 export type StoredLine = [
   levelId: string,
   userId: string,
   reason: Movement['reason'],
   delta: number,
   madeMs: number,
-  undoneMs?: number,
+  undoes?: string,
 ];
 
 /**
@@ -18,23 +17,42 @@ export type StoredLine = [
  * take several times longer to hand over rows. Ids and reasons have nothing to escape.
  */
 export async function readLines(
-  db: Db,
+  { db }: Database,
   companyId: string,
   after: number,
   upTo: number,
 ): Promise<StoredLine[]> {
-  // The + keeps SQLite from searching by position, when the operation's id is the better index.
   const { rows } = await sql<{ json: string | null }>`
     select string_agg(fields, ',') as json from (
-      select concat('["', "itemId", "zoneId", '","', "userId", '","', reason, '",', delta, ',', "madeAt",
-        case when undoes is not null then ',' || (
-          select min(original."madeAt") from movements original
-          where original."companyId" = ${companyId} and original."operationId" = movements.undoes
-            and +original.position < movements.position and original.corrects is null
-        ) end, ']') as fields
+      select concat('["', "itemId", "zoneId", '","', "userId", '","', reason, '",', delta, ',',
+        "madeAt", ',"' || undoes || '"', ']') as fields
       from movements
       where "companyId" = ${companyId} and position > ${after} and position <= ${upTo}
       order by position, line
     ) lines`.execute(db);
   return JSON.parse(`[${rows[0]?.json ?? ''}]`);
+}
+
+/** When the movements that these lines undo were made, by operation id followed by level id. */
+export async function readUndoneTimes(
+  database: Database,
+  companyId: string,
+  lines: readonly StoredLine[],
+): Promise<Map<string, number>> {
+  const outcomes = await database.findRows(database.db, {
+    table: 'outcomes',
+    companyId,
+    by: ['operationId'],
+    keys: lines.filter(line => line[5]).map(line => [line[5]!]),
+  });
+  // An operation's own entry comes after the corrections that it caused.
+  const originals = await database.findRows(database.db, {
+    table: 'movements',
+    companyId,
+    by: ['position'],
+    keys: outcomes.flatMap(({ lastPosition }) => (lastPosition === null ? [] : [[lastPosition]])),
+  });
+  return new Map(
+    originals.map(row => [row.operationId + stockLevelIdOf(row.itemId, row.zoneId), row.madeAt]),
+  );
 }
