@@ -59,6 +59,7 @@ test('two codes are told apart by their distance from the centre', async () => {
 test.each([
   ['blank paper', []],
   ['a code cut off by the edge', [{ text: BOLT, x: 150 }]],
+  ['half an EAN-13 that is a valid UPC-E', [{ text: '2228818596036', x: 166 }]],
   ['an EAN-8', [{ text: '73513537', symbology: 'ean8' }]],
   ['a Code 128', [{ text: '4006381333', symbology: 'code128' }]],
 ])('%s reads as nothing', async (_, codes) => {

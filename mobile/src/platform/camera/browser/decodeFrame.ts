@@ -4,7 +4,7 @@ import { type Point, type Sighting, sightingsInView } from '../sighting';
 import { barsOf, redraw, REDRAW_SCALE, type Span, type Treatment } from './bars';
 import { matchDigits, symbolSpans } from './matchDigits';
 import { angleAcrossBars, LINE_COUNT, type Scanlines, scanlinesOf, toGrey } from './scanlines';
-import { elect, type Vote } from './votes';
+import { between, elect, type Vote } from './votes';
 
 const AS_SEEN: ReaderOptions = { formats: ['EAN13', 'UPCA', 'UPCE'], tryInvert: false };
 const REDRAWN: ReaderOptions = {
@@ -37,26 +37,28 @@ function printedText({ format, text, extra }: ReadResult): string {
   return format === 'UPCE' ? (JSON.parse(extra) as { UPCE: string }).UPCE : text;
 }
 
-function voteOf(text: string, lines: number, start: Point, end: Point): Vote {
-  const centre = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-  return { text, lines, centre, length: Math.hypot(end.x - start.x, end.y - start.y) };
+function voteOf(result: ReadResult, lines: number, place = (point: Point) => point): Vote {
+  const { topLeft, bottomLeft, topRight, bottomRight } = result.position;
+  const start = place(between(topLeft, bottomLeft, 0.5));
+  return {
+    text: printedText(result),
+    lines,
+    start,
+    end: place(between(topRight, bottomRight, 0.5)),
+  };
 }
 
 async function readAsSeen(frame: ImageData): Promise<Vote[]> {
   // ZXing reads up to 256 lines of a whole frame. So close together, they share their mistakes.
   const lineWeight = LINE_COUNT / 256;
-  return (await readBarcodes(frame, AS_SEEN)).map(result => {
-    const { topLeft, bottomRight } = result.position;
-    return voteOf(printedText(result), result.lineCount * lineWeight, topLeft, bottomRight);
-  });
+  const results = await readBarcodes(frame, AS_SEEN);
+  return results.map(result => voteOf(result, result.lineCount * lineWeight));
 }
 
 async function readRedrawn(rows: Span[][], { lines, pointAt }: Scanlines): Promise<Vote[]> {
   const place = ({ x, y }: Point): Point => pointAt(x / REDRAW_SCALE, y);
-  return (await readBarcodes(redraw(rows, lines[0]!.length), REDRAWN)).map(result => {
-    const { topLeft, bottomRight } = result.position;
-    return voteOf(printedText(result), result.lineCount, place(topLeft), place(bottomRight));
-  });
+  const results = await readBarcodes(redraw(rows, lines[0]!.length), REDRAWN);
+  return results.map(result => voteOf(result, result.lineCount, place));
 }
 
 /** Lines that fail the check digit vote too: they are evidence that the code is hard to make out. */
@@ -68,7 +70,9 @@ function readByShape(rows: Span[][], { lines, pointAt }: Scanlines): Vote[] {
     .slice(0, MAX_SHAPE_MATCHES)
     .flatMap(({ span, row }) => {
       const text = matchDigits(lines[row]!, span);
-      return text ? [voteOf(text, 1, pointAt(span.start, row), pointAt(span.end, row))] : [];
+      return text
+        ? [{ text, lines: 1, start: pointAt(span.start, row), end: pointAt(span.end, row) }]
+        : [];
     });
 }
 
@@ -81,8 +85,8 @@ export async function decodeFrame(frame: ImageData): Promise<Sighting[]> {
     const rows = scanlines.lines.map(line => barsOf(line, treatment));
     if (rows.every(bars => bars.length < MIN_BARS)) break;
     votes.push(...(await readRedrawn(rows, scanlines)));
-    if (elect(votes).some(code => code.lines >= CONCLUSIVE_LINES)) break;
+    if (elect(votes, frame).some(code => code.lines >= CONCLUSIVE_LINES)) break;
     if (treatment.matchesShapes) votes.push(...readByShape(rows, scanlines));
   }
-  return sightingsInView(elect(votes), frame, frame);
+  return sightingsInView(elect(votes, frame), frame, frame);
 }
