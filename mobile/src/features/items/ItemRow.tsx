@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from '@mbi/domain';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -36,7 +37,7 @@ export const ItemRow = memo((props: Props): ReactNode => {
   return (
     <Row
       title={item.name}
-      detail={dotted(item.archived && 'Archived', code, isTight && item.unit)}
+      detail={dotted(item.archived && 'Archived', code, isTight && item.unit !== DEFAULT_UNIT && item.unit)}
       quantity={quantity}
       unit={isTight ? undefined : item.unit}
       pending={pending}
