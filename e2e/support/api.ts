@@ -13,6 +13,7 @@ import {
   type StockLevel,
 } from '@mbi/domain';
 import { expect } from '@playwright/test';
+import { v7 as timeOrderedUuid } from 'uuid';
 
 import type { Server } from './server';
 
@@ -20,7 +21,7 @@ type Payload<Kind extends OperationKind> = OperationOf<Kind>['payload'];
 
 /** Someone who uses the server over HTTP, to set a scene or to check one. */
 export class ApiUser {
-  private token = '';
+  token = '';
 
   private constructor(
     readonly server: Server,
@@ -78,7 +79,7 @@ export class ApiCompany {
 
   operation<Kind extends OperationKind>(kind: Kind, payload: Payload<Kind>, at = new Date()) {
     const clientCreatedAt = at.toISOString();
-    return { id: randomUUID(), companyId: this.id, kind, payload, clientCreatedAt };
+    return { id: timeOrderedUuid(), companyId: this.id, kind, payload, clientCreatedAt };
   }
 
   /** Sends any number of operations, and fails unless all are applied. */

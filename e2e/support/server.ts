@@ -26,6 +26,10 @@ export class Server {
     return this.flags.includes('--stand-in');
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   get port(): number {
     return Number(new URL(this.url).port);
   }
