@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StackActions } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import { ForcedDark, space, useColors, useIsWide } from '@/theme';
 
-import { TABS } from './tabs';
+import { type Tab, TABS } from './tabs';
 
 const BAR_HEIGHT = 56;
 const RAIL_WIDTH = 88;
@@ -33,40 +33,54 @@ function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode
       role="tablist"
       style={[shape, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
-      {TABS.map(({ home, icon, camera }, index) => {
-        const selected = index === state.index;
-        const tone = selected ? 'ink' : 'muted';
-        const press = (): void => {
-          const { name, state: stack } = state.routes[index]!;
-          if ((selected || camera) && stack && stack.routes.length > 1) {
-            navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
-          }
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={home}
-            role="tab"
-            aria-selected={selected}
-            onPress={press}
-            style={[styles.tab, wide ? styles.railTab : styles.barTab]}
-          >
-            <Icon name={icon} tone={tone} />
-            <Text
-              tone={tone}
-              strong={selected}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {home}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.home}
+          tab={tab}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+interface ButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: Tab;
+  selected: boolean;
+}
+
+// The bar renders at every navigation, and a button only when it is chosen or left.
+const TabButton = memo(({ tab, selected, navigation }: ButtonProps): ReactNode => {
+  const wide = useIsWide();
+  const tone = selected ? 'ink' : 'muted';
+  const press = (): void => {
+    const { name, state: stack } = navigation.getState().routes[TABS.indexOf(tab)]!;
+    if ((selected || tab.camera) && stack && stack.routes.length > 1) {
+      navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+    }
+    navigation.navigate(name);
+  };
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={press}
+      style={[styles.tab, wide ? styles.railTab : styles.barTab]}
+    >
+      <Icon name={tab.icon} tone={tone} />
+      <Text
+        tone={tone}
+        strong={selected}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {tab.home}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },

@@ -20,6 +20,7 @@ import { type Tab, tabRouteOf, TABS } from './tabs';
 
 const BottomTabs = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+const onRefresh = (): Promise<unknown> => device.workspace.syncNow();
 
 export function TabNavigator(): ReactNode {
   const wide = useIsWide();
@@ -87,7 +88,7 @@ function Pane(props: { routeKey: string; split: boolean; children: ReactNode }):
       exit: first ? undefined : { kind: 'back', onPress: back },
       inFront: last && !covered,
       badge: (first || !split) && <SyncBadge quiet={!first} />,
-      onRefresh: () => device.workspace.syncNow(),
+      onRefresh,
     }),
     [back, covered, first, last, split],
   );

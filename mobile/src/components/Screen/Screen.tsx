@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { memo, type ReactNode, useContext, useEffect, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -14,7 +14,7 @@ import { size, space, useColors } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
 import { FormScroll } from '../Frame/FormScroll';
-import { FrameContext } from '../Frame/FrameContext';
+import { type Frame, FrameContext } from '../Frame/FrameContext';
 import { Problem } from '../Problem/Problem';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
@@ -39,8 +39,9 @@ interface Props {
 
 const TITLE_GONE_AT = 44;
 
-function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
-  const { onRefresh } = useContext(FrameContext);
+function usePullToSync(
+  onRefresh: Frame['onRefresh'],
+): React.ReactElement<RefreshControlProps> | undefined {
   const { muted } = useColors();
   const [refreshing, setRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -60,6 +61,18 @@ function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
 
 /** The frame of every screen: a top bar, a large title, content, and actions under the thumb. */
 export function Screen(props: Props): ReactNode {
+  const { inFront, onRefresh } = useContext(FrameContext);
+  const bottomIsFree = inFront && present(props.bottomActions).length === 0;
+  useEffect(() => {
+    if (!bottomIsFree) return;
+    freeBottomSlot.set(true);
+    return () => freeBottomSlot.set(null);
+  }, [bottomIsFree]);
+  return <Content {...props} onRefresh={onRefresh} />;
+}
+
+// The frame changes whenever the screen is covered or uncovered, which must not redraw its list.
+const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
   const { title, subtitle, leading, search, error, sections, onEndReached, children } = props;
   const actions = present(props.actions);
   const bottomActions = present(props.bottomActions);
@@ -68,19 +81,12 @@ export function Screen(props: Props): ReactNode {
   const backgroundColor = useColors().ground;
   const [scrolled, setScrolled] = useState(false);
 
-  const bottomIsFree = useContext(FrameContext).inFront && bottomActions.length === 0;
-  useEffect(() => {
-    if (!bottomIsFree) return;
-    freeBottomSlot.set(true);
-    return () => freeBottomSlot.set(null);
-  }, [bottomIsFree]);
-
   const scrolling = {
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
     // A browser takes every scroll for a drag, also the one that shows a focused field.
     keyboardDismissMode: search && Platform.OS !== 'web' ? 'on-drag' : 'none',
-    refreshControl: usePullToSync(),
+    refreshControl: usePullToSync(props.onRefresh),
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
       setScrolled(nativeEvent.contentOffset.y > TITLE_GONE_AT),
@@ -105,7 +111,7 @@ export function Screen(props: Props): ReactNode {
         )}
         {sections ? (
           <SectionList
-            sections={present(sections)}
+            sections={sections}
             scrollResetKey={search ? search.value : undefined}
             ListHeaderComponent={head}
             onEndReached={onEndReached}
@@ -123,7 +129,7 @@ export function Screen(props: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
+import { present, type Sparse } from '../Button/Button';
 import { Group, GroupSlice, type GroupTexts } from '../Group/Group';
 
 export interface Section extends GroupTexts {
@@ -34,9 +36,9 @@ interface Cell {
 
 const FIRST_CELLS = 100;
 
-function firstCells(sections: readonly Section[], limit: number): Cell[] {
+function firstCells(sections: Sparse<Section>, limit: number): Cell[] {
   const cells: Cell[] = [];
-  for (const of of sections) {
+  for (const of of present(sections)) {
     const count = of.count || (of.placeholder ? 1 : 0);
     for (let index = 0; index < count && cells.length < limit; index++) cells.push({ of, index });
   }
@@ -56,12 +58,15 @@ function renderCell({ item: { of, index } }: { item: Cell }): React.JSX.Element 
 }
 
 interface Props extends Omit<FlashListProps<Cell>, 'data' | 'renderItem'> {
-  sections: readonly Section[];
+  sections: Sparse<Section>;
   /** The list returns to its start when this changes. */
   scrollResetKey?: string;
 }
 
 const ROWS_MAY_MOVE = { disabled: true };
+// Left alone, FlashList draws two rows a pass, and in a browser a whole screen more than is seen.
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
+const DRAW_DISTANCE = Platform.select({ web: 120 });
 
 /**
  * Groups as a virtualised list. FlashList lays out every entry that it is given, so it is given
@@ -69,7 +74,7 @@ const ROWS_MAY_MOVE = { disabled: true };
  */
 export function SectionList({ sections, scrollResetKey, onEndReached, ...rest }: Props): ReactNode {
   const [limit, setLimit] = useState(FIRST_CELLS);
-  const cells = firstCells(sections, limit);
+  const cells = useMemo(() => firstCells(sections, limit), [sections, limit]);
   const list = useRef<FlashListRef<Cell>>(null);
   useEffect(() => {
     list.current?.scrollToTop();
@@ -82,6 +87,8 @@ export function SectionList({ sections, scrollResetKey, onEndReached, ...rest }:
       keyExtractor={keyOfCell}
       renderItem={renderCell}
       maintainVisibleContentPosition={ROWS_MAY_MOVE}
+      overrideProps={A_SCREEN_AT_ONCE}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       onEndReached={() => {
         if (firstCells(sections, limit + 1).length <= limit) onEndReached?.();
