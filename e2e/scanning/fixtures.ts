@@ -39,3 +39,10 @@ export async function pass(page: Page, camera: FakeCamera, code: string) {
 
 /** As a hardware scanner does it: keys and Enter, wherever the focus is. */
 export const typeAsScanner = (page: Page, code: string) => page.keyboard.type(`${code}\n`);
+
+export const cameraState = (page: Page) =>
+  page
+    .locator('video')
+    .evaluate(
+      (video: HTMLVideoElement) => (video.srcObject as MediaStream).getTracks()[0]?.readyState,
+    );

@@ -1,6 +1,7 @@
 import { button, field, heading, openTab, text } from '../shell/controls';
 import { BOLT_BARCODE, expect, OWNER } from '../support';
 import {
+  cameraState,
   expectHolding,
   expectReady,
   openScan,
@@ -39,12 +40,10 @@ test('a code that stays in view opens its item once, and the camera rests meanwh
   page,
   camera,
 }) => {
-  const cameraState = () =>
-    page.locator('video').evaluate(video => video.srcObject.getTracks()[0].readyState);
   camera.show(BOLT_BARCODE);
   await openScan(page);
   await expect(heading(page, 'Bolt M6')).toBeVisible();
-  await expect.poll(cameraState).toBe('ended');
+  await expect.poll(() => cameraState(page)).toBe('ended');
 
   await button(page, 'Adjust').click();
   await button(page, 'Close').click();

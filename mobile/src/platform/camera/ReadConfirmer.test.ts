@@ -30,6 +30,7 @@ test.each([
   ['dropped frames do not count a code again', `A A . . A ${empty(6)} A A . A A`, 'A'],
   ['a code that left the view counts again', `A A ${empty(8)} A A`, 'AA'],
   ['the next product is read at once', 'A A B B', 'AB'],
+  ['also when it is further from the centre than the last', 'A A .B .B', 'AB'],
   ['a quick look at another code does not count the first again', 'A A B B A A', 'AB'],
   ['the code nearest the centre wins', 'AB AB AB AB', 'A'],
   ['a neighbour does not slip in while the nearest flickers', 'AB AB .B .B .B AB AB', 'A'],
@@ -37,7 +38,7 @@ test.each([
   ['a code still in view after a pause is not read again', 'A A | A A A', 'A'],
   ['nor while the camera takes a second to focus', `A A | ${empty(14)} A A`, 'A'],
   ['but it is once it has left', `A A | ${empty(25)} A A`, 'AA'],
-  ['another code is read straight after a pause', 'A A | B B', 'AB'],
+  ['another code is read straight after a pause', 'A A | .B .B', 'AB'],
   ['frames on both sides of a pause do not agree', 'A | A', ''],
 ])('%s', (_, film, reads) => {
   expect(readsOf(film).join('')).toBe(reads);

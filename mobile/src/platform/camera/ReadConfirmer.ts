@@ -7,7 +7,7 @@ const AGREEING_FRAMES = 2;
 const GONE_AFTER = { frames: 3, ms: 700 };
 /** A camera that starts again needs time to expose and focus before a missing code means anything. */
 const WARM_UP_MS = 1500;
-/** A missing code still outranks those further out for this long, so a neighbour cannot slip in. */
+/** A missing code still outranks its neighbours for this long, so that none slips in. */
 const OUTRANKS_FOR_MS = 300;
 
 interface Track {
@@ -15,6 +15,8 @@ interface Track {
   offCentre: number;
   missing: { sinceMs: number; frames: number } | null;
   reported: boolean;
+  /** The code that was nearer the centre when both were last in view. */
+  outrankedBy?: Track;
 }
 
 /** Turns what a camera sees, frame by frame, into one read for each time a code is shown to it. */
@@ -36,7 +38,7 @@ export class ReadConfirmer {
     if (nowMs >= this.warmAtMs) this.age(seen, nowMs);
 
     const track = this.nearest(seen, nowMs);
-    if (!track || !seen.has(track)) return null;
+    if (!track) return null;
     const frames = this.leader?.track === track ? this.leader.frames + 1 : 1;
     this.leader = { track, frames };
     if (frames < AGREEING_FRAMES || track.reported) return null;
@@ -89,9 +91,9 @@ export class ReadConfirmer {
   }
 
   private nearest(seen: Set<Track>, nowMs: number): Track | undefined {
-    const justMissed = [...this.tracks.values()].filter(
-      ({ missing }) => missing && nowMs - missing.sinceMs < OUTRANKS_FOR_MS,
-    );
-    return [...seen, ...justMissed].sort((a, b) => a.offCentre - b.offCentre)[0];
+    const [nearest, ...others] = [...seen].sort((a, b) => a.offCentre - b.offCentre);
+    for (const other of others) other.outrankedBy = nearest;
+    const missing = nearest?.outrankedBy?.missing;
+    return missing && nowMs - missing.sinceMs < OUTRANKS_FOR_MS ? undefined : nearest;
   }
 }

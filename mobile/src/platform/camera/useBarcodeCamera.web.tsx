@@ -19,7 +19,11 @@ function usePermissionChange(watching: boolean, onChange: () => void): void {
     if (!watching) return undefined;
     const stop = new AbortController();
     navigator.permissions.query({ name: 'camera' }).then(
-      permission => permission.addEventListener('change', onChange, { signal: stop.signal }),
+      permission => {
+        permission.addEventListener('change', onChange, { signal: stop.signal });
+        // It may have been given in the moment since the refusal.
+        if (permission.state === 'granted' && !stop.signal.aborted) onChange();
+      },
       // "Try again" remains where the browser does not tell.
       () => {},
     );

@@ -19,7 +19,7 @@ const STEPS_PER_MODULE = 16;
 
 /** How much ink lies at each distance from the middle of the code, in modules. */
 function inkProfile({ text, blur = 0.2, symbology = SYMBOLOGIES[text.length]! }: PlacedCode) {
-  const [{ sbs: widths }] = bwip.raw(symbology, text, {}) as [{ sbs: number[] }];
+  const widths = (bwip.raw(symbology, text, {})[0] as { sbs: number[] }).sbs;
   const bars = widths.length % 2 === 0 ? widths.slice(0, -1) : widths;
   const sharp = bars.flatMap((width, at) => Array(width * STEPS_PER_MODULE).fill(1 - (at % 2)));
   const sigma = blur * STEPS_PER_MODULE;
