@@ -112,6 +112,10 @@ export const answers = {
   company: z.object({ company: companySchema }),
   companies: z.object({ companies: z.array(companySummarySchema) }),
   member: z.object({ member: membershipSchema }),
+  invitation: z.object({
+    member: membershipSchema,
+    mailFailed: z.boolean().describe('The invitation stands, but its email could not be sent'),
+  }),
   members: z.object({ members: z.array(membershipSchema) }),
   outcomes: z.object({ outcomes: z.array(outcomeSchema) }),
   snapshot: snapshotSchema,

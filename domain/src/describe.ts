@@ -95,7 +95,10 @@ function adjustmentDeed({ reason, counted, undoes, corrects }: AdjustmentEntry['
   return reason === 'other' ? 'Adjusted' : REASONS[reason].label;
 }
 
-function memberDeed({ before, after }: Unlogged<MemberEntry>): string {
+function memberDeed({ userId, before, after }: Unlogged<MemberEntry>): string {
+  if (after.status === 'removed' && before?.status === 'invited') {
+    return userId === after.userId ? 'Declined the invitation' : 'Invitation withdrawn';
+  }
   if (after.status === 'removed') return 'Removed from the company';
   if (before?.status === after.status) return `Role changed from ${before.role} to ${after.role}`;
   return `${after.status === 'invited' ? 'Invited' : 'Joined'} as ${after.role}`;

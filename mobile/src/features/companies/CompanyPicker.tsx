@@ -2,7 +2,16 @@ import { formatQuantity, ROLE_LABELS, sortNaturally } from '@mbi/domain';
 import type { DeviceState } from '@mbi/sync';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 
-import { EmptyState, Group, messageOf, Row, Screen, section } from '@/components';
+import {
+  confirm,
+  EmptyState,
+  Group,
+  IconButton,
+  messageOf,
+  Row,
+  Screen,
+  section,
+} from '@/components';
 import { signOut } from '@/features/account/signOut';
 import { useDevice } from '@/hooks';
 import { useBack, useGo } from '@/navigation';
@@ -41,6 +50,18 @@ function unsentLabel({ waitingCount, rejectedCount }: Company): string {
     .join(' · ');
 }
 
+function DeclineButton({ company: { id, name } }: { company: Company }): ReactNode {
+  const decline = async (): Promise<void> => {
+    const confirmed = await confirm({
+      title: `Decline the invitation to ${name}?`,
+      message: 'To join later, you would need a new one.',
+      confirmLabel: 'Decline',
+    });
+    if (confirmed) await device.workspace.declineInvitation(id);
+  };
+  return <IconButton icon="close" label="Decline invitation" onPress={decline} />;
+}
+
 /** Follows each sign-in, and is also the modal that switches company. */
 export function CompanyPicker(): ReactNode {
   const known = useDevice(state => state.companies);
@@ -76,6 +97,7 @@ export function CompanyPicker(): ReactNode {
             .join(' · ')}
           value={status === 'removed' ? undefined : ROLE_LABELS[company.role]}
           onPress={() => open(company)}
+          trailing={status === 'invited' && <DeclineButton company={company} />}
         />
       ),
     });

@@ -25,17 +25,24 @@ import { refreshMembers, useMembers } from './useMembers';
 export function InviteEditor(): ReactNode {
   const form = useZodForm(requests.invite, { email: '', role: 'staff' });
   const { field: role } = useController({ control: form.control, name: 'role' });
+  const send = async (invitation: { email: string; role: Role }): Promise<void> => {
+    const { mailFailed } = await device.company.server.invite(invitation);
+    refreshMembers();
+    if (!mailFailed) return;
+    // The invitation stands, so leaving drops nothing.
+    form.reset(invitation);
+    throw new Error(
+      `${invitation.email} is invited, but the email could not be sent. Send it again, or tell them yourself.`,
+    );
+  };
   return (
     <Allowed to="manageMembers" title="Invite">
       <Editor
         title="Invite"
         saveLabel="Send invite"
         form={form}
-        onSave={invitation => device.company.server.invite(invitation)}
-        afterSave={({ email }) => {
-          refreshMembers();
-          showSnackbar({ message: `Invited ${email}` });
-        }}
+        onSave={send}
+        afterSave={({ email }) => showSnackbar({ message: `Invited ${email}` })}
       >
         <Group footer="They find the invitation when they sign in with this address.">
           <FormField

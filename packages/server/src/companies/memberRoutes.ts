@@ -7,13 +7,10 @@ import type { App, Context } from '../context';
 import { NO_CONTENT } from '../http/openapi';
 import { terminalMailer } from '../mail';
 import { companyParams as params, requireMember } from './access';
-import { changeMember, invite, join, listMembers } from './members';
+import { changeMember, decline, invite, join, listMembers } from './members';
 
 const memberParams = params.extend({ memberId: z.string() });
 const response = { 200: answers.member };
-const invitationAnswer = answers.member.extend({
-  mailFailed: z.boolean().describe('The invitation stands, but its email could not be sent'),
-});
 
 export async function invitationRoutes(app: App, context: Context): Promise<void> {
   const { db, commits, mailer } = context;
@@ -25,7 +22,7 @@ export async function invitationRoutes(app: App, context: Context): Promise<void
         summary: 'Invite a member',
         params,
         body: requests.invite,
-        response: { 201: invitationAnswer },
+        response: { 201: answers.invitation },
       },
     },
     async ({ caller, params: { id }, body, log }, reply) => {
@@ -53,6 +50,15 @@ export async function invitationRoutes(app: App, context: Context): Promise<void
     async ({ caller, params: { id } }) => ({
       member: await commits.run(id, commit => join(commit, caller)),
     }),
+  );
+
+  app.post(
+    '/companies/:id/decline',
+    { schema: { summary: 'Decline an invitation', params, response: NO_CONTENT } },
+    async ({ caller, params: { id } }, reply) => {
+      await commits.run(id, commit => decline(commit, caller));
+      return reply.code(204).send();
+    },
   );
 }
 

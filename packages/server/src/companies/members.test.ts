@@ -80,6 +80,23 @@ describe.each(ENGINES)('companies and members on %s', engine => {
     expect((await company.activity('type=member_changed')).entries).toHaveLength(6);
   });
 
+  test('only an open invitation can be declined, and that tells the company no name', async () => {
+    const company = await newCompany();
+    const [invited, outsider] = [await company.invite('staff'), await TestUser.signIn(server)];
+    const answer = async (user: TestUser, verb = 'decline') =>
+      (await user.call('POST', `${company.path}/${verb}`)).status;
+    expect([await answer(outsider), await answer(company.owner)]).toEqual([403, 409]);
+    expect([await answer(invited), await answer(invited, 'join')]).toEqual([204, 403]);
+    expect([await companiesOf(invited), (await membersOf(company)).length]).toEqual([[], 1]);
+    expect((await company.page()).people.map(({ id }) => id)).toEqual([company.owner.id]);
+
+    await company.owner.call('POST', `${company.path}/members`, {
+      email: invited.email,
+      role: 'staff',
+    });
+    expect(await answer(invited, 'join')).toBe(200);
+  });
+
   test('an admin cannot replace an owner’s invitation', async () => {
     const company = await newCompany();
     const [admin, { email }] = [await company.addMember('admin'), await company.invite('owner')];

@@ -70,7 +70,7 @@ async function save(
       branchId: null,
       toBranchId: null,
       before: before ? { role: before.role, status: before.status } : null,
-      after: { role, status, userId, email },
+      after: { role, status, userId: email === caller.email ? caller.id : userId, email },
     },
   ]);
   if (userId !== (before?.userId ?? null)) commit.markPeopleChanged();
@@ -139,11 +139,24 @@ export async function invite(
   return save(commit, caller, before, invitation(commit, email, role, before));
 }
 
+async function requireOwnMembership(commit: Commit, caller: Caller): Promise<MembershipRow> {
+  const own = await findMembership(commit, 'email', caller.email);
+  if (!own || own.status === 'removed' || commit.company.deletedAt !== null) throw notAMember();
+  return own;
+}
+
 export async function join(commit: Commit, caller: Caller): Promise<Membership> {
-  const before = await findMembership(commit, 'email', caller.email);
-  if (!before || before.status === 'removed' || commit.company.deletedAt !== null)
-    throw notAMember();
+  const before = await requireOwnMembership(commit, caller);
   return save(commit, caller, before, accepted(commit, caller, before));
+}
+
+/** The membership is not linked to the caller's account, so the company never learns their name. */
+export async function decline(commit: Commit, caller: Caller): Promise<void> {
+  const before = await requireOwnMembership(commit, caller);
+  if (before.status === 'active') {
+    throw new ApiError(409, 'already_member', 'You have already accepted this invitation.');
+  }
+  await save(commit, caller, before, { ...before, status: 'removed' });
 }
 
 export async function changeMember(

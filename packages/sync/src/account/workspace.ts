@@ -120,6 +120,11 @@ export class Workspace {
     await this.openCompany(companyId);
   }
 
+  async declineInvitation(companyId: string): Promise<void> {
+    await new CompanyApi(this.session, companyId).decline();
+    await this.refreshCompanies();
+  }
+
   async deleteCompany(companyId: string): Promise<void> {
     await new CompanyApi(this.session, companyId).delete();
     await this.openCompany(null);

@@ -10,7 +10,7 @@ import {
 } from '@mbi/domain';
 import * as z from 'zod';
 
-import type { Patience } from './http';
+import { MAILING_TIMEOUT_MS, type Patience } from './http';
 import type { SignedSession } from './session';
 
 // Enough to tell this server's page from a stranger's answer; a page is too large to check whole.
@@ -56,9 +56,13 @@ export class CompanyApi {
     return (await this.session.call({ method: 'GET', path, answer: answers.members })).members;
   }
 
-  async invite(body: { email: string; role: Role }): Promise<void> {
-    const path = `${this.path}/members`;
-    await this.session.call({ method: 'POST', path, body, answer: answers.member });
+  invite(body: { email: string; role: Role }): Promise<{ mailFailed: boolean }> {
+    const call = { method: 'POST', path: `${this.path}/members`, body } as const;
+    return this.session.call({
+      ...call,
+      answer: answers.invitation,
+      timeoutMs: MAILING_TIMEOUT_MS,
+    });
   }
 
   async changeRole(memberId: string, role: Role): Promise<void> {
@@ -73,6 +77,10 @@ export class CompanyApi {
   async join(): Promise<void> {
     const answer = z.object({});
     await this.session.call({ method: 'POST', path: `${this.path}/join`, body: {}, answer });
+  }
+
+  decline(): Promise<void> {
+    return this.session.call({ method: 'POST', path: `${this.path}/decline`, body: {} });
   }
 
   async rename(name: string): Promise<void> {

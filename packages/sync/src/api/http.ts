@@ -25,6 +25,8 @@ export class ApiError extends Error {
 }
 
 export const DEFAULT_TIMEOUT_MS = 8_000;
+/** For a call that sends an email: the server waits for its mail server before it answers. */
+export const MAILING_TIMEOUT_MS = 40_000;
 
 export interface Patience {
   signal?: AbortSignal;
