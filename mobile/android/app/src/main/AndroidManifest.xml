@@ -22,7 +22,7 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="true"
-      android:supportsRtl="true">
+      android:supportsRtl="false">
       <!-- "navigation" keeps the screen in place when a Bluetooth scanner connects. -->
       <activity
         android:name=".MainActivity"
