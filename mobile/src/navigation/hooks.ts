@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useIsWide } from '@/theme';
 
@@ -23,7 +24,11 @@ function open(navigation: Navigation, name: string, given?: object): void {
   );
   const root = rootOf(navigation);
   const { routeNames, routes } = root.getState();
-  if (routeNames.includes(name)) return root.navigate(name, params);
+  if (routeNames.includes(name)) {
+    // On Android a field keeps the keyboard, and the typing, while a modal lies over it.
+    Keyboard.dismiss();
+    return root.navigate(name, params);
+  }
   if (navigation !== root && !isTabHome(name)) return navigation.navigate(name, params);
 
   const tabs = routes[0]?.state;

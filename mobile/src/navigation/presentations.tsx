@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Frame, FrameContext, KeyboardRoom, SafeEdges, useDismissKey } from '@/components';
 import { radius, size, space, useColors, useIsWide } from '@/theme';
@@ -15,6 +16,8 @@ import { Scheme } from './Scheme';
 import { TABS_ROUTE } from './tabs';
 
 export const TRANSITION_MS = 200;
+/** A phone on its side is wide, and has no height to spare beside its keyboard. */
+const SHORT_WINDOW = 500;
 
 export function optionsOf(
   { title, presentation }: Route,
@@ -61,14 +64,26 @@ function Layer(props: { of: Route; routeKey: string; children: ReactNode }): Rea
   );
 }
 
+/** Centres its children, clear of the system's bars: a tablet's task bar outgrows any margin. */
+function Middle({ when, children }: { when: boolean; children: ReactNode }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const margin = useWindowDimensions().height < SHORT_WINDOW ? 0 : space.lg;
+  const clear = { paddingTop: Math.max(top, margin), paddingBottom: Math.max(bottom, margin) };
+  return (
+    <View style={when ? [styles.middle, clear] : styles.fill}>
+      <SafeEdges without={when && 'all'}>{children}</SafeEdges>
+    </View>
+  );
+}
+
 /** A screen on the way in, which in a wide window keeps a form's proportions. */
 function Entry({ children }: { children: ReactNode }): ReactNode {
   const wide = useIsWide();
   return (
     <KeyboardRoom>
-      <View style={wide ? styles.around : styles.fill}>
+      <Middle when={wide}>
         <View style={[styles.fill, wide && styles.entry]}>{children}</View>
-      </View>
+      </Middle>
     </KeyboardRoom>
   );
 }
@@ -84,13 +99,11 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
   return (
     <View style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}>
       <KeyboardRoom>
-        <View style={floating ? styles.around : styles.fill}>
+        <Middle when={floating}>
           <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>
-            <SafeEdges without={floating && 'all'}>
-              <FrameContext value={frame}>{children}</FrameContext>
-            </SafeEdges>
+            <FrameContext value={frame}>{children}</FrameContext>
           </View>
-        </View>
+        </Middle>
       </KeyboardRoom>
     </View>
   );
@@ -98,7 +111,7 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  around: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   entry: { width: size.dialog, maxHeight: 540 },
   card: {
     width: size.dialog,

@@ -1,12 +1,28 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-/** Ends where the keyboard begins. For a frame that starts at the top of the window. */
+import { useKeyboardTop } from './keyboard';
+import { SafeEdges } from './SafeEdges';
+
+/**
+ * Ends where the keyboard begins. React Native's KeyboardAvoidingView misses a keyboard that was
+ * open before it, and takes its parent's top for the window's, which a banner makes untrue.
+ */
 export function KeyboardRoom({ children }: { children: ReactNode }): ReactNode {
+  const room = useRef<View>(null);
+  const keyboardTop = useKeyboardTop();
+  const [covered, setCovered] = useState(0);
+  const fit = useCallback(() => {
+    if (keyboardTop === null) return setCovered(0);
+    room.current?.measure((_x, _y, _width, height, _left, top) =>
+      setCovered(Math.max(top + height - keyboardTop, 0)),
+    );
+  }, [keyboardTop]);
+  useLayoutEffect(fit, [fit]);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill}>{children}</View>
-    </KeyboardAvoidingView>
+    <View ref={room} onLayout={fit} style={[styles.fill, { paddingBottom: covered }]}>
+      <SafeEdges without={covered > 0 && 'bottom'}>{children}</SafeEdges>
+    </View>
   );
 }
 

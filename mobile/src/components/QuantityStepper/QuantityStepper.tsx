@@ -1,6 +1,6 @@
 import { MAX_QUANTITY, readTypedQuantity } from '@mbi/domain';
 import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
 import { radius, space, textSize, useColors } from '@/theme';
@@ -34,7 +34,10 @@ export function QuantityStepper(props: Props): ReactNode {
   const submit = useContext(SubmitContext);
   const input = useRef<TextInput>(null);
   const [room, setRoom] = useState(Infinity);
-  const takeFocus = useEffectEvent(() => focusAndSelect(input.current, value.length));
+  const selectAll = (): void => focusAndSelect(input.current, value.length);
+  const takeFocus = useEffectEvent(selectAll);
+  // On a phone the first call can come before the screen is in its window, and raise no keyboard.
+  // So the field also focuses itself on arrival, and then iOS needs telling to select the text.
   useEffect(() => {
     if (autoFocus) takeFocus();
   }, [autoFocus, focusKey]);
@@ -60,7 +63,7 @@ export function QuantityStepper(props: Props): ReactNode {
         style={styles.figure}
       >
         {sign ? (
-          <Text variant="quantity" allowFontScaling={false} style={{ fontSize }}>
+          <Text variant="quantity" maxFontSizeMultiplier={1} style={{ fontSize }}>
             {sign}
           </Text>
         ) : null}
@@ -75,6 +78,7 @@ export function QuantityStepper(props: Props): ReactNode {
           autoComplete="off"
           maxLength={MAX_CHARACTERS}
           selectTextOnFocus
+          {...(Platform.OS !== 'web' && { autoFocus, onFocus: selectAll })}
           allowFontScaling={false}
           placeholder="0"
           placeholderTextColor={colors.muted}

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space, useColors, useIsWide } from '@/theme';
 
+import { useKeyboardTop } from '../Frame/keyboard';
 import { Overlay } from '../Overlay/Overlay';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -19,7 +20,9 @@ export function SnackbarHost(): ReactNode {
   const snack = snackbarSlot.useValue();
   const backgroundColor = useColors().ink;
   const lift = freeBottomSlot.useValue() ? space.md : ACTIONS_HEIGHT;
-  const bottom = useSafeAreaInsets().bottom + lift + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
+  const bars = useSafeAreaInsets().bottom + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
+  const { height } = useSafeAreaFrame();
+  const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));
   useEffect(() => {
     if (!snack) return;
     const timer = setTimeout(dismissSnackbar, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components';
 import { useAsk } from '@/navigation';
 
 export function ScanBarcodeButton({ onScanned }: { onScanned(digits: string): void }): ReactNode {
   const ask = useAsk();
-  const open = (): void => {
-    Keyboard.dismiss();
-    ask('BarcodeCapture', undefined, onScanned);
-  };
+  const open = (): void => ask('BarcodeCapture', undefined, onScanned);
   return <IconButton icon="barcode-scan" label="Scan barcode" onPress={open} />;
 }
