@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import type { HardwareScannerProps } from './camera';
@@ -8,6 +8,8 @@ const REFOCUS_EVERY_MS = 250;
 /** Phones send keys only to a focused field, so an unseen one waits for a scanner's. */
 export function HardwareScanner({ onText }: HardwareScannerProps): ReactNode {
   const input = useRef<TextInput>(null);
+  // Not `clear()`: the native field ignores it when keys have arrived since the last render.
+  const [typed, setTyped] = useState('');
   useEffect(() => {
     // No event tells that the last field has lost the focus while a hardware keyboard is attached.
     const timer = setInterval(() => {
@@ -25,9 +27,11 @@ export function HardwareScanner({ onText }: HardwareScannerProps): ReactNode {
       caretHidden
       autoCorrect={false}
       autoCapitalize="none"
+      value={typed}
+      onChangeText={setTyped}
       submitBehavior="submit"
       onSubmitEditing={({ nativeEvent: { text } }) => {
-        input.current?.clear();
+        setTyped('');
         if (text !== '') onText(text);
       }}
       style={styles.unseen}

@@ -206,7 +206,10 @@ test('a hardware scanner types into a field that raises no keyboard', () => {
   render(<HardwareScanner onText={text => reads.push(text)} />);
   const field = screen.getByTestId('hardware-scanner', { includeHiddenElements: true });
   expect(field.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
+  fireEvent.changeText(field, BOLT);
+  expect(field).toHaveDisplayValue(BOLT);
   fireEvent(field, 'submitEditing', { nativeEvent: { text: BOLT } });
+  expect(field.props.value).toBe('');
   fireEvent(field, 'submitEditing', { nativeEvent: { text: '' } });
   expect(reads).toEqual([BOLT]);
 });
