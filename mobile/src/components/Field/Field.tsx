@@ -5,7 +5,8 @@ import { size, space, textSize, useColors } from '@/theme';
 
 import { useRowLine } from '../Group/Group';
 import { Problem } from '../Problem/Problem';
-import { Text } from '../Text/Text';
+import { scaled } from '../Text/scaled';
+import { MAX_TEXT_SCALE, Text } from '../Text/Text';
 
 /** What Enter does in the fields of an editor or a sheet. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -47,7 +48,7 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
             placeholderTextColor={colors.muted}
             cursorColor={colors.ink}
             selectionColor={colors.muted}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             returnKeyType="done"
             submitBehavior="submit"
             blurOnSubmit={false}
@@ -60,7 +61,7 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
               setFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, margin, { color: colors.ink }]}
+            style={scaled([styles.input, margin, { color: colors.ink }], MAX_TEXT_SCALE)}
             {...rest}
           />
         </View>

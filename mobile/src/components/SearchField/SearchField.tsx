@@ -5,6 +5,8 @@ import { radius, size, space, textSize, useColors } from '@/theme';
 
 import { WITHOUT_RING } from '../Field/Field';
 import { Icon } from '../Icon/Icon';
+import { scaled } from '../Text/scaled';
+import { MAX_TEXT_SCALE } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
 export interface SearchProps {
@@ -29,7 +31,7 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
         placeholderTextColor={colors.muted}
         cursorColor={colors.ink}
         selectionColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -37,7 +39,7 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
         // A hardware scanner ends each code with Enter, and needs the focus for the next.
         submitBehavior="submit"
         blurOnSubmit={false}
-        style={[styles.input, { color: colors.ink }]}
+        style={scaled([styles.input, { color: colors.ink }], MAX_TEXT_SCALE)}
         {...rest}
       />
       {value !== '' && (

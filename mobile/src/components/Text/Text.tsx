@@ -3,6 +3,8 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { textSize, useColors } from '@/theme';
 
+import { scaled } from './scaled';
+
 export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
 
 interface Props extends TextProps {
@@ -12,8 +14,9 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+export const MAX_TEXT_SCALE = 2;
 /** Text that is already large grows less with the system's setting, so that it still fits. */
-export const LARGE_TEXT_MAX_SCALE = 1.3;
+const LARGE_TEXT_MAX_SCALE = 1.3;
 
 export function Text({
   variant = 'body',
@@ -21,19 +24,17 @@ export function Text({
   strong,
   center,
   style,
+  maxFontSizeMultiplier = textSize[variant] >= textSize.title
+    ? LARGE_TEXT_MAX_SCALE
+    : MAX_TEXT_SCALE,
   ...rest
 }: Props): ReactNode {
   const color = useColors()[tone];
+  const look = [variants[variant], strong && styles.strong, center && styles.center];
   return (
     <NativeText
-      maxFontSizeMultiplier={textSize[variant] >= textSize.title ? LARGE_TEXT_MAX_SCALE : 2}
-      style={[
-        variants[variant],
-        strong && styles.strong,
-        center && styles.center,
-        { color },
-        style,
-      ]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={scaled([look, { color }, style], maxFontSizeMultiplier)}
       {...rest}
     />
   );
