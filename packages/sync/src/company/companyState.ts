@@ -68,4 +68,5 @@ export const COMPANY_SHAPE: StoredShape<CompanyState> = {
     wasRestored: false,
   },
   shardedFields: ['zones', 'items', 'activity', 'staged', 'queue'],
+  patchedFields: ['items'],
 };

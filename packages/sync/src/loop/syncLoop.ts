@@ -16,6 +16,12 @@ export interface SyncStatus {
 export const STARTING: SyncStatus = { connection: 'starting', problem: null };
 const ONLINE: SyncStatus = { connection: 'online', problem: null };
 
+export interface RoundEvents {
+  /** A pull is about to be sent, which will bring whatever has been announced so far. */
+  beforePull(): void;
+  onPage(): void;
+}
+
 /** Decides when a round runs: one at a time, backing off after failures. */
 export class SyncLoop {
   status = STARTING;
@@ -27,10 +33,16 @@ export class SyncLoop {
   private running: Promise<void> | undefined;
   private aborter = new AbortController();
   private cancelTimer: Cancel = () => {};
+  private readonly events: RoundEvents = {
+    beforePull: () => {
+      if (this.nextRound === 'ifWell') this.nextRound = 'none';
+    },
+    onPage: () => (this.status = ONLINE),
+  };
 
   constructor(
     private readonly clock: Clock,
-    private readonly round: (patience: Patience, onPage: () => void) => Promise<void>,
+    private readonly round: (patience: Patience, events: RoundEvents) => Promise<void>,
     private readonly onRoundEnd: () => void,
   ) {}
 
@@ -90,7 +102,7 @@ export class SyncLoop {
     // A slow line gets more time with each failure, so that it gets through in the end.
     const timeoutMs = Math.min(DEFAULT_TIMEOUT_MS * 2 ** this.failures, LONGEST_TIMEOUT_MS);
     try {
-      await this.round({ signal, timeoutMs }, () => (this.status = ONLINE));
+      await this.round({ signal, timeoutMs }, this.events);
       this.failures = 0;
       return IDLE_PULL_MS;
     } catch (error) {

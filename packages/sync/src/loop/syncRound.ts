@@ -14,6 +14,7 @@ import { listsOf } from '../company/queue';
 import type { DurableStore } from '../storage/durableStore';
 import { allOf } from '../storage/shards';
 import type { Pusher } from './pusher';
+import type { RoundEvents } from './syncLoop';
 
 // Only a pull takes operations off the queue, so a long queue pauses for one now and then.
 const OPERATIONS_BETWEEN_PULLS = 4 * MAX_BATCH_OPERATIONS;
@@ -57,7 +58,7 @@ function nullIfRemoved(error: unknown): null {
 export async function syncRound(
   { store, api, pusher }: RoundParts,
   patience: Patience,
-  onPage: () => void,
+  events: RoundEvents,
 ): Promise<void> {
   const coverage = new Coverage();
   const unsent = (): Operation[] =>
@@ -65,19 +66,32 @@ export async function syncRound(
       .waiting.map(pending => pending.operation)
       .filter(operation => coverage.needsSending(operation));
   for (const page of allOf(store.state.staged)) coverage.takeIn(page);
-
-  do {
+  const pull = (cursor: string | null): Promise<PackedSnapshot | null> => {
+    events.beforePull();
+    return api.pull(cursor, patience).catch(nullIfRemoved);
+  };
+  const pushAndPull = async (): Promise<PackedSnapshot | null> => {
     const appliedIds = await pusher.push(unsent().slice(0, OPERATIONS_BETWEEN_PULLS), patience);
     for (const id of appliedIds) coverage.appliedIds.add(id);
+    return pull(nextCursor(store.state));
+  };
 
-    const page = await api.pull(nextCursor(store.state), patience).catch(nullIfRemoved);
-    onPage();
+  let pageAhead: Promise<PackedSnapshot | null> | undefined;
+  do {
+    const page: PackedSnapshot | null = await (pageAhead ?? pushAndPull());
+    pageAhead = undefined;
+    events.onPage();
     if (!page) {
       const applied = new Set([...coverage.appliedIds, ...coverage.coveredIds]);
       await store.commit(state => afterRemoval(state, applied));
       continue;
     }
     coverage.takeIn(page);
+    if (page.more && unsent().length === 0) {
+      // It travels while this one is stored. If the storing fails, nobody waits for it.
+      pageAhead = pull(page.cursor);
+      pageAhead.catch(() => {});
+    }
     // A full pull may already hold operations that it does not list. Showing it before they are
     // accounted for would count them twice.
     const mustWait = page.more || (isFullPull(store.state, page) && unsent().length > 0);

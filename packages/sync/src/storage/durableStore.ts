@@ -9,7 +9,7 @@ import {
 
 import type { KeyValueStorage } from '../ports';
 import { Serial } from './serial';
-import { ShardEngine } from './shardEngine';
+import { type Layout, ShardEngine } from './shardEngine';
 
 /** Raise it with any change to what is stored, and migrate the older form in `open`. */
 export const STORAGE_FORMAT = 1;
@@ -20,9 +20,8 @@ export function failToRead(cause: unknown): never {
   throw new StorageError('The data on this device could not be read. Try again.', { cause });
 }
 
-export interface StoredShape<State> {
+export interface StoredShape<State> extends Layout<keyof State & string> {
   initial: State;
-  shardedFields: readonly (keyof State & string)[];
 }
 
 const replaced = createAction<object>('replaced');
@@ -45,9 +44,9 @@ export class DurableStore<State extends object> {
   /** Reads before redux-persist starts, which would answer a failed read by overwriting. */
   static async open<State extends object>(
     storage: KeyValueStorage,
-    { initial, shardedFields }: StoredShape<State>,
+    { initial, ...layout }: StoredShape<State>,
   ): Promise<DurableStore<State>> {
-    const engine = new ShardEngine(storage, shardedFields);
+    const engine = new ShardEngine(storage, layout);
     const { _persist: format, ...stored } = await engine.read().catch(failToRead);
     if (((format as PersistState | undefined)?.version ?? 0) > STORAGE_FORMAT) {
       throw new StorageError('A newer version of the app saved this data. Update the app.');
@@ -55,7 +54,10 @@ export class DurableStore<State extends object> {
     return new DurableStore(engine, { ...initial, ...stored });
   }
 
-  private constructor(engine: ShardEngine, opened: State) {
+  private constructor(
+    private readonly engine: ShardEngine,
+    opened: State,
+  ) {
     this.state = opened;
     const config = {
       key: 'state',
@@ -80,7 +82,7 @@ export class DurableStore<State extends object> {
     let onReady = (): void => {};
     const ready = new Promise<void>(resolve => (onReady = resolve));
     this.persistor = persistStore(this.redux, undefined, onReady);
-    this.serial.run(() => ready.then(() => this.persistor.flush()));
+    this.serial.run(() => ready.then(() => this.persistor.flush()).then(() => engine.sweep()));
   }
 
   /** Resolves once the change is on disk. Rejects with a StorageError, having changed nothing. */
@@ -97,6 +99,7 @@ export class DurableStore<State extends object> {
       }
       this.state = next;
       this.onCommit();
+      await this.engine.sweep();
     });
   }
 

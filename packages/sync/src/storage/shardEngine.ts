@@ -1,11 +1,27 @@
 import type { KeyValueStorage } from '../ports';
+import { joinShards, type PatchedShards, splitShards } from './shardPatches';
+import type { Shards } from './shards';
 
 type Fields = Record<string, unknown>;
+
+export interface Layout<Field extends string = string> {
+  shardedFields: readonly Field[];
+  /** Those of them whose shards are long, and change a few values at a time. */
+  patchedFields?: readonly Field[];
+}
 
 interface Write {
   entries: Record<string, string>;
   unlistedKeys: string[];
 }
+
+const patchesOf = (field: string): string => `${field}+`;
+const shardsOf = <T>(fields: Fields, field: string): Shards<T> =>
+  (fields[field] ?? {}) as Shards<T>;
+const patchedOf = (stored: Fields, field: string): PatchedShards => ({
+  bases: shardsOf(stored, field),
+  patches: shardsOf(stored, patchesOf(field)),
+});
 
 function addChangedShards(write: Write, field: string, was: Fields, is: Fields): void {
   const goneShards = Object.keys(was).filter(shard => !(shard in is));
@@ -21,17 +37,25 @@ function addChangedShards(write: Write, field: string, was: Fields, is: Fields):
 
 /**
  * Stores each field of a state under its own key. A sharded field's key lists its shards, and each
- * is under "field/number". A write holds only what changed identity, and is all or nothing.
+ * is under "field/number". Patches to them are a sharded field of their own, "field+".
+ * A write holds only what changed identity, and is all or nothing.
  */
 export class ShardEngine {
-  private written: Fields = {};
+  private state: Fields = {};
+  /** The state with its patches apart, as the storage holds it. */
+  private stored: Fields = {};
   /** Shards that are stored but no longer listed. They are never read, only removed. */
   private unlistedKeys = new Set<string>();
+  private readonly shardedFields: readonly string[];
+  private readonly patchedFields: readonly string[];
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly shardedFields: readonly string[],
-  ) {}
+    { shardedFields, patchedFields = [] }: Layout,
+  ) {
+    this.shardedFields = [...shardedFields, ...patchedFields.map(patchesOf)];
+    this.patchedFields = patchedFields;
+  }
 
   async read(): Promise<Fields> {
     const texts = await this.storage.getMany(await this.storage.getAllKeys());
@@ -40,36 +64,54 @@ export class ShardEngine {
       this.unlistedKeys.delete(key);
       return JSON.parse(texts[key] ?? '');
     };
-    const state: Fields = {};
+    const stored: Fields = {};
     for (const field of Object.keys(texts).filter(key => !key.includes('/'))) {
-      state[field] = parse(field);
+      stored[field] = parse(field);
       if (!this.shardedFields.includes(field)) continue;
-      const shards = (state[field] as string[]).map(shard => [shard, parse(`${field}/${shard}`)]);
-      state[field] = Object.fromEntries(shards);
+      const shards = (stored[field] as string[]).map(shard => [shard, parse(`${field}/${shard}`)]);
+      stored[field] = Object.fromEntries(shards);
     }
-    this.written = state;
+    const state = { ...stored };
+    for (const field of this.patchedFields) {
+      state[field] = joinShards(patchedOf(stored, field));
+      delete state[patchesOf(field)];
+    }
+    [this.state, this.stored] = [state, stored];
     return state;
   }
 
   async write(state: Fields): Promise<void> {
     const next = { ...state };
+    const stored = this.withPatchesApart(next);
     const write: Write = { entries: {}, unlistedKeys: [] };
-    for (const [field, value] of Object.entries(next)) {
-      const previous = this.written[field];
-      if (value === previous) continue;
+    for (const [field, value] of Object.entries(stored)) {
+      if (value === this.stored[field]) continue;
       if (this.shardedFields.includes(field)) {
-        addChangedShards(write, field, (previous ?? {}) as Fields, value as Fields);
+        addChangedShards(write, field, shardsOf(this.stored, field), value as Fields);
       } else write.entries[field] = JSON.stringify(value);
     }
     if (Object.keys(write.entries).length > 0) await this.storage.setMany(write.entries);
-    this.written = next;
+    [this.state, this.stored] = [next, stored];
     for (const key in write.entries) this.unlistedKeys.delete(key);
     for (const key of write.unlistedKeys) this.unlistedKeys.add(key);
+  }
+
+  /** Nothing depends on it, so a failure is left to the next sweep. Not to run during a write. */
+  async sweep(): Promise<void> {
     if (this.unlistedKeys.size === 0) return;
-    // The change is already stored, so a failure here is left to the next write.
     await this.storage.removeMany([...this.unlistedKeys]).then(
       () => this.unlistedKeys.clear(),
       () => {},
     );
+  }
+
+  private withPatchesApart(state: Fields): Fields {
+    const stored = { ...state };
+    for (const field of this.patchedFields) {
+      const [was, is] = [shardsOf(this.state, field), shardsOf(state, field)];
+      const { bases, patches } = splitShards(patchedOf(this.stored, field), was, is);
+      Object.assign(stored, { [field]: bases, [patchesOf(field)]: patches });
+    }
+    return stored;
   }
 }

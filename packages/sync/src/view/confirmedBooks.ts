@@ -49,6 +49,14 @@ function indexZones(shards: Shards<Zone>): ZoneIndex {
   return { byId, byBranch, byPlace };
 }
 
+function findRow(items: Shards<ItemRow>, itemId: string): ItemRow | undefined {
+  const rows = items[itemShardOf(itemId)] ?? [];
+  for (let position = 0; position < rows.length; position++) {
+    if (rows[position]![0][0] === itemId) return rows[position];
+  }
+  return undefined;
+}
+
 function ledgerOf(activity: Shards<ActivityEntry>): Ledger {
   const ledger = new Ledger();
   for (const line of allOf(activity).flatMap(movementsOf)) ledger.add(line);
@@ -62,6 +70,7 @@ function ledgerOf(activity: Shards<ActivityEntry>): Ledger {
 export class ConfirmedBooks implements Books {
   records: Confirmed = NOTHING_CONFIRMED;
 
+  private latest: { items: Shards<ItemRow>; itemId: string; row?: ItemRow } | undefined;
   private readonly unpacked = new WeakMap<PackedItem, Item>();
   private readonly zoneIndex = lruMemoize(indexZones);
   private readonly ledger = lruMemoize(ledgerOf);
@@ -77,7 +86,8 @@ export class ConfirmedBooks implements Books {
   warmUp(): boolean {
     const { items } = this.records;
     const search = this.search.advance(items, ROWS_PER_WARM_UP_STEP);
-    search.index.entries();
+    if (search.isDone) search.index.entries();
+    else search.index.sortSome();
     const others = [this.barcodes, this.skus, this.contents];
     const progress = others.map(index => index.advance(items, ROWS_PER_WARM_UP_STEP));
     return [search, ...progress].some(({ isDone }) => !isDone);
@@ -147,11 +157,12 @@ export class ConfirmedBooks implements Books {
   }
 
   private row(itemId: string): ItemRow | undefined {
-    const rows = this.records.items[itemShardOf(itemId)] ?? [];
-    for (let position = 0; position < rows.length; position++) {
-      if (rows[position]![0][0] === itemId) return rows[position];
+    const { items } = this.records;
+    // A rule asks for its item many times over.
+    if (this.latest?.itemId !== itemId || this.latest.items !== items) {
+      this.latest = { items, itemId, row: findRow(items, itemId) };
     }
-    return undefined;
+    return this.latest.row;
   }
 
   /** The same object for as long as the item is unchanged, so that screens skip re-rendering. */

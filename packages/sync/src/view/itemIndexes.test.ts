@@ -27,7 +27,7 @@ function rowOf(
 
 function withRows(shards: Shards<ItemRow>, rows: readonly ItemRow[]) {
   const editor = new ShardEditor(shards, row => row[0][0]);
-  for (const row of rows) editor.shard(itemShardOf(row[0][0])).set(row[0][0], row);
+  for (const row of rows) editor.edit(itemShardOf(row[0][0]), row[0][0], () => row);
   return editor.result();
 }
 

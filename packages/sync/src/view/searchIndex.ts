@@ -11,6 +11,8 @@ import {
 import type { ItemRow } from '../company/companyState';
 import type { RowIndex } from './rowIndex';
 
+const MOST_COPIES_PER_ENTRY = 32;
+
 export interface SearchEntry {
   id: string;
   sortKey: string;
@@ -80,6 +82,11 @@ export class SearchIndex implements RowIndex {
     const { 0: id, 1: name, 2: sku, 3: barcode, 5: archived, 7: deletedAtMs } = after[0];
     if (deletedAtMs !== null) return;
     this.added.set(id, searchEntryOf({ id, name, sku, barcode, archived: archived === 1 }));
+  }
+
+  /** Each merge copies the whole list, so a long list waits until more is to be put in it. */
+  sortSome(): void {
+    if (this.added.size * MOST_COPIES_PER_ENTRY >= this.sorted.length) this.entries();
   }
 
   entries(): readonly SearchEntry[] {

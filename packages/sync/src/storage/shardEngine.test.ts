@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+
+import type { KeyValueStorage } from '../ports';
+import { ShardEngine } from './shardEngine';
+
+const LAYOUT = { shardedFields: ['rows'], patchedFields: ['rows'] };
+
+function storageOver(entries: Record<string, string>) {
+  const writes: Record<string, string>[] = [];
+  const storage: KeyValueStorage = {
+    getAllKeys: async () => Object.keys(entries),
+    getMany: async () => ({ ...entries }),
+    async setMany(written) {
+      writes.push(written);
+      Object.assign(entries, written);
+    },
+    removeMany: async keys => keys.forEach(key => delete entries[key]),
+    clear: () => Promise.reject(new Error('The engine never clears')),
+  };
+  return { writes, open: () => new ShardEngine(storage, LAYOUT) };
+}
+
+test('a stored patch replaces and adds values of its shard, unless it is unlisted', async () => {
+  const { open } = storageOver({
+    rows: '["0","1"]',
+    'rows/0': '["a","b"]',
+    'rows/1': '["c"]',
+    'rows+': '["0"]',
+    'rows+/0': '[[1,"B"],[2,"new"]]',
+    'rows+/1': '[[0,"stale"]]',
+  });
+  expect(await open().read()).toEqual({ rows: { 0: ['a', 'B', 'new'], 1: ['c'] } });
+});
+
+test('what a change writes follows the change, not the length of its shard', async () => {
+  const { open, writes } = storageOver({});
+  const engine = open();
+  let rows = Array.from({ length: 1_000 }, () => 'as it was');
+  await engine.write({ rows: { 0: rows } });
+  const wholeLength = JSON.stringify(writes.pop()).length;
+  for (let position = 0; position < 200; position++) {
+    rows = rows.with(position, 'as it is');
+    await engine.write({ rows: { 0: rows } });
+  }
+  expect(writes[0]).toEqual({ 'rows+': '["0"]', 'rows+/0': '[[0,"as it is"]]' });
+  expect(JSON.stringify(writes).length / 200).toBeLessThan(wholeLength / 10);
+});
+
+test('any run of writes, sweeps and restarts reads back as it was written', async () => {
+  const step = fc.record({
+    number: fc.nat(2),
+    position: fc.nat(12),
+    change: fc.constantFrom('set', 'set', 'set', 'set', 'shorten', 'drop'),
+    then: fc.constantFrom('nothing', 'sweep', 'restart'),
+  });
+  const property = fc.asyncProperty(fc.array(step, { size: 'large' }), async steps => {
+    const { open } = storageOver({});
+    let engine = open();
+    let rows: Record<number, object[]> = {};
+    for (const [count, { number, position, change, then }] of steps.entries()) {
+      const shard = rows[number]?.slice(0, change === 'shorten' ? position : undefined) ?? [];
+      shard[Math.min(position, shard.length)] = { count };
+      rows = { ...rows, [number]: shard };
+      if (change === 'drop') delete rows[number];
+      await engine.write({ rows });
+      if (then === 'sweep') await engine.sweep();
+      expect(await open().read()).toEqual({ rows });
+      if (then === 'restart') rows = (await (engine = open()).read()).rows as typeof rows;
+    }
+  });
+  await fc.assert(property, { seed: 1, numRuns: 100 });
+});
