@@ -25,9 +25,9 @@ export type PackedLevel = readonly [
   countedAtMs: number | null,
 ];
 
-/** A level on the wire names its zone by a position in the page's `zoneIds`. */
+/** A level on the wire names its zone, and its item if that is on the page too, by position. */
 export type WireLevel = readonly [
-  itemId: string,
+  itemIdOrIndex: string | number,
   zoneIndex: number,
   quantity: number,
   version: number,

@@ -76,7 +76,7 @@ export function branchRowOf(branch: Branch, stamp: number): BranchRow {
 
 export function zoneOf(row: ZoneRow): Zone {
   const { branchId, aisle, shelf } = row;
-  return { ...catalogueRecordOf(row), branchId, aisle, shelf };
+  return Object.assign(catalogueRecordOf(row), { branchId, aisle, shelf });
 }
 
 export function zoneRowOf(zone: Zone, stamp: number): ZoneRow {

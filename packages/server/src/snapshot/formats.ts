@@ -33,6 +33,7 @@ const LEVEL_COLUMNS = [
   'countedAt',
 ] as const;
 const FIELD_TIMES = ITEM_COLUMNS.indexOf('fieldTimes');
+const ITEM = LEVEL_COLUMNS.indexOf('itemId');
 const ZONE = LEVEL_COLUMNS.indexOf('zoneId');
 
 export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span, database) => {
@@ -44,11 +45,13 @@ export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span,
     columns: LEVEL_COLUMNS,
     span,
   });
+  const itemIndexes = new Map(items.map((item, index) => [item[0], index]));
   const zoneIndexes = new Map<unknown, number>();
   for (const level of levels) {
     const zoneIndex = zoneIndexes.get(level[ZONE]) ?? zoneIndexes.size;
     zoneIndexes.set(level[ZONE], zoneIndex);
     level[ZONE] = zoneIndex;
+    level[ITEM] = itemIndexes.get(level[ITEM]) ?? level[ITEM];
   }
   const packed: Record<keyof PackedRecords, unknown> = {
     items,

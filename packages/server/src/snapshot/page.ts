@@ -6,6 +6,7 @@ import { requireMember } from '../companies/access';
 import type { Context } from '../context';
 import { type Db, readConsistently } from '../database/database';
 import { branchOf, companyOf, zoneOf } from '../database/rows';
+import type { ActivityRow, CompanyRow } from '../database/tables';
 import { type Progress, readCursor, writeCursor } from './cursor';
 import type { Format } from './formats';
 import {
@@ -20,6 +21,8 @@ import {
 } from './queries';
 
 export const PAGE_RECORDS = 4000;
+
+type Page<Records> = Omit<Snapshot, 'items' | 'stockLevels'> & Records;
 
 interface PageRequest {
   caller: Caller;
@@ -41,17 +44,56 @@ async function progressAfterPage(
   return { ...progress, after: beyond.stamp - 1, remaining: Math.max(1, before - pageRecords) };
 }
 
+/** What a page holds for every member alike, and the entries that each sees by their role. */
+interface Changes<Records> {
+  span: Span;
+  activity: ActivityRow[];
+  common: Omit<Page<object>, 'serverTime' | 'role' | 'outcomes' | 'activity'> & Records;
+}
+
 /**
  * Pages follow the stamps. A record that changes during a pull gets a later stamp and comes again,
  * and the last page reaches the latest commit, so the pages together are that commit's state.
  */
-export function readPage<Records>(
-  { database, db, now, pageRecords }: Context,
-  { caller, companyId, since }: PageRequest,
-  format: Format<Records>,
-): Promise<Omit<Snapshot, 'items' | 'stockLevels'> & Records> {
-  return readConsistently(db, async tx => {
-    const company = await requireMember(tx, caller, companyId);
+export class PageReader<Records> {
+  /** After a notice, every connected device asks for the same few changes. */
+  private latest?: { key: string; changes: Changes<Records> };
+
+  constructor(
+    private readonly context: Context,
+    private readonly format: Format<Records>,
+  ) {}
+
+  read(request: PageRequest): Promise<Page<Records>> {
+    const { db, now, pageRecords } = this.context;
+    const { caller, companyId, since } = request;
+    return readConsistently(db, async tx => {
+      const company = await requireMember(tx, caller, companyId);
+      const key = `${companyId} ${writeCursor(company)} ${since}`;
+      const changes =
+        this.latest?.key === key
+          ? this.latest.changes
+          : await this.readChanges(tx, company, request);
+      const { span, activity, common } = changes;
+      // Where a longer pull's pages end depends on the caller's own outcomes.
+      if (company.stamp - span.after <= pageRecords) this.latest = { key, changes };
+      const outcomes = await newOutcomes(tx, { ...span, userId: caller.id });
+      return {
+        serverTime: toIso(now()),
+        role: company.role,
+        outcomes: outcomes.map(row => JSON.parse(row.outcome)),
+        activity: activity.map(row => entryOf(row, company.role)),
+        ...common,
+      };
+    });
+  }
+
+  private async readChanges(
+    tx: Db,
+    company: CompanyRow,
+    { caller, companyId, since }: PageRequest,
+  ): Promise<Changes<Records>> {
+    const { database, pageRecords } = this.context;
     const resumed = since ? await readCursor(tx, company, since) : undefined;
     const progress = resumed ?? { after: 0, origin: 0, outcomesAfter: company.stamp, remaining: 0 };
     const { after, origin } = progress;
@@ -59,21 +101,20 @@ export function readPage<Records>(
     const rest = { companyId, userId: caller.id, after, outcomesAfter, upTo: company.stamp };
     const next = await progressAfterPage(tx, rest, progress, pageRecords);
     const span = { ...rest, upTo: next?.after ?? rest.upTo };
-    const activity = next ? [] : await latestActivity(tx, { companyId, origin });
     return {
-      cursor: writeCursor(company, next),
-      more: Boolean(next),
-      remaining: next?.remaining ?? 0,
-      reset: Boolean(since) && !resumed,
-      serverTime: toIso(now()),
-      role: company.role,
-      company: companyOf(company),
-      people: company.peopleStamp > origin ? await everyMemberEver(tx, { companyId }) : [],
-      outcomes: (await newOutcomes(tx, span)).map(row => JSON.parse(row.outcome)),
-      activity: activity.reverse().map(row => entryOf(row, company.role)),
-      branches: (await changedBranches(tx, span)).map(branchOf),
-      zones: (await changedZones(tx, span)).map(zoneOf),
-      ...(await format(tx, span, database)),
+      span,
+      activity: next ? [] : (await latestActivity(tx, { companyId, origin })).reverse(),
+      common: {
+        cursor: writeCursor(company, next),
+        more: Boolean(next),
+        remaining: next?.remaining ?? 0,
+        reset: Boolean(since) && !resumed,
+        company: companyOf(company),
+        people: company.peopleStamp > origin ? await everyMemberEver(tx, { companyId }) : [],
+        branches: (await changedBranches(tx, span)).map(branchOf),
+        zones: (await changedZones(tx, span)).map(zoneOf),
+        ...(await this.format(tx, span, database)),
+      },
     };
-  });
+  }
 }

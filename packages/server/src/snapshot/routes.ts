@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { companyParams as params } from '../companies/access';
 import type { App, Context } from '../context';
 import { asObjects, asTuples } from './formats';
-import { readPage } from './page';
+import { PageReader } from './page';
 
 const packedSnapshot = answers.snapshot
   .omit({ items: true, stockLevels: true })
@@ -18,10 +18,12 @@ export async function snapshotRoutes(app: App, context: Context): Promise<void> 
     querystring: requests.snapshotQuery.extend({ since: z.string().optional() }),
     response: { 200: z.union([answers.snapshot, packedSnapshot]) },
   };
+  const readers = {
+    objects: new PageReader(context, asObjects),
+    packed: new PageReader(context, asTuples),
+  };
   app.get('/companies/:id/snapshot', { schema }, ({ caller, params: { id }, query }) => {
     const request = { caller, companyId: id, since: query.since };
-    return query.format === 'packed'
-      ? readPage(context, request, asTuples)
-      : readPage(context, request, asObjects);
+    return readers[query.format ?? 'objects'].read(request);
   });
 }

@@ -44,6 +44,26 @@ describe.each(ENGINES)('pulls on %s', engine => {
     });
   });
 
+  test('members who ask for the same changes each get their own view of them', async () => {
+    const { owner, company, transfer } = await northGoods(server);
+    const staff = await company.addMember('staff');
+    const { cursor } = await company.page();
+    const { email } = await company.invite('viewer');
+    const outcomes = await owner.batch([transfer(1)]);
+    expect(await company.page(cursor)).toMatchObject({
+      role: 'owner',
+      outcomes,
+      activity: [{ after: { email } }, {}],
+    });
+    expect(await company.page(cursor, staff)).toMatchObject({
+      role: 'staff',
+      outcomes: [],
+      activity: [{ after: { email: null } }, {}],
+    });
+    await company.apply([transfer(1)]);
+    expect((await company.page(cursor, staff)).stockLevels[0]).toMatchObject({ quantity: 48 });
+  });
+
   test('people keep removed members, and follow renames', async () => {
     const { owner, company } = await northGoods(server);
     const staff = await company.addMember('staff');
@@ -95,7 +115,8 @@ describe.each(ENGINES)('pulls on %s', engine => {
       await owner.call('GET', `${company.path}/snapshot?format=packed`)
     ).body;
     expect(new Set(packed.items.map(item => unpackItem(company.id, item)))).toEqual(new Set(items));
-    const levels = packed.levels.map(([itemId, zoneIndex, ...figures]) => {
+    const levels = packed.levels.map(([item, zoneIndex, ...figures]) => {
+      const itemId = typeof item === 'string' ? item : packed.items[item]![0];
       const { id, branchId } = zones.find(zone => zone.id === packed.zoneIds[zoneIndex])!;
       return unpackLevel({ companyId: company.id, itemId, branchId }, [id, ...figures]);
     });

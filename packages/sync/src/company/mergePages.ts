@@ -14,9 +14,11 @@ const ENTRIES_PER_SHARD = 16;
 const idOf = ({ id }: { id: string }): string => id;
 
 function withLevel(levels: readonly PackedLevel[], level: PackedLevel): PackedLevel[] {
+  const index = levels.findIndex(held => held[0] === level[0]);
+  // Unlike a push, concat leaves no spare room in each of a company's many small lists.
+  if (index < 0) return levels.concat([level]);
   const next = levels.slice();
-  const index = levels.findIndex(([zoneId]) => zoneId === level[0]);
-  next[index < 0 ? levels.length : index] = level;
+  next[index] = level;
   return next;
 }
 
@@ -24,18 +26,17 @@ function mergeItems(items: Shards<ItemRow>, pages: readonly PackedSnapshot[]): S
   const editor = new ShardEditor(items, row => row[0][0]);
   for (const { packed } of pages) {
     for (const item of packed.items) {
-      const rows = editor.shard(itemShardOf(item[0]));
-      rows.set(item[0], [item, rows.get(item[0])?.[1] ?? []]);
+      editor.edit(itemShardOf(item[0]), item[0], row => [item, row?.[1] ?? []]);
     }
   }
   // Only after every page's items: an item that was edited arrives later than its stock.
   for (const { packed } of pages) {
     for (const wire of packed.levels) {
-      const rows = editor.shard(itemShardOf(wire[0]));
-      const row = rows.get(wire[0]);
       const zoneId = packed.zoneIds[wire[1]];
-      if (!row || !zoneId) continue;
-      rows.set(wire[0], [row[0], withLevel(row[1], [zoneId, wire[2], wire[3], wire[4], wire[5]])]);
+      const itemId = typeof wire[0] === 'string' ? wire[0] : packed.items[wire[0]]?.[0];
+      if (!zoneId || !itemId) continue;
+      const level: PackedLevel = [zoneId, wire[2], wire[3], wire[4], wire[5]];
+      editor.edit(itemShardOf(itemId), itemId, row => row && [row[0], withLevel(row[1], level)]);
     }
   }
   return editor.result();
@@ -48,7 +49,7 @@ function mergeActivity(
 ): Shards<ActivityEntry> {
   const editor = new ShardEditor(activity, idOf);
   for (const entry of arrived) {
-    editor.shard(Math.floor(entry.position / ENTRIES_PER_SHARD)).set(entry.id, entry);
+    editor.edit(Math.floor(entry.position / ENTRIES_PER_SHARD), entry.id, () => entry);
   }
   const merged = editor.result();
   const oldestKept = allOf(merged).at(-RECENT_ACTIVITY_ENTRIES)?.position ?? 0;
@@ -71,7 +72,7 @@ export function mergePages(
   const pages = [...earlier, last];
   const zones = new ShardEditor(held.zones, idOf);
   for (const zone of pages.flatMap(page => page.zones)) {
-    zones.shard(zoneShardOf(zone.id)).set(zone.id, zone);
+    zones.edit(zoneShardOf(zone.id), zone.id, () => zone);
   }
   const branches = [...held.branches, ...pages.flatMap(page => page.branches)];
   const names = pages.flatMap(page => page.people).map(({ id, name }) => [id, name]);
