@@ -1,146 +1,224 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
-import { expect, type NorthGoods, OWNER, SCREENS, test } from '../support';
-import { button, field } from './controls';
-import { sell } from './moves';
+import { expectReady, test, typeAsScanner, UNKNOWN_BARCODE } from '../scanning/fixtures';
+import { expect, type NorthGoods, OWNER, SCREENS } from '../support';
+import { alert, answer, button, field, heading, text } from './controls';
+import { findFlaws, inspect } from './inspection';
+import { addItem, sell } from './moves';
 
 const LONG_NAME = 'Hexagon head bolt, stainless steel A2, full thread, M6 × 120 mm, box of 500';
+const BARCODE = '049000000443';
 
-/** Runs in the page. Lists whatever is coloured, sticks out sideways or is too small to tap. */
-function findFlaws(): string[] {
-  const flaws: string[] = [];
-  for (const element of document.querySelectorAll('#root *')) {
-    if (!element.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
-    const name = element.ariaLabel ?? element.textContent?.slice(0, 40);
-    const { color, backgroundColor, borderTopColor } = getComputedStyle(element);
-    for (const paint of [color, backgroundColor, borderTopColor]) {
-      if (new Set(paint.match(/[\d.]+/g)?.slice(0, 3)).size > 1) flaws.push(`${paint}: ${name}`);
-    }
-    const { left, right, width, height } = element.getBoundingClientRect();
-    if (left < -1 || right > innerWidth + 1) flaws.push(`overflows: ${name}`);
-    const isControl = element.matches('button, [role=button], [role=radio], [role=tab]');
-    if (isControl && Math.min(width, height) < 47.5) flaws.push(`too small: ${name}`);
-  }
-  return flaws;
-}
+const PATHS = {
+  branches: [
+    'branches',
+    'branches/branch/:branchId',
+    'branches/zone/:zoneId',
+    'edit-branch',
+    'edit-zone/:branchId',
+    'choose-zone',
+  ],
+  items: [
+    'items',
+    'items/item/:itemId',
+    'items/stock/:itemId/:branchId',
+    'edit-item?itemId=:itemId',
+    'choose-item',
+    'adjust/:itemId',
+    'transfer/:itemId',
+  ],
+  'a tally': [
+    'tally/:zoneId',
+    'tally-review',
+    'tally-line/:itemId',
+    'unknown-code/:barcode',
+    'scan-barcode',
+    'scan',
+  ],
+  activity: [
+    'activity',
+    'items/history/:itemId',
+    'activity/movement/:operationId',
+    'filter-activity/:field',
+  ],
+  settings: ['settings', 'settings/pending', 'settings/members', 'invite', 'edit-member/:memberId'],
+  account: ['profile', 'switch-company', 'new-company', 'rename-company', 'delete-company'],
+};
+/** These need more than an address, and the tests that stage a mishap open them. */
+const STAGED_PATHS = ['retry-movement/:operationId', 'retry-record/:operationId', 'sign-in-again'];
 
-async function inspect(page: Page, screen: string) {
-  await expect
-    .configure({ soft: true })
-    .poll(() => page.evaluate(findFlaws), screen)
-    .toEqual([]);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-  expect.soft(serious, screen).toEqual([]);
-}
+test('no screen is left out', () => {
+  const features = path.join(__dirname, '../../mobile/src/features');
+  const declared = readdirSync(features, { recursive: true, encoding: 'utf8' })
+    .filter(file => file.endsWith('routes.ts'))
+    .flatMap(file => [
+      ...readFileSync(path.join(features, file), 'utf8').matchAll(/path: '(.+?)'/g),
+    ])
+    .map(([, route]) => route);
+  const inspected = [...Object.values(PATHS).flat(), ...STAGED_PATHS]
+    .filter(address => !/^(branches|items|scan|activity|settings)$/.test(address))
+    .map(address => address.replace(/^(branches|items|activity|settings)\/|\?.*/g, ''));
+  expect(inspected.sort()).toEqual(declared.sort());
+});
 
-/** Long names and large numbers, and the paths of the screens that show them. */
-async function seed({ company, depot, zoneA, zoneB }: NorthGoods) {
-  const itemId = await company.addItem(LONG_NAME, { sku: 'HEX-A2-M6-120-FULL-THREAD-0500' });
+/** Long names and large numbers, by the names that paths give them. */
+async function seed({ company, depot, zoneA, zoneB }: NorthGoods): Promise<Record<string, string>> {
+  const sku = 'HEX-A2-M6-120-FULL-THREAD-0500';
+  const itemId = await company.addItem(LONG_NAME, { sku, barcode: BARCODE });
   await company.adjust(itemId, zoneA, 1_000_000);
-  const move = company.operation('stock.transfer', {
-    itemId,
-    fromZoneId: zoneA,
-    toZoneId: zoneB,
-    quantity: 1,
-  });
+  const ends = { fromZoneId: zoneA, toZoneId: zoneB };
+  const move = company.operation('stock.transfer', { itemId, ...ends, quantity: 1 });
   await company.apply(move);
-  await company.addMember('staff', 'a.very.long.address.indeed@warehouse.example.com');
-  return {
-    branches: [
-      'branches',
-      `branches/branch/${depot}`,
-      `branches/zone/${zoneA}`,
-      'edit-branch',
-      `edit-zone/${depot}`,
-      'choose-zone',
-    ],
-    items: [
-      'items',
-      `items/item/${itemId}`,
-      `edit-item?itemId=${itemId}`,
-      'choose-item',
-      `adjust/${itemId}`,
-      `transfer/${itemId}`,
-    ],
-    'scan and activity': [
-      'scan',
-      `tally/${zoneA}`,
-      'activity',
-      `items/history/${itemId}`,
-      `activity/movement/${move.id}`,
-      'filter-activity/type',
-    ],
-    settings: [
-      'settings',
-      'settings/pending',
-      'settings/members',
-      'invite',
-      'profile',
-      'switch-company',
-      'new-company',
-      'delete-company',
-    ],
-  };
+  const memberId = await invite(company, 'a.very.long.address.indeed@warehouse.example.com');
+  const ids = { branchId: depot, zoneId: zoneA, itemId, operationId: move.id, memberId };
+  return { ...ids, barcode: UNKNOWN_BARCODE, field: 'type' };
 }
 
-for (const [size, colorScheme] of [
-  ['smallPhone', 'light'],
-  ['tablet', 'dark'],
-] as const) {
-  test.describe(`grey, fitting and accessible (${size}, ${colorScheme})`, () => {
-    test.slow();
-    const options = { viewport: SCREENS[size], colorScheme, reducedMotion: 'reduce' } as const;
+async function invite({ id, user }: NorthGoods['company'], email: string) {
+  const [address, body] = [`/companies/${id}/members`, { email, role: 'staff' }];
+  return (await user.call<{ member: { id: string } }>('POST', address, body)).member.id;
+}
 
-    for (const area of ['branches', 'items', 'scan and activity', 'settings'] as const) {
-      test(`the screens of ${area}`, async ({ openDevice, northGoods }) => {
-        const paths = (await seed(northGoods))[area];
-        const device = await openDevice(options);
-        const { page } = device;
+async function startTally(page: Page, zoneId?: string) {
+  await page.goto(`/tally/${zoneId}`);
+  await expectReady(page);
+  await inspect(page, 'empty tally');
+  await typeAsScanner(page, BARCODE);
+  await typeAsScanner(page, UNKNOWN_BARCODE);
+  await button(page, /1 unknown code/).waitFor();
+}
+
+for (const [size, colorScheme, textScale] of [
+  ['smallPhone', 'light', 1],
+  ['smallPhone', 'light', 2],
+  ['tablet', 'dark', 1],
+] as const) {
+  test.describe(`grey, fitting and accessible (${size}, ${colorScheme}, text ×${textScale})`, () => {
+    test.slow();
+    test.use({
+      device: async ({ openDevice }, provide) => {
+        const look = { viewport: SCREENS[size], colorScheme, reducedMotion: 'reduce' } as const;
+        const device = await openDevice({ ...look, permissions: ['camera'] });
+        const browser = await device.context.newCDPSession(device.page);
+        await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+        await provide(device);
+      },
+    });
+
+    for (const [area, paths] of Object.entries(PATHS)) {
+      test(`the screens of ${area}`, async ({ device, page, northGoods }) => {
+        const params = await seed(northGoods);
         await device.enter(OWNER, 'North Goods');
-        for (const path of paths) {
-          await page.goto(`/${path}`);
+        if (area === 'a tally') await startTally(page, params.zoneId);
+        for (const pattern of paths) {
+          const address = `/${pattern.replace(/:(\w+)/g, (_, name) => params[name]!)}`;
+          await page.goto(address);
           await page.getByRole('button').first().waitFor();
-          await expect(page.getByText('Something went wrong'), path).toHaveCount(0);
-          await expect(page).toHaveURL(`/${path}`);
-          await inspect(page, path);
+          await expect(text(page, /Something went wrong|Loading…/), pattern).toHaveCount(0);
+          await expect(page).toHaveURL(address);
+          await inspect(page, pattern);
         }
       });
     }
 
-    test('the way in, and a rejection', async ({
-      openDevice,
-      northGoods: { company, bolt, zoneA },
-    }) => {
-      const device = await openDevice(options);
-      const { page } = device;
-      await page.goto('/');
-      await field(page, 'Email').waitFor();
-      await inspect(page, 'sign-in');
-      await device.signIn(OWNER);
-      await inspect(page, 'company picker');
-      await button(page, /North Goods/).click();
-      await button(page, 'Synced').waitFor();
+    test('a refused camera, and the prompts of forms', async ({ device, page, northGoods }) => {
+      await device.enter(OWNER, 'North Goods');
+      await device.context.clearPermissions();
+      await page.goto(`/tally/${northGoods.zoneA}`);
+      await text(page, 'Camera access is off').waitFor();
+      await inspect(page, 'tally without a camera');
 
-      await device.goOffline();
-      await sell(page, 50);
-      await company.adjust(bolt, zoneA, -1);
-      await device.goOnline();
-      await button(page, 'Review').waitFor();
-      await inspect(page, 'banner');
-      await button(page, 'Review').click();
-      await inspect(page, 'pending changes');
-      await button(page, 'Discard').click();
-      await inspect(page, 'question');
+      await page.goto(`/tally-line/${northGoods.bolt}`);
+      await page.getByRole('radio', { name: 'Cases × size' }).click();
+      await inspect(page, 'cases times size');
+      await page.goto(`/edit-zone/${northGoods.depot}?zoneId=${northGoods.zoneA}`);
+      await field(page, 'Name').clear();
+      await button(page, 'Save').click();
+      await alert(page, 'Enter a name').waitFor();
+      await inspect(page, 'a field’s error');
+      await button(page, 'Cancel').click();
+      await page.getByRole('alertdialog').waitFor();
+      await inspect(page, 'unsaved work');
 
       // The inspection itself must be able to fail.
       await page.getByRole('alertdialog').evaluate(card => {
-        card.style.cssText = 'background: red; min-width: 2000px';
+        card.style.cssText = 'background: red; min-width: 2000px; top: 2000px';
       });
-      expect((await page.evaluate(findFlaws)).join()).toMatch(/rgb\(255, 0, 0\).*overflows/);
+      expect((await page.evaluate(findFlaws)).join()).toMatch(/coloured.*overflows.*out of reach/);
+    });
+
+    test('rejections and their retries', async ({ device, page, northGoods }) => {
+      const { company, bolt, zoneA } = northGoods;
+      await device.enter(OWNER, 'North Goods');
+      await device.goOffline();
+      await sell(page, 50);
+      await inspect(page, 'snackbar');
+      await addItem(page, 'Washer', BARCODE);
+      await company.adjust(bolt, zoneA, -1);
+      await company.addItem(LONG_NAME, { barcode: BARCODE });
+      await device.goOnline();
+      await alert(page, '2 changes were rejected').waitFor();
+      await inspect(page, 'banner');
+      await button(page, 'Review').click();
+      await inspect(page, 'pending changes');
+
+      for (const retry of ['retry-movement', 'retry-record']) {
+        await button(page, 'Retry').first().click();
+        await expect(page).toHaveURL(new RegExp(retry));
+        await inspect(page, retry);
+        await button(page, /^(Close|Cancel)$/).click();
+        await button(page, 'Discard').first().click();
+        await inspect(page, 'question');
+        await answer(page, 'Discard');
+        await expect(button(page, 'Discard all')).toHaveCount(0);
+      }
+    });
+
+    test.describe('on a server that sends codes', () => {
+      test.use({ serverMode: 'real' });
+
+      test('the way in and the way out', async ({ device, page, server, northGoods }) => {
+        const { company } = northGoods;
+        const email = 'bo@example.com';
+        const memberId = await invite(company, email);
+        const submit = (name: string, typed: string) =>
+          field(page, name)
+            .fill(typed)
+            .then(() => inspect(page, name))
+            .then(() => page.keyboard.press('Enter'));
+        await page.goto('/');
+        await submit('Email', email);
+        await submit('Code', await server.signInCode(email));
+        await submit('Name', 'Bo');
+        await button(page, 'Decline invitation').waitFor();
+        await inspect(page, 'company picker');
+
+        await device.context.route('**/snapshot*', route => route.abort());
+        await button(page, /North Goods/).click();
+        await text(page, 'Paused').waitFor();
+        await inspect(page, 'first sync');
+        await device.context.unrouteAll();
+        await button(page, 'Synced').waitFor();
+
+        await device.goOffline();
+        await sell(page, 5);
+        await company.user.call('DELETE', `/companies/${company.id}/members/${memberId}`);
+        await device.goOnline();
+        await heading(page, 'Changes that were not sent').waitFor();
+        await inspect(page, 'removed member');
+
+        const error = { code: 'unauthorized', message: 'Sign in again.' };
+        await device.context.route(/\/companies$|\/auth\/refresh/, route =>
+          route.fulfill({ status: 401, json: { error } }),
+        );
+        await button(page, 'Companies').click();
+        await button(page, 'Sign in to sync').click();
+        await expect(page).toHaveURL('/sign-in-again');
+        await inspect(page, 'sign in again');
+      });
     });
   });
 }

@@ -20,7 +20,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Icon } from '@/components';
+import { Icon, SafeEdges } from '@/components';
 import { size, useColors } from '@/theme';
 
 import type { Tab } from './tabs';
@@ -75,7 +75,9 @@ function PaneNavigator({ tab, split, ...config }: Props): ReactNode {
   return render(
     <View style={[styles.panes, { backgroundColor: colors.ground }]}>
       <View style={split ? [styles.list, { borderColor: colors.line }] : styles.fill}>
-        {stackOf(split ? state.routes.slice(0, 1) : state.routes)}
+        <SafeEdges without={split && 'right'}>
+          {stackOf(split ? state.routes.slice(0, 1) : state.routes)}
+        </SafeEdges>
       </View>
       {split && details.length > 0 && <View style={styles.fill}>{stackOf(details)}</View>}
       {split && details.length === 0 && (

@@ -25,9 +25,10 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
+  const safe = { paddingLeft: insets.left, paddingBottom: insets.bottom };
   const shape = wide
-    ? [styles.rail, { paddingTop: insets.top + space.md, paddingLeft: insets.left }]
-    : [styles.bar, { paddingBottom: insets.bottom }];
+    ? [styles.rail, safe, { paddingTop: insets.top + space.md }]
+    : [styles.bar, safe, { paddingRight: insets.right }];
   return (
     <View
       role="tablist"

@@ -97,7 +97,10 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
   useDismissKey(back);
   const ground = of.presentation !== 'sheet' && { backgroundColor: colors.ground };
   return (
-    <View style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}>
+    <View
+      onAccessibilityEscape={back}
+      style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}
+    >
       <KeyboardRoom>
         <Middle when={floating}>
           <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>

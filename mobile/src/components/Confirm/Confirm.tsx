@@ -62,7 +62,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
           onAccessibilityEscape={() => answer(false)}
           style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }]}
         >
-          <ScrollView contentContainerStyle={styles.texts}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
             <Text role="heading" variant="heading">
               {title}
             </Text>

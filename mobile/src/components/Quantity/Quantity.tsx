@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 
 import { Icon } from '../Icon/Icon';
-import { Text } from '../Text/Text';
+import { isTextLarge, Text } from '../Text/Text';
 
 interface Props {
   /** A number is grouped by the device's locale; text such as "+5" is shown as it is. */
@@ -21,7 +21,7 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
     <Icon name="clock-outline" size={large ? 20 : 16} tone="muted" label="Pending" />
   );
   return (
-    <View style={large ? styles.large : styles.small}>
+    <View style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
       {!large && clock && <View style={styles.clock}>{clock}</View>}
       <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
         {typeof value === 'number' ? formatQuantity(value) : value}
@@ -41,10 +41,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'flex-end',
     columnGap: space.xs,
-    maxWidth: '50%',
   },
+  atEnd: { justifyContent: 'flex-end', maxWidth: '50%' },
   large: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   clock: { alignSelf: 'center', marginEnd: space.xs },
   figures: { fontVariant: ['tabular-nums'] },

@@ -63,7 +63,7 @@ export function QuantityStepper(props: Props): ReactNode {
         style={styles.figure}
       >
         {sign ? (
-          <Text variant="quantity" maxFontSizeMultiplier={1} style={{ fontSize }}>
+          <Text variant="quantity" style={{ fontSize }}>
             {sign}
           </Text>
         ) : null}

@@ -6,7 +6,7 @@ import { size, space, useColors } from '@/theme';
 import { useRowLine } from '../Group/Group';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Quantity } from '../Quantity/Quantity';
-import { Text } from '../Text/Text';
+import { isTextLarge, Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
 interface Props {
@@ -83,6 +83,17 @@ function RowContent(props: Props): ReactNode {
     ? (['onInk', 'onInkMuted'] as const)
     : (['ink', 'muted'] as const);
   const hasQuantity = quantity !== undefined && quantity !== null;
+  const stacked = isTextLarge();
+  const figures = (
+    <>
+      {value ? (
+        <Text variant="label" tone={quietTone} numberOfLines={2} style={!stacked && styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasQuantity && <Quantity value={quantity} unit={unit} pending={pending} />}
+    </>
+  );
   return (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
@@ -95,13 +106,9 @@ function RowContent(props: Props): ReactNode {
             {detail}
           </Text>
         ) : null}
+        {stacked && figures}
       </View>
-      {value ? (
-        <Text variant="label" tone={quietTone} numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {hasQuantity && <Quantity value={quantity} unit={unit} pending={pending} />}
+      {!stacked && figures}
       {pending && !hasQuantity && (
         <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />
       )}

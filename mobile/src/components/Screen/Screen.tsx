@@ -87,6 +87,8 @@ const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
     // A browser takes every scroll for a drag, also the one that shows a focused field.
     keyboardDismissMode: search && Platform.OS !== 'web' ? 'on-drag' : 'none',
     refreshControl: usePullToSync(props.onRefresh),
+    // Keys can then scroll a screen that has only text.
+    tabIndex: 0,
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
       setScrolled(nativeEvent.contentOffset.y > TITLE_GONE_AT),

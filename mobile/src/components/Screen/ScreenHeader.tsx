@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   textAction: { paddingHorizontal: space.md },
   titles: { paddingStart: space.sm, paddingTop: space.xs, paddingBottom: space.md },
   titleRow: { minHeight: size.target, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingVertical: space.xs },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   subtitle: { paddingEnd: space.sm, paddingBottom: space.sm },
 });

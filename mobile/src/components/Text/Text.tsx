@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { textSize, useColors } from '@/theme';
 
-import { scaled } from './scaled';
+import { scaled, textScale } from './scaled';
 
 export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
 
@@ -16,7 +16,10 @@ interface Props extends TextProps {
 
 export const MAX_TEXT_SCALE = 2;
 /** Text that is already large grows less with the system's setting, so that it still fits. */
-const LARGE_TEXT_MAX_SCALE = 1.3;
+const LESSER_SCALES: { [Variant in keyof typeof textSize]?: number } = { title: 1.3, quantity: 1 };
+
+/** Whether text is so large that what stood side by side has to stack. */
+export const isTextLarge = (): boolean => textScale() >= 1.5;
 
 export function Text({
   variant = 'body',
@@ -24,9 +27,7 @@ export function Text({
   strong,
   center,
   style,
-  maxFontSizeMultiplier = textSize[variant] >= textSize.title
-    ? LARGE_TEXT_MAX_SCALE
-    : MAX_TEXT_SCALE,
+  maxFontSizeMultiplier = LESSER_SCALES[variant] ?? MAX_TEXT_SCALE,
   ...rest
 }: Props): ReactNode {
   const color = useColors()[tone];

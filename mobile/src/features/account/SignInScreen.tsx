@@ -122,7 +122,7 @@ function Wordmark(): ReactNode {
   return (
     <View style={styles.wordmark}>
       <Icon name="package-variant-closed" size={22} />
-      <Text variant="label" strong>
+      <Text variant="label" strong style={styles.name}>
         Multi Branch Inventory
       </Text>
     </View>
@@ -130,5 +130,12 @@ function Wordmark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.md },
+  name: { flex: 1 },
+  wordmark: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: space.md,
+  },
 });

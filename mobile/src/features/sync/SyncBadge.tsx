@@ -49,6 +49,7 @@ export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   target: {
+    flexShrink: 1,
     minHeight: size.target,
     maxWidth: '62%',
     justifyContent: 'center',
