@@ -150,6 +150,37 @@ for (const [size, colorScheme, textScale] of [
       expect((await page.evaluate(findFlaws)).join()).toMatch(/coloured.*overflows.*out of reach/);
     });
 
+    test('what is gone, and what cannot be opened', async ({ device, page, northGoods }) => {
+      await device.enter(OWNER, northGoods.company.name);
+      await page.goto('/items/item/unknown');
+      await text(page, 'No such item').waitFor();
+      await inspect(page, 'missing record');
+      await page.goto('/transfer/unknown');
+      await text(page, 'This item is gone').waitFor();
+      await inspect(page, 'obstacle');
+
+      await page.addInitScript('IDBObjectStore.prototype.get = null');
+      await page.reload();
+      await heading(page, 'Your data did not open').waitFor();
+      await inspect(page, 'unreadable storage');
+    });
+
+    test('a sheet above a keyboard', async ({ device, page, northGoods }) => {
+      const { itemId } = await seed(northGoods);
+      await device.enter(OWNER, 'North Goods');
+      await page.goto(`/adjust/${itemId}`);
+      await expect(field(page, 'Quantity')).toBeFocused();
+      // What a keyboard leaves of the smallest phone, and of a usual one on its side.
+      for (const room of [
+        { width: 320, height: 315 },
+        { width: 844, height: 210 },
+      ]) {
+        await page.setViewportSize(room);
+        await expect(field(page, 'Quantity')).toBeInViewport({ ratio: 0.9 });
+        await expect(button(page, 'Save')).toBeInViewport({ ratio: 0.9 });
+      }
+    });
+
     test('rejections and their retries', async ({ device, page, northGoods }) => {
       const { company, bolt, zoneA } = northGoods;
       await device.enter(OWNER, 'North Goods');
@@ -209,6 +240,7 @@ for (const [size, colorScheme, textScale] of [
         await device.goOnline();
         await heading(page, 'Changes that were not sent').waitFor();
         await inspect(page, 'removed member');
+        expect(await button(page, 'Undo').count()).toBe(0);
 
         const error = { code: 'unauthorized', message: 'Sign in again.' };
         await device.context.route(/\/companies$|\/auth\/refresh/, route =>

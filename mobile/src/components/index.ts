@@ -26,6 +26,6 @@ export { Segmented } from './Segmented/Segmented';
 export { Sheet } from './Sheet/Sheet';
 export { SnackbarHost } from './Snackbar/Snackbar';
 export { dismissSnackbar, messageOf, showSnackbar } from './Snackbar/snackbarMessages';
-export { Text } from './Text/Text';
+export { isTextLarge, Text } from './Text/Text';
 export { useTimeAgo } from './TimeAgo/useTimeAgo';
 export { Touchable } from './Touchable/Touchable';

@@ -30,8 +30,8 @@ export function AppNavigator(): ReactNode {
     const colors = { background: ground, card, text: ink, border: line };
     return { ...DefaultTheme, dark, colors: { ...colors, primary: ink, notification: ink } };
   }, [dark, ground, card, ink, line]);
-  // An Undo must not outlive the company that it belongs to.
-  useEffect(() => dismissSnackbar, [companyId]);
+  // An Undo must not outlive the company that it belongs to, or the user's place in it.
+  useEffect(() => dismissSnackbar, [companyId, stage]);
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>

@@ -7,7 +7,7 @@ import { size, space, useColors, useIsDark } from '@/theme';
 import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import type { Action } from '../Button/Button';
 import { Icon } from '../Icon/Icon';
-import { Text } from '../Text/Text';
+import { isTextLarge, Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
 interface Props {
@@ -25,7 +25,7 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
   return (
     <View style={[styles.banner, safe, { backgroundColor: useColors().ink }]}>
       <StatusBar barStyle={useIsDark() ? 'dark-content' : 'light-content'} />
-      <View role="alert" style={styles.texts}>
+      <View role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
         <Text variant="label" tone="onInk" strong>
           <Icon name="alert-outline" size={15} tone="onInk" /> {title}
         </Text>
@@ -48,8 +48,14 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center' },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   texts: { flex: 1, gap: 2, paddingVertical: 12, paddingStart: space.md, paddingEnd: space.sm },
+  wholeLine: { minWidth: '100%', paddingBottom: 0 },
   control: {
     minWidth: size.target,
     minHeight: size.target,

@@ -14,7 +14,7 @@ import { useAttempt } from '../Frame/useAttempt';
 import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { Problem } from '../Problem/Problem';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
-import { Text } from '../Text/Text';
+import { isTextLarge, Text } from '../Text/Text';
 
 interface Props {
   title: string;
@@ -31,6 +31,8 @@ interface Props {
 
 const SLIDE = { duration: 160 };
 const HANDLE_HEIGHT = 20;
+/** With less room than this above the keyboard, the heading scrolls away to show the number. */
+const CRAMPED_HEIGHT = 320;
 // The sheet is detached so that this alone clips it: a browser scrolls what is merely hidden
 // towards a focused field, and would leave the sheet hanging above the bottom edge.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
@@ -59,6 +61,8 @@ export function Sheet(props: Props): ReactNode {
       return leave();
     });
   const error = failure ?? props.error;
+  const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
+  const isCramped = room && room.height < CRAMPED_HEIGHT * (isTextLarge() ? 1.5 : 1);
   const fit = {
     maxHeight: room && room.height - insets.top - HANDLE_HEIGHT - space.sm,
     paddingBottom: insets.bottom + space.md,
@@ -95,11 +99,14 @@ export function Sheet(props: Props): ReactNode {
               onAccessibilityEscape={close}
               style={fit}
             >
-              <Heading title={title} subtitle={subtitle} onClose={close} />
-              <FormScroll contentContainerStyle={styles.body}>
-                <SubmitContext value={save}>
-                  <InsetContext value={false}>{props.children}</InsetContext>
-                </SubmitContext>
+              {!isCramped && heading}
+              <FormScroll>
+                {isCramped && heading}
+                <View style={styles.body}>
+                  <SubmitContext value={save}>
+                    <InsetContext value={false}>{props.children}</InsetContext>
+                  </SubmitContext>
+                </View>
               </FormScroll>
               <View style={styles.footer}>
                 {error ? <Problem message={error} /> : null}

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingHorizontal: space.md, paddingVertical: 14, pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: space.md, marginVertical: 14, pointerEvents: 'none' },
   action: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.md },
 });

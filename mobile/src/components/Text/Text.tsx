@@ -16,7 +16,11 @@ interface Props extends TextProps {
 
 export const MAX_TEXT_SCALE = 2;
 /** Text that is already large grows less with the system's setting, so that it still fits. */
-const LESSER_SCALES: { [Variant in keyof typeof textSize]?: number } = { title: 1.3, quantity: 1 };
+const LESSER_SCALES: { [Variant in keyof typeof textSize]?: number } = {
+  heading: 1.5,
+  title: 1.3,
+  quantity: 1,
+};
 
 /** Whether text is so large that what stood side by side has to stack. */
 export const isTextLarge = (): boolean => textScale() >= 1.5;

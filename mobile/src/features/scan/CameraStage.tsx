@@ -3,7 +3,7 @@ import { type ReactNode, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FrameContext, Group, IconButton, Row, Text } from '@/components';
+import { FrameContext, Group, IconButton, isTextLarge, Row, Text } from '@/components';
 import { HardwareScanner, type Scanner } from '@/platform/camera';
 import { size, space, useColors } from '@/theme';
 
@@ -42,7 +42,11 @@ export function CameraStage({ title, subtitle, input, results, children }: Props
         <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
           <Bar title={title} subtitle={subtitle} scanner={scanner} />
           {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
-          <ScrollView keyboardShouldPersistTaps="handled" style={[styles.column, styles.results]}>
+          <ScrollView
+            tabIndex={isTextLarge() ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.column, styles.results, isTextLarge() && styles.belowFrame]}
+          >
             {refusal && (
               <Group>
                 <Row problem title={INVALID_BARCODE} detail={refusal} />
@@ -105,5 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   results: { flexGrow: 0, maxHeight: '60%', marginBottom: -space.sm },
+  belowFrame: { maxHeight: '36%' },
   controls: { paddingVertical: space.md, gap: space.sm },
 });

@@ -31,7 +31,7 @@ export function Viewfinder({ readCount, hint }: Props): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
       <View style={dimmed}>
-        <Text variant="label" center style={styles.hint}>
+        <Text variant="label" center maxFontSizeMultiplier={1.3} style={styles.hint}>
           {hint}
         </Text>
       </View>

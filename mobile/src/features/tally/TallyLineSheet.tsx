@@ -3,7 +3,7 @@ import { withoutLine } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Field, QuantityStepper, Segmented, Sheet } from '@/components';
+import { Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
 import { useView } from '@/hooks';
 import { type ScreenProps, useBack } from '@/navigation';
 import { device } from '@/platform/device';
@@ -52,9 +52,9 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
       {mode === 'number' ? (
         <QuantityStepper label="Quantity" value={text} onChange={setText} autoFocus />
       ) : (
-        <View style={styles.cases}>
+        <View style={!isTextLarge() && styles.cases}>
           {CASE_FIELDS.map(([name, label]) => (
-            <View key={name} style={styles.field}>
+            <View key={name} style={!isTextLarge() && styles.field}>
               <Field
                 label={label}
                 placeholder="0"
