@@ -21,6 +21,8 @@ function hasSameRowsInPlace(was: readonly ItemRow[], is: readonly ItemRow[]): bo
 export class LazyIndex<Index extends RowIndex> {
   private index: Index;
   private indexed: Record<string, readonly ItemRow[]> = {};
+  /** Compared with `indexed` once, and not again at each step towards it. */
+  private headingFor: Shards<ItemRow> | undefined;
   private upToDateWith: Shards<ItemRow> | undefined;
 
   constructor(private readonly create: () => Index) {
@@ -34,10 +36,11 @@ export class LazyIndex<Index extends RowIndex> {
 
   /** Takes in about `rowBudget` rows, and returns the index as far as it has got. */
   advance(shards: Shards<ItemRow>, rowBudget: number): { index: Index; isDone: boolean } {
-    if (!this.isExtendedBy(shards)) {
+    if (shards !== this.headingFor && !this.isExtendedBy(shards)) {
       this.index = this.create();
       this.indexed = {};
     }
+    this.headingFor = shards;
     this.upToDateWith = undefined;
     let rowsLeft = rowBudget;
     for (const number in shards) {
