@@ -63,17 +63,24 @@ export const newOutcomes = prepared((db, span: Span) =>
   ownOutcomes(db, span).select('outcome').orderBy('stamp'),
 );
 
-const stampsIn = (db: Db, span: Span): Stamps =>
-  RECORD_TABLES.reduce(
-    (stamps, table) =>
-      stamps.unionAll(db.selectFrom(table).select('stamp').where(within(span, span.after))),
-    ownOutcomes(db, span).select('stamp'),
+/** `shape` is applied to each table's stamps before they are put together. */
+function stampsIn(db: Db, span: Span, shape = (stamps: Stamps): Stamps => stamps): Stamps {
+  const ofTable = (table: RecordTable): Stamps =>
+    db.selectFrom(table).select('stamp').where(within(span, span.after)) as unknown as Stamps;
+  return RECORD_TABLES.reduce(
+    (stamps, table) => stamps.unionAll(shape(ofTable(table))),
+    shape(ownOutcomes(db, span).select('stamp')),
   );
+}
 
 /** The stamp of the first record that does not fit on the page. It reads indexes only. */
-export const firstBeyondPage = prepared((db, span: Span & { pageRecords: number }) =>
-  stampsIn(db, span).orderBy('stamp').limit(1).offset(span.pageRecords),
-);
+export const firstBeyondPage = prepared((db, span: Span & { pageRecords: number }) => {
+  // Without a limit on each table, PostgreSQL sorts all that is left, for every page.
+  const limit = sql<number>`cast(${span.pageRecords} as integer) + 1`;
+  const earliest = (stamps: Stamps): Stamps =>
+    db.selectFrom(stamps.orderBy('stamp').limit(limit).as('run')).select('stamp') as Stamps;
+  return stampsIn(db, span, earliest).orderBy('stamp').limit(1).offset(span.pageRecords);
+});
 
 export const countRecords = prepared((db, span: Span) =>
   db
