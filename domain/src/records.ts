@@ -20,7 +20,6 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const personSchema = userSchema.pick({ id: true, name: true });
-export type Person = z.infer<typeof personSchema>;
 
 export const companySchema = z.object({
   id,
