@@ -148,6 +148,10 @@ export class ConfirmedBooks implements Books {
     return this.search.of(this.records.items).entries();
   }
 
+  searchEntry(itemId: string): SearchEntry | undefined {
+    return this.search.of(this.records.items).byId.get(itemId);
+  }
+
   movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
     return this.ledger(this.records.activity).movementsAfter(itemId, zoneId, time);
   }

@@ -68,6 +68,7 @@ export function matcherFor(query: string): (text: string) => boolean {
 
 /** The confirmed items in natural order of name, ready to be scanned for a query. */
 export class SearchIndex implements RowIndex {
+  readonly byId = new Map<string, SearchEntry>();
   private sorted: readonly SearchEntry[] = [];
   private readonly added = new Map<string, SearchEntry>();
   private readonly outdatedIds = new Set<string>();
@@ -77,11 +78,14 @@ export class SearchIndex implements RowIndex {
     if (before) {
       this.outdatedIds.add(before[0][0]);
       this.added.delete(before[0][0]);
+      this.byId.delete(before[0][0]);
     }
     if (!after) return;
     const { 0: id, 1: name, 2: sku, 3: barcode, 5: archived, 7: deletedAtMs } = after[0];
     if (deletedAtMs !== null) return;
-    this.added.set(id, searchEntryOf({ id, name, sku, barcode, archived: archived === 1 }));
+    const entry = searchEntryOf({ id, name, sku, barcode, archived: archived === 1 });
+    this.added.set(id, entry);
+    this.byId.set(id, entry);
   }
 
   /** Each merge copies the whole list, so a long list waits until more is to be put in it. */
