@@ -122,6 +122,21 @@ test('a transfer’s detail shows both ends and its note, and reverses once', as
   expect(await company.quantity(bolt, zoneA)).toBe(50);
 });
 
+test('Reverse says that the stock is gone before it asks anything', async ({
+  device,
+  page,
+  northGoods: { company, bolt, zoneA },
+}) => {
+  await company.adjust(bolt, zoneA, -10);
+  await device.enter(OWNER, company.name);
+  await openItem(page, 'Bolt M6');
+  await button(page, /\+50/).click();
+  await button(page, 'Reverse').click();
+  await expect(page.getByRole('status')).toContainText('Only 40 available');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  expect(await company.quantity(bolt, zoneA)).toBe(40);
+});
+
 test.describe('a log longer than the device keeps', () => {
   test.beforeEach(async ({ device, northGoods: { company, zoneB: zoneId } }) => {
     const itemId = await company.addItem('Nut M6');

@@ -1,4 +1,5 @@
 import { formatDelta, formatQuantity, zonePath } from '@mbi/domain';
+import { undoOf } from '@mbi/sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -46,6 +47,10 @@ function endsOf(
 }
 
 async function reverse(entry: ShownMovement, itemName: string, paths: string[]): Promise<void> {
+  const change = undoOf(entry, device.newId());
+  // There is no use in agreeing to what the stock no longer allows.
+  const [rejection] = device.company.check([change]);
+  if (rejection) throw new Error(rejection.reason);
   const effects = endsOf(entry).map(
     ({ was, is }, index) => `${formatDelta(was - is)} in ${paths[index]}`,
   );
@@ -55,7 +60,7 @@ async function reverse(entry: ShownMovement, itemName: string, paths: string[]):
     confirmLabel: `Reverse ${entry.type}`,
   });
   if (!confirmed) return;
-  await savedOrThrow(device.company.undo([entry]));
+  await savedOrThrow(device.company.save([change]));
   haptics.success();
   showSnackbar({ message: `Reversed the ${entry.type}` });
 }
