@@ -76,6 +76,8 @@ test('600 zones fold into a tree with totals, and are searched in the picker', a
   await expectQuantity(row(page, 'Aisle 1'), 11);
   await row(page, 'Aisle 1').click();
   await expectQuantity(row(page, 'Shelf 2'), 7);
+  await row(page, 'Shelf 2').hover();
+  await page.mouse.wheel(0, 150);
   const topOf = async (title: string) => (await row(page, title).boundingBox())!.y;
   expect(await topOf('Shelf 2')).toBeLessThan(await topOf('Shelf 10'));
   expect(await page.getByRole('button').count()).toBeLessThan(60);

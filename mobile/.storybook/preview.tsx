@@ -5,7 +5,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Preview } from '@storybook/react-vite';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost, SnackbarHost } from '@/components';
@@ -17,7 +16,7 @@ const Stack = createNativeStackNavigator();
 function Stage({ frame, children }: { frame: boolean; children: ReactNode }): ReactNode {
   const backgroundColor = useColors().ground;
   return (
-    <GestureHandlerRootView style={{ height: useWindowDimensions().height }}>
+    <View style={{ height: useWindowDimensions().height }}>
       <SafeAreaProvider>
         <ConfirmHost>
           <NavigationContainer documentTitle={{ enabled: false }}>
@@ -34,7 +33,7 @@ function Stage({ frame, children }: { frame: boolean; children: ReactNode }): Re
           <SnackbarHost />
         </ConfirmHost>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -10,6 +9,7 @@ import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/TroubleScr
 import { useDevice } from '@/hooks';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { device } from '@/platform/device';
+import { GestureRoot } from '@/platform/motion';
 import { ThemeProvider, useColors, useIsDark } from '@/theme';
 
 export function App(): ReactNode {
@@ -31,7 +31,7 @@ function Window(): ReactNode {
   const phase = useDevice(state => state.phase);
   const backgroundColor = useColors().ground;
   return (
-    <GestureHandlerRootView style={[styles.window, { backgroundColor }]}>
+    <GestureRoot style={[styles.window, { backgroundColor }]}>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <ConfirmHost>
@@ -40,7 +40,7 @@ function Window(): ReactNode {
           <SnackbarHost />
         </ConfirmHost>
       </ErrorBoundary>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

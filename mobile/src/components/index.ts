@@ -4,6 +4,7 @@ export { type Action, ActionBar, Button, IconButton } from './Button/Button';
 export { Chip, Chips } from './Chips/Chips';
 export { confirm, ConfirmHost } from './Confirm/Confirm';
 export { Editor } from './Editor/Editor';
+export { Box } from './Elements/elements';
 export { EmptyState } from './EmptyState/EmptyState';
 export { Field, SubmitContext } from './Field/Field';
 export { FormField, useZodForm } from './Field/FormField';

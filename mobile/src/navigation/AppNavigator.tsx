@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissSnackbar } from '@/components';
 import { useDevice } from '@/hooks';
+import { useReducedMotion } from '@/platform/motion';
 import { useColors, useIsDark, useIsWide } from '@/theme';
 
 import { linkingOf } from './linking';

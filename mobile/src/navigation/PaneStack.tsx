@@ -17,10 +17,10 @@ import {
   NativeStackView,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Icon, SafeEdges } from '@/components';
+import { Box, Icon, SafeEdges } from '@/components';
 import { size, useColors } from '@/theme';
 
 import type { Tab } from './tabs';
@@ -73,19 +73,19 @@ function PaneNavigator({ tab, split, ...config }: Props): ReactNode {
   );
   const details = state.routes.slice(1);
   return render(
-    <View style={[styles.panes, { backgroundColor: colors.ground }]}>
-      <View style={split ? [styles.list, { borderColor: colors.line }] : styles.fill}>
+    <Box style={[styles.panes, { backgroundColor: colors.ground }]}>
+      <Box style={split ? [styles.list, { borderColor: colors.line }] : styles.fill}>
         <SafeEdges without={split && 'right'}>
           {stackOf(split ? state.routes.slice(0, 1) : state.routes)}
         </SafeEdges>
-      </View>
-      {split && details.length > 0 && <View style={styles.fill}>{stackOf(details)}</View>}
+      </Box>
+      {split && details.length > 0 && <Box style={styles.fill}>{stackOf(details)}</Box>}
       {split && details.length === 0 && (
-        <View style={styles.nothingOpen}>
+        <Box style={styles.nothingOpen}>
           <Icon name={tab.icon} size={64} tone="muted" />
-        </View>
+        </Box>
       )}
-    </View>,
+    </Box>,
   );
 }
 

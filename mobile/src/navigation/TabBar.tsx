@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StackActions } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components';
+import { Box, Icon, Text, Touchable } from '@/components';
 import { ForcedDark, space, useColors, useIsWide } from '@/theme';
 
 import { type Tab, TABS } from './tabs';
@@ -30,10 +30,7 @@ function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode
     ? [styles.rail, safe, { paddingTop: insets.top + space.md }]
     : [styles.bar, safe, { paddingRight: insets.right }];
   return (
-    <View
-      role="tablist"
-      style={[shape, { backgroundColor: colors.card, borderColor: colors.line }]}
-    >
+    <Box role="tablist" style={[shape, { backgroundColor: colors.card, borderColor: colors.line }]}>
       {TABS.map((tab, index) => (
         <TabButton
           key={tab.home}
@@ -42,7 +39,7 @@ function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode
           navigation={navigation}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

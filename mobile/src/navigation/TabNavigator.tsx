@@ -1,11 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Frame, FrameContext, SafeEdges } from '@/components';
 import { SyncBadge } from '@/features/sync/SyncBadge';
 import { device } from '@/platform/device';
+import { useReducedMotion } from '@/platform/motion';
 import { useIsWide } from '@/theme';
 
 import { Cover, useCovered } from './Cover';

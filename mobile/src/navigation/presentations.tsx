@@ -2,10 +2,10 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Frame, FrameContext, KeyboardRoom, SafeEdges, useDismissKey } from '@/components';
+import { GestureRoot } from '@/platform/motion';
 import { radius, size, space, useColors, useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
@@ -53,14 +53,14 @@ function Layer(props: { of: Route; routeKey: string; children: ReactNode }): Rea
     }),
   );
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureRoot style={styles.fill}>
       <Cover covered={covered} behind={!inFront}>
         <Scheme dark={of.dark}>
           {of.presentation && <Presented of={of}>{children}</Presented>}
           {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
         </Scheme>
       </Cover>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type Palette, palettes, size } from '@mbi/domain';
 import { createContext, type ReactNode, useContext } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 export { radius, size, space, textSize } from '@mbi/domain';
 
@@ -27,3 +27,12 @@ export function ForcedDark(props: { when?: boolean; children: ReactNode }): Reac
 export const useIsDark = (): boolean => useContext(DarkContext);
 export const useIsWide = (): boolean => useContext(WideContext);
 export const useColors = (): Palette => palettes[useIsDark() ? 'dark' : 'light'];
+
+/** A hook for styles that have colours. They are made once for each scheme, not at each render. */
+export function themed<T extends StyleSheet.NamedStyles<T>>(make: (colors: Palette) => T): () => T {
+  const light = StyleSheet.create(make(palettes.light));
+  const dark = StyleSheet.create(make(palettes.dark));
+  return function useThemed() {
+    return useIsDark() ? dark : light;
+  };
+}

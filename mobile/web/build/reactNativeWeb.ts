@@ -2,28 +2,23 @@ import path from 'node:path';
 
 import type { PluginOption } from 'vite';
 
-import { worklets } from './worklets';
-
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'];
 
 /** What any Vite build needs to run the app's source in a browser. */
 export function reactNativeWeb(): PluginOption {
-  return [
-    worklets(),
-    {
-      name: 'react-native-web',
-      config: (_, { mode }) => ({
-        define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
-        resolve: {
-          extensions,
-          alias: [
-            { find: /^react-native$/, replacement: 'react-native-web' },
-            { find: '@', replacement: path.resolve(import.meta.dirname, '../../src') },
-          ],
-        },
-        optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets()] } },
-      }),
-    },
-  ];
+  return {
+    name: 'react-native-web',
+    config: (_, { mode }) => ({
+      define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
+      resolve: {
+        extensions,
+        alias: [
+          { find: /^react-native$/, replacement: 'react-native-web' },
+          { find: '@', replacement: path.resolve(import.meta.dirname, '../../src') },
+        ],
+      },
+      optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    }),
+  };
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radius, size, space, useColors } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -71,11 +72,11 @@ export function IconButton({
 /** Buttons side by side, which stack when their labels need the room. */
 export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       {present(actions).map((action, index) => (
         <Button key={index} {...action} style={styles.share} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, themed } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -24,11 +25,8 @@ interface ChipProps {
 }
 
 export function Chip({ label, selected, icon, role = 'button', onPress }: ChipProps): ReactNode {
-  const colors = useColors();
+  const shape = useShapes()[selected ? 'selected' : 'plain'];
   const tone = selected ? 'onInk' : 'ink';
-  const shape = selected
-    ? { backgroundColor: colors.ink, borderColor: colors.ink }
-    : { backgroundColor: colors.card, borderColor: colors.line };
   return (
     <Touchable
       role={role}
@@ -36,12 +34,12 @@ export function Chip({ label, selected, icon, role = 'button', onPress }: ChipPr
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.pill, shape]}>
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Box style={[styles.pill, shape]}>
+        <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -55,7 +53,7 @@ export function Chips<Value extends string>({
   trailing,
 }: ChoiceProps<Value> & { trailing?: ReactNode }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <Box role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -66,9 +64,14 @@ export function Chips<Value extends string>({
         />
       ))}
       {trailing}
-    </View>
+    </Box>
   );
 }
+
+const useShapes = themed(colors => ({
+  selected: { backgroundColor: colors.ink, borderColor: colors.ink },
+  plain: { backgroundColor: colors.card, borderColor: colors.line },
+}));
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

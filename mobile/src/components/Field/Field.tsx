@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, type Ref, useContext, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { size, space, textSize, useColors } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
 import { Problem } from '../Problem/Problem';
 import { scaled } from '../Text/scaled';
@@ -30,9 +31,9 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
   const margin = useContext(InsetContext) && styles.inset;
   const [focused, setFocused] = useState(false);
   return (
-    <View style={line}>
-      <View style={styles.row}>
-        <View style={styles.entry}>
+    <Box style={line}>
+      <Box style={styles.row}>
+        <Box style={styles.entry}>
           <Text
             aria-hidden
             variant="caption"
@@ -64,15 +65,15 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
             style={scaled([styles.input, margin, { color: colors.ink }], MAX_TEXT_SCALE)}
             {...rest}
           />
-        </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      </View>
+        </Box>
+        {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+      </Box>
       {error ? (
-        <View style={[styles.error, margin]}>
+        <Box style={[styles.error, margin]}>
           <Problem message={error} />
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

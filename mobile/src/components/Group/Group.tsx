@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, themed } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { Text } from '../Text/Text';
 
 export interface GroupTexts {
@@ -36,48 +37,54 @@ interface SliceProps extends Omit<GroupTexts, 'placeholder'> {
 
 /** A part of a group, so that a virtualised list can draw one a row at a time. */
 export function GroupSlice({ first, last, header, footer, children }: SliceProps): ReactNode {
-  const backgroundColor = useColors().card;
+  const { card } = useGroupStyles();
   return (
-    <View style={last && styles.group}>
+    <Box style={last && styles.group}>
       {first && header ? (
         <Text role="heading" aria-level={2} variant="caption" tone="muted" style={styles.header}>
           {header}
         </Text>
       ) : null}
-      <View style={[styles.card, first && styles.top, last && styles.bottom, { backgroundColor }]}>
-        <View style={first && styles.withoutFirstLine}>{children}</View>
-      </View>
+      <Box style={[card, first && styles.top, last && styles.bottom]}>
+        <Box style={first && styles.withoutFirstLine}>{children}</Box>
+      </Box>
       {last && footer ? (
         <Text variant="caption" tone="muted" style={styles.footer}>
           {footer}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
 function Placeholder({ text }: { text?: string }): ReactNode {
   return (
-    <View style={styles.placeholder}>
+    <Box style={styles.placeholder}>
       <Text variant="label" tone="muted">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 /** Every row draws the line above itself, and the card clips the first. */
-export function useRowLine(): { borderTopWidth: number; borderTopColor: string } {
-  return { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: useColors().line };
-}
+export const useRowLine = (): ViewStyle => useGroupStyles().line;
+
+const useGroupStyles = themed(colors => ({
+  card: { backgroundColor: colors.card },
+  line: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+}));
 
 const styles = StyleSheet.create({
   group: { paddingBottom: space.lg },
   header: { paddingHorizontal: space.md, paddingBottom: space.sm },
   footer: { paddingHorizontal: space.md, paddingTop: space.sm },
-  card: { overflow: 'hidden' },
-  top: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  bottom: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  top: { overflow: 'hidden', borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  bottom: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: radius.md,
+    borderBottomRightRadius: radius.md,
+  },
   withoutFirstLine: { marginTop: -StyleSheet.hairlineWidth },
   placeholder: { minHeight: size.row, padding: space.md, justifyContent: 'center' },
 });

@@ -1,14 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
 
-import { useColors } from '@/theme';
+import { Glyph } from '../Elements/elements';
+import type { GlyphProps } from '../Elements/props';
+import { type Tone, useTones } from '../Text/Text';
 
-import type { Tone } from '../Text/Text';
-
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -19,7 +15,6 @@ interface Props {
 }
 
 export function Icon({ name, size = 24, tone = 'ink', label }: Props): ReactNode {
-  const color = useColors()[tone];
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
-  return <MaterialDesignIcons name={name} size={size} color={color} {...meaning} />;
+  return <Glyph name={name} size={size} style={useTones()[tone]} {...meaning} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-// Keeps the layout and the scroll position, but is neither painted nor found by a search.
-const UNPAINTED = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+// Keeps the layout and the scroll position, but is neither restyled, painted nor found by a search.
+const UNPAINTED = Platform.OS === 'web' && ({ contentVisibility: 'hidden' } as ViewStyle);
 
 interface Props {
   when: boolean;

@@ -1,9 +1,10 @@
 import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
 import { isTextLarge, Text } from '../Text/Text';
 
@@ -21,8 +22,8 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
     <Icon name="clock-outline" size={large ? 20 : 16} tone="muted" label="Pending" />
   );
   return (
-    <View style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
-      {!large && clock && <View style={styles.clock}>{clock}</View>}
+    <Box style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
+      {!large && clock && <Box style={styles.clock}>{clock}</Box>}
       <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
         {typeof value === 'number' ? formatQuantity(value) : value}
       </Text>
@@ -32,7 +33,7 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
         </Text>
       ) : null}
       {large && clock}
-    </View>
+    </Box>
   );
 }
 

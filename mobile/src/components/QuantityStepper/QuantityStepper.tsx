@@ -99,7 +99,7 @@ function StepButton(props: { icon: 'minus' | 'plus'; label: string; onPress(): v
       aria-label={props.label}
       onPress={props.onPress}
       style={[styles.button, { borderColor: colors.line }]}
-      pressedStyle={{ backgroundColor: colors.pressed }}
+      pressedColor={colors.pressed}
     >
       <Icon name={props.icon} />
     </Touchable>

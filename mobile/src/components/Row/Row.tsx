@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { size, space, useColors } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Quantity } from '../Quantity/Quantity';
@@ -38,9 +39,9 @@ export function Row(props: Props): ReactNode {
   const { indent = 0, selected, checked, problem, onPress, trailing } = props;
   const colors = useColors();
   const line = useRowLine();
-  const body = [styles.body, { paddingStart: space.md * (1 + indent) }];
+  const body = [styles.body, indent > 0 && { paddingStart: space.md * (1 + indent) }];
   return (
-    <View
+    <Box
       style={[
         styles.row,
         line,
@@ -56,17 +57,17 @@ export function Row(props: Props): ReactNode {
           accessibilityState={{ selected }}
           onPress={onPress}
           style={body}
-          pressedStyle={problem ? undefined : { backgroundColor: colors.pressed }}
+          pressedColor={problem ? undefined : colors.pressed}
         >
           <RowContent {...props} />
         </Touchable>
       ) : (
-        <View accessible style={body}>
+        <Box accessible style={body}>
           <RowContent {...props} />
-        </View>
+        </Box>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+      {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+    </Box>
   );
 }
 
@@ -97,7 +98,7 @@ function RowContent(props: Props): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <Text tone={tone} strong={strong} numberOfLines={problem ? undefined : 3}>
           {title}
         </Text>
@@ -107,16 +108,16 @@ function RowContent(props: Props): ReactNode {
           </Text>
         ) : null}
         {stacked && figures}
-      </View>
+      </Box>
       {!stacked && figures}
       {pending && !hasQuantity && (
         <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />
       )}
       {checked && <Icon name="check" size={20} tone={tone} />}
       {chevron && (
-        <View style={styles.chevron}>
+        <Box style={styles.chevron}>
           <Icon name={chevronOf(props.expanded)} size={20} tone={quietTone} />
-        </View>
+        </Box>
       )}
     </>
   );
@@ -130,6 +131,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
+    paddingStart: space.md,
     paddingEnd: space.md,
     paddingVertical: 11,
     outlineOffset: -2,

@@ -6,13 +6,13 @@ import {
   RefreshControl,
   type RefreshControlProps,
   StyleSheet,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, useColors } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
+import { Box } from '../Elements/elements';
 import { FormScroll } from '../Frame/FormScroll';
 import { type Frame, FrameContext } from '../Frame/FrameContext';
 import { Problem } from '../Problem/Problem';
@@ -102,20 +102,20 @@ const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
     </>
   );
   return (
-    <View style={[styles.screen, safe, { backgroundColor }]}>
-      <View style={styles.column}>
+    <Box style={[styles.screen, safe, { backgroundColor }]}>
+      <Box style={styles.column}>
         <TopBar leading={leading} actions={actions} title={scrolled && !search ? title : ''} />
         {search && (
-          <View style={styles.content}>
+          <Box style={styles.content}>
             {heading}
             <SearchField {...search} />
-          </View>
+          </Box>
         )}
         {sections ? (
           <SectionList
             sections={sections}
             scrollResetKey={search ? search.value : undefined}
-            ListHeaderComponent={head}
+            header={head}
             onEndReached={onEndReached}
             {...scrolling}
           />
@@ -123,13 +123,13 @@ const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
           <FormScroll {...scrolling}>{head}</FormScroll>
         )}
         {(bottomActions.length > 0 || Boolean(error)) && (
-          <View style={styles.bottom}>
+          <Box style={styles.bottom}>
             {error ? <Problem message={error} /> : null}
             <ActionBar actions={bottomActions} />
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

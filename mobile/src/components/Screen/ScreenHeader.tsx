@@ -1,9 +1,10 @@
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { size, space, useColors } from '@/theme';
 
 import { type Action, Button, IconButton } from '../Button/Button';
+import { Box } from '../Elements/elements';
 import { FrameContext } from '../Frame/FrameContext';
 import { Text } from '../Text/Text';
 
@@ -18,28 +19,28 @@ export function TopBar({ leading, actions, title }: BarProps): ReactNode {
   const { exit, badge } = useContext(FrameContext);
   const { line } = useColors();
   return (
-    <View style={[styles.bar, title ? { borderBottomColor: line } : null]}>
+    <Box style={[styles.bar, title ? { borderBottomColor: line } : null]}>
       {exit?.kind === 'back' && (
         <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />
       )}
       {exit?.kind === 'cancel' && (
         <Button plain label="Cancel" onPress={exit.onPress} style={styles.textAction} />
       )}
-      <View style={styles.middle}>
+      <Box style={styles.middle}>
         {leading ??
           (title ? (
             <Text aria-hidden strong numberOfLines={1} style={!exit && styles.smallTitle}>
               {title}
             </Text>
           ) : null)}
-      </View>
+      </Box>
       {badge}
       {actions.map(action =>
         action.icon ? null : (
           <Button key={action.label} plain {...action} style={styles.textAction} />
         ),
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -49,12 +50,12 @@ interface TitleProps {
   actions: Action[];
 }
 
-const LONG_TITLE_CHARACTERS = 36;
+const LONG_TITLE_CHARACTERS = 20;
 
 export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode {
   return (
-    <View style={styles.titles}>
-      <View style={styles.titleRow}>
+    <Box style={styles.titles}>
+      <Box style={styles.titleRow}>
         <Text
           role="heading"
           variant={title.length > LONG_TITLE_CHARACTERS ? 'heading' : 'title'}
@@ -66,13 +67,13 @@ export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode 
           ({ icon, ...action }) =>
             icon && <IconButton key={action.label} icon={icon} {...action} />,
         )}
-      </View>
+      </Box>
       {subtitle ? (
         <Text variant="label" tone="muted" style={styles.subtitle}>
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

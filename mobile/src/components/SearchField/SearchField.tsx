@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { radius, size, space, textSize, useColors } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { WITHOUT_RING } from '../Field/Field';
 import { Icon } from '../Icon/Icon';
 import { scaled } from '../Text/scaled';
@@ -20,7 +21,7 @@ export interface SearchProps {
 export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.box, { backgroundColor: colors.pressed }]}>
+    <Box style={[styles.box, { backgroundColor: colors.pressed }]}>
       <Icon name="magnify" size={20} tone="muted" />
       <TextInput
         role="searchbox"
@@ -47,7 +48,7 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
           <Icon name="close-circle" size={18} tone="muted" />
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

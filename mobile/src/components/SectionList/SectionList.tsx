@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { present, type Sparse } from '../Button/Button';
 import { Group, GroupSlice, type GroupTexts } from '../Group/Group';
+import type { ListProps } from './listProps';
+import { VirtualList } from './VirtualList';
 
 export interface Section extends GroupTexts {
   key: string;
@@ -57,39 +57,24 @@ function renderCell({ item: { of, index } }: { item: Cell }): React.JSX.Element 
   );
 }
 
-interface Props extends Omit<FlashListProps<Cell>, 'data' | 'renderItem'> {
+interface Props extends Omit<ListProps<Cell>, 'cells' | 'keyOf' | 'renderCell'> {
   sections: Sparse<Section>;
-  /** The list returns to its start when this changes. */
-  scrollResetKey?: string;
 }
 
-const ROWS_MAY_MOVE = { disabled: true };
-// Left alone, FlashList draws two rows a pass, and in a browser a whole screen more than is seen.
-const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
-const DRAW_DISTANCE = Platform.select({ web: 120 });
-
 /**
- * Groups as a virtualised list. FlashList lays out every entry that it is given, so it is given
+ * Groups as a virtualised list. The list lays out every entry that it is given, so it is given
  * only as many as the user has scrolled towards: a keystroke costs the same at any length.
  */
 export function SectionList({ sections, scrollResetKey, onEndReached, ...rest }: Props): ReactNode {
   const [limit, setLimit] = useState(FIRST_CELLS);
   const cells = useMemo(() => firstCells(sections, limit), [sections, limit]);
-  const list = useRef<FlashListRef<Cell>>(null);
-  useEffect(() => {
-    list.current?.scrollToTop();
-    setLimit(FIRST_CELLS);
-  }, [scrollResetKey]);
+  useEffect(() => setLimit(FIRST_CELLS), [scrollResetKey]);
   return (
-    <FlashList
-      ref={list}
-      data={cells}
-      keyExtractor={keyOfCell}
-      renderItem={renderCell}
-      maintainVisibleContentPosition={ROWS_MAY_MOVE}
-      overrideProps={A_SCREEN_AT_ONCE}
-      drawDistance={DRAW_DISTANCE}
-      onEndReachedThreshold={2}
+    <VirtualList
+      cells={cells}
+      keyOf={keyOfCell}
+      renderCell={renderCell}
+      scrollResetKey={scrollResetKey}
       onEndReached={() => {
         if (firstCells(sections, limit + 1).length <= limit) onEndReached?.();
         if (cells.length === limit) setLimit(limit * 2);

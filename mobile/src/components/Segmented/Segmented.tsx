@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, size, space, useColors, useIsDark } from '@/theme';
 
 import type { ChoiceProps } from '../Chips/Chips';
+import { Box } from '../Elements/elements';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -16,7 +17,7 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>): Reac
     borderColor: colors.line,
   };
   return (
-    <View role="radiogroup" aria-label={props.label} style={track}>
+    <Box role="radiogroup" aria-label={props.label} style={track}>
       {props.options.map(({ value, label }) => {
         const checked = value === props.value;
         return (
@@ -27,15 +28,15 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>): Reac
             onPress={() => props.onChange(value)}
             style={styles.target}
           >
-            <View style={[styles.segment, checked && thumb]}>
+            <Box style={[styles.segment, checked && thumb]}>
               <Text variant="label" center strong={checked} tone={checked ? 'ink' : 'muted'}>
                 {label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,16 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, size, space, useColors } from '@/theme';
+import { size, space, useColors } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
 import { InsetContext, SubmitContext } from '../Field/Field';
@@ -15,6 +21,8 @@ import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { Problem } from '../Problem/Problem';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
+import { Panel } from './Panel';
+import { HANDLE_HEIGHT, type PanelHandle } from './panelParts';
 
 interface Props {
   title: string;
@@ -29,12 +37,10 @@ interface Props {
   children: ReactNode;
 }
 
-const SLIDE = { duration: 160 };
-const HANDLE_HEIGHT = 20;
 /** With less room than this above the keyboard, the heading scrolls away to show the number. */
 const CRAMPED_HEIGHT = 320;
-// The sheet is detached so that this alone clips it: a browser scrolls what is merely hidden
-// towards a focused field, and would leave the sheet hanging above the bottom edge.
+// A browser scrolls what is merely hidden towards a focused field, and would leave the sheet
+// hanging above the bottom edge.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
 /** The whole content of a route presented as a sheet. Its Save never scrolls away. */
@@ -43,9 +49,9 @@ export function Sheet(props: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const sheet = useRef<BottomSheet>(null);
+  const sheet = useRef<PanelHandle>(null);
   const dialog = useRef<View>(null);
-  const [room, setRoom] = useState<{ width: number; height: number }>();
+  const [room, setRoom] = useState(useWindowDimensions().height);
   const leave = useLeaveGuard(dirty, () => sheet.current?.expand());
   const { attempt, failure } = useAttempt({ once: true });
   const inFront = useIsFocused();
@@ -62,13 +68,13 @@ export function Sheet(props: Props): ReactNode {
     });
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
-  const isCramped = room && room.height < CRAMPED_HEIGHT * (isTextLarge() ? 1.5 : 1);
+  const isCramped = room < CRAMPED_HEIGHT * (isTextLarge() ? 1.5 : 1);
   const fit = {
-    maxHeight: room && room.height - insets.top - HANDLE_HEIGHT - space.sm,
+    maxHeight: room - insets.top - HANDLE_HEIGHT - space.sm,
     paddingBottom: insets.bottom + space.md,
   };
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -76,45 +82,30 @@ export function Sheet(props: Props): ReactNode {
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <View style={[styles.column, CLIPPED]}>
-        <BottomSheet
-          ref={sheet}
-          detached
-          enableOverDrag={false}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          animationConfigs={SLIDE}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-          onClose={close}
-        >
-          <BottomSheetView>
-            <View
-              ref={dialog}
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              onAccessibilityEscape={close}
-              style={fit}
-            >
-              {!isCramped && heading}
-              <FormScroll>
-                {isCramped && heading}
-                <View style={styles.body}>
-                  <SubmitContext value={save}>
-                    <InsetContext value={false}>{props.children}</InsetContext>
-                  </SubmitContext>
-                </View>
-              </FormScroll>
-              <View style={styles.footer}>
-                {error ? <Problem message={error} /> : null}
-                {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
+        <Panel ref={sheet} onDraggedAway={close}>
+          <View
+            ref={dialog}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={close}
+            style={fit}
+          >
+            {!isCramped && heading}
+            <FormScroll>
+              {isCramped && heading}
+              <View style={styles.body}>
+                <SubmitContext value={save}>
+                  <InsetContext value={false}>{props.children}</InsetContext>
+                </SubmitContext>
               </View>
+            </FormScroll>
+            <View style={styles.footer}>
+              {error ? <Problem message={error} /> : null}
+              {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
             </View>
-          </BottomSheetView>
-        </BottomSheet>
+          </View>
+        </Panel>
       </View>
     </View>
   );
@@ -138,25 +129,9 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
   );
 }
 
-function Handle(): ReactNode {
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.grip, { backgroundColor: useColors().line }]} />
-    </View>
-  );
-}
-
-function Background(): ReactNode {
-  const backgroundColor = useColors().card;
-  return <View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor }]} />;
-}
-
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: size.dialog, pointerEvents: 'box-none' },
-  background: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grip: { width: 36, height: space.xs, borderRadius: radius.pill },
   heading: {
     flexDirection: 'row',
     paddingStart: space.lg,

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { textSize, useColors } from '@/theme';
+import { textSize, themed } from '@/theme';
 
+import { Words } from '../Elements/elements';
+import type { WordsProps } from '../Elements/props';
 import { scaled, textScale } from './scaled';
 
 export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof textSize;
   tone?: Tone;
   strong?: boolean;
@@ -34,16 +36,23 @@ export function Text({
   maxFontSizeMultiplier = LESSER_SCALES[variant] ?? MAX_TEXT_SCALE,
   ...rest
 }: Props): ReactNode {
-  const color = useColors()[tone];
+  const color = useTones()[tone];
   const look = [variants[variant], strong && styles.strong, center && styles.center];
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={scaled([look, { color }, style], maxFontSizeMultiplier)}
+      style={scaled([look, color, style], maxFontSizeMultiplier)}
       {...rest}
     />
   );
 }
+
+export const useTones = themed(({ ink, muted, onInk, onInkMuted }) => ({
+  ink: { color: ink },
+  muted: { color: muted },
+  onInk: { color: onInk },
+  onInkMuted: { color: onInkMuted },
+}));
 
 export const variants = StyleSheet.create({
   caption: { fontSize: textSize.caption, lineHeight: 18 },

@@ -1,19 +1,16 @@
 import { type ReactNode, useRef } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Target } from '../Elements/elements';
+import type { TargetProps } from '../Elements/props';
 import { messageOf, showSnackbar } from '../Snackbar/snackbarMessages';
 
-interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
+interface Props extends TargetProps {
   /** While a returned promise is open, further taps are ignored. Its failure is shown. */
   onPress: () => unknown;
-  style?: StyleProp<ViewStyle>;
-  pressedStyle?: ViewStyle;
 }
 
-const DIMMED = { opacity: 0.6 };
-
 /** What every control is made of. */
-export function Touchable({ onPress, style, pressedStyle = DIMMED, ...rest }: Props): ReactNode {
+export function Touchable({ onPress, ...rest }: Props): ReactNode {
   const running = useRef(false);
   const press = async (): Promise<void> => {
     if (running.current) return;
@@ -26,12 +23,5 @@ export function Touchable({ onPress, style, pressedStyle = DIMMED, ...rest }: Pr
       running.current = false;
     }
   };
-  return (
-    <Pressable
-      role="button"
-      onPress={press}
-      style={({ pressed }) => [style, pressed && pressedStyle]}
-      {...rest}
-    />
-  );
+  return <Target onPress={press} {...rest} />;
 }

@@ -1,9 +1,9 @@
 import { type Badge, badgeOf } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Icon, type IconName, Text, Touchable } from '@/components';
+import { Box, Icon, type IconName, Text, Touchable } from '@/components';
 import { useDevice } from '@/hooks';
 import { useCovered, useGo } from '@/navigation';
 import { radius, size, space, useColors } from '@/theme';
@@ -37,12 +37,12 @@ export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
       onPress={() => go('Pending')}
       style={styles.target}
     >
-      <View style={[styles.pill, shape]}>
+      <Box style={[styles.pill, shape]}>
         <Icon name={ICONS[state]} size={15} tone={tone} />
         <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

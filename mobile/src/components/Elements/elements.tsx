@@ -1,0 +1,18 @@
+// What the shared components are drawn with. Browsers have a lighter twin of each.
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { JSXElementConstructor, ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import type { BoxProps, GlyphProps, TargetProps, WordsProps } from './props';
+
+/** A view that only arranges and paints: it is not measured, and nothing is placed against it. */
+export const Box: JSXElementConstructor<BoxProps> = View;
+export const Words: JSXElementConstructor<WordsProps> = Text;
+export const Glyph: JSXElementConstructor<GlyphProps> = MaterialDesignIcons;
+
+export function Target({ style, pressedColor, ...rest }: TargetProps): ReactNode {
+  const pressedStyle = pressedColor ? { backgroundColor: pressedColor } : { opacity: 0.6 };
+  return (
+    <Pressable role="button" style={({ pressed }) => [style, pressed && pressedStyle]} {...rest} />
+  );
+}

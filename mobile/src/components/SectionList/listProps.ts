@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+export interface ListProps<T> extends Omit<ScrollViewProps, 'maintainVisibleContentPosition'> {
+  header: ReactElement;
+  cells: readonly T[];
+  keyOf(cell: T): string;
+  renderCell(cell: { item: T }): ReactElement;
+  /** The list returns to its start when this changes. */
+  scrollResetKey?: string;
+  /** Called about two screens before the end. */
+  onEndReached?(): void;
+}

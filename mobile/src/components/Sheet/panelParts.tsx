@@ -1,0 +1,41 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, space, themed } from '@/theme';
+
+import { Box } from '../Elements/elements';
+
+export interface PanelHandle {
+  /** Brings it back after it was dragged away. */
+  expand(): void;
+}
+
+export interface PanelProps {
+  ref: Ref<PanelHandle>;
+  onDraggedAway(): void;
+  children: ReactNode;
+}
+
+export const SLIDE_MS = 160;
+export const HANDLE_HEIGHT = 20;
+
+export function Handle(): ReactNode {
+  return (
+    <Box style={styles.handle}>
+      <Box style={usePanelStyles().grip} />
+    </Box>
+  );
+}
+
+export const usePanelStyles = themed(colors => ({
+  card: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  grip: { width: 36, height: space.xs, borderRadius: radius.pill, backgroundColor: colors.line },
+}));
+
+const styles = StyleSheet.create({
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+});
