@@ -1,6 +1,7 @@
 export const IMPORT_LIMITS = {
   megabytes: 25,
   unpackedMegabytes: 100,
+  lineMegabytes: 1,
   rows: 100_000,
   columns: 256,
   /** Empty cells before a row's last one count too, because they take as long to read. */

@@ -18,6 +18,26 @@ export const IMPORT_FIELD_LABELS = {
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 
+/** The encodings that can be chosen. UTF-8 and UTF-16 are recognised without fail. */
+export const IMPORT_ENCODINGS = {
+  'windows-1252': 'Western European (Windows-1252)',
+  'windows-1250': 'Central European (Windows-1250)',
+  'windows-1251': 'Cyrillic (Windows-1251)',
+  'windows-1253': 'Greek (Windows-1253)',
+  'windows-1254': 'Turkish (Windows-1254)',
+  'windows-1255': 'Hebrew (Windows-1255)',
+  'windows-1256': 'Arabic (Windows-1256)',
+  'windows-1257': 'Baltic (Windows-1257)',
+  'windows-874': 'Thai (Windows-874)',
+  cp932: 'Japanese (Shift-JIS, CP932)',
+  gb18030: 'Simplified Chinese (GB18030)',
+  big5: 'Traditional Chinese (Big5)',
+  cp949: 'Korean (CP949)',
+  macintosh: 'Western European (Macintosh)',
+  cp850: 'Western European (MS-DOS)',
+} as const;
+export type ImportEncoding = keyof typeof IMPORT_ENCODINGS;
+
 /** A column of the quantities in one branch or zone. */
 const locationSchema = z.templateLiteral([z.enum(['branch', 'zone']), ':', fields.id]);
 export type ImportLocation = z.infer<typeof locationSchema>;
@@ -52,6 +72,9 @@ export const importQuerySchema = z
     zoneId: fields.id.describe('The zone for rows that name none'),
     branchId: fields.id.describe('The branch for rows that name none'),
     sheet: z.string().describe('The sheet of a workbook to read'),
+    encoding: z
+      .enum(Object.keys(IMPORT_ENCODINGS) as ImportEncoding[])
+      .describe('The encoding of a text file that is not in Unicode'),
     decimal: z.enum(['point', 'comma']).describe('The decimal mark, which settles 1.200'),
     progress: z.stringbool().describe('Answer with lines of JSON: progress, then the result'),
   })
@@ -113,7 +136,7 @@ export const importResultSchema = z.object({
   columns: z.array(columnSchema),
   sheets: z.array(z.string()).describe('A workbook’s sheets'),
   sheet: stated.describe('The one that was read'),
-  notices: z.array(z.string()).describe('The parts of the file that were not read'),
+  notices: z.array(z.string()).describe('What was not read, and what was assumed'),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 

@@ -3,10 +3,18 @@
 const FORMULA = /^\s*[=+\-@＝＋－＠]/;
 const NUMBER_OR_DATE = /^\d[\d.,/:%eE+-]*$/;
 const SURVIVES_AS_NUMBER = /^(0|[1-9]\d{0,6})$/;
+const MONTH_AND_NUMBER = /^(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)[ /-]?\d{1,4}$/i;
+const TRUTH_VALUE = /^(true|false)$/i;
+
+export const SPREADSHEET_ERROR =
+  /^#(N\/A|NV|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|WERT|BEZUG)!|NAME\?)$/;
+
+const NOT_TEXT = [FORMULA, MONTH_AND_NUMBER, TRUTH_VALUE, SPREADSHEET_ERROR];
 
 function needsGuard(text: string): boolean {
   const bare = text.replace(/^'+/, '');
-  return FORMULA.test(bare) || (NUMBER_OR_DATE.test(bare) && !SURVIVES_AS_NUMBER.test(bare));
+  if (NUMBER_OR_DATE.test(bare)) return !SURVIVES_AS_NUMBER.test(bare);
+  return NOT_TEXT.some(pattern => pattern.test(bare));
 }
 
 export function guardCell(text: string): string {

@@ -7,7 +7,7 @@ export const ABC_SHARES = { A: 0.8, B: 0.95 } as const;
 type AbcClass = 'A' | 'B' | 'C';
 
 /** Daily sales in brief. A day without sales adds to `days` and to nothing else. */
-export interface SalesHistory {
+interface SalesHistory {
   days: number;
   units: number;
   sumOfSquares: number;
@@ -19,7 +19,7 @@ interface Demand {
   deviation: number;
 }
 
-interface Policy {
+export interface Policy {
   z: number;
   leadTimeDays: number;
 }

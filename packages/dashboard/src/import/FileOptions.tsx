@@ -1,4 +1,4 @@
-import type { ImportQuery, ImportResult } from '@mbi/domain/src/imports';
+import { IMPORT_ENCODINGS, type ImportQuery, type ImportResult } from '@mbi/domain/src/imports';
 import type { ReactElement } from 'react';
 
 import { SelectField } from '../components/Field';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function FileOptions({ preview, query, onChange }: Props): ReactElement {
-  const { zoneId, branchId, sheet, decimal, mapping = {} } = query;
+  const { zoneId, branchId, sheet, decimal, encoding, mapping = {} } = query;
   const choosePlace = (location: string): void => {
     const [kind, id] = location.split(':');
     onChange({
@@ -49,6 +49,25 @@ export function FileOptions({ preview, query, onChange }: Props): ReactElement {
           <option value="point">Point: 1,200.00</option>
           <option value="comma">Comma: 1.200,00</option>
         </SelectField>
+        {preview.sheet === null && (
+          <SelectField
+            label="Encoding"
+            value={encoding ?? ''}
+            onChange={({ target }) =>
+              onChange({
+                encoding: (target.value || undefined) as ImportQuery['encoding'],
+                mapping: undefined,
+              })
+            }
+          >
+            <option value="">As the file shows</option>
+            {Object.entries(IMPORT_ENCODINGS).map(([name, label]) => (
+              <option key={name} value={name}>
+                {label}
+              </option>
+            ))}
+          </SelectField>
+        )}
         {preview.sheets.length > 1 && (
           <SelectField
             label="Sheet"

@@ -85,12 +85,21 @@ describe.each(ENGINES)('on %s', engine => {
 
   test.each(['csv', 'xlsx'])('a stock export as %s imports again unchanged', async format => {
     const { company, depot } = goods;
-    const zoneId = await company.create('zone', { branchId: depot, name: '-1', aisle: '03' });
+    const zoneId = await company.create('zone', {
+      branchId: depot,
+      name: '-1',
+      aisle: '03',
+      shelf: '#N/A',
+    });
     const odd = [
       { name: '=1+1', sku: '007', barcode: '030955168463' },
       { name: '\'=a, "b"  c', sku: '1-2', unit: '+m' },
       { name: "'Tis", sku: "'12" },
       { name: 'Total' },
+      { name: '#N/A', unit: '#REF!' },
+      { name: 'Lens \uFFFD', sku: '1.5E+10' },
+      { name: 'Tabbed', sku: '1.5E+1' },
+      { name: 'Quoted', sku: '="7"' },
       { name: 'Bolt M6' },
     ];
     for (const fields of odd) {

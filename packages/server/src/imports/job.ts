@@ -1,10 +1,16 @@
-import type { ImportProblem, ImportQuery, ImportResult } from '@mbi/domain/src/imports';
+import type {
+  ImportProblem,
+  ImportQuery,
+  ImportResult,
+  ImportTarget,
+} from '@mbi/domain/src/imports';
 
 import type { Access } from '../companies/access';
 import type { Db } from '../database/database';
-import { eachInSlices } from '../reports/slices';
+import { eachInSlices } from '../slices';
 import { loadChanges } from './loading';
 import { Catalogue } from './planning/catalogue';
+import { isStored } from './planning/matching';
 import { Planner } from './planning/planner';
 import { isLocation, mapColumns } from './reading/columns';
 import { type Entry, EntryReader } from './reading/entries';
@@ -14,6 +20,8 @@ import { readTable, type Table } from './reading/table';
 
 const EXAMPLE_LENGTH = 60;
 const ROW_DEFINING_FIELDS = ['name', 'sku', 'barcode', 'zone'] as const;
+const NO_ITEM_COLUMN =
+  'No heading is known as a name, SKU or barcode. Map the columns, or give the file headings such as Name and Quantity.';
 
 /** A file that has been read, beside the company's records: ready to preview or to apply. */
 export interface Job {
@@ -37,13 +45,12 @@ function exampleIn({ lines }: Table, column: number): string | null {
   return cell === undefined ? null : String(cell).slice(0, EXAMPLE_LENGTH);
 }
 
-function noItemColumn({ headingLine, headings }: Table): ImportProblem {
-  return {
-    line: headingLine,
-    column: headings[0] ?? '',
-    message:
-      'No heading is known as a name, SKU or barcode. Map the columns, or give the file headings such as Name and Quantity.',
-  };
+function obstacleIn(table: Table, targets: ImportTarget[]): ImportProblem | undefined {
+  const definesRows = ROW_DEFINING_FIELDS.some(field => targets.includes(field));
+  const message = table.doubt ?? (definesRows ? undefined : NO_ITEM_COLUMN);
+  return message
+    ? { line: table.headingLine, column: table.headings[0] ?? '', message }
+    : undefined;
 }
 
 export async function prepareJob(
@@ -63,7 +70,9 @@ export async function prepareJob(
     requirePlace(catalogue, kind, id);
   }
 
-  const reader = new EntryReader(table, targets, query.decimal);
+  const reader = new EntryReader(table, targets, query.decimal, (field, written) =>
+    isStored(catalogue, field, written),
+  );
   const entries: Entry[] = [];
   const planner = new Planner(catalogue, query, reader.headingOf);
   await eachInSlices(table.lines, line => {
@@ -76,13 +85,13 @@ export async function prepareJob(
     target,
     example: exampleIn(table, index),
   }));
-  const definesRows = ROW_DEFINING_FIELDS.some(field => targets.includes(field));
+  const notices = table.notices.concat(reader.numberStyle.notice ?? []);
   return {
     company,
     catalogue,
     planner,
     entries,
-    obstacle: definesRows ? undefined : noItemColumn(table),
-    file: { columns, sheets: table.sheets, sheet: table.sheet, notices: table.notices },
+    obstacle: obstacleIn(table, targets),
+    file: { columns, sheets: table.sheets, sheet: table.sheet, notices },
   };
 }

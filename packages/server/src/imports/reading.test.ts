@@ -1,8 +1,5 @@
-import { once } from 'node:events';
-import { request } from 'node:http';
-
-import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
-import { zipSync } from 'fflate';
+import { IMPORT_ENCODINGS } from '@mbi/domain/src/imports';
+import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 
 import { startTestServer } from '../testing';
@@ -10,10 +7,6 @@ import { actionsOf, csv, importing, problem, workbook } from './testing/importin
 
 let goods;
 const preview = (file, query = {}) => goods.preview(file, { zoneId: goods.zoneA, ...query });
-const refusal = async (file, query = {}) => {
-  const { status, body } = await goods.send(file, { preview: true, ...query });
-  return `${status} ${body.error?.message}`;
-};
 const brief = ({ rows }) => rows.map(({ line, name, quantity }) => [line, name, quantity]);
 
 beforeAll(async () => {
@@ -38,6 +31,43 @@ test.each([
 test.each(['utf8', 'windows-1252'])('a lone accent far down a file is read in %s', async name => {
   const file = csv('Name,Notes', `Nut,${'plain '.repeat(60_000)}`, 'Café €,');
   expect((await preview(iconv.encode(file, name))).rows[1].name).toBe('Café €');
+});
+
+test.each([
+  ['windows-1251', 'Морковь|Болт М6|Молоко'],
+  ['windows-1251', 'Cola|Lemonade|Чай|Crisps'],
+  ['windows-1250', 'Śruba|Łożysko|Mąka pszenna|Żółty ser|Masło'],
+  ['windows-1253', 'Καρότο|Γάλα'],
+  ['windows-1254', 'Havuç|Şeker|Yoğurt|Fındık'],
+  ['cp932', 'にんじん|六角ボルト'],
+  ['gb18030', '螺栓|六角螺母'],
+  ['cp949', '당근|우유'],
+  ['windows-1250', 'Mąka'],
+  ['macintosh', 'Möhre|Käse'],
+  ['cp850', 'Möhre|Käse'],
+])('a file in %s is imported only once its encoding is chosen: %s', async (encoding, names) => {
+  const file = iconv.encode(csv('Name', ...names.split('|')), encoding);
+  const guessed = await preview(file);
+  expect(guessed.problems).toEqual([problem(1, 'Name', 'Choose its encoding')]);
+  expect(guessed.counts.create).toBe(0);
+  expect(await goods.refusal(file, { preview: false })).toMatch(/400 .*encoding/);
+  const chosen = await preview(file, { encoding });
+  expect(chosen.problems).toEqual([]);
+  expect(chosen.rows.map(row => row.name).join('|')).toBe(names);
+});
+
+test.each(['Crème brûlée|Pâté à tartiner', 'Caffè|Tè', 'Bœuf|Ø8', 'Smørbrød|Blåbær'])(
+  'a Western file is read as such, and says so: %s',
+  async names => {
+    const result = await preview(iconv.encode(csv('Name', ...names.split('|')), 'windows-1252'));
+    expect(result.problems).toEqual([]);
+    expect(result.rows.map(row => row.name).join('|')).toBe(names);
+    expect(result.notices).toEqual([expect.stringContaining('read as Western European')]);
+  },
+);
+
+test.each(Object.keys(IMPORT_ENCODINGS))('%s can be chosen', async encoding => {
+  expect(brief(await preview('Name\nNut', { encoding }))).toEqual([[2, 'Nut', null]]);
 });
 
 test.each(['application/x-www-form-urlencoded', 'application/json', 'multipart/form-data'])(
@@ -108,6 +138,25 @@ test('a barcode gets its lost zero back, and a rounded one is a problem', async 
   expect(result.problems).toEqual([problem(3, 'Barcode', 'spreadsheet rounded')]);
 });
 
+test('a rounded code is a problem in a workbook too, even if its check digit holds', async () => {
+  const rows = [
+    ['Name', 'SKU', 'EAN'],
+    ['Pen', '', 4.00637e12],
+    ['Cap', 1.23456789012345e17],
+    ['Nut', 100_000],
+  ];
+  expect((await preview(await workbook({ Stock: rows }))).problems).toEqual([
+    problem(2, 'EAN', 'rounded'),
+    problem(3, 'SKU', 'rounded'),
+  ]);
+});
+
+test('a comma in a comma-separated quantity marks thousands, and the answer says so', async () => {
+  const result = await preview(csv('Name,Qty', 'Nut,"1,200"'));
+  expect(brief(result)).toEqual([[2, 'Nut', 1200]]);
+  expect(result.notices).toEqual([expect.stringContaining('“1,200” was read as 1200')]);
+});
+
 test('an ambiguous quantity is a problem until the decimal mark is chosen', async () => {
   const file = csv('Name;Qty', 'Nut;1.200');
   expect((await preview(file)).problems).toEqual([problem(2, 'Qty', '1200 or 1.2')]);
@@ -168,6 +217,23 @@ test('a workbook is read from its sheet with headings, by its own row numbers', 
   expect(brief(await preview(file, { sheet: 'More' }))).toEqual([[2, 'C', null]]);
 });
 
+test('a hidden sheet is not read', async () => {
+  const sheets = [
+    {
+      name: 'Old',
+      rows: [
+        ['Name', 'Qty'],
+        ['Nut', 1],
+      ],
+      hidden: true,
+    },
+    { name: 'Nuts & bolts', rows: [['Name'], ['Pin']] },
+  ];
+  const result = await preview(await writeXlsx({ sheets }));
+  expect(result.sheets).toEqual(['Nuts & bolts']);
+  expect(brief(result)).toEqual([[2, 'Pin', null]]);
+});
+
 test.each([
   ['', /400 .*empty/],
   ['\n  \n', /400 .*empty/],
@@ -176,7 +242,7 @@ test.each([
   [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /400 .*old XLS/],
   [Buffer.from('PK\x03\x04 cut off'), /400 .*damaged/],
 ])('the unreadable file %# is refused with its cause', async (file, cause) => {
-  expect(await refusal(file)).toMatch(cause);
+  expect(await goods.refusal(file)).toMatch(cause);
 });
 
 test.each([
@@ -187,44 +253,5 @@ test.each([
   [{ zoneId: '00000000-0000-4000-8000-000000000000' }, /400 .*no zone/],
   [{ preview: 'maybe' }, /400 .*preview/],
 ])('the query %j is refused', async (query, cause) => {
-  expect(await refusal(csv('Name,Qty', 'Nut,1'), query)).toMatch(cause);
-});
-
-describe('past a limit', () => {
-  /** The workbook, with the size that its directory states for its sheet changed. */
-  const stating = async (bytes, rows) => {
-    const file = Buffer.from(await workbook({ Stock: rows }));
-    const nameToUnpackedSize = 22;
-    file.writeUInt32LE(bytes, file.lastIndexOf('xl/worksheets/sheet1.xml') - nameToUnpackedSize);
-    return file;
-  };
-
-  test('of rows, columns or bytes', async () => {
-    const { rows, columns, megabytes } = IMPORT_LIMITS;
-    expect(await refusal(`Name\n${'a\n'.repeat(rows + 1)}`)).toMatch(/413 .*100,000 rows/);
-    expect(await refusal(`Name${',a'.repeat(columns)}`)).toMatch(/413 .*256 columns/);
-    const upload = request(`${goods.owner.server.url}${goods.company.path}/imports`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${goods.owner.session.token}`,
-        'content-length': megabytes * MEGABYTE + 1,
-      },
-    });
-    upload.flushHeaders();
-    const [response] = await once(upload, 'response');
-    upload.destroy();
-    expect(response.statusCode).toBe(413);
-  });
-
-  test('of cells, in a small workbook whose rows end far out', async () => {
-    const row = '<row><c r="XFD1"/></row>';
-    const file = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(row.repeat(1000)) });
-    expect(await refusal(file)).toMatch(/413 .*cells/);
-  });
-
-  test('a workbook that unpacks to gigabytes, or to more than it states', async () => {
-    expect(await refusal(await stating(3000 * MEGABYTE, [['Name']]))).toMatch(/413 .*unpack/);
-    const long = Array(2000).fill(['Name']);
-    expect(await refusal(await stating(100, long))).toMatch(/400 .*too many bytes/);
-  });
+  expect(await goods.refusal(csv('Name,Qty', 'Nut,1'), query)).toMatch(cause);
 });

@@ -2,7 +2,8 @@ import type { Period, ReportFilters } from '@mbi/domain/src/reports';
 import { DateTime } from 'luxon';
 
 import { ApiError } from '../errors';
-import { giveWay } from './slices';
+import { giveWay } from '../slices';
+import { firstIndexWhere } from './bisect';
 
 const MAX_PERIOD_YEARS = 50;
 
@@ -72,15 +73,6 @@ export async function bucketsOf(period: Period, step: Step, zone: string): Promi
   }
   return {
     firstDays,
-    indexOf(epochMs) {
-      let low = 0;
-      let high = count - 1;
-      while (low < high) {
-        const middle = (low + high + 1) >> 1;
-        if (starts[middle]! <= epochMs) low = middle;
-        else high = middle - 1;
-      }
-      return low;
-    },
+    indexOf: epochMs => firstIndexWhere(count - 1, index => starts[index + 1]! > epochMs),
   };
 }

@@ -6,7 +6,7 @@ import { writeXlsxStream } from 'hucre/xlsx';
 import { DateTime } from 'luxon';
 import Papa from 'papaparse';
 
-import { giveWay } from './slices';
+import { giveWay } from '../slices';
 import { cellOf, type Entry } from './table';
 
 const ROWS_PER_CHUNK = 100;

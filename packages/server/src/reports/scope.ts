@@ -3,11 +3,11 @@ import type { Period, ReportFilters } from '@mbi/domain/src/reports';
 
 import type { Database } from '../database/database';
 import type { CompanyRow } from '../database/tables';
+import { eachInSlices } from '../slices';
 import { periodOf, type Span, spanOf } from './days';
 import type { Catalogue } from './mirror/catalogue';
 import type { LedgerColumns } from './mirror/ledger';
 import type { ItemNode, Level } from './mirror/records';
-import { eachInSlices } from './slices';
 
 const DEFAULT_PERIOD_DAYS = 30;
 

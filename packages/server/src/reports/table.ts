@@ -9,9 +9,9 @@ import {
   type ReportRow,
 } from '@mbi/domain/src/reports';
 
+import { ascending, eachInSlices, sortInSlices } from '../slices';
 import { Groups } from './groups';
 import type { ItemNode } from './mirror/records';
-import { ascending, eachInSlices, sortInSlices } from './slices';
 
 /** A row in parts. Those that many rows share are joined to it only if it is sent. */
 export interface Entry<Cells extends ReportRow = ReportRow> {
@@ -57,15 +57,18 @@ export async function sorted(
 ): Promise<Entry[]> {
   if (!sort) return entries;
   const textKeys = new Groups((text: string) => naturalKey(fold(text)));
-  const keyed: { key: string | number; entry: Entry }[] = [];
+  const isText = COLUMNS[sort].kind === 'text';
+  const keys: (string | number)[] = [];
+  const filled: Entry[] = [];
   const empty: Entry[] = [];
   await eachInSlices(entries, entry => {
     const value = sort === 'name' ? entry.item?.rank : cellOf(entry, sort);
-    const isText = typeof value === 'string' && COLUMNS[sort].kind === 'text';
-    if (value === null || value === undefined) empty.push(entry);
-    else keyed.push({ key: isText ? textKeys.of(value) : value, entry });
+    if (value === null || value === undefined) return void empty.push(entry);
+    keys.push(isText && typeof value === 'string' ? textKeys.of(value) : value);
+    filled.push(entry);
   });
   const sign = order === 'asc' ? 1 : -1;
-  const inOrder = await sortInSlices(keyed, (a, b) => sign * ascending(a.key, b.key));
-  return inOrder.map(({ entry }) => entry).concat(empty);
+  const places = keys.map((_key, at) => at);
+  const inOrder = await sortInSlices(places, (a, b) => sign * ascending(keys[a]!, keys[b]!));
+  return inOrder.map(at => filled[at]!).concat(empty);
 }

@@ -1,6 +1,6 @@
-import { barcodeKeyOf, type Item, skuKeyOf } from '@mbi/domain';
+import { barcodeKeyOf, type Item, placeKeyOf, skuKeyOf } from '@mbi/domain';
 
-import { quote } from '../reading/cells';
+import { quote, type TextField } from '../reading/cells';
 import type { Entry } from '../reading/entries';
 import type { Attempt } from './attempt';
 import type { Catalogue } from './catalogue';
@@ -29,8 +29,7 @@ function matchByCode(
   }
   if (scanned) return { item: scanned, by: 'barcode' };
   if (!sku) return undefined;
-  // Reading drops a spreadsheet's apostrophe, but an item's SKU may really start with one.
-  const item = catalogue.itemBySku(skuKeyOf(sku)) ?? catalogue.itemBySku(skuKeyOf(`'${sku}`));
+  const item = catalogue.itemBySku(skuKeyOf(sku));
   if (item?.barcode && barcode) {
     attempt.fail('sku', `SKU used by ${item.name}, whose barcode is ${item.barcode}.`);
   }
@@ -48,6 +47,23 @@ function namesakesOf(catalogue: Catalogue, name: string, { sku, barcode }: Value
   ]
     .filter(({ hasSku, hasBarcode }) => !(hasSku && sku) && !(hasBarcode && barcode))
     .flatMap(codes => catalogue.itemsNamed(name, codes));
+}
+
+/** Whether the company has this very text, in the item or the place that the line names. */
+export function isStored(catalogue: Catalogue, field: TextField, written: Values): boolean {
+  const { name, sku, barcode, branch, zone, aisle, shelf } = written;
+  if (field === 'branch')
+    return catalogue.branchesNamed(branch ?? '').some(at => at.name === branch);
+  if (field === 'zone' || field === 'aisle' || field === 'shelf') {
+    const zones = catalogue.zonesAt(placeKeyOf({ name: zone ?? '', aisle, shelf }));
+    return zones.some(at => at.name === zone && at.aisle === aisle && at.shelf === shelf);
+  }
+  const items = sku
+    ? [catalogue.itemBySku(skuKeyOf(sku))]
+    : catalogue.itemsNamed(name ?? '', { hasSku: false, hasBarcode: barcode !== null });
+  return items.some(
+    item => item?.name === (name ?? item?.name) && item?.[field] === written[field],
+  );
 }
 
 /** By barcode, then SKU, then name, but never an item whose barcode or SKU differs. */

@@ -1,4 +1,5 @@
 import { fields, INVALID_BARCODE, readBarcode } from '@mbi/domain';
+import { SPREADSHEET_ERROR } from '@mbi/domain/src/reports';
 
 import type { Cell } from './sheet';
 
@@ -17,7 +18,6 @@ const RULES = {
 export type TextField = keyof typeof RULES;
 export const TEXT_FIELDS = Object.keys(RULES) as TextField[];
 
-const SPREADSHEET_ERROR = /^#(N\/A|NV|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|WERT|BEZUG)!|NAME\?)$/;
 const SCIENTIFIC = /^(\d)[.,](\d+)e\+(\d+)$/i;
 /** The two ways to make a spreadsheet keep digits as they are: '0500 and ="0500". */
 const KEPT_AS_TEXT = /^'(?=\d)|^="(.*)"$/;
@@ -26,6 +26,15 @@ const QUOTED_LENGTH = 40;
 export function quote(cell: Cell): string {
   const text = String(cell);
   return `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
+}
+
+/**
+ * A workbook shows no sign that a number was rounded, by a spreadsheet's 15 digits or by the 6 that
+ * it writes to CSV. Such a code gets the spelling that does.
+ */
+export function codeTextOf(cell: number): string {
+  const isRounded = cell >= 1e15 || (cell >= 1e11 && Number(cell.toPrecision(6)) === cell);
+  return isRounded ? cell.toExponential(5).toUpperCase() : String(cell);
 }
 
 function readCode(text: string): Reading<string> {

@@ -1,15 +1,12 @@
 import { Readable } from 'node:stream';
 
-import { IMPORT_LIMITS } from '@mbi/domain/src/imports';
+import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 
-import { unreadable } from './refusals';
+import { tooLarge, unreadable } from './refusals';
 import { collectLines, HEADING_SEARCH_LINES, type Line, type Sheet } from './sheet';
 
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Excel's way to name the separator. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=\n)/i;
@@ -24,20 +21,8 @@ const optionsFor = (delimiter: string): Options => ({
   skip_empty_lines: true,
   // One more than the limit, so that a wider line is noticed without being split further.
   ignore_last_delimiters: IMPORT_LIMITS.columns + 1,
+  max_record_size: IMPORT_LIMITS.lineMegabytes * MEGABYTE,
 });
-
-function decode(bytes: Buffer): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: bytes.length,
-  });
-  if (!encoding) {
-    throw unreadable(
-      'This is neither an XLSX workbook nor plain text: it has control characters. Save it as XLSX or as CSV in UTF-8.',
-    );
-  }
-  return iconv.decode(bytes, encoding);
-}
 
 /** Titles and notes mislead a count of separators, so the one that reveals headings wins. */
 function chooseSeparator(text: string, rateAsHeadings: (cells: string[]) => number): string {
@@ -71,6 +56,11 @@ async function* linesOf(text: string, separator: string): AsyncGenerator<Line> {
     yield* Readable.from(slicesOf(Buffer.from(text))).pipe(parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    if (error.code === 'CSV_MAX_RECORD_SIZE') {
+      throw tooLarge(
+        `Line ${lastLineRead + 1} is longer than ${IMPORT_LIMITS.lineMegabytes} MB, or has a quote (") that is never closed.`,
+      );
+    }
     const cause =
       error.code === 'CSV_QUOTE_NOT_CLOSED' ? 'a quote (") is never closed' : error.message;
     throw unreadable(`The file cannot be read from line ${lastLineRead + 1} on: ${cause}.`);
@@ -78,10 +68,10 @@ async function* linesOf(text: string, separator: string): AsyncGenerator<Line> {
 }
 
 export async function readDelimited(
-  bytes: Buffer,
+  decoded: string,
   rateAsHeadings: (cells: string[]) => number,
 ): Promise<Sheet> {
-  const whole = decode(bytes).replace(/\r\n?/g, '\n');
+  const whole = decoded.replace(/\r\n?/g, '\n');
   const text = whole.replace(SEPARATOR_LINE, '');
   const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? chooseSeparator(text, rateAsHeadings);
   return { separator, lines: await collectLines(linesOf(text, separator)) };

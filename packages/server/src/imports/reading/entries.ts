@@ -7,10 +7,10 @@ import {
 } from '@mbi/domain/src/imports';
 import { unguardCell } from '@mbi/domain/src/reports';
 
-import { readText, TEXT_FIELDS, type TextField } from './cells';
+import { codeTextOf, readText, TEXT_FIELDS, type TextField } from './cells';
 import { isLocation } from './columns';
 import { headingKeyOf } from './headings';
-import { decimalMarkOf, type NumberStyle, readQuantity } from './quantities';
+import { type NumberStyle, numberStyleOf, readQuantity } from './quantities';
 import { isFilled, type Line, refuseAbove } from './sheet';
 import type { Table } from './table';
 
@@ -38,13 +38,15 @@ const NO_OPTION = /^(default title|regular)?$/i;
 export class EntryReader {
   private readonly quantityColumns: number[];
   private readonly optionColumns: number[];
-  private readonly numberStyle: NumberStyle;
+  readonly numberStyle: NumberStyle;
   private readonly titleByHandle = new Map<string, string>();
 
   constructor(
     private readonly table: Table,
     private readonly targets: ImportTarget[],
     decimal: NumberStyle['chosen'],
+    /** What the company already has is read as it is written, however odd it looks. */
+    private readonly isStored: (field: TextField, written: Entry['values']) => boolean,
   ) {
     const columnsOf = (wanted: (target: ImportTarget) => boolean): number[] =>
       targets.flatMap((target, index) => (wanted(target) ? index : []));
@@ -54,7 +56,7 @@ export class EntryReader {
       this.quantityColumns.map(index => cells[index] ?? '').filter(isFilled),
     );
     refuseAbove('quantities', quantities.length);
-    this.numberStyle = { chosen: decimal, shown: decimalMarkOf(quantities) };
+    this.numberStyle = numberStyleOf(quantities, table.separator, decimal);
   }
 
   /** The field's column, or the field's own name where the file has none for it. */
@@ -62,16 +64,19 @@ export class EntryReader {
     this.table.headings[this.targets.indexOf(field)] ?? IMPORT_FIELD_LABELS[field];
 
   read(line: Line): Entry {
-    const values = {} as Entry['values'];
+    const written = this.textsIn(line);
+    const values = { ...written };
     const problems: ImportProblem[] = [];
     const note = (column: string, message: string): void => {
       problems.push({ line: line.number, column, message });
     };
     for (const field of TEXT_FIELDS) {
-      const text = field === 'name' ? this.nameIn(line) : this.textIn(line, field);
-      const reading = text ? readText(field, text) : undefined;
-      values[field] = (reading?.value ?? text) || null;
-      if (reading?.problem) note(this.headingOf(field), reading.problem);
+      const text = written[field];
+      if (text === null) continue;
+      const { value = text, problem } = readText(field, text);
+      if ((value === text && !problem) || this.isStored(field, written)) continue;
+      values[field] = value || null;
+      if (problem) note(this.headingOf(field), problem);
     }
     const amounts = this.quantityColumns.flatMap((index): Amount | [] => {
       const cell = line.cells[index] ?? '';
@@ -88,6 +93,20 @@ export class EntryReader {
     return { line: line.number, values, amounts, problems: flaws };
   }
 
+  private textsIn(line: Line): Entry['values'] {
+    const text = (field: TextField): string | null => this.textIn(line, field) || null;
+    return {
+      name: this.nameIn(line) || null,
+      sku: text('sku'),
+      barcode: text('barcode'),
+      unit: text('unit'),
+      branch: text('branch'),
+      zone: text('zone'),
+      aisle: text('aisle'),
+      shelf: text('shelf'),
+    };
+  }
+
   private textAt({ cells }: Line, index: number): string {
     const text = String(cells[index] ?? '');
     return this.table.separator ? unguardCell(text) : text;
@@ -95,7 +114,10 @@ export class EntryReader {
 
   private textIn(line: Line, field: ImportField): string {
     const index = this.targets.indexOf(field);
-    return index < 0 ? '' : this.textAt(line, index);
+    if (index < 0) return '';
+    const cell = line.cells[index];
+    const isCode = field === 'sku' || field === 'barcode';
+    return isCode && typeof cell === 'number' ? codeTextOf(cell) : this.textAt(line, index);
   }
 
   /** "T-shirt - Red / M", from the product's title and the variant's options. */
@@ -114,7 +136,7 @@ export class EntryReader {
   private whyNotARow(line: Line, values: Entry['values']): string | undefined {
     const { headings, separator } = this.table;
     const { cells } = line;
-    const texts = TEXT_FIELDS.flatMap(field => values[field] ?? []);
+    const texts = Object.values(values).filter(text => text !== null);
     if (cells.findLastIndex(isFilled) >= headings.length) {
       return `This line has more cells than there are headings. Put quotes around text that contains “${separator}”.`;
     }

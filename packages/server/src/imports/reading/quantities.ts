@@ -15,15 +15,18 @@ const MAX_NUMBER_LENGTH = 32;
 
 const markOf = (sign: string): DecimalMark => (sign === ',' ? 'comma' : 'point');
 
-/** The decimal mark that the other quantities show: 12,5 and 1.000.000 both show a comma. */
-export function decimalMarkOf(cells: Cell[]): DecimalMark {
-  const shown = new Set<DecimalMark>();
-  for (const cell of cells) {
-    if (typeof cell === 'number') continue;
-    if (/\d,\d{1,2}$|\.\d{3}[.,]\d/.test(cell)) shown.add('comma');
-    if (/\d\.\d{1,2}$|,\d{3}[.,]\d/.test(cell)) shown.add('point');
-  }
-  return shown.size === 1 ? [...shown][0] : undefined;
+/**
+ * The decimal mark that the other quantities show: 12,5 and 1.000.000 both show a comma. Failing
+ * that, the separator's: spreadsheets write commas where decimals have points, and else semicolons.
+ */
+function decimalMarkOf(texts: string[], separator: string | null): DecimalMark {
+  const comma = texts.some(text => /\d,\d{1,2}$|(^0|\d{4}),\d|\.\d{3}[.,]\d/.test(text));
+  const point = texts.some(text => /\d\.\d{1,2}$|(^0|\d{4})\.\d|,\d{3}[.,]\d/.test(text));
+  if (comma !== point) return comma ? 'comma' : 'point';
+  if (comma) return undefined;
+  if (separator === ',') return 'point';
+  // Databases write semicolons too, and 5 as 5.000, but then they write no quantity as plain 5.
+  return separator === ';' && texts.some(text => /^\d+$/.test(text)) ? 'comma' : undefined;
 }
 
 function unsignedNumberOf(text: string): number {
@@ -37,6 +40,24 @@ function unsignedNumberOf(text: string): number {
 export interface NumberStyle {
   chosen: DecimalMark;
   shown: DecimalMark;
+  /** Says what was assumed, if any quantity depends on it. */
+  notice?: string;
+}
+
+export function numberStyleOf(
+  quantities: Cell[],
+  separator: string | null,
+  chosen: DecimalMark,
+): NumberStyle {
+  const texts = quantities.filter(cell => typeof cell === 'string');
+  const style = { chosen, shown: decimalMarkOf(texts, separator) };
+  const example = texts.find(text => AMBIGUOUS.test(text));
+  const value = example && !chosen && readNumber(example, style).value;
+  if (!value) return style;
+  return {
+    ...style,
+    notice: `“${example}” was read as ${value}. If that is wrong, choose the decimal mark.`,
+  };
 }
 
 function readNumber(cell: string, { chosen, shown }: NumberStyle): Reading<number> {

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@mbi/domain/src/imports';
 
-import { giveWay } from '../../reports/slices';
+import { giveWay } from '../../slices';
 import { tooLarge } from './refusals';
 
 /** A spreadsheet's numbers stay numbers, so that their spelling is never in doubt. */

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS, type ImportQuery } from '@mbi/domain/src/imports';
 
 import { readDelimited } from './delimited';
+import { decode } from './encoding';
 import { headingKeyOf, recognise } from './headings';
 import { unreadable } from './refusals';
 import { type Cell, HEADING_SEARCH_LINES, isFilled, refuseAbove, type Sheet } from './sheet';
@@ -14,6 +15,8 @@ export interface Table extends Sheet {
   sheets: string[];
   sheet: string | null;
   notices: string[];
+  /** Why the text may have been misread. */
+  doubt?: string;
 }
 
 type Rater = (cells: Cell[]) => number;
@@ -97,9 +100,15 @@ async function readWorkbookTable(bytes: Buffer, rate: Rater, asked?: string): Pr
 }
 
 /** The bytes say what kind of file it is: its name and content type are often wrong. */
-export async function readTable(bytes: Buffer, { mapping, sheet }: ImportQuery): Promise<Table> {
+export async function readTable(
+  bytes: Buffer,
+  { mapping, sheet, encoding }: ImportQuery,
+): Promise<Table> {
   if (bytes.length === 0) throw unreadable('The file is empty.');
   const rate = raterFor(mapping);
   if (isWorkbook(bytes)) return readWorkbookTable(bytes, rate, sheet);
-  return { ...tableOf(await readDelimited(bytes, rate), rate), sheets: [], sheet: null };
+  const { text, notice, doubt } = decode(bytes, encoding);
+  const table = tableOf(await readDelimited(text, rate), rate);
+  if (notice) table.notices.unshift(notice);
+  return { ...table, sheets: [], sheet: null, doubt };
 }

@@ -1,8 +1,8 @@
 import { readText } from './cells';
-import { decimalMarkOf, readQuantity } from './quantities';
+import { numberStyleOf, readQuantity } from './quantities';
 
-const quantity = (cell, column = [], chosen = undefined) =>
-  readQuantity(cell, { chosen, shown: decimalMarkOf(column) });
+const quantity = (cell, column = [], chosen = undefined, separator = '\t') =>
+  readQuantity(cell, numberStyleOf([cell, ...column], separator, chosen));
 
 describe('a quantity', () => {
   test.each([
@@ -52,6 +52,18 @@ describe('a quantity', () => {
     expect(quantity('5.000', ['2,5', '2.5']).problem).toContain('could be');
     expect(quantity('5.000', [], 'point').value).toBe(5);
     expect(quantity('5.000', [], 'comma').value).toBe(5000);
+  });
+
+  test.each([
+    ['1,200', ',', [], 1200],
+    ['1.200', ';', ['5'], 1200],
+    ['1.200', ',', ['5'], undefined],
+    ['1,200', ';', ['5'], undefined],
+    ['5.000', ';', ['12.000'], undefined],
+    ['1,200', ',', ['0,500'], undefined],
+    ['1.200', ';', ['5', '1200.000'], undefined],
+  ])('%p in a file with %p beside %p is %p', (cell, separator, column, value) => {
+    expect(quantity(cell, column, undefined, separator).value).toBe(value);
   });
 });
 

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 
 import { IMPORT_LIMITS, MEGABYTE } from '@mbi/domain/src/imports';
-import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
+import { streamXlsxRows } from 'hucre/xlsx';
+import { readXml } from 'hucre/xml';
 import { type Entry, fromBuffer, type ZipFile } from 'yauzl';
 
 import { asUnreadable, tooLarge, unreadable } from './refusals';
@@ -10,6 +12,7 @@ import { type Cell, collectLines, type Line, refuseAbove, type Sheet } from './s
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const OFFICE_97_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
+const SHEET_LIST = /(^|\/)workbook\d*\.xml$/i;
 const MAX_PARTS = 5_000;
 const DAMAGED = 'This is not an XLSX workbook, or it is damaged. Save it again as XLSX or CSV';
 
@@ -45,8 +48,7 @@ async function refuseIfTooManyCells(part: NodeJS.ReadableStream): Promise<void> 
   }
 }
 
-async function refuseIfItUnpacksTooLarge(bytes: Buffer): Promise<void> {
-  const zip = await promisify<Buffer, ZipFile>(fromBuffer)(bytes);
+async function partsWithinLimits(zip: ZipFile): Promise<Entry[]> {
   if (zip.entryCount > MAX_PARTS) throw tooLarge('The workbook has too many sheets and pictures.');
   const parts: Entry[] = [];
   await once(
@@ -59,26 +61,26 @@ async function refuseIfItUnpacksTooLarge(bytes: Buffer): Promise<void> {
       `A workbook can unpack to at most ${unpackedMegabytes} MB. Save the sheet as CSV, or split it.`,
     );
   }
-  // A stated size may be false: each stream fails as soon as it gives more than it stated.
-  const open = promisify<Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
-  for (const part of parts) await refuseIfTooManyCells(await open(part));
+  return parts;
 }
 
 /** Checks the workbook's size, and gives the names of its visible sheets. */
 export async function openWorkbook(bytes: Buffer): Promise<string[]> {
-  const names: string[] = [];
   try {
-    await refuseIfItUnpacksTooLarge(bytes);
-    await readXlsx(bytes, {
-      sheets: ({ name, hidden, veryHidden }) => {
-        if (!hidden && !veryHidden) names.push(name);
-        return false;
-      },
-    });
+    const zip = await promisify<Buffer, ZipFile>(fromBuffer)(bytes);
+    const parts = await partsWithinLimits(zip);
+    // A stated size may be false: each stream fails as soon as it gives more than it stated.
+    const open = promisify<Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
+    for (const part of parts) await refuseIfTooManyCells(await open(part));
+    const list = parts.find(part => SHEET_LIST.test(part.fileName));
+    if (!list) throw unreadable(`${DAMAGED}.`);
+    const xml = await buffer(await open(list));
+    return readXml(xml, { rowTag: 'sheet', stripNamespaces: true })
+      .data.filter(sheet => (sheet['@state'] ?? 'visible') === 'visible')
+      .map(sheet => String(sheet['@name']));
   } catch (error) {
     throw asUnreadable(DAMAGED, error);
   }
-  return names;
 }
 
 function cellOf(value: unknown): Cell {

@@ -32,6 +32,10 @@ export async function importing(server: Endpoint) {
   };
   const preview = (file: File, query: Query = {}, user = owner) =>
     apply(file, { ...query, preview: true }, user);
+  const refusal = async (file: File, query: Query = {}) => {
+    const { status, body } = await send(file, { preview: true, ...query });
+    return `${status} ${body.error?.message}`;
+  };
   const items = async () => (await company.pages()).flatMap(page => page.items);
   /** Such as { 'Bolt M6 in Depot/A': 50 }. */
   const holdings = async () => {
@@ -48,7 +52,7 @@ export async function importing(server: Endpoint) {
     );
   };
   const cursor = async () => (await company.pages()).at(-1)!.cursor;
-  return { ...goods, send, apply, preview, items, holdings, cursor };
+  return { ...goods, send, apply, preview, refusal, items, holdings, cursor };
 }
 
 export const actionsOf = ({ rows }: { rows: { action: string }[] }) => rows.map(row => row.action);

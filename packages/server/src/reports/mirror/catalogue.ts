@@ -1,15 +1,23 @@
 import { fold, naturalKey, placeLabel, sortNaturally } from '@mbi/domain';
-import { sql } from 'kysely';
 
+import { changedRows } from '../../database/changedRows';
 import type { Db } from '../../database/database';
 import { branchOf, zoneOf } from '../../database/rows';
-import type { Tables } from '../../database/tables';
+import type { ColumnOf, Tables } from '../../database/tables';
+import { ascending, eachInSlices, giveWay, sortInSlices } from '../../slices';
 import { everyMemberEver } from '../../snapshot/queries';
-import { ascending, eachInSlices, giveWay, sortInSlices } from '../slices';
 import { type BranchNode, byPlace, type ItemNode, type PersonNode, type ZoneNode } from './records';
 
-const ROWS_PER_READ = 1000;
-const ITEM_COLUMNS = sql`id, stamp, name, sku, barcode, unit, archived, "deletedAt"`;
+const ITEM_COLUMNS: ColumnOf<'items'>[] = [
+  'id',
+  'stamp',
+  'name',
+  'sku',
+  'barcode',
+  'unit',
+  'archived',
+  'deletedAt',
+];
 
 type Table = 'branches' | 'zones' | 'items';
 
@@ -48,18 +56,15 @@ export class Catalogue {
   private async readChanged<T extends Table>(
     table: T,
     take: (row: Tables[T]) => void,
+    columns?: ColumnOf<T>[],
   ): Promise<boolean> {
-    const before = this.readUpTo[table];
-    for (let full = true; full; await giveWay()) {
-      const { rows } = await sql<Tables[T]>`
-        select ${table === 'items' ? ITEM_COLUMNS : sql`*`} from ${sql.table(table)}
-        where "companyId" = ${this.companyId} and stamp > ${this.readUpTo[table]}
-        order by stamp limit ${sql.lit(ROWS_PER_READ)}`.execute(this.db);
+    const { db, companyId, readUpTo } = this;
+    const afterStamp = readUpTo[table];
+    for await (const rows of changedRows(db, { table, companyId, afterStamp, columns })) {
       rows.forEach(take);
-      this.readUpTo[table] = rows.at(-1)?.stamp ?? this.readUpTo[table];
-      full = rows.length === ROWS_PER_READ;
+      readUpTo[table] = rows.at(-1)?.stamp ?? readUpTo[table];
     }
-    return this.readUpTo[table] > before;
+    return readUpTo[table] > afterStamp;
   }
 
   private async readPlaces(): Promise<void> {
@@ -93,17 +98,21 @@ export class Catalogue {
   }
 
   private async readItems(): Promise<void> {
-    const changed = await this.readChanged('items', row => {
-      const { id: itemId, name, sku, barcode, unit } = row;
-      upsert(this.itemById, itemId, {
-        cells: { itemId, name, sku, barcode, unit },
-        archived: row.archived === 1,
-        deleted: row.deletedAt !== null,
-        sortKey: naturalKey(fold(name)),
-        rank: 0,
-        levels: this.itemById.get(itemId)?.levels ?? [],
-      });
-    });
+    const changed = await this.readChanged(
+      'items',
+      row => {
+        const { id: itemId, name, sku, barcode, unit } = row;
+        upsert(this.itemById, itemId, {
+          cells: { itemId, name, sku, barcode, unit },
+          archived: row.archived === 1,
+          deleted: row.deletedAt !== null,
+          sortKey: naturalKey(fold(name)),
+          rank: 0,
+          levels: this.itemById.get(itemId)?.levels ?? [],
+        });
+      },
+      ITEM_COLUMNS,
+    );
     if (!changed) return;
     this.items = await sortInSlices(
       [...this.itemById.values()],

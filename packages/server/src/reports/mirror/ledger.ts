@@ -1,14 +1,17 @@
-import type { Movement } from '@mbi/domain';
+import { type Movement, stockLevelIdOf } from '@mbi/domain';
+import { MOVEMENT_REASONS } from '@mbi/domain/src/reports';
 
 import type { Database } from '../../database/database';
-import { countInSlices, giveWay } from '../slices';
+import { countInSlices, giveWay } from '../../slices';
+import { firstIndexWhere } from '../bisect';
+import { Groups } from '../groups';
 import type { Catalogue } from './catalogue';
-import { byPlace, type Level, type PersonNode } from './records';
+import { Column } from './column';
+import { type ItemNode, type Level, type PersonNode, type ZoneNode } from './records';
 import { readLines, readUndoneTimes, type StoredLine } from './storedLines';
 
 // A company's counter rises at least once for each line, so this is also the most lines a read has.
-const STAMPS_PER_READ = 5000;
-const ID_LENGTH = 36;
+const STAMPS_PER_READ = 1500;
 
 export interface Line {
   /** An index into `levels`. */
@@ -32,13 +35,19 @@ export class LedgerColumns {
   readonly firstMovedMs: number[] = [];
   readonly lastMovedMs: number[] = [];
 
-  private readonly level: number[] = [];
-  private readonly person: PersonNode[] = [];
-  private readonly reason: Movement['reason'][] = [];
-  private readonly delta: number[] = [];
-  private readonly madeMs: number[] = [];
-  private readonly undoneMs: (number | undefined)[] = [];
-  private readonly levelById = new Map<string, number>();
+  private readonly level = new Column(Int32Array);
+  /** An index into `people`. */
+  private readonly person = new Column(Int32Array);
+  /** An index into MOVEMENT_REASONS. */
+  private readonly reason = new Column(Uint8Array);
+  private readonly delta = new Column(Int32Array);
+  private readonly madeMs = new Column(Float64Array);
+  /** NaN unless the line is an undo. */
+  private readonly undoneMs = new Column(Float64Array);
+  private readonly people: PersonNode[] = [];
+  private readonly personIndexes = new Groups(
+    (id: string) => this.people.push(this.catalogue.personById.get(id)!) - 1,
+  );
   private readUpTo = 0;
 
   constructor(
@@ -64,47 +73,52 @@ export class LedgerColumns {
 
   /** A transfer's source comes right before its destination. */
   each(visit: (line: Line) => void): Promise<void> {
-    return countInSlices(this.length, index =>
+    const { people, level, person, reason, delta, madeMs, undoneMs } = this;
+    return countInSlices(this.length, index => {
+      const undone = undoneMs.values[index]!;
       visit({
-        level: this.level[index]!,
-        person: this.person[index]!,
-        reason: this.reason[index]!,
-        delta: this.delta[index]!,
-        madeMs: this.madeMs[index]!,
-        undoneMs: this.undoneMs[index],
-      }),
-    );
+        level: level.values[index]!,
+        person: people[person.values[index]!]!,
+        reason: MOVEMENT_REASONS[reason.values[index]!]!,
+        delta: delta.values[index]!,
+        madeMs: madeMs.values[index]!,
+        undoneMs: Number.isNaN(undone) ? undefined : undone,
+      });
+    });
   }
 
   private append(line: StoredLine, undoneTimes: Map<string, number>): void {
-    const [levelId, userId, reason, delta, madeMs, undoes] = line;
-    const level = this.levelById.get(levelId) ?? this.addLevel(levelId, madeMs);
+    const [itemId, zoneId, userId, reason, delta, madeMs, undoes] = line;
+    const item = this.catalogue.itemById.get(itemId)!;
+    const zone = this.catalogue.zoneById.get(zoneId)!;
+    const level = this.levelOf(item, zone, madeMs);
+    const undoneMs = undoes ? undoneTimes.get(undoes + stockLevelIdOf(itemId, zoneId)) : undefined;
     this.level.push(level);
-    this.person.push(this.catalogue.personById.get(userId)!);
-    this.reason.push(reason);
+    this.person.push(this.personIndexes.of(userId));
+    this.reason.push(MOVEMENT_REASONS.indexOf(reason));
     this.delta.push(delta);
     this.madeMs.push(madeMs);
-    this.undoneMs.push(undoes ? undoneTimes.get(undoes + levelId) : undefined);
+    this.undoneMs.push(undoneMs ?? NaN);
     this.quantities[level]! += delta;
     this.firstMovedMs[level] = Math.min(this.firstMovedMs[level]!, madeMs);
     this.lastMovedMs[level] = Math.max(this.lastMovedMs[level]!, madeMs);
   }
 
-  private addLevel(levelId: string, madeMs: number): number {
-    const item = this.catalogue.itemById.get(levelId.slice(0, ID_LENGTH))!;
-    const zone = this.catalogue.zoneById.get(levelId.slice(ID_LENGTH))!;
+  /** The level's index. It is added at its first movement. */
+  private levelOf(item: ItemNode, zone: ZoneNode, madeMs: number): number {
+    const at = firstIndexWhere(
+      item.levels.length,
+      index => item.levels[index]!.zone.rank >= zone.rank,
+    );
+    const found = item.levels[at];
+    if (found?.zone === zone) return found.index;
     const branch = this.catalogue.branchById.get(zone.record.branchId)!;
     const level = { index: this.levels.length, item, zone, branch };
-    this.levelById.set(levelId, level.index);
     this.levels.push(level);
     this.quantities.push(0);
     this.firstMovedMs.push(madeMs);
     this.lastMovedMs.push(madeMs);
-    item.levels = item.levels.toSpliced(
-      item.levels.findLastIndex(other => byPlace(other, level) < 0) + 1,
-      0,
-      level,
-    );
+    item.levels = item.levels.toSpliced(at, 0, level);
     return level.index;
   }
 }

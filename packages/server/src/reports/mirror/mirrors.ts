@@ -6,8 +6,8 @@ import { readCursor, writeCursor } from '../../snapshot/cursor';
 import { Catalogue } from './catalogue';
 import { LedgerColumns } from './ledger';
 
-const MAX_BYTES = 256 * 1024 * 1024;
-const ESTIMATED_BYTES = { company: 10_000, item: 600, level: 250, line: 60 };
+const LIMITS = { bytes: 64 * 1024 * 1024, idleMs: 30 * 60_000 };
+const ESTIMATED_BYTES = { company: 10_000, zone: 700, item: 500, level: 100, line: 36 };
 
 /** What the reports read of one company, in memory. */
 interface Mirror {
@@ -18,22 +18,28 @@ interface Mirror {
 }
 
 function bytesOf({ catalogue, ledger }: Mirror): number {
-  const { company, item, level, line } = ESTIMATED_BYTES;
-  return (
-    company + catalogue.items.length * item + ledger.levels.length * level + ledger.length * line
-  );
+  const { company, zone, item, level, line } = ESTIMATED_BYTES;
+  const records = catalogue.zoneById.size * zone + catalogue.items.length * item;
+  return company + records + ledger.levels.length * level + ledger.length * line;
 }
 
 /** Keeps the mirrors of the companies whose reports are in use. */
 export class Mirrors {
-  private readonly kept = new LRUCache<string, Mirror>({
-    maxSize: MAX_BYTES,
-    // The largest company pushes the others out, but is kept itself.
-    sizeCalculation: mirror => Math.min(bytesOf(mirror), MAX_BYTES),
-  });
+  private readonly kept: LRUCache<string, Mirror>;
   private readonly queues = new Map<string, Promise<unknown>>();
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    { bytes, idleMs } = LIMITS,
+  ) {
+    this.kept = new LRUCache({
+      maxSize: bytes,
+      // The largest company pushes the others out, but is kept itself.
+      sizeCalculation: mirror => Math.min(bytesOf(mirror), bytes),
+      ttl: idleMs,
+      ttlAutopurge: true,
+    });
+  }
 
   /** One company's readers take turns, so that none sees the mirror change. */
   use<T>(company: CompanyRow, read: (mirror: Mirror) => Promise<T>): Promise<T> {

@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
 export type StoredLine = [
-  levelId: string,
+  itemId: string,
+  zoneId: string,
   userId: string,
   reason: Movement['reason'],
   delta: number,
@@ -24,7 +25,7 @@ export async function readLines(
 ): Promise<StoredLine[]> {
   const { rows } = await sql<{ json: string | null }>`
     select string_agg(fields, ',') as json from (
-      select concat('["', "itemId", "zoneId", '","', "userId", '","', reason, '",', delta, ',',
+      select concat('["', "itemId", '","', "zoneId", '","', "userId", '","', reason, '",', delta, ',',
         "madeAt", ',"' || undoes || '"', ']') as fields
       from movements
       where "companyId" = ${companyId} and position > ${after} and position <= ${upTo}
@@ -43,7 +44,7 @@ export async function readUndoneTimes(
     table: 'outcomes',
     companyId,
     by: ['operationId'],
-    keys: lines.filter(line => line[5]).map(line => [line[5]!]),
+    keys: lines.filter(line => line[6]).map(line => [line[6]!]),
   });
   // An operation's own entry comes after the corrections that it caused.
   const originals = await database.findRows(database.db, {

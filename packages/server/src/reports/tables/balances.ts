@@ -1,10 +1,10 @@
 import type { Movement } from '@mbi/domain';
 import { MOVEMENT_REASONS, type ReportQuery, type ViewOf } from '@mbi/domain/src/reports';
 
+import { eachInSlices } from '../../slices';
 import { Groups } from '../groups';
 import type { BranchNode, ItemNode } from '../mirror/records';
 import { askedPeriod, groupLevels, type Source } from '../scope';
-import { eachInSlices } from '../slices';
 import type { Entry, Table } from '../table';
 
 type Balance = Record<'opening' | Movement['reason'] | 'closing', number>;

@@ -1,28 +1,24 @@
 import {
-  demandOf,
+  type Policy,
   policyOf,
   type ReportFilters,
   type ReportNotes,
-  type SalesHistory,
-  type StockFigures,
-  stockFigures,
 } from '@mbi/domain/src/reports';
 
+import { eachInSlices } from '../../slices';
 import { addDays, type Buckets, bucketsOf, periodOf, type Span, spanOf } from '../days';
 import type { BranchNode, ItemNode, Level } from '../mirror/records';
 import { eachItem, type Source } from '../scope';
-import { eachInSlices } from '../slices';
+import type { Entry } from '../table';
+import { FigureCells } from './figures';
 
 const DEFAULT_HISTORY_DAYS = 90;
 
 /** An item in one branch, or in the whole company. */
-export interface Position extends Pick<SalesHistory, 'days' | 'units'> {
+export interface Position extends Entry<FigureCells> {
   item: ItemNode;
   branch: BranchNode | undefined;
   levels: Level[];
-  quantity: number;
-
-  figures: StockFigures | null;
 }
 
 interface Outlook extends Required<Pick<ReportNotes, 'period' | 'policy'>> {
@@ -34,12 +30,14 @@ async function findPositions(
   source: Source,
   filters: ReportFilters,
   perBranch: boolean,
+  policy: Policy,
 ): Promise<Position[]> {
   const { quantities } = source.ledger;
   const positions: Position[] = [];
   const add = (item: ItemNode, levels: Level[], branch?: BranchNode): void => {
     const quantity = levels.reduce((sum, { index }) => sum + quantities[index]!, 0);
-    positions.push({ item, branch, levels, quantity, days: 0, units: 0, figures: null });
+    const cells = new FigureCells(quantity, policy);
+    positions.push({ item, branch, levels, subject: branch?.cells, cells });
   };
   await eachItem(source, filters, (item, levels) => {
     if (item.deleted || (filters.branchId && levels.length === 0)) return;
@@ -116,23 +114,18 @@ export async function outlookOf(
   const days = await bucketsOf(period, 'day', company.timeZone);
   const policy = { ...policyOf(company), serviceLevel: company.serviceLevel };
 
-  const positions = await findPositions(source, filters, perBranch);
+  const positions = await findPositions(source, filters, perBranch, policy);
   const sales = await salesByDay(source, positions, span, days);
   const { sums, squares } = await sumSales(sales, positions.length);
-  await eachInSlices(positions, (position, at) => {
-    const firstMs = position.levels.reduce(
+  await eachInSlices(positions, ({ levels, cells }, at) => {
+    const firstMs = levels.reduce(
       (first, { index }) => Math.min(first, ledger.firstMovedMs[index]!),
       Infinity,
     );
     if (firstMs >= span.endMs) return;
-    position.units = sums[at]!;
-    position.days = days.firstDays.length - days.indexOf(firstMs);
-    const demand = demandOf({
-      days: position.days,
-      units: position.units,
-      sumOfSquares: squares[at]!,
-    });
-    position.figures = demand && stockFigures(position.quantity, demand, policy);
+    cells.unitsSold = sums[at]!;
+    cells.sumOfSquares = squares[at]!;
+    cells.historyDays = days.firstDays.length - days.indexOf(firstMs);
   });
   return { period, policy, positions };
 }

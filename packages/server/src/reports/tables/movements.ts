@@ -8,11 +8,11 @@ import {
   type ViewOf,
 } from '@mbi/domain/src/reports';
 
+import { eachInSlices } from '../../slices';
 import { bucketsOf, countDays, type Step } from '../days';
 import { Groups } from '../groups';
 import type { Line } from '../mirror/ledger';
 import { askedPeriod, levelFilter, type Source } from '../scope';
-import { eachInSlices } from '../slices';
 import type { Entry, Table } from '../table';
 
 const MAX_CHART_POINTS = 100;

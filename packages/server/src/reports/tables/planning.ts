@@ -1,41 +1,17 @@
 import {
   abcClassifier,
   type ReportQuery,
-  type ReportRow,
   SHORTAGE_LABELS,
   shortageOf,
   type ViewOf,
 } from '@mbi/domain/src/reports';
 
+import { eachInSlices } from '../../slices';
 import { Groups } from '../groups';
 import type { BranchNode } from '../mirror/records';
 import { itemMatcher, type Source } from '../scope';
-import { eachInSlices } from '../slices';
 import { type Entry, sorted, type Table } from '../table';
-import { outlookOf, type Position } from './demand';
-
-function noteOf({ figures, units }: Position): string | null {
-  if (!figures) return 'Too little history';
-  return units === 0 ? 'No sales' : null;
-}
-
-function entryOf(position: Position, { abc, status }: Pick<ReportRow, 'abc' | 'status'>): Entry {
-  const { item, branch, figures } = position;
-  const cells = {
-    quantity: position.quantity,
-    unitsSold: position.units,
-    historyDays: position.days,
-    dailyDemand: figures?.dailyDemand ?? null,
-    deviation: figures?.deviation ?? null,
-    daysOfCover: figures?.daysOfCover ?? null,
-    safetyStock: figures?.safetyStock ?? null,
-    reorderPoint: figures?.reorderPoint ?? null,
-    note: noteOf(position),
-    abc,
-    status,
-  };
-  return { item, subject: branch?.cells, cells };
-}
+import { outlookOf } from './demand';
 
 export async function calculationsTable(
   source: Source,
@@ -45,15 +21,16 @@ export async function calculationsTable(
   const unsearched = { ...query, search: undefined };
   const { positions, ...notes } = await outlookOf(source, unsearched, query.by === 'branch');
   const sales = new Groups<BranchNode | undefined, number[]>(() => []);
-  await eachInSlices(positions, ({ branch, units }) => sales.of(branch).push(units));
+  await eachInSlices(positions, ({ branch, cells }) => sales.of(branch).push(cells.unitsSold));
   const classifiers = new Groups((branch?: BranchNode) => abcClassifier(sales.of(branch)));
 
   const matches = itemMatcher(query);
   const entries: Entry[] = [];
   await eachInSlices(positions, position => {
-    const { item, branch, figures, units } = position;
+    const { item, branch, cells } = position;
     if (!matches(item)) return;
-    entries.push(entryOf(position, { abc: figures && classifiers.of(branch)(units) }));
+    cells.abc = cells.figures && classifiers.of(branch)(cells.unitsSold);
+    entries.push(position);
   });
   return { ...notes, entries };
 }
@@ -66,10 +43,12 @@ export async function lowStockTable(
   const { positions, ...notes } = await outlookOf(source, query, query.by === 'branch');
   const entries: Entry[] = [];
   await eachInSlices(positions, position => {
-    const shortage = shortageOf(position.quantity, position.figures);
-    if (!shortage || position.item.archived || position.branch?.record.archived) return;
+    const { item, branch, cells } = position;
+    const shortage = shortageOf(cells.quantity, cells.figures);
+    if (!shortage || item.archived || branch?.record.archived) return;
     if (query.status && query.status !== shortage) return;
-    entries.push(entryOf(position, { status: SHORTAGE_LABELS[shortage] }));
+    cells.status = SHORTAGE_LABELS[shortage];
+    entries.push(position);
   });
   return { ...notes, entries: await sorted(entries, { sort: 'daysOfCover', order: 'asc' }) };
 }

@@ -11,8 +11,8 @@ import { sql } from 'kysely';
 
 import { itemOf } from '../../database/rows';
 import type { OutcomeRow } from '../../database/tables';
+import { giveWay } from '../../slices';
 import { askedPeriod, type Source } from '../scope';
-import { giveWay } from '../slices';
 import { type Entry, sorted, type Table } from '../table';
 
 const ROWS_PER_READ = 200;

@@ -8,11 +8,11 @@ import {
   targetStock,
 } from '@mbi/domain/src/reports';
 
+import { eachInSlices } from '../../slices';
 import { Groups } from '../groups';
 import type { LedgerColumns } from '../mirror/ledger';
 import type { BranchNode, ItemNode, Level, ZoneNode } from '../mirror/records';
 import type { Source } from '../scope';
-import { eachInSlices } from '../slices';
 import { type Entry, sorted, type Table } from '../table';
 import { outlookOf, type Position } from './demand';
 import { pathOf } from './transfers';
@@ -27,13 +27,13 @@ const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
   !record.archived && !record.deletedAt;
 
 function holdingOf(position: Position, { lastMovedMs }: LedgerColumns): Stocked {
-  const { quantity, figures, units, levels } = position;
+  const { quantity, figures, unitsSold } = position.cells;
   const branch = position.branch!;
-  const [usual] = levels
+  const [usual] = position.levels
     .filter(level => isOpen(level.zone))
     .sort((a, b) => lastMovedMs[b.index]! - lastMovedMs[a.index]!);
   const zone = usual?.zone ?? branch.zones.find(isOpen);
-  const onlyStores = branch.record.kind === 'warehouse' && units === 0;
+  const onlyStores = branch.record.kind === 'warehouse' && unitsSold === 0;
   return { position, zone, quantity, figures, onlyStores, canReceive: isOpen(branch) && !!zone };
 }
 
@@ -72,8 +72,8 @@ export async function suggestionsTable(source: Source, query: ReportQuery): Prom
   const { leadTimeDays } = source.company;
   const { positions, ...notes } = await outlookOf(source, { ...query, branchId: undefined }, true);
   const shortItems = new Groups<ItemNode, Position[]>(() => []);
-  await eachInSlices(positions, ({ item, quantity, figures }) => {
-    if (!item.archived && shortageOf(quantity, figures)) shortItems.of(item);
+  await eachInSlices(positions, ({ item, cells }) => {
+    if (!item.archived && shortageOf(cells.quantity, cells.figures)) shortItems.of(item);
   });
   await eachInSlices(positions, position => shortItems.get(position.item)?.push(position));
 

@@ -1,12 +1,12 @@
 import { placeLabel, toIso } from '@mbi/domain';
 import type { ReportQuery, ViewOf } from '@mbi/domain/src/reports';
 
+import { eachInSlices, sortInSlices } from '../../slices';
 import type { Span } from '../days';
 import { Groups } from '../groups';
 import type { Line } from '../mirror/ledger';
 import type { Level, ZoneNode } from '../mirror/records';
 import { askedPeriod, levelFilter, type Source } from '../scope';
-import { eachInSlices, sortInSlices } from '../slices';
 import type { Entry, Table } from '../table';
 
 type Query = ReportQuery<ViewOf<'transfers'>>;

@@ -36,18 +36,27 @@ export function eachInSlices<T>(
 
 /** A stable merge sort, since the built-in one cannot give way. */
 export async function sortInSlices<T>(values: T[], compare: (a: T, b: T) => number): Promise<T[]> {
-  await giveWay();
-  if (values.length <= SORT_RUN) return values.toSorted(compare);
-  const middle = values.length >> 1;
-  const left = await sortInSlices(values.slice(0, middle), compare);
-  const right = await sortInSlices(values.slice(middle), compare);
-  const merged: T[] = [];
-  let [l, r] = [0, 0];
-  await countInSlices(values.length, () => {
-    const takeLeft = r === right.length || (l < left.length && compare(left[l]!, right[r]!) <= 0);
-    merged.push(takeLeft ? left[l++]! : right[r++]!);
-  });
-  return merged;
+  let from = values.slice();
+  let to = values.slice();
+  for (let start = 0; start < values.length; start += SORT_RUN) {
+    const run = values.slice(start, start + SORT_RUN).sort(compare);
+    run.forEach((value, at) => (from[start + at] = value));
+    await giveWay();
+  }
+  for (let width = SORT_RUN; width < values.length; width *= 2) {
+    for (let start = 0; start < values.length; start += 2 * width) {
+      const middle = Math.min(start + width, values.length);
+      const end = Math.min(middle + width, values.length);
+      let [left, right] = [start, middle];
+      await countInSlices(end - start, at => {
+        const takeLeft =
+          right === end || (left < middle && compare(from[left]!, from[right]!) <= 0);
+        to[start + at] = from[takeLeft ? left++ : right++]!;
+      });
+    }
+    [from, to] = [to, from];
+  }
+  return from;
 }
 
 export const ascending = <T extends string | number>(a: T, b: T): number =>
