@@ -37,7 +37,11 @@ export const ItemRow = memo((props: Props): ReactNode => {
   return (
     <Row
       title={item.name}
-      detail={dotted(item.archived && 'Archived', code, isTight && item.unit !== DEFAULT_UNIT && item.unit)}
+      detail={dotted(
+        item.archived && 'Archived',
+        code,
+        isTight && item.unit !== DEFAULT_UNIT && item.unit,
+      )}
       quantity={quantity}
       unit={isTight ? undefined : item.unit}
       pending={pending}
