@@ -1,6 +1,6 @@
 import type { ActivityPage } from '@mbi/domain';
 
-import { alert, answer, button, field, text } from '../shell/controls';
+import { alert, button, field, text } from '../shell/controls';
 import { type ApiCompany, ApiUser, expect, OWNER, test } from '../support';
 import {
   adjust,
