@@ -69,6 +69,35 @@ describe('search', () => {
   });
 });
 
+describe('a search’s short cuts', () => {
+  const names = ['Nut 2', 'Nut 10', 'Wing nut', 'Écrou', 'Bolt', 'Tub', 'Nutmeg 12'];
+  const rows = Array.from({ length: 70 }, (_, number) => rowOf(number, names[number % 7]!));
+  const queries = fc.array(fc.stringMatching(/^[nutb1 ]{0,4}$/), { maxLength: 30 });
+  const opened = () => {
+    const { search, show } = openBooks();
+    show(withRows({}, rows));
+    return search;
+  };
+
+  test('never let earlier queries change a result', () => {
+    const isIndependent = fc.property(queries, typed => {
+      const search = opened();
+      for (const query of typed) {
+        expect(search.find(query, 'active')).toEqual(opened().find(query, 'active'));
+      }
+    });
+    fc.assert(isIndependent, { seed: 1 });
+  });
+
+  test.each([3, 40])('list %d items of a zone as the whole list does', count => {
+    const held = new Set(rows.slice(0, count).map(([item]) => item[0]));
+    for (const query of ['', 'nut']) {
+      const listed = opened().find(query, 'all');
+      expect(opened().findAmong(held, query)).toEqual(listed.filter(id => held.has(id)));
+    }
+  });
+});
+
 test('the indexes agree with a plain scan after any pulls, restores and warm-ups', () => {
   const row = fc
     .record({
