@@ -99,7 +99,8 @@ export class DurableStore<State extends object> {
       }
       this.state = next;
       this.onCommit();
-      await this.engine.sweep();
+      // A turn of its own, so that the user is not kept waiting for the tidying up.
+      this.serial.run(() => (this.isClosed ? undefined : this.engine.sweep()));
     });
   }
 
