@@ -21,7 +21,14 @@ export function guardCell(text: string): string {
   return needsGuard(text) ? `'${text}` : text;
 }
 
-/** The exact inverse of `guardCell`. */
+const looksGuarded = (text: string): boolean => text.startsWith("'") && needsGuard(text);
+
+/** A workbook's text needs no guard, unless its own apostrophe would be taken for one. */
+export function guardWorkbookCell(text: string): string {
+  return looksGuarded(text) ? `'${text}` : text;
+}
+
+/** The exact inverse of both. */
 export function unguardCell(text: string): string {
-  return text.startsWith("'") && needsGuard(text) ? text.slice(1) : text;
+  return looksGuarded(text) ? text.slice(1) : text;
 }

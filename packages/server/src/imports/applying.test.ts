@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import Papa from 'papaparse';
 
 import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
-import { actionsOf, csv, importing, searchOf } from './testing/importing';
+import { actionsOf, csv, importing, searchOf, workbook } from './testing/importing';
 
 const LINES = 1200;
 const longFile = csv(
@@ -83,7 +84,15 @@ describe.each(ENGINES)('on %s', engine => {
     expect(await goods.holdings()).toEqual(longHoldings);
   });
 
-  test.each(['csv', 'xlsx'])('a stock export as %s imports again unchanged', async format => {
+  const asItIs = async file => file;
+  const savedAsWorkbook = file =>
+    workbook({ stock: Papa.parse<string[]>(String(file), { skipEmptyLines: true }).data });
+
+  test.each([
+    ['CSV', 'csv', asItIs],
+    ['XLSX', 'xlsx', asItIs],
+    ['CSV saved as a workbook', 'csv', savedAsWorkbook],
+  ])('a stock export as %s imports again unchanged', async (_, format, save) => {
     const { company, depot } = goods;
     const zoneId = await company.create('zone', {
       branchId: depot,
@@ -95,6 +104,11 @@ describe.each(ENGINES)('on %s', engine => {
       { name: '=1+1', sku: '007', barcode: '030955168463' },
       { name: '\'=a, "b"  c', sku: '1-2', unit: '+m' },
       { name: "'Tis", sku: "'12" },
+      { name: '=A' },
+      { name: "'=A" },
+      { name: "''=A" },
+      { name: "'90", unit: "'" },
+      { name: "'007" },
       { name: 'Total' },
       { name: '#N/A', unit: '#REF!' },
       { name: 'Lens \uFFFD', sku: '1.5E+10' },
@@ -110,12 +124,16 @@ describe.each(ENGINES)('on %s', engine => {
     const response = await fetch(`${server.url}${company.path}/reports/stock.${format}`, {
       headers: { authorization: `Bearer ${goods.owner.session.token}` },
     });
-    const result = await goods.apply(Buffer.from(await response.arrayBuffer()), {
-      overwrite: true,
-    });
+    const file = await save(Buffer.from(await response.arrayBuffer()));
+    const result = await goods.apply(file, { overwrite: true });
     expect(result.problems).toEqual([]);
     expect(actionsOf(result)).toEqual(Array(odd.length + 1).fill('unchanged'));
     expect(result.rows.find(row => row.sku === '007')).toMatchObject(odd[0]);
+
+    const elsewhere = await (await importing(server)).preview(file);
+    expect(elsewhere.rows.map(row => row.name).sort()).toEqual(
+      [...odd.map(item => item.name), 'Bolt M6'].sort(),
+    );
   });
 });
 

@@ -187,6 +187,8 @@ test.each([
   ['Product code,Product name,Bin location,OB QOH,Physical QOH', 'sku name zone ignore quantity'],
   ['Item Name,Location,Company,Quantity', 'name branch ignore quantity'],
   ['Item,Warehouse,Location,Qty', 'name branch zone quantity'],
+  ['Product/Service Name,Sales Description,SKU,Quantity On Hand', 'name ignore sku quantity'],
+  ['Item Name,SKU,Usage unit,Stock On Hand', 'name sku unit quantity'],
   ['Item,Shop,Qty', 'name branch quantity'],
   ['Désignation,Référence,Code-barres,Quantité', 'name sku barcode quantity'],
 ])('%s is mapped to %s', async (headings, targets) => {
@@ -211,7 +213,7 @@ test('a workbook is read from its sheet with headings, by its own row numbers', 
     More: [['Name'], ['C']],
   });
   const result = await preview(file);
-  expect(result.rows[0]).toMatchObject({ line: 4, name: "'=A", barcode: '030955168463' });
+  expect(result.rows[0]).toMatchObject({ line: 4, name: '=A', barcode: '030955168463' });
   expect(result.problems).toEqual([problem(5, 'Qty', 'not a whole number')]);
   expect(result.notices.join()).toMatch(/“Cover” was not read.*“More” was not read/);
   expect(brief(await preview(file, { sheet: 'More' }))).toEqual([[2, 'C', null]]);

@@ -1,7 +1,13 @@
 import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 
-import { type ColumnKey, COLUMNS, type ExportFormat, guardCell } from '@mbi/domain/src/reports';
+import {
+  type ColumnKey,
+  COLUMNS,
+  type ExportFormat,
+  guardCell,
+  guardWorkbookCell,
+} from '@mbi/domain/src/reports';
 import { writeXlsxStream } from 'hucre/xlsx';
 import { DateTime } from 'luxon';
 import Papa from 'papaparse';
@@ -51,7 +57,9 @@ async function* csvOf(sheet: Sheet): AsyncGenerator<string> {
 
 /** In a workbook `_x0041_` means A, unless its first underscore is written in the same way. */
 const keptLiteral = (cell: Cell): Cell =>
-  typeof cell === 'string' ? cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : cell;
+  typeof cell === 'string'
+    ? guardWorkbookCell(cell).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
+    : cell;
 
 function xlsxOf(sheet: Sheet): Readable {
   async function* rows(): AsyncGenerator<Cell[]> {

@@ -107,9 +107,9 @@ export class EntryReader {
     };
   }
 
+  /** A workbook has the guards too, if it was saved from a CSV export. */
   private textAt({ cells }: Line, index: number): string {
-    const text = String(cells[index] ?? '');
-    return this.table.separator ? unguardCell(text) : text;
+    return unguardCell(String(cells[index] ?? ''));
   }
 
   private textIn(line: Line, field: ImportField): string {

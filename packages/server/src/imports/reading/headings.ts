@@ -7,6 +7,7 @@ export type Meaning = ImportField | 'location';
 /** Where a file has several headings of one meaning, the one listed first wins. */
 const USUAL_HEADINGS: Record<Meaning, string> = {
   name: `name, item name, product name, title, product title, article name, material name,
+    product service name, product service,
     artikelname, produktname, artikelbezeichnung, bezeichnung, nom, nom du produit, designation,
     libelle, nombre, nombre del producto, nome, nome prodotto, naam, productnaam, nazwa, namn, navn,
     item, product, article, artikel, produkt, produit, producto, articulo, prodotto, articolo,
@@ -19,8 +20,8 @@ const USUAL_HEADINGS: Record<Meaning, string> = {
   barcode: `barcode, variant barcode, barcodes, barcode number, ean, ean13, ean code, upc, upca,
     upc code, gtin, gtin13, upc ean, ean upc, gtin upc ean or isbn, strichcode, code barres,
     code barre, codigo de barras, codice a barre, streepjescode, kod kreskowy, streckkod`,
-  unit: `unit, unit of measure, uom, einheit, mengeneinheit, unite, unidad, unita, unidade, eenheid,
-    jednostka, enhet`,
+  unit: `unit, unit of measure, uom, usage unit, einheit, mengeneinheit, unite, unidad, unita,
+    unidade, eenheid, jednostka, enhet`,
   branch: `branch, branch name, warehouse, warehouse name, store, store name, shop, site, depot,
     outlet, facility, filiale, standort, lager, magasin, entrepot, succursale, almacen, tienda,
     sucursal, magazzino, negozio, armazem, loja, magazijn, vestiging, magazyn`,
