@@ -11,5 +11,5 @@ export type { DeviceState } from './deviceState';
 export type * from './ports';
 export { StorageError } from './storage/durableStore';
 export type { CompanyView, ShownEntry } from './view/companyView';
-export type { ItemScope } from './view/itemSearch';
+export type { ItemScope } from './view/nameTable';
 export { usualZoneId } from './view/usualZone';

@@ -1,7 +1,7 @@
 import type { CompanyApi } from '../api/companyApi';
 import { type ActionSources, CompanyActions } from '../company/companyActions';
-import { COMPANY_SHAPE } from '../company/companyState';
 import { Replica, type ReplicaSettings } from '../company/replica';
+import { COMPANY_SHAPE } from '../company/storedCompany';
 import type { KeyValueStorage } from '../ports';
 import { DurableStore, failToRead } from '../storage/durableStore';
 

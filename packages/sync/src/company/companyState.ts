@@ -1,36 +1,32 @@
-import type {
-  ActivityEntry,
-  Branch,
-  Company,
-  PackedItem,
-  PackedLevel,
-  PackedSnapshot,
-  Role,
-  Zone,
-} from '@mbi/domain';
+import type { ActivityEntry, Branch, Company, PackedSnapshot, Role, Zone } from '@mbi/domain';
 
-import type { StoredShape } from '../storage/durableStore';
 import { shardOfId, type Shards } from '../storage/shards';
-import { type Habits, NO_HABITS } from './habits';
+import type { Habits } from './habits';
+import type { ItemRow } from './itemRow';
+import type { NameList } from './nameList';
 import type { PendingOp } from './queue';
 import type { Tally } from './tally';
-
-export type ItemRow = readonly [item: PackedItem, levels: readonly PackedLevel[]];
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
 // versions write at most 999 entries at once; at 500,000 items a shard is about 250 KB.
 export const itemShardOf = (itemId: string): number => shardOfId(itemId, 512);
 export const zoneShardOf = (zoneId: string): number => shardOfId(zoneId, 32);
 
+/** The items, and what follows from them but would take a start too long to work out. */
+export interface ItemRecords {
+  items: Shards<ItemRow>;
+  names: NameList;
+  zoneUnits: Shards<readonly [zoneId: string, units: number]>;
+}
+
 /** What the server has confirmed, as of `cursor`. */
-export interface Confirmed {
+export interface Confirmed extends ItemRecords {
   cursor: string | null;
   company: Company | null;
   role: Role | null;
   people: Readonly<Record<string, string>>;
   branches: readonly Branch[];
   zones: Shards<Zone>;
-  items: Shards<ItemRow>;
   activity: Shards<ActivityEntry>;
 }
 
@@ -54,19 +50,7 @@ export const NOTHING_CONFIRMED: Confirmed = {
   branches: [],
   zones: {},
   items: {},
+  names: {},
+  zoneUnits: {},
   activity: {},
-};
-
-export const COMPANY_SHAPE: StoredShape<CompanyState> = {
-  initial: {
-    ...NOTHING_CONFIRMED,
-    staged: {},
-    queue: {},
-    tally: null,
-    habits: NO_HABITS,
-    isRemoved: false,
-    wasRestored: false,
-  },
-  shardedFields: ['zones', 'items', 'activity', 'staged', 'queue'],
-  patchedFields: ['items'],
 };

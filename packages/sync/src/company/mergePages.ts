@@ -2,44 +2,47 @@ import {
   type ActivityEntry,
   entryAsSeenBy,
   type PackedLevel,
+  type PackedRecords,
   type PackedSnapshot,
   RECENT_ACTIVITY_ENTRIES,
   type Role,
 } from '@mbi/domain';
 
 import { allOf, mapShards, ShardEditor, type Shards } from '../storage/shards';
-import { type Confirmed, type ItemRow, itemShardOf, zoneShardOf } from './companyState';
+import { type Confirmed, zoneShardOf } from './companyState';
+import { ItemMerger } from './itemMerger';
 
 const ENTRIES_PER_SHARD = 16;
 const idOf = ({ id }: { id: string }): string => id;
 
-function withLevel(levels: readonly PackedLevel[], level: PackedLevel): PackedLevel[] {
-  const index = levels.findIndex(held => held[0] === level[0]);
-  // Unlike a push, concat leaves no spare room in each of a company's many small lists.
-  if (index < 0) return levels.concat([level]);
-  const next = levels.slice();
-  next[index] = level;
-  return next;
+function addRecords(merger: ItemMerger, { items, zoneIds, levels }: PackedRecords): void {
+  const levelsOfItems = items.map((): PackedLevel[] => []);
+  levels.forEach(wire => {
+    const zoneId = zoneIds[wire[1]];
+    if (!zoneId) return;
+    const level: PackedLevel = [zoneId, wire[2], wire[3], wire[4], wire[5]];
+    if (typeof wire[0] === 'string') merger.addLevel(wire[0], level);
+    else levelsOfItems[wire[0]]?.push(level);
+  });
+  items.forEach((item, index) => merger.addItem(item, levelsOfItems[index]));
 }
 
-function mergeItems(items: Shards<ItemRow>, pages: readonly PackedSnapshot[]): Shards<ItemRow> {
-  const editor = new ShardEditor(items, row => row[0][0]);
-  for (const { packed } of pages) {
-    for (const item of packed.items) {
-      editor.edit(itemShardOf(item[0]), item[0], row => [item, row?.[1] ?? []]);
-    }
-  }
-  // Only after every page's items: an item that was edited arrives later than its stock.
-  for (const { packed } of pages) {
-    for (const wire of packed.levels) {
-      const zoneId = packed.zoneIds[wire[1]];
-      const itemId = typeof wire[0] === 'string' ? wire[0] : packed.items[wire[0]]?.[0];
-      if (!zoneId || !itemId) continue;
-      const level: PackedLevel = [zoneId, wire[2], wire[3], wire[4], wire[5]];
-      editor.edit(itemShardOf(itemId), itemId, row => row && [row[0], withLevel(row[1], level)]);
-    }
-  }
-  return editor.result();
+/** By the last page that each has taken in. */
+const mergers = new WeakMap<PackedSnapshot, ItemMerger>();
+
+/** Goes on from `prepareMerge`, or starts afresh after a restart or a failed write. */
+function mergerThrough(held: Confirmed, pages: readonly PackedSnapshot[]): ItemMerger {
+  const previous = pages.at(-2);
+  const prepared = previous && mergers.get(previous);
+  if (previous) mergers.delete(previous);
+  const merger = prepared ?? new ItemMerger(held);
+  for (const { packed } of prepared ? pages.slice(-1) : pages) addRecords(merger, packed);
+  return merger;
+}
+
+/** Does the latest page's share of `mergePages`, while the next is on its way. */
+export function prepareMerge(held: Confirmed, pages: readonly PackedSnapshot[]): void {
+  mergers.set(pages.at(-1)!, mergerThrough(held, pages));
 }
 
 function mergeActivity(
@@ -64,12 +67,8 @@ function unlessSame<T>(held: T, sent: T): T {
 }
 
 /** The confirmed records after a whole pull. */
-export function mergePages(
-  held: Confirmed,
-  earlier: readonly PackedSnapshot[],
-  last: PackedSnapshot,
-): Confirmed {
-  const pages = [...earlier, last];
+export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): Confirmed {
+  const last = pages.at(-1)!;
   const zones = new ShardEditor(held.zones, idOf);
   for (const zone of pages.flatMap(page => page.zones)) {
     zones.edit(zoneShardOf(zone.id), zone.id, () => zone);
@@ -87,7 +86,7 @@ export function mergePages(
         ? held.branches
         : [...new Map(branches.map(branch => [branch.id, branch])).values()],
     zones: zones.result(),
-    items: mergeItems(held.items, pages),
+    ...mergerThrough(held, pages).result(),
     activity: mergeActivity(held.activity, entries, last.role),
   };
 }

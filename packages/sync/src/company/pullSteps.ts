@@ -3,7 +3,7 @@ import type { PackedSnapshot } from '@mbi/domain';
 import { allOf } from '../storage/shards';
 import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
 import { NO_HABITS } from './habits';
-import { mergePages } from './mergePages';
+import { mergePages, prepareMerge } from './mergePages';
 import { type Queue, without, withVerdicts } from './queue';
 
 /** The pages staged ahead of `page`. A reset starts from nothing, so it voids them. */
@@ -21,7 +21,9 @@ export function isFullPull(state: CompanyState, page: PackedSnapshot): boolean {
 }
 
 export function withStagedPage(state: CompanyState, page: PackedSnapshot): CompanyState {
-  const number = pagesBefore(state, page).length;
+  const earlier = pagesBefore(state, page);
+  const number = earlier.length;
+  prepareMerge(isFullPull(state, page) ? NOTHING_CONFIRMED : state, [...earlier, page]);
   const staged = { ...(number > 0 ? state.staged : {}), [number]: [page] };
   return { ...state, staged, queue: withVerdicts(state.queue, page.outcomes) };
 }
@@ -44,7 +46,7 @@ export function withFinishedPull(
 ): CompanyState {
   const isFull = isFullPull(state, last);
   return unlessUnchanged(state, {
-    ...mergePages(isFull ? NOTHING_CONFIRMED : state, pagesBefore(state, last), last),
+    ...mergePages(isFull ? NOTHING_CONFIRMED : state, [...pagesBefore(state, last), last]),
     staged: state.staged[0] ? {} : state.staged,
     queue: withoutApplied(withVerdicts(state.queue, last.outcomes), coveredIds),
     isRemoved: false,

@@ -11,8 +11,8 @@ import type { KeyValueStorage } from '../ports';
 import { Serial } from './serial';
 import { type Layout, ShardEngine } from './shardEngine';
 
-/** Raise it with any change to what is stored, and migrate the older form in `open`. */
-export const STORAGE_FORMAT = 1;
+/** Raise it with any change to what is stored, and add to the shape's `formerFormats`. */
+export const STORAGE_FORMAT = 2;
 
 export class StorageError extends Error {}
 
@@ -22,6 +22,27 @@ export function failToRead(cause: unknown): never {
 
 export interface StoredShape<State> extends Layout<keyof State & string> {
   initial: State;
+  /** By number, those formats in which this state was stored in another way. */
+  formerFormats?: Record<number, FormerFormat<State>>;
+}
+
+interface FormerFormat<State> extends Layout {
+  migrate(stored: Record<string, unknown>): Partial<State>;
+}
+
+async function readState<State>(
+  storage: KeyValueStorage,
+  engine: ShardEngine,
+  { initial, formerFormats }: StoredShape<State>,
+): Promise<State | 'newer'> {
+  const texts = await storage.getMany(await storage.getAllKeys());
+  const { version = STORAGE_FORMAT }: Partial<PersistState> = JSON.parse(texts._persist ?? '{}');
+  if (version > STORAGE_FORMAT) return 'newer';
+  const former = formerFormats?.[version];
+  if (former) engine.supersede(texts);
+  const stored = (former ? new ShardEngine(storage, former) : engine).read(texts);
+  const fields = Object.fromEntries(Object.entries(stored).filter(([key]) => key !== '_persist'));
+  return { ...initial, ...(former?.migrate(fields) ?? fields) };
 }
 
 const replaced = createAction<object>('replaced');
@@ -44,14 +65,14 @@ export class DurableStore<State extends object> {
   /** Reads before redux-persist starts, which would answer a failed read by overwriting. */
   static async open<State extends object>(
     storage: KeyValueStorage,
-    { initial, ...layout }: StoredShape<State>,
+    shape: StoredShape<State>,
   ): Promise<DurableStore<State>> {
-    const engine = new ShardEngine(storage, layout);
-    const { _persist: format, ...stored } = await engine.read().catch(failToRead);
-    if (((format as PersistState | undefined)?.version ?? 0) > STORAGE_FORMAT) {
+    const engine = new ShardEngine(storage, shape);
+    const state = await readState(storage, engine, shape).catch(failToRead);
+    if (state === 'newer') {
       throw new StorageError('A newer version of the app saved this data. Update the app.');
     }
-    return new DurableStore(engine, { ...initial, ...stored });
+    return new DurableStore(engine, state);
   }
 
   private constructor(

@@ -8,13 +8,19 @@ export interface Layout<Field extends string = string> {
   shardedFields: readonly Field[];
   /** Those of them whose shards are long, and change a few values at a time. */
   patchedFields?: readonly Field[];
+  /** Those of them whose values are lines of text. Their shards are stored as such, not as JSON. */
+  lineFields?: readonly Field[];
 }
+
+export type StoredTexts = Record<string, string | null>;
 
 interface Write {
   entries: Record<string, string>;
   unlistedKeys: string[];
 }
 
+const joinLines = (shard: unknown): string => (shard as string[]).join('\n');
+const splitLines = (text: string): string[] => (text ? text.split('\n') : []);
 const patchesOf = (field: string): string => `${field}+`;
 const shardsOf = <T>(fields: Fields, field: string): Shards<T> =>
   (fields[field] ?? {}) as Shards<T>;
@@ -23,13 +29,18 @@ const patchedOf = (stored: Fields, field: string): PatchedShards => ({
   patches: shardsOf(stored, patchesOf(field)),
 });
 
-function addChangedShards(write: Write, field: string, was: Fields, is: Fields): void {
-  const goneShards = Object.keys(was).filter(shard => !(shard in is));
-  let isListChanged = goneShards.length > 0;
+function addChangedShards(
+  write: Write,
+  field: string,
+  { was, is }: { was: Fields | undefined; is: Fields },
+  textOf: (shard: unknown) => string,
+): void {
+  const goneShards = Object.keys(was ?? {}).filter(shard => !(shard in is));
+  let isListChanged = !was || goneShards.length > 0;
   for (const shard in is) {
-    if (is[shard] === was[shard]) continue;
-    write.entries[`${field}/${shard}`] = JSON.stringify(is[shard]);
-    isListChanged ||= !(shard in was);
+    if (is[shard] === was?.[shard]) continue;
+    write.entries[`${field}/${shard}`] = textOf(is[shard]);
+    isListChanged ||= !was?.[shard];
   }
   if (isListChanged) write.entries[field] = JSON.stringify(Object.keys(is));
   write.unlistedKeys.push(...goneShards.map(shard => `${field}/${shard}`));
@@ -46,30 +57,38 @@ export class ShardEngine {
   private stored: Fields = {};
   /** Shards that are stored but no longer listed. They are never read, only removed. */
   private unlistedKeys = new Set<string>();
+  /** The keys of a former format, which are unlisted once the state is stored in this one. */
+  private formerKeys: string[] = [];
   private readonly shardedFields: readonly string[];
   private readonly patchedFields: readonly string[];
+  private readonly lineFields: readonly string[];
 
   constructor(
     private readonly storage: KeyValueStorage,
-    { shardedFields, patchedFields = [] }: Layout,
+    { shardedFields, patchedFields = [], lineFields = [] }: Layout,
   ) {
     this.shardedFields = [...shardedFields, ...patchedFields.map(patchesOf)];
     this.patchedFields = patchedFields;
+    this.lineFields = lineFields;
   }
 
-  async read(): Promise<Fields> {
-    const texts = await this.storage.getMany(await this.storage.getAllKeys());
+  /** The state in `texts`, which is all that the storage holds. */
+  read(texts: StoredTexts): Fields {
     this.unlistedKeys = new Set(Object.keys(texts));
-    const parse = (key: string): unknown => {
+    const parse = (key: string, isLines = false): unknown => {
+      const text = texts[key];
+      if (typeof text !== 'string') throw new Error(`The entry ${key} is missing`);
       this.unlistedKeys.delete(key);
-      return JSON.parse(texts[key] ?? '');
+      return isLines ? splitLines(text) : JSON.parse(text);
     };
     const stored: Fields = {};
     for (const field of Object.keys(texts).filter(key => !key.includes('/'))) {
       stored[field] = parse(field);
       if (!this.shardedFields.includes(field)) continue;
-      const shards = (stored[field] as string[]).map(shard => [shard, parse(`${field}/${shard}`)]);
-      stored[field] = Object.fromEntries(shards);
+      const isLines = this.lineFields.includes(field);
+      stored[field] = Object.fromEntries(
+        (stored[field] as string[]).map(shard => [shard, parse(`${field}/${shard}`, isLines)]),
+      );
     }
     const state = { ...stored };
     for (const field of this.patchedFields) {
@@ -80,20 +99,28 @@ export class ShardEngine {
     return state;
   }
 
+  /** In place of `read`, when `texts` is in a former format: the next write replaces all of it. */
+  supersede(texts: StoredTexts): void {
+    this.formerKeys = Object.keys(texts);
+  }
+
   async write(state: Fields): Promise<void> {
     const next = { ...state };
     const stored = this.withPatchesApart(next);
-    const write: Write = { entries: {}, unlistedKeys: [] };
+    const write: Write = { entries: {}, unlistedKeys: [...this.formerKeys] };
     for (const [field, value] of Object.entries(stored)) {
       if (value === this.stored[field]) continue;
       if (this.shardedFields.includes(field)) {
-        addChangedShards(write, field, shardsOf(this.stored, field), value as Fields);
+        const shards = { was: this.stored[field] as Fields | undefined, is: value as Fields };
+        const textOf = this.lineFields.includes(field) ? joinLines : JSON.stringify;
+        addChangedShards(write, field, shards, textOf);
       } else write.entries[field] = JSON.stringify(value);
     }
     if (Object.keys(write.entries).length > 0) await this.storage.setMany(write.entries);
     [this.state, this.stored] = [next, stored];
-    for (const key in write.entries) this.unlistedKeys.delete(key);
+    this.formerKeys = [];
     for (const key of write.unlistedKeys) this.unlistedKeys.add(key);
+    for (const key in write.entries) this.unlistedKeys.delete(key);
   }
 
   /** Nothing depends on it, so a failure is left to the next sweep. Not to run during a write. */

@@ -23,7 +23,8 @@ import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
 import type { Tally } from '../company/tally';
 import { allOf } from '../storage/shards';
-import type { ItemScope, ItemSearch } from './itemSearch';
+import type { ItemSearch } from './itemSearch';
+import type { ItemScope } from './nameTable';
 import type { Replay } from './replay';
 
 /** An entry of the log, or one that a waiting change will write. Only the former has an `id`. */

@@ -6,7 +6,6 @@ import {
   Ledger,
   type Movement,
   movementsOf,
-  type PackedItem,
   type PackedLevel,
   placeKeyOf,
   type StockLevel,
@@ -18,16 +17,26 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import {
   type Confirmed,
-  type ItemRow,
   itemShardOf,
   NOTHING_CONFIRMED,
+  zoneShardOf,
 } from '../company/companyState';
+import {
+  barcodeKeyIn,
+  clueToKey,
+  clueToZone,
+  findRow,
+  itemIn,
+  type ItemRow,
+  itemTextOf,
+  levelIn,
+  levelsIn,
+  skuKeyIn,
+} from '../company/itemRow';
 import { allOf, type Shards } from '../storage/shards';
-import { barcodeIndex, skuIndex, ZoneContents, ZoneTotals } from './itemIndexes';
+import { UniqueKeyIndex, ZoneContents } from './itemIndexes';
+import { prepareTable } from './nameTable';
 import { LazyIndex } from './rowIndex';
-import { type SearchEntry, SearchIndex } from './searchIndex';
-
-const ROWS_PER_WARM_UP_STEP = 1500;
 
 interface ZoneIndex {
   byId: Map<string, Zone>;
@@ -49,14 +58,6 @@ function indexZones(shards: Shards<Zone>): ZoneIndex {
   return { byId, byBranch, byPlace };
 }
 
-function findRow(items: Shards<ItemRow>, itemId: string): ItemRow | undefined {
-  const rows = items[itemShardOf(itemId)] ?? [];
-  for (let position = 0; position < rows.length; position++) {
-    if (rows[position]![0][0] === itemId) return rows[position];
-  }
-  return undefined;
-}
-
 function ledgerOf(activity: Shards<ActivityEntry>): Ledger {
   const ledger = new Ledger();
   for (const line of allOf(activity).flatMap(movementsOf)) ledger.add(line);
@@ -71,26 +72,20 @@ export class ConfirmedBooks implements Books {
   records: Confirmed = NOTHING_CONFIRMED;
 
   private latest: { items: Shards<ItemRow>; itemId: string; row?: ItemRow } | undefined;
-  private readonly unpacked = new WeakMap<PackedItem, Item>();
+  private readonly unpacked = new Map<string, { row: ItemRow; item: Item }>();
   private readonly zoneIndex = lruMemoize(indexZones);
   private readonly ledger = lruMemoize(ledgerOf);
-  private readonly totals = new LazyIndex(() => new ZoneTotals());
   private readonly contents = new LazyIndex(() => new ZoneContents());
-  private readonly barcodes = new LazyIndex(barcodeIndex);
-  private readonly skus = new LazyIndex(skuIndex);
-  private readonly search = new LazyIndex(() => new SearchIndex());
+  private readonly barcodes = new LazyIndex(() => new UniqueKeyIndex(barcodeKeyIn));
+  private readonly skus = new LazyIndex(() => new UniqueKeyIndex(skuKeyIn));
 
   constructor(private readonly companyId: string) {}
 
   /** Builds a little more of the indexes, so that no tap has to. False when all are built. */
   warmUp(): boolean {
-    const { items } = this.records;
-    const search = this.search.advance(items, ROWS_PER_WARM_UP_STEP);
-    if (search.isDone) search.index.entries();
-    else search.index.sortSome();
-    const others = [this.barcodes, this.skus, this.contents];
-    const progress = others.map(index => index.advance(items, ROWS_PER_WARM_UP_STEP));
-    return [search, ...progress].some(({ isDone }) => !isDone);
+    const { items, names } = this.records;
+    const indexes = [this.barcodes, this.contents, this.skus];
+    return !(prepareTable(names) && indexes.every(index => index.advance(items)));
   }
 
   branch(id: string): Branch | undefined {
@@ -101,27 +96,37 @@ export class ConfirmedBooks implements Books {
     return this.zoneIndex(this.records.zones).byId.get(id);
   }
 
+  /** The same object for as long as the item is unchanged, so that screens skip re-rendering. */
   item(id: string): Item | undefined {
-    return this.unpack(this.row(id)?.[0]);
+    const row = this.row(id);
+    if (!row) return undefined;
+    const known = this.unpacked.get(id);
+    if (known?.row === row) return known.item;
+    const isSame = known && itemTextOf(known.row) === itemTextOf(row);
+    const item = isSame ? known.item : unpackItem(this.companyId, itemIn(row));
+    this.unpacked.set(id, { row, item });
+    return item;
   }
 
   levelsOf(itemId: string): readonly PackedLevel[] {
-    return this.row(itemId)?.[1] ?? [];
+    const row = this.row(itemId);
+    return row ? levelsIn(row) : [];
   }
 
   level(itemId: string, zoneId: string): StockLevel | undefined {
-    const level = this.levelsOf(itemId).find(candidate => candidate[0] === zoneId);
+    const row = this.row(itemId);
+    const level = row && levelIn(row, zoneId);
     const branchId = this.zone(zoneId)?.branchId;
     if (!level || !branchId) return undefined;
     return unpackLevel({ companyId: this.companyId, itemId, branchId }, level);
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
-    return this.unpack(this.barcodes.of(this.records.items).items.get(barcodeKey));
+    return this.itemByKey(this.barcodes, barcodeKey);
   }
 
   itemBySku(skuKey: string): Item | undefined {
-    return this.unpack(this.skus.of(this.records.items).items.get(skuKey));
+    return this.itemByKey(this.skus, skuKey);
   }
 
   zoneByPlace(branchId: string, placeKey: string): Zone | undefined {
@@ -137,19 +142,11 @@ export class ConfirmedBooks implements Books {
   }
 
   unitsInZone(zoneId: string): number {
-    return this.totals.of(this.records.items).units.get(zoneId) ?? 0;
+    return this.records.zoneUnits[zoneShardOf(zoneId)]?.find(held => held[0] === zoneId)?.[1] ?? 0;
   }
 
   itemIdsIn(zoneId: string): Iterable<string> {
-    return this.contents.of(this.records.items).itemIds.get(zoneId) ?? [];
-  }
-
-  searchEntries(): readonly SearchEntry[] {
-    return this.search.of(this.records.items).entries();
-  }
-
-  searchEntry(itemId: string): SearchEntry | undefined {
-    return this.search.of(this.records.items).byId.get(itemId);
+    return this.contents.covering(this.records.items, clueToZone(zoneId)).itemIds.get(zoneId) ?? [];
   }
 
   movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
@@ -164,16 +161,13 @@ export class ConfirmedBooks implements Books {
     const { items } = this.records;
     // A rule asks for its item many times over.
     if (this.latest?.itemId !== itemId || this.latest.items !== items) {
-      this.latest = { items, itemId, row: findRow(items, itemId) };
+      this.latest = { items, itemId, row: findRow(items[itemShardOf(itemId)] ?? [], itemId) };
     }
     return this.latest.row;
   }
 
-  /** The same object for as long as the item is unchanged, so that screens skip re-rendering. */
-  private unpack(packed: PackedItem | undefined): Item | undefined {
-    if (!packed) return undefined;
-    let item = this.unpacked.get(packed);
-    if (!item) this.unpacked.set(packed, (item = unpackItem(this.companyId, packed)));
-    return item;
+  private itemByKey(index: LazyIndex<UniqueKeyIndex>, key: string): Item | undefined {
+    const itemId = key && index.covering(this.records.items, clueToKey(key)).itemIds.get(key);
+    return itemId ? this.item(itemId) : undefined;
   }
 }

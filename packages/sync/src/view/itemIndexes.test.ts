@@ -7,13 +7,16 @@ import {
 } from '@mbi/domain';
 import fc from 'fast-check';
 
-import { type ItemRow, itemShardOf, NOTHING_CONFIRMED } from '../company/companyState';
-import { ShardEditor, type Shards } from '../storage/shards';
+import { type ItemRecords, NOTHING_CONFIRMED } from '../company/companyState';
+import { ItemMerger } from '../company/itemMerger';
 import { ItemSearch } from './itemSearch';
 import { Replay } from './replay';
 
-const ZONE_IDS = ['A', 'B'];
-const idOf = (number: number) => `000${number % 3}0000-0000-4000-8000-${number}00000000000`;
+type Row = [PackedItem, PackedLevel[]];
+
+const ZONE_IDS = ['0000-000a', '0000-000b'];
+const idOf = (number: number) =>
+  `000${number % 3}0000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const barcodeOf = (number: number) => `40063813339${number}${checkDigitOf(`40063813339${number}`)}`;
 
 function rowOf(
@@ -21,22 +24,25 @@ function rowOf(
   name: string,
   barcode: string | null = null,
   sku: string | null = null,
-): ItemRow {
+): Row {
   return [[idOf(number), name, sku, barcode, 'pcs', 0, 0, null, null], []];
 }
 
-function withRows(shards: Shards<ItemRow>, rows: readonly ItemRow[]) {
-  const editor = new ShardEditor(shards, row => row[0][0]);
-  for (const row of rows) editor.edit(itemShardOf(row[0][0]), row[0][0], () => row);
-  return editor.result();
+function withRows(held: ItemRecords, rows: readonly Row[]) {
+  const merger = new ItemMerger(held);
+  for (const [item, levels] of rows) {
+    levels.slice(0, 1).forEach(level => merger.addLevel(item[0], level));
+    merger.addItem(item, levels.slice(1));
+  }
+  return merger.result();
 }
 
 function openBooks() {
   const replay = new Replay('company');
   const search = new ItemSearch(replay);
-  const show = (items: Shards<ItemRow>) =>
+  const show = (records: ItemRecords) =>
     replay.update(
-      { ...NOTHING_CONFIRMED, items },
+      { ...NOTHING_CONFIRMED, ...records },
       { waiting: [], rejected: [] },
       { userId: 'ann', role: 'owner' },
     );
@@ -46,7 +52,7 @@ function openBooks() {
 describe('search', () => {
   const { books, search, show } = openBooks();
   show(
-    withRows({}, [
+    withRows(NOTHING_CONFIRMED, [
       rowOf(1, 'Zinc', '049000000443'),
       rowOf(2, 'Shelf 10', '050000463916'),
       rowOf(3, 'Étagère blanche'),
@@ -71,11 +77,11 @@ describe('search', () => {
 
 describe('a search’s short cuts', () => {
   const names = ['Nut 2', 'Nut 10', 'Wing nut', 'Écrou', 'Bolt', 'Tub', 'Nutmeg 12'];
-  const rows = Array.from({ length: 70 }, (_, number) => rowOf(number, names[number % 7]!));
+  const rows = Array.from({ length: 700 }, (_, number) => rowOf(number, names[number % 7]!));
   const queries = fc.array(fc.stringMatching(/^[nutb1 ]{0,4}$/), { maxLength: 30 });
   const opened = () => {
     const { search, show } = openBooks();
-    show(withRows({}, rows));
+    show(withRows(NOTHING_CONFIRMED, rows));
     return search;
   };
 
@@ -89,13 +95,32 @@ describe('a search’s short cuts', () => {
     fc.assert(isIndependent, { seed: 1 });
   });
 
-  test.each([3, 40])('list %d items of a zone as the whole list does', count => {
+  test.each([2, 40])('list %d items of a zone as the whole list does', count => {
     const held = new Set(rows.slice(0, count).map(([item]) => item[0]));
     for (const query of ['', 'nut']) {
       const listed = opened().find(query, 'all');
       expect(opened().findAmong(held, query)).toEqual(listed.filter(id => held.has(id)));
     }
   });
+});
+
+test('look-ups are right before, while and after the indexes are built', () => {
+  const rows = Array.from({ length: 3_000 }, (_, number): Row => [
+    rowOf(number, 'Nut', number < 10 ? barcodeOf(number) : null, `N-${number}`)[0],
+    [[ZONE_IDS[number < 5 ? 0 : 1]!, number % 2, 1, 0, null]],
+  ]);
+  const records = withRows(NOTHING_CONFIRMED, rows);
+  for (const steps of [0, 3, 100]) {
+    const { books, show } = openBooks();
+    show(records);
+    for (let step = 0; step < steps; step++) books.warmUp();
+    expect([...books.itemIdsIn(ZONE_IDS[0]!)].sort()).toEqual([idOf(3), idOf(1)]);
+    for (let number = 0; number < 20; number++) {
+      expect(books.itemBySku(`n-${number}`)?.id).toBe(idOf(number));
+      expect(books.itemByBarcode(barcodeOf(number % 10))?.id).toBe(idOf(number % 10));
+    }
+    expect(books.itemBySku(barcodeOf(1))).toBeUndefined();
+  }
 });
 
 test('the indexes agree with a plain scan after any pulls, restores and warm-ups', () => {
@@ -108,7 +133,7 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
       deletedAtMs: fc.constantFrom(null, null, 1),
       levels: fc.dictionary(fc.constantFrom(...ZONE_IDS), fc.nat(2)),
     })
-    .map(({ number, name, barcode, archived, deletedAtMs, levels }): ItemRow => [
+    .map(({ number, name, barcode, archived, deletedAtMs, levels }): Row => [
       [idOf(number), name, null, barcode, 'pcs', archived, 0, deletedAtMs, null],
       Object.entries(levels).map(([zoneId, units]): PackedLevel => [zoneId, units, 1, 0, null]),
     ]);
@@ -119,16 +144,23 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
   });
   const keyOf = (item: PackedItem) => (item[7] === null && item[3] ? barcodeKeyOf(item[3]) : null);
 
+  const plainlyMerged = (rows: Row[], [item, levels]: Row): Row[] => {
+    const held = rows.find(([[id]]) => id === item[0]);
+    const kept = held?.[1].filter(([zoneId]) => !levels.some(([id]) => id === zoneId)) ?? [];
+    return [...rows.filter(other => other !== held), [item, [...kept, ...levels]]];
+  };
+
   const agrees = fc.property(fc.array(pull, { maxLength: 10 }), pulls => {
     const { books, search, show } = openBooks();
-    let shards: Shards<ItemRow> = {};
+    let records: ItemRecords = NOTHING_CONFIRMED;
+    let all: Row[] = [];
     for (const { rows, isRestore, then } of pulls) {
-      const next = withRows(isRestore ? {} : shards, rows);
-      const all = Object.values(next).flat();
-      const keys = all.flatMap(([item]) => keyOf(item) ?? []);
+      const next = rows.reduce(plainlyMerged, isRestore ? [] : all);
+      const keys = next.flatMap(([item]) => keyOf(item) ?? []);
       // The server never lets two items share a barcode.
       if (new Set(keys).size < keys.length) continue;
-      show((shards = next));
+      all = next;
+      show((records = withRows(isRestore ? NOTHING_CONFIRMED : records, rows)));
       if (then === 'warm up') books.warmUp();
       if (then !== 'read') continue;
 
@@ -143,7 +175,7 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
         );
       }
       for (const zoneId of ZONE_IDS) {
-        const unitsOf = ([, levels]: ItemRow) => levels.find(([id]) => id === zoneId)?.[1] ?? 0;
+        const unitsOf = ([, levels]: Row) => levels.find(([id]) => id === zoneId)?.[1] ?? 0;
         const heldIds = all.filter(unitsOf).map(([item]) => item[0]);
         expect(new Set(books.itemIdsIn(zoneId))).toEqual(new Set(heldIds));
         expect(books.unitsInZone(zoneId)).toBe(all.reduce((sum, each) => sum + unitsOf(each), 0));

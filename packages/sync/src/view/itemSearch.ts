@@ -1,30 +1,50 @@
-import { type Item, readBarcode, searchWords } from '@mbi/domain';
+import { type Books, type Item, readBarcode, searchWords } from '@mbi/domain';
 
+import { type NameLine, nameLineOf, withLines, withoutLines } from '../company/nameList';
+import { type ItemScope, NameTable, type Places, tablesOf } from './nameTable';
 import type { Replay } from './replay';
-import { matcherFor, mergedInOrder, type SearchEntry, searchEntryOf } from './searchIndex';
-
-export type ItemScope = 'active' | 'archived' | 'all';
 
 const MOST_RESULTS_KEPT = 16;
 /** Looking an item up and sorting it costs about as much as passing this many in a scan. */
-const SCANNED_PER_LOOKUP = 20;
+const SCANNED_PER_LOOKUP = 300;
 
-/** Finds items among the confirmed and the pending, in natural order of name. */
+const joined = (lists: (readonly string[])[]): string[] => ([] as string[]).concat(...lists);
+
+function withEveryWord(table: NameTable, words: readonly string[], among?: Places): Places {
+  return words.reduce((places, word) => table.containing(word, places), among);
+}
+
+/** A whole barcode matches in any form. */
+function orWithBarcode(table: NameTable, places: Places, query: string): Places {
+  const barcode = readBarcode(query);
+  if (!barcode.valid || !places) return places;
+  return [...new Set(places.concat(table.containing(barcode.key, undefined)))].sort(
+    (a, b) => a - b,
+  );
+}
+
+/**
+ * Finds items among the confirmed and the pending, in natural order of name. Every word must appear
+ * in the name, SKU or barcode.
+ */
 export class ItemSearch {
-  private readonly pendingEntries = new WeakMap<Item, SearchEntry>();
-  private ordered: { from: readonly unknown[]; entries: readonly SearchEntry[] } | undefined;
-  private latest: { words: string[]; entries: readonly SearchEntry[] } | undefined;
+  private readonly lines = new WeakMap<Item, NameLine>();
+  private listed: { from: readonly unknown[]; tables: NameTable[] } | undefined;
+  private latest: { words: string[]; places: Places[] } | undefined;
   private readonly results = new Map<string, readonly string[]>();
 
   constructor(private readonly replay: Replay) {}
 
   /** The same array until an item is created or edited, however much stock moves. */
   find(query: string, scope: ItemScope): readonly string[] {
-    const entries = this.entries();
+    const tables = this.tables();
     const key = `${scope} ${query}`;
     let ids = this.results.get(key);
     if (!ids) {
-      ids = idsIn(scope, this.matching(entries, query));
+      const places = this.matching(tables, searchWords(query));
+      ids = joined(
+        tables.map((table, at) => table.idsAt(orWithBarcode(table, places[at], query), scope)),
+      );
       if (this.results.size >= MOST_RESULTS_KEPT) this.forgetSearches();
       this.results.set(key, ids);
     }
@@ -32,36 +52,24 @@ export class ItemSearch {
   }
 
   findAmong(itemIds: ReadonlySet<string>, query: string): readonly string[] {
-    const matches = matcherFor(query);
-    const all = this.entries();
-    const entries =
-      itemIds.size * SCANNED_PER_LOOKUP < all.length
-        ? mergedInOrder(
-            [],
-            [...itemIds].flatMap(id => this.entryIfAny(id)),
-          )
-        : all.filter(({ id }) => itemIds.has(id));
-    return entries.filter(({ text }) => matches(text)).map(({ id }) => id);
-  }
-
-  private entryIfAny(id: string): SearchEntry | [] {
-    const pending = this.replay.draft.items.get(id);
-    if (!pending) return this.replay.confirmed.searchEntry(id) ?? [];
-    return pending.deletedAt ? [] : this.entryOf(pending);
+    const shards = Object.values(this.replay.confirmed.records.names);
+    if (itemIds.size * SCANNED_PER_LOOKUP > shards.reduce((sum, { length }) => sum + length, 0)) {
+      return this.find(query, 'all').filter(id => itemIds.has(id));
+    }
+    const table = new NameTable(this.linesOf([...itemIds], this.replay.draft).sort());
+    const places = withEveryWord(table, searchWords(query));
+    return table.idsAt(orWithBarcode(table, places, query), 'all');
   }
 
   /** A query that only adds letters to the last one is looked for among that one's matches. */
-  private matching(entries: readonly SearchEntry[], query: string): readonly SearchEntry[] {
-    const words = searchWords(query);
-    if (words.length === 0) return entries;
-    const { latest } = this;
-    const narrows =
-      latest?.words.every(earlier => words.some(word => word.includes(earlier))) &&
-      !readBarcode(query).valid;
-    const matches = matcherFor(query);
-    const found = (narrows ? latest!.entries : entries).filter(({ text }) => matches(text));
-    this.latest = { words, entries: found };
-    return found;
+  private matching(tables: readonly NameTable[], words: string[]): Places[] {
+    if (words.length === 0) return [];
+    const narrows = this.latest?.words.every(earlier => words.some(word => word.includes(earlier)));
+    const base = narrows ? this.latest : undefined;
+    const newWords = words.filter(word => !base?.words.includes(word));
+    const places = tables.map((table, at) => withEveryWord(table, newWords, base?.places[at]));
+    this.latest = { words, places };
+    return places;
   }
 
   /** The whole lists stay, since screens ask for them again and again. */
@@ -69,42 +77,30 @@ export class ItemSearch {
     for (const key of this.results.keys()) if (/ ./s.test(key)) this.results.delete(key);
   }
 
-  private entries(): readonly SearchEntry[] {
-    const confirmed = this.replay.confirmed.searchEntries();
-    const pending = this.replay.draft.items;
-    const from = [confirmed, ...pending.values()];
-    const { ordered } = this;
-    if (
-      ordered?.from.length === from.length &&
-      from.every((part, at) => part === ordered.from[at])
-    ) {
-      return ordered.entries;
+  private tables(): NameTable[] {
+    const { confirmed, draft } = this.replay;
+    const { names } = confirmed.records;
+    const from = [names, ...draft.items.values()];
+    const { listed } = this;
+    if (listed?.from.length === from.length && from.every((part, at) => part === listed.from[at])) {
+      return listed.tables;
     }
-    const unchanged = pending.size > 0 ? confirmed.filter(({ id }) => !pending.has(id)) : confirmed;
-    const changed = [...pending.values()].filter(item => !item.deletedAt);
-    const entries = mergedInOrder(
-      unchanged,
-      changed.map(item => this.entryOf(item)),
-    );
-    this.ordered = { from, entries };
+    const pendingIds = [...draft.items.keys()];
+    const unchanged = withoutLines(names, this.linesOf(pendingIds, confirmed));
+    const tables = tablesOf(withLines(unchanged, this.linesOf(pendingIds, draft)));
+    this.listed = { from, tables };
     this.latest = undefined;
     this.results.clear();
-    return entries;
+    return tables;
   }
 
-  private entryOf(item: Item): SearchEntry {
-    let entry = this.pendingEntries.get(item);
-    if (!entry) this.pendingEntries.set(item, (entry = searchEntryOf(item)));
-    return entry;
+  private linesOf(itemIds: readonly string[], books: Pick<Books, 'item'>): NameLine[] {
+    return itemIds.flatMap(id => {
+      const item = books.item(id);
+      if (!item || item.deletedAt) return [];
+      let line = this.lines.get(item);
+      if (!line) this.lines.set(item, (line = nameLineOf(item)));
+      return line;
+    });
   }
-}
-
-function idsIn(scope: ItemScope, entries: readonly SearchEntry[]): string[] {
-  const leftOut = scope === 'all' ? undefined : scope === 'active';
-  const ids: string[] = [];
-  for (let position = 0; position < entries.length; position++) {
-    const entry = entries[position]!;
-    if (entry.archived !== leftOut) ids.push(entry.id);
-  }
-  return ids;
 }

@@ -1,58 +1,87 @@
-import type { ItemRow } from '../company/companyState';
+import { idOfRow, type ItemRow } from '../company/itemRow';
 import type { Shards } from '../storage/shards';
 
 /** Something derived from the item rows, kept true one changed row at a time. */
 export interface RowIndex {
-  update(before: ItemRow | undefined, after: ItemRow | undefined): void;
+  update(before: ItemRow | undefined, after: ItemRow): void;
 }
+
+/** About a millisecond's work. */
+const ROWS_PER_STEP = 500;
+/** This many scans cost about as much as building an index. */
+const MOST_SCANS = 16;
 
 function applyDifference(index: RowIndex, was: readonly ItemRow[], is: readonly ItemRow[]): void {
   // A shard keeps its rows in place and only grows, so rows pair up by position.
   for (let position = 0; position < is.length; position++) {
-    if (was[position] !== is[position]) index.update(was[position], is[position]);
+    if (was[position] !== is[position]) index.update(was[position], is[position]!);
   }
 }
 
 function hasSameRowsInPlace(was: readonly ItemRow[], is: readonly ItemRow[]): boolean {
-  return was.every((row, position) => row === is[position] || row[0][0] === is[position]?.[0][0]);
+  return (
+    was.length <= is.length &&
+    was.every((row, position) => row === is[position] || idOfRow(row) === idOfRow(is[position]!))
+  );
 }
 
-/** Builds an index when it is first asked for, and later reads only the shards that changed. */
+/** Builds an index a step at a time, and later reads only the shards that changed. */
 export class LazyIndex<Index extends RowIndex> {
   private index: Index;
   private indexed: Record<string, readonly ItemRow[]> = {};
-  /** Compared with `indexed` once, and not again at each step towards it. */
   private headingFor: Shards<ItemRow> | undefined;
-  private upToDateWith: Shards<ItemRow> | undefined;
+  /** The shards of `headingFor` that are not indexed yet. */
+  private numbersLeft: number[] = [];
+  private scans = 0;
+  private scanned: { clue: string; index: Index } | undefined;
 
   constructor(private readonly create: () => Index) {
     this.index = create();
   }
 
-  of(shards: Shards<ItemRow>): Index {
-    if (shards !== this.upToDateWith) this.advance(shards, Infinity);
-    return this.index;
+  /** An index of at least the rows that contain `clue`. It scans for them rather than wait. */
+  covering(shards: Shards<ItemRow>, clue: string): Index {
+    if (this.advance(shards, this.scans < MOST_SCANS ? ROWS_PER_STEP : Infinity)) return this.index;
+    if (this.scanned?.clue !== clue) this.scanned = { clue, index: this.scan(shards, clue) };
+    return this.scanned.index;
   }
 
-  /** Takes in about `rowBudget` rows, and returns the index as far as it has got. */
-  advance(shards: Shards<ItemRow>, rowBudget: number): { index: Index; isDone: boolean } {
-    if (shards !== this.headingFor && !this.isExtendedBy(shards)) {
-      this.index = this.create();
-      this.indexed = {};
-    }
-    this.headingFor = shards;
-    this.upToDateWith = undefined;
-    let rowsLeft = rowBudget;
-    for (const number in shards) {
-      const rows = shards[number] ?? [];
-      if (rows === this.indexed[number]) continue;
-      if (rowsLeft <= 0) return { index: this.index, isDone: false };
+  /** Takes in about `rowBudget` rows. True once the index is up to date. */
+  advance(shards: Shards<ItemRow>, rowBudget = ROWS_PER_STEP): boolean {
+    if (shards !== this.headingFor) this.headFor(shards);
+    for (let rowsLeft = rowBudget; this.numbersLeft.length > 0;) {
+      if (rowsLeft <= 0) return false;
+      const number = this.numbersLeft.pop()!;
+      const rows = shards[number]!;
       applyDifference(this.index, this.indexed[number] ?? [], rows);
       this.indexed[number] = rows;
       rowsLeft -= rows.length;
     }
-    this.upToDateWith = shards;
-    return { index: this.index, isDone: true };
+    this.scans = 0;
+    return true;
+  }
+
+  private scan(shards: Shards<ItemRow>, clue: string): Index {
+    this.scans++;
+    const index = this.create();
+    for (const rows of Object.values(shards)) {
+      for (let position = 0; position < rows.length; position++) {
+        if (rows[position]!.includes(clue)) index.update(undefined, rows[position]!);
+      }
+    }
+    return index;
+  }
+
+  private headFor(shards: Shards<ItemRow>): void {
+    if (!this.isExtendedBy(shards)) {
+      this.index = this.create();
+      this.indexed = {};
+    }
+    this.headingFor = shards;
+    this.scanned = undefined;
+    this.numbersLeft = Object.keys(shards)
+      .map(Number)
+      .filter(number => shards[number] !== this.indexed[number]);
   }
 
   /** False after a reset or a removal, which replace the rows. */
