@@ -35,10 +35,10 @@ async function progressAfterPage(
   tx: Db,
   rest: Span,
   progress: Progress,
-  pageRecords: number,
+  { pageRecords, database }: Context,
 ): Promise<Progress | undefined> {
   if (rest.upTo - rest.after <= pageRecords) return undefined;
-  const [beyond] = await firstBeyondPage(tx, { ...rest, pageRecords });
+  const [beyond] = await firstBeyondPage[database.engine](tx, { ...rest, pageRecords });
   if (!beyond) return undefined;
   const before = progress.remaining || ((await countRecords(tx, rest))[0]?.count ?? 0);
   return { ...progress, after: beyond.stamp - 1, remaining: Math.max(1, before - pageRecords) };
@@ -93,13 +93,12 @@ export class PageReader<Records> {
     company: CompanyRow,
     { caller, companyId, since }: PageRequest,
   ): Promise<Changes<Records>> {
-    const { database, pageRecords } = this.context;
     const resumed = since ? await readCursor(tx, company, since) : undefined;
     const progress = resumed ?? { after: 0, origin: 0, outcomesAfter: company.stamp, remaining: 0 };
     const { after, origin } = progress;
     const outcomesAfter = Math.max(after, progress.outcomesAfter);
     const rest = { companyId, userId: caller.id, after, outcomesAfter, upTo: company.stamp };
-    const next = await progressAfterPage(tx, rest, progress, pageRecords);
+    const next = await progressAfterPage(tx, rest, progress, this.context);
     const span = { ...rest, upTo: next?.after ?? rest.upTo };
     return {
       span,
@@ -113,7 +112,7 @@ export class PageReader<Records> {
         people: company.peopleStamp > origin ? await everyMemberEver(tx, { companyId }) : [],
         branches: (await changedBranches(tx, span)).map(branchOf),
         zones: (await changedZones(tx, span)).map(zoneOf),
-        ...(await this.format(tx, span, database)),
+        ...(await this.format(tx, span, this.context.database)),
       },
     };
   }

@@ -73,14 +73,23 @@ function stampsIn(db: Db, span: Span, shape = (stamps: Stamps): Stamps => stamps
   );
 }
 
-/** The stamp of the first record that does not fit on the page. It reads indexes only. */
-export const firstBeyondPage = prepared((db, span: Span & { pageRecords: number }) => {
-  // Without a limit on each table, PostgreSQL sorts all that is left, for every page.
-  const limit = sql<number>`cast(${span.pageRecords} as integer) + 1`;
-  const earliest = (stamps: Stamps): Stamps =>
-    db.selectFrom(stamps.orderBy('stamp').limit(limit).as('run')).select('stamp') as Stamps;
-  return stampsIn(db, span, earliest).orderBy('stamp').limit(1).offset(span.pageRecords);
-});
+function firstBeyond(
+  isEachTableCut: boolean,
+): (db: Db, span: Span & { pageRecords: number }) => Promise<{ stamp: number }[]> {
+  return prepared((db, span: Span & { pageRecords: number }) => {
+    const limit = sql<number>`cast(${span.pageRecords} as integer) + 1`;
+    const earliest = (stamps: Stamps): Stamps =>
+      db.selectFrom(stamps.orderBy('stamp').limit(limit).as('run')).select('stamp') as Stamps;
+    const stamps = stampsIn(db, span, isEachTableCut ? earliest : undefined);
+    return stamps.orderBy('stamp').limit(1).offset(span.pageRecords);
+  });
+}
+
+/**
+ * The stamp of the first record that does not fit on the page. It reads indexes only. SQLite merges
+ * them as it goes. Without a limit on each table, PostgreSQL sorts all that is left, for every page.
+ */
+export const firstBeyondPage = { sqlite: firstBeyond(false), postgres: firstBeyond(true) };
 
 export const countRecords = prepared((db, span: Span) =>
   db

@@ -12,11 +12,16 @@ import type { Tally } from './tally';
 export const itemShardOf = (itemId: string): number => shardOfId(itemId, 512);
 export const zoneShardOf = (zoneId: string): number => shardOfId(zoneId, 32);
 
+type ZoneUnits = readonly [zoneId: string, units: number];
+
+export const positionOfZone = (totals: readonly ZoneUnits[], zoneId: string): number =>
+  totals.findIndex(total => total[0] === zoneId);
+
 /** The items, and what follows from them but would take a start too long to work out. */
 export interface ItemRecords {
   items: Shards<ItemRow>;
   names: NameList;
-  zoneUnits: Shards<readonly [zoneId: string, units: number]>;
+  zoneUnits: Shards<ZoneUnits>;
 }
 
 /** What the server has confirmed, as of `cursor`. */

@@ -1,8 +1,8 @@
 import type { PackedItem, PackedLevel } from '@mbi/domain';
 
 import { ShardEditor } from '../storage/shards';
-import { type ItemRecords, itemShardOf, zoneShardOf } from './companyState';
-import { idOfRow, itemIn, type ItemRow, levelIn, withItem, withLevel } from './itemRow';
+import { type ItemRecords, itemShardOf, positionOfZone, zoneShardOf } from './companyState';
+import { itemIn, type ItemRow, levelIn, positionOfRow, withItem, withLevels } from './itemRow';
 import { type NameLine, nameLineOf, withLines, withoutLines } from './nameList';
 
 function lineOf(item: PackedItem): NameLine | undefined {
@@ -20,22 +20,23 @@ export class ItemMerger {
   private readonly earlyLevels = new Map<string, PackedLevel[]>();
 
   constructor(private readonly held: ItemRecords) {
-    this.rows = new ShardEditor(held.items, idOfRow);
+    this.rows = new ShardEditor(held.items, positionOfRow);
   }
 
-  addItem(item: PackedItem, levels: readonly PackedLevel[] = []): void {
+  addItem(item: PackedItem, levels: readonly PackedLevel[]): void {
     const id = item[0];
     this.rows.edit(itemShardOf(id), id, row => {
       const before = row && (this.lines.get(id) ?? { before: lineOf(itemIn(row)) }).before;
       this.lines.set(id, { before, after: lineOf(item) });
-      const earlyLevels = row ? undefined : this.earlyLevels.get(id);
-      return (earlyLevels?.concat(levels) ?? levels).reduce(this.withLevel, withItem(row, item));
+      let next = withItem(row, item);
+      if (!row) this.earlyLevels.get(id)?.forEach(level => (next = this.withLevels(next, [level])));
+      return this.withLevels(next, levels);
     });
   }
 
   addLevel(itemId: string, level: PackedLevel): void {
     this.rows.edit(itemShardOf(itemId), itemId, row => {
-      if (row) return this.withLevel(row, level);
+      if (row) return this.withLevels(row, [level]);
       if (!this.earlyLevels.get(itemId)?.push(level)) this.earlyLevels.set(itemId, [level]);
       return undefined;
     });
@@ -49,7 +50,7 @@ export class ItemMerger {
       if (before) removed.push(before);
       if (after) added.push(after);
     });
-    const zoneUnits = new ShardEditor(this.held.zoneUnits, ([zoneId]) => zoneId);
+    const zoneUnits = new ShardEditor(this.held.zoneUnits, positionOfZone);
     for (const [zoneId, delta] of this.zoneDeltas) {
       zoneUnits.edit(zoneShardOf(zoneId), zoneId, held => [zoneId, (held?.[1] ?? 0) + delta]);
     }
@@ -60,10 +61,11 @@ export class ItemMerger {
     };
   }
 
-  private readonly withLevel = (row: ItemRow, level: PackedLevel): ItemRow => {
-    const zoneId = level[0];
-    const delta = level[1] - (levelIn(row, zoneId)?.[1] ?? 0);
-    this.zoneDeltas.set(zoneId, (this.zoneDeltas.get(zoneId) ?? 0) + delta);
-    return withLevel(row, level);
-  };
+  private withLevels(row: ItemRow, levels: readonly PackedLevel[]): ItemRow {
+    levels.forEach(({ 0: zoneId, 1: quantity }) => {
+      const delta = quantity - (levelIn(row, zoneId)?.[1] ?? 0);
+      this.zoneDeltas.set(zoneId, (this.zoneDeltas.get(zoneId) ?? 0) + delta);
+    });
+    return withLevels(row, levels);
+  }
 }

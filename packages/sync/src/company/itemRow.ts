@@ -14,16 +14,26 @@ const LEVEL_START = '\x1e';
 
 export const idOfRow = (row: ItemRow): string => row.slice(ID_START, ID_START + ID_LENGTH);
 
-export function findRow(rows: readonly ItemRow[], itemId: string): ItemRow | undefined {
-  if (itemId.length !== ID_LENGTH) return undefined;
-  // Ids that were made at about the same time differ only towards their ends.
-  const last = ID_LENGTH - 1;
-  const lastCharacter = itemId[last];
-  for (let position = 0; position < rows.length; position++) {
-    const row = rows[position]!;
-    if (row[ID_START + last] === lastCharacter && row.startsWith(itemId, ID_START)) return row;
+// Two digits of an id that are random in the usual kinds of UUID, and do not choose its shard.
+const TAG_START = 30;
+const TAG_END = 32;
+/** For each list of rows, their tags in one text, which is far quicker to search than the rows. */
+const tagsOfRows = new WeakMap<readonly ItemRow[], string>();
+
+/** The position of the item's row, or -1. */
+export function positionOfRow(rows: readonly ItemRow[], itemId: string): number {
+  if (itemId.length !== ID_LENGTH) return -1;
+  let tags = tagsOfRows.get(rows);
+  if (tags === undefined) {
+    tags = rows.map(row => row.slice(ID_START + TAG_START, ID_START + TAG_END)).join(' ');
+    tagsOfRows.set(rows, tags);
   }
-  return undefined;
+  const tag = itemId.slice(TAG_START, TAG_END);
+  for (let at = tags.indexOf(tag); at >= 0; at = tags.indexOf(tag, at + 1)) {
+    const position = at / (tag.length + 1);
+    if (rows[position]?.startsWith(itemId, ID_START)) return position;
+  }
+  return -1;
 }
 
 /** Equal for two rows exactly when their items are. */
@@ -67,8 +77,15 @@ export function withItem(row: ItemRow | undefined, item: PackedItem): ItemRow {
   ].join(FIELD_END);
 }
 
-export function withLevel(row: ItemRow, level: PackedLevel): ItemRow {
-  const text = LEVEL_START + JSON.stringify(level);
-  const start = row.indexOf(clueToZone(level[0]));
-  return start < 0 ? row + text : row.slice(0, start) + text + row.slice(levelEnd(row, start + 1));
+/** Each of `levels` is in a zone of its own. */
+export function withLevels(row: ItemRow, levels: readonly PackedLevel[]): ItemRow {
+  const parts = [row];
+  levels.forEach(level => {
+    const held = parts[0]!;
+    const start = held.indexOf(clueToZone(level[0])) + 1;
+    const text = JSON.stringify(level);
+    if (start === 0) parts.push(text);
+    else parts[0] = held.slice(0, start) + text + held.slice(levelEnd(held, start));
+  });
+  return parts.join(LEVEL_START);
 }

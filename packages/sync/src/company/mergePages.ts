@@ -13,7 +13,8 @@ import { type Confirmed, zoneShardOf } from './companyState';
 import { ItemMerger } from './itemMerger';
 
 const ENTRIES_PER_SHARD = 16;
-const idOf = ({ id }: { id: string }): string => id;
+const positionOf = (records: readonly { id: string }[], id: string): number =>
+  records.findIndex(record => record.id === id);
 
 function addRecords(merger: ItemMerger, { items, zoneIds, levels }: PackedRecords): void {
   const levelsOfItems = items.map((): PackedLevel[] => []);
@@ -24,7 +25,7 @@ function addRecords(merger: ItemMerger, { items, zoneIds, levels }: PackedRecord
     if (typeof wire[0] === 'string') merger.addLevel(wire[0], level);
     else levelsOfItems[wire[0]]?.push(level);
   });
-  items.forEach((item, index) => merger.addItem(item, levelsOfItems[index]));
+  items.forEach((item, index) => merger.addItem(item, levelsOfItems[index]!));
 }
 
 /** By the last page that each has taken in. */
@@ -50,7 +51,7 @@ function mergeActivity(
   arrived: readonly ActivityEntry[],
   role: Role,
 ): Shards<ActivityEntry> {
-  const editor = new ShardEditor(activity, idOf);
+  const editor = new ShardEditor(activity, positionOf);
   for (const entry of arrived) {
     editor.edit(Math.floor(entry.position / ENTRIES_PER_SHARD), entry.id, () => entry);
   }
@@ -69,7 +70,7 @@ function unlessSame<T>(held: T, sent: T): T {
 /** The confirmed records after a whole pull. */
 export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): Confirmed {
   const last = pages.at(-1)!;
-  const zones = new ShardEditor(held.zones, idOf);
+  const zones = new ShardEditor(held.zones, positionOf);
   for (const zone of pages.flatMap(page => page.zones)) {
     zones.edit(zoneShardOf(zone.id), zone.id, () => zone);
   }

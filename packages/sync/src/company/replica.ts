@@ -39,7 +39,7 @@ export class Replica {
 
   constructor(private readonly settings: ReplicaSettings) {
     const { store, api, clock, summary } = settings;
-    const parts = { store, api, pusher: new Pusher(store, api) };
+    const parts = { store, api, clock, pusher: new Pusher(store, api) };
     this.store = store;
     this.loop = new SyncLoop(clock, syncRound.bind(null, parts), settings.onRoundEnd);
     this.replay = new Replay(summary.id);

@@ -11,6 +11,7 @@ import {
   withStagedPage,
 } from '../company/pullSteps';
 import { listsOf } from '../company/queue';
+import type { Clock } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
 import { allOf } from '../storage/shards';
 import type { Pusher } from './pusher';
@@ -47,6 +48,7 @@ export interface RoundParts {
   store: DurableStore<CompanyState>;
   api: CompanyApi;
   pusher: Pusher;
+  clock: Clock;
 }
 
 function nullIfRemoved(error: unknown): null {
@@ -56,7 +58,7 @@ function nullIfRemoved(error: unknown): null {
 
 /** Pushes and pulls until the queue has no waiting change and the records are the server's. */
 export async function syncRound(
-  { store, api, pusher }: RoundParts,
+  { store, api, pusher, clock }: RoundParts,
   patience: Patience,
   events: RoundEvents,
 ): Promise<void> {
@@ -91,6 +93,8 @@ export async function syncRound(
       // It travels while this one is stored. If the storing fails, nobody waits for it.
       pageAhead = pull(page.cursor);
       pageAhead.catch(() => {});
+      // The request leaves only once this thread is free.
+      await new Promise<void>(resolve => clock.after(0, resolve));
     }
     // A full pull may already hold operations that it does not list. Showing it before they are
     // accounted for would count them twice.

@@ -25,56 +25,33 @@ export function mapShards<T>(shards: Shards<T>, change: (value: T) => T | null):
   return hasChanged ? next : shards;
 }
 
-/** A few edits find their values sooner by looking along the shard than by indexing it. */
-const EDITS_BEFORE_INDEXING = 8;
-
-interface OpenShard<T> {
-  values: T[];
-  edits: number;
-  positions?: Map<string, number>;
-}
-
 /** Edits many values by id, copying each touched shard once. Values keep their places. */
 export class ShardEditor<T> {
-  private readonly opened = new Map<number, OpenShard<T>>();
+  private readonly opened = new Map<number, T[]>();
+  private readonly addedPositions = new Map<string, number>();
 
+  /** `positionOf` finds an id in one of `shards`, or gives -1. */
   constructor(
     private readonly shards: Shards<T>,
-    private readonly idOf: (value: T) => string,
+    private readonly positionOf: (values: readonly T[], id: string) => number,
   ) {}
 
   /** `change` gets the value that has the id, if any. Its answer, if any, replaces or adds one. */
   edit(number: number, id: string, change: (held: T | undefined) => T | undefined): void {
-    const shard = this.open(number);
-    const { values, positions } = shard;
-    const found = positions
-      ? (positions.get(id) ?? -1)
-      : values.findIndex(value => this.idOf(value) === id);
-    const value = change(found < 0 ? undefined : values[found]);
+    const held = this.shards[number];
+    let values = this.opened.get(number);
+    const position = this.addedPositions.get(id) ?? (held ? this.positionOf(held, id) : -1);
+    const value = change(position < 0 ? undefined : (values ?? held)![position]);
     if (value === undefined) return;
-    if (found >= 0) values[found] = value;
-    else {
-      positions?.set(id, values.length);
-      values.push(value);
-    }
+    if (!values) this.opened.set(number, (values = held?.slice() ?? []));
+    if (position >= 0) values[position] = value;
+    else this.addedPositions.set(id, values.push(value) - 1);
   }
 
   result(): Shards<T> {
     if (this.opened.size === 0) return this.shards;
     const next = { ...this.shards };
-    for (const [number, { values }] of this.opened) next[number] = values;
+    this.opened.forEach((values, number) => (next[number] = values));
     return next;
-  }
-
-  private open(number: number): OpenShard<T> {
-    let shard = this.opened.get(number);
-    if (!shard) {
-      shard = { values: this.shards[number]?.slice() ?? [], edits: 0, positions: undefined };
-      this.opened.set(number, shard);
-    }
-    if (shard.edits++ === EDITS_BEFORE_INDEXING) {
-      shard.positions = new Map(shard.values.map((value, at) => [this.idOf(value), at]));
-    }
-    return shard;
   }
 }

@@ -19,18 +19,19 @@ import {
   type Confirmed,
   itemShardOf,
   NOTHING_CONFIRMED,
+  positionOfZone,
   zoneShardOf,
 } from '../company/companyState';
 import {
   barcodeKeyIn,
   clueToKey,
   clueToZone,
-  findRow,
   itemIn,
   type ItemRow,
   itemTextOf,
   levelIn,
   levelsIn,
+  positionOfRow,
   skuKeyIn,
 } from '../company/itemRow';
 import { allOf, type Shards } from '../storage/shards';
@@ -142,7 +143,8 @@ export class ConfirmedBooks implements Books {
   }
 
   unitsInZone(zoneId: string): number {
-    return this.records.zoneUnits[zoneShardOf(zoneId)]?.find(held => held[0] === zoneId)?.[1] ?? 0;
+    const totals = this.records.zoneUnits[zoneShardOf(zoneId)] ?? [];
+    return totals[positionOfZone(totals, zoneId)]?.[1] ?? 0;
   }
 
   itemIdsIn(zoneId: string): Iterable<string> {
@@ -161,7 +163,8 @@ export class ConfirmedBooks implements Books {
     const { items } = this.records;
     // A rule asks for its item many times over.
     if (this.latest?.itemId !== itemId || this.latest.items !== items) {
-      this.latest = { items, itemId, row: findRow(items[itemShardOf(itemId)] ?? [], itemId) };
+      const rows = items[itemShardOf(itemId)] ?? [];
+      this.latest = { items, itemId, row: rows[positionOfRow(rows, itemId)] };
     }
     return this.latest.row;
   }
