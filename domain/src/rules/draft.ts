@@ -54,7 +54,8 @@ export class Draft implements Books {
   readonly itemDeltas = new Map<string, number>();
   readonly zoneDeltas = new Map<string, number>();
 
-  private readonly ledger = new Ledger();
+  private readonly lines = new Ledger();
+  private entriesInLedger = 0;
   private readonly barcodes = new UniqueKey(this.items, i => i.barcode && barcodeKeyOf(i.barcode));
   private readonly skus = new UniqueKey(this.items, item => item.sku && skuKeyOf(item.sku));
   private readonly places = new UniqueKey(this.zones, zone => zone.branchId + placeKeyOf(zone));
@@ -82,11 +83,19 @@ export class Draft implements Books {
     for (const entry of entries) {
       this.entries.push(entry);
       for (const line of movementsOf(entry)) {
-        this.ledger.add(line);
         addTo(this.itemDeltas, line.itemId, line.delta);
         addTo(this.zoneDeltas, line.zoneId, line.delta);
       }
     }
+  }
+
+  /** Filled only when asked for, since few operations read it. */
+  private get ledger(): Ledger {
+    for (const entry of this.entries.slice(this.entriesInLedger)) {
+      for (const line of movementsOf(entry)) this.lines.add(line);
+    }
+    this.entriesInLedger = this.entries.length;
+    return this.lines;
   }
 
   branch(id: string): Branch | undefined {
