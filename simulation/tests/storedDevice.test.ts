@@ -1,44 +1,60 @@
+import type { DiskFate } from '../world/disk';
 import formatOne from './fixtures/device-format-1.json';
+import formatTwo from './fixtures/device-format-2.json';
 import { ANN, BOB, openShop } from './testing/shop';
 
 // A fixture is what a released version left on a device. Never edit one: add one for a new format.
 
-async function deviceFromFixture() {
+const FIXTURES = [
+  [1, formatOne],
+  [2, formatTwo],
+] as const;
+
+async function deviceFrom(fixture: object, writes: DiskFate = 'ok') {
   const shop = await openShop();
   const phone = shop.world.addPhone();
-  Object.assign(phone.disk, structuredClone(formatOne));
+  Object.assign(phone.disk, structuredClone(fixture));
+  phone.disk.fate = access => (access === 'write' ? writes : 'ok');
   phone.setOnline(false);
   await shop.finish(phone.launch());
   return { shop, phone };
 }
 
-test('format 1 opens with its records, queue, tally and staged page', async () => {
-  const { shop, phone } = await deviceFromFixture();
-  expect(phone.state).toMatchObject({
-    user: { email: ANN },
-    needsSignIn: false,
-    unsentWork: [{ email: BOB, count: 1 }],
-  });
-  expect(phone.view).toMatchObject({
-    name: 'North Goods',
-    role: 'admin',
-    waiting: [
-      { description: { title: 'Transfer 20 Bolt M6' } },
-      { description: { title: 'Create item Nut M6' } },
-    ],
-    rejected: [{ rejection: { reason: 'Only 49 available' } }],
-    tally: { lines: [{ quantity: 18, book: 20 }], unknownCodes: [{ barcode: '050000463916' }] },
-    pullProgress: { loaded: 2, total: 3 },
-    habits: { recentDestinationIds: [shop.zoneB] },
-  });
-  expect(shop.shown(phone)).toEqual([29, 20]);
-  expect(phone.view.itemByBarcode('4006381333931')).toMatchObject({ name: 'Bolt M6', sku: 'B-6' });
-  expect(phone.view.searchItemIds('')).toHaveLength(2);
-  expect(phone.view.activity({ type: 'adjustment' })).toHaveLength(2);
-});
+test.each(FIXTURES)(
+  'format %d opens with its records, queue, tally and staged page',
+  async (_format, fixture) => {
+    const { shop, phone } = await deviceFrom(fixture);
+    expect(phone.state).toMatchObject({
+      user: { email: ANN },
+      needsSignIn: false,
+      unsentWork: [{ email: BOB, count: 1 }],
+    });
+    expect(phone.view).toMatchObject({
+      name: 'North Goods',
+      role: 'admin',
+      waiting: [
+        { description: { title: 'Transfer 20 Bolt M6' } },
+        { description: { title: 'Create item Nut M6' } },
+      ],
+      rejected: [{ rejection: { reason: 'Only 49 available' } }],
+      tally: { lines: [{ quantity: 18, book: 20 }], unknownCodes: [{ barcode: '050000463916' }] },
+      pullProgress: { loaded: 2, total: 3 },
+      habits: { recentDestinationIds: [shop.zoneB] },
+    });
+    expect(shop.shown(phone)).toEqual([29, 20]);
+    expect(phone.view.itemByBarcode('4006381333931')).toMatchObject({
+      name: 'Bolt M6',
+      sku: 'B-6',
+    });
+    expect(phone.view.searchItemIds('')).toHaveLength(2);
+    expect(phone.view.searchItemIds('bolt b-6')).toEqual([shop.bolt]);
+    expect(phone.view.unitsInZone(shop.zoneA)).toBe(29);
+    expect(phone.view.activity({ type: 'adjustment' })).toHaveLength(2);
+  },
+);
 
-test('the work stored in format 1 reaches the server', async () => {
-  const { shop, phone } = await deviceFromFixture();
+test.each(FIXTURES)('the work stored in format %d reaches the server', async (_format, fixture) => {
+  const { shop, phone } = await deviceFrom(fixture);
   await shop.pass(60_000);
   phone.setOnline(true);
   await shop.finish(phone.signIn(ANN));
@@ -46,4 +62,18 @@ test('the work stored in format 1 reaches the server', async () => {
   await shop.sync(phone);
   await shop.enter(phone, BOB);
   expect(await shop.booked()).toEqual([130, 18]);
+});
+
+test('a migration that cannot be stored leaves format 1 whole, and goes with the next save', async () => {
+  const { shop, phone } = await deviceFrom(formatOne, 'failed');
+  await shop.pass(1_000);
+  expect(shop.shown(phone)).toEqual([29, 20]);
+  expect(phone.disk.storages).toEqual(formatOne.storages);
+
+  phone.disk.fate = () => 'ok';
+  await shop.save(phone, shop.adjust(-1));
+  await shop.pass(1_000);
+  await shop.finish(phone.launch());
+  expect(shop.shown(phone)).toEqual([28, 20]);
+  expect(phone.view.searchItemIds('bolt')).toEqual([shop.bolt]);
 });

@@ -17,6 +17,8 @@ export const TEXT_AFTER_ID_START = ID_LENGTH + 1;
 
 /** At three bytes each, within the 2 MB that Android reads of an entry. */
 const MOST_SHARD_CHARACTERS = 500_000;
+/** 500,000 items make about 200 such parts, so that a first sync writes under 999 entries. */
+const PART_CHARACTERS = 360_000;
 
 type Listed = Pick<Item, 'id' | 'name' | 'sku' | 'barcode' | 'archived'>;
 
@@ -56,7 +58,7 @@ function byShard(list: NameList, lines: readonly NameLine[]): Map<number, NameLi
   return groups;
 }
 
-/** A shard that has grown too long, as parts that are about half full. */
+/** A shard that has grown too long, as parts with some room to grow. */
 function partsOf(lines: readonly NameLine[]): (readonly NameLine[])[] {
   if (lines.reduce((sum, line) => sum + line.length, 0) <= MOST_SHARD_CHARACTERS) return [lines];
   const parts: NameLine[][] = [];
@@ -64,7 +66,7 @@ function partsOf(lines: readonly NameLine[]): (readonly NameLine[])[] {
   for (const line of lines) {
     if (charactersLeft <= 0) {
       parts.push([]);
-      charactersLeft = MOST_SHARD_CHARACTERS / 2;
+      charactersLeft = PART_CHARACTERS;
     }
     parts[parts.length - 1]!.push(line);
     charactersLeft -= line.length;

@@ -22,7 +22,8 @@ export class Pusher {
       const outcomes = await this.send(operations.slice(sent, sent + this.batchSize), patience);
       sent += outcomes.length;
       for (const { status, id } of outcomes) if (status === 'applied') appliedIds.push(id);
-      await this.changeQueue(queue => withVerdicts(queue, outcomes));
+      const rejections = outcomes.filter(({ status }) => status === 'rejected');
+      await this.changeQueue(queue => withVerdicts(queue, rejections));
     }
     return appliedIds;
   }

@@ -33,6 +33,27 @@ test('a stored patch replaces and adds values of its shard, unless it is unliste
   expect(read()).toEqual({ rows: { 0: ['a', 'B', 'new'], 1: ['c'] } });
 });
 
+test('a former format is removed only after the write that replaces it', async () => {
+  const entries = {
+    rows: '["0","1"]',
+    'rows/0': '[1]',
+    'rows/1': '[2]',
+    'rows+': '["0"]',
+    'rows+/0': '[[0,3]]',
+  };
+  const former = { ...entries };
+  const { open, read } = storageOver(entries);
+  const engine = open();
+  engine.supersede(former);
+  await engine.sweep();
+  expect(entries).toEqual(former);
+
+  await engine.write({ rows: { 0: ['new'] } });
+  expect(read()).toEqual({ rows: { 0: ['new'] } });
+  await engine.sweep();
+  expect(Object.keys(entries)).toEqual(['rows', 'rows/0', 'rows+']);
+});
+
 test('what a change writes follows the change, not the length of its shard', async () => {
   const { open, writes } = storageOver({});
   const engine = open();

@@ -8,14 +8,21 @@ export interface RowIndex {
 
 /** About a millisecond's work. */
 const ROWS_PER_STEP = 500;
+/** Taking a row in costs about as much as passing this many that are unchanged. */
+const ROWS_PASSED_PER_UPDATE = 50;
 /** This many scans cost about as much as building an index. */
 const MOST_SCANS = 16;
 
-function applyDifference(index: RowIndex, was: readonly ItemRow[], is: readonly ItemRow[]): void {
+/** Returns its work, counted in rows taken in. */
+function applyDifference(index: RowIndex, was: readonly ItemRow[], is: readonly ItemRow[]): number {
+  let changedRows = 0;
   // A shard keeps its rows in place and only grows, so rows pair up by position.
   for (let position = 0; position < is.length; position++) {
-    if (was[position] !== is[position]) index.update(was[position], is[position]!);
+    if (was[position] === is[position]) continue;
+    index.update(was[position], is[position]!);
+    changedRows++;
   }
+  return changedRows + is.length / ROWS_PASSED_PER_UPDATE;
 }
 
 function hasSameRowsInPlace(was: readonly ItemRow[], is: readonly ItemRow[]): boolean {
@@ -53,9 +60,8 @@ export class LazyIndex<Index extends RowIndex> {
       if (rowsLeft <= 0) return false;
       const number = this.numbersLeft.pop()!;
       const rows = shards[number]!;
-      applyDifference(this.index, this.indexed[number] ?? [], rows);
+      rowsLeft -= applyDifference(this.index, this.indexed[number] ?? [], rows);
       this.indexed[number] = rows;
-      rowsLeft -= rows.length;
     }
     this.scans = 0;
     return true;
