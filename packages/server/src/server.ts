@@ -22,6 +22,7 @@ import { type PageFolders, servePages } from './http/pages';
 import { importRoutes } from './imports/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
+import { Sealer } from './reports/chunks/sealer';
 import { reportRoutes } from './reports/routes';
 import { PAGE_RECORDS } from './snapshot/page';
 import { snapshotRoutes } from './snapshot/routes';
@@ -74,7 +75,12 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
   const { db } = database;
   const sessions = new Sessions(db, now, standIn);
   const realtime = new Realtime(app, db, sessions);
-  const commits = new Commits(database, now, notice => realtime.announce(notice));
+  const sealer = new Sealer(database, err => app.log.error({ err }, 'Cannot prepare reports'));
+  app.addHook('onReady', () => sealer.start()).addHook('onClose', () => sealer.stop());
+  const commits = new Commits(database, now, notice => {
+    realtime.announce(notice);
+    sealer.notice(notice.companyId);
+  });
   return {
     database,
     db,

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 
 import type { Db, Engine } from './database';
 import { initial } from './migrations/initial';
+import { reportChunks } from './migrations/reportChunks';
 
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
-const MIGRATIONS: readonly ((engine: Engine) => string[])[] = [initial];
+const MIGRATIONS: readonly ((engine: Engine) => string[])[] = [initial, reportChunks];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;

@@ -142,6 +142,21 @@ export interface OutcomeRow extends Stamped {
   lastPosition: number | null;
 }
 
+/** Derived from the stamps since the chunk before. See reports/chunks. */
+export interface ReportChunkRow {
+  companyId: string;
+  upTo: number;
+  lineCount: number;
+  /** JSON lists of the ids and the levels that it is the first to name. */
+  zoneIds: string;
+  userIds: string;
+  levels: string;
+  itemIds: string;
+  /** JSON of the items that had these stamps when it was made. */
+  items: string;
+  lines: Buffer;
+}
+
 export interface Tables {
   schemaVersion: { version: number };
   users: UserRow;
@@ -158,6 +173,7 @@ export interface Tables {
   movements: MovementRow;
   activity: ActivityRow;
   outcomes: OutcomeRow;
+  reportChunks: ReportChunkRow;
 }
 
 export type TableName = keyof Tables;

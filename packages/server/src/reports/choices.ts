@@ -1,21 +1,17 @@
-import { placeLabel, sortNaturally } from '@mbi/domain';
+import { placeLabel } from '@mbi/domain';
 import type { ReportChoices } from '@mbi/domain/src/reports';
 
 import type { Catalogue } from './mirror/catalogue';
 
 type Choices = Pick<ReportChoices, 'branches' | 'zones' | 'people'>;
 
-export function choicesIn({ branches, personById }: Catalogue): Choices {
-  const people = Array.from(personById.values(), ({ userId, user }) => ({
-    id: userId,
-    name: user,
-  }));
-  const zones = branches.flatMap(branch => branch.zones).map(({ record }) => record);
+export function choicesIn({ branches, zones, people }: Catalogue): Choices {
   return {
     branches: branches
       .filter(({ record }) => !record.deletedAt)
       .map(({ record: { id, name, archived } }) => ({ id, name, archived })),
     zones: zones
+      .map(({ record }) => record)
       .filter(zone => !zone.deletedAt)
       .map(zone => ({
         id: zone.id,
@@ -23,6 +19,6 @@ export function choicesIn({ branches, personById }: Catalogue): Choices {
         name: placeLabel(zone),
         archived: zone.archived,
       })),
-    people: sortNaturally(people, ({ name }) => name),
+    people: people.map(({ userId, user }) => ({ id: userId, name: user })),
   };
 }

@@ -1,11 +1,14 @@
+import { toIso } from '@mbi/domain';
 import type { Period, ReportFilters } from '@mbi/domain/src/reports';
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 import { ApiError } from '../errors';
 import { giveWay } from '../slices';
 import { firstIndexWhere } from './bisect';
 
 const MAX_PERIOD_YEARS = 50;
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export type Step = 'day' | 'week' | 'month';
 
@@ -60,19 +63,40 @@ export interface Buckets {
   indexOf(epochMs: number): number;
 }
 
+function firstDaysOf({ from, to }: Period, step: Step): string[] {
+  const first = calendarDay(from).startOf(step);
+  const length = Math.floor(calendarDay(to).diff(first, step).get(step)) + 1;
+  const dayOf = (index: number): string =>
+    step === 'day'
+      ? toIso(first.toMillis() + index * DAY_MS).slice(0, from.length)
+      : first.plus({ [step]: index }).toISODate()!;
+  return Array.from({ length }, (_, index) => (index === 0 ? from : dayOf(index)));
+}
+
 export async function bucketsOf(period: Period, step: Step, zone: string): Promise<Buckets> {
-  const first = calendarDay(period.from).startOf(step);
-  const count = Math.floor(calendarDay(period.to).diff(first, step).get(step)) + 1;
-  const firstDays: string[] = [];
+  const firstDays = firstDaysOf(period, step);
+  const clock = IANAZone.create(zone);
   const starts: number[] = [];
-  for (let index = 0; index < count; index++) {
-    const day = index === 0 ? period.from : first.plus({ [step]: index }).toISODate()!;
-    firstDays.push(day);
-    starts.push(startOf(day, zone));
+  let offsetMinutes = NaN;
+  for (const day of firstDays) {
+    // Asking the time zone is slow, and once is enough unless the clocks have changed.
+    let startMs = Date.parse(day) - offsetMinutes * MINUTE_MS;
+    if (clock.offset(startMs) !== offsetMinutes) {
+      startMs = startOf(day, zone);
+      offsetMinutes = clock.offset(startMs);
+    }
+    starts.push(startMs);
     await giveWay();
   }
+  starts[0] = -Infinity;
+  starts.push(Infinity);
+  let last = 0;
+  const search = (epochMs: number): number =>
+    firstIndexWhere(firstDays.length, index => starts[index + 1]! > epochMs);
   return {
     firstDays,
-    indexOf: epochMs => firstIndexWhere(count - 1, index => starts[index + 1]! > epochMs),
+    // Most movements are in the bucket of the one before.
+    indexOf: epochMs =>
+      epochMs >= starts[last]! && epochMs < starts[last + 1]! ? last : (last = search(epochMs)),
   };
 }

@@ -13,7 +13,7 @@ import { DateTime } from 'luxon';
 import Papa from 'papaparse';
 
 import { giveWay } from '../slices';
-import { cellOf, type Entry } from './table';
+import type { Table } from './table';
 
 const ROWS_PER_CHUNK = 100;
 const BYTE_ORDER_MARK = '\ufeff';
@@ -23,25 +23,27 @@ const WIDE_COLUMNS: ColumnKey[] = ['name', 'from', 'to', 'change', 'detail', 're
 export interface Sheet {
   title: string;
   columns: readonly ColumnKey[];
-  entries: Entry[];
+  table: Table;
+  /** In the order that was asked for. */
+  rows: Int32Array;
   timeZone: string;
 }
 
 /** A spreadsheet's times have no zone, so a Date here holds the company's clock time as UTC. */
 type Cell = string | number | Date | null;
 
-async function* chunksOf({ columns, entries, timeZone }: Sheet): AsyncGenerator<Cell[][]> {
-  const cell = (entry: Entry, key: ColumnKey): Cell => {
-    const value = cellOf(entry, key) ?? null;
+async function* chunksOf({ columns, table, rows, timeZone }: Sheet): AsyncGenerator<Cell[][]> {
+  const cell = (row: number, key: ColumnKey): Cell => {
+    const value = table.cells[key]!(row);
     if (COLUMNS[key].kind !== 'time') return value;
     const time = DateTime.fromMillis(Date.parse(String(value)), { zone: timeZone });
     return time.toUTC(0, { keepLocalTime: true }).toJSDate();
   };
-  for (let start = 0; start < entries.length; start += ROWS_PER_CHUNK) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
     await giveWay();
-    yield entries
-      .slice(start, start + ROWS_PER_CHUNK)
-      .map(entry => columns.map(key => cell(entry, key)));
+    yield Array.from(rows.subarray(start, start + ROWS_PER_CHUNK), row =>
+      columns.map(key => cell(row, key)),
+    );
   }
 }
 

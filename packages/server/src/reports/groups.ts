@@ -9,9 +9,4 @@ export class Groups<Key, Value> extends Map<Key, Value> {
     if (value === undefined) this.set(key, (value = this.create(key)));
     return value;
   }
-
-  /** The values of those keys that have one. */
-  inOrderOf(keys: readonly Key[]): Value[] {
-    return keys.flatMap(key => this.get(key) ?? []);
-  }
 }

@@ -20,7 +20,7 @@ import { dayAt } from './days';
 import { type Sheet, WRITERS } from './export';
 import { Mirrors } from './mirror/mirrors';
 import type { Source } from './scope';
-import { rowOf, sorted, type Table, totalsOf } from './table';
+import { firstRows, rowOf, type Table, totalsOf } from './table';
 import { balancesTable } from './tables/balances';
 import { movementsTable } from './tables/movements';
 import { calculationsTable, lowStockTable } from './tables/planning';
@@ -53,25 +53,35 @@ function addReport(app: App, { database, now }: Context, mirrors: Mirrors, name:
   const path = `/companies/:id/reports/${name}`;
   const request = { params, querystring: reportQuerySchema(name) };
 
-  async function build({ caller, params: { id }, query }: ReportRequest): Promise<Table & Sheet> {
+  /** With the first `count` rows of the order that was asked for. */
+  async function build(
+    { caller, params: { id }, query }: ReportRequest,
+    count: number,
+  ): Promise<Sheet> {
     const company = await requireMember(database.db, caller, id, permission);
     const { timeZone } = company;
     return mirrors.use(company, async ({ catalogue, ledger }) => {
-      await ledger.catchUp(company.stamp);
       const source = { database, company, today: dayAt(now(), timeZone), catalogue, ledger };
       const table = await (BUILDERS[name] as Builder)(source, query);
-      const entries = await sorted(table.entries, query);
-      return { ...table, entries, title, timeZone, columns: views[query.by]! };
+      const rows = await firstRows(table, query, count);
+      return { table, rows, title, timeZone, columns: views[query.by]! };
     });
   }
 
   const response = { 200: reportPageSchema(name) };
   app.get(path, { schema: { summary: `Report: ${title}`, ...request, response } }, async asked => {
     const { offset, limit } = asked.query;
-    const { entries, columns, period, series, policy } = await build(asked);
-    const rows = entries.slice(offset, offset + limit).map(entry => rowOf(entry, columns));
-    const totals = await totalsOf(entries, columns);
-    return { columns: [...columns], rows, count: entries.length, totals, period, series, policy };
+    const { table, rows, columns } = await build(asked, offset + limit);
+    const { period, series, policy } = table;
+    return {
+      columns: [...columns],
+      rows: Array.from(rows.subarray(offset), row => rowOf(table, row, columns)),
+      count: table.rows.length,
+      totals: await totalsOf(table, columns),
+      period,
+      series,
+      policy,
+    };
   });
 
   for (const format of EXPORT_FORMATS) {
@@ -83,7 +93,7 @@ function addReport(app: App, { database, now }: Context, mirrors: Mirrors, name:
       response: { 200: z.unknown().describe('The file') },
     };
     app.get(`${path}.${format}`, { schema }, async (asked, reply) => {
-      const file = write(await build(asked));
+      const file = write(await build(asked, Infinity));
       const disposition = `attachment; filename="${name}.${format}"`;
       return reply.type(type).header('content-disposition', disposition).send(file);
     });

@@ -3,11 +3,10 @@ import type { Period, ReportFilters } from '@mbi/domain/src/reports';
 
 import type { Database } from '../database/database';
 import type { CompanyRow } from '../database/tables';
-import { eachInSlices } from '../slices';
+import { countInSlices, eachInSlices } from '../slices';
 import { periodOf, type Span, spanOf } from './days';
 import type { Catalogue } from './mirror/catalogue';
-import type { LedgerColumns } from './mirror/ledger';
-import type { ItemNode, Level } from './mirror/records';
+import type { Ledger } from './mirror/ledger';
 
 const DEFAULT_PERIOD_DAYS = 30;
 
@@ -17,7 +16,7 @@ export interface Source {
   company: CompanyRow;
   today: string;
   catalogue: Catalogue;
-  ledger: LedgerColumns;
+  ledger: Ledger;
 }
 
 /** The period that was asked for, or the last 30 days. */
@@ -29,46 +28,36 @@ export function askedPeriod(
   return { period, ...spanOf(period, company.timeZone) };
 }
 
-export function itemMatcher({ search = '' }: ReportFilters): (item: ItemNode) => boolean {
-  const words = searchWords(search);
-  return ({ cells: { name, sku, barcode } }) =>
-    words.length === 0 || hasEveryWord(fold(`${name} ${sku ?? ''} ${barcode ?? ''}`), words);
-}
-
-/** Visits the items that the search finds, by name, each with its levels in the chosen place. */
-export function eachItem(
+/** 1 for each item that the search finds, by its index. */
+export async function findItems(
   { catalogue }: Source,
-  filters: ReportFilters,
-  visit: (item: ItemNode, levels: Level[]) => void,
-): Promise<void> {
+  { search = '' }: ReportFilters,
+): Promise<Uint8Array> {
+  const words = searchWords(search);
+  const { byIndex } = catalogue.items;
+  const found = new Uint8Array(byIndex.length);
+  if (words.length === 0) return found.fill(1);
+  await eachInSlices(byIndex, ({ index, name, sku, barcode }) => {
+    found[index] = Number(hasEveryWord(fold(`${name} ${sku ?? ''} ${barcode ?? ''}`), words));
+  });
+  return found;
+}
+
+/** What passes the search and is in the chosen place: 1 for each such item, and each such level. */
+export interface Selection {
+  items: Uint8Array;
+  levels: Uint8Array;
+}
+
+export async function select(source: Source, filters: ReportFilters): Promise<Selection> {
   const { branchId, zoneId } = filters;
-  const matches = itemMatcher(filters);
-  const isHere = ({ branch, zone }: Level): boolean =>
-    (!branchId || branch.record.id === branchId) && (!zoneId || zone.record.id === zoneId);
-  return eachInSlices(catalogue.items, item => {
-    if (matches(item)) visit(item, branchId || zoneId ? item.levels.filter(isHere) : item.levels);
+  const { item, zone, length } = source.ledger.levels;
+  const items = await findItems(source, filters);
+  const levels = new Uint8Array(length);
+  await countInSlices(length, level => {
+    const { record } = zone[level]!;
+    const isHere = (!branchId || record.branchId === branchId) && (!zoneId || record.id === zoneId);
+    if (isHere) levels[level] = items[item[level]!]!;
   });
-}
-
-/** Gives each level that passes the filters its group, by the level's index. */
-export async function groupLevels<Group>(
-  source: Source,
-  filters: ReportFilters,
-  groupOf: (level: Level) => Group,
-): Promise<(Group | undefined)[]> {
-  const groups = new Array<Group | undefined>(source.ledger.levels.length);
-  await eachItem(source, filters, (_item, levels) => {
-    for (const level of levels) groups[level.index] = groupOf(level);
-  });
-  return groups;
-}
-
-/** Whether the level with an index passes the filters. */
-export async function levelFilter(
-  source: Source,
-  filters: ReportFilters,
-): Promise<(level: number) => boolean> {
-  if (!filters.search && !filters.branchId && !filters.zoneId) return () => true;
-  const chosen = await groupLevels(source, filters, () => true);
-  return level => chosen[level] === true;
+  return { items, levels };
 }

@@ -1,25 +1,20 @@
-import { fold, naturalKey, placeLabel, sortNaturally } from '@mbi/domain';
+import { placeLabel, sortNaturally } from '@mbi/domain';
 
 import { changedRows } from '../../database/changedRows';
 import type { Db } from '../../database/database';
 import { branchOf, zoneOf } from '../../database/rows';
-import type { ColumnOf, Tables } from '../../database/tables';
-import { ascending, eachInSlices, giveWay, sortInSlices } from '../../slices';
+import type { ColumnOf, Tables, ZoneRow } from '../../database/tables';
+import { eachInSlices, giveWay } from '../../slices';
 import { everyMemberEver } from '../../snapshot/queries';
-import { type BranchNode, byPlace, type ItemNode, type PersonNode, type ZoneNode } from './records';
-
-const ITEM_COLUMNS: ColumnOf<'items'>[] = [
-  'id',
-  'stamp',
-  'name',
-  'sku',
-  'barcode',
-  'unit',
-  'archived',
-  'deletedAt',
-];
+import type { Sealed } from '../chunks/chunks';
+import { ITEM_COLUMNS } from '../chunks/storedItems';
+import { Items } from './items';
+import type { BranchNode, PersonNode, ZoneNode } from './records';
 
 type Table = 'branches' | 'zones' | 'items';
+
+/** Namesakes come in the same order from every server process. */
+const nameKey = (name: string, id: string): string => `${name}\t${id}`;
 
 function upsert<Node extends object>(nodes: Map<string, Node>, id: string, node: Node): void {
   const known = nodes.get(id);
@@ -31,11 +26,11 @@ function upsert<Node extends object>(nodes: Map<string, Node>, id: string, node:
 export class Catalogue {
   readonly branchById = new Map<string, BranchNode>();
   readonly zoneById = new Map<string, ZoneNode>();
-  readonly itemById = new Map<string, ItemNode>();
   readonly personById = new Map<string, PersonNode>();
-  /** In natural order. */
+  readonly items = new Items();
+  /** By rank. They are replaced and never changed, so an export under way keeps its order. */
   branches: BranchNode[] = [];
-  items: ItemNode[] = [];
+  zones: ZoneNode[] = [];
   private readonly readUpTo: Record<Table, number> = { branches: 0, zones: 0, items: 0 };
 
   constructor(
@@ -43,10 +38,22 @@ export class Catalogue {
     private readonly companyId: string,
   ) {}
 
+  /** By name. */
+  get people(): PersonNode[] {
+    return sortNaturally(this.personById.values(), ({ user, userId }) => nameKey(user, userId));
+  }
+
+  /** Only while it is empty. */
+  async load(sealed: Sealed): Promise<void> {
+    await this.items.load(this.db, sealed);
+    this.readUpTo.items = sealed.upTo;
+  }
+
   /** Afterwards it knows everything that a movement committed before the call can name. */
   async catchUp(): Promise<void> {
     await this.readPlaces();
-    await this.readItems();
+    await this.readChanged('items', row => this.items.take(row), ['stamp', ...ITEM_COLUMNS]);
+    await this.items.arrange();
     for (const { id, name } of await everyMemberEver(this.db, { companyId: this.companyId })) {
       upsert(this.personById, id, { userId: id, user: name || 'Unnamed' });
     }
@@ -69,55 +76,31 @@ export class Catalogue {
 
   private async readPlaces(): Promise<void> {
     // Zones first, so that the branch of each is there to be read.
-    const zonesChanged = await this.readChanged('zones', row =>
-      upsert(this.zoneById, row.id, { record: zoneOf(row), cells: {}, rank: 0 }),
+    const zones: ZoneRow[] = [];
+    await this.readChanged('zones', row => zones.push(row));
+    const branchesChanged = await this.readChanged('branches', row =>
+      upsert(this.branchById, row.id, { record: branchOf(row), zones: [], rank: 0 }),
     );
-    const branchesChanged = await this.readChanged('branches', row => {
-      const cells = { branchId: row.id, branch: row.name };
-      upsert(this.branchById, row.id, { record: branchOf(row), cells, zones: [] });
+    await eachInSlices(zones, row => {
+      const branch = this.branchById.get(row.branchId)!;
+      upsert(this.zoneById, row.id, { record: zoneOf(row), branch, rank: 0 });
     });
-    if (zonesChanged || branchesChanged) await this.arrangePlaces();
+    if (zones.length > 0 || branchesChanged) await this.arrangePlaces();
   }
 
   private async arrangePlaces(): Promise<void> {
-    this.branches = sortNaturally(this.branchById.values(), ({ record }) => record.name);
-    for (const branch of this.branches) branch.zones = [];
-    await eachInSlices([...this.zoneById.values()], zone => {
-      const { id: zoneId, branchId, name, aisle, shelf } = zone.record;
-      const branch = this.branchById.get(branchId)!;
-      zone.cells = { zoneId, zone: name, aisle, shelf, ...branch.cells };
-      branch.zones.push(zone);
-    });
-    let rank = 0;
+    this.branches = sortNaturally(this.branchById.values(), ({ record }) =>
+      nameKey(record.name, record.id),
+    );
+    this.zones = [];
+    this.branches.forEach((branch, rank) => Object.assign(branch, { rank, zones: [] }));
+    for (const zone of this.zoneById.values()) zone.branch.zones.push(zone);
     for (const branch of this.branches) {
-      branch.zones = sortNaturally(branch.zones, ({ record }) => placeLabel(record));
-      for (const zone of branch.zones) zone.rank = rank++;
+      branch.zones = sortNaturally(branch.zones, ({ record }) =>
+        nameKey(placeLabel(record), record.id),
+      );
+      for (const zone of branch.zones) zone.rank = this.zones.push(zone) - 1;
       await giveWay();
     }
-    await eachInSlices(this.items, ({ levels }) => levels.sort(byPlace));
-  }
-
-  private async readItems(): Promise<void> {
-    const changed = await this.readChanged(
-      'items',
-      row => {
-        const { id: itemId, name, sku, barcode, unit } = row;
-        upsert(this.itemById, itemId, {
-          cells: { itemId, name, sku, barcode, unit },
-          archived: row.archived === 1,
-          deleted: row.deletedAt !== null,
-          sortKey: naturalKey(fold(name)),
-          rank: 0,
-          levels: this.itemById.get(itemId)?.levels ?? [],
-        });
-      },
-      ITEM_COLUMNS,
-    );
-    if (!changed) return;
-    this.items = await sortInSlices(
-      [...this.itemById.values()],
-      (a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.cells.itemId, b.cells.itemId),
-    );
-    await eachInSlices(this.items, (item, rank) => (item.rank = rank));
   }
 }

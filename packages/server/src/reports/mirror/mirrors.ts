@@ -3,24 +3,25 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database';
 import type { CompanyRow } from '../../database/tables';
 import { readCursor, writeCursor } from '../../snapshot/cursor';
+import { CHUNK_STAMPS, findSealed } from '../chunks/chunks';
 import { Catalogue } from './catalogue';
-import { LedgerColumns } from './ledger';
+import { Ledger } from './ledger';
 
 const LIMITS = { bytes: 64 * 1024 * 1024, idleMs: 30 * 60_000 };
-const ESTIMATED_BYTES = { company: 10_000, zone: 700, item: 500, level: 100, line: 36 };
+const ESTIMATED_BYTES = { company: 10_000, zone: 700, item: 350, level: 60, line: 36 };
 
 /** What the reports read of one company, in memory. */
 interface Mirror {
   catalogue: Catalogue;
-  ledger: LedgerColumns;
+  ledger: Ledger;
   /** The last commit that it caught up with. A restored database no longer has it. */
   cursor: string;
 }
 
 function bytesOf({ catalogue, ledger }: Mirror): number {
   const { company, zone, item, level, line } = ESTIMATED_BYTES;
-  const records = catalogue.zoneById.size * zone + catalogue.items.length * item;
-  return company + records + ledger.levels.length * level + ledger.length * line;
+  const records = catalogue.zoneById.size * zone + catalogue.items.byIndex.length * item;
+  return company + records + ledger.levels.length * level + ledger.lines.length * line;
 }
 
 /** Keeps the mirrors of the companies whose reports are in use. */
@@ -56,14 +57,30 @@ export class Mirrors {
   }
 
   private async open(company: CompanyRow): Promise<Mirror> {
-    const { db } = this.database;
     const kept = this.kept.get(company.id);
     // It is put back once it is whole, so a failure half-way leaves nothing behind.
     this.kept.delete(company.id);
-    const usable = kept && (await readCursor(db, company, kept.cursor)) ? kept : undefined;
-    const catalogue = usable?.catalogue ?? new Catalogue(db, company.id);
-    const ledger = usable?.ledger ?? new LedgerColumns(this.database, company.id, catalogue);
+    const isUsable = kept && (await this.isWorthKeeping(kept, company));
+    const { catalogue, ledger } = isUsable ? kept : await this.load(company.id);
     await catalogue.catchUp();
+    await ledger.catchUp(company.stamp);
     return { catalogue, ledger, cursor: writeCursor(company) };
+  }
+
+  /** Far behind, it is quicker to load the chunks again than to read the missing rows. */
+  private async isWorthKeeping({ ledger, cursor }: Mirror, company: CompanyRow): Promise<boolean> {
+    if (company.stamp - ledger.readUpTo > 2 * CHUNK_STAMPS) return false;
+    return (await readCursor(this.database.db, company, cursor)) !== undefined;
+  }
+
+  private async load(companyId: string): Promise<Omit<Mirror, 'cursor'>> {
+    const { db } = this.database;
+    const sealed = await findSealed(db, companyId);
+    const catalogue = new Catalogue(db, companyId);
+    await catalogue.load(sealed);
+    await catalogue.catchUp();
+    const ledger = new Ledger(this.database, companyId, catalogue);
+    await ledger.load(sealed);
+    return { catalogue, ledger };
   }
 }

@@ -1,51 +1,34 @@
-import type { Movement } from '@mbi/domain';
 import { MOVEMENT_REASONS, type ReportQuery, type ViewOf } from '@mbi/domain/src/reports';
 
-import { eachInSlices } from '../../slices';
-import { Groups } from '../groups';
-import type { BranchNode, ItemNode } from '../mirror/records';
-import { askedPeriod, groupLevels, type Source } from '../scope';
-import type { Entry, Table } from '../table';
-
-type Balance = Record<'opening' | Movement['reason'] | 'closing', number>;
-
-const noBalance = (): Balance => ({
-  opening: 0,
-  received: 0,
-  sold: 0,
-  damaged: 0,
-  counted: 0,
-  other: 0,
-  transfer: 0,
-  closing: 0,
-});
-
-const isBlank = (balance: Balance): boolean =>
-  balance.opening === 0 && MOVEMENT_REASONS.every(reason => balance[reason] === 0);
+import { countInSlices } from '../../slices';
+import { numberCells } from '../cells';
+import { groupLevels, NO_ROW } from '../grouping';
+import { indexesWhere } from '../rows';
+import { askedPeriod, select, type Source } from '../scope';
+import type { Table } from '../table';
 
 export async function balancesTable(
   source: Source,
   query: ReportQuery<ViewOf<'balances'>>,
 ): Promise<Table> {
   const { period, startMs, endMs } = askedPeriod(source, query);
-  const items = new Groups((item: ItemNode) => ({ item, cells: noBalance() }));
-  const branches = new Groups(({ cells }: BranchNode) => ({ subject: cells, cells: noBalance() }));
-  const balances = await groupLevels(source, query, ({ item, branch }) =>
-    query.by === 'item' ? items.of(item).cells : branches.of(branch).cells,
+  const { count, rowOfLevel, cells } = await groupLevels(
+    source,
+    await select(source, query),
+    query.by,
   );
-  await source.ledger.each(({ level, reason, delta, madeMs }) => {
-    const balance = balances[level];
-    if (!balance || madeMs >= endMs) return;
-    balance[madeMs < startMs ? 'opening' : reason] += delta;
-    balance.closing += delta;
+  const opening = new Float64Array(count);
+  const closing = new Float64Array(count);
+  const moved = MOVEMENT_REASONS.map(() => new Float64Array(count));
+  const { level, reason, delta, madeMs, length } = source.ledger.lines;
+  await countInSlices(length, line => {
+    const row = rowOfLevel[level[line]!]!;
+    if (row === NO_ROW || madeMs[line]! >= endMs) return;
+    (madeMs[line]! < startMs ? opening : moved[reason[line]!]!)[row]! += delta[line]!;
+    closing[row]! += delta[line]!;
   });
 
-  const entries: Entry[] = [];
-  await eachInSlices(
-    [...items.values(), ...branches.inOrderOf(source.catalogue.branches)],
-    entry => {
-      if (!isBlank(entry.cells)) entries.push(entry);
-    },
-  );
-  return { period, entries };
+  const rows = await indexesWhere(count, row => opening[row] || moved.some(sums => sums[row]));
+  const byReason = Object.fromEntries(MOVEMENT_REASONS.map((name, at) => [name, moved[at]]));
+  return { period, rows, cells: { ...cells, ...numberCells({ opening, ...byReason, closing }) } };
 }

@@ -1,81 +1,72 @@
-import { sortNaturally } from '@mbi/domain';
 import {
   MOVEMENT_REASON_LABELS,
   MOVEMENT_REASONS,
   type Period,
   type ReportQuery,
-  type ReportRow,
   type ViewOf,
 } from '@mbi/domain/src/reports';
 
-import { eachInSlices } from '../../slices';
+import { countInSlices } from '../../slices';
+import { type Cells, numberCells, personCells } from '../cells';
 import { bucketsOf, countDays, type Step } from '../days';
-import { Groups } from '../groups';
-import type { Line } from '../mirror/ledger';
-import { askedPeriod, levelFilter, type Source } from '../scope';
-import type { Entry, Table } from '../table';
+import { groupLevels } from '../grouping';
+import { indexesWhere } from '../rows';
+import { askedPeriod, select, type Selection, type Source } from '../scope';
+import type { Table } from '../table';
 
 const MAX_CHART_POINTS = 100;
 
 type Query = ReportQuery<ViewOf<'movements'>>;
-type Flow = Required<Pick<ReportRow, 'movements' | 'unitsIn' | 'unitsOut' | 'net'>>;
+type Flows = Record<'movements' | 'unitsIn' | 'unitsOut', Float64Array>;
 
-const noFlow = (): Flow => ({ movements: 0, unitsIn: 0, unitsOut: 0, net: 0 });
+const noFlows = (count: number): Flows => ({
+  movements: new Float64Array(count),
+  unitsIn: new Float64Array(count),
+  unitsOut: new Float64Array(count),
+});
 
 /** An undo is taken off the side that it reverses: an undone sale is less out, not more in. */
-function addTo(flow: Flow, { delta, undoneMs }: Line): void {
-  flow.movements++;
-  flow.net += delta;
-  const isInward = undoneMs === undefined ? delta > 0 : delta < 0;
-  if (isInward) flow.unitsIn += delta;
-  else flow.unitsOut -= delta;
+function addTo(flows: Flows, row: number, delta: number, isUndo: boolean): void {
+  flows.movements[row]!++;
+  if (isUndo ? delta < 0 : delta > 0) flows.unitsIn[row]! += delta;
+  else flows.unitsOut[row]! -= delta;
 }
 
 /** The rows that a view can have, in order, and which of them a line belongs to. */
-interface Grouping<Key = unknown> {
-  keys: readonly Key[];
-  keyOf(line: Line): Key;
-  describe(key: Key): Omit<Entry, 'cells'>;
+interface LineGrouping {
+  count: number;
+  rowOf(line: number): number;
+  cells: Cells;
 }
 
-const grouping = <Key>(typed: Grouping<Key>): Grouping => typed;
-
-async function groupingOf(source: Source, by: Query['by'], period: Period): Promise<Grouping> {
-  const { catalogue, company, ledger } = source;
+async function groupLines(
+  source: Source,
+  selection: Selection,
+  by: Query['by'],
+  period: Period,
+): Promise<LineGrouping> {
+  const { lines, people } = source.ledger;
   switch (by) {
     case 'reason':
-      return grouping({
-        keys: MOVEMENT_REASONS,
-        keyOf: line => line.reason,
-        describe: reason => ({ subject: { reason: MOVEMENT_REASON_LABELS[reason] } }),
-      });
-    case 'branch':
-      return grouping({
-        keys: catalogue.branches,
-        keyOf: line => ledger.levels[line.level]!.branch,
-        describe: branch => ({ subject: branch.cells }),
-      });
-    case 'user':
-      return grouping({
-        keys: sortNaturally(catalogue.personById.values(), ({ user }) => user),
-        keyOf: line => line.person,
-        describe: person => ({ subject: person }),
-      });
-    case 'item': {
-      const ranks = ledger.levels.map(({ item }) => item.rank);
-      return grouping({
-        keys: [...catalogue.items.keys()],
-        keyOf: line => ranks[line.level]!,
-        describe: rank => ({ item: catalogue.items[rank] }),
-      });
+      return {
+        count: MOVEMENT_REASONS.length,
+        rowOf: line => lines.reason[line]!,
+        cells: { reason: row => MOVEMENT_REASON_LABELS[MOVEMENT_REASONS[row]!] },
+      };
+    case 'user': {
+      const inOrder = source.catalogue.people;
+      const ranks = people.map(person => inOrder.indexOf(person));
+      const cells = personCells(row => inOrder[row]!);
+      return { count: inOrder.length, rowOf: line => ranks[lines.person[line]!]!, cells };
     }
     case 'day': {
-      const { firstDays, indexOf } = await bucketsOf(period, 'day', company.timeZone);
-      return grouping({
-        keys: firstDays,
-        keyOf: line => firstDays[indexOf(line.madeMs)]!,
-        describe: day => ({ subject: { day } }),
-      });
+      const { firstDays, indexOf } = await bucketsOf(period, 'day', source.company.timeZone);
+      const cells = { day: (row: number) => firstDays[row]! };
+      return { count: firstDays.length, rowOf: line => indexOf(lines.madeMs[line]!), cells };
+    }
+    default: {
+      const { count, rowOfLevel, cells } = await groupLevels(source, selection, by);
+      return { count, rowOf: line => rowOfLevel[lines.level[line]!]!, cells };
     }
   }
 }
@@ -88,29 +79,34 @@ function chartStepOf(period: Period): Step {
 
 export async function movementsTable(source: Source, query: Query): Promise<Table> {
   const { period, startMs, endMs } = askedPeriod(source, query);
-  const { userId, reason } = query;
-  const isChosen = await levelFilter(source, query);
-  const { keys, keyOf, describe } = await groupingOf(source, query.by, period);
+  const selection = await select(source, query);
+  const { count, rowOf, cells } = await groupLines(source, selection, query.by, period);
   const step = chartStepOf(period);
   const { firstDays, indexOf } = await bucketsOf(period, step, source.company.timeZone);
-  const overTime = firstDays.map(noFlow);
-  const flows = new Groups(noFlow);
-  await source.ledger.each(line => {
-    if (line.madeMs < startMs || line.madeMs >= endMs || !isChosen(line.level)) return;
-    if ((userId && line.person.userId !== userId) || (reason && line.reason !== reason)) return;
-    addTo(flows.of(keyOf(line)), line);
-    addTo(overTime[indexOf(line.madeMs)]!, line);
+  const overTime = noFlows(firstDays.length);
+  const flows = noFlows(count);
+  const { people, lines } = source.ledger;
+  const { level, person, reason, delta, madeMs, undoneMs } = lines;
+  await countInSlices(lines.length, line => {
+    if (madeMs[line]! < startMs || madeMs[line]! >= endMs || !selection.levels[level[line]!])
+      return;
+    if (query.userId && people[person[line]!]!.userId !== query.userId) return;
+    if (query.reason && MOVEMENT_REASONS[reason[line]!] !== query.reason) return;
+    const isUndo = !Number.isNaN(undoneMs[line]);
+    addTo(flows, rowOf(line), delta[line]!, isUndo);
+    addTo(overTime, indexOf(madeMs[line]!), delta[line]!, isUndo);
   });
 
-  const entries: Entry[] = [];
-  await eachInSlices(keys, key => {
-    const cells = flows.get(key);
-    if (cells) entries.push(Object.assign(describe(key), { cells }));
-  });
-  const points = overTime.map(({ unitsIn, unitsOut }, at) => ({
-    day: firstDays[at]!,
-    unitsIn,
-    unitsOut,
+  const points = firstDays.map((day, at) => ({
+    day,
+    unitsIn: overTime.unitsIn[at]!,
+    unitsOut: overTime.unitsOut[at]!,
   }));
-  return { period, series: { step, points }, entries };
+  const net = (row: number): number => flows.unitsIn[row]! - flows.unitsOut[row]!;
+  return {
+    period,
+    series: { step, points },
+    rows: await indexesWhere(count, row => flows.movements[row]),
+    cells: { ...cells, ...numberCells(flows), net },
+  };
 }

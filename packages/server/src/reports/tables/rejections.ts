@@ -12,10 +12,20 @@ import { sql } from 'kysely';
 import { itemOf } from '../../database/rows';
 import type { OutcomeRow } from '../../database/tables';
 import { giveWay } from '../../slices';
+import { personCells } from '../cells';
+import type { PersonNode } from '../mirror/records';
 import { askedPeriod, type Source } from '../scope';
-import { type Entry, sorted, type Table } from '../table';
+import type { Table } from '../table';
 
 const ROWS_PER_READ = 200;
+
+interface Refusal {
+  person: PersonNode;
+  madeMs: number;
+  change: string;
+  detail: string | null;
+  reason: string;
+}
 
 async function* readRejections(
   { database, company }: Source,
@@ -82,7 +92,7 @@ export async function rejectionsTable(source: Source, query: ReportQuery): Promi
     madeMsOf(row) >= startMs &&
     madeMsOf(row) < endMs &&
     (query.userId ?? row.userId) === row.userId;
-  const entries: Entry[] = [];
+  const refusals: Refusal[] = [];
   for await (const read of readRejections(source, startMs)) {
     const rows = read.filter(isChosen);
     const operations = rows.map(operationOf);
@@ -90,15 +100,28 @@ export async function rejectionsTable(source: Source, query: ReportQuery): Promi
     rows.forEach((row, index) => {
       const operation = operations[index];
       const description = operation && describeOperation(directory, operation);
-      const cells = {
-        madeAt: toIso(madeMsOf(row)),
+      const invited = { userId: row.userId, user: 'Not a member yet' };
+      refusals.push({
+        person: source.catalogue.personById.get(row.userId) ?? invited,
+        madeMs: madeMsOf(row),
         change: description?.title ?? 'A change that could not be read',
         detail: description?.detail ?? row.kind,
         reason: (JSON.parse(row.outcome) as Rejection).reason,
-      };
-      const invited = { userId: row.userId, user: 'Not a member yet' };
-      entries.push({ subject: source.catalogue.personById.get(row.userId) ?? invited, cells });
+      });
     });
   }
-  return { period, entries: await sorted(entries.reverse(), { sort: 'madeAt', order: 'desc' }) };
+  const at = (row: number): Refusal => refusals[row]!;
+  return {
+    period,
+    rows: Int32Array.from(refusals.keys()).reverse(),
+    usualOrder: { sort: 'madeAt', order: 'desc' },
+    cells: {
+      ...personCells(row => at(row).person),
+      madeAt: row => toIso(at(row).madeMs),
+      madeMs: row => at(row).madeMs,
+      change: row => at(row).change,
+      detail: row => at(row).detail,
+      reason: row => at(row).reason,
+    },
+  };
 }

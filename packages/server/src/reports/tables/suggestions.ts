@@ -8,87 +8,118 @@ import {
   targetStock,
 } from '@mbi/domain/src/reports';
 
-import { eachInSlices } from '../../slices';
-import { Groups } from '../groups';
-import type { LedgerColumns } from '../mirror/ledger';
-import type { BranchNode, ItemNode, Level, ZoneNode } from '../mirror/records';
-import type { Source } from '../scope';
-import { type Entry, sorted, type Table } from '../table';
-import { outlookOf, type Position } from './demand';
-import { pathOf } from './transfers';
+import { countInSlices } from '../../slices';
+import { type Cells, itemCells, pathOf } from '../cells';
+import { groupHoldings, type Holdings } from '../grouping';
+import type { Levels } from '../mirror/levels';
+import type { BranchNode, ZoneNode } from '../mirror/records';
+import { indexesWhere, runStarts } from '../rows';
+import { select, type Source } from '../scope';
+import type { Table } from '../table';
+import { type Outlook, outlookOf } from './demand';
 
 interface Stocked extends Holding {
-  position: Position;
+  branch: BranchNode;
+  levels: number[];
   /** Where new stock would go. */
   zone: ZoneNode | undefined;
+}
+
+interface Suggestion {
+  /** What it leaves. */
+  level: number;
+  available: number;
+  to: Stocked;
+  quantity: number;
 }
 
 const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
   !record.archived && !record.deletedAt;
 
-function holdingOf(position: Position, { lastMovedMs }: LedgerColumns): Stocked {
-  const { quantity, figures, unitsSold } = position.cells;
-  const branch = position.branch!;
-  const [usual] = position.levels
-    .filter(level => isOpen(level.zone))
-    .sort((a, b) => lastMovedMs[b.index]! - lastMovedMs[a.index]!);
-  const zone = usual?.zone ?? branch.zones.find(isOpen);
-  const onlyStores = branch.record.kind === 'warehouse' && unitsSold === 0;
-  return { position, zone, quantity, figures, onlyStores, canReceive: isOpen(branch) && !!zone };
+function stockedIn(row: number, holdings: Holdings, outlook: Outlook, all: Levels): Stocked {
+  const branch = holdings.branchIn(row);
+  const levels = [...holdings.levelsIn(row)];
+  const [usual] = levels
+    .filter(level => isOpen(all.zone[level]!))
+    .sort((a, b) => all.lastMovedMs[b]! - all.lastMovedMs[a]!);
+  const zone = usual === undefined ? branch.zones.find(isOpen) : all.zone[usual];
+  return {
+    branch,
+    levels,
+    zone,
+    quantity: outlook.quantity[row]!,
+    figures: outlook.figuresIn(row),
+    onlyStores: branch.record.kind === 'warehouse' && outlook.unitsSold[row] === 0,
+    canReceive: isOpen(branch) && !!zone,
+  };
 }
 
 /** A transfer leaves one zone, so what a branch gives is taken from its fullest zones in turn. */
 function transfersOf(
   { from, to, quantity: wanted }: Rebalancing<Stocked>,
-  taken: Map<Level, number>,
-  { ledger, company }: Source,
-): Entry[] {
-  const leftIn = (level: Level): number =>
-    ledger.quantities[level.index]! - (taken.get(level) ?? 0);
-  const entries: Entry[] = [];
+  taken: Map<number, number>,
+  all: Levels,
+): Suggestion[] {
+  const leftIn = (level: number): number => all.quantity[level]! - (taken.get(level) ?? 0);
+  const suggestions: Suggestion[] = [];
   let needed = Math.min(wanted, MAX_QUANTITY - to.quantity);
-  for (const level of from.position.levels.toSorted((a, b) => leftIn(b) - leftIn(a))) {
+  for (const level of from.levels.toSorted((a, b) => leftIn(b) - leftIn(a))) {
     const quantity = Math.min(needed, leftIn(level));
     if (quantity <= 0) break;
-    const cells = {
-      fromZoneId: level.zone.record.id,
-      toZoneId: to.zone!.record.id,
-      from: pathOf(level.zone),
-      to: pathOf(to.zone!),
-      available: ledger.quantities[level.index],
-      held: to.quantity,
-      daysOfCover: to.figures!.daysOfCover,
-      target: targetStock(to.figures!, company.leadTimeDays),
-      quantity,
-    };
-    entries.push({ item: level.item, cells });
+    suggestions.push({ level, available: all.quantity[level]!, to, quantity });
     taken.set(level, (taken.get(level) ?? 0) + quantity);
     needed -= quantity;
   }
-  return entries;
+  return suggestions;
+}
+
+function cellsOf({ catalogue, ledger, company }: Source, suggestions: Suggestion[]): Cells {
+  const { item, zone } = ledger.levels;
+  const at = (row: number): Suggestion => suggestions[row]!;
+  return {
+    ...itemCells(catalogue.items, row => catalogue.items.byIndex[item[at(row).level]!]!),
+    fromZoneId: row => zone[at(row).level]!.record.id,
+    toZoneId: row => at(row).to.zone!.record.id,
+    from: row => pathOf(zone[at(row).level]!),
+    to: row => pathOf(at(row).to.zone!),
+    available: row => at(row).available,
+    held: row => at(row).to.quantity,
+    daysOfCover: row => at(row).to.figures!.daysOfCover,
+    target: row => targetStock(at(row).to.figures!, company.leadTimeDays),
+    quantity: row => at(row).quantity,
+  };
 }
 
 export async function suggestionsTable(source: Source, query: ReportQuery): Promise<Table> {
-  const { leadTimeDays } = source.company;
-  const { positions, ...notes } = await outlookOf(source, { ...query, branchId: undefined }, true);
-  const shortItems = new Groups<ItemNode, Position[]>(() => []);
-  await eachInSlices(positions, ({ item, cells }) => {
-    if (!item.archived && shortageOf(cells.quantity, cells.figures)) shortItems.of(item);
-  });
-  await eachInSlices(positions, position => shortItems.get(position.item)?.push(position));
+  const { levels } = source.ledger;
+  const holdings = await groupHoldings(source, await select(source, { search: query.search }));
+  const { count, itemIn, branchIn } = holdings;
+  const outlook = await outlookOf(source, query, holdings);
+  const rows = await indexesWhere(
+    count,
+    row => itemIn(row).state === 'inUse' && !branchIn(row).record.deletedAt,
+  );
+  const starts = await runStarts(rows, (a, b) => itemIn(a) === itemIn(b));
 
-  const isChosen = ({ position }: Stocked): boolean =>
-    !query.branchId || position.branch?.record.id === query.branchId;
-  const taken = new Map<Level, number>();
-  const entries: Entry[] = [];
-  await eachInSlices([...shortItems.values()], ofOneItem => {
-    for (const move of rebalance(
-      ofOneItem.map(position => holdingOf(position, source.ledger)),
-      leadTimeDays,
-    )) {
-      const transfers = transfersOf(move, taken, source);
-      if (isChosen(move.from) || isChosen(move.to)) entries.push(...transfers);
+  const isShort = (row: number): boolean =>
+    !!shortageOf(outlook.quantity[row]!, outlook.figuresIn(row));
+  const isChosen = ({ branch }: Stocked): boolean =>
+    !query.branchId || branch.record.id === query.branchId;
+  const suggestions: Suggestion[] = [];
+  await countInSlices(starts.length - 1, run => {
+    const ofOneItem = rows.subarray(starts[run], starts[run + 1]);
+    if (!ofOneItem.some(isShort)) return;
+    const stocked = Array.from(ofOneItem, row => stockedIn(row, holdings, outlook, levels));
+    const taken = new Map<number, number>();
+    for (const move of rebalance(stocked, source.company.leadTimeDays)) {
+      const transfers = transfersOf(move, taken, levels);
+      if (isChosen(move.from) || isChosen(move.to)) suggestions.push(...transfers);
     }
   });
-  return { ...notes, entries: await sorted(entries, { sort: 'daysOfCover', order: 'asc' }) };
+  return {
+    ...outlook.notes,
+    rows: Int32Array.from(suggestions.keys()),
+    usualOrder: { sort: 'daysOfCover', order: 'asc' },
+    cells: cellsOf(source, suggestions),
+  };
 }
