@@ -44,4 +44,4 @@ function Window(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ window: { flex: 1 } });
+const styles = StyleSheet.create({ window: { position: 'relative', flex: 1 } });

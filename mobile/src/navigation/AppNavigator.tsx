@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { dismissSnackbar } from '@/components';
@@ -10,9 +9,8 @@ import { useColors, useIsDark, useIsWide } from '@/theme';
 import { linkingOf } from './linking';
 import { layoutOf, optionsOf } from './presentations';
 import { NO_PARAMS } from './routes';
+import { Stack } from './Stack';
 import { stageOf } from './stages';
-
-const RootStack = createNativeStackNavigator();
 
 const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }): string =>
@@ -25,21 +23,22 @@ export function AppNavigator(): ReactNode {
   const linking = useMemo(() => linkingOf(stage), [stage]);
   const surroundings = { wide: useIsWide(), still: useReducedMotion() };
   const dark = useIsDark();
-  const { ground, card, ink, line } = useColors();
+  const { card, ink, line } = useColors();
   const theme = useMemo(() => {
-    const colors = { background: ground, card, text: ink, border: line };
+    // Each screen brings its own ground, and a tab's first screen shows through its stack.
+    const colors = { background: 'transparent', card, text: ink, border: line };
     return { ...DefaultTheme, dark, colors: { ...colors, primary: ink, notification: ink } };
-  }, [dark, ground, card, ink, line]);
+  }, [dark, card, ink, line]);
   // An Undo must not outlive the company that it belongs to, or the user's place in it.
   useEffect(() => dismissSnackbar, [companyId, stage]);
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A new key drops every open screen, so nothing of one company is shown in another. */}
-        <RootStack.Group navigationKey={`${stage[0].name} ${companyId}`}>
+        <Stack.Group navigationKey={`${stage[0].name} ${companyId}`}>
           {stage.map(of => (
-            <RootStack.Screen
+            <Stack.Screen
               key={of.name}
               name={of.name}
               component={of.component}
@@ -48,8 +47,8 @@ export function AppNavigator(): ReactNode {
               layout={layoutOf(of)}
             />
           ))}
-        </RootStack.Group>
-      </RootStack.Navigator>
+        </Stack.Group>
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

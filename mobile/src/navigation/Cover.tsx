@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext, type ReactNode, useContext, useLayoutEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
@@ -28,23 +27,22 @@ function pausable(source: Store): { store: Store; setPaused(paused: boolean): vo
       },
     },
     setPaused(paused) {
+      const missedChange = held && held !== source.getState();
       held = paused ? source.getState() : undefined;
-      if (!paused) listeners.forEach(listener => listener());
+      if (missedChange) listeners.forEach(listener => listener());
     },
   };
 }
 
 interface Props {
   covered: boolean;
-  /** Still in sight behind a sheet or a dialog, but out of reach. */
+  /** Behind a sheet or a dialog, and out of reach. */
   behind?: boolean;
   children: ReactNode;
 }
 
 /** While covered, the children are out of reach and hear of no change to the store. */
-export function Cover({ behind = false, children, ...props }: Props): ReactNode {
-  // The navigation state arrives a commit after the focus does, too late for a field to take it.
-  const covered = !useIsFocused() && props.covered;
+export function Cover({ covered, behind = false, children }: Props): ReactNode {
   const source = useStore();
   const [{ store, setPaused }] = useState(() => pausable(source));
   const hidden = useCovered() || covered;
@@ -52,7 +50,7 @@ export function Cover({ behind = false, children, ...props }: Props): ReactNode 
   return (
     <CoveredContext value={hidden}>
       <Provider store={store}>
-        <Inert when={covered || behind} unseen={covered}>
+        <Inert when={behind} unseen={covered}>
           {children}
         </Inert>
       </Provider>

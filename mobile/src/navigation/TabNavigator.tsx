@@ -1,100 +1,110 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationEventMap,
+  BottomTabNavigationOptions,
+  BottomTabNavigatorProps,
+  BottomTabTypeBag,
+} from '@react-navigation/bottom-tabs';
+import {
+  createNavigatorFactory,
+  type ParamListBase,
+  type TabActionHelpers,
+  type TabNavigationState,
+  TabRouter,
+  type TabRouterOptions,
+  type TypedNavigator,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { createContext, memo, type ReactNode, useContext } from 'react';
 
-import { type Frame, FrameContext, SafeEdges } from '@/components';
-import { SyncBadge } from '@/features/sync/SyncBadge';
-import { device } from '@/platform/device';
+import { SafeEdges } from '@/components';
 import { useReducedMotion } from '@/platform/motion';
 import { useIsWide } from '@/theme';
 
-import { Cover, useCovered } from './Cover';
-import { useBack } from './hooks';
-import { PaneStack } from './PaneStack';
+import { Cover } from './Cover';
+import { paneRouter } from './paneRouter';
+import { paneLayoutOf, Panes } from './Panes';
 import { TRANSITION_MS } from './presentations';
 import { type Layout, NO_PARAMS } from './routes';
 import { routesOfTab } from './routeTable';
-import { Scheme } from './Scheme';
+import { Stack } from './Stack';
 import { TabBar } from './TabBar';
 import { type Tab, tabRouteOf, TABS } from './tabs';
+import { TabsView } from './views';
 
-const BottomTabs = createBottomTabNavigator();
+const OpenTabContext = createContext<string | undefined>(undefined);
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
-const onRefresh = (): Promise<unknown> => device.workspace.syncNow();
+
+function Navigator(config: BottomTabNavigatorProps): ReactNode {
+  const { state, descriptors, navigation, render } = useNavigationBuilder<
+    TabNavigationState<ParamListBase>,
+    TabRouterOptions,
+    TabActionHelpers<ParamListBase>,
+    BottomTabNavigationOptions,
+    BottomTabNavigationEventMap
+  >(TabRouter, config);
+  return render(
+    <OpenTabContext value={state.routes[state.index]?.key}>
+      <TabsView
+        tabBar={renderTabBar}
+        state={state}
+        descriptors={descriptors}
+        navigation={navigation}
+      />
+    </OpenTabContext>,
+  );
+}
+
+const Tabs: TypedNavigator<BottomTabTypeBag, undefined> = createNavigatorFactory(Navigator)();
+
+function TabCover({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  return <Cover covered={useContext(OpenTabContext) !== routeKey}>{children}</Cover>;
+}
+
+const tabLayout: Layout = ({ route, children }) => (
+  <TabCover routeKey={route.key}>{children}</TabCover>
+);
+
+const TabStack = memo(({ tab }: { tab: Tab }): ReactNode => {
+  const wide = useIsWide();
+  const animation = useReducedMotion() || (wide && !tab.camera) ? 'none' : 'simple_push';
+  return (
+    <SafeEdges without={wide ? 'left' : 'bottom'}>
+      <Stack.Navigator
+        router={paneRouter}
+        view={Panes}
+        initialRouteName={tab.home}
+        screenOptions={{ headerShown: false, animation, animationDuration: TRANSITION_MS }}
+      >
+        {routesOfTab(tab).map(of => (
+          <Stack.Screen
+            key={of.name}
+            name={of.name}
+            component={of.component}
+            initialParams={NO_PARAMS}
+            options={{ title: of.title }}
+            layout={paneLayoutOf(of)}
+          />
+        ))}
+      </Stack.Navigator>
+    </SafeEdges>
+  );
+});
+
+const TAB_SCREENS = TABS.map(tab => (
+  <Tabs.Screen key={tab.home} name={tabRouteOf(tab.home)}>
+    {() => <TabStack tab={tab} />}
+  </Tabs.Screen>
+));
 
 export function TabNavigator(): ReactNode {
-  const wide = useIsWide();
   return (
-    <BottomTabs.Navigator
-      tabBar={renderTabBar}
+    <Tabs.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenLayout={tabLayout}
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
     >
-      {TABS.map(tab => (
-        <BottomTabs.Screen key={tab.home} name={tabRouteOf(tab.home)}>
-          {() => <TabStack tab={tab} />}
-        </BottomTabs.Screen>
-      ))}
-    </BottomTabs.Navigator>
-  );
-}
-
-function TabStack({ tab }: { tab: Tab }): ReactNode {
-  const wide = useIsWide();
-  const split = wide && !tab.camera;
-  const open = useNavigationState(({ routes, index }) => routes[index]?.name);
-  const animation = useReducedMotion() || split ? 'none' : 'simple_push';
-  return (
-    <Cover covered={open !== tabRouteOf(tab.home)}>
-      <SafeEdges without={wide ? 'left' : 'bottom'}>
-        <PaneStack.Navigator
-          tab={tab}
-          split={split}
-          initialRouteName={tab.home}
-          screenOptions={{ headerShown: false, animation, animationDuration: TRANSITION_MS }}
-        >
-          {routesOfTab(tab).map(({ name, component, title, dark }) => (
-            <PaneStack.Screen
-              key={name}
-              name={name}
-              component={component}
-              initialParams={NO_PARAMS}
-              options={{ title }}
-              layout={paneLayout(split, dark)}
-            />
-          ))}
-        </PaneStack.Navigator>
-      </SafeEdges>
-    </Cover>
-  );
-}
-
-const paneLayout =
-  (split: boolean, dark?: boolean): Layout =>
-  ({ route, children }) => (
-    <Pane routeKey={route.key} split={split}>
-      <Scheme dark={dark}>{children}</Scheme>
-    </Pane>
-  );
-
-function Pane(props: { routeKey: string; split: boolean; children: ReactNode }): ReactNode {
-  const { routeKey, split, children } = props;
-  const first = useNavigationState(({ routes }) => routes[0]?.key === routeKey);
-  const last = useNavigationState(({ routes }) => routes.at(-1)?.key === routeKey);
-  const covered = useCovered();
-  const back = useBack();
-  const frame = useMemo<Frame>(
-    () => ({
-      exit: first ? undefined : { kind: 'back', onPress: back },
-      inFront: last && !covered,
-      badge: (first || !split) && <SyncBadge quiet={!first} />,
-      onRefresh,
-    }),
-    [back, covered, first, last, split],
-  );
-  return (
-    <Cover covered={!last && !(first && split)}>
-      <FrameContext value={frame}>{children}</FrameContext>
-    </Cover>
+      {TAB_SCREENS}
+    </Tabs.Navigator>
   );
 }

@@ -1,18 +1,25 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Frame, FrameContext, KeyboardRoom, SafeEdges, useDismissKey } from '@/components';
+import {
+  Box,
+  type Frame,
+  FrameContext,
+  KeyboardRoom,
+  SafeEdges,
+  useDismissKey,
+} from '@/components';
 import { GestureRoot } from '@/platform/motion';
-import { radius, size, space, useColors, useIsWide } from '@/theme';
+import { radius, size, space, useColors, useFills, useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
 import { useBack } from './hooks';
 import type { Layout, Route } from './routes';
 import { presentationOf } from './routeTable';
 import { Scheme } from './Scheme';
+import { useStackRoutes } from './Stack';
 import { TABS_ROUTE } from './tabs';
 
 export const TRANSITION_MS = 200;
@@ -45,22 +52,22 @@ export const layoutOf =
 function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
   const { of, routeKey, children } = props;
   const wide = useIsWide();
-  const inFront = useIsFocused();
-  const covered = useNavigationState(({ routes }) =>
-    routes.slice(routes.findIndex(({ key }) => key === routeKey) + 1).some(({ name }) => {
+  const routes = useStackRoutes();
+  const hiders = routes
+    .slice(routes.findIndex(({ key }) => key === routeKey) + 1)
+    .map(({ name }) => {
       const presentation = presentationOf(name);
       return presentation === 'fullScreen' || (presentation === 'modal' && !wide);
-    }),
-  );
+    });
   return (
-    <GestureRoot style={styles.fill}>
-      <Cover covered={covered} behind={!inFront}>
+    <Cover covered={hiders.includes(true)} behind={hiders[0] === false}>
+      <GestureRoot style={styles.fill}>
         <Scheme dark={of.dark}>
           {of.presentation && <Presented of={of}>{children}</Presented>}
           {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
         </Scheme>
-      </Cover>
-    </GestureRoot>
+      </GestureRoot>
+    </Cover>
   );
 }
 
@@ -70,9 +77,9 @@ function Middle({ when, children }: { when: boolean; children: ReactNode }): Rea
   const margin = useWindowDimensions().height < SHORT_WINDOW ? 0 : space.lg;
   const clear = { paddingTop: Math.max(top, margin), paddingBottom: Math.max(bottom, margin) };
   return (
-    <View style={when ? [styles.middle, clear] : styles.fill}>
+    <Box style={when ? [styles.middle, clear] : styles.fill}>
       <SafeEdges without={when && 'all'}>{children}</SafeEdges>
-    </View>
+    </Box>
   );
 }
 
@@ -82,33 +89,31 @@ function Entry({ children }: { children: ReactNode }): ReactNode {
   return (
     <KeyboardRoom>
       <Middle when={wide}>
-        <View style={[styles.fill, wide && styles.entry]}>{children}</View>
+        <Box style={[styles.fill, wide && styles.entry]}>{children}</Box>
       </Middle>
     </KeyboardRoom>
   );
 }
 
 function Presented({ of, children }: { of: Route; children: ReactNode }): ReactNode {
-  const colors = useColors();
+  const { line } = useColors();
+  const fills = useFills();
   const back = useBack();
   const kind = of.presentation === 'modal' ? 'cancel' : 'back';
   const frame = useMemo<Frame>(() => ({ exit: { kind, onPress: back } }), [back, kind]);
   const floating = useIsWide() && of.presentation === 'modal';
   useDismissKey(back);
-  const ground = of.presentation !== 'sheet' && { backgroundColor: colors.ground };
+  const ground = of.presentation !== 'sheet' && fills.ground;
   return (
-    <View
-      onAccessibilityEscape={back}
-      style={[styles.fill, floating ? { backgroundColor: colors.scrim } : ground]}
-    >
+    <Box onAccessibilityEscape={back} style={[styles.fill, floating ? fills.scrim : ground]}>
       <KeyboardRoom>
         <Middle when={floating}>
-          <View style={[styles.fill, floating && [styles.card, { borderColor: colors.line }]]}>
+          <Box style={[styles.fill, floating && [styles.card, { borderColor: line }]]}>
             <FrameContext value={frame}>{children}</FrameContext>
-          </View>
+          </Box>
         </Middle>
       </KeyboardRoom>
-    </View>
+    </Box>
   );
 }
 

@@ -36,3 +36,19 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(make: (colors: Palet
     return useIsDark() ? dark : light;
   };
 }
+
+export const useFills = themed(({ ground, card, fill, pressed, ink, scrim }) => ({
+  ground: { backgroundColor: ground },
+  card: { backgroundColor: card },
+  fill: { backgroundColor: fill },
+  pressed: { backgroundColor: pressed },
+  ink: { backgroundColor: ink },
+  scrim: { backgroundColor: scrim },
+}));
+
+/** The grounds and edges of buttons, chips and badges. */
+export const useShapes = themed(({ card, line, pressed, ink }) => ({
+  solid: { backgroundColor: ink, borderColor: ink },
+  faint: { backgroundColor: pressed, borderColor: pressed },
+  outlined: { backgroundColor: card, borderColor: line },
+}));

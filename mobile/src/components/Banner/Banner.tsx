@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, useColors, useIsDark } from '@/theme';
 
 import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import type { Action } from '../Button/Button';
+import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
 import { isTextLarge, Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -23,16 +24,16 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   useSpokenAlert(`${title}. ${message}`);
   return (
-    <View style={[styles.banner, safe, { backgroundColor: useColors().ink }]}>
+    <Box style={[styles.banner, safe, { backgroundColor: useColors().ink }]}>
       <StatusBar barStyle={useIsDark() ? 'dark-content' : 'light-content'} />
-      <View role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
+      <Box role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
         <Text variant="label" tone="onInk" strong>
           <Icon name="alert-outline" size={15} tone="onInk" /> {title}
         </Text>
         <Text variant="caption" tone="onInkMuted" numberOfLines={3}>
           {message}
         </Text>
-      </View>
+      </Box>
       {action && (
         <Touchable onPress={action.onPress} style={styles.control}>
           <Text variant="label" tone="onInk" strong>
@@ -43,7 +44,7 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
       <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.control}>
         <Icon name="close" size={20} tone="onInk" />
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

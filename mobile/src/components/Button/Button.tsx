@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, useShapes } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -35,11 +35,8 @@ export function Button({
   style,
   onPress,
 }: Props): ReactNode {
-  const colors = useColors();
-  const solid = disabled ? colors.pressed : colors.ink;
-  const shape = primary
-    ? { backgroundColor: solid, borderColor: solid }
-    : { backgroundColor: colors.card, borderColor: colors.line };
+  const filled = disabled ? 'faint' : 'solid';
+  const shape = useShapes()[primary ? filled : 'outlined'];
   const inkTone = primary && !plain ? 'onInk' : 'ink';
   const tone = disabled ? 'muted' : inkTone;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, size, space, themed } from '@/theme';
+import { radius, size, space, useShapes } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -25,7 +25,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, selected, icon, role = 'button', onPress }: ChipProps): ReactNode {
-  const shape = useShapes()[selected ? 'selected' : 'plain'];
+  const shape = useShapes()[selected ? 'solid' : 'outlined'];
   const tone = selected ? 'onInk' : 'ink';
   return (
     <Touchable
@@ -67,11 +67,6 @@ export function Chips<Value extends string>({
     </Box>
   );
 }
-
-const useShapes = themed(colors => ({
-  selected: { backgroundColor: colors.ink, borderColor: colors.ink },
-  plain: { backgroundColor: colors.card, borderColor: colors.line },
-}));
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 
 import { radius, space, useColors } from '@/theme';
 
 import { ActionBar } from '../Button/Button';
+import { Box, Scroller } from '../Elements/elements';
 import { useDismissKey } from '../Frame/dismissKey';
 import { holdFocus } from '../Frame/focus';
 import { Inert } from '../Overlay/Inert';
@@ -53,8 +54,8 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
   useEffect(() => holdFocus(card.current), []);
   return (
     <Overlay modal>
-      <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
-        <View
+      <Box style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Box
           ref={card}
           role="alertdialog"
           aria-modal
@@ -62,7 +63,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
           onAccessibilityEscape={() => answer(false)}
           style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }]}
         >
-          <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
+          <Scroller tabIndex={0} contentContainerStyle={styles.texts}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -71,15 +72,15 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
                 {message}
               </Text>
             ) : null}
-          </ScrollView>
+          </Scroller>
           <ActionBar
             actions={[
               { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
               { label: confirmLabel, primary: true, onPress: () => answer(true) },
             ]}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Overlay>
   );
 }

@@ -11,6 +11,11 @@
   border: 0 solid;
 }
 
+:where(.scroller) {
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+
 :where(.target) {
   margin: 0;
   padding: 0;

@@ -1,12 +1,13 @@
 // What the shared components are drawn with. Browsers have a lighter twin of each.
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { JSXElementConstructor, ReactNode } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, ScrollView, Text, View } from 'react-native';
 
-import type { BoxProps, GlyphProps, TargetProps, WordsProps } from './props';
+import type { BoxProps, GlyphProps, ScrollerProps, TargetProps, WordsProps } from './props';
 
-/** A view that only arranges and paints: it is not measured, and nothing is placed against it. */
+/** A view that only arranges and paints. To place something against it, give it a `position`. */
 export const Box: JSXElementConstructor<BoxProps> = View;
+export const Scroller: JSXElementConstructor<ScrollerProps> = ScrollView;
 export const Words: JSXElementConstructor<WordsProps> = Text;
 export const Glyph: JSXElementConstructor<GlyphProps> = MaterialDesignIcons;
 

@@ -3,21 +3,63 @@
 import './elements.css';
 
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import type { AriaRole, CSSProperties, ReactNode } from 'react';
+import {
+  type AriaRole,
+  type CSSProperties,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 
 import { cssOf } from './browser/cssOf';
-import type { BoxProps, GlyphProps, TargetProps, WordsProps } from './props';
+import type { BoxProps, GlyphProps, ScrollerProps, TargetProps, WordsProps } from './props';
 
 export function Box(props: BoxProps): ReactNode {
   const { className, style } = cssOf('box', props.style);
   return (
     <div
+      ref={props.ref as Ref<HTMLDivElement>}
       className={className}
       style={style}
       role={props.role as AriaRole}
       aria-label={props['aria-label']}
+      aria-hidden={props['aria-hidden']}
+      aria-modal={props['aria-modal']}
+      inert={props.inert}
+      data-testid={props.testID}
     >
       {props.children}
+    </div>
+  );
+}
+
+export function Scroller(props: ScrollerProps): ReactNode {
+  const { onScroll, onLayout, contentContainerStyle, children } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  useImperativeHandle(props.ref as Ref<HTMLDivElement>, () => scroller.current!, []);
+  const tellHeight = useEffectEvent((height: number) =>
+    onLayout?.({ nativeEvent: { layout: { height } } }),
+  );
+  const isMeasured = onLayout !== undefined;
+  useEffect(() => {
+    if (!isMeasured) return;
+    const observer = new ResizeObserver(([entry]) => tellHeight(entry!.contentRect.height));
+    observer.observe(scroller.current!);
+    return () => observer.disconnect();
+  }, [isMeasured]);
+  return (
+    <div
+      ref={scroller}
+      {...cssOf('box scroller', props.style)}
+      tabIndex={props.tabIndex}
+      onScroll={({ currentTarget }) =>
+        onScroll?.({ nativeEvent: { contentOffset: { y: currentTarget.scrollTop } } })
+      }
+    >
+      {contentContainerStyle ? <Box style={contentContainerStyle}>{children}</Box> : children}
     </div>
   );
 }

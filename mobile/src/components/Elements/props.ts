@@ -1,8 +1,49 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
-import type { PressableProps, StyleProp, TextProps, ViewProps, ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type {
+  PressableProps,
+  ScrollView,
+  ScrollViewProps,
+  StyleProp,
+  TextProps,
+  View,
+  ViewProps,
+  ViewStyle,
+} from 'react-native';
 
-export type BoxProps = Pick<ViewProps, 'style' | 'children' | 'accessible' | 'role' | 'aria-label'>;
+export interface BoxProps extends Pick<
+  ViewProps,
+  | 'style'
+  | 'children'
+  | 'accessible'
+  | 'role'
+  | 'aria-label'
+  | 'aria-hidden'
+  | 'aria-modal'
+  | 'onAccessibilityEscape'
+  | 'collapsable'
+  | 'testID'
+> {
+  ref?: Ref<View>;
+  /** For browsers: takes no tap and no focus. */
+  inert?: boolean;
+}
+
+export interface ScrollerProps extends Pick<
+  ScrollViewProps,
+  | 'style'
+  | 'children'
+  | 'contentContainerStyle'
+  | 'tabIndex'
+  | 'keyboardShouldPersistTaps'
+  | 'keyboardDismissMode'
+  | 'refreshControl'
+  | 'scrollEventThrottle'
+> {
+  ref?: Ref<ScrollView>;
+  onScroll?(event: { nativeEvent: { contentOffset: { y: number } } }): void;
+  onLayout?(event: { nativeEvent: { layout: { height: number } } }): void;
+}
 
 export interface WordsProps extends Pick<
   TextProps,

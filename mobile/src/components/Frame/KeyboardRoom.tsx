@@ -20,7 +20,11 @@ export function KeyboardRoom({ children }: { children: ReactNode }): ReactNode {
   }, [keyboardTop]);
   useLayoutEffect(fit, [fit]);
   return (
-    <View ref={room} onLayout={fit} style={[styles.fill, { paddingBottom: covered }]}>
+    <View
+      ref={room}
+      onLayout={keyboardTop === null ? undefined : fit}
+      style={[styles.fill, { paddingBottom: covered }]}
+    >
       <SafeEdges without={covered > 0 && 'bottom'}>{children}</SafeEdges>
     </View>
   );

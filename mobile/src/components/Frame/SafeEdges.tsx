@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
 import {
   type Edge,
   SafeAreaInsetsContext,
@@ -20,4 +21,11 @@ export function SafeEdges({ without, children }: Props): ReactNode {
     return without ? { ...insets, [without]: 0 } : insets;
   }, [insets, without]);
   return <SafeAreaInsetsContext value={rest}>{children}</SafeAreaInsetsContext>;
+}
+
+/** Keeps clear of the system's bars, where there are any. */
+export function useSafePadding(): ViewStyle | undefined {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  if (top + bottom + left + right === 0) return undefined;
+  return { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
 }

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, TextInput, type View } from 'react-native';
+import { AccessibilityInfo, type ScrollView, TextInput, type View } from 'react-native';
 
 export function focusAndSelect(input: TextInput | null, length: number): void {
   input?.focus();
@@ -11,8 +11,10 @@ export function holdFocus(dialog: View | null): (() => void) | undefined {
   return undefined;
 }
 
-/** Tells where the focused field is in `parent`, if it is there. */
-export function measureFocus(parent: View, tell: (top: number, height: number) => void): void {
+/** Scrolls the focused field to the middle of the scroller's height, if it is in `content`. */
+export function centreFocus(scroller: ScrollView, content: View, height: number): void {
   const input = TextInput.State.currentlyFocusedInput();
-  input?.measureLayout(parent, (_left, top, _width, height) => tell(top, height));
+  input?.measureLayout(content, (_left, top, _width, inputHeight) =>
+    scroller.scrollTo({ y: Math.max(top - (height - inputHeight) / 2, 0), animated: false }),
+  );
 }

@@ -1,7 +1,13 @@
-import type { TextInput, View } from 'react-native';
+import type { ScrollView, TextInput, View } from 'react-native';
 
 // Scrolling would drag the page after a sheet that is still sliding in.
 const IN_PLACE = { preventScroll: true };
+
+// A caret stays behind in a field that is closed or covered, and Chromium then searches the whole
+// page for its place at every layout.
+document.addEventListener('focusin', ({ target }) => {
+  if (target instanceof HTMLButtonElement) getSelection()?.removeAllRanges();
+});
 
 export function focusAndSelect(input: TextInput | null, length: number): void {
   const element = input as unknown as HTMLInputElement | null;
@@ -20,9 +26,11 @@ export function holdFocus(dialog: View | null): (() => void) | undefined {
   return () => opener?.focus(IN_PLACE);
 }
 
-/** Tells where the focused field is in `parent`, if it is there. */
-export function measureFocus(parent: View, tell: (top: number, height: number) => void): void {
-  const element = parent as unknown as HTMLElement;
+/** Scrolls the focused field to the middle of the scroller's height, if it is in `content`. */
+export function centreFocus(scroller: ScrollView, content: View, height: number): void {
+  const element = content as unknown as HTMLElement;
   const field = element.querySelector('input:focus, textarea:focus')?.getBoundingClientRect();
-  if (field) tell(field.top - element.getBoundingClientRect().top, field.height);
+  if (!field) return;
+  const top = field.top - element.getBoundingClientRect().top;
+  (scroller as unknown as HTMLElement).scrollTop = top - (height - field.height) / 2;
 }

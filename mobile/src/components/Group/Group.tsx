@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { radius, size, space, themed } from '@/theme';
+import { radius, size, space, themed, useFills } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { Text } from '../Text/Text';
@@ -37,7 +37,8 @@ interface SliceProps extends Omit<GroupTexts, 'placeholder'> {
 
 /** A part of a group, so that a virtualised list can draw one a row at a time. */
 export function GroupSlice({ first, last, header, footer, children }: SliceProps): ReactNode {
-  const { card } = useGroupStyles();
+  const { card } = useFills();
+  if (!first && !last) return <Box style={card}>{children}</Box>;
   return (
     <Box style={last && styles.group}>
       {first && header ? (
@@ -71,7 +72,6 @@ function Placeholder({ text }: { text?: string }): ReactNode {
 export const useRowLine = (): ViewStyle => useGroupStyles().line;
 
 const useGroupStyles = themed(colors => ({
-  card: { backgroundColor: colors.card },
   line: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
 }));
 

@@ -12,9 +12,10 @@ interface Props {
   tone?: Tone;
   /** Only for an icon that says something that no text beside it does. */
   label?: string;
+  style?: GlyphProps['style'];
 }
 
-export function Icon({ name, size = 24, tone = 'ink', label }: Props): ReactNode {
+export function Icon({ name, size = 24, tone = 'ink', label, style }: Props): ReactNode {
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
-  return <Glyph name={name} size={size} style={useTones()[tone]} {...meaning} />;
+  return <Glyph name={name} size={size} style={[useTones()[tone], style]} {...meaning} />;
 }

@@ -1,25 +1,34 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
-// Keeps the layout and the scroll position, but is neither restyled, painted nor found by a search.
-const UNPAINTED = Platform.OS === 'web' && ({ contentVisibility: 'hidden' } as ViewStyle);
+import { Box } from '../Elements/elements';
 
 interface Props {
   when: boolean;
-  /** Nothing of the children can be seen either. */
+  /** Nothing of the children can be seen. */
   unseen?: boolean;
   children: ReactNode;
 }
 
-/** While `when` holds, screen readers and the Tab key pass the children by. */
+/** Fills its parent. While `when` or `unseen` holds, screen readers and the Tab key pass it by. */
 export function Inert({ when, unseen, children }: Props): ReactNode {
-  const forBrowsers = { inert: when };
-  const style = [styles.fill, unseen && UNPAINTED];
   return (
-    <View aria-hidden={when} collapsable={false} style={style} {...forBrowsers}>
+    <Box
+      aria-hidden={when || unseen}
+      inert={when}
+      collapsable={false}
+      style={[styles.fill, unseen && styles.unseen]}
+    >
       {children}
-    </View>
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const inBrowsers = (style: object): ViewStyle => (Platform.OS === 'web' ? style : {});
+
+const styles = StyleSheet.create({
+  // A change inside lays out and repaints nothing outside.
+  fill: { position: 'absolute', inset: 0, ...inBrowsers({ contain: 'strict' }) },
+  // Keeps the layout and the scroll position, and unlike `inert` it restyles none of the children.
+  unseen: inBrowsers({ contentVisibility: 'hidden', zIndex: -1 }),
+});

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, space, useColors } from '@/theme';
 
 import { useSpokenAlert } from '../Announcer/useSpokenAlert';
+import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 
@@ -12,12 +13,12 @@ export function Problem({ message }: { message: string }): ReactNode {
   const backgroundColor = useColors().ink;
   useSpokenAlert(message);
   return (
-    <View role="alert" style={[styles.pill, { backgroundColor }]}>
+    <Box role="alert" style={[styles.pill, { backgroundColor }]}>
       <Icon name="alert-outline" size={16} tone="onInk" />
       <Text variant="caption" tone="onInk" strong style={styles.message}>
         {message}
       </Text>
-    </View>
+    </Box>
   );
 }
 

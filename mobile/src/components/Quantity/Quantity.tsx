@@ -19,11 +19,17 @@ interface Props {
 
 export function Quantity({ value, unit, pending, large }: Props): ReactNode {
   const clock = pending && (
-    <Icon name="clock-outline" size={large ? 20 : 16} tone="muted" label="Pending" />
+    <Icon
+      name="clock-outline"
+      size={large ? 20 : 16}
+      tone="muted"
+      label="Pending"
+      style={!large && styles.clock}
+    />
   );
   return (
     <Box style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
-      {!large && clock && <Box style={styles.clock}>{clock}</Box>}
+      {!large && clock}
       <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
         {typeof value === 'number' ? formatQuantity(value) : value}
       </Text>

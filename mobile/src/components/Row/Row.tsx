@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { size, space, useColors } from '@/theme';
+import { size, space, useColors, useFills } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
@@ -37,36 +37,36 @@ interface Props {
 
 export function Row(props: Props): ReactNode {
   const { indent = 0, selected, checked, problem, onPress, trailing } = props;
-  const colors = useColors();
-  const line = useRowLine();
-  const body = [styles.body, indent > 0 && { paddingStart: space.md * (1 + indent) }];
-  return (
-    <Box
-      style={[
-        styles.row,
-        line,
-        selected && { backgroundColor: colors.pressed },
-        problem && { backgroundColor: colors.ink },
-      ]}
+  const { pressed } = useColors();
+  const fills = useFills();
+  const ground = [useRowLine(), selected && fills.pressed, problem && fills.ink];
+  const style = [
+    styles.body,
+    trailing ? styles.beside : ground,
+    indent > 0 && { paddingStart: space.md * (1 + indent) },
+  ];
+  const body = onPress ? (
+    <Touchable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
+      aria-expanded={props.expanded}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      style={style}
+      pressedColor={problem ? undefined : pressed}
     >
-      {onPress ? (
-        <Touchable
-          role={checked === undefined ? 'button' : 'radio'}
-          aria-checked={checked}
-          aria-expanded={props.expanded}
-          accessibilityState={{ selected }}
-          onPress={onPress}
-          style={body}
-          pressedColor={problem ? undefined : colors.pressed}
-        >
-          <RowContent {...props} />
-        </Touchable>
-      ) : (
-        <Box accessible style={body}>
-          <RowContent {...props} />
-        </Box>
-      )}
-      {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+      {contentOf(props)}
+    </Touchable>
+  ) : (
+    <Box accessible style={style}>
+      {contentOf(props)}
+    </Box>
+  );
+  if (!trailing) return body;
+  return (
+    <Box style={[styles.withControls, ground]}>
+      {body}
+      {trailing}
     </Box>
   );
 }
@@ -76,7 +76,7 @@ function chevronOf(expanded: boolean | undefined): IconName {
   return expanded ? 'chevron-up' : 'chevron-down';
 }
 
-function RowContent(props: Props): ReactNode {
+function contentOf(props: Props): ReactNode {
   const { title, detail, quantity, unit, value, pending, strong, checked, problem } = props;
   const { icon = problem ? 'alert-outline' : undefined } = props;
   const { chevron = Boolean(props.onPress) && checked === undefined && !props.trailing } = props;
@@ -115,18 +115,16 @@ function RowContent(props: Props): ReactNode {
       )}
       {checked && <Icon name="check" size={20} tone={tone} />}
       {chevron && (
-        <Box style={styles.chevron}>
-          <Icon name={chevronOf(props.expanded)} size={20} tone={quietTone} />
-        </Box>
+        <Icon name={chevronOf(props.expanded)} size={20} tone={quietTone} style={styles.chevron} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  withControls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+  beside: { flex: 1 },
   body: {
-    flex: 1,
     minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -139,5 +137,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -space.xs },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
 });

@@ -1,20 +1,14 @@
 import { memo, type ReactNode, useContext, useEffect, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  Platform,
-  RefreshControl,
-  type RefreshControlProps,
-  StyleSheet,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native';
 
-import { size, space, useColors } from '@/theme';
+import { size, space, useColors, useFills } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
 import { Box } from '../Elements/elements';
+import type { ScrollerProps } from '../Elements/props';
 import { FormScroll } from '../Frame/FormScroll';
-import { type Frame, FrameContext } from '../Frame/FrameContext';
+import { FrameContext, InFrontContext } from '../Frame/FrameContext';
+import { useSafePadding } from '../Frame/SafeEdges';
 import { Problem } from '../Problem/Problem';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
@@ -39,9 +33,8 @@ interface Props {
 
 const TITLE_GONE_AT = 44;
 
-function usePullToSync(
-  onRefresh: Frame['onRefresh'],
-): React.ReactElement<RefreshControlProps> | undefined {
+function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
+  const { onRefresh } = useContext(FrameContext);
   const { muted } = useColors();
   const [refreshing, setRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -61,38 +54,34 @@ function usePullToSync(
 
 /** The frame of every screen: a top bar, a large title, content, and actions under the thumb. */
 export function Screen(props: Props): ReactNode {
-  const { inFront, onRefresh } = useContext(FrameContext);
-  const bottomIsFree = inFront && present(props.bottomActions).length === 0;
+  const bottomIsFree = useContext(InFrontContext) && present(props.bottomActions).length === 0;
   useEffect(() => {
     if (!bottomIsFree) return;
     freeBottomSlot.set(true);
     return () => freeBottomSlot.set(null);
   }, [bottomIsFree]);
-  return <Content {...props} onRefresh={onRefresh} />;
+  return <Content {...props} />;
 }
 
-// The frame changes whenever the screen is covered or uncovered, which must not redraw its list.
-const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
+// Covering and uncovering the screen must not redraw its list.
+const Content = memo((props: Props): ReactNode => {
   const { title, subtitle, leading, search, error, sections, onEndReached, children } = props;
   const actions = present(props.actions);
   const bottomActions = present(props.bottomActions);
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
-  const backgroundColor = useColors().ground;
+  const safe = useSafePadding();
+  const { ground } = useFills();
   const [scrolled, setScrolled] = useState(false);
 
-  const scrolling = {
+  const scrolling: ScrollerProps = {
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
-    // A browser takes every scroll for a drag, also the one that shows a focused field.
-    keyboardDismissMode: search && Platform.OS !== 'web' ? 'on-drag' : 'none',
-    refreshControl: usePullToSync(props.onRefresh),
+    keyboardDismissMode: search ? 'on-drag' : 'none',
+    refreshControl: usePullToSync(),
     // Keys can then scroll a screen that has only text.
     tabIndex: 0,
     scrollEventThrottle: 16,
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolled(nativeEvent.contentOffset.y > TITLE_GONE_AT),
-  } as const;
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TITLE_GONE_AT),
+  };
   const heading = <LargeTitle title={title} subtitle={subtitle} actions={actions} />;
   // A search field stays in place with its title, so that results never scroll it away.
   const head = (
@@ -102,7 +91,7 @@ const Content = memo((props: Props & Pick<Frame, 'onRefresh'>): ReactNode => {
     </>
   );
   return (
-    <Box style={[styles.screen, safe, { backgroundColor }]}>
+    <Box style={[styles.screen, safe, ground]}>
       <Box style={styles.column}>
         <TopBar leading={leading} actions={actions} title={scrolled && !search ? title : ''} />
         {search && (

@@ -9,8 +9,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
+import { Scroller } from '../Elements/elements';
 import type { ListProps } from './listProps';
 
 const USUAL_ROW_HEIGHT = 64;
@@ -59,13 +60,13 @@ export function VirtualList<T>(props: ListProps<T>): ReactNode {
     overflowAnchor: 'none',
   } as const;
   return (
-    <ScrollView ref={scroller} {...rest}>
+    <Scroller ref={scroller} {...rest}>
       {header}
       <div ref={rows} style={room}>
         {shown.map(({ key, index }) => (
           // A search's results change at each key, and a row is quicker to refill than to replace.
           <div
-            key={scrollResetKey ? index : key}
+            key={scrollResetKey === undefined ? key : index}
             data-index={index}
             ref={virtualizer.measureElement}
           >
@@ -73,7 +74,7 @@ export function VirtualList<T>(props: ListProps<T>): ReactNode {
           </div>
         ))}
       </div>
-    </ScrollView>
+    </Scroller>
   );
 }
 

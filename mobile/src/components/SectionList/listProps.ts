@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
 
-export interface ListProps<T> extends Omit<ScrollViewProps, 'maintainVisibleContentPosition'> {
+import type { ScrollerProps } from '../Elements/props';
+
+export interface ListProps<T> extends Omit<ScrollerProps, 'ref' | 'style'> {
   header: ReactElement;
   cells: readonly T[];
   keyOf(cell: T): string;

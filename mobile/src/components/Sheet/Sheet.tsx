@@ -10,9 +10,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space, useColors } from '@/theme';
+import { size, space, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
+import { Box } from '../Elements/elements';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
@@ -46,7 +47,7 @@ const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewS
 /** The whole content of a route presented as a sheet. Its Save never scrolls away. */
 export function Sheet(props: Props): ReactNode {
   const { title, subtitle, dirty = false, saveLabel = 'Save', canSave = true, onSave } = props;
-  const colors = useColors();
+  const { scrim } = useFills();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const sheet = useRef<PanelHandle>(null);
@@ -79,11 +80,11 @@ export function Sheet(props: Props): ReactNode {
         aria-hidden
         tabIndex={-1}
         onPress={close}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, scrim]}
       />
-      <View style={[styles.column, CLIPPED]}>
+      <Box style={[styles.column, CLIPPED]}>
         <Panel ref={sheet} onDraggedAway={close}>
-          <View
+          <Box
             ref={dialog}
             role="dialog"
             aria-modal
@@ -94,27 +95,27 @@ export function Sheet(props: Props): ReactNode {
             {!isCramped && heading}
             <FormScroll>
               {isCramped && heading}
-              <View style={styles.body}>
+              <Box style={styles.body}>
                 <SubmitContext value={save}>
                   <InsetContext value={false}>{props.children}</InsetContext>
                 </SubmitContext>
-              </View>
+              </Box>
             </FormScroll>
-            <View style={styles.footer}>
+            <Box style={styles.footer}>
               {error ? <Problem message={error} /> : null}
               {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
-            </View>
-          </View>
+            </Box>
+          </Box>
         </Panel>
-      </View>
+      </Box>
     </View>
   );
 }
 
 function Heading(props: { title: string; subtitle?: string; onClose(): void }): ReactNode {
   return (
-    <View style={styles.heading}>
-      <View style={styles.titles}>
+    <Box style={styles.heading}>
+      <Box style={styles.titles}>
         <Text role="heading" variant="heading">
           {props.title}
         </Text>
@@ -123,15 +124,21 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
             {props.subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <IconButton icon="close" label="Close" onPress={props.onClose} />
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: size.dialog, pointerEvents: 'box-none' },
+  column: {
+    position: 'relative',
+    flex: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    pointerEvents: 'box-none',
+  },
   heading: {
     flexDirection: 'row',
     paddingStart: space.lg,

@@ -1,14 +1,20 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, size, space, useColors, useIsWide } from '@/theme';
+import { radius, size, space, useFills, useIsWide } from '@/theme';
 
+import { Box } from '../Elements/elements';
 import { useKeyboardTop } from '../Frame/keyboard';
 import { Overlay } from '../Overlay/Overlay';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { dismissSnackbar, freeBottomSlot, snackbarSlot } from './snackbarMessages';
+import {
+  dismissSnackbar,
+  freeBottomSlot,
+  type SnackbarMessage,
+  snackbarSlot,
+} from './snackbarMessages';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -18,17 +24,19 @@ const TAB_BAR_HEIGHT = 56;
 
 export function SnackbarHost(): ReactNode {
   const snack = snackbarSlot.useValue();
-  const backgroundColor = useColors().ink;
+  return snack && <Snackbar snack={snack} />;
+}
+
+function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
+  const fills = useFills();
   const lift = freeBottomSlot.useValue() ? space.md : ACTIONS_HEIGHT;
   const bars = useSafeAreaInsets().bottom + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
   const { height } = useSafeAreaFrame();
   const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));
   useEffect(() => {
-    if (!snack) return;
     const timer = setTimeout(dismissSnackbar, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [snack]);
-  if (!snack) return null;
 
   const { message, action } = snack;
   const act = (): unknown => {
@@ -38,8 +46,8 @@ export function SnackbarHost(): ReactNode {
   };
   return (
     <Overlay modal={false}>
-      <View style={[styles.place, { bottom }]}>
-        <View role="status" style={[styles.bar, { backgroundColor }]}>
+      <Box style={[styles.place, { bottom }]}>
+        <Box role="status" style={[styles.bar, fills.ink]}>
           <Text variant="label" tone="onInk" numberOfLines={4} style={styles.message}>
             {message}
           </Text>
@@ -50,8 +58,8 @@ export function SnackbarHost(): ReactNode {
               </Text>
             </Touchable>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Overlay>
   );
 }

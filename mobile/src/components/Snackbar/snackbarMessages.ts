@@ -1,7 +1,7 @@
 import { announce } from '../Announcer/announce';
 import { createSlot } from '../Overlay/slot';
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }

@@ -1,9 +1,9 @@
 import type { ActivityFilter } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Chip } from '@/components';
+import { Box, Chip } from '@/components';
 import { useView } from '@/hooks';
 import { useAsk } from '@/navigation';
 import { space } from '@/theme';
@@ -34,7 +34,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
     else ask('FilterPicker', { field, value: filter[field] }, apply);
   };
   return (
-    <View role="toolbar" aria-label="Filters" style={styles.chips}>
+    <Box role="toolbar" aria-label="Filters" style={styles.chips}>
       {FIELDS.map((field, index) => (
         <Chip
           key={field}
@@ -46,7 +46,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
       {FIELDS.some(field => filter[field]) && (
         <Chip label="Clear" icon="close" onPress={() => onChange({})} />
       )}
-    </View>
+    </Box>
   );
 }
 

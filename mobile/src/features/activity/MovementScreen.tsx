@@ -1,10 +1,10 @@
 import { formatDelta, formatQuantity, zonePath } from '@mbi/domain';
 import { undoOf } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
+import { Box, confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
 import { useCan, useView } from '@/hooks';
 import { type ScreenProps, useGo } from '@/navigation';
 import { device } from '@/platform/device';
@@ -92,9 +92,9 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
         },
       ]}
     >
-      <View accessible style={styles.amount}>
+      <Box accessible style={styles.amount}>
         <Quantity large value={amount ?? ''} unit={unit} pending={!isLogged(entry)} />
-      </View>
+      </Box>
       <Group header="Before and after">
         {ends.map(({ role, zoneId, was, is }, index) => (
           <Row

@@ -1,8 +1,8 @@
 import { ROLE_LABELS } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components';
+import { Box, Icon, Text, Touchable } from '@/components';
 import { useRole, useView } from '@/hooks';
 import { useGo } from '@/navigation';
 import { size, space } from '@/theme';
@@ -21,12 +21,12 @@ export function CompanySwitch(): ReactNode {
       <Text variant="label" strong numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <View style={styles.role}>
+      <Box style={styles.role}>
         <Text variant="label" tone="muted">
           {role}
         </Text>
         <Icon name="chevron-down" size={16} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

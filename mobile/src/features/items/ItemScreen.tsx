@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Quantity, Screen } from '@/components';
+import { Box, Quantity, Screen } from '@/components';
 import { useCan, useView } from '@/hooks';
 import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
 import { device } from '@/platform/device';
@@ -57,9 +57,9 @@ function Total({ itemId, unit }: { itemId: string; unit: string }): ReactNode {
     shallowEqual,
   );
   return (
-    <View accessible testID="total" style={styles.total}>
+    <Box accessible testID="total" style={styles.total}>
       <Quantity large unit={`${unit} in all`} {...total} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Screen, section, Segmented } from '@/components';
+import { Box, Screen, section, Segmented } from '@/components';
 import { useCan, useView } from '@/hooks';
 import { useGo, useOpenDetail } from '@/navigation';
 import { space } from '@/theme';
@@ -49,9 +49,9 @@ export function ItemsScreen(): ReactNode {
       ]}
     >
       {hasArchived && (
-        <View style={styles.scopes}>
+        <Box style={styles.scopes}>
           <Segmented label="Show" options={SCOPES} value={scope} onChange={setScope} />
-        </View>
+        </Box>
       )}
       {shownIds.length === 0 && <NoItems query={query} onCreate={create} />}
     </Screen>

@@ -1,8 +1,7 @@
 import { canManageRole, type Role, ROLE_LABELS, ROLES } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Group, Row } from '@/components';
+import { Box, Group, Row } from '@/components';
 import { useRole } from '@/hooks';
 
 const DUTIES: Record<Role, string> = {
@@ -18,7 +17,7 @@ export function RoleChoice(props: { value: Role; onChange(role: Role): void }): 
   const own = useRole();
   return (
     <Group header="Role">
-      <View role="radiogroup" aria-label="Role">
+      <Box role="radiogroup" aria-label="Role">
         {ROLES.filter(role => canManageRole(own, role)).map(role => (
           <Row
             key={role}
@@ -29,7 +28,7 @@ export function RoleChoice(props: { value: Role; onChange(role: Role): void }): 
             onPress={() => props.onChange(role)}
           />
         ))}
-      </View>
+      </Box>
     </Group>
   );
 }

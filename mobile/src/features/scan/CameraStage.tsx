@@ -1,9 +1,18 @@
 import { INVALID_BARCODE } from '@mbi/domain';
 import { type ReactNode, useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FrameContext, Group, IconButton, isTextLarge, Row, Text } from '@/components';
+import {
+  Box,
+  FrameContext,
+  Group,
+  IconButton,
+  isTextLarge,
+  Row,
+  Scroller,
+  Text,
+} from '@/components';
 import { HardwareScanner, type Scanner } from '@/platform/camera';
 import { size, space, useColors } from '@/theme';
 
@@ -33,16 +42,16 @@ export function CameraStage({ title, subtitle, input, results, children }: Props
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <View style={[styles.fill, { backgroundColor, paddingBottom: bottom }]}>
-      <View style={styles.picture}>
+    <Box style={[styles.fill, { backgroundColor, paddingBottom: bottom }]}>
+      <Box style={styles.picture}>
         {scanner.preview}
         {!cameraProblem && (
           <Viewfinder readCount={readCount} hint={inFront ? hintFor(scanner) : ''} />
         )}
-        <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
+        <Box style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
           <Bar title={title} subtitle={subtitle} scanner={scanner} />
           {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
-          <ScrollView
+          <Scroller
             tabIndex={isTextLarge() ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             style={[styles.column, styles.results, isTextLarge() && styles.belowFrame]}
@@ -53,12 +62,12 @@ export function CameraStage({ title, subtitle, input, results, children }: Props
               </Group>
             )}
             {results}
-          </ScrollView>
-        </View>
-      </View>
-      {children ? <View style={[styles.column, styles.controls]}>{children}</View> : null}
+          </Scroller>
+        </Box>
+      </Box>
+      {children ? <Box style={[styles.column, styles.controls]}>{children}</Box> : null}
       {inFront && <HardwareScanner onText={enter} />}
-    </View>
+    </Box>
   );
 }
 
@@ -66,9 +75,9 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
   const { hasTorch, torchOn, toggleTorch } = props.scanner;
   const { exit, badge } = useContext(FrameContext);
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
-      <View style={[styles.fill, !exit && styles.indented]}>
+      <Box style={[styles.fill, !exit && styles.indented]}>
         <Text role="heading" strong numberOfLines={1}>
           {props.title}
         </Text>
@@ -77,7 +86,7 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
             {props.subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {badge}
       {hasTorch && (
         <IconButton
@@ -86,15 +95,20 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
           onPress={toggleTorch}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  picture: { flex: 1, overflow: 'hidden' },
+  picture: { position: 'relative', flex: 1, overflow: 'hidden' },
   // A tap between the bar and the results reaches the camera, which focuses there.
-  over: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  over: {
+    position: 'relative',
+    flex: 1,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   bar: {
     minHeight: size.target + space.sm,
     flexDirection: 'row',

@@ -1,8 +1,8 @@
 import { MAX_LENGTH } from '@mbi/domain';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
-import { Button, Field } from '@/components';
+import { Box, Button, Field } from '@/components';
 import { focusAndSelect } from '@/components/Frame/focus';
 import { radius, useColors } from '@/theme';
 
@@ -23,8 +23,8 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
     Keyboard.dismiss();
   };
   return (
-    <View style={[styles.card, { backgroundColor }]}>
-      <View style={styles.withoutLine}>
+    <Box style={[styles.card, { backgroundColor }]}>
+      <Box style={styles.withoutLine}>
         <Field
           label="Barcode"
           placeholder="Type a code"
@@ -46,8 +46,8 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
             />
           }
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet } from 'react-native';
 
-import { Text } from '@/components';
-import { space, useColors } from '@/theme';
+import { Box, Text } from '@/components';
+import { space, useColors, useFills } from '@/theme';
 
 interface Props {
   /** The frame flashes each time that this rises. */
@@ -19,8 +19,8 @@ const CORNER_OFFSET = -space.sm;
 
 /** The frame to aim with, in the middle of the camera's picture. */
 export function Viewfinder({ readCount, hint }: Props): ReactNode {
-  const { ink, scrim } = useColors();
-  const dimmed = [styles.surround, { backgroundColor: scrim }];
+  const { ink } = useColors();
+  const dimmed = [styles.surround, useFills().scrim];
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
     if (readCount === 0) return;
@@ -29,24 +29,24 @@ export function Viewfinder({ readCount, hint }: Props): ReactNode {
   }, [opacity, readCount]);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <View style={dimmed}>
+    <Box style={[StyleSheet.absoluteFill, styles.untouchable]}>
+      <Box style={dimmed}>
         <Text variant="label" center maxFontSizeMultiplier={1.3} style={styles.hint}>
           {hint}
         </Text>
-      </View>
-      <View style={styles.band}>
-        <View style={dimmed} />
-        <View style={styles.frame}>
+      </Box>
+      <Box style={styles.band}>
+        <Box style={dimmed} />
+        <Box style={styles.frame}>
           <Animated.View style={[styles.flash, { opacity, backgroundColor: ink }]} />
           {CORNERS.map((corner, index) => (
-            <View key={index} style={[styles.corner, corner, { borderColor: ink }]} />
+            <Box key={index} style={[styles.corner, corner, { borderColor: ink }]} />
           ))}
-        </View>
-        <View style={dimmed} />
-      </View>
-      <View style={dimmed} />
-    </View>
+        </Box>
+        <Box style={dimmed} />
+      </Box>
+      <Box style={dimmed} />
+    </Box>
   );
 }
 
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   surround: { flex: 1, justifyContent: 'flex-end' },
   hint: { marginHorizontal: space.md, marginBottom: space.lg },
-  band: { height: '28%', flexDirection: 'row', zIndex: 1 },
-  frame: { width: '76%', maxWidth: 480, zIndex: 1 },
+  band: { position: 'relative', height: '28%', flexDirection: 'row', zIndex: 1 },
+  frame: { position: 'relative', width: '76%', maxWidth: 480, zIndex: 1 },
   flash: { flex: 1, margin: CORNER_OFFSET },
   corner: { position: 'absolute', width: CORNER_SIDE, height: CORNER_SIDE },
 });

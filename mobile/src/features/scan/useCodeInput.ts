@@ -1,10 +1,9 @@
 import { type Barcode, INVALID_BARCODE, readBarcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { announce } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
-import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
 export interface CodeInput {
@@ -24,11 +23,6 @@ export function useCodeInput(onCode: (barcode: Barcode) => void, visit?: number)
   const inFront = useIsFocused();
   const [readCount, setReadCount] = useState(0);
   const [refusal, setRefusal] = useState<string | null>(null);
-
-  // The first lookup builds an index. Better while the camera starts than at the first read.
-  useEffect(() => {
-    device.store.getState().view?.itemByBarcode('');
-  }, []);
 
   const accept = (barcode: Barcode): void => {
     haptics.tick();

@@ -1,10 +1,9 @@
 import { formatQuantity, readTypedQuantity, zonePath } from '@mbi/domain';
 import { type Change, type CompanyView, usualZoneId } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { QuantityStepper, Sheet, Text } from '@/components';
+import { Box, QuantityStepper, Sheet, Text } from '@/components';
 import { useView } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
@@ -91,7 +90,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
         value={fromZoneId}
         onChange={setFrom}
       />
-      <View>
+      <Box>
         <Text aria-hidden variant="caption" tone="muted">
           To
         </Text>
@@ -101,7 +100,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
           value={toZoneId}
           onChange={setTo}
         />
-      </View>
+      </Box>
       <NoteField value={note} onChange={setNote} />
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner, SafeEdges } from '@/components';
+import { Banner, Box, SafeEdges } from '@/components';
 import { useDevice, useView } from '@/hooks';
 import { useGo } from '@/navigation';
 import { device } from '@/platform/device';
@@ -92,10 +92,10 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
     (rejectionBanner ?? otherCompanyBanner)
   );
   return (
-    <View style={styles.fill}>
+    <Box style={styles.fill}>
       {banner}
       <SafeEdges without={banner !== null && 'top'}>{children}</SafeEdges>
-    </View>
+    </Box>
   );
 }
 

@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Box, Icon, type IconName, Text, Touchable } from '@/components';
 import { useDevice } from '@/hooks';
 import { useCovered, useGo } from '@/navigation';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, useShapes } from '@/theme';
 
 const ICONS: Record<Badge['state'], IconName> = {
   syncing: 'sync',
@@ -22,15 +22,13 @@ const ICONS: Record<Badge['state'], IconName> = {
 export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
   const { state, label } = useDevice(badgeOf, shallowEqual);
   const covered = useCovered();
-  const colors = useColors();
+  const shapes = useShapes();
   const go = useGo();
   if (covered || (quiet && (state === 'synced' || state === 'syncing'))) return null;
 
   const needsUser = state === 'rejected' || state === 'signIn';
   const tone = needsUser ? 'onInk' : 'ink';
-  const shape = needsUser
-    ? { backgroundColor: colors.ink, borderColor: colors.ink }
-    : { backgroundColor: colors.card, borderColor: colors.line };
+  const shape = needsUser ? shapes.solid : shapes.outlined;
   return (
     <Touchable
       accessibilityHint="Opens the pending changes"

@@ -1,9 +1,9 @@
 import { formatQuantity, readTypedQuantity } from '@mbi/domain';
 import { withoutLine } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
+import { Box, Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
 import { useView } from '@/hooks';
 import { type ScreenProps, useBack } from '@/navigation';
 import { device } from '@/platform/device';
@@ -52,9 +52,9 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
       {mode === 'number' ? (
         <QuantityStepper label="Quantity" value={text} onChange={setText} autoFocus />
       ) : (
-        <View style={!isTextLarge() && styles.cases}>
+        <Box style={!isTextLarge() && styles.cases}>
           {CASE_FIELDS.map(([name, label]) => (
-            <View key={name} style={!isTextLarge() && styles.field}>
+            <Box key={name} style={!isTextLarge() && styles.field}>
               <Field
                 label={label}
                 placeholder="0"
@@ -64,9 +64,9 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
                 value={packs[name]}
                 onChangeText={typed => setPacks({ ...packs, [name]: typed })}
               />
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
       <Effect problem={isFilledIn && !total.valid ? total.cause : undefined}>
         {dotted(

@@ -1,9 +1,9 @@
 import { zonePath } from '@mbi/domain';
 import type { Tally } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chips, EmptyState, Group, Screen, Segmented, Text, useAttempt } from '@/components';
+import { Box, Chips, EmptyState, Group, Screen, Segmented, Text, useAttempt } from '@/components';
 import { useView } from '@/hooks';
 import { useGo } from '@/navigation';
 import { device } from '@/platform/device';
@@ -83,7 +83,7 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
   const { choose, choices } = review;
   return (
     <>
-      <View style={styles.choices}>
+      <Box style={styles.choices}>
         <Chips
           label="Save as"
           options={KIND_OPTIONS}
@@ -99,7 +99,7 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
           />
         )}
         {choices.kind === 'transfer' && (
-          <View>
+          <Box>
             <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
               To
             </Text>
@@ -108,9 +108,9 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
               value={choices.toZoneId}
               onChange={toZoneId => choose({ toZoneId })}
             />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Group>
         <NoteField value={choices.note} onChange={note => choose({ note })} />
       </Group>

@@ -1,9 +1,9 @@
 import { placeLabel, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
+import { Box, Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
 import { useView } from '@/hooks';
 import { type ScreenProps, useAnswer } from '@/navigation';
 import { space } from '@/theme';
@@ -67,7 +67,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
       ]}
     >
       {isLong && branches.length > 1 && (
-        <View style={styles.branches}>
+        <Box style={styles.branches}>
           <Chips
             label="Branch"
             options={[
@@ -77,7 +77,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
             value={branchId}
             onChange={setBranchId}
           />
-        </View>
+        </Box>
       )}
       {matches.length === 0 && (
         <EmptyState

@@ -1,0 +1,38 @@
+// The library's own views wrap each screen in a dozen more, for headers and motion that browsers
+// go without. Here each screen's `Cover` alone places and hides it.
+import type { BottomTabView } from '@react-navigation/bottom-tabs';
+import type { NativeStackView } from '@react-navigation/native-stack';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Box } from '@/components';
+
+export function StackView({
+  state,
+  descriptors,
+}: ComponentProps<typeof NativeStackView>): ReactNode {
+  return state.routes.map(({ key }) => descriptors[key]!.render());
+}
+
+export function TabsView({ tabBar, ...props }: ComponentProps<typeof BottomTabView>): ReactNode {
+  const { state, descriptors, navigation } = props;
+  const insets = useSafeAreaInsets();
+  const openKey = state.routes[state.index]!.key;
+  const [visitedKeys, setVisitedKeys] = useState([openKey]);
+  if (!visitedKeys.includes(openKey)) setVisitedKeys([...visitedKeys, openKey]);
+  const isRail = descriptors[openKey]!.options.tabBarPosition === 'left';
+  const bar = tabBar?.({ state, descriptors, navigation, insets });
+  return (
+    <Box style={[styles.fill, isRail && styles.row]}>
+      {isRail && bar}
+      <Box style={styles.fill}>{visitedKeys.map(key => descriptors[key]?.render())}</Box>
+      {!isRail && bar}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { position: 'relative', flex: 1 },
+  row: { flexDirection: 'row' },
+});
