@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { type Session, toIso } from '@mbi/domain';
 
 import type { Db } from '../database/database';
-import { prepared } from '../database/prepared';
 import { userOf } from '../database/rows';
 import type { TokenRow, UserRow } from '../database/tables';
 import { ApiError } from '../errors';
+import { type TokenHolders, tokenHolders } from './holders';
 import { hashOf, newSecret } from './secrets';
 
 const MINUTE_MS = 60_000;
@@ -27,25 +27,21 @@ export const unauthorized = (): ApiError =>
     'You are not signed in, or your sign-in has expired. Sign in again.',
   );
 
-const findByToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
-  db
-    .selectFrom('tokens')
-    .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['users.id', 'users.email', 'sessionId', 'issuedAt'])
-    .where('tokenHash', '=', tokenHash),
-);
-
 export class Sessions {
+  private readonly holders: TokenHolders;
+
   constructor(
     private readonly db: Db,
     private readonly now: () => number,
     /** The stand-in's tokens follow from the email alone, and neither age nor rotate. */
     private readonly fixedTokens: boolean,
-  ) {}
+  ) {
+    this.holders = tokenHolders(db);
+  }
 
   async authenticate(token: unknown): Promise<Caller & { sessionId: string }> {
     if (typeof token !== 'string') throw unauthorized();
-    const [found] = await findByToken(this.db, { tokenHash: hashOf(token) });
+    const found = await this.holders.load(hashOf(token));
     if (!found || this.isOlder(found.issuedAt, TOKEN_LIFE_MS)) throw unauthorized();
     return found;
   }

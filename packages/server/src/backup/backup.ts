@@ -36,6 +36,7 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   stockLevels: ['companyId', 'itemId', 'zoneId'],
   movements: ['companyId', 'position', 'line'],
   activity: ['companyId', 'position'],
+  activityIndex: ['companyId', 'type', 'userId', 'branchId', 'block'],
   outcomes: ['companyId', 'operationId', 'userId'],
 };
 

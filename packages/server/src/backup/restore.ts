@@ -6,7 +6,6 @@ import { sql } from 'kysely';
 import { type Database, type Db, readConsistently, type RowBatch } from '../database/database';
 import { migrate } from '../database/migrate';
 import { openDatabase, type Storage } from '../database/open';
-import type { TableName } from '../database/tables';
 import { codeOf, explained } from '../errors';
 import { newTag } from '../writing/commit';
 import { BACKUP_KEYS, writeBackup } from './backup';
@@ -59,7 +58,7 @@ function replaceEverything(database: Database, file: string): Promise<void> {
       await sql`drop table ${sql.id(table)}`.execute(tx);
     for await (const part of readBackup(file)) {
       if ('format' in part) await migrate(tx, database.engine, part.schemaVersion);
-      else await database.saveRows(tx, part as RowBatch<TableName>);
+      else await database.saveRows(tx, [part as RowBatch]);
     }
     await migrate(tx, database.engine);
     await beginNewHistory(tx);

@@ -59,7 +59,7 @@ async function save(
   if (before?.role === role && before.status === status) return answerWith(commit, id);
   await commit.saveRows({ table: 'memberships', rows: [after], replaceBy: ['companyId', 'email'] });
   if (before?.role === 'owner' && before.status === 'active') await requireAnOwner(commit);
-  await commit.log([
+  const logRows = commit.logRowsOf([
     {
       type: 'member_changed',
       companyId,
@@ -73,6 +73,7 @@ async function save(
       after: { role, status, userId: email === caller.email ? caller.id : userId, email },
     },
   ]);
+  await commit.saveRows(...logRows);
   if (userId !== (before?.userId ?? null)) commit.markPeopleChanged();
   commit.announce('membership', id);
   return answerWith(commit, id);

@@ -14,12 +14,14 @@ export interface RowSearch<Table extends TableName> {
   keys: readonly (readonly (string | number)[])[];
 }
 
-export interface RowBatch<Table extends TableName> {
-  table: Table;
-  rows: readonly Tables[Table][];
-  /** With this, a row replaces the one that has the same values in these columns. */
-  replaceBy?: readonly ColumnOf<Table>[];
-}
+export type RowBatch = {
+  [Table in TableName]: {
+    table: Table;
+    rows: readonly Tables[Table][];
+    /** With this, a row replaces the one that has the same values in these columns. */
+    replaceBy?: readonly ColumnOf<Table>[];
+  };
+}[TableName];
 
 export interface TupleSearch<Table extends TableName> {
   table: Table;
@@ -28,12 +30,16 @@ export interface TupleSearch<Table extends TableName> {
   span: { companyId: string; after: number; upTo: number };
 }
 
-/** Kysely, and the bulk steps that each engine does fastest in a way of its own. */
+/**
+ * Kysely, and the bulk steps that each engine does fastest in a way of its own. Searches that are
+ * started together share a round trip.
+ */
 export interface Database {
   engine: Engine;
   db: Db;
   findRows<Table extends TableName>(tx: Db, search: RowSearch<Table>): Promise<Tables[Table][]>;
-  saveRows<Table extends TableName>(tx: Db, batch: RowBatch<Table>): Promise<void>;
+  /** In order, and none after one that fails. */
+  saveRows(tx: Db, batches: readonly RowBatch[]): Promise<void>;
   readTuples<Table extends TableName>(tx: Db, search: TupleSearch<Table>): Promise<unknown[][]>;
 }
 

@@ -1,11 +1,14 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db, Engine } from './database';
+import { activityIndex } from './migrations/activityIndex';
 import { initial } from './migrations/initial';
 import { reportChunks } from './migrations/reportChunks';
 
+type Migration = (engine: Engine) => (string | RawBuilder<unknown>)[];
+
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
-const MIGRATIONS: readonly ((engine: Engine) => string[])[] = [initial, reportChunks];
+const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;
@@ -24,7 +27,7 @@ export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): 
   }
   if (version >= target) return;
   for (const statement of MIGRATIONS.slice(version, target).flatMap(step => step(engine))) {
-    await sql.raw(statement).execute(tx);
+    await (typeof statement === 'string' ? sql.raw(statement) : statement).execute(tx);
   }
   await tx.deleteFrom('schemaVersion').execute();
   await tx.insertInto('schemaVersion').values({ version: target }).execute();

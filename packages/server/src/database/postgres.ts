@@ -1,7 +1,13 @@
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  PostgresDialect,
+  type QueryResult,
+} from 'kysely';
 import pg from 'pg';
 
-import { conflictClause, type Database, quoted } from './database';
+import { conflictClause, type Database, type Db, quoted, type RowBatch } from './database';
 import type { Tables } from './tables';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
@@ -15,6 +21,7 @@ function createPool(url: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     types,
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
@@ -22,6 +29,22 @@ function createPool(url: string): pg.Pool {
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   return pool;
+}
+
+/** Kysely would wait for each answer before it sent a transaction's next query. */
+async function send<Row>(tx: Db, queries: CompiledQuery[]): Promise<QueryResult<Row>[]> {
+  const sendOn = (connection: DatabaseConnection): Promise<QueryResult<Row>[]> =>
+    Promise.all(queries.map(query => connection.executeQuery<Row>(query)));
+  const executor = tx.getExecutor();
+  if (!tx.isTransaction) return executor.provideConnection(sendOn);
+  return sendOn(await executor.provideConnection(async connection => connection));
+}
+
+function insertOf({ table, rows, replaceBy }: RowBatch): CompiledQuery {
+  const insert = `
+    insert into ${quoted(table)} select * from json_populate_recordset(null::${quoted(table)}, $1)
+    ${conflictClause(Object.keys(rows[0]!), replaceBy)}`;
+  return CompiledQuery.raw(insert, [JSON.stringify(rows)]);
 }
 
 export function connectPostgres(url: string): Database {
@@ -41,7 +64,7 @@ export function connectPostgres(url: string): Database {
           and ${columns.map(column => `${column} = wanted.${column}`).join(' and ')} offset 0
         ) found`;
       const query = CompiledQuery.raw(select, [companyId, JSON.stringify(wanted)]);
-      return (await tx.executeQuery<Tables[typeof table]>(query)).rows;
+      return (await send<Tables[typeof table]>(tx, [query]))[0]!.rows;
     },
 
     async readTuples(tx, { table, columns, span }) {
@@ -52,12 +75,8 @@ export function connectPostgres(url: string): Database {
       return (await tx.executeQuery<{ tuples: unknown[][] | null }>(query)).rows[0]?.tuples ?? [];
     },
 
-    async saveRows(tx, { table, rows, replaceBy }) {
-      if (!rows[0]) return;
-      const insert = `
-        insert into ${quoted(table)} select * from json_populate_recordset(null::${quoted(table)}, $1)
-        ${conflictClause(Object.keys(rows[0]), replaceBy)}`;
-      await tx.executeQuery(CompiledQuery.raw(insert, [JSON.stringify(rows)]));
+    async saveRows(tx, batches) {
+      await send(tx, batches.filter(({ rows }) => rows.length > 0).map(insertOf));
     },
   };
 }

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { type DatabaseConnection, type Driver, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 import { Checkpointer } from './checkpointer';
 import { conflictClause, type Database, quoted } from './database';
@@ -11,19 +12,21 @@ const CHECKPOINT_PAGES = 32_000;
 
 type Statement = Sqlite.Statement<unknown[]>;
 
-function cachingPrepare(handle: Sqlite.Database): (sql: string) => Statement {
-  const statements = new Map<string, Statement>();
-  return sql => {
-    if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
-    const statement = statements.get(sql) ?? handle.prepare(sql);
-    statements.set(sql, statement);
+/** `write` gives the statement's text, when the key is not that text and is costly to write. */
+type Prepare = (key: string, write?: () => string) => Statement;
+
+function cachingPrepare(handle: Sqlite.Database): Prepare {
+  const statements = new LRUCache<string, Statement>({ max: MAX_CACHED_STATEMENTS });
+  return (key, write = () => key) => {
+    const statement = statements.get(key) ?? handle.prepare(write());
+    statements.set(key, statement);
     return statement;
   };
 }
 
 function dialectOf(
   handle: Sqlite.Database,
-  prepare: (sql: string) => Statement,
+  prepare: Prepare,
   checkpointer?: Checkpointer,
 ): SqliteDialect {
   const config = { database: { prepare, close: () => handle.close() } };
@@ -75,14 +78,14 @@ export function connectSqlite(file: string): Database {
 
     async findRows(_tx, { table, companyId, by, keys }) {
       if (keys.length === 0) return [];
-      const columns = prepare(`select * from ${quoted(table)}`).columns();
-      const fields = columns.map(({ name }) => `'${name}', found.${quoted(name)}`);
-      const matches = by.map((column, at) => `found.${quoted(column)} = wanted.value ->> ${at}`);
-      const select = prepare(
-        `select json_group_array(json_object(${fields.join()}))
-         from json_each(?) wanted cross join ${quoted(table)} found
-         where found.companyId = ? and ${matches.join(' and ')}`,
-      );
+      const select = prepare(`find ${table} ${by}`, () => {
+        const columns = handle.prepare(`select * from ${quoted(table)}`).columns();
+        const fields = columns.map(({ name }) => `'${name}', found.${quoted(name)}`);
+        const matches = by.map((column, at) => `found.${quoted(column)} = wanted.value ->> ${at}`);
+        return `select json_group_array(json_object(${fields.join()}))
+          from json_each(?) wanted cross join ${quoted(table)} found
+          where found.companyId = ? and ${matches.join(' and ')}`;
+      });
       return JSON.parse(select.pluck().get(JSON.stringify(keys), companyId) as string);
     },
 
@@ -94,15 +97,18 @@ export function connectSqlite(file: string): Database {
       return JSON.parse(select.pluck().get(span.companyId, span.after, span.upTo) as string);
     },
 
-    async saveRows(_tx, { table, rows, replaceBy }) {
-      if (!rows[0]) return;
-      const columns = Object.keys(rows[0]) as (keyof (typeof rows)[0] & string)[];
-      const insert = prepare(
-        `insert into ${quoted(table)} (${columns.map(quoted).join()})
-         values (${columns.map(() => '?').join()}) ${conflictClause(columns, replaceBy)}`,
-      );
-      for (const row of rows) insert.run(...columns.map(column => row[column]));
-      checkpointer?.count(rows.length);
+    async saveRows(_tx, batches) {
+      for (const { table, rows, replaceBy } of batches) {
+        if (!rows[0]) continue;
+        const columns = Object.keys(rows[0]) as (keyof (typeof rows)[0])[];
+        const insert = prepare(
+          `save ${table} ${columns} by ${replaceBy}`,
+          () => `insert into ${quoted(table)} (${columns.map(quoted).join()})
+            values (${columns.map(() => '?').join()}) ${conflictClause(columns, replaceBy)}`,
+        );
+        for (const row of rows) insert.run(...columns.map(column => row[column]));
+        checkpointer?.count(rows.length);
+      }
     },
   };
 }

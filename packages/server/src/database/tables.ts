@@ -126,6 +126,17 @@ export interface ActivityRow {
   details: string;
 }
 
+/** The entries of one block of stamps that match a filter. Empty text stands for "any". */
+interface ActivityIndexRow {
+  companyId: string;
+  type: ActivityType | '';
+  userId: string;
+  branchId: string;
+  block: number;
+  /** Separated by commas, in no order. */
+  positions: string;
+}
+
 export interface OutcomeRow extends Stamped {
   userId: string;
   operationId: string;
@@ -172,6 +183,7 @@ export interface Tables {
   stockLevels: LevelRow;
   movements: MovementRow;
   activity: ActivityRow;
+  activityIndex: ActivityIndexRow;
   outcomes: OutcomeRow;
   reportChunks: ReportChunkRow;
 }

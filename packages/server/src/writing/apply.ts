@@ -11,7 +11,7 @@ import type { Caller } from '../auth/sessions';
 import type { ActivityRow, OutcomeRow } from '../database/tables';
 import { LoadedBooks } from './books';
 import { type Commit, keysOf } from './commit';
-import { saveRecords } from './saveRecords';
+import { recordRowsOf } from './recordRows';
 import { refusalOf, requestOf, type Submission, submissionOf } from './submission';
 
 export interface Request {
@@ -80,9 +80,10 @@ export async function applyRequests(
   commit: Commit,
   requests: readonly Request[],
 ): Promise<Outcome[][]> {
-  const known = await loadOutcomes(commit, requests);
-  const emails = keysOf(requests.map(({ caller }) => caller.email));
-  const memberships = await commit.findRows('memberships', ['email'], emails);
+  const [known, memberships] = await Promise.all([
+    loadOutcomes(commit, requests),
+    commit.findRows('memberships', ['email'], keysOf(requests.map(({ caller }) => caller.email))),
+  ]);
   const active = memberships.filter(
     ({ status }) => status === 'active' && commit.company.deletedAt === null,
   );
@@ -117,9 +118,13 @@ export async function applyRequests(
       submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
     ),
   );
-  await saveRecords(commit, draft, books);
-  linkEntries(rows, await commit.log(draft.entries));
-  await commit.saveRows({ table: 'outcomes', rows: [...rows.values()] });
+  const records = recordRowsOf(commit, draft, books);
+  const [entries, lines] = commit.logRowsOf(draft.entries);
+  linkEntries(rows, entries.rows);
+  await commit.saveRows(...records, entries, lines, {
+    table: 'outcomes',
+    rows: [...rows.values()],
+  });
   return outcomes;
 }
 

@@ -35,9 +35,9 @@ export class LoadedBooks implements Books {
 
   static async load(commit: Commit, operations: readonly Operation[]): Promise<Books> {
     const books = new LoadedBooks(commit, new Needs(operations));
-    await books.loadPlaces();
-    await books.loadItems();
-    await books.loadStock();
+    await Promise.all([books.loadZones(), books.loadItems(), books.loadLevels()]);
+    await Promise.all([books.loadBranches(), books.loadNeighbours()]);
+    await books.loadUnits();
     books.ledger = await loadLedger(commit, books.needs, books.levels);
     return books;
   }
@@ -59,51 +59,61 @@ export class LoadedBooks implements Books {
     this.ledger.movementsAfter(itemId, zoneId, time);
   movementsAbout = (operationId: string): Movement[] => this.ledger.movementsAbout(operationId);
 
-  private async loadPlaces(): Promise<void> {
-    const { commit, needs } = this;
-    const named = await commit.findRows('zones', ['id'], keysOf(needs.zoneIds));
-    const wholeBranchIds = [
-      ...needs.parentBranchIds,
-      ...needs.emptyBranchIds,
-      ...named.filter(zone => needs.editedZoneIds.has(zone.id)).map(zone => zone.branchId),
-    ];
-    const neighbours = await commit.findRows('zones', ['branchId'], keysOf(wholeBranchIds));
-    for (const row of named) this.zones.set(row.id, zoneOf(row));
-    for (const zone of neighbours.filter(row => row.deletedAt === null).map(zoneOf)) {
-      this.zonesByPlace.set(zone.branchId + placeKeyOf(zone), zone);
-    }
-    const branchIds = [...needs.branchIds, ...wholeBranchIds, ...named.map(zone => zone.branchId)];
-    for (const row of await commit.findRows('branches', ['id'], keysOf(branchIds))) {
-      this.branches.set(row.id, branchOf(row));
+  private async loadZones(): Promise<void> {
+    for (const row of await this.commit.findRows('zones', ['id'], keysOf(this.needs.zoneIds))) {
+      this.zones.set(row.id, zoneOf(row));
     }
   }
 
   private async loadItems(): Promise<void> {
     const { commit, needs } = this;
-    for (const row of await commit.findRows('items', ['id'], keysOf(needs.itemIds))) {
-      this.items.set(row.id, itemOf(row));
-    }
-    for (const row of await commit.findRows('items', ['barcodeKey'], keysOf(needs.barcodeKeys))) {
-      this.itemsByBarcode.set(row.barcodeKey, itemOf(row));
-    }
-    for (const row of await commit.findRows('items', ['skuKey'], keysOf(needs.skuKeys))) {
-      this.itemsBySku.set(row.skuKey, itemOf(row));
-    }
+    const [byId, byBarcode, bySku] = await Promise.all([
+      commit.findRows('items', ['id'], keysOf(needs.itemIds)),
+      commit.findRows('items', ['barcodeKey'], keysOf(needs.barcodeKeys)),
+      commit.findRows('items', ['skuKey'], keysOf(needs.skuKeys)),
+    ]);
+    for (const row of byId) this.items.set(row.id, itemOf(row));
+    for (const row of byBarcode) this.itemsByBarcode.set(row.barcodeKey, itemOf(row));
+    for (const row of bySku) this.itemsBySku.set(row.skuKey, itemOf(row));
   }
 
-  private async loadStock(): Promise<void> {
+  private async loadLevels(): Promise<void> {
     const { commit, needs } = this;
     const pairs = Array.from(needs.levels.values(), ({ itemId, zoneId }) => [itemId, zoneId]);
     for (const row of await commit.findRows('stockLevels', ['itemId', 'zoneId'], pairs)) {
       const level = levelOf(row);
       this.levels.set(level.id, level);
     }
-    const branchZones = [...needs.emptyBranchIds].flatMap(this.zonesOf);
-    await this.loadUnits('itemId', needs.emptyItemIds);
-    await this.loadUnits('zoneId', [...needs.emptyZoneIds, ...branchZones.map(zone => zone.id)]);
   }
 
-  private async loadUnits(by: 'itemId' | 'zoneId', ids: Iterable<string>): Promise<void> {
+  private async loadBranches(): Promise<void> {
+    const { commit, needs } = this;
+    const ofZones = Array.from(this.zones.values(), zone => zone.branchId);
+    const ids = keysOf([...needs.branchIds, ...needs.parentBranchIds, ...ofZones]);
+    for (const row of await commit.findRows('branches', ['id'], ids)) {
+      this.branches.set(row.id, branchOf(row));
+    }
+  }
+
+  /** All the zones of the branches that need them. */
+  private async loadNeighbours(): Promise<void> {
+    const { commit, needs } = this;
+    const ofEdited = [...needs.editedZoneIds].flatMap(id => this.zones.get(id)?.branchId ?? []);
+    const ids = keysOf([...needs.parentBranchIds, ...needs.emptyBranchIds, ...ofEdited]);
+    const rows = await commit.findRows('zones', ['branchId'], ids);
+    for (const zone of rows.filter(row => row.deletedAt === null).map(zoneOf)) {
+      this.zonesByPlace.set(zone.branchId + placeKeyOf(zone), zone);
+    }
+  }
+
+  private async loadUnits(): Promise<void> {
+    const { needs } = this;
+    const branchZones = [...needs.emptyBranchIds].flatMap(this.zonesOf);
+    await this.sumUnits('itemId', needs.emptyItemIds);
+    await this.sumUnits('zoneId', [...needs.emptyZoneIds, ...branchZones.map(zone => zone.id)]);
+  }
+
+  private async sumUnits(by: 'itemId' | 'zoneId', ids: Iterable<string>): Promise<void> {
     const units = this.units[by];
     for (const row of await this.commit.findRows('stockLevels', [by], keysOf(ids))) {
       units.set(row[by], (units.get(row[by]) ?? 0) + row.quantity);

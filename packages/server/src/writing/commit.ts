@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 
+import { indexCompletedBlocks } from '../activity/blocks';
 import { activityRowOf } from '../activity/rows';
 import type { Database, Db, RowBatch, RowSearch } from '../database/database';
 import { prepared } from '../database/prepared';
-import type { ActivityRow, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
+import type { CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
+
+type BatchOf<Table extends TableName> = Extract<RowBatch, { table: Table }>;
 
 export const newTag = (): string => randomUUID().slice(-12);
 
@@ -58,8 +61,8 @@ export class Commit {
     return this.database.findRows(this.tx, { table, companyId: this.company.id, by, keys });
   }
 
-  saveRows<Table extends TableName>(batch: RowBatch<Table>): Promise<void> {
-    return this.database.saveRows(this.tx, batch);
+  saveRows(...batches: RowBatch[]): Promise<void> {
+    return this.database.saveRows(this.tx, batches);
   }
 
   async editCompany(changes: Partial<CompanyRow>): Promise<void> {
@@ -69,8 +72,8 @@ export class Commit {
     this.announce('company', id);
   }
 
-  /** Appends entries to the activity log, and their lines to the ledger. */
-  async log(entries: readonly Unlogged[]): Promise<ActivityRow[]> {
+  /** The rows to save for these entries of the activity log, and for their lines in the ledger. */
+  logRowsOf(entries: readonly Unlogged[]): [BatchOf<'activity'>, BatchOf<'movements'>] {
     const lines: MovementRow[] = [];
     const rows = entries.map(entry => {
       const row = activityRowOf(entry, this.nextStamp(), this.nowMs);
@@ -87,9 +90,10 @@ export class Commit {
       });
       return row;
     });
-    await this.saveRows({ table: 'activity', rows });
-    await this.saveRows({ table: 'movements', rows: lines });
-    return rows;
+    return [
+      { table: 'activity', rows },
+      { table: 'movements', rows: lines },
+    ];
   }
 
   /** Makes this commit the company's latest, if it wrote anything. */
@@ -99,5 +103,6 @@ export class Commit {
     const tag = newTag();
     await moveHead(this.tx, { id: company.id, stamp, tag, peopleStamp });
     await this.saveRows({ table: 'commits', rows: [{ companyId: company.id, stamp, tag }] });
+    await indexCompletedBlocks(this.tx, company.id, [company.stamp, stamp]);
   }
 }

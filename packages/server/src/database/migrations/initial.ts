@@ -1,6 +1,6 @@
 import type { Engine } from '../database';
 
-const DIALECTS = {
+export const DIALECTS = {
   sqlite: {
     key: 'text',
     int: 'integer',
