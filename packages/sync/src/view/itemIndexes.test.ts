@@ -9,6 +9,7 @@ import fc from 'fast-check';
 
 import { type ItemRecords, NOTHING_CONFIRMED } from '../company/companyState';
 import { ItemMerger } from '../company/itemMerger';
+import type { PendingOp } from '../company/queue';
 import { ItemSearch } from './itemSearch';
 import { Replay } from './replay';
 
@@ -40,10 +41,10 @@ function withRows(held: ItemRecords, rows: readonly Row[]) {
 function openBooks() {
   const replay = new Replay('company');
   const search = new ItemSearch(replay);
-  const show = (records: ItemRecords) =>
+  const show = (records: ItemRecords, waiting: PendingOp[] = []) =>
     replay.update(
       { ...NOTHING_CONFIRMED, ...records },
-      { waiting: [], rejected: [] },
+      { waiting, rejected: [] },
       { userId: 'ann', role: 'owner' },
     );
   return { books: replay.confirmed, search, show };
@@ -73,6 +74,30 @@ describe('search', () => {
   ])('for “%s” finds %j', (query, names) => {
     expect(search.find(query, 'active').map(id => books.item(id)!.name)).toEqual(names);
   });
+});
+
+test('waiting changes to items are listed in their places', () => {
+  const { search, show } = openBooks();
+  const records = withRows(
+    NOTHING_CONFIRMED,
+    ['Axe', 'Bolt', 'Cog', 'Drill'].map((name, number) => rowOf(number, name)),
+  );
+  const at = '2030-01-07T09:00:00.000Z';
+  show(
+    records,
+    [
+      { kind: 'item.update', payload: { id: idOf(0), changes: { name: 'Wedge' }, updatedAt: at } },
+      { kind: 'item.archive', payload: { id: idOf(1) } },
+      { kind: 'item.delete', payload: { id: idOf(2) } },
+      { kind: 'item.create', payload: { id: idOf(4), name: 'Clamp' } },
+    ].map(change => ({ operation: { ...change, clientCreatedAt: at } }) as PendingOp),
+  );
+  expect(search.find('', 'active')).toEqual([4, 3, 0].map(idOf));
+  expect(search.find('', 'archived')).toEqual([idOf(1)]);
+  expect(search.find('axe', 'all')).toEqual([]);
+
+  show(records);
+  expect(search.find('', 'active')).toEqual([0, 1, 2, 3].map(idOf));
 });
 
 describe('a search’s short cuts', () => {
@@ -168,6 +193,10 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
       const byId = active.sort((a, b) => a[0].localeCompare(b[0]));
       expect(search.find('', 'active')).toEqual(
         sortNaturally(byId, item => item[1]).map(item => item[0]),
+      );
+      const archived = all.filter(([item]) => item[5] && item[7] === null && /^Nut/.test(item[1]));
+      expect(new Set(search.find('nut', 'archived'))).toEqual(
+        new Set(archived.map(([[id]]) => id)),
       );
       for (const key of [0, 1, 2, 3].map(barcodeOf)) {
         expect(books.itemByBarcode(key)?.id).toBe(

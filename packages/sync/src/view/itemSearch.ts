@@ -6,7 +6,7 @@ import type { Replay } from './replay';
 
 const MOST_RESULTS_KEPT = 16;
 /** Looking an item up and sorting it costs about as much as passing this many in a scan. */
-const SCANNED_PER_LOOKUP = 300;
+const SCANNED_PER_LOOKUP = 60;
 
 const joined = (lists: (readonly string[])[]): string[] => ([] as string[]).concat(...lists);
 

@@ -14,13 +14,13 @@ export type ItemScope = 'active' | 'archived' | 'all';
 export type Places = readonly number[] | undefined;
 
 /**
- * Sorted lines, taken apart for scanning. The loops are indexed and call nothing of ours, since they
- * run over every item at a keystroke, where there is no JIT.
+ * Sorted lines, taken apart for scanning. The loops are indexed, since they run over every item at a
+ * keystroke, where there is no JIT.
  */
 export class NameTable {
   private readonly ids: string[] = [];
   private readonly textStarts: number[] = [];
-  private readonly archived = new Set<number>();
+  private readonly archived: boolean[] = [];
 
   constructor(private readonly lines: readonly NameLine[]) {
     for (let place = 0; place < lines.length; place++) {
@@ -28,7 +28,7 @@ export class NameTable {
       const idStart = idStartOf(line);
       this.ids[place] = idOfLine(line, idStart);
       this.textStarts[place] = idStart + TEXT_AFTER_ID_START;
-      if (line[idStart + ARCHIVED_AFTER_ID_START] === '1') this.archived.add(place);
+      this.archived[place] = line[idStart + ARCHIVED_AFTER_ID_START] === '1';
     }
   }
 
@@ -46,10 +46,14 @@ export class NameTable {
 
   idsAt(places: Places, scope: ItemScope): readonly string[] {
     const { ids, archived } = this;
-    if (archived.size === 0 && scope === 'archived') return [];
-    const found = places?.map(place => ids[place]!) ?? ids;
-    if (archived.size === 0 || scope === 'all') return found;
-    return found.filter((_, step) => archived.has(places?.[step] ?? step) === (scope !== 'active'));
+    const leftOut = scope === 'all' ? undefined : scope === 'active';
+    const count = (places ?? ids).length;
+    const found: string[] = [];
+    for (let step = 0; step < count; step++) {
+      const place = places ? places[step]! : step;
+      if (archived[place] !== leftOut) found.push(ids[place]!);
+    }
+    return found;
   }
 }
 
