@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { activityIndex } from '../database/migrations/activityIndex';
 import { ENGINES, northGoods, openBeside, startTestServer } from '../testing';
-import { blockOf } from './blocks';
+import { blockOf, findOpenBlock } from './blocks';
 
 describe.each(ENGINES)('a log of several blocks on %s', engine => {
   let scene: Awaited<ReturnType<typeof setScene>>;
@@ -68,5 +68,18 @@ describe.each(ENGINES)('a log of several blocks on %s', engine => {
     await sql`${activityIndex(engine).at(-1)}`.execute(db);
     expect(written.length).toBeGreaterThan(50);
     expect(await readIndex()).toEqual(written);
+  });
+
+  test('blocks that an older process left out are still read, and then indexed', async () => {
+    const { server, company, staff, transfer, all } = scene;
+    const db = await openBeside(server.storage);
+    const expected = all.filter(entry => entry.type === 'transfer');
+    await db.deleteFrom('activityIndex').where('block', '>', 0).execute();
+    expect(await readAll({ type: 'transfer' }, 19)).toEqual(expected);
+    for (let batch = 0; batch < 9; batch++) {
+      await staff.batch(Array.from({ length: 500 }, () => transfer(999)));
+    }
+    expect(await findOpenBlock(db, company.id)).toBeGreaterThan(3);
+    expect(await readAll({ type: 'transfer' }, 19)).toEqual(expected);
   });
 });

@@ -9,14 +9,27 @@ import { BLOCK_STAMPS, indexBlocks } from '../database/migrations/activityIndex'
 export const blockOf = (stamp: number): number => Math.floor(stamp / BLOCK_STAMPS);
 export const startOfBlock = (block: number): number => block * BLOCK_STAMPS;
 
+/** The first block that is not indexed. It is read from the index, so that no gap can open. */
+export async function findOpenBlock(db: Db, companyId: string): Promise<number> {
+  const last = await db
+    .selectFrom('activityIndex')
+    .select('block')
+    .where(row => row.and({ companyId, type: '', userId: '', branchId: '' }))
+    .orderBy('block', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last ? last.block + 1 : 0;
+}
+
 /** For a commit that takes the company's counter from one stamp to another. */
 export async function indexCompletedBlocks(
   tx: Db,
   companyId: string,
-  stamps: [before: number, after: number],
+  [before, after]: [number, number],
 ): Promise<void> {
-  const [start, end] = stamps.map(blockOf).map(startOfBlock);
-  if (start === end) return;
+  if (blockOf(before) === blockOf(after)) return;
+  const start = startOfBlock(await findOpenBlock(tx, companyId));
+  const end = startOfBlock(blockOf(after));
   const condition = sql`"companyId" = ${companyId} and position >= ${start} and position < ${end}`;
   await indexBlocks(condition).execute(tx);
 }

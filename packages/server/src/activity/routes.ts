@@ -15,12 +15,11 @@ export async function activityRoutes(app: App, { db }: Context): Promise<void> {
     response: { 200: answers.activity },
   };
   app.get('/companies/:id/activity', { schema }, async ({ caller, params: { id }, query }) => {
-    const { role, stamp } = await requireMember(db, caller, id);
+    const { role } = await requireMember(db, caller, id);
     const { limit = DEFAULT_PAGE, before = Number.MAX_SAFE_INTEGER, ...filter } = query;
     const rows = await searchActivity(db, {
       ...filter,
       companyId: id,
-      stamp,
       before: Number(before),
       limit: limit + 1,
     });

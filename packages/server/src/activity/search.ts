@@ -3,12 +3,10 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Db } from '../database/database';
 import type { ActivityRow } from '../database/tables';
-import { blockOf, startOfBlock } from './blocks';
+import { blockOf, findOpenBlock, startOfBlock } from './blocks';
 
 export interface ActivitySearch extends ActivityFilter {
   companyId: string;
-  /** The company's, which says how far its log is indexed. */
-  stamp: number;
   before: number;
   limit: number;
 }
@@ -37,14 +35,15 @@ function positionsOfItem(db: Db, search: ActivitySearch): Promise<number[]> {
 
 /** Reads the block that is still open, then the index's rows, in ever larger steps. */
 async function positionsInBlocks(db: Db, search: ActivitySearch): Promise<number[]> {
-  const { companyId, type = '', userId = '', branchId = '', stamp, before, limit } = search;
+  const { companyId, type = '', userId = '', branchId = '', before, limit } = search;
+  const openBlock = await findOpenBlock(db, companyId);
   const positions = await positionsOf(
     db,
     sql`select position from activity
-      where ${matching(search)} and position >= ${startOfBlock(blockOf(stamp))}
+      where ${matching(search)} and position >= ${startOfBlock(openBlock)}
       order by position desc limit ${sql.lit(limit)}`,
   );
-  let beforeBlock = Math.min(blockOf(stamp), blockOf(before) + 1);
+  let beforeBlock = Math.min(openBlock, blockOf(before) + 1);
   for (let step = 2; positions.length < limit && beforeBlock > 0; step *= 4) {
     const rows = await db
       .selectFrom('activityIndex')

@@ -25,7 +25,7 @@ export const indexBlocks = (condition: RawBuilder<unknown>): RawBuilder<unknown>
       case of_end.pick when 0 then '' when 1 then "branchId"
         else nullif("toBranchId", "branchId") end as "branchId"
     from alike, choices of_type, choices of_user, choices of_end
-    where of_type.pick < 2 and of_user.pick < 2 and of_type.pick + of_user.pick + of_end.pick > 0)
+    where of_type.pick < 2 and of_user.pick < 2)
   select "companyId", type, "userId", "branchId", block, string_agg(positions, ',')
   from filters where "branchId" is not null group by 1, 2, 3, 4, 5`;
 
