@@ -18,6 +18,9 @@ export const IMPORT_FIELD_LABELS = {
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 
+/** A variant has up to three options, and some programs have a column for each kind of barcode. */
+export const canRepeat = (target: string): boolean => target === 'option' || target === 'barcode';
+
 /** The encodings that can be chosen. UTF-8 and UTF-16 are recognised without fail. */
 export const IMPORT_ENCODINGS = {
   'windows-1252': 'Western European (Windows-1252)',

@@ -1,4 +1,5 @@
 import {
+  canRepeat,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ImportColumn,
@@ -33,7 +34,7 @@ export function ColumnMapping({ columns, mapping, onChange }: Props): ReactEleme
   const choose = (heading: string, target: ImportTarget): void => {
     // The columns in use are all stated, so that changing one does not move the others.
     const others = columns.flatMap((column): [string, ImportTarget][] => {
-      const isDisplaced = targetOf(column) === target && target !== 'option';
+      const isDisplaced = targetOf(column) === target && !canRepeat(target);
       return used.includes(column)
         ? [[column.heading, isDisplaced ? 'ignore' : targetOf(column)]]
         : [];

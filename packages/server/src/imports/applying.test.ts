@@ -86,7 +86,11 @@ describe.each(ENGINES)('on %s', engine => {
 
   const asItIs = async file => file;
   const savedAsWorkbook = file =>
-    workbook({ stock: Papa.parse<string[]>(String(file), { skipEmptyLines: true }).data });
+    workbook({
+      stock: Papa.parse<string[]>(String(file).replace('\uFFFF', '_xFFFF_'), {
+        skipEmptyLines: true,
+      }).data,
+    });
 
   test.each([
     ['CSV', 'csv', asItIs],
@@ -111,7 +115,7 @@ describe.each(ENGINES)('on %s', engine => {
       { name: "'007" },
       { name: 'Total' },
       { name: '#N/A', unit: '#REF!' },
-      { name: 'Lens \uFFFD', sku: '1.5E+10' },
+      { name: 'Lens \uFFFD\uFFFF', sku: '1.5E+10' },
       { name: 'Tabbed', sku: '1.5E+1' },
       { name: 'Quoted', sku: '="7"' },
       { name: 'Bolt M6' },

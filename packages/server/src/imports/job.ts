@@ -74,7 +74,7 @@ export async function prepareJob(
     isStored(catalogue, field, written),
   );
   const entries: Entry[] = [];
-  const planner = new Planner(catalogue, query, reader.headingOf);
+  const planner = new Planner(catalogue, query);
   await eachInSlices(table.lines, line => {
     const entry = reader.read(line);
     planner.survey(entry);

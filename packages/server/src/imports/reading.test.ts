@@ -43,6 +43,14 @@ test.each([
   ['gb18030', '螺栓|六角螺母'],
   ['cp949', '당근|우유'],
   ['windows-1250', 'Mąka'],
+  ['windows-1250', 'Čokolada'],
+  ['windows-1251', 'кг'],
+  ['windows-1254', 'Şeker'],
+  ['windows-1257', 'Žuvis'],
+  ['cp932', '米'],
+  ['gb18030', '茶'],
+  ['macintosh', 'Café'],
+  ['cp850', 'Möhre'],
   ['macintosh', 'Möhre|Käse'],
   ['cp850', 'Möhre|Käse'],
 ])('a file in %s is imported only once its encoding is chosen: %s', async (encoding, names) => {
@@ -63,6 +71,17 @@ test.each(['Crème brûlée|Pâté à tartiner', 'Caffè|Tè', 'Bœuf|Ø8', 'Sm�
     expect(result.problems).toEqual([]);
     expect(result.rows.map(row => row.name).join('|')).toBe(names);
     expect(result.notices).toEqual([expect.stringContaining('read as Western European')]);
+  },
+);
+
+test.each(['utf8', 'utf16le'])(
+  'a long file in %s is read wherever its sample is cut',
+  async encoding => {
+    for (const lead of ['', 'a', 'aa']) {
+      const file = csv('Name,Notes', `Möhre,${lead}${'€ '.repeat(99)}${'€'.repeat(40_000)}`);
+      const result = await preview(iconv.encode(file, encoding, { addBOM: encoding !== 'utf8' }));
+      expect([brief(result), result.notices]).toEqual([[[2, 'Möhre', null]], []]);
+    }
   },
 );
 
@@ -136,6 +155,32 @@ test('a barcode gets its lost zero back, and a rounded one is a problem', async 
   const result = await preview(csv('Name,Barcode', "Soap,'30955168463", 'Pen,4.00638E+12'));
   expect(result.rows[0]).toMatchObject({ action: 'create', barcode: '030955168463' });
   expect(result.problems).toEqual([problem(3, 'Barcode', 'spreadsheet rounded')]);
+});
+
+test('each line’s barcode is in whichever column it fills, and two must agree', async () => {
+  const file = csv(
+    'Name,UPC,EAN',
+    'Soap,030955168463,',
+    'Pen,,5901234123457',
+    'Tea,50000463916,0050000463916',
+    'Cap,049000000443,4012345678901',
+    'Ink,012300000451,12345',
+    'Pin,,030955168463',
+    'Nut,,',
+  );
+  const result = await preview(file);
+  expect(result.rows.filter(row => row.action === 'create').map(row => row.barcode)).toEqual([
+    '030955168463',
+    '5901234123457',
+    '050000463916',
+    null,
+  ]);
+  expect(result.problems).toEqual([
+    problem(5, 'EAN', '4012345678901 differs from 049000000443 under “UPC”'),
+    problem(6, 'EAN', 'Invalid barcode'),
+    problem(7, 'EAN', 'Line 2 has this barcode'),
+  ]);
+  expect((await preview(file, { mapping: { EAN: 'ignore' } })).problems).toEqual([]);
 });
 
 test('a rounded code is a problem in a workbook too, even if its check digit holds', async () => {

@@ -57,11 +57,13 @@ async function* csvOf(sheet: Sheet): AsyncGenerator<string> {
   for await (const rows of chunksOf(sheet)) yield lines(rows.map(row => row.map(written)));
 }
 
-/** In a workbook `_x0041_` means A, unless its first underscore is written in the same way. */
+/** In a workbook `_x0041_` means A. So such an underscore is escaped, and what XML cannot hold. */
+const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)|[\ufffe\uffff]/gi;
+const escapeOf = (character: string): string =>
+  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+
 const keptLiteral = (cell: Cell): Cell =>
-  typeof cell === 'string'
-    ? guardWorkbookCell(cell).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
-    : cell;
+  typeof cell === 'string' ? guardWorkbookCell(cell).replace(NEEDS_ESCAPE, escapeOf) : cell;
 
 function xlsxOf(sheet: Sheet): Readable {
   async function* rows(): AsyncGenerator<Cell[]> {

@@ -1,7 +1,6 @@
 import { type Operation, placeLabel, stockLevelIdOf } from '@mbi/domain';
 import type {
   ImportAction,
-  ImportField,
   ImportProblem,
   ImportQuery,
   ImportRow,
@@ -44,7 +43,6 @@ export class Planner {
   constructor(
     private readonly catalogue: Catalogue,
     private readonly query: ImportQuery,
-    private readonly headingOf: (field: ImportField) => string,
   ) {
     this.places = new Places(catalogue, query);
   }
@@ -57,7 +55,7 @@ export class Planner {
 
   plan(entry: Entry, author: Author): LinePlan {
     if (entry.problems.length > 0) return skipped(entry, entry.problems);
-    const attempt = new Attempt(this.catalogue, author, this.headingOf);
+    const attempt = new Attempt(this.catalogue, author, entry.headingOf);
     const { name, sku, barcode } = entry.values;
     try {
       const outcome =

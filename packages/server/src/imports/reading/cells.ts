@@ -73,3 +73,15 @@ export function readText(field: TextField, text: string): Reading<string> {
   const { data, error } = RULES[field].safeParse(reading.value.replace(/[\t\r\n]+/g, ' '));
   return error ? { problem: `${error.issues[0]?.message}.` } : { value: data ?? '' };
 }
+
+/** What is wrong with a line's second barcode. A UPC and its EAN, with one more zero, are the same. */
+export function conflictOf(
+  text: string,
+  first: string | null,
+  firstColumn: string,
+): string | undefined {
+  const { value = text, problem } = readText('barcode', text);
+  const [own, other] = [readBarcode(value), readBarcode(first ?? '')];
+  if (!own.valid || !other.valid || own.key === other.key) return problem;
+  return `${own.digits} differs from ${other.digits} under ${quote(firstColumn)}. An item has one barcode: clear one, or leave its column out.`;
+}

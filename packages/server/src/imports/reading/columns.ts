@@ -1,5 +1,6 @@
 import type { Branch } from '@mbi/domain';
 import {
+  canRepeat,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ImportField,
@@ -27,7 +28,7 @@ function correctedTargets(headings: string[], mapping: ImportMapping): Targets {
     targets[index] = target;
   }
   for (const field of IMPORT_FIELDS) {
-    if (field !== 'option' && targets.indexOf(field) !== targets.lastIndexOf(field)) {
+    if (!canRepeat(field) && targets.indexOf(field) !== targets.lastIndexOf(field)) {
       throw badOption(`Only one column can be mapped to ${IMPORT_FIELD_LABELS[field]}.`);
     }
   }
@@ -76,7 +77,9 @@ export function mapColumns(
   };
   // Beside a column for each location, "Quantity" is their total and "Branch" has no meaning.
   const byLocation = targets.some(target => target && isLocation(target));
-  for (const index of unmapped('option')) targets[index] = 'option';
+  for (const field of IMPORT_FIELDS.filter(canRepeat)) {
+    for (const index of unmapped(field)) targets[index] = field;
+  }
   for (const field of IMPORT_FIELDS) {
     if (!byLocation || (field !== 'quantity' && field !== 'branch')) assign(field, field);
   }

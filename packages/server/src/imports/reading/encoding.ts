@@ -14,6 +14,15 @@ const CLEAR_LEAD = 1.5;
 /** What other alphabets become in Western letters: Чай reads as ×àé, and Mąka as M¹ka. */
 const GARBLED_WORD = /[À-ÿ]{3}|[A-Za-z][‚ƒ„†‡ˆ‰ŠŽŸ¹³¾¿][a-z]/;
 
+/** A few words give statistics too little to go on, so these must not occur in them either. */
+const UNUSUAL_IN_THE_WEST = [
+  /[ðþýÿšžÐÞÝŸŠŽÌÒÙƒˆ˜¨¯¸¤¦¬¶†‡‰‹›‚¹]/,
+  /(?<![A-Za-z])[^\p{ASCII}]{2}(?![A-Za-z])/u,
+  /[Èù][a-z]|Œ[^uiUI]|[ª¼¾³™…”][a-z]|[A-Za-z][¼¾]/,
+];
+const FEW_CHARACTERS = 20;
+const SAMPLE_BYTES = 64 * 1024;
+
 export interface Decoded {
   text: string;
   /** What the user should check. */
@@ -29,12 +38,24 @@ function sampleOf(text: string): string {
   return quote(/\p{L}*[^\p{ASCII}][\p{L}\p{M}]*/u.exec(around)?.[0] ?? '');
 }
 
+function looksWestern(text: string): boolean {
+  if (GARBLED_WORD.test(text)) return false;
+  const isEnough = text.replace(/\p{ASCII}+/gu, '').length > FEW_CHARACTERS;
+  return isEnough || !UNUSUAL_IN_THE_WEST.some(pattern => pattern.test(text));
+}
+
+/** A piece from just before the first byte that depends on the encoding. UTF-16 stays aligned. */
+function tellingPartOf(bytes: Buffer): Buffer {
+  const first = bytes.toString('latin1').search(/[^\p{ASCII}]/u);
+  const start = Math.max(0, 2 * Math.floor(first / 2) - SAMPLE_BYTES / 4);
+  return bytes.subarray(start, start + SAMPLE_BYTES);
+}
+
 /** Only Unicode can be told for certain. Any other guess is shown, and a weak one is not used. */
 export function decode(bytes: Buffer, chosen?: ImportEncoding): Decoded {
   if (chosen) return { text: iconv.decode(bytes, chosen) };
-  const guesses = chardet.detectAll(bytes, {
+  const guesses = chardet.detectAll(tellingPartOf(bytes), {
     includeEncodings: [...CERTAIN, ...CANDIDATES],
-    maxBytes: bytes.length,
     ignoreThreshold: true,
   });
   const [best] = guesses;
@@ -49,7 +70,7 @@ export function decode(bytes: Buffer, chosen?: ImportEncoding): Decoded {
   const western = iconv.decode(bytes, WESTERN);
   const fit = guesses.find(guess => guess.encoding?.toLowerCase() === WESTERN)?.confidence ?? 0;
   const isLikely = text === western || best.confidence < fit * CLEAR_LEAD;
-  if (isLikely && !GARBLED_WORD.test(western)) {
+  if (isLikely && looksWestern(western)) {
     return {
       text: western,
       notice: `The file was read as ${IMPORT_ENCODINGS[WESTERN]}. If ${sampleOf(western)} is wrong, choose its encoding.`,

@@ -7,7 +7,7 @@ import {
 } from '@mbi/domain/src/imports';
 import { unguardCell } from '@mbi/domain/src/reports';
 
-import { codeTextOf, readText, TEXT_FIELDS, type TextField } from './cells';
+import { codeTextOf, conflictOf, readText, TEXT_FIELDS, type TextField } from './cells';
 import { isLocation } from './columns';
 import { headingKeyOf } from './headings';
 import { type NumberStyle, numberStyleOf, readQuantity } from './quantities';
@@ -27,8 +27,22 @@ export interface Entry {
   values: Record<TextField, string | null>;
   amounts: Amount[];
   problems: ImportProblem[];
+  /** The column that a field was read from, or the field's own name where the file has none. */
+  headingOf: (field: ImportField) => string;
 }
 
+/** Made apart from the reader, so that entries do not keep the whole table in memory. */
+function headingFinder(
+  headings: string[],
+  targets: ImportTarget[],
+  barcodeColumn: number,
+): Entry['headingOf'] {
+  return field =>
+    headings[field === 'barcode' ? barcodeColumn : targets.indexOf(field)] ??
+    IMPORT_FIELD_LABELS[field];
+}
+
+const NO_COLUMN = -1;
 const TOTAL =
   /^((grand|sub)?totals?|totale|totaal|sum|summe|gesamt(summe)?|zwischensumme|totalgeneral|razem)$/;
 /** Shopify's and Square's option for a product that has no variants. */
@@ -38,6 +52,9 @@ const NO_OPTION = /^(default title|regular)?$/i;
 export class EntryReader {
   private readonly quantityColumns: number[];
   private readonly optionColumns: number[];
+  private readonly barcodeColumns: number[];
+  /** By the line's barcode column. */
+  private readonly headingFinders = new Map<number, Entry['headingOf']>();
   readonly numberStyle: NumberStyle;
   private readonly titleByHandle = new Map<string, string>();
 
@@ -51,6 +68,10 @@ export class EntryReader {
     const columnsOf = (wanted: (target: ImportTarget) => boolean): number[] =>
       targets.flatMap((target, index) => (wanted(target) ? index : []));
     this.optionColumns = columnsOf(target => target === 'option');
+    this.barcodeColumns = columnsOf(target => target === 'barcode');
+    for (const column of [NO_COLUMN, ...this.barcodeColumns]) {
+      this.headingFinders.set(column, headingFinder(table.headings, targets, column));
+    }
     this.quantityColumns = columnsOf(target => target === 'quantity' || isLocation(target));
     const quantities = table.lines.flatMap(({ cells }) =>
       this.quantityColumns.map(index => cells[index] ?? '').filter(isFilled),
@@ -59,12 +80,11 @@ export class EntryReader {
     this.numberStyle = numberStyleOf(quantities, table.separator, decimal);
   }
 
-  /** The field's column, or the field's own name where the file has none for it. */
-  readonly headingOf = (field: ImportField): string =>
-    this.table.headings[this.targets.indexOf(field)] ?? IMPORT_FIELD_LABELS[field];
-
   read(line: Line): Entry {
-    const written = this.textsIn(line);
+    const [barcodeColumn = this.barcodeColumns[0] ?? NO_COLUMN, ...otherBarcodes] =
+      this.barcodeColumns.filter(index => isFilled(line.cells[index]));
+    const headingOf = this.headingFinders.get(barcodeColumn)!;
+    const written = this.textsIn(line, barcodeColumn);
     const values = { ...written };
     const problems: ImportProblem[] = [];
     const note = (column: string, message: string): void => {
@@ -76,7 +96,11 @@ export class EntryReader {
       const { value = text, problem } = readText(field, text);
       if ((value === text && !problem) || this.isStored(field, written)) continue;
       values[field] = value || null;
-      if (problem) note(this.headingOf(field), problem);
+      if (problem) note(headingOf(field), problem);
+    }
+    for (const index of otherBarcodes) {
+      const problem = conflictOf(this.codeAt(line, index), values.barcode, headingOf('barcode'));
+      if (problem) note(this.table.headings[index] ?? '', problem);
     }
     const amounts = this.quantityColumns.flatMap((index): Amount | [] => {
       const cell = line.cells[index] ?? '';
@@ -90,15 +114,15 @@ export class EntryReader {
     const message = this.whyNotARow(line, values);
     const column = this.table.headings[0] ?? '';
     const flaws = message ? [{ line: line.number, column, message }] : problems;
-    return { line: line.number, values, amounts, problems: flaws };
+    return { line: line.number, values, amounts, problems: flaws, headingOf };
   }
 
-  private textsIn(line: Line): Entry['values'] {
+  private textsIn(line: Line, barcodeColumn: number): Entry['values'] {
     const text = (field: TextField): string | null => this.textIn(line, field) || null;
     return {
       name: this.nameIn(line) || null,
-      sku: text('sku'),
-      barcode: text('barcode'),
+      sku: this.codeAt(line, this.targets.indexOf('sku')) || null,
+      barcode: this.codeAt(line, barcodeColumn) || null,
       unit: text('unit'),
       branch: text('branch'),
       zone: text('zone'),
@@ -109,15 +133,16 @@ export class EntryReader {
 
   /** A workbook has the guards too, if it was saved from a CSV export. */
   private textAt({ cells }: Line, index: number): string {
-    return unguardCell(String(cells[index] ?? ''));
+    return index === NO_COLUMN ? '' : unguardCell(String(cells[index] ?? ''));
+  }
+
+  private codeAt(line: Line, index: number): string {
+    const cell = line.cells[index];
+    return typeof cell === 'number' ? codeTextOf(cell) : this.textAt(line, index);
   }
 
   private textIn(line: Line, field: ImportField): string {
-    const index = this.targets.indexOf(field);
-    if (index < 0) return '';
-    const cell = line.cells[index];
-    const isCode = field === 'sku' || field === 'barcode';
-    return isCode && typeof cell === 'number' ? codeTextOf(cell) : this.textAt(line, index);
+    return this.textAt(line, this.targets.indexOf(field));
   }
 
   /** "T-shirt - Red / M", from the product's title and the variant's options. */

@@ -5,7 +5,7 @@ import { decode } from './encoding';
 import { headingKeyOf, recognise } from './headings';
 import { unreadable } from './refusals';
 import { type Cell, HEADING_SEARCH_LINES, isFilled, refuseAbove, type Sheet } from './sheet';
-import { isWorkbook, openWorkbook, readWorksheet } from './workbook';
+import { isWorkbook, openWorkbook } from './xlsx/workbook';
 
 /** A sheet whose `lines` are those below the headings. */
 export interface Table extends Sheet {
@@ -79,13 +79,13 @@ function tableOf(sheet: Sheet, rate: Rater): Omit<Table, 'sheets' | 'sheet'> {
 
 /** Reads the sheet that was asked for, or else the first that has headings. */
 async function readWorkbookTable(bytes: Buffer, rate: Rater, asked?: string): Promise<Table> {
-  const sheets = await openWorkbook(bytes);
+  const { sheets, read } = await openWorkbook(bytes);
   if (asked !== undefined && !sheets.includes(asked)) {
     throw unreadable(`The workbook has no sheet “${asked}”. It has: ${sheets.join(', ')}.`);
   }
   let best: { name: string; sheet: Sheet; rating: number } | undefined;
   for (const name of asked === undefined ? sheets.slice(0, SHEETS_SEARCHED) : [asked]) {
-    const sheet = await readWorksheet(bytes, name);
+    const sheet = await read(name);
     const rating = Math.max(0, ...ratingsOf(sheet, rate));
     if (!best || rating > best.rating) best = { name, sheet, rating };
     if (rating >= CONVINCING_RATING) break;
