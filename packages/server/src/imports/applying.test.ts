@@ -44,6 +44,29 @@ describe.each(ENGINES)('on %s', engine => {
     ]);
   });
 
+  test('an imported quantity can be undone', async () => {
+    const { company, zoneA: zoneId } = goods;
+    await goods.apply(csv('Name,Qty', 'Nut,5', 'Pin,7'), { zoneId });
+    const [, { entityId: undoes, itemId }] = (await company.activity('type=adjustment')).entries;
+    const undo = { itemId, zoneId, delta: -5, reason: 'counted', undoes };
+    await company.apply([company.op('stock.adjust', undo)]);
+    expect(await goods.holdings()).toMatchObject({ 'Nut in Depot/A': 0, 'Pin in Depot/A': 7 });
+  });
+
+  test('movements during an import leave the stock equal to the ledger', async () => {
+    const file = `${longFile}Bolt M6,Depot,A,40\n`;
+    let isOver = false;
+    const running = goods.apply(file, { overwrite: true }).finally(() => (isOver = true));
+    while (!isOver) await goods.company.apply([goods.adjust(1, 'received')]);
+    expect((await running).problems).toEqual([]);
+    const { body } = await goods.owner.call(
+      'GET',
+      `${goods.company.path}/reports/stock?search=bolt`,
+    );
+    const [held] = await goods.stock();
+    expect(body.totals.quantity).toBe(held);
+  });
+
   test('the same file twice changes nothing', async () => {
     await goods.apply(longFile);
     const before = await goods.cursor();
@@ -157,6 +180,17 @@ test('an import that fails half-way leaves whole lines, and finishes when run ag
   await sql`drop trigger failing`.execute(db);
   expect((await goods.apply(longFile)).counts).toMatchObject({ unchanged: done, skip: 0 });
   expect(await goods.holdings()).toEqual(longHoldings);
+});
+
+test('an import stops if the data is restored under it', async () => {
+  const server = await startTestServer('sqlite');
+  const goods = await importing(server);
+  const db = await openBeside(server.storage);
+  // A restore forgets all commits.
+  await sql`create trigger restoring after insert on stockLevels
+    begin delete from commits; end`.execute(db);
+  const { status, body } = await goods.send(longFile);
+  expect([status, body.error.code]).toEqual([409, 'restored']);
 });
 
 test('any file without problems changes nothing the second time', async () => {

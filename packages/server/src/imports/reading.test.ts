@@ -75,7 +75,7 @@ test.each(['Crème brûlée|Pâté à tartiner', 'Caffè|Tè', 'Bœuf|Ø8', 'Sm�
 );
 
 test.each(['utf8', 'utf16le'])(
-  'a long file in %s is read wherever its sample is cut',
+  'a long file in %s is read, whatever its letters and wherever its sample is cut',
   async encoding => {
     for (const lead of ['', 'a', 'aa']) {
       const file = csv('Name,Notes', `Möhre,${lead}${'€ '.repeat(99)}${'€'.repeat(40_000)}`);

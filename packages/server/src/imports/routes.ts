@@ -1,9 +1,10 @@
-import { PassThrough } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 
 import {
   IMPORT_LIMITS,
   type ImportEvent,
   importQuerySchema,
+  type ImportResult,
   importResultSchema,
   MEGABYTE,
 } from '@mbi/domain/src/imports';
@@ -14,20 +15,27 @@ import type { App, Context } from '../context';
 import { failureOf } from '../http/failures';
 import { type Job, prepareJob } from './job';
 import { unreadable } from './reading/refusals';
+import { jsonOf } from './result';
 import { applyJob, previewJob } from './run';
+
+async function* resultLineOf(result: ImportResult): AsyncGenerator<string> {
+  yield '{"result":';
+  yield* jsonOf(result);
+  yield '}\n';
+}
 
 /** Lines of JSON. The import goes on to its end even if nobody is left to read them. */
 function applyWithProgress(context: Context, request: FastifyRequest, job: Job): PassThrough {
   const lines = new PassThrough();
   const send = (event: ImportEvent): boolean => lines.write(`${JSON.stringify(event)}\n`);
   applyJob(context, request.caller, job, progress => send({ progress }))
-    .then(result => send({ result }))
+    .then(result => Readable.from(resultLineOf(result)).pipe(lines))
     .catch((error: unknown) => {
       const { status, code, message } = failureOf(error);
       if (status >= 500) request.log.error({ err: error }, message);
       send({ error: { code, message } });
-    })
-    .finally(() => lines.end());
+      lines.end();
+    });
   return lines;
 }
 
@@ -57,11 +65,14 @@ export async function importRoutes(app: App, context: Context): Promise<void> {
       const { caller, query, body } = request;
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
       const job = await prepareJob(context.db, await requireImporter(request), bytes, query);
-      if (query.preview) return previewJob(context, caller, job);
-      if (job.obstacle) throw unreadable(job.obstacle.message);
-      if (!query.progress) return applyJob(context, caller, job);
-      reply.type('application/x-ndjson').header('x-accel-buffering', 'no');
-      return reply.send(applyWithProgress(context, request, job) as never);
+      if (job.obstacle && !query.preview) throw unreadable(job.obstacle.message);
+      if (query.progress && !query.preview) {
+        reply.type('application/x-ndjson').header('x-accel-buffering', 'no');
+        return reply.send(applyWithProgress(context, request, job) as never);
+      }
+      const result = await (query.preview ? previewJob : applyJob)(context, caller, job);
+      reply.type('application/json; charset=utf-8');
+      return reply.send(Readable.from(jsonOf(result)) as never);
     },
   );
 }

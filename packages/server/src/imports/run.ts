@@ -1,18 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { type Operation, type Role, toIso } from '@mbi/domain';
+import { type Role, toIso } from '@mbi/domain';
 import type { ImportProgress, ImportResult } from '@mbi/domain/src/imports';
 
 import type { Caller } from '../auth/sessions';
 import { requireMember } from '../companies/access';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
-import { applyOperations } from '../writing/apply';
+import { readCursor, writeCursor } from '../snapshot/cursor';
 import type { Commit } from '../writing/commit';
 import type { Job } from './job';
 import { loadChanges } from './loading';
+import type { Decided } from './planning/attempt';
 import { skipped } from './planning/planner';
 import { addToResult, emptyResult } from './result';
+import { saveDecided } from './saving';
 
 /** A slice holds the company's lock and the event loop, so it is kept to some milliseconds. */
 const SLICE_LINES = 500;
@@ -25,16 +27,16 @@ interface Turn {
 }
 
 /** Plans the next whole lines, and gives their operations. */
-function planSlice(job: Job, result: ImportResult, { caller, role, nowMs }: Turn): Operation[] {
+function planSlice(job: Job, result: ImportResult, { caller, role, nowMs }: Turn): Decided[] {
   const author = { companyId: job.company.id, userId: caller.id, role, now: toIso(nowMs) };
-  const operations: Operation[] = [];
+  const decided: Decided[] = [];
   const start = result.rows.length;
   for (const entry of job.entries.slice(start, start + SLICE_LINES)) {
     const plan = job.obstacle ? skipped(entry, []) : job.planner.plan(entry, author);
     addToResult(result, plan);
-    if (operations.push(...plan.operations) >= SLICE_OPERATIONS) break;
+    if (decided.push(...plan.decided) >= SLICE_OPERATIONS) break;
   }
-  return operations;
+  return decided;
 }
 
 export async function previewJob(
@@ -51,14 +53,10 @@ export async function previewJob(
   return result;
 }
 
-/** Throwing rolls the whole slice back, so that no line is ever half applied. */
-async function write(commit: Commit, caller: Caller, operations: Operation[]): Promise<void> {
-  const outcomes = await applyOperations(commit, caller, operations);
-  const rejected = outcomes.find(outcome => outcome.status === 'rejected');
-  if (rejected) {
-    const message = `The import stopped: ${rejected.reason}. Import the file again to finish it.`;
-    throw new ApiError(409, rejected.code, message);
-  }
+async function refuseIfRestored({ tx, company }: Commit, job: Job): Promise<void> {
+  if (await readCursor(tx, company, writeCursor(job.company))) return;
+  const message = 'The import stopped: the data was restored from a backup. Import the file again.';
+  throw new ApiError(409, 'restored', message);
 }
 
 /**
@@ -78,11 +76,12 @@ export async function applyJob(
     await setImmediate();
     knownStamp = await commits.run(id, async commit => {
       const { role, stamp } = await requireMember(commit.tx, caller, id, 'importFiles');
+      await refuseIfRestored(commit, job);
       if (stamp > knownStamp)
         await loadChanges(commit.tx, job.catalogue, { id, stamp: knownStamp });
-      const operations = planSlice(job, result, { caller, role, nowMs: commit.nowMs });
-      if (operations.length === 0) return stamp;
-      await write(commit, caller, operations);
+      const decided = planSlice(job, result, { caller, role, nowMs: commit.nowMs });
+      if (decided.length === 0) return stamp;
+      await saveDecided(commit, caller, decided);
       // The catalogue already has what was just written, so it need not read that back.
       return commit.nextStamp();
     });

@@ -2,6 +2,7 @@ import {
   type Actor,
   type Books,
   Draft,
+  type Effects,
   type Operation,
   type OperationKind,
   type OperationOf,
@@ -22,10 +23,16 @@ export interface Author extends Required<Actor> {
   companyId: string;
 }
 
+/** An operation that the rules accepted, and what it does. */
+export interface Decided {
+  operation: Operation;
+  effects: Effects;
+}
+
 /** One line's operations, tried by the real rules. If one is refused, the whole line is dropped. */
 export class Attempt {
   readonly draft: Draft;
-  readonly operations: Operation[] = [];
+  readonly decided: Decided[] = [];
 
   constructor(
     books: Books,
@@ -43,9 +50,9 @@ export class Attempt {
   ): void {
     const { companyId, now } = this.author;
     const operation = { id: nextId(), companyId, kind, payload, clientCreatedAt: now };
-    const { rejection } = this.draft.apply(operation as Operation, this.author);
+    const { effects, rejection } = this.draft.apply(operation as Operation, this.author);
     if (rejection) throw new LineProblem(column, rejection.reason.replace(/\.?$/, '.'));
-    this.operations.push(operation as Operation);
+    this.decided.push({ operation: operation as Operation, effects });
   }
 
   fail(field: ImportField, message: string): never {

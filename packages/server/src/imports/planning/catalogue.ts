@@ -48,22 +48,24 @@ export class Catalogue implements Books {
   private readonly items = new Map<string, Item>();
   private readonly levels = new Map<string, StockLevel>();
 
-  private readonly branchesByName = new Groups<Branch>();
-  private readonly zonesByBranch = new Groups<Zone>();
-  private readonly zonesByPlace = new Groups<Zone>();
+  private readonly branchesByName = new Groups<Branch>(branch => branchKeyOf(branch.name));
+  private readonly zonesByBranch = new Groups<Zone>(zone => zone.branchId);
+  private readonly zonesByPlace = new Groups<Zone>(placeKeyOf);
   private readonly itemsByBarcode = new Map<string, Item>();
   private readonly itemsBySku = new Map<string, Item>();
-  private readonly itemsByName = new Groups<Item>();
+  private readonly itemsByName = new Groups<Item>(({ name, sku, barcode }) =>
+    nameKeyOf(name, { hasSku: !!sku, hasBarcode: !!barcode }),
+  );
 
   absorb({ branches = [], zones = [], items = [], levels = [] }: Records): void {
     for (const branch of branches) {
+      this.branchesByName.file(branch, this.branch(branch.id));
       this.branches.set(branch.id, branch);
-      this.branchesByName.file(branch, branchKeyOf(branch.name));
     }
     for (const zone of zones) {
+      this.zonesByBranch.file(zone, this.zone(zone.id));
+      this.zonesByPlace.file(zone, this.zone(zone.id));
       this.zones.set(zone.id, zone);
-      this.zonesByBranch.file(zone, zone.branchId);
-      this.zonesByPlace.file(zone, placeKeyOf(zone));
     }
     for (const item of items) this.absorbItem(item);
     for (const level of levels) this.levels.set(level.id, level);
@@ -148,8 +150,7 @@ export class Catalogue implements Books {
     refile('sku', this.itemsBySku);
     refile('barcode', this.itemsByBarcode);
     this.items.set(item.id, item);
-    const codes = { hasSku: !!item.sku, hasBarcode: !!item.barcode };
-    this.itemsByName.file(item, nameKeyOf(item.name, codes));
+    this.itemsByName.file(item, before);
   }
 
   private unitsWhere(matches: (level: StockLevel) => boolean): number {

@@ -1,4 +1,4 @@
-import { type Operation, placeLabel, stockLevelIdOf } from '@mbi/domain';
+import { placeLabel, stockLevelIdOf } from '@mbi/domain';
 import type {
   ImportAction,
   ImportProblem,
@@ -8,7 +8,7 @@ import type {
 } from '@mbi/domain/src/imports';
 
 import type { Amount, Entry } from '../reading/entries';
-import { Attempt, type Author, LineProblem } from './attempt';
+import { Attempt, type Author, type Decided, LineProblem } from './attempt';
 import type { Catalogue } from './catalogue';
 import { createItem, type Statements, updateItem } from './items';
 import { matchItem } from './matching';
@@ -18,7 +18,7 @@ import { namesZone, Places } from './places';
 export interface LinePlan {
   row: ImportRow;
   problems: ImportProblem[];
-  operations: Operation[];
+  decided: Decided[];
 }
 
 type Outcome = Pick<ImportRow, 'action' | 'stock' | 'edits'>;
@@ -30,7 +30,7 @@ function rowOf({ line, values, amounts }: Entry, { action, stock, edits }: Outco
 }
 
 export function skipped(entry: Entry, problems: ImportProblem[]): LinePlan {
-  return { row: rowOf(entry, { action: 'skip', stock: [], edits: [] }), problems, operations: [] };
+  return { row: rowOf(entry, { action: 'skip', stock: [], edits: [] }), problems, decided: [] };
 }
 
 /** Turns a file's lines into operations, each line seeing what the earlier ones did. */
@@ -60,14 +60,8 @@ export class Planner {
     try {
       const outcome =
         (name ?? sku ?? barcode) ? this.planItem(attempt, entry) : this.planPlace(attempt, entry);
-      const { branches, zones, items, levels } = attempt.draft;
-      this.catalogue.absorb({
-        branches: branches.values(),
-        zones: zones.values(),
-        items: items.values(),
-        levels: levels.values(),
-      });
-      return { row: rowOf(entry, outcome), problems: [], operations: attempt.operations };
+      for (const { effects } of attempt.decided) this.catalogue.absorb(effects);
+      return { row: rowOf(entry, outcome), problems: [], decided: attempt.decided };
     } catch (thrown) {
       if (!(thrown instanceof LineProblem)) throw thrown;
       return skipped(entry, [{ line: entry.line, ...thrown }]);
@@ -79,7 +73,7 @@ export class Planner {
     if (entry.amounts.length > 0 || !this.addNamedPlace(attempt, entry)) {
       attempt.fail('name', 'This line has no name, SKU or barcode.');
     }
-    return { action: attempt.operations.length > 0 ? 'create' : 'unchanged', stock: [], edits: [] };
+    return { action: attempt.decided.length > 0 ? 'create' : 'unchanged', stock: [], edits: [] };
   }
 
   private addNamedPlace(attempt: Attempt, { values, amounts }: Entry): string | undefined {
@@ -117,7 +111,7 @@ export class Planner {
     if (values.name) stated.name ??= line;
     if (values.unit) stated.unit ??= line;
     this.statementsByItem.set(itemId, stated);
-    const action: ImportAction = attempt.operations.length > 0 ? 'update' : 'unchanged';
+    const action: ImportAction = attempt.decided.length > 0 ? 'update' : 'unchanged';
     return { action: match ? action : 'create', stock, edits };
   }
 

@@ -85,3 +85,15 @@ export function conflictOf(
   if (!own.valid || !other.valid || own.key === other.key) return problem;
   return `${own.digits} differs from ${other.digits} under ${quote(firstColumn)}. An item has one barcode: clear one, or leave its column out.`;
 }
+
+/** `readText` for one file, in which the same few units and places come on every line. */
+export function rememberingReader(): typeof readText {
+  const fieldsToRemember: TextField[] = ['unit', 'branch', 'zone', 'aisle', 'shelf'];
+  const known = new Map(fieldsToRemember.map(field => [field, new Map<string, Reading<string>>()]));
+  return (field, text) => {
+    const readings = known.get(field);
+    const reading = readings?.get(text) ?? readText(field, text);
+    readings?.set(text, reading);
+    return reading;
+  };
+}

@@ -5,7 +5,7 @@ import { chardet } from 'jschardet';
 import { quote } from './cells';
 import { unreadable } from './refusals';
 
-const CERTAIN = ['ascii', 'utf-8', 'utf-16-le', 'utf-16-be'];
+const CERTAIN = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
 const WESTERN = 'windows-1252';
 /** Mac and DOS files are rare, and are mistaken for others, so they are only read when chosen. */
 const CANDIDATES = Object.keys(IMPORT_ENCODINGS).filter(name => !/^(macintosh|cp8)/.test(name));
@@ -64,7 +64,8 @@ export function decode(bytes: Buffer, chosen?: ImportEncoding): Decoded {
       'This is neither an XLSX workbook nor plain text: it has control characters. Save it as XLSX or as CSV in UTF-8.',
     );
   }
-  const text = iconv.decode(bytes, best.encoding);
+  // The decoder drops a byte-order mark without being told of it.
+  const text = iconv.decode(bytes, best.encoding.replace(/-sig$/i, ''));
   if (/^(ascii|utf)/i.test(best.encoding)) return { text };
 
   const western = iconv.decode(bytes, WESTERN);

@@ -7,7 +7,7 @@ import {
 } from '@mbi/domain/src/imports';
 import { unguardCell } from '@mbi/domain/src/reports';
 
-import { codeTextOf, conflictOf, readText, TEXT_FIELDS, type TextField } from './cells';
+import { codeTextOf, conflictOf, rememberingReader, TEXT_FIELDS, type TextField } from './cells';
 import { isLocation } from './columns';
 import { headingKeyOf } from './headings';
 import { type NumberStyle, numberStyleOf, readQuantity } from './quantities';
@@ -57,6 +57,7 @@ export class EntryReader {
   private readonly headingFinders = new Map<number, Entry['headingOf']>();
   readonly numberStyle: NumberStyle;
   private readonly titleByHandle = new Map<string, string>();
+  private readonly readText = rememberingReader();
 
   constructor(
     private readonly table: Table,
@@ -93,8 +94,8 @@ export class EntryReader {
     for (const field of TEXT_FIELDS) {
       const text = written[field];
       if (text === null) continue;
-      const { value = text, problem } = readText(field, text);
-      if ((value === text && !problem) || this.isStored(field, written)) continue;
+      const { value = text, problem } = this.readText(field, text);
+      if ((value !== text || problem) && this.isStored(field, written)) continue;
       values[field] = value || null;
       if (problem) note(headingOf(field), problem);
     }

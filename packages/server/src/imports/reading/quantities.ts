@@ -11,6 +11,7 @@ const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER = /^(\d[\d.,\s'’]*?)(?:([.,])(\d*))?(e[+-]?\d+)?$/i;
 /** Plain, or grouped in any country's way: a file's country need not be the server's. */
 const INTEGER = /^\d+$|^[1-9]\d{0,2}(\D)(\d{2,3}\1)*\d{3}$/;
+const PLAIN = /^\d{1,15}$/;
 const MAX_NUMBER_LENGTH = 32;
 
 const markOf = (sign: string): DecimalMark => (sign === ',' ? 'comma' : 'point');
@@ -61,6 +62,7 @@ export function numberStyleOf(
 }
 
 function readNumber(cell: string, { chosen, shown }: NumberStyle): Reading<number> {
+  if (PLAIN.test(cell)) return { value: Number(cell) };
   const [, sign, text = ''] = /^'?([+−-]?)(.*)$/s.exec(cell.normalize('NFKC')) ?? [];
   const signed = (value: number): Reading<number> => ({
     value: sign && sign !== '+' ? 0 - value : value,
