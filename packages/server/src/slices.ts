@@ -1,22 +1,24 @@
 import { setImmediate } from 'node:timers/promises';
 
 // A write on PostgreSQL waits for a turn at each of its queries, so the least is short.
-const TURN_MS = { least: 0.5, most: 16 };
+const TURN_MS = { least: 0.5, most: 12 };
+const TURN_PER_PAUSE = 3;
 const STEPS_BETWEEN_CLOCK_READS = 256;
 const SORT_RUN = 2048;
 
 let turnEndsAt = 0;
 
 /**
- * Lets waiting requests run, if this work has had its turn. The next turn is as long as they took,
- * within limits, so that a stream of writes cannot starve a report.
+ * Lets waiting requests run, if this work has had its turn. The next turn is a few times as long as
+ * they took, within limits, so that a stream of writes cannot starve a report.
  */
 export async function giveWay(): Promise<void> {
   const pausedAt = performance.now();
   if (pausedAt < turnEndsAt) return;
   await setImmediate();
   const now = performance.now();
-  turnEndsAt = now + Math.min(Math.max(now - pausedAt, TURN_MS.least), TURN_MS.most);
+  turnEndsAt =
+    now + Math.min(Math.max((now - pausedAt) * TURN_PER_PAUSE, TURN_MS.least), TURN_MS.most);
 }
 
 export async function countInSlices(count: number, step: (index: number) => void): Promise<void> {

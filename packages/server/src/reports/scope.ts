@@ -37,8 +37,8 @@ export async function findItems(
   const { byIndex } = catalogue.items;
   const found = new Uint8Array(byIndex.length);
   if (words.length === 0) return found.fill(1);
-  await eachInSlices(byIndex, ({ index, name, sku, barcode }) => {
-    found[index] = Number(hasEveryWord(fold(`${name} ${sku ?? ''} ${barcode ?? ''}`), words));
+  await eachInSlices(byIndex, ({ index, searchText }) => {
+    found[index] = Number(hasEveryWord(fold(searchText), words));
   });
   return found;
 }

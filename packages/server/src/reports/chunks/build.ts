@@ -3,7 +3,7 @@ import type { ReportChunkRow } from '../../database/tables';
 import { eachInSlices, giveWay, sortInSlices } from '../../slices';
 import { levelKeyOf, readChunks } from './chunks';
 import { LineColumns } from './columns';
-import { byName, ITEM_COLUMNS, type ItemFields, itemRecordOf, packItems } from './storedItems';
+import { byName, ITEM_COLUMNS, type ItemFields, ItemRecord, packItems } from './storedItems';
 import { readLines, shortSpansOf, type StampSpan, type StoredLine } from './storedLines';
 
 interface Numbering<Key> {
@@ -75,7 +75,7 @@ export async function buildChunk(database: Database, span: StampSpan): Promise<R
   await eachInSlices(lines, (line, at) =>
     columns.push(line, levels.indexOf(keys[at]!), users.indexOf(line.userId)),
   );
-  const records = rows.map(row => itemRecordOf(row, items.indexOf(row.id)));
+  const records = rows.map(row => ItemRecord.of(row, items.indexOf(row.id)));
   return {
     companyId: span.companyId,
     upTo: span.upTo,

@@ -11,7 +11,7 @@ import { NOW_MS, scene } from '../testing/scene';
 import { buildChunk } from './build';
 import { CHUNK_STAMPS, findSealed, saveChunk } from './chunks';
 import { sealNext } from './sealer';
-import { itemRecordOf } from './storedItems';
+import { ItemRecord } from './storedItems';
 
 const VIEWS = Object.entries(REPORTS).flatMap(([name, { views }]) =>
   Object.keys(views).map(by => `${name}?by=${by}`),
@@ -133,5 +133,7 @@ test('what stored chunks rely on has not changed', () => {
     archived: 0,
     deletedAt: null,
   } as const;
-  expect(itemRecordOf({ ...fields, name: 'Größe 010, Ø8' }, 0).sortKey).toBe('grosse 00210, o0018');
+  expect(ItemRecord.of({ ...fields, name: 'Größe 010, Ø8' }, 0).text).toBe(
+    'grosse 00210, o0018\t\tGröße 010, Ø8\t\t',
+  );
 });

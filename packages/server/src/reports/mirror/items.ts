@@ -1,13 +1,7 @@
 import type { Db } from '../../database/database';
 import { eachInSlices, sortInSlices } from '../../slices';
 import { readChunks, type Sealed } from '../chunks/chunks';
-import {
-  byName,
-  type ItemFields,
-  type ItemRecord,
-  itemRecordOf,
-  unpackItems,
-} from '../chunks/storedItems';
+import { byName, type ItemFields, ItemRecord, unpackItems } from '../chunks/storedItems';
 
 /** A company's items, archived and deleted ones included. */
 export class Items {
@@ -39,7 +33,7 @@ export class Items {
   /** `arrange` must follow. */
   take(row: ItemFields): void {
     if (!this.indexes.has(row.id)) this.indexes.set(row.id, this.indexes.size);
-    this.put(itemRecordOf(row, this.indexOf(row.id)));
+    this.put(ItemRecord.of(row, this.indexOf(row.id)));
   }
 
   async arrange(): Promise<void> {

@@ -36,6 +36,15 @@ interface Suggestion {
 const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
   !record.archived && !record.deletedAt;
 
+/** An item's rows are next to each other. */
+function rowsOfItemIn(row: number, { count, itemIn }: Holdings): number[] {
+  let first = row;
+  while (first > 0 && itemIn(first - 1) === itemIn(row)) first--;
+  const rows: number[] = [];
+  for (let next = first; next < count && itemIn(next) === itemIn(row); next++) rows.push(next);
+  return rows;
+}
+
 function stockedIn(row: number, holdings: Holdings, outlook: Outlook, all: Levels): Stocked {
   const branch = holdings.branchIn(row);
   const levels = [...holdings.levelsIn(row)];
@@ -95,21 +104,18 @@ export async function suggestionsTable(source: Source, query: ReportQuery): Prom
   const holdings = await groupHoldings(source, await select(source, { search: query.search }));
   const { count, itemIn, branchIn } = holdings;
   const outlook = await outlookOf(source, query, holdings);
-  const rows = await indexesWhere(
-    count,
-    row => itemIn(row).state === 'inUse' && !branchIn(row).record.deletedAt,
-  );
-  const starts = await runStarts(rows, (a, b) => itemIn(a) === itemIn(b));
-
   const isShort = (row: number): boolean =>
-    !!shortageOf(outlook.quantity[row]!, outlook.figuresIn(row));
+    !!shortageOf(outlook.quantity[row]!, outlook.figuresIn(row)) && itemIn(row).state === 'inUse';
+  const shortRows = await indexesWhere(count, isShort);
+  const starts = await runStarts(shortRows, (a, b) => itemIn(a) === itemIn(b));
+
   const isChosen = ({ branch }: Stocked): boolean =>
     !query.branchId || branch.record.id === query.branchId;
   const suggestions: Suggestion[] = [];
   await countInSlices(starts.length - 1, run => {
-    const ofOneItem = rows.subarray(starts[run], starts[run + 1]);
-    if (!ofOneItem.some(isShort)) return;
-    const stocked = Array.from(ofOneItem, row => stockedIn(row, holdings, outlook, levels));
+    const stocked = rowsOfItemIn(shortRows[starts[run]!]!, holdings)
+      .filter(row => !branchIn(row).record.deletedAt)
+      .map(row => stockedIn(row, holdings, outlook, levels));
     const taken = new Map<number, number>();
     for (const move of rebalance(stocked, source.company.leadTimeDays)) {
       const transfers = transfersOf(move, taken, levels);
