@@ -62,7 +62,7 @@ export function editCompany(
 ): Promise<Company> {
   return commits.run(companyId, async commit => {
     await requireMember(commit.tx, caller, companyId, 'editCompany');
-    await commit.editCompany(changes);
+    commit.editCompany(changes);
     return companyOf({ ...commit.company, ...changes });
   });
 }
@@ -75,7 +75,7 @@ export async function deleteCompany(
 ): Promise<void> {
   await commits.run(companyId, async commit => {
     await requireMember(commit.tx, caller, companyId, 'deleteCompany');
-    await commit.editCompany({ deletedAt: commit.nowMs });
+    commit.editCompany({ deletedAt: commit.nowMs });
   });
   realtime.closeRoom(companyId);
 }

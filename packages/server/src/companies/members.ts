@@ -73,7 +73,7 @@ async function save(
       after: { role, status, userId: email === caller.email ? caller.id : userId, email },
     },
   ]);
-  await commit.saveRows(...logRows);
+  commit.saveAtEnd(...logRows);
   if (userId !== (before?.userId ?? null)) commit.markPeopleChanged();
   commit.announce('membership', id);
   return answerWith(commit, id);

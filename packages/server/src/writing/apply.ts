@@ -4,22 +4,21 @@ import {
   type Operation,
   type Outcome,
   outcomeOf,
+  type Role,
   toIso,
 } from '@mbi/domain';
 
 import type { Caller } from '../auth/sessions';
-import type { ActivityRow, OutcomeRow } from '../database/tables';
 import { LoadedBooks } from './books';
-import { type Commit, keysOf } from './commit';
-import { recordRowsOf } from './recordRows';
-import { refusalOf, requestOf, type Submission, submissionOf } from './submission';
+import type { Commit } from './commit';
+import { saveDraft, type Settled } from './saveDraft';
+import type { StandingCache } from './standing';
+import { refusalOf, type Submission } from './submission';
 
 export interface Request {
   caller: Caller;
   submissions: readonly Submission[];
 }
-
-const NO_REQUEST = { kind: null, payload: null, madeAt: null };
 
 /** Keyed by user id followed by operation id. */
 async function loadOutcomes(
@@ -31,40 +30,6 @@ async function loadOutcomes(
   );
   const rows = await commit.findRows('outcomes', ['userId', 'operationId'], keys);
   return new Map(rows.map(row => [row.userId + row.operationId, JSON.parse(row.outcome)]));
-}
-
-function outcomeRowOf(
-  commit: Commit,
-  caller: Caller,
-  submission: Submission,
-  outcome: Outcome,
-): OutcomeRow {
-  const { kind, payload, madeAt } =
-    outcome.status === 'rejected' ? requestOf(submission) : NO_REQUEST;
-  return {
-    companyId: commit.company.id,
-    userId: caller.id,
-    operationId: submission.id,
-    stamp: commit.nextStamp(),
-    status: outcome.status,
-    outcome: JSON.stringify(outcome),
-    receivedAt: commit.nowMs,
-    kind,
-    payload,
-    madeAt,
-    firstPosition: null,
-    lastPosition: null,
-  };
-}
-
-function linkEntries(outcomes: Map<string, OutcomeRow>, entries: readonly ActivityRow[]): void {
-  for (const { type, userId, entityId, position } of entries) {
-    const outcome =
-      type === 'adjustment' || type === 'transfer' ? outcomes.get(userId + entityId) : undefined;
-    if (!outcome) continue;
-    outcome.firstPosition ??= position;
-    outcome.lastPosition = position;
-  }
 }
 
 function announce(commit: Commit, operation: Operation): void {
@@ -79,38 +44,38 @@ function announce(commit: Commit, operation: Operation): void {
 export async function applyRequests(
   commit: Commit,
   requests: readonly Request[],
+  cache: StandingCache,
 ): Promise<Outcome[][]> {
-  const [known, memberships] = await Promise.all([
+  const standing = cache.before(commit);
+  const { memberships } = standing;
+  const emails = requests.map(({ caller }) => caller.email);
+  for (const row of await commit.findMissing('memberships', 'email', emails, memberships)) {
+    memberships.set(row.email, row);
+  }
+  const roleOf = ({ email }: Caller): Role | undefined => {
+    const { status, role } = memberships.get(email) ?? {};
+    return status === 'active' && commit.company.deletedAt === null ? role : undefined;
+  };
+  const operations = requests
+    .filter(({ caller }) => roleOf(caller))
+    .flatMap(({ submissions }) => submissions.flatMap(({ operation }) => operation ?? []));
+  const [known, books] = await Promise.all([
     loadOutcomes(commit, requests),
-    commit.findRows('memberships', ['email'], keysOf(requests.map(({ caller }) => caller.email))),
+    LoadedBooks.load(commit, operations, standing),
   ]);
-  const active = memberships.filter(
-    ({ status }) => status === 'active' && commit.company.deletedAt === null,
-  );
-  const roles = new Map(active.map(({ email, role }) => [email, role]));
-  const undecided = requests
-    .filter(({ caller }) => roles.has(caller.email))
-    .flatMap(({ caller, submissions }) =>
-      submissions.flatMap(({ id, operation }) =>
-        operation && !known.has(caller.id + id) ? operation : [],
-      ),
-    );
-  const books = await LoadedBooks.load(commit, undecided);
   const draft = new Draft(books);
   const now = toIso(commit.nowMs);
-  const rows = new Map<string, OutcomeRow>();
+  const settled: Settled[] = [];
 
   const settle = (caller: Caller, submission: Submission): Outcome => {
     const { id, operation } = submission;
-    const role = roles.get(caller.email);
+    const role = roleOf(caller);
     const decision = operation && role && draft.apply(operation, { userId: caller.id, role, now });
     const outcome = decision ? outcomeOf(id, decision) : refusalOf(submission);
     if (operation && decision?.effects) announce(commit, operation);
     known.set(caller.id + id, outcome);
     // Outsiders leave no trace in a company.
-    if (role || memberships.some(({ email }) => email === caller.email)) {
-      rows.set(caller.id + id, outcomeRowOf(commit, caller, submission, outcome));
-    }
+    if (memberships.has(caller.email)) settled.push({ caller, submission, outcome });
     return outcome;
   };
   const outcomes = requests.map(({ caller, submissions }) =>
@@ -118,23 +83,7 @@ export async function applyRequests(
       submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
     ),
   );
-  const records = recordRowsOf(commit, draft, books);
-  const [entries, lines] = commit.logRowsOf(draft.entries);
-  linkEntries(rows, entries.rows);
-  await commit.saveRows(...records, entries, lines, {
-    table: 'outcomes',
-    rows: [...rows.values()],
-  });
+  saveDraft(commit, draft, books, settled);
+  cache.after(commit, standing, draft);
   return outcomes;
-}
-
-/** For a caller that makes valid operations of this company from what it read inside the lock. */
-export async function applyOperations(
-  commit: Commit,
-  caller: Caller,
-  operations: readonly Operation[],
-): Promise<Outcome[]> {
-  return (
-    await applyRequests(commit, [{ caller, submissions: operations.map(submissionOf) }])
-  ).flat();
 }

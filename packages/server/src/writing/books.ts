@@ -15,11 +15,10 @@ import { branchOf, itemOf, levelOf, zoneOf } from '../database/rows';
 import { type Commit, keysOf } from './commit';
 import { loadLedger } from './ledger';
 import { Needs } from './needs';
+import type { Standing } from './standing';
 
 /** The part of a company's books that some operations read, loaded ahead so that rules never wait. */
 export class LoadedBooks implements Books {
-  private readonly branches = new Map<string, Branch>();
-  private readonly zones = new Map<string, Zone>();
   private readonly zonesByPlace = new Map<string, Zone>();
   private readonly items = new Map<string, Item>();
   private readonly itemsByBarcode = new Map<string | null, Item>();
@@ -31,10 +30,15 @@ export class LoadedBooks implements Books {
   private constructor(
     private readonly commit: Commit,
     private readonly needs: Needs,
+    private readonly standing: Standing,
   ) {}
 
-  static async load(commit: Commit, operations: readonly Operation[]): Promise<Books> {
-    const books = new LoadedBooks(commit, new Needs(operations));
+  static async load(
+    commit: Commit,
+    operations: readonly Operation[],
+    standing: Standing,
+  ): Promise<Books> {
+    const books = new LoadedBooks(commit, new Needs(operations), standing);
     await Promise.all([books.loadZones(), books.loadItems(), books.loadLevels()]);
     await Promise.all([books.loadBranches(), books.loadNeighbours()]);
     await books.loadUnits();
@@ -42,8 +46,8 @@ export class LoadedBooks implements Books {
     return books;
   }
 
-  branch = (id: string): Branch | undefined => this.branches.get(id);
-  zone = (id: string): Zone | undefined => this.zones.get(id);
+  branch = (id: string): Branch | undefined => this.standing.branches.get(id);
+  zone = (id: string): Zone | undefined => this.standing.zones.get(id);
   item = (id: string): Item | undefined => this.items.get(id);
   level = (itemId: string, zoneId: string): StockLevel | undefined =>
     this.levels.get(stockLevelIdOf(itemId, zoneId));
@@ -59,9 +63,14 @@ export class LoadedBooks implements Books {
     this.ledger.movementsAfter(itemId, zoneId, time);
   movementsAbout = (operationId: string): Movement[] => this.ledger.movementsAbout(operationId);
 
+  private branchIdsOf(zoneIds: Iterable<string>): string[] {
+    return [...zoneIds].flatMap(id => this.zone(id)?.branchId ?? []);
+  }
+
   private async loadZones(): Promise<void> {
-    for (const row of await this.commit.findRows('zones', ['id'], keysOf(this.needs.zoneIds))) {
-      this.zones.set(row.id, zoneOf(row));
+    const { zones } = this.standing;
+    for (const row of await this.commit.findMissing('zones', 'id', this.needs.zoneIds, zones)) {
+      zones.set(row.id, zoneOf(row));
     }
   }
 
@@ -88,17 +97,17 @@ export class LoadedBooks implements Books {
 
   private async loadBranches(): Promise<void> {
     const { commit, needs } = this;
-    const ofZones = Array.from(this.zones.values(), zone => zone.branchId);
-    const ids = keysOf([...needs.branchIds, ...needs.parentBranchIds, ...ofZones]);
-    for (const row of await commit.findRows('branches', ['id'], ids)) {
-      this.branches.set(row.id, branchOf(row));
+    const { branches } = this.standing;
+    const ids = [...needs.branchIds, ...needs.parentBranchIds, ...this.branchIdsOf(needs.zoneIds)];
+    for (const row of await commit.findMissing('branches', 'id', ids, branches)) {
+      branches.set(row.id, branchOf(row));
     }
   }
 
   /** All the zones of the branches that need them. */
   private async loadNeighbours(): Promise<void> {
     const { commit, needs } = this;
-    const ofEdited = [...needs.editedZoneIds].flatMap(id => this.zones.get(id)?.branchId ?? []);
+    const ofEdited = this.branchIdsOf(needs.editedZoneIds);
     const ids = keysOf([...needs.parentBranchIds, ...needs.emptyBranchIds, ...ofEdited]);
     const rows = await commit.findRows('zones', ['branchId'], ids);
     for (const zone of rows.filter(row => row.deletedAt === null).map(zoneOf)) {

@@ -5,8 +5,7 @@ import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 import { indexCompletedBlocks } from '../activity/blocks';
 import { activityRowOf } from '../activity/rows';
 import type { Database, Db, RowBatch, RowSearch } from '../database/database';
-import { prepared } from '../database/prepared';
-import type { CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
+import type { ColumnOf, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
 
 type BatchOf<Table extends TableName> = Extract<RowBatch, { table: Table }>;
 
@@ -16,19 +15,14 @@ export const newTag = (): string => randomUUID().slice(-12);
 export const keysOf = (values: Iterable<string>): string[][] =>
   Array.from(new Set(values), value => [value]);
 
-const moveHead = prepared((db, head: Pick<CompanyRow, 'id' | 'stamp' | 'tag' | 'peopleStamp'>) =>
-  db
-    .updateTable('companies')
-    .set({ stamp: head.stamp, tag: head.tag, peopleStamp: head.peopleStamp })
-    .where('id', '=', head.id),
-);
-
 /** One transaction that holds a company's lock. Every change to a company is made through one. */
 export class Commit {
   /** What the company's sockets hear once it is on disk. */
   notice?: ChangeNotice;
-  private stamp: number;
-  private peopleStamp: number;
+  /** The company's from this commit on, if it writes anything. */
+  readonly tag = newTag();
+  private readonly head: CompanyRow;
+  private readonly lastBatches: RowBatch[] = [];
 
   constructor(
     private readonly database: Database,
@@ -37,12 +31,11 @@ export class Commit {
     readonly company: CompanyRow,
     readonly nowMs: number,
   ) {
-    this.stamp = company.stamp;
-    this.peopleStamp = company.peopleStamp;
+    this.head = { ...company, tag: this.tag };
   }
 
   nextStamp(): number {
-    return ++this.stamp;
+    return ++this.head.stamp;
   }
 
   announce(entityType: string, entityId: string): void {
@@ -50,7 +43,7 @@ export class Commit {
   }
 
   markPeopleChanged(): void {
-    this.peopleStamp = this.nextStamp();
+    this.head.peopleStamp = this.nextStamp();
   }
 
   findRows<Table extends TableName>(
@@ -61,15 +54,28 @@ export class Commit {
     return this.database.findRows(this.tx, { table, companyId: this.company.id, by, keys });
   }
 
+  /** The rows with those keys that `held` lacks. */
+  findMissing<Table extends TableName>(
+    table: Table,
+    by: ColumnOf<Table>,
+    keys: Iterable<string>,
+    held: ReadonlyMap<string, unknown>,
+  ): Promise<Tables[Table][]> {
+    return this.findRows(table, [by], keysOf([...keys].filter(key => !held.has(key))));
+  }
+
   saveRows(...batches: RowBatch[]): Promise<void> {
     return this.database.saveRows(this.tx, batches);
   }
 
-  async editCompany(changes: Partial<CompanyRow>): Promise<void> {
-    const { id } = this.company;
-    const stamped = { ...changes, stamp: this.nextStamp() };
-    await this.tx.updateTable('companies').set(stamped).where('id', '=', id).execute();
-    this.announce('company', id);
+  /** For rows that this commit will not read back. They share the seal's round trip. */
+  saveAtEnd(...batches: RowBatch[]): void {
+    this.lastBatches.push(...batches);
+  }
+
+  editCompany(changes: Partial<CompanyRow>): void {
+    Object.assign(this.head, changes, { stamp: this.nextStamp() });
+    this.announce('company', this.company.id);
   }
 
   /** The rows to save for these entries of the activity log, and for their lines in the ledger. */
@@ -98,11 +104,14 @@ export class Commit {
 
   /** Makes this commit the company's latest, if it wrote anything. */
   async seal(): Promise<void> {
-    const { company, stamp, peopleStamp } = this;
+    const { company, head, tag } = this;
+    const { id: companyId, stamp } = head;
     if (stamp === company.stamp) return;
-    const tag = newTag();
-    await moveHead(this.tx, { id: company.id, stamp, tag, peopleStamp });
-    await this.saveRows({ table: 'commits', rows: [{ companyId: company.id, stamp, tag }] });
-    await indexCompletedBlocks(this.tx, company.id, [company.stamp, stamp]);
+    await this.saveRows(
+      ...this.lastBatches,
+      { table: 'companies', rows: [head], replaceBy: ['id'] },
+      { table: 'commits', rows: [{ companyId, stamp, tag }] },
+    );
+    await indexCompletedBlocks(this.tx, companyId, [company.stamp, stamp]);
   }
 }
