@@ -32,6 +32,23 @@ test('an ended session asks for a sign-in, and the next person sees none of the 
   await expect(page.getByText('North Goods')).toHaveCount(0);
 });
 
+test('an invitation can be declined, after a question', async ({ page, northGoods }) => {
+  const { company } = northGoods;
+  const email = 'ben@example.com';
+  await company.user.call('POST', `/companies/${company.id}/members`, { email, role: 'staff' });
+  await page.goto('/dashboard');
+  await page.getByLabel('Email').fill(email);
+  await page.keyboard.press('Enter');
+  const decline = page.getByRole('button', { name: 'Decline the invitation to North Goods' });
+  await decline.click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(decline).toBeFocused();
+  await decline.click();
+  await page.getByRole('button', { name: 'Decline', exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('No company yet')).toBeVisible();
+});
+
 test.describe('with emailed codes', () => {
   test.use({ serverMode: 'real' });
 
@@ -59,7 +76,7 @@ test.describe('with emailed codes', () => {
     await enterCode(page, server, 'ben@example.com');
     await page.getByLabel('Name').fill('Ben');
     await page.keyboard.press('Enter');
-    await page.getByRole('button', { name: 'North Goods' }).click();
+    await page.getByRole('button', { name: 'North Goods Join' }).click();
     await expect(rowsOf(page)).toHaveCount(1);
     await page.getByRole('button', { name: 'Sign out' }).click();
     await page.reload();

@@ -48,6 +48,22 @@ test('a file is mapped, previewed and imported, and its changes are logged', asy
   ]);
 });
 
+test('a file in another encoding is imported once that is chosen, and the result is in view', async ({
+  page,
+  northGoods: { company },
+}) => {
+  await page.setViewportSize({ width: 1280, height: 400 });
+  await openDashboard(page, company.id, 'import');
+  const teaIn1251 = '\xd7\xe0\xe9';
+  const lines = Array.from({ length: 30 }, (_, index) => `${teaIn1251} ${index}\n`);
+  await chooseFile(page, Buffer.from(`Name\n${lines.join('')}`, 'latin1'));
+  await expect(page.getByRole('alert')).toContainText('Choose its encoding');
+  await page.getByLabel('Encoding').selectOption('windows-1251');
+  await page.getByRole('button', { name: 'Import 30 rows' }).click();
+  await expect(page.getByText('Imported 30 rows')).toBeInViewport();
+  await expect(page.getByRole('row', { name: 'Чай 0' })).toContainText('Created');
+});
+
 test('the sample file imports, and a second time has nothing to import', async ({
   page,
   northGoods: { company },

@@ -1,7 +1,7 @@
 import { type CompanySummary, ROLE_LABELS } from '@mbi/domain';
-import { mdiChevronRight } from '@mdi/js';
+import { mdiChevronRight, mdiClose } from '@mdi/js';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useNavigate } from 'react-router';
 
 import { SignOutButton } from '../account/SignOutButton';
@@ -9,8 +9,14 @@ import { call } from '../api/client';
 import { Icon } from '../components/Icon';
 import { Empty, Loaded, Problem } from '../components/States';
 import { Lobby } from '../frame/Lobby';
+import { DeclineDialog } from './DeclineDialog';
 
-function CompanyList({ companies }: { companies: CompanySummary[] }): ReactElement {
+interface ListProps {
+  companies: CompanySummary[];
+  onDecline(company: CompanySummary): void;
+}
+
+function CompanyList({ companies, onDecline }: ListProps): ReactElement {
   const navigate = useNavigate();
   const open = useMutation({
     async mutationFn({ id, status }: CompanySummary) {
@@ -31,11 +37,26 @@ function CompanyList({ companies }: { companies: CompanySummary[] }): ReactEleme
         {companies.map(company => (
           <li key={company.id}>
             <button type="button" onClick={() => open.mutate(company)}>
-              <span className="grow">{company.name}</span>
-              {company.status === 'invited' && <span className="muted">Join as</span>}
-              <span className="muted">{ROLE_LABELS[company.role]}</span>
+              <span className="grow">
+                {company.name}
+                <small>
+                  {company.status === 'invited' && 'Join as '}
+                  {ROLE_LABELS[company.role]}
+                </small>
+              </span>
               <Icon path={mdiChevronRight} />
             </button>
+            {company.status === 'invited' && (
+              <button
+                type="button"
+                className="row-action"
+                title="Decline"
+                aria-label={`Decline the invitation to ${company.name}`}
+                onClick={() => onDecline(company)}
+              >
+                <Icon path={mdiClose} />
+              </button>
+            )}
           </li>
         ))}
       </ul>
@@ -45,13 +66,17 @@ function CompanyList({ companies }: { companies: CompanySummary[] }): ReactEleme
 }
 
 export function CompanyPicker(): ReactElement {
+  const [declining, setDeclining] = useState<CompanySummary>();
   const query = useQuery({
     queryKey: ['companies'],
     queryFn: () => call<{ companies: CompanySummary[] }>('GET', '/companies'),
   });
   return (
     <Lobby title="Companies" lead="Choose the one to look at.">
-      <Loaded query={query}>{({ companies }) => <CompanyList companies={companies} />}</Loaded>
+      <Loaded query={query}>
+        {({ companies }) => <CompanyList companies={companies} onDecline={setDeclining} />}
+      </Loaded>
+      {declining && <DeclineDialog company={declining} onClose={() => setDeclining(undefined)} />}
       <SignOutButton />
     </Lobby>
   );

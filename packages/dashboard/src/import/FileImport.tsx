@@ -1,5 +1,5 @@
 import type { ImportResult } from '@mbi/domain/src/imports';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Link } from 'react-router';
 
 import { useCompany } from '../company/useCompany';
@@ -47,6 +47,8 @@ function Preview({ open, result }: { open: OpenImport; result: ImportResult }): 
 
 function Done({ result }: { result: ImportResult }): ReactElement {
   const { company } = useCompany();
+  // The button that started the import can be far down the page.
+  useEffect(() => void window.scrollTo(0, 0), []);
   return (
     <>
       <section className="card padded stack" aria-label="Result">

@@ -122,6 +122,9 @@
   overflow: hidden;
   list-style: none;
 }
+.rows li {
+  display: flex;
+}
 .rows li + li {
   border-top: 1px solid var(--line);
 }
@@ -135,6 +138,11 @@
   outline-offset: -4px;
   font-size: var(--text-body);
   overflow-wrap: anywhere;
+}
+.rows .row-action {
+  flex: none;
+  width: auto;
+  border-left: 1px solid var(--line);
 }
 .rows button:hover {
   background: var(--pressed);
