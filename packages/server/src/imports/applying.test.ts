@@ -136,6 +136,7 @@ describe.each(ENGINES)('on %s', engine => {
       { name: "''=A" },
       { name: "'90", unit: "'" },
       { name: "'007" },
+      { name: 'No\u00a0break', sku: 'N\u00a01' },
       { name: 'Total' },
       { name: '#N/A', unit: '#REF!' },
       { name: 'Lens \uFFFD\uFFFF', sku: '1.5E+10' },
@@ -159,7 +160,7 @@ describe.each(ENGINES)('on %s', engine => {
 
     const elsewhere = await (await importing(server)).preview(file);
     expect(elsewhere.rows.map(row => row.name).sort()).toEqual(
-      [...odd.map(item => item.name), 'Bolt M6'].sort(),
+      [...odd.map(item => item.name.replace('\u00a0', ' ')), 'Bolt M6'].sort(),
     );
   });
 });

@@ -81,7 +81,7 @@ export async function applyJob(
         await loadChanges(commit.tx, job.catalogue, { id, stamp: knownStamp });
       const decided = planSlice(job, result, { caller, role, nowMs: commit.nowMs });
       if (decided.length === 0) return stamp;
-      await saveDecided(commit, caller, decided);
+      saveDecided(commit, caller, decided);
       // The catalogue already has what was just written, so it need not read that back.
       return commit.nextStamp();
     });

@@ -1,9 +1,9 @@
-import { Draft, outcomeOf } from '@mbi/domain';
+import { Draft, isStockOperation, outcomeOf } from '@mbi/domain';
 
 import type { Caller } from '../auth/sessions';
-import type { OutcomeRow } from '../database/tables';
 import type { Commit } from '../writing/commit';
-import { recordRowsOf } from '../writing/recordRows';
+import { saveDraft } from '../writing/saveDraft';
+import { submissionOf } from '../writing/submission';
 import type { Decided } from './planning/attempt';
 import { Catalogue } from './planning/catalogue';
 
@@ -26,32 +26,16 @@ function draftOf(decided: readonly Decided[]): Draft {
  * Writes what the rules decided inside this commit's lock. Nobody can send these operations again,
  * so only a count keeps its outcome: that is how an undo finds it.
  */
-export async function saveDecided(
-  commit: Commit,
-  caller: Caller,
-  decided: readonly Decided[],
-): Promise<void> {
+export function saveDecided(commit: Commit, caller: Caller, decided: readonly Decided[]): void {
   const draft = draftOf(decided);
-  const records = recordRowsOf(commit, draft, NO_BOOKS);
-  const [entries, lines] = commit.logRowsOf(draft.entries);
-  const positions = new Map(lines.rows.map(line => [line.operationId, line.position]));
-  const outcomes = decided
-    .filter(({ operation }) => positions.has(operation.id))
-    .map(({ operation: { id, companyId }, effects }): OutcomeRow => ({
-      companyId,
-      userId: caller.id,
-      operationId: id,
-      stamp: commit.nextStamp(),
-      status: 'applied',
-      outcome: JSON.stringify(outcomeOf(id, { effects })),
-      receivedAt: commit.nowMs,
-      kind: null,
-      payload: null,
-      madeAt: null,
-      firstPosition: positions.get(id)!,
-      lastPosition: positions.get(id)!,
+  const counts = decided
+    .filter(({ operation }) => isStockOperation(operation))
+    .map(({ operation, effects }) => ({
+      caller,
+      submission: submissionOf(operation),
+      outcome: outcomeOf(operation.id, { effects }),
     }));
+  saveDraft(commit, draft, NO_BOOKS, counts);
   const { type, entityId } = draft.entries.at(-1)!;
   commit.announce(type.replace(/_.*/, ''), entityId);
-  await commit.saveRows(...records, entries, lines, { table: 'outcomes', rows: outcomes });
 }

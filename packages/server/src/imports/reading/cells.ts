@@ -21,6 +21,8 @@ export const TEXT_FIELDS = Object.keys(RULES) as TextField[];
 const SCIENTIFIC = /^(\d)[.,](\d+)e\+(\d+)$/i;
 /** The two ways to make a spreadsheet keep digits as they are: '0500 and ="0500". */
 const KEPT_AS_TEXT = /^'(?=\d)|^="(.*)"$/;
+/** Line breaks, tabs and no-break spaces, which would make a twin of a name that looks the same. */
+const OTHER_SPACING = /[\t\r\n\u00a0\u202f]+/g;
 const QUOTED_LENGTH = 40;
 
 export function quote(cell: Cell): string {
@@ -70,7 +72,7 @@ export function readText(field: TextField, text: string): Reading<string> {
   const reading = field === 'sku' || field === 'barcode' ? readCode(text) : { value: text };
   if (reading.value === undefined) return reading;
   if (field === 'barcode') return readBarcodeText(reading.value);
-  const { data, error } = RULES[field].safeParse(reading.value.replace(/[\t\r\n]+/g, ' '));
+  const { data, error } = RULES[field].safeParse(reading.value.replace(OTHER_SPACING, ' '));
   return error ? { problem: `${error.issues[0]?.message}.` } : { value: data ?? '' };
 }
 

@@ -1,3 +1,4 @@
+import { sortNaturally } from '@mbi/domain';
 import {
   IMPORT_FIELD_LABELS,
   type ImportField,
@@ -68,7 +69,10 @@ export class EntryReader {
   ) {
     const columnsOf = (wanted: (target: ImportTarget) => boolean): number[] =>
       targets.flatMap((target, index) => (wanted(target) ? index : []));
-    this.optionColumns = columnsOf(target => target === 'option');
+    this.optionColumns = sortNaturally(
+      columnsOf(target => target === 'option'),
+      index => table.headings[index]!,
+    );
     this.barcodeColumns = columnsOf(target => target === 'barcode');
     for (const column of [NO_COLUMN, ...this.barcodeColumns]) {
       this.headingFinders.set(column, headingFinder(table.headings, targets, column));
@@ -173,7 +177,9 @@ export class EntryReader {
       return 'This line repeats the headings.';
     }
     const label = texts[0] ?? String(cells.find(isFilled));
-    if (texts.length <= 1 && TOTAL.test(headingKeyOf(label))) {
+    // A sum of every column of numbers has one for the aisles and shelves too.
+    const sums = [values.aisle, values.shelf].filter(text => /^\d+$/.test(text ?? ''));
+    if (texts.length - sums.length <= 1 && TOTAL.test(headingKeyOf(label))) {
       return 'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
     }
     if (separator && cells.length === 1 && (headings.length > 2 || !headingKeyOf(label))) {
