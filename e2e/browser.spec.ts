@@ -12,9 +12,7 @@ test('the app opens with no network, at any of its addresses', async ({
   page,
   northGoods,
 }) => {
-  await device.enter(OWNER, northGoods.company.name);
-  await device.waitUntilInstalled();
-  await device.goOffline();
+  await device.enterAndGoOffline(OWNER, northGoods.company.name);
 
   await page.reload();
   await expect(depotRow(page)).toContainText('50');

@@ -9,9 +9,7 @@ test('5,000 waiting changes are listed a screenful at a time, and drain', async 
   page,
   northGoods: { company, bolt, zoneA },
 }) => {
-  await device.enter(OWNER, 'North Goods');
-  await device.waitUntilInstalled();
-  await device.goOffline();
+  await device.enterAndGoOffline(OWNER, 'North Goods');
   const payload = { itemId: bolt, zoneId: zoneA, delta: 1, reason: 'received' } as const;
   const queue = Array.from({ length: QUEUED }, () => company.operation('stock.adjust', payload));
   await storeQueue(page, company.id, queue);

@@ -145,7 +145,7 @@ for (const [size, colorScheme, textScale] of [
 
       // The inspection itself must be able to fail.
       await page.getByRole('alertdialog').evaluate(card => {
-        card.style.cssText = 'background: red; min-width: 2000px; top: 2000px';
+        card.style.cssText = 'background: red; min-width: 2000px; translate: 0 2000px';
       });
       expect((await page.evaluate(findFlaws)).join()).toMatch(/coloured.*overflows.*out of reach/);
     });

@@ -62,9 +62,7 @@ test('storage that cannot be read is left alone, and opens on a second try', asy
   page,
   northGoods: { company, bolt, zoneA },
 }) => {
-  await device.enter(OWNER, 'North Goods');
-  await device.waitUntilInstalled();
-  await device.goOffline();
+  await device.enterAndGoOffline(OWNER, 'North Goods');
   await sell(page, 5);
   await page.addInitScript(() => {
     const { get } = IDBObjectStore.prototype;

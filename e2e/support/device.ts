@@ -55,6 +55,13 @@ export class TestDevice {
     await expect(this.page.getByText('Synced', { exact: true }).first()).toBeVisible();
   }
 
+  /** Lands on Home, and then loses the network with the whole app in hand for a reload. */
+  async enterAndGoOffline(email: string, companyName: string): Promise<void> {
+    await this.enter(email, companyName);
+    await this.waitUntilInstalled();
+    await this.goOffline();
+  }
+
   private field(label: string) {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }

@@ -12,6 +12,10 @@ import { runInOneTab } from './singleTab';
 
 const root = createRoot(document.getElementById('root')!);
 
+// React Native Web tracks every touch for its gesture responders, and nothing here uses them.
+for (const event of ['touchstart', 'touchmove', 'touchend', 'touchcancel'])
+  document.body.addEventListener(event, touch => touch.stopPropagation(), { passive: true });
+
 // Where a browser has navigator.connection, NetInfo ignores these two, and can miss the change.
 for (const event of ['online', 'offline']) addEventListener(event, () => NetInfo.refresh());
 

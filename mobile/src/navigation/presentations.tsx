@@ -40,17 +40,21 @@ export function optionsOf(
   };
 }
 
+/** One screen of the root stack, as its route asks to be presented. */
 export const layoutOf =
   (of: Route): Layout =>
   ({ route, children }) => (
-    <Layer of={of} routeKey={route.key}>
-      {children}
+    <Layer routeKey={route.key}>
+      <GestureRoot style={styles.fill}>
+        <Scheme dark={of.dark}>
+          {of.presentation && <Presented of={of}>{children}</Presented>}
+          {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
+        </Scheme>
+      </GestureRoot>
     </Layer>
   );
 
-/** One screen of the root stack, as its route asks to be presented. */
-function Layer(props: { of: Route; routeKey: string; children: ReactNode }): ReactNode {
-  const { of, routeKey, children } = props;
+function Layer({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const wide = useIsWide();
   const routes = useStackRoutes();
   const hiders = routes
@@ -61,12 +65,7 @@ function Layer(props: { of: Route; routeKey: string; children: ReactNode }): Rea
     });
   return (
     <Cover covered={hiders.includes(true)} behind={hiders[0] === false}>
-      <GestureRoot style={styles.fill}>
-        <Scheme dark={of.dark}>
-          {of.presentation && <Presented of={of}>{children}</Presented>}
-          {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
-        </Scheme>
-      </GestureRoot>
+      {children}{' '}
     </Cover>
   );
 }

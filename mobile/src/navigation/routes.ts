@@ -20,6 +20,8 @@ interface RouteOptions {
   path?: string;
   /** Without one, the screen is pushed in whichever tab is open. */
   presentation?: 'modal' | 'sheet' | 'fullScreen';
+  /** The path of what a presented screen lies over when its URL is opened. Home, without one. */
+  over?: string;
   dark?: boolean;
 }
 

@@ -2,16 +2,28 @@
 // go without. Here each screen's `Cover` alone places and hides it.
 import type { BottomTabView } from '@react-navigation/bottom-tabs';
 import type { NativeStackView } from '@react-navigation/native-stack';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components';
 
+/**
+ * A caret stays behind in a field that is closed or covered, and Chromium then searches the whole
+ * page for its place at every layout.
+ */
+function dropStrayCaret(): void {
+  const field = document.querySelector<HTMLInputElement>('input:focus');
+  if (field && !field.closest('[aria-hidden=true]')) return;
+  field?.blur();
+  getSelection()?.removeAllRanges();
+}
+
 export function StackView({
   state,
   descriptors,
 }: ComponentProps<typeof NativeStackView>): ReactNode {
+  useLayoutEffect(dropStrayCaret, [state.routes]);
   return state.routes.map(({ key }) => descriptors[key]!.render());
 }
 

@@ -2,6 +2,7 @@ export type { KnownCompany } from './account/accountState';
 export { ApiError } from './api/http';
 export { serverAddressField } from './api/serverAddress';
 export { type Badge, badgeOf } from './badge';
+export { systemClock } from './clock';
 export { type Change, type Correction, type MovementEntry, undoOf } from './company/changes';
 export type { SaveResult } from './company/companyActions';
 export type { PendingOp, RejectedGroup } from './company/queue';

@@ -22,6 +22,8 @@ export type Cancel = () => void;
 export interface Clock {
   now(): number;
   after(delayMs: number, task: () => void): Cancel;
+  /** For work that must not come between a tap and its screen. Without it, a timer serves. */
+  whenIdle?(task: () => void): Cancel;
 }
 
 export interface NoticeListener {

@@ -12,6 +12,7 @@
 }
 
 :where(.scroller) {
+  position: relative;
   flex: 1 1 auto;
   overflow: hidden auto;
 }
@@ -44,6 +45,7 @@
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   font-weight: inherit;
   text-align: start;
+  unicode-bidi: plaintext;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }

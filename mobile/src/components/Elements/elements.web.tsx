@@ -1,6 +1,7 @@
 // Plain elements. Each of React Native Web's own runs a dozen hooks, merges its styles anew at
 // every render and is a paint layer, and a screen has hundreds.
 import './elements.css';
+import './browser/earlyTaps';
 
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import {
@@ -71,7 +72,6 @@ export function Words(props: WordsProps): ReactNode {
   const { className, style } = cssOf(kind, props.style);
   return (
     <Tag
-      dir="auto"
       className={className}
       style={lines && lines > 1 ? { ...style, WebkitLineClamp: lines } : style}
       aria-hidden={props['aria-hidden']}

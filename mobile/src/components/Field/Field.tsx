@@ -1,13 +1,13 @@
-import { createContext, type ReactNode, type Ref, useContext, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { createContext, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { size, space, textSize, useColors } from '@/theme';
+import { size, space, textSize } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
 import { Problem } from '../Problem/Problem';
-import { scaled } from '../Text/scaled';
-import { MAX_TEXT_SCALE, Text } from '../Text/Text';
+import { Text } from '../Text/Text';
+import { Input, type InputProps } from './Input';
 
 /** What Enter does in the fields of an editor or a sheet. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -15,21 +15,19 @@ export const SubmitContext = createContext<(() => unknown) | undefined>(undefine
 /** False where fields lie on a sheet and line up with its edge, not with a card's. */
 export const InsetContext = createContext(true);
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends InputProps {
   label: string;
   error?: string;
   /** A control beside the text, such as a scan button. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 /** A row of a group that takes text. */
 export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: FieldProps): ReactNode {
-  const colors = useColors();
   const line = useRowLine();
   const submit = useContext(SubmitContext);
   const margin = useContext(InsetContext) && styles.inset;
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(Boolean(rest.autoFocus));
   return (
     <Box style={line}>
       <Box style={styles.row}>
@@ -43,16 +41,10 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
           >
             {label}
           </Text>
-          <TextInput
+          <Input
             aria-label={label}
             aria-invalid={Boolean(error)}
-            placeholderTextColor={colors.muted}
-            cursorColor={colors.ink}
-            selectionColor={colors.muted}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             returnKeyType="done"
-            submitBehavior="submit"
-            blurOnSubmit={false}
             onSubmitEditing={submit}
             onFocus={event => {
               setFocused(true);
@@ -62,7 +54,7 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
               setFocused(false);
               onBlur?.(event);
             }}
-            style={scaled([styles.input, margin, { color: colors.ink }], MAX_TEXT_SCALE)}
+            style={[styles.input, margin]}
             {...rest}
           />
         </Box>
@@ -77,9 +69,6 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
   );
 }
 
-/** Drops the browser's ring from an input that shows its focus in another way. */
-export const WITHOUT_RING = { outlineWidth: 0, outlineStyle: 'solid' } as const;
-
 const LABEL_HEIGHT = 28;
 
 const styles = StyleSheet.create({
@@ -89,7 +78,6 @@ const styles = StyleSheet.create({
   label: { paddingTop: 10, pointerEvents: 'none' },
   // The input reaches up under its label, so that the whole row takes a tap.
   input: {
-    ...WITHOUT_RING,
     marginTop: -LABEL_HEIGHT,
     minHeight: size.row + 12,
     paddingTop: LABEL_HEIGHT,

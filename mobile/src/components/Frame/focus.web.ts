@@ -3,12 +3,6 @@ import type { ScrollView, TextInput, View } from 'react-native';
 // Scrolling would drag the page after a sheet that is still sliding in.
 const IN_PLACE = { preventScroll: true };
 
-// A caret stays behind in a field that is closed or covered, and Chromium then searches the whole
-// page for its place at every layout.
-document.addEventListener('focusin', ({ target }) => {
-  if (target instanceof HTMLButtonElement) getSelection()?.removeAllRanges();
-});
-
 export function focusAndSelect(input: TextInput | null, length: number): void {
   const element = input as unknown as HTMLInputElement | null;
   element?.focus(IN_PLACE);

@@ -5,6 +5,7 @@ import { messageOf } from '../Snackbar/snackbarMessages';
 interface Attempt {
   /** Runs the work unless some is under way, or `once` work has succeeded by not returning false. */
   attempt(work: () => unknown): Promise<void>;
+  /** Never with `once`: such a form is about to close, and redrawing it would hold that up. */
   busy: boolean;
   failure: string | undefined;
 }
@@ -17,7 +18,7 @@ export function useAttempt({ once = false } = {}): Attempt {
   const attempt = async (work: () => unknown): Promise<void> => {
     if (locked.current) return;
     locked.current = true;
-    setBusy(true);
+    setBusy(!once);
     setFailure(undefined);
     try {
       if ((await work()) !== false && once) return;

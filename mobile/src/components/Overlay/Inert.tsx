@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Box } from '../Elements/elements';
@@ -12,10 +12,12 @@ interface Props {
 
 /** Fills its parent. While `when` or `unseen` holds, screen readers and the Tab key pass it by. */
 export function Inert({ when, unseen, children }: Props): ReactNode {
+  // It restyles every child, which can wait until what lies over them has been painted.
+  const isInert = useDeferredValue(when) && when;
   return (
     <Box
       aria-hidden={when || unseen}
-      inert={when}
+      inert={isInert}
       collapsable={false}
       style={[styles.fill, unseen && styles.unseen]}
     >

@@ -1,12 +1,15 @@
 import { MAX_QUANTITY, readTypedQuantity } from '@mbi/domain';
-import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, useContext, useRef, useState } from 'react';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
 import { radius, space, textSize, useColors } from '@/theme';
 
-import { SubmitContext, WITHOUT_RING } from '../Field/Field';
+import { Box } from '../Elements/elements';
+import { SubmitContext } from '../Field/Field';
+import { Input } from '../Field/Input';
 import { focusAndSelect } from '../Frame/focus';
+import { WhileInFront } from '../Frame/WhileInFront';
 import { Icon } from '../Icon/Icon';
 import { Text, variants } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -19,7 +22,7 @@ interface Props {
   sign?: string;
   min?: number;
   autoFocus?: boolean;
-  /** With `autoFocus`, the number takes the focus back whenever this changes. */
+  /** With `autoFocus`, the number takes the focus back after a picker, and whenever this changes. */
   focusKey?: unknown;
   onStep?: (step: 1 | -1) => void;
 }
@@ -30,17 +33,13 @@ const BUTTON_SIDE = 56;
 
 export function QuantityStepper(props: Props): ReactNode {
   const { label, value, onChange, sign = '', min = 0, autoFocus, focusKey, onStep } = props;
-  const colors = useColors();
   const submit = useContext(SubmitContext);
   const input = useRef<TextInput>(null);
   const [room, setRoom] = useState(Infinity);
   const selectAll = (): void => focusAndSelect(input.current, value.length);
-  const takeFocus = useEffectEvent(selectAll);
   // On a phone the first call can come before the screen is in its window, and raise no keyboard.
   // So the field also focuses itself on arrival, and then iOS needs telling to select the text.
-  useEffect(() => {
-    if (autoFocus) takeFocus();
-  }, [autoFocus, focusKey]);
+  const arrival = Platform.OS !== 'web' && { autoFocus, onFocus: selectAll };
 
   const step = (by: 1 | -1): void => {
     haptics.tick();
@@ -55,7 +54,8 @@ export function QuantityStepper(props: Props): ReactNode {
   const fontSize = Math.min(textSize.quantity, room / ((figures + sign.length) * FIGURE_WIDTH_EM));
   const width = sign ? figures * FIGURE_WIDTH_EM * fontSize + space.xs : '100%';
   return (
-    <View style={styles.stepper}>
+    <Box style={styles.stepper}>
+      {autoFocus && <WhileInFront effect={selectAll} againOn={focusKey} />}
       <StepButton icon="minus" label="Decrease" onPress={() => step(-1)} />
       <View
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
@@ -67,28 +67,24 @@ export function QuantityStepper(props: Props): ReactNode {
             {sign}
           </Text>
         ) : null}
-        <TextInput
+        <Input
           ref={input}
           aria-label={label}
           value={value}
           onChangeText={onChange}
           onSubmitEditing={submit}
-          blurOnSubmit={false}
           inputMode="numeric"
           autoComplete="off"
           maxLength={MAX_CHARACTERS}
           selectTextOnFocus
-          {...(Platform.OS !== 'web' && { autoFocus, onFocus: selectAll })}
-          allowFontScaling={false}
+          {...arrival}
+          maxFontSizeMultiplier={1}
           placeholder="0"
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.ink}
-          selectionColor={colors.muted}
-          style={[variants.quantity, styles.input, { color: colors.ink, fontSize, width }]}
+          style={[variants.quantity, styles.input, { fontSize, width }]}
         />
       </View>
       <StepButton icon="plus" label="Increase" onPress={() => step(1)} />
-    </View>
+    </Box>
   );
 }
 
@@ -109,7 +105,7 @@ function StepButton(props: { icon: 'minus' | 'plus'; label: string; onPress(): v
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   figure: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  input: { ...WITHOUT_RING, height: 68, padding: 0, textAlign: 'center' },
+  input: { height: 68, padding: 0, textAlign: 'center' },
   button: {
     width: BUTTON_SIDE,
     height: BUTTON_SIDE,

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, size, space, textSize, useColors } from '@/theme';
+import { radius, size, space, textSize, useFills } from '@/theme';
 
 import { Box } from '../Elements/elements';
-import { WITHOUT_RING } from '../Field/Field';
+import { Input } from '../Field/Input';
 import { Icon } from '../Icon/Icon';
-import { scaled } from '../Text/scaled';
-import { MAX_TEXT_SCALE } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
 export interface SearchProps {
@@ -19,28 +17,20 @@ export interface SearchProps {
 }
 
 export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps): ReactNode {
-  const colors = useColors();
   return (
-    <Box style={[styles.box, { backgroundColor: colors.pressed }]}>
+    <Box style={[styles.box, useFills().pressed]}>
       <Icon name="magnify" size={20} tone="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label="Search"
         value={value}
         onChangeText={onChange}
         onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.ink}
-        selectionColor={colors.muted}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        // A hardware scanner ends each code with Enter, and needs the focus for the next.
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        style={scaled([styles.input, { color: colors.ink }], MAX_TEXT_SCALE)}
+        style={styles.input}
         {...rest}
       />
       {value !== '' && (
@@ -55,7 +45,6 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', paddingStart: 12, borderRadius: radius.md },
   input: {
-    ...WITHOUT_RING,
     flex: 1,
     minWidth: 0,
     minHeight: size.target,

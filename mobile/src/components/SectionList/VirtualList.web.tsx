@@ -1,4 +1,4 @@
-import { useVirtualizer } from '@tanstack/react-virtual';
+import { useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
 import {
   type ReactNode,
   useCallback,
@@ -15,8 +15,8 @@ import { Scroller } from '../Elements/elements';
 import type { ListProps } from './listProps';
 
 const USUAL_ROW_HEIGHT = 64;
-/** What a screen's bars and title usually take of the window. */
-const USUAL_FRAME_HEIGHT = 240;
+/** What a screen's bars, title and search take of the window, at most. */
+const FULL_FRAME_HEIGHT = 400;
 const ROWS_AHEAD_OF_A_SCROLL = 8;
 const ROWS_NEAR_THE_END = 24;
 
@@ -25,50 +25,75 @@ const ROWS_NEAR_THE_END = 24;
  * each row itself, which in a browser takes six layouts before the first paint.
  */
 export function VirtualList<T>(props: ListProps<T>): ReactNode {
-  const { header, cells, keyOf, renderCell, scrollResetKey, onEndReached, ...rest } = props;
+  const { header, cells, keyOf, renderCell, scrollResetKey, onEndReached, onScroll, ...rest } =
+    props;
   const scroller = useRef<ScrollView & HTMLElement>(null);
   const rows = useRef<HTMLDivElement>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [isScrolled, setScrolled] = useState(false);
+  // Until its first scroll the list is merely its first rows, and none of them is measured.
+  const [headerHeight, setHeaderHeight] = useState<number>();
+  const isScrolled = headerHeight !== undefined;
+  const [firstCount, setFirstCount] = useState(() =>
+    Math.max(Math.ceil((innerHeight - FULL_FRAME_HEIGHT) / USUAL_ROW_HEIGHT), 1),
+  );
   const virtualizer = useVirtualizer({
+    enabled: isScrolled,
     count: cells.length,
     getItemKey: useCallback((index: number) => keyOf(cells[index]!), [cells, keyOf]),
     getScrollElement: () => scroller.current,
     estimateSize: () => USUAL_ROW_HEIGHT,
-    initialRect: { width: innerWidth, height: innerHeight - USUAL_FRAME_HEIGHT },
+    initialRect: { width: innerWidth, height: innerHeight },
+    initialOffset: () => scroller.current?.scrollTop ?? 0,
     scrollMargin: headerHeight,
-    overscan: isScrolled ? ROWS_AHEAD_OF_A_SCROLL : 1,
-    onChange: ({ scrollOffset }) => setScrolled(Boolean(scrollOffset)),
+    overscan: ROWS_AHEAD_OF_A_SCROLL,
   });
-  useLayoutEffect(() => setHeaderHeight(rows.current!.offsetTop), [header]);
-  useLayoutEffect(() => {
-    if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
-  }, [scrollResetKey, virtualizer]);
+  const { indexes, above, below } = isScrolled
+    ? inViewOf(virtualizer, headerHeight)
+    : firstOf(cells.length, firstCount);
 
-  const shown = virtualizer.getVirtualItems();
-  const isNearEnd =
-    cells.length > 0 && cells.length - (shown.at(-1)?.index ?? 0) <= ROWS_NEAR_THE_END;
+  const measure = (): void => {
+    if (isScrolled) return setHeaderHeight(rows.current!.offsetTop);
+    if (below === 0) return;
+    const { offsetTop, offsetHeight } = rows.current!;
+    const filled = offsetHeight - below;
+    const gap = scroller.current!.clientHeight - offsetTop - filled;
+    // One row must reach past the edge, so that the Tab key scrolls to the next.
+    if (gap >= 0 && filled > 0)
+      setFirstCount(firstCount + 1 + Math.floor((gap * firstCount) / filled));
+  };
+  useLayoutEffect(measure);
+  const returnToStart = useEffectEvent(() => {
+    if (!isScrolled) return;
+    scroller.current!.scrollTop = 0;
+    setHeaderHeight(undefined);
+  });
+  useLayoutEffect(() => returnToStart(), [scrollResetKey]);
+
+  const isNearEnd = cells.length > 0 && cells.length - (indexes.at(-1) ?? 0) <= ROWS_NEAR_THE_END;
   const reachEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
     if (isNearEnd) reachEnd();
   }, [isNearEnd, cells]);
 
-  const room = {
-    paddingTop: (shown[0]?.start ?? headerHeight) - headerHeight,
-    paddingBottom: virtualizer.getTotalSize() + headerHeight - (shown.at(-1)?.end ?? headerHeight),
-    // The virtualizer keeps the place itself.
-    overflowAnchor: 'none',
-  } as const;
+  // The virtualizer keeps the place itself.
+  const room = { paddingTop: above, paddingBottom: below, overflowAnchor: 'none' } as const;
   return (
-    <Scroller ref={scroller} {...rest}>
+    <Scroller
+      ref={scroller}
+      onLayout={measure}
+      onScroll={event => {
+        if (event.nativeEvent.contentOffset.y > 0) setHeaderHeight(rows.current!.offsetTop);
+        onScroll?.(event);
+      }}
+      {...rest}
+    >
       {header}
       <div ref={rows} style={room}>
-        {shown.map(({ key, index }) => (
-          // A search's results change at each key, and a row is quicker to refill than to replace.
+        {indexes.map(index => (
           <div
-            key={scrollResetKey === undefined ? key : index}
+            // A search's results change at each key, and a row is quicker to refill than to replace.
+            key={scrollResetKey === undefined ? keyOf(cells[index]!) : index}
             data-index={index}
-            ref={virtualizer.measureElement}
+            ref={isScrolled ? virtualizer.measureElement : undefined}
           >
             <Cell item={cells[index]!} render={renderCell} />
           </div>
@@ -76,6 +101,27 @@ export function VirtualList<T>(props: ListProps<T>): ReactNode {
       </div>
     </Scroller>
   );
+}
+
+/** The rows that are drawn, and the room that stands in for the rest. */
+interface Drawn {
+  indexes: number[];
+  above: number;
+  below: number;
+}
+
+function firstOf(total: number, count: number): Drawn {
+  const indexes = Array.from({ length: Math.min(count, total) }, (_, index) => index);
+  return { indexes, above: 0, below: (total - indexes.length) * USUAL_ROW_HEIGHT };
+}
+
+function inViewOf(virtualizer: Virtualizer<ScrollView & HTMLElement, Element>, top: number): Drawn {
+  const shown = virtualizer.getVirtualItems();
+  return {
+    indexes: shown.map(({ index }) => index),
+    above: (shown[0]?.start ?? top) - top,
+    below: virtualizer.getTotalSize() + top - (shown.at(-1)?.end ?? top),
+  };
 }
 
 function Cell<T>({ item, render }: { item: T; render: ListProps<T>['renderCell'] }): ReactNode {

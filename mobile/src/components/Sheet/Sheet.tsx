@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   Platform,
@@ -19,6 +19,7 @@ import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
 import { useAttempt } from '../Frame/useAttempt';
 import { useLeaveGuard } from '../Frame/useLeaveGuard';
+import { WhileInFront } from '../Frame/WhileInFront';
 import { Problem } from '../Problem/Problem';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
@@ -55,9 +56,7 @@ export function Sheet(props: Props): ReactNode {
   const [room, setRoom] = useState(useWindowDimensions().height);
   const leave = useLeaveGuard(dirty, () => sheet.current?.expand());
   const { attempt, failure } = useAttempt({ once: true });
-  const inFront = useIsFocused();
   useEffect(dismissSnackbar, []);
-  useEffect(() => (inFront ? holdFocus(dialog.current) : undefined), [inFront]);
 
   const close = (): void => {
     if (navigation.isFocused()) navigation.goBack();
@@ -108,6 +107,7 @@ export function Sheet(props: Props): ReactNode {
           </Box>
         </Panel>
       </Box>
+      <WhileInFront effect={() => holdFocus(dialog.current)} />
     </View>
   );
 }

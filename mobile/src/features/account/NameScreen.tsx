@@ -1,9 +1,10 @@
 import { requests } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
-import { FormField, Group, useZodForm } from '@/components';
+import { Group, useZodForm } from '@/components';
 import { device } from '@/platform/device';
 
+import { PersonNameField } from './PersonNameField';
 import { Step } from './Step';
 
 const nameSchema = requests.editProfile.pick({ name: true }).required();
@@ -19,14 +20,7 @@ export function NameScreen(): ReactNode {
       otherwise={{ label: 'Sign out', onPress: () => device.signOut() }}
     >
       <Group footer="It is shown beside your changes in Activity.">
-        <FormField
-          control={form.control}
-          name="name"
-          label="Name"
-          autoCapitalize="words"
-          autoComplete="name"
-          autoFocus
-        />
+        <PersonNameField control={form.control} name="name" autoFocus />
       </Group>
     </Step>
   );

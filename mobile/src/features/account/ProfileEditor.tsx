@@ -5,6 +5,8 @@ import { Editor, FormField, Group, useZodForm } from '@/components';
 import { useDevice } from '@/hooks';
 import { device } from '@/platform/device';
 
+import { PersonNameField } from './PersonNameField';
+
 export function ProfileEditor(): ReactNode {
   const user = useDevice(state => state.user);
   const form = useZodForm(requests.editProfile, { name: user?.name, phone: user?.phone ?? '' });
@@ -16,13 +18,7 @@ export function ProfileEditor(): ReactNode {
       onSave={values => device.workspace.editUser(values)}
     >
       <Group footer="Colleagues see your name. Saving needs a connection.">
-        <FormField
-          control={form.control}
-          name="name"
-          label="Name"
-          autoCapitalize="words"
-          autoComplete="name"
-        />
+        <PersonNameField control={form.control} name="name" />
         <FormField
           control={form.control}
           name="phone"

@@ -18,5 +18,10 @@ export const signInAgainRoute = route('SignInAgain', SignInAgainScreen, {
 
 export const accountRoutes = [
   signInAgainRoute,
-  route('Profile', ProfileEditor, { title: 'Profile', path: 'profile', presentation: 'modal' }),
+  route('Profile', ProfileEditor, {
+    title: 'Profile',
+    path: 'profile',
+    over: 'settings',
+    presentation: 'modal',
+  }),
 ];

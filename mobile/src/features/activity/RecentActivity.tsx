@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { Group, Row } from '@/components';
 import { useGo } from '@/navigation';
@@ -12,7 +12,9 @@ const ENTRIES_SHOWN = 5;
 export function RecentActivity({ itemId }: { itemId: string }): ReactNode {
   const go = useGo();
   const filter = useMemo(() => ({ itemId }), [itemId]);
-  const { entries, hasOlder, failure } = useActivity(filter, ENTRIES_SHOWN);
+  const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN);
+  // After a save, the new quantity is painted first.
+  const entries = useDeferredValue(latest.entries);
   const shown = entries.slice(0, ENTRIES_SHOWN);
   const hasMore = entries.length > shown.length || (hasOlder && shown.length > 0);
   const whileLoading = failure ? 'Older activity needs a connection.' : 'Loading…';

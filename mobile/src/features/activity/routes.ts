@@ -26,6 +26,7 @@ export const activityRoutes = [
   route('FilterPicker', FilterPicker, {
     title: 'Filter',
     path: 'filter-activity/:field',
+    over: 'activity',
     presentation: 'modal',
   }),
 ];

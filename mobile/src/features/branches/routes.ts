@@ -22,6 +22,7 @@ export const branchRoutes = [
   route('BranchEditor', BranchEditor, {
     title: 'Branch',
     path: 'edit-branch',
+    over: 'branches/branch/:branchId',
     presentation: 'modal',
   }),
 ];

@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     columnGap: 6,
+    rowGap: 2,
+    paddingVertical: space.sm,
     paddingStart: space.md,
     paddingEnd: space.sm,
   },

@@ -30,11 +30,13 @@ export const companyRoutes = [
   route('RenameCompany', RenameCompanyEditor, {
     title: 'Rename company',
     path: 'rename-company',
+    over: 'settings',
     presentation,
   }),
   route('DeleteCompany', DeleteCompanyEditor, {
     title: 'Delete company',
     path: 'delete-company',
+    over: 'settings',
     presentation,
   }),
 ];

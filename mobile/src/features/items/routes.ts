@@ -28,7 +28,12 @@ export const itemRoutes = [
   route('Items', ItemsScreen, { title: 'Items' }),
   route('Item', ItemScreen, { title: 'Item', path: 'item/:itemId' }),
   route('ItemStock', ItemStockScreen, { title: 'Item', path: 'stock/:itemId/:branchId' }),
-  route('ItemEditor', ItemEditor, { title: 'Item', path: 'edit-item', presentation: 'modal' }),
+  route('ItemEditor', ItemEditor, {
+    title: 'Item',
+    path: 'edit-item',
+    over: 'items/item/:itemId',
+    presentation: 'modal',
+  }),
   route('ItemPicker', ItemPicker, {
     title: 'Choose an item',
     path: 'choose-item',

@@ -13,10 +13,16 @@ declare module '@/navigation/routes' {
 
 export const memberRoutes = [
   route('Members', MembersScreen, { title: 'Members', path: 'members' }),
-  route('Invite', InviteEditor, { title: 'Invite', path: 'invite', presentation: 'modal' }),
+  route('Invite', InviteEditor, {
+    title: 'Invite',
+    path: 'invite',
+    over: 'settings/members',
+    presentation: 'modal',
+  }),
   route('Member', MemberEditor, {
     title: 'Member',
     path: 'edit-member/:memberId',
+    over: 'settings/members',
     presentation: 'modal',
   }),
 ];

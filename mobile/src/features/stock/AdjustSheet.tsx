@@ -42,7 +42,7 @@ export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
 
 function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = params;
-  const { id, isInFront, useBooks, save } = useMovement();
+  const { id, useBooks, save } = useMovement();
   const [zoneId, setZoneId] = useOpeningValue(view => params.zoneId ?? usualZoneId(view, itemId));
   const [draft, setDraft] = useOpeningValue<AdjustDraft>(view => ({
     usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.habits.lastReason,
@@ -81,7 +81,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         onChange={chosen => setDraft({ ...draft, mode: chosen })}
       />
       <QuantityStepper
-        autoFocus={isInFront}
+        autoFocus
         focusKey={`${mode} ${reason}`}
         label="Quantity"
         value={text}

@@ -31,7 +31,7 @@ function usualSourceId(view: CompanyView, itemId: string): string | undefined {
 
 function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = params;
-  const { id, isInFront, useBooks, save } = useMovement();
+  const { id, useBooks, save } = useMovement();
   const [fromZoneId, setFrom] = useOpeningValue(
     view => params.zoneId ?? usualSourceId(view, itemId),
   );
@@ -67,7 +67,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
       onSave={() => change && save(change, `Moved ${units} to ${destination}`)}
     >
       <QuantityStepper
-        autoFocus={isInFront}
+        autoFocus
         focusKey={toZoneId}
         label="Quantity"
         value={text}

@@ -13,10 +13,16 @@ declare module '@/navigation/routes' {
 }
 
 export const stockRoutes = [
-  route('Adjust', AdjustSheet, { title: 'Adjust', path: 'adjust/:itemId', presentation: 'sheet' }),
+  route('Adjust', AdjustSheet, {
+    title: 'Adjust',
+    path: 'adjust/:itemId',
+    over: 'items/item/:itemId',
+    presentation: 'sheet',
+  }),
   route('Transfer', TransferSheet, {
     title: 'Transfer',
     path: 'transfer/:itemId',
+    over: 'items/item/:itemId',
     presentation: 'sheet',
   }),
 ];

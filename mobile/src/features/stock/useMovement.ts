@@ -1,6 +1,5 @@
 import { formatQuantity } from '@mbi/domain';
 import type { Change, CompanyView } from '@mbi/sync';
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -14,8 +13,6 @@ import { offerUndo } from './offerUndo';
 interface Movement {
   /** Fixed when the sheet opens, so that however often it is saved, it is applied once. */
   id: string;
-  /** False under a picker. The number field takes the focus back when this returns. */
-  isInFront: boolean;
   /** Like `useView`, but still while saving: the sheet must not judge its own change again. */
   useBooks<T>(select: (view: CompanyView) => T): T;
   save(change: Change, confirmation: string): Promise<void>;
@@ -35,7 +32,6 @@ export function useMovement(): Movement {
   const isSaving = useRef(false);
   return {
     id,
-    isInFront: useIsFocused(),
     useBooks: select => useView(select, (a, b) => isSaving.current || shallowEqual(a, b)),
     async save(change, confirmation) {
       isSaving.current = true;

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Banner, Box, SafeEdges } from '@/components';
 import { useDevice, useView } from '@/hooks';
@@ -29,7 +30,7 @@ const rejectedTitle = (count: number): string =>
   count > 1 ? `${countOfChanges(count)} were rejected` : 'A change was rejected';
 
 function useRejectionBanner(): ReactNode {
-  const rejected = useView(view => view.rejected);
+  const rejected = useView(view => view.rejected, shallowEqual);
   const [seenIds, setSeenIds] = useState<ReadonlySet<string>>(new Set());
   const go = useGo();
   const news = rejected.filter(({ operation }) => !seenIds.has(operation.id));

@@ -16,11 +16,13 @@ export const syncRoutes = [
   route('RetryMovement', RetryMovementSheet, {
     title: 'Retry',
     path: 'retry-movement/:operationId',
+    over: 'settings/pending',
     presentation: 'sheet',
   }),
   route('RetryRecord', RetryRecordEditor, {
     title: 'Retry',
     path: 'retry-record/:operationId',
+    over: 'settings/pending',
     presentation: 'modal',
   }),
 ];

@@ -59,9 +59,7 @@ function TallyReview({ tally }: { tally: Tally }): ReactNode {
     go('Zone', { zoneId });
     offerUndo(describeSaved(purpose, operations.length, target), operations);
   };
-  const discard = async (): Promise<void> => {
-    if (await discardTally(tally)) go('Zone', { zoneId });
-  };
+  const discard = (): Promise<void> => discardTally(tally, () => go('Zone', { zoneId }));
   const problems = `${countOf(problemCount, 'line')} cannot be saved. Change or remove ${problemCount > 1 ? 'them' : 'it'}.`;
   return (
     <Screen

@@ -18,6 +18,7 @@ export const tallyRoutes = [
   route('Tally', TallyScreen, {
     title: 'Tally',
     path: 'tally/:zoneId',
+    over: 'branches/zone/:zoneId',
     presentation: 'fullScreen',
     dark: true,
   }),
@@ -29,11 +30,13 @@ export const tallyRoutes = [
   route('TallyLine', TallyLineSheet, {
     title: 'Tally line',
     path: 'tally-line/:itemId',
+    over: 'tally-review',
     presentation: 'sheet',
   }),
   route('UnknownCode', UnknownCodeSheet, {
     title: 'Unknown code',
     path: 'unknown-code/:barcode',
+    over: 'tally-review',
     presentation: 'sheet',
   }),
 ];

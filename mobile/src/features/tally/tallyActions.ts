@@ -17,13 +17,15 @@ export function editTally(change: (tally: Tally) => Tally): Promise<void> {
 }
 
 /** A tally begins with its first scan, so merely opening the camera leaves nothing behind. */
-function begin(zoneId: string): Promise<void> {
-  return device.company.editTally(tally => (hasContents(tally) ? tally : emptyTally(zoneId)));
-}
+const begun = (tally: Tally | null, zoneId: string): Tally =>
+  hasContents(tally) ? tally : emptyTally(zoneId);
 
 export async function addOne(zoneId: string, itemId: string): Promise<void> {
-  await begin(zoneId);
-  await device.company.countInTally(itemId, quantity => quantity + 1);
+  await device.company.countInTally(
+    itemId,
+    quantity => quantity + 1,
+    tally => begun(tally, zoneId),
+  );
   const { view } = device.store.getState();
   const quantity = view?.tally?.lines.find(line => line.itemId === itemId)?.quantity ?? 0;
   announce(`${view?.item(itemId)?.name}, ${formatQuantity(quantity)}`);
@@ -33,18 +35,17 @@ export async function addScan(zoneId: string, { key, digits }: Barcode): Promise
   const item = device.store.getState().view?.itemByBarcode(key);
   if (item) return addOne(zoneId, item.id);
   haptics.warning();
-  await begin(zoneId);
-  await editTally(tally => withUnknownCode(tally, digits));
+  await device.company.editTally(tally => withUnknownCode(begun(tally, zoneId), digits));
   announce(`Unknown code ${digits}, set aside`);
 }
 
-/** Returns whether the user agreed. */
-export async function discardTally(tally: Tally): Promise<boolean> {
+export async function discardTally(tally: Tally, onAgreed?: () => void): Promise<void> {
   const agreed = await confirm({
     title: 'Discard this tally?',
     message: `It holds ${describeContents(tally)}. No stock will change.`,
     confirmLabel: 'Discard tally',
   });
-  if (agreed) await device.company.editTally(() => null);
-  return agreed;
+  if (!agreed) return;
+  onAgreed?.();
+  await device.company.editTally(() => null);
 }

@@ -23,6 +23,7 @@ export const zoneRoutes = [
   route('ZoneEditor', ZoneEditor, {
     title: 'Zone',
     path: 'edit-zone/:branchId',
+    over: 'branches/branch/:branchId',
     presentation: 'modal',
   }),
   route('ZonePicker', ZonePicker, {

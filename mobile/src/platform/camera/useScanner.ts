@@ -1,5 +1,5 @@
 import type { Barcode } from '@mbi/domain';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { BarcodeCamera } from './camera';
@@ -29,7 +29,9 @@ function onAppStateChange(listener: () => void): () => void {
 const isAppActive = (): boolean => AppState.currentState === 'active';
 
 export function useScanner({ inFront, visit, onRead }: Options): Scanner {
-  const active = useSyncExternalStore(onAppStateChange, isAppActive) && inFront;
+  // Starting and stopping a camera is slow, and the change of screen is painted first.
+  const wasInFront = useDeferredValue(inFront, false);
+  const active = useSyncExternalStore(onAppStateChange, isAppActive) && wasInFront;
   const [confirmer] = useState(() => new ReadConfirmer());
   const [torchOn, setTorchOn] = useState(false);
   const [isHolding, setHolding] = useState(false);
@@ -42,6 +44,7 @@ export function useScanner({ inFront, visit, onRead }: Options): Scanner {
     active,
     torchOn,
     onFrame(sightings) {
+      if (!inFront) return;
       const barcode = confirmer.see(sightings, Date.now());
       setHolding(confirmer.isHolding);
       if (barcode) onRead(barcode);

@@ -88,9 +88,19 @@ export class CompanyActions {
     return this.edit('tally', change);
   }
 
-  /** Sets the item's line, from what it was, and notes the book and the time of this moment. */
-  countInTally(itemId: string, quantityFrom: (previous: number) => number): Promise<void> {
-    return this.editTally(tally => tally && this.withCount(tally, itemId, quantityFrom));
+  /**
+   * Sets the item's line, from what it was, and notes the book and the time of this moment.
+   * `begin` may start a tally for it, in the same write.
+   */
+  countInTally(
+    itemId: string,
+    quantityFrom: (previous: number) => number,
+    begin = (tally: Tally | null): Tally | null => tally,
+  ): Promise<void> {
+    return this.editTally(stored => {
+      const tally = begin(stored);
+      return tally && this.withCount(tally, itemId, quantityFrom);
+    });
   }
 
   /** Moves the scans of a code that was set aside to an item's line, in one write. */

@@ -67,15 +67,16 @@ export class Replica {
     const { actor } = this;
     const { id: companyId, name } = state.company ?? this.settings.summary;
     this.replay.update(state, listsOf(state.queue), actor);
-    if (state.items !== this.warmedItems) this.warmUpAfter(WARM_UP_DELAY_MS);
+    if (state.items !== this.warmedItems)
+      this.cancelWarmUp ??= this.settings.clock.after(WARM_UP_DELAY_MS, this.warmUp);
     return new CompanyView({ companyId, name, role: actor.role }, state, this.replay, this.search);
   }
 
-  private warmUpAfter(delayMs: number): void {
-    this.cancelWarmUp ??= this.settings.clock.after(delayMs, () => {
-      this.cancelWarmUp = undefined;
-      if (this.replay.confirmed.warmUp()) this.warmUpAfter(0);
-      else this.warmedItems = this.store.state.items;
-    });
-  }
+  private readonly warmUp = (): void => {
+    const { clock } = this.settings;
+    this.cancelWarmUp = undefined;
+    if (this.replay.confirmed.warmUp())
+      this.cancelWarmUp = clock.whenIdle?.(this.warmUp) ?? clock.after(0, this.warmUp);
+    else this.warmedItems = this.store.state.items;
+  };
 }

@@ -1,0 +1,33 @@
+// Between a lifted finger and its click, a browser plays a whole mouse at the page, with a hit test
+// and a restyle for each step. A plain tap on one of our buttons is clicked at once instead.
+// Anything in doubt is left to the browser.
+
+const TAP_SLOP = 8;
+/** A touch this soon after a scroll may only be meant to stop it. */
+const SCROLL_SETTLES_MS = 150;
+
+let start: Touch | undefined;
+let lastScrollMs = -Infinity;
+
+function onScroll({ timeStamp }: Event): void {
+  lastScrollMs = timeStamp;
+  start = undefined;
+}
+
+function onTouchStart({ touches, timeStamp }: TouchEvent): void {
+  const isStill = timeStamp - lastScrollMs > SCROLL_SETTLES_MS;
+  start = isStill && touches.length === 1 ? touches[0] : undefined;
+}
+
+function onTouchEnd(event: TouchEvent): void {
+  const { clientX, clientY, target } = event.changedTouches[0]!;
+  const button = (target as Element).closest<HTMLButtonElement>('button.target');
+  if (!button || !start || !event.cancelable) return;
+  if (Math.hypot(clientX - start.clientX, clientY - start.clientY) > TAP_SLOP) return;
+  event.preventDefault();
+  button.click();
+}
+
+document.addEventListener('scroll', onScroll, true);
+document.addEventListener('touchstart', onTouchStart, { capture: true, passive: true });
+document.addEventListener('touchend', onTouchEnd, true);
