@@ -19,7 +19,7 @@ interface Demand {
   deviation: number;
 }
 
-export interface Policy {
+interface Policy {
   z: number;
   leadTimeDays: number;
 }

@@ -50,7 +50,7 @@ export async function groupLevels(
 }
 
 /** Sorts levels by item, and then by zone. */
-export async function inOrder(
+export async function sortLevels(
   { catalogue, ledger }: Source,
   levels: Int32Array,
 ): Promise<Int32Array> {
@@ -69,7 +69,7 @@ export interface Holdings extends Grouping {
 /** A row for each item in each branch where it has had a movement. */
 export async function groupHoldings(source: Source, selection: Selection): Promise<Holdings> {
   const { item, zone, length } = source.ledger.levels;
-  const levels = await inOrder(
+  const levels = await sortLevels(
     source,
     await indexesWhere(length, level => selection.levels[level]),
   );

@@ -21,7 +21,7 @@ export interface Records {
   levels?: Iterable<StockLevel>;
 }
 
-export interface Codes {
+interface Codes {
   hasSku: boolean;
   hasBarcode: boolean;
 }

@@ -6,7 +6,7 @@ import type { Attempt } from './attempt';
 import type { Catalogue } from './catalogue';
 import { narrow } from './narrow';
 
-export type MatchField = 'barcode' | 'sku' | 'name';
+type MatchField = 'barcode' | 'sku' | 'name';
 
 export interface Match {
   item: Item;

@@ -121,7 +121,7 @@ export class Planner {
       const zoneId = this.places.zoneIdFor(attempt, values, amount.location);
       const twin = placed.find(other => other.zoneId === zoneId);
       if (twin) throw new LineProblem(amount.column, `“${twin.column}” is for the same zone.`);
-      if (zoneId) placed.push({ ...amount, zoneId });
+      if (zoneId) placed.push({ zoneId, ...amount });
       else if (amount.quantity > 0) {
         const message = 'The line names no zone. Choose a zone for rows that name none.';
         throw new LineProblem(amount.column, message);

@@ -23,7 +23,7 @@ const UNUSUAL_IN_THE_WEST = [
 const FEW_CHARACTERS = 20;
 const SAMPLE_BYTES = 64 * 1024;
 
-export interface Decoded {
+interface Decoded {
   text: string;
   /** What the user should check. */
   notice?: string;

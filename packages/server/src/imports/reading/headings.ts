@@ -43,7 +43,7 @@ const USUAL_HEADINGS: Record<Meaning, string> = {
 export const headingKeyOf = (heading: string): string =>
   fold(heading).replace(/[^\p{L}\p{N}?]/gu, '');
 
-export interface Recognition {
+interface Recognition {
   meaning: Meaning;
   rank: number;
 }

@@ -123,6 +123,7 @@ describe.each(ENGINES)('chunks on %s', engine => {
   });
 });
 
+// If this fails, add a migration that empties reportChunks.
 test('what stored chunks rely on has not changed', () => {
   expect(MOVEMENT_REASONS.join()).toBe('received,sold,damaged,counted,other,transfer');
   const fields = {

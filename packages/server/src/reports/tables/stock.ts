@@ -3,7 +3,7 @@ import type { ReportQuery, ViewOf } from '@mbi/domain/src/reports';
 import { countInSlices } from '../../slices';
 import { itemCells, numberCells, zoneCells } from '../cells';
 import { endOf } from '../days';
-import { groupLevels, inOrder, sumByRow } from '../grouping';
+import { groupLevels, sortLevels, sumByRow } from '../grouping';
 import { indexesWhere } from '../rows';
 import { select, type Selection, type Source } from '../scope';
 import type { Table } from '../table';
@@ -27,7 +27,7 @@ async function quantitiesAsOf({ ledger, company }: Source, day?: string): Promis
 }
 
 async function stockedLevels(source: Source, { levels, quantities }: Stock): Promise<Int32Array> {
-  return inOrder(
+  return sortLevels(
     source,
     await indexesWhere(levels.length, level => levels[level] && quantities[level]),
   );

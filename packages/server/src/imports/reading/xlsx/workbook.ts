@@ -11,7 +11,7 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const OFFICE_97_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const DAMAGED = 'This is not an XLSX workbook, or it is damaged. Save it again as XLSX or CSV';
 
-export interface Workbook {
+interface Workbook {
   /** The names of those that are visible. */
   sheets: string[];
   read(sheet: string): Promise<Sheet>;
