@@ -88,7 +88,9 @@ test('600 zones fold into a tree with totals, and are searched in the picker', a
   await button(page, 'Other zone…').click();
   await page.getByRole('searchbox').fill('aisle 27 shelf 19');
   await row(page, 'Racks › Aisle 27 › Shelf 19').click();
-  await expect(choice(page, 'Depot › Racks › Aisle 27 › Shelf 19')).toBeChecked();
+  const chip = choice(page, 'Depot › Racks › Aisle 27 › Shelf 19');
+  await expect(chip).toBeChecked();
+  expect(await chip.textContent(), 'a step does not wrap').toMatch(/Shelf\u00a019$/);
   await save(page);
   await expectQuantity(row(page, 'Racks › Aisle 27 › Shelf 19'), 3);
 });

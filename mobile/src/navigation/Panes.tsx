@@ -40,7 +40,10 @@ export function Panes({ descriptors, ...props }: StackViewProps): ReactNode {
       <Box style={split ? [styles.list, { borderColor: line }] : styles.fill}>
         <SafeEdges without={split && 'right'}>{list.render()}</SafeEdges>
       </Box>
-      <Box style={[split ? styles.fill : StyleSheet.absoluteFill, isAlone && styles.untouchable]}>
+      <Box
+        aria-hidden={isAlone}
+        style={[split ? styles.fill : StyleSheet.absoluteFill, isAlone && styles.untouchable]}
+      >
         {split && isAlone && (
           <Box style={[StyleSheet.absoluteFill, styles.nothingOpen]}>
             <Icon name={tab.icon} size={64} tone="muted" />

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   // A change inside lays out and repaints nothing outside.
   fill: { position: 'absolute', inset: 0, ...inBrowsers({ contain: 'strict' }) },
   // Keeps the layout and the scroll position, and unlike `inert` it restyles none of the children.
-  unseen: inBrowsers({ contentVisibility: 'hidden', zIndex: -1 }),
+  unseen: inBrowsers({ contentVisibility: 'hidden', visibility: 'var(--unseen)', zIndex: -1 }),
 });

@@ -76,9 +76,6 @@ function chevronOf(expanded: boolean | undefined): IconName {
   return expanded ? 'chevron-up' : 'chevron-down';
 }
 
-/** A line never breaks within a short step of a path, such as "› Shelf 1". */
-const withWholeSteps = (text: string): string => text.replace(/(› \S+) (?=\w{1,4}\b)/g, '$1\u00a0');
-
 function contentOf(props: Props): ReactNode {
   const { title, detail, quantity, unit, value, pending, strong, checked, problem } = props;
   const { icon = problem ? 'alert-outline' : undefined } = props;
@@ -107,7 +104,7 @@ function contentOf(props: Props): ReactNode {
         </Text>
         {detail ? (
           <Text variant="caption" tone={quietTone}>
-            {withWholeSteps(detail)}
+            {detail}
           </Text>
         ) : null}
         {stacked && figures}

@@ -27,12 +27,17 @@ const LESSER_SCALES: { [Variant in keyof typeof textSize]?: number } = {
 /** Whether text is so large that what stood side by side has to stack. */
 export const isTextLarge = (): boolean => textScale() >= 1.5;
 
+/** A line never breaks within a short step of a path, such as "› Shelf 1". */
+const withWholeSteps = (text: ReactNode): ReactNode =>
+  typeof text === 'string' ? text.replace(/(› \S+) (?=\w{1,4}\b)/g, '$1\u00a0') : text;
+
 export function Text({
   variant = 'body',
   tone = 'ink',
   strong,
   center,
   style,
+  children,
   maxFontSizeMultiplier = LESSER_SCALES[variant] ?? MAX_TEXT_SCALE,
   ...rest
 }: Props): ReactNode {
@@ -43,7 +48,9 @@ export function Text({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={scaled([look, color, style], maxFontSizeMultiplier)}
       {...rest}
-    />
+    >
+      {withWholeSteps(children)}
+    </Words>
   );
 }
 

@@ -11,21 +11,22 @@ export const clockTime = formatter(CLOCK);
 export const dateAndTime = formatter({ ...DATE, ...CLOCK });
 const weekdayAndDate = formatter({ weekday: 'long', ...DATE });
 
+const midnightBefore = (time: string | number): number => new Date(time).setHours(0, 0, 0, 0);
+
 function dayLabel(time: string): string {
-  const date = new Date(time);
-  const day = new Date();
-  if (date.toDateString() === day.toDateString()) return 'Today';
-  day.setDate(day.getDate() - 1);
-  return date.toDateString() === day.toDateString() ? 'Yesterday' : weekdayAndDate(time);
+  const day = midnightBefore(time);
+  const today = midnightBefore(Date.now());
+  if (day === today) return 'Today';
+  return day === midnightBefore(today - 1) ? 'Yesterday' : weekdayAndDate(time);
 }
 
 /** Neighbours of the same local day. A change made offline is logged later, so a day may recur. */
 export function runsByDay<T extends { at: string }>(
   entries: readonly T[],
 ): { label: string; entries: T[] }[] {
-  const runs: { day: string; label: string; entries: T[] }[] = [];
+  const runs: { day: number; label: string; entries: T[] }[] = [];
   for (const entry of entries) {
-    const day = new Date(entry.at).toDateString();
+    const day = midnightBefore(entry.at);
     const run = runs.at(-1);
     if (run?.day === day) run.entries.push(entry);
     else runs.push({ day, label: dayLabel(entry.at), entries: [entry] });
