@@ -14,7 +14,7 @@ type Adjustment = OperationOf<'stock.adjust'>['payload'];
 function postAdjustment(opened: StockLevel, adjustment: Adjustment, context: RuleContext): Effects {
   const { delta, count } = adjustment;
   const { level, loggedBefore, loggedAfter, quantityBefore } = post(opened, delta, context);
-  const details = { ...adjustment, counted: count?.quantity };
+  const details = { counted: count?.quantity, ...adjustment };
   const countedAt = count ? laterOf(level.countedAt ?? '', context.at) : level.countedAt;
   return {
     levels: [{ ...level, countedAt }],

@@ -35,7 +35,9 @@ const items: CatalogueKind<Item> = {
     }
   },
   logAs: (item, action) => ({ type: ENTRY_TYPES[action], itemId: item.id, branchId: null }),
-  write: (_books, item) => ({ items: [{ ...item, barcodeType: barcodeTypeOf(item.barcode) }] }),
+  write: (_books, item) => ({
+    items: [Object.assign({}, item, { barcodeType: barcodeTypeOf(item.barcode) })],
+  }),
 };
 
 function validDigits(barcode: string): string {

@@ -44,7 +44,7 @@ function effectsOf<T extends CatalogueRecord>(
     before,
     after,
   };
-  return { ...kind.write(books, record), entries: [entry] };
+  return { entries: [entry], ...kind.write(books, record) };
 }
 
 export function createRecord<T extends CatalogueRecord>(
@@ -55,7 +55,8 @@ export function createRecord<T extends CatalogueRecord>(
   const { books, companyId, at } = context;
   if (kind.find(books, values.id)) refuse('already_exists', `That ${kind.noun} already exists`);
   const fresh = { companyId, archived: false, updatedAt: at, deletedAt: null, fieldTimes: null };
-  const record = { ...values, ...fresh } as T;
+  // A literal that starts with a spread and adds keys gets a hidden class of its own each time.
+  const record = Object.assign({}, values, fresh) as T;
   kind.check(books, record);
   const after = valuesOf(record, kind.editableFields);
   return effectsOf(kind, record, context, { action: 'create', before: null, after });

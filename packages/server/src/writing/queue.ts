@@ -59,7 +59,7 @@ export class OperationQueue {
   private enqueue(companyId: string, request: Request): Promise<Outcome[]> {
     return new Promise((resolve, reject) => {
       const line = this.lines.get(companyId) ?? [];
-      line.push({ ...request, resolve, reject });
+      line.push({ resolve, reject, ...request });
       if (this.lines.has(companyId)) return;
       this.lines.set(companyId, line);
       this.drain(companyId, line);
