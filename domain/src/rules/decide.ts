@@ -41,7 +41,7 @@ export type Decision =
   { effects: Effects; rejection?: undefined } | { effects?: undefined; rejection: Rejection };
 
 /** When the user acted, by the device's clock. */
-export function actedAt({ payload, clientCreatedAt }: Operation): string {
+function actedAt({ payload, clientCreatedAt }: Operation): string {
   return 'updatedAt' in payload ? payload.updatedAt : clientCreatedAt;
 }
 

@@ -24,6 +24,10 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     const company = new TestCompany(companyId, owner);
     expect(await company.page()).toMatchObject(records);
     expect(await company.page(cursor)).toMatchObject({ reset });
+    const { entries } = await company.activity();
+    expect((await company.activity(`userId=${owner.id}`)).entries).toEqual(
+      entries.filter(({ userId }) => userId === owner.id),
+    );
     expect(await owner.batch(operations)).toMatchObject(outcomes);
     const [{ id, payload }] = operations;
     const back = { fromZoneId: payload.toZoneId, toZoneId: payload.fromZoneId, undoes: id };
