@@ -165,23 +165,37 @@ describe.each(ENGINES)('on %s', engine => {
   });
 });
 
-test('an import that fails half-way leaves whole lines, and finishes when run again', async () => {
-  const server = await startTestServer('sqlite');
-  const goods = await importing(server);
-  const db = await openBeside(server.storage);
-  await sql`create trigger failing before insert on stockLevels when new.quantity = 700
-    begin select raise(abort, 'failing'); end`.execute(db);
-  const { body } = await goods.send(longFile, { progress: true });
-  const events = body.trim().split('\n').map(JSON.parse);
-  expect(events.at(-1).error.code).toBe('internal');
-  const { done } = events.at(-2).progress;
-  expect(await goods.items()).toHaveLength(done + 1);
-  expect(Object.keys(await goods.holdings())).toHaveLength(done + 1);
+const FAILURES = {
+  sqlite: {
+    add: sql`create trigger failing before insert on stockLevels when new.quantity = 520
+      begin select raise(abort, 'failing'); end`,
+    drop: sql`drop trigger failing`,
+  },
+  postgres: {
+    add: sql`alter table "stockLevels" add constraint failing check (quantity <> 520)`,
+    drop: sql`alter table "stockLevels" drop constraint failing`,
+  },
+};
 
-  await sql`drop trigger failing`.execute(db);
-  expect((await goods.apply(longFile)).counts).toMatchObject({ unchanged: done, skip: 0 });
-  expect(await goods.holdings()).toEqual(longHoldings);
-});
+test.each(ENGINES)(
+  'on %s, a failed import leaves whole lines, and can be finished',
+  async engine => {
+    const server = await startTestServer(engine);
+    const goods = await importing(server);
+    const db = await openBeside(server.storage);
+    await FAILURES[engine].add.execute(db);
+    const { body } = await goods.send(longFile, { progress: true });
+    const events = body.trim().split('\n').map(JSON.parse);
+    expect(events.at(-1).error.code).toBe('internal');
+    const { done } = events.at(-2).progress;
+    expect(await goods.items()).toHaveLength(done + 1);
+    expect(Object.keys(await goods.holdings())).toHaveLength(done + 1);
+
+    await FAILURES[engine].drop.execute(db);
+    expect((await goods.apply(longFile)).counts).toMatchObject({ unchanged: done, skip: 0 });
+    expect(await goods.holdings()).toEqual(longHoldings);
+  },
+);
 
 test('an import stops if the data is restored under it', async () => {
   const server = await startTestServer('sqlite');
