@@ -1,6 +1,6 @@
 export { ApiCompany, ApiUser } from './api';
 export { chromiumOptions } from './chromium';
-export { SCREENS, TestDevice } from './device';
+export { SCREENS } from './device';
 export { test } from './fixtures';
 export { BOLT_BARCODE, type NorthGoods, OWNER } from './northGoods';
 export { DIST, Server } from './server';

@@ -47,6 +47,13 @@ afterAll(async () => {
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
+// Browsers draw text outside a Text, where phones refuse it.
+const strayTextsIn = nodes =>
+  nodes.flatMap(node => {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : strayTextsIn(node.children ?? []);
+  });
+
 test('the phone’s own screens sign in to a named server, and Back closes a sheet first', async () => {
   const backListeners = new Set();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
@@ -71,6 +78,7 @@ test('the phone’s own screens sign in to a named server, and Back closes a she
   fireEvent.press(await screen.findByText(name));
   await press('button', 'Adjust');
   fireEvent.changeText(await screen.findByLabelText('Quantity'), '3');
+  expect(strayTextsIn([screen.toJSON()].flat())).toEqual([]);
 
   await pressBack();
   await screen.findByText('Discard changes?');

@@ -65,7 +65,7 @@ function Layer({ routeKey, children }: { routeKey: string; children: ReactNode }
     });
   return (
     <Cover covered={hiders.includes(true)} behind={hiders[0] === false}>
-      {children}{' '}
+      {children}
     </Cover>
   );
 }

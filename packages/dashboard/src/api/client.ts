@@ -6,7 +6,7 @@ const REFRESH_TIMEOUT_MS = 15_000;
 const CALL_TIMEOUT_MS = 60_000;
 
 /** `status` is 0 when no answer came. The message is for the user. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(
     message: string,
     readonly status: number,

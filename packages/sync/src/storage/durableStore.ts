@@ -12,7 +12,7 @@ import { Serial } from './serial';
 import { type Layout, ShardEngine } from './shardEngine';
 
 /** Raise it with any change to what is stored, and add to the shape's `formerFormats`. */
-export const STORAGE_FORMAT = 2;
+const STORAGE_FORMAT = 2;
 
 export class StorageError extends Error {}
 
