@@ -75,6 +75,18 @@ for (const focused of ['Name', 'Barcode']) {
   });
 }
 
+test('what is typed the moment a field takes the focus is kept', async ({ page }) => {
+  await openTab(page, 'Items');
+  await button(page, 'Add item').click();
+  await field(page, 'Unit').evaluate(async (input: HTMLInputElement) => {
+    input.focus();
+    document.execCommand('insertText', false, 'bo');
+    await new Promise(resolve => setTimeout(resolve));
+  });
+  await page.keyboard.type('x');
+  await expect(field(page, 'Unit')).toHaveValue('box');
+});
+
 test('an item with stock cannot be deleted, and is archived instead', async ({ page }) => {
   await openItem(page, 'Bolt M6');
   await button(page, 'Edit').click();

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/theme';
 
+import { selectingOnFocus } from '../Frame/focus';
 import { scaled } from '../Text/scaled';
 import { MAX_TEXT_SCALE, useTones } from '../Text/Text';
 
@@ -29,6 +30,7 @@ export function Input({
       blurOnSubmit={false}
       style={scaled([styles.withoutRing, useTones().ink, style], maxFontSizeMultiplier)}
       {...rest}
+      {...(rest.selectTextOnFocus && selectingOnFocus(rest.onFocus))}
     />
   );
 }

@@ -24,11 +24,16 @@ describe.each(ENGINES)('chunks on %s', engine => {
     const database = await openDatabase(server.storage);
     cleanUp(() => database.db.destroy());
     const startAnother = () => startTestServer(engine, { ...server.storage, now: () => NOW_MS });
-    const everyReport = (on = server) => {
+    const everyReport = async (on = server) => {
       const user = new TestUser(on, s.owner.session);
-      const answerOf = async view =>
-        (await user.call('GET', `${s.company.path}/reports/${view}`)).body;
-      return Promise.all(VIEWS.map(answerOf));
+      const answers = [];
+      // One at a time, or this file's servers would take all of PostgreSQL's connections.
+      for (const view of VIEWS) {
+        const { status, body } = await user.call('GET', `${s.company.path}/reports/${view}`);
+        expect(status).toBe(200);
+        answers.push(body);
+      }
+      return answers;
     };
     const seal = async stamps => {
       while (await sealNext(database, s.company.id, stamps));
