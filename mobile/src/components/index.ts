@@ -9,6 +9,7 @@ export { EmptyState } from './EmptyState/EmptyState';
 export { Field, SubmitContext } from './Field/Field';
 export { FormField, useZodForm } from './Field/FormField';
 export { useDismissKey } from './Frame/dismissKey';
+export { dismissKeyboard, focusAndSelect } from './Frame/focus';
 export { type Frame, FrameContext, InFrontContext } from './Frame/FrameContext';
 export { KeyboardRoom } from './Frame/KeyboardRoom';
 export { SafeEdges } from './Frame/SafeEdges';

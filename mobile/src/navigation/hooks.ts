@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { Keyboard } from 'react-native';
 
+import { dismissKeyboard } from '@/components';
 import { useIsWide } from '@/theme';
 
 import type { Navigation, RouteAnswers, RouteName, RouteParams } from './routes';
@@ -26,7 +26,7 @@ function open(navigation: Navigation, name: string, given?: object): void {
   const { routeNames, routes } = root.getState();
   if (routeNames.includes(name)) {
     // On Android a field keeps the keyboard, and the typing, while a modal lies over it.
-    Keyboard.dismiss();
+    dismissKeyboard();
     return root.navigate(name, params);
   }
   if (navigation !== root && !isTabHome(name)) return navigation.navigate(name, params);

@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, type View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
 import { radius, space, useColors } from '@/theme';
 
 import { ActionBar } from '../Button/Button';
 import { Box, Scroller } from '../Elements/elements';
 import { useDismissKey } from '../Frame/dismissKey';
-import { holdFocus } from '../Frame/focus';
+import { dismissKeyboard, holdFocus } from '../Frame/focus';
 import { Inert } from '../Overlay/Inert';
 import { Overlay } from '../Overlay/Overlay';
 import { createSlot } from '../Overlay/slot';
@@ -25,7 +25,7 @@ const questionSlot = createSlot<OpenQuestion>();
 
 export function confirm(question: Question): Promise<boolean> {
   questionSlot.get()?.answer(false);
-  Keyboard.dismiss();
+  dismissKeyboard();
   return new Promise(resolve =>
     questionSlot.set({
       ...question,

@@ -39,11 +39,34 @@
   background-color: var(--pressed);
 }
 
-:where(.words) {
+:where(.words, .text-box) {
   box-sizing: border-box;
   margin: 0;
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   font-weight: inherit;
+}
+
+.lone-field {
+  display: contents;
+}
+
+/* Each field shows its focus in another way than a ring. */
+:where(.text-box) {
+  position: relative;
+  padding: 0;
+  border: 0;
+  border-radius: 0;
+  outline: 0;
+  background: none;
+  appearance: none;
+}
+
+.text-box::placeholder {
+  color: var(--placeholder);
+  opacity: 1;
+}
+
+:where(.words) {
   text-align: start;
   unicode-bidi: plaintext;
   white-space: pre-wrap;

@@ -9,14 +9,22 @@ import {
   type CSSProperties,
   type ReactNode,
   type Ref,
-  useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useRef,
 } from 'react';
 
 import { cssOf } from './browser/cssOf';
-import type { BoxProps, GlyphProps, ScrollerProps, TargetProps, WordsProps } from './props';
+import { useLayoutEvents } from './browser/useLayoutEvents';
+import type {
+  BoxProps,
+  GaugeProps,
+  GlyphProps,
+  ScrollerProps,
+  TargetProps,
+  WordsProps,
+} from './props';
+
+export { TextBox } from './browser/TextBox';
 
 export function Box(props: BoxProps): ReactNode {
   const { className, style } = cssOf('box', props.style);
@@ -37,20 +45,17 @@ export function Box(props: BoxProps): ReactNode {
   );
 }
 
+export function Gauge({ style, onLayout, ...rest }: GaugeProps): ReactNode {
+  const gauge = useRef<HTMLDivElement>(null);
+  useLayoutEvents(gauge, onLayout);
+  return <div ref={gauge} {...cssOf('box', style)} {...rest} />;
+}
+
 export function Scroller(props: ScrollerProps): ReactNode {
   const { onScroll, onLayout, contentContainerStyle, children } = props;
   const scroller = useRef<HTMLDivElement>(null);
   useImperativeHandle(props.ref as Ref<HTMLDivElement>, () => scroller.current!, []);
-  const tellHeight = useEffectEvent((height: number) =>
-    onLayout?.({ nativeEvent: { layout: { height } } }),
-  );
-  const isMeasured = onLayout !== undefined;
-  useEffect(() => {
-    if (!isMeasured) return;
-    const observer = new ResizeObserver(([entry]) => tellHeight(entry!.contentRect.height));
-    observer.observe(scroller.current!);
-    return () => observer.disconnect();
-  }, [isMeasured]);
+  useLayoutEvents(scroller, onLayout);
   return (
     <div
       ref={scroller}
@@ -102,6 +107,8 @@ export function Target(props: TargetProps): ReactNode {
       style={pressedColor ? ({ ...style, '--pressed': pressedColor } as CSSProperties) : style}
       role={props.role}
       disabled={props.disabled}
+      tabIndex={props.tabIndex}
+      aria-hidden={props['aria-hidden']}
       aria-label={props['aria-label']}
       aria-checked={props['aria-checked']}
       aria-expanded={props['aria-expanded']}

@@ -5,6 +5,8 @@ import type {
   ScrollView,
   ScrollViewProps,
   StyleProp,
+  TextInput,
+  TextInputProps,
   TextProps,
   View,
   ViewProps,
@@ -29,6 +31,15 @@ export interface BoxProps extends Pick<
   inert?: boolean;
 }
 
+export type OnLayout = (event: {
+  nativeEvent: { layout: { width: number; height: number } };
+}) => void;
+
+export interface GaugeProps extends Pick<ViewProps, 'style' | 'children'> {
+  onLayout: OnLayout;
+  onTouchEnd?(): void;
+}
+
 export interface ScrollerProps extends Pick<
   ScrollViewProps,
   | 'style'
@@ -42,7 +53,7 @@ export interface ScrollerProps extends Pick<
 > {
   ref?: Ref<ScrollView>;
   onScroll?(event: { nativeEvent: { contentOffset: { y: number } } }): void;
-  onLayout?(event: { nativeEvent: { layout: { height: number } } }): void;
+  onLayout?: OnLayout;
 }
 
 export interface WordsProps extends Pick<
@@ -62,6 +73,8 @@ export interface GlyphProps extends Pick<TextProps, 'style' | 'aria-hidden' | 'a
 
 export interface TargetProps extends Pick<
   PressableProps,
+  | 'tabIndex'
+  | 'aria-hidden'
   | 'aria-label'
   | 'aria-checked'
   | 'aria-expanded'
@@ -75,5 +88,34 @@ export interface TargetProps extends Pick<
   style?: StyleProp<ViewStyle>;
   /** Its ground while it is pressed. Without one it dims. */
   pressedColor?: string;
-  children: ReactNode;
+  children?: ReactNode;
+}
+
+export interface TextBoxProps extends Pick<
+  TextInputProps,
+  | 'style'
+  | 'aria-label'
+  | 'value'
+  | 'onChangeText'
+  | 'placeholder'
+  | 'placeholderTextColor'
+  | 'cursorColor'
+  | 'selectionColor'
+  | 'maxLength'
+  | 'inputMode'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'selectTextOnFocus'
+  | 'submitBehavior'
+> {
+  ref?: Ref<TextInput>;
+  role?: 'searchbox';
+  'aria-invalid'?: boolean;
+  returnKeyType?: 'done' | 'search';
+  maxFontSizeMultiplier?: number;
+  onFocus?(): void;
+  onBlur?(): void;
+  onSubmitEditing?(event: { nativeEvent: { text: string } }): void;
 }

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { size, space, textSize } from '@/theme';
 
 import { Box } from '../Elements/elements';
+import type { TextBoxProps } from '../Elements/props';
 import { useRowLine } from '../Group/Group';
 import { Problem } from '../Problem/Problem';
 import { Text } from '../Text/Text';
-import { Input, type InputProps } from './Input';
+import { Input } from './Input';
 
 /** What Enter does in the fields of an editor or a sheet. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -15,7 +16,7 @@ export const SubmitContext = createContext<(() => unknown) | undefined>(undefine
 /** False where fields lie on a sheet and line up with its edge, not with a card's. */
 export const InsetContext = createContext(true);
 
-export interface FieldProps extends InputProps {
+export interface FieldProps extends TextBoxProps {
   label: string;
   error?: string;
   /** A control beside the text, such as a scan button. */
@@ -46,13 +47,13 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
             aria-invalid={Boolean(error)}
             returnKeyType="done"
             onSubmitEditing={submit}
-            onFocus={event => {
+            onFocus={() => {
               setFocused(true);
-              onFocus?.(event);
+              onFocus?.();
             }}
-            onBlur={event => {
+            onBlur={() => {
               setFocused(false);
-              onBlur?.(event);
+              onBlur?.();
             }}
             style={[styles.input, margin]}
             {...rest}

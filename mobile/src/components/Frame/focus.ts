@@ -1,18 +1,11 @@
-import {
-  AccessibilityInfo,
-  type ScrollView,
-  TextInput,
-  type TextInputProps,
-  type View,
-} from 'react-native';
+import { AccessibilityInfo, Keyboard, type ScrollView, TextInput, type View } from 'react-native';
 
 export function focusAndSelect(input: TextInput | null, length: number): void {
   input?.focus();
   input?.setSelection(0, length);
 }
 
-/** The props that stand in for `selectTextOnFocus`. Phones need none. */
-export const selectingOnFocus = (_onFocus: TextInputProps['onFocus']): TextInputProps => ({});
+export const dismissKeyboard = (): void => Keyboard.dismiss();
 
 /** Moves a screen reader into a dialog. The system moves it back when the dialog goes. */
 export function holdFocus(dialog: View | null): (() => void) | undefined {

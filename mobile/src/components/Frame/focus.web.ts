@@ -1,4 +1,4 @@
-import type { ScrollView, TextInput, TextInputProps, View } from 'react-native';
+import type { ScrollView, TextInput, View } from 'react-native';
 
 // Scrolling would drag the page after a sheet that is still sliding in.
 const IN_PLACE = { preventScroll: true };
@@ -9,18 +9,8 @@ export function focusAndSelect(input: TextInput | null, length: number): void {
   element?.setSelectionRange(0, length);
 }
 
-/** React Native Web selects a moment late, and so drops what a scanner has typed by then. */
-export const selectingOnFocus = (onFocus: TextInputProps['onFocus']): TextInputProps => ({
-  selectTextOnFocus: false,
-  onFocus(event) {
-    const input = event.target as unknown as HTMLInputElement;
-    const { value } = input;
-    input.select();
-    // Safari places its caret after the focus.
-    setTimeout(() => input.value === value && input.matches(':focus') && input.select());
-    onFocus?.(event);
-  },
-});
+export const dismissKeyboard = (): void =>
+  document.querySelector<HTMLElement>('input:focus')?.blur();
 
 /** Moves the focus into a dialog, and returns the way to give it back. */
 export function holdFocus(dialog: View | null): (() => void) | undefined {

@@ -1,11 +1,11 @@
 import { MAX_QUANTITY, readTypedQuantity } from '@mbi/domain';
 import { type ReactNode, useContext, useRef, useState } from 'react';
-import { Platform, StyleSheet, type TextInput, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
 import { radius, space, textSize, useColors } from '@/theme';
 
-import { Box } from '../Elements/elements';
+import { Box, Gauge } from '../Elements/elements';
 import { SubmitContext } from '../Field/Field';
 import { Input } from '../Field/Input';
 import { focusAndSelect } from '../Frame/focus';
@@ -57,7 +57,7 @@ export function QuantityStepper(props: Props): ReactNode {
     <Box style={styles.stepper}>
       {autoFocus && <WhileInFront effect={selectAll} againOn={focusKey} />}
       <StepButton icon="minus" label="Decrease" onPress={() => step(-1)} />
-      <View
+      <Gauge
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
         onTouchEnd={() => input.current?.focus()}
         style={styles.figure}
@@ -82,7 +82,7 @@ export function QuantityStepper(props: Props): ReactNode {
           placeholder="0"
           style={[variants.quantity, styles.input, { fontSize, width }]}
         />
-      </View>
+      </Gauge>
       <StepButton icon="plus" label="Increase" onPress={() => step(1)} />
     </Box>
   );

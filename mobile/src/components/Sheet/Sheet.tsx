@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space, useFills } from '@/theme';
+import { size, space, useColors, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
-import { Box } from '../Elements/elements';
+import { Box, Gauge, Target } from '../Elements/elements';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
@@ -74,8 +67,9 @@ export function Sheet(props: Props): ReactNode {
     paddingBottom: insets.bottom + space.md,
   };
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      <Pressable
+    <Gauge style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <Target
+        pressedColor={useColors().scrim}
         aria-hidden
         tabIndex={-1}
         onPress={close}
@@ -108,7 +102,7 @@ export function Sheet(props: Props): ReactNode {
         </Panel>
       </Box>
       <WhileInFront effect={() => holdFocus(dialog.current)} />
-    </View>
+    </Gauge>
   );
 }
 
@@ -131,7 +125,7 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center' },
+  room: { position: 'relative', flex: 1, alignItems: 'center' },
   column: {
     position: 'relative',
     flex: 1,

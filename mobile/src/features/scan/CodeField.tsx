@@ -1,9 +1,8 @@
 import { MAX_LENGTH } from '@mbi/domain';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
-import { Box, Button, Field } from '@/components';
-import { focusAndSelect } from '@/components/Frame/focus';
+import { Box, Button, dismissKeyboard, Field, focusAndSelect } from '@/components';
 import { radius, useColors } from '@/theme';
 
 interface Props {
@@ -20,7 +19,7 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
     if (typed.trim() === '') return;
     if (!onEnter(typed)) return focusAndSelect(field.current, typed.length);
     setText('');
-    Keyboard.dismiss();
+    dismissKeyboard();
   };
   return (
     <Box style={[styles.card, { backgroundColor }]}>
