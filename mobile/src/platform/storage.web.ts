@@ -25,8 +25,11 @@ function connect(name: string): Promise<IDBPDatabase> {
 export function openStorage(name: string): KeyValueStorage {
   async function write(change: (store: WritableStore) => Promise<unknown>[]): Promise<void> {
     const database = await connect(name);
-    const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
-    await Promise.all([done, ...change(store)]);
+    const transaction = database.transaction(STORE, 'readwrite', { durability: 'strict' });
+    const requests = change(transaction.store);
+    // Left to itself, the disk is not written until this thread has heard of each request.
+    transaction.commit();
+    await Promise.all([transaction.done, ...requests]);
   }
 
   return {

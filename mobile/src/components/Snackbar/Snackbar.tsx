@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +24,9 @@ const TAB_BAR_HEIGHT = 56;
 
 export function SnackbarHost(): ReactNode {
   const snack = snackbarSlot.useValue();
-  return snack && <Snackbar snack={snack} />;
+  // What the message is about, such as a new quantity, is painted first.
+  const shown = useDeferredValue(snack);
+  return snack && shown && <Snackbar snack={shown} />;
 }
 
 function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {

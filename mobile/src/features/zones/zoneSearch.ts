@@ -23,6 +23,7 @@ function foldedLabelOf(zone: Zone): string {
 
 export function zonesMatching(zones: readonly Zone[], query: string, branchName = ''): Zone[] {
   const words = searchWords(query);
+  if (words.length === 0) return [...zones];
   const branch = fold(branchName);
   return zones.filter(zone => hasEveryWord(`${branch} ${foldedLabelOf(zone)}`, words));
 }

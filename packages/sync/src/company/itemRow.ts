@@ -41,9 +41,13 @@ export const itemTextOf = (row: ItemRow): string => row.slice(0, row.indexOf(FIE
 
 export const itemIn = (row: ItemRow): PackedItem => JSON.parse(itemTextOf(row));
 
+const fieldAfter = (row: ItemRow, end: number): string =>
+  row.slice(end + 1, row.indexOf(FIELD_END, end + 1));
+
 /** Empty when the item has none, or is deleted. */
-export const barcodeKeyIn = (row: ItemRow): string => row.split(FIELD_END, 2)[1]!;
-export const skuKeyIn = (row: ItemRow): string => row.split(FIELD_END, 3)[2]!;
+export const barcodeKeyIn = (row: ItemRow): string => fieldAfter(row, row.indexOf(FIELD_END));
+export const skuKeyIn = (row: ItemRow): string =>
+  fieldAfter(row, row.indexOf(FIELD_END, row.indexOf(FIELD_END) + 1));
 
 /** Text that a row contains if it has that barcode or SKU key. */
 export const clueToKey = (key: string): string => FIELD_END + key + FIELD_END;

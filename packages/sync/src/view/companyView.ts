@@ -16,6 +16,7 @@ import {
   type Zone,
   zonePath,
 } from '@mbi/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { CompanyState } from '../company/companyState';
 import type { Habits } from '../company/habits';
@@ -29,6 +30,12 @@ import type { Replay } from './replay';
 
 /** An entry of the log, or one that a waiting change will write. Only the former has an `id`. */
 export type ShownEntry = ActivityEntry | (Unlogged & { id?: undefined });
+
+// The confirmed zones of a branch are the same list from one view to the next.
+const sortedZones = weakMapMemoize((zones: readonly Zone[]) =>
+  // A tab sorts before any letter, which keeps "A" and all its aisles ahead of "A B".
+  sortNaturally(zones, zone => placeLabel(zone).replaceAll(' › ', '\t')),
+);
 
 /**
  * What the screens show of one company: the confirmed records with the waiting changes replayed
@@ -101,10 +108,8 @@ export class CompanyView {
   }
 
   zonesOf(branchId: string): readonly Zone[] {
-    return this.listed(`zones ${branchId}`, () =>
-      // A tab sorts before any letter, which keeps "A" and all its aisles ahead of "A B".
-      sortNaturally(this.books.zonesOf(branchId), zone => placeLabel(zone).replaceAll(' › ', '\t')),
-    );
+    if (this.books.zones.size === 0) return sortedZones(this.replay.confirmed.zonesOf(branchId));
+    return this.listed(`zones ${branchId}`, () => sortedZones(this.books.zonesOf(branchId)));
   }
 
   zoneCount(branchId: string): number {

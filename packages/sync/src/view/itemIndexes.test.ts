@@ -127,6 +127,26 @@ describe('a search’s short cuts', () => {
       expect(opened().findAmong(held, query)).toEqual(listed.filter(id => held.has(id)));
     }
   });
+
+  test('follow a zone through other items and new names', () => {
+    const { search, show } = openBooks();
+    const listed = (...numbers: number[]) => search.findAmong(new Set(numbers.map(idOf)), '');
+    const records = withRows(NOTHING_CONFIRMED, rows);
+    show(records);
+    expect(listed(0, 4)).toEqual([4, 0].map(idOf));
+    expect(listed(0, 5)).toEqual([0, 5].map(idOf));
+
+    const at = '2030-01-07T09:00:00.000Z';
+    const payload = { id: idOf(5), changes: { name: 'Axe' }, updatedAt: at };
+    show(records, [
+      { operation: { kind: 'item.update', payload, clientCreatedAt: at } } as PendingOp,
+    ]);
+    expect(listed(0, 5)).toEqual([5, 0].map(idOf));
+    show(records);
+    expect(listed(0, 5)).toEqual([0, 5].map(idOf));
+    show(withRows(records, [rowOf(0, 'Zinc'), rowOf(5, 'Axe')]));
+    expect(listed(0, 5)).toEqual([5, 0].map(idOf));
+  });
 });
 
 test('look-ups are right before, while and after the indexes are built', () => {

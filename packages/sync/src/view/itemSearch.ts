@@ -10,6 +10,9 @@ const SCANNED_PER_LOOKUP = 60;
 
 const joined = (lists: (readonly string[])[]): string[] => ([] as string[]).concat(...lists);
 
+const areSame = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length && a.every((part, at) => part === b[at]);
+
 function withEveryWord(table: NameTable, words: readonly string[], among?: Places): Places {
   return words.reduce((places, word) => table.containing(word, places), among);
 }
@@ -30,6 +33,7 @@ function orWithBarcode(table: NameTable, places: Places, query: string): Places 
 export class ItemSearch {
   private readonly lines = new WeakMap<Item, NameLine>();
   private listed: { from: readonly unknown[]; tables: NameTable[] } | undefined;
+  private few: { from: readonly unknown[]; table: NameTable } | undefined;
   private latest: { words: string[]; places: Places[] } | undefined;
   private readonly results = new Map<string, readonly string[]>();
 
@@ -56,7 +60,7 @@ export class ItemSearch {
     if (itemIds.size * SCANNED_PER_LOOKUP > shards.reduce((sum, { length }) => sum + length, 0)) {
       return this.find(query, 'all').filter(id => itemIds.has(id));
     }
-    const table = new NameTable(this.linesOf([...itemIds], this.replay.draft).sort());
+    const table = this.tableOf([...itemIds].sort());
     const places = withEveryWord(table, searchWords(query));
     return table.idsAt(orWithBarcode(table, places, query), 'all');
   }
@@ -77,14 +81,25 @@ export class ItemSearch {
     for (const key of this.results.keys()) if (/ ./s.test(key)) this.results.delete(key);
   }
 
+  /** Kept, since a zone on screen is listed again after every change, mostly with the same items. */
+  private tableOf(itemIds: readonly string[]): NameTable {
+    const from = [...this.sourcesOfNames(), ...itemIds];
+    if (!this.few || !areSame(this.few.from, from)) {
+      this.few = { from, table: new NameTable(this.linesOf(itemIds, this.replay.draft).sort()) };
+    }
+    return this.few.table;
+  }
+
+  private sourcesOfNames(): unknown[] {
+    const { confirmed, draft } = this.replay;
+    return [confirmed.records.names, ...draft.items.values()];
+  }
+
   private tables(): NameTable[] {
     const { confirmed, draft } = this.replay;
     const { names } = confirmed.records;
-    const from = [names, ...draft.items.values()];
-    const { listed } = this;
-    if (listed?.from.length === from.length && from.every((part, at) => part === listed.from[at])) {
-      return listed.tables;
-    }
+    const from = this.sourcesOfNames();
+    if (this.listed && areSame(this.listed.from, from)) return this.listed.tables;
     const pendingIds = [...draft.items.keys()];
     const unchanged = withoutLines(names, this.linesOf(pendingIds, confirmed));
     const tables = tablesOf(withLines(unchanged, this.linesOf(pendingIds, draft)));

@@ -6,8 +6,9 @@ export interface RowIndex {
   update(before: ItemRow | undefined, after: ItemRow): void;
 }
 
-/** About a millisecond's work. */
-const ROWS_PER_STEP = 500;
+/** A tap may have to wait for one step, so it is well under a millisecond's work. */
+const ROWS_PER_STEP = 150;
+const ROWS_BEFORE_A_SCAN = 500;
 /** Taking a row in costs about as much as passing this many that are unchanged. */
 const ROWS_PASSED_PER_UPDATE = 50;
 /** This many scans cost about as much as building an index. */
@@ -48,7 +49,8 @@ export class LazyIndex<Index extends RowIndex> {
 
   /** An index of at least the rows that contain `clue`. It scans for them rather than wait. */
   covering(shards: Shards<ItemRow>, clue: string): Index {
-    if (this.advance(shards, this.scans < MOST_SCANS ? ROWS_PER_STEP : Infinity)) return this.index;
+    if (this.advance(shards, this.scans < MOST_SCANS ? ROWS_BEFORE_A_SCAN : Infinity))
+      return this.index;
     if (this.scanned?.clue !== clue) this.scanned = { clue, index: this.scan(shards, clue) };
     return this.scanned.index;
   }
