@@ -9,7 +9,8 @@ import type { Tally } from './tally';
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
 // versions write at most 999 entries at once; at 500,000 items a shard is about 250 KB.
-export const itemShardOf = (itemId: string): number => shardOfId(itemId, 512);
+export const ITEM_SHARDS = 512;
+export const itemShardOf = (itemId: string): number => shardOfId(itemId, ITEM_SHARDS);
 export const zoneShardOf = (zoneId: string): number => shardOfId(zoneId, 32);
 
 type ZoneUnits = readonly [zoneId: string, units: number];

@@ -26,6 +26,7 @@ import {
   barcodeKeyIn,
   clueToKey,
   clueToZone,
+  idOfRow,
   itemIn,
   type ItemRow,
   itemTextOf,
@@ -35,9 +36,9 @@ import {
   skuKeyIn,
 } from '../company/itemRow';
 import { allOf, type Shards } from '../storage/shards';
-import { UniqueKeyIndex, ZoneContents } from './itemIndexes';
+import { KeyIndex, ZoneContents } from './itemIndexes';
 import { prepareTable } from './nameTable';
-import { LazyIndex } from './rowIndex';
+import { LazyIndex, rowAt } from './rowIndex';
 
 interface ZoneIndex {
   byId: Map<string, Zone>;
@@ -77,8 +78,8 @@ export class ConfirmedBooks implements Books {
   private readonly zoneIndex = lruMemoize(indexZones);
   private readonly ledger = lruMemoize(ledgerOf);
   private readonly contents = new LazyIndex(() => new ZoneContents());
-  private readonly barcodes = new LazyIndex(() => new UniqueKeyIndex(barcodeKeyIn));
-  private readonly skus = new LazyIndex(() => new UniqueKeyIndex(skuKeyIn));
+  private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeyIn));
+  private readonly skus = new LazyIndex(() => new KeyIndex(skuKeyIn));
 
   constructor(private readonly companyId: string) {}
 
@@ -147,8 +148,10 @@ export class ConfirmedBooks implements Books {
     return totals[positionOfZone(totals, zoneId)]?.[1] ?? 0;
   }
 
-  itemIdsIn(zoneId: string): Iterable<string> {
-    return this.contents.covering(this.records.items, clueToZone(zoneId)).itemIds.get(zoneId) ?? [];
+  itemIdsIn(zoneId: string): string[] {
+    const { items } = this.records;
+    const addresses = this.contents.covering(items, clueToZone(zoneId)).addresses.get(zoneId);
+    return Array.from(addresses ?? [], address => idOfRow(rowAt(items, address)));
   }
 
   movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
@@ -169,8 +172,9 @@ export class ConfirmedBooks implements Books {
     return this.latest.row;
   }
 
-  private itemByKey(index: LazyIndex<UniqueKeyIndex>, key: string): Item | undefined {
-    const itemId = key && index.covering(this.records.items, clueToKey(key)).itemIds.get(key);
-    return itemId ? this.item(itemId) : undefined;
+  private itemByKey(index: LazyIndex<KeyIndex>, key: string): Item | undefined {
+    const { items } = this.records;
+    const row = key && index.covering(items, clueToKey(key)).find(key, at => rowAt(items, at));
+    return row ? this.item(idOfRow(row)) : undefined;
   }
 }

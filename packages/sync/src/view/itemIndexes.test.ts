@@ -168,6 +168,19 @@ test('look-ups are right before, while and after the indexes are built', () => {
   }
 });
 
+test('SKUs with the same hash are told apart, also after one has changed', () => {
+  const { books, show } = openBooks();
+  const found = () => ['sku-19800', 'sku-216492'].map(key => books.itemBySku(key)?.id);
+  const first = withRows(NOTHING_CONFIRMED, [rowOf(1, 'Nut', null, 'SKU-19800')]);
+  show(first);
+  expect(found()).toEqual([idOf(1), undefined]);
+  const both = withRows(first, [rowOf(2, 'Bolt', null, 'SKU-216492')]);
+  show(both);
+  expect(found()).toEqual([idOf(1), idOf(2)]);
+  show(withRows(both, [rowOf(1, 'Nut', null, 'N-1')]));
+  expect(found()).toEqual([undefined, idOf(2)]);
+});
+
 test('the indexes agree with a plain scan after any pulls, restores and warm-ups', () => {
   const row = fc
     .record({

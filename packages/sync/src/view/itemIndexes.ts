@@ -1,33 +1,51 @@
-import { idOfRow, type ItemRow, levelsIn } from '../company/itemRow';
-import type { RowIndex } from './rowIndex';
+import { type ItemRow, levelsIn } from '../company/itemRow';
+import type { RowAddress, RowIndex } from './rowIndex';
 
-/** The items that each zone holds some of. */
+// Both hold only small numbers. Texts as keys would double the objects that the garbage collector
+// has to visit in each of its pauses.
+
+/** The rows of the items that each zone holds some of. */
 export class ZoneContents implements RowIndex {
-  readonly itemIds = new Map<string, Set<string>>();
+  readonly addresses = new Map<string, Set<RowAddress>>();
 
-  update(before: ItemRow | undefined, after: ItemRow): void {
-    const itemId = idOfRow(after);
+  update(address: RowAddress, before: ItemRow | undefined, after: ItemRow): void {
     // After a restore, a level may be gone altogether.
-    if (before) levelsIn(before).forEach(level => this.itemIds.get(level[0])?.delete(itemId));
+    if (before) levelsIn(before).forEach(level => this.addresses.get(level[0])?.delete(address));
     levelsIn(after).forEach(level => {
-      let held = this.itemIds.get(level[0]);
-      if (!held) this.itemIds.set(level[0], (held = new Set()));
-      if (level[1] > 0) held.add(itemId);
+      let held = this.addresses.get(level[0]);
+      if (!held) this.addresses.set(level[0], (held = new Set()));
+      if (level[1] > 0) held.add(address);
     });
   }
 }
 
-export class UniqueKeyIndex implements RowIndex {
-  readonly itemIds = new Map<string, string>();
+/** FNV-1a, cut to what every engine holds without an allocation. */
+function hashOf(key: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < key.length; at++) hash = Math.imul(hash ^ key.charCodeAt(at), 0x01000193);
+  return hash >>> 4;
+}
+
+/** Rows by the hash of a key. One whose hash is taken goes under the next number that is free. */
+export class KeyIndex implements RowIndex {
+  private readonly addresses = new Map<number, RowAddress>();
 
   constructor(private readonly keyIn: (row: ItemRow) => string) {}
 
-  update(before: ItemRow | undefined, after: ItemRow): void {
-    const [oldKey, newKey] = [before && this.keyIn(before), this.keyIn(after)];
-    if (oldKey === newKey) return;
-    const itemId = idOfRow(after);
-    // Another item may have taken the key in the same pull.
-    if (oldKey && this.itemIds.get(oldKey) === itemId) this.itemIds.delete(oldKey);
-    if (newKey) this.itemIds.set(newKey, itemId);
+  /** A former key is left in place, since `find` checks each row. */
+  update(address: RowAddress, _before: ItemRow | undefined, after: ItemRow): void {
+    const key = this.keyIn(after);
+    if (!key) return;
+    let slot = hashOf(key);
+    while ((this.addresses.get(slot) ?? address) !== address) slot++;
+    this.addresses.set(slot, address);
+  }
+
+  find(key: string, rowAt: (address: RowAddress) => ItemRow): ItemRow | undefined {
+    for (let slot = hashOf(key); this.addresses.has(slot); slot++) {
+      const row = rowAt(this.addresses.get(slot)!);
+      if (this.keyIn(row) === key) return row;
+    }
+    return undefined;
   }
 }

@@ -1,9 +1,18 @@
+import { ITEM_SHARDS } from '../company/companyState';
 import { idOfRow, type ItemRow } from '../company/itemRow';
 import type { Shards } from '../storage/shards';
 
+/** A row's shard and its position there, as one number. */
+export type RowAddress = number;
+
+const addressOf = (shard: number, position: number): RowAddress => position * ITEM_SHARDS + shard;
+
+export const rowAt = (shards: Shards<ItemRow>, address: RowAddress): ItemRow =>
+  shards[address % ITEM_SHARDS]![Math.floor(address / ITEM_SHARDS)]!;
+
 /** Something derived from the item rows, kept true one changed row at a time. */
 export interface RowIndex {
-  update(before: ItemRow | undefined, after: ItemRow): void;
+  update(address: RowAddress, before: ItemRow | undefined, after: ItemRow): void;
 }
 
 /** A tap may have to wait for one step, so it is well under a millisecond's work. */
@@ -15,12 +24,17 @@ const ROWS_PASSED_PER_UPDATE = 50;
 const MOST_SCANS = 16;
 
 /** Returns its work, counted in rows taken in. */
-function applyDifference(index: RowIndex, was: readonly ItemRow[], is: readonly ItemRow[]): number {
+function applyDifference(
+  index: RowIndex,
+  shard: number,
+  was: readonly ItemRow[],
+  is: readonly ItemRow[],
+): number {
   let changedRows = 0;
   // A shard keeps its rows in place and only grows, so rows pair up by position.
   for (let position = 0; position < is.length; position++) {
     if (was[position] === is[position]) continue;
-    index.update(was[position], is[position]!);
+    index.update(addressOf(shard, position), was[position], is[position]!);
     changedRows++;
   }
   return changedRows + is.length / ROWS_PASSED_PER_UPDATE;
@@ -62,7 +76,7 @@ export class LazyIndex<Index extends RowIndex> {
       if (rowsLeft <= 0) return false;
       const number = this.numbersLeft.pop()!;
       const rows = shards[number]!;
-      rowsLeft -= applyDifference(this.index, this.indexed[number] ?? [], rows);
+      rowsLeft -= applyDifference(this.index, number, this.indexed[number] ?? [], rows);
       this.indexed[number] = rows;
     }
     this.scans = 0;
@@ -72,9 +86,10 @@ export class LazyIndex<Index extends RowIndex> {
   private scan(shards: Shards<ItemRow>, clue: string): Index {
     this.scans++;
     const index = this.create();
-    for (const rows of Object.values(shards)) {
+    for (const [shard, rows] of Object.entries(shards)) {
       for (let position = 0; position < rows.length; position++) {
-        if (rows[position]!.includes(clue)) index.update(undefined, rows[position]!);
+        const row = rows[position]!;
+        if (row.includes(clue)) index.update(addressOf(Number(shard), position), undefined, row);
       }
     }
     return index;
