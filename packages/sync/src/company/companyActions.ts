@@ -201,7 +201,7 @@ export class CompanyActions {
       if (!(error instanceof StorageError)) throw error;
       return { saved: false, rejection: { code: 'storage', reason: error.message } };
     }
-    if (addedIds.length > 0) this.replica.loop.nudge();
+    if (addedIds.length > 0) this.replica.sendSoon();
     return result;
   }
 }

@@ -56,6 +56,13 @@ export class Replica {
     return { userId: this.settings.userId(), role };
   }
 
+  /** Where there is a screen, it shows the change before the request is built. */
+  sendSoon(): void {
+    const { clock } = this.settings;
+    if (clock.whenIdle) clock.whenIdle(() => this.loop.nudge());
+    else this.loop.nudge();
+  }
+
   async close(): Promise<void> {
     await this.loop.stop();
     await this.store.close();

@@ -9,6 +9,9 @@ const SCROLL_SETTLES_MS = 150;
 let start: Touch | undefined;
 let lastScrollMs = -Infinity;
 
+const buttonOf = (target: EventTarget | null): HTMLElement | null =>
+  target instanceof Element ? target.closest('button.target') : null;
+
 function onScroll({ timeStamp }: Event): void {
   lastScrollMs = timeStamp;
   start = undefined;
@@ -21,13 +24,20 @@ function onTouchStart({ touches, timeStamp }: TouchEvent): void {
 
 function onTouchEnd(event: TouchEvent): void {
   const { clientX, clientY, target } = event.changedTouches[0]!;
-  const button = (target as Element).closest<HTMLButtonElement>('button.target');
+  const button = buttonOf(target);
   if (!button || !start || !event.cancelable) return;
   if (Math.hypot(clientX - start.clientX, clientY - start.clientY) > TAP_SLOP) return;
   event.preventDefault();
+  event.stopPropagation();
   button.click();
 }
 
+/** React would look for a handler of each, twice over, and a button has none. */
+const OTHER_LIFT_EVENTS = ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout'];
+
+for (const type of OTHER_LIFT_EVENTS) {
+  document.addEventListener(type, event => buttonOf(event.target) && event.stopPropagation(), true);
+}
 document.addEventListener('scroll', onScroll, true);
 document.addEventListener('touchstart', onTouchStart, { capture: true, passive: true });
 document.addEventListener('touchend', onTouchEnd, true);
