@@ -36,6 +36,9 @@ export function useBarcodeCamera({ active, torchOn, onFrame }: CameraOptions): B
   const [track, setTrack] = useState<MediaStreamTrack | null>(null);
   const [problem, setProblem] = useState<CameraProblem | null>(null);
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  // A page's first video is slow to style, so it waits for the camera's start too.
+  const [hasStarted, setStarted] = useState(active);
+  if (active && !hasStarted) setStarted(true);
   const report = useEffectEvent(onFrame);
   usePermissionChange(problem === 'blocked', retry);
 
@@ -75,7 +78,9 @@ export function useBarcodeCamera({ active, torchOn, onFrame }: CameraOptions): B
   return {
     status: isInsecureAddress ? 'insecure' : (problem ?? (track ? 'live' : 'starting')),
     hasTorch: canLight,
-    preview: <video ref={videoRef} aria-hidden muted playsInline style={VIDEO_STYLE} />,
+    preview: hasStarted ? (
+      <video ref={videoRef} aria-hidden muted playsInline style={VIDEO_STYLE} />
+    ) : null,
     retry,
     openSettings: null,
   };
