@@ -10,3 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native has these, and its Jest preset lacks them.
+global.requestIdleCallback = task => setTimeout(task);
+global.cancelIdleCallback = request => clearTimeout(request);
