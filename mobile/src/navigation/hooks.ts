@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { dismissKeyboard } from '@/components';
 import { useIsWide } from '@/theme';
@@ -32,10 +33,15 @@ function open(navigation: Navigation, name: string, given?: object): void {
   if (navigation !== root && !isTabHome(name)) return navigation.navigate(name, params);
 
   const tabs = routes[0]?.state;
-  const openTab = tabs?.routes[tabs.index ?? 0]?.name ?? tabRouteOf(TABS[0]!.home);
+  const openTab = tabs?.routes[tabs.index ?? 0];
+  const beneath = openTab?.state?.routes.at(-1);
+  // Handing the params down would render each navigator on the way once more.
+  if (routes.length > 1 && beneath?.name === name && shallowEqual(beneath.params, params)) {
+    return root.dispatch(StackActions.popToTop());
+  }
   root.dispatch(
     StackActions.popTo(TABS_ROUTE, {
-      screen: isTabHome(name) ? tabRouteOf(name) : openTab,
+      screen: isTabHome(name) ? tabRouteOf(name) : (openTab?.name ?? tabRouteOf(TABS[0]!.home)),
       params: { screen: name, params, pop: isTabHome(name), initial: false },
     }),
   );

@@ -1,13 +1,8 @@
 const listeners: (() => boolean)[] = [];
 
-// In the capture phase, because text inputs keep their keys from bubbling.
-document.addEventListener(
-  'keydown',
-  ({ key, repeat, isComposing }) => {
-    if (key === 'Escape' && !repeat && !isComposing) listeners.findLast(listener => listener());
-  },
-  true,
-);
+document.addEventListener('keydown', ({ key, repeat, isComposing }) => {
+  if (key === 'Escape' && !repeat && !isComposing) listeners.findLast(listener => listener());
+});
 
 /** Escape. The latest listener is asked first, and true keeps the key from the rest. */
 export function onDismissKey(listener: () => boolean): () => void {

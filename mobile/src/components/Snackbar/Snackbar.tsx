@@ -36,7 +36,9 @@ function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
   const { height } = useSafeAreaFrame();
   const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));
   useEffect(() => {
-    const timer = setTimeout(dismissSnackbar, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    // The next message may be waiting to be drawn.
+    const expire = (): unknown => snackbarSlot.get() === snack && dismissSnackbar();
+    const timer = setTimeout(expire, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [snack]);
 

@@ -15,7 +15,7 @@ export interface RowIndex {
   update(address: RowAddress, before: ItemRow | undefined, after: ItemRow): void;
 }
 
-/** A tap may have to wait for one step, so it is well under a millisecond's work. */
+/** Few, since a tap may have to wait for a step. A step takes at least one whole shard. */
 const ROWS_PER_STEP = 150;
 const ROWS_BEFORE_A_SCAN = 500;
 /** Taking a row in costs about as much as passing this many that are unchanged. */
