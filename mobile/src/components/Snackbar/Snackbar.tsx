@@ -29,6 +29,13 @@ export function SnackbarHost(): ReactNode {
   return snack && shown && <Snackbar snack={shown} />;
 }
 
+/** False if it has gone already, or the next message is waiting to be drawn. */
+function dismissIfCurrent(snack: SnackbarMessage): boolean {
+  if (snackbarSlot.get() !== snack) return false;
+  dismissSnackbar();
+  return true;
+}
+
 function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
   const fills = useFills();
   const lift = freeBottomSlot.useValue() ? space.md : ACTIONS_HEIGHT;
@@ -36,18 +43,13 @@ function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
   const { height } = useSafeAreaFrame();
   const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));
   useEffect(() => {
-    // The next message may be waiting to be drawn.
-    const expire = (): unknown => snackbarSlot.get() === snack && dismissSnackbar();
-    const timer = setTimeout(expire, snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const shownMs = snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
+    const timer = setTimeout(() => dismissIfCurrent(snack), shownMs);
     return () => clearTimeout(timer);
   }, [snack]);
 
   const { message, action } = snack;
-  const act = (): unknown => {
-    if (snackbarSlot.get() !== snack) return;
-    dismissSnackbar();
-    return action?.onPress();
-  };
+  const act = (): unknown => dismissIfCurrent(snack) && action?.onPress();
   return (
     <Overlay modal={false}>
       <Box style={[styles.place, { bottom }]}>

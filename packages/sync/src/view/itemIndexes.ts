@@ -1,8 +1,8 @@
 import { type ItemRow, levelsIn } from '../company/itemRow';
 import type { RowAddress, RowIndex } from './rowIndex';
 
-// Both hold only small numbers. Texts as keys would double the objects that the garbage collector
-// has to visit in each of its pauses.
+// Both hold only small numbers for a row. A text for each would lengthen every full pause of the
+// garbage collector.
 
 /** The rows of the items that each zone holds some of. */
 export class ZoneContents implements RowIndex {
