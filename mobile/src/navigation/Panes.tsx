@@ -1,13 +1,22 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useContext, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Box, type Frame, FrameContext, Icon, InFrontContext, SafeEdges } from '@/components';
+import {
+  Box,
+  EarlyContext,
+  type Frame,
+  FrameContext,
+  Icon,
+  InFrontContext,
+  SafeEdges,
+} from '@/components';
 import { SyncBadge } from '@/features/sync/SyncBadge';
 import { device } from '@/platform/device';
 import { size, useColors, useIsWide } from '@/theme';
 
 import { Cover, useCovered } from './Cover';
 import { useBack } from './hooks';
+import { Place } from './Place';
 import type { Layout, Route } from './routes';
 import { Scheme } from './Scheme';
 import { type StackViewProps, useStackRoutes } from './Stack';
@@ -61,9 +70,11 @@ export function Panes({ descriptors, ...props }: StackViewProps): ReactNode {
 export const paneLayoutOf =
   ({ dark }: Route): Layout =>
   ({ route, children }) => (
-    <Pane routeKey={route.key}>
-      <Scheme dark={dark}>{children}</Scheme>
-    </Pane>
+    <Place routeKey={route.key}>
+      <Pane routeKey={route.key}>
+        <Scheme dark={dark}>{children}</Scheme>
+      </Pane>
+    </Place>
   );
 
 function Pane({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
@@ -72,6 +83,7 @@ function Pane({ routeKey, children }: { routeKey: string; children: ReactNode })
   const first = routes[0]?.key === routeKey;
   const last = routes.at(-1)?.key === routeKey;
   const inFront = !useCovered() && last;
+  const isEarly = useContext(EarlyContext);
   const back = useBack();
   const frame = useMemo<Frame>(
     () => ({
@@ -82,7 +94,7 @@ function Pane({ routeKey, children }: { routeKey: string; children: ReactNode })
     [back, first, split],
   );
   return (
-    <Cover covered={!last && !(first && split)}>
+    <Cover covered={!last && !isEarly && !(first && split)}>
       <FrameContext value={frame}>
         <InFrontContext value={inFront}>{children}</InFrontContext>
       </FrameContext>

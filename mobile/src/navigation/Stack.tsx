@@ -16,6 +16,7 @@ import type {
 } from '@react-navigation/native-stack';
 import { type ComponentProps, createContext, type ReactNode, useContext } from 'react';
 
+import { keepingEarlyScreen } from './earlyScreen';
 import { StackView } from './views';
 
 export type StackState = StackNavigationState<ParamListBase>;
@@ -42,7 +43,7 @@ function StackNavigator({
     StackActionHelpers<ParamListBase>,
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
-  >(router, config);
+  >(keepingEarlyScreen(router), config);
   return render(
     <RoutesContext value={state.routes}>
       <View state={state} descriptors={descriptors} describe={describe} navigation={navigation} />

@@ -1,37 +1,44 @@
-import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { StackActions, useNavigationState } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { dismissKeyboard } from '@/components';
+import { dismissKeyboard, type Press } from '@/components';
 import { useIsWide } from '@/theme';
 
+import { type Asker, setAsker, takeAsker } from './askers';
+import { drawEarly, dropEarlyScreen } from './earlyScreen';
+import { useNavigationRef } from './Place';
 import type { Navigation, RouteAnswers, RouteName, RouteParams } from './routes';
 import { isTabHome, tabRouteOf, TABS, TABS_ROUTE } from './tabs';
 
-type ParamsOf<Name extends RouteName> = undefined extends RouteParams[Name]
-  ? [params?: RouteParams[Name]]
-  : [params: RouteParams[Name]];
-type Go = <Name extends RouteName>(name: Name, ...params: ParamsOf<Name>) => void;
+type Picker = keyof RouteAnswers & RouteName;
+type OnAnswer<Name> = Name extends Picker ? (answer: RouteAnswers[Name]) => void : never;
+type ArgumentsOf<Name extends RouteName> = undefined extends RouteParams[Name]
+  ? [params?: RouteParams[Name], onAnswer?: OnAnswer<Name>]
+  : [params: RouteParams[Name], onAnswer?: OnAnswer<Name>];
+type Go = <Name extends RouteName>(name: Name, ...rest: ArgumentsOf<Name>) => void;
+type Link = <Name extends RouteName>(name: Name, ...rest: ArgumentsOf<Name>) => Press;
 
 function rootOf(navigation: Navigation): Navigation {
   const parent = navigation.getParent<Navigation | undefined>();
   return parent ? rootOf(parent) : navigation;
 }
 
-function open(navigation: Navigation, name: string, given?: object): void {
-  // An absent param would reach the URL as the text "undefined".
-  const params = Object.fromEntries(
-    Object.entries(given ?? {}).filter(([, value]) => value !== undefined && value !== null),
+/** An absent param would reach the URL as the text "undefined". */
+const definedOf = (params: object = {}): object =>
+  Object.fromEntries(
+    Object.entries(params).filter(([, value]) => value !== undefined && value !== null),
   );
-  const root = rootOf(navigation);
-  const { routeNames, routes } = root.getState();
-  if (routeNames.includes(name)) {
-    // On Android a field keeps the keyboard, and the typing, while a modal lies over it.
-    dismissKeyboard();
-    return root.navigate(name, params);
-  }
-  if (navigation !== root && !isTabHome(name)) return navigation.navigate(name, params);
 
+/** The stack that takes the screen on top of those that it has, if one does. */
+function stackFor(navigation: Navigation, name: string): Navigation | undefined {
+  const root = rootOf(navigation);
+  if (root.getState().routeNames.includes(name)) return root;
+  return navigation !== root && !isTabHome(name) ? navigation : undefined;
+}
+
+function openInTab(root: Navigation, name: string, params: object): void {
+  const { routes } = root.getState();
   const tabs = routes[0]?.state;
   const openTab = tabs?.routes[tabs.index ?? 0];
   const beneath = openTab?.state?.routes.at(-1);
@@ -47,51 +54,49 @@ function open(navigation: Navigation, name: string, given?: object): void {
   );
 }
 
+function open(navigation: Navigation, name: string, params?: object, onAnswer?: Asker): void {
+  if (onAnswer) setAsker(name, onAnswer);
+  const root = rootOf(navigation);
+  const stack = stackFor(navigation, name);
+  // On Android a field keeps the keyboard, and the typing, while a modal lies over it.
+  if (stack === root) dismissKeyboard();
+  if (stack) stack.navigate(name, definedOf(params));
+  else openInTab(root, name, definedOf(params));
+  dropEarlyScreen();
+}
+
 /** Opens any route from anywhere. From a modal, a tab's screen closes the modal first. */
 export function useGo(): Go {
-  const navigation = useNavigation<Navigation>();
-  return useCallback<Go>((name, ...[params]) => open(navigation, name, params), [navigation]);
+  const navigation = useNavigationRef();
+  return useCallback<Go>((name, ...rest) => open(navigation.current, name, ...rest), [navigation]);
+}
+
+/** Like `useGo`, for a control's `onPress`. A browser draws the screen while the finger is down. */
+export function useLink(): Link {
+  const navigation = useNavigationRef();
+  return (name, ...rest) =>
+    Object.assign(() => open(navigation.current, name, ...rest), {
+      prepare() {
+        const stack = stackFor(navigation.current, name);
+        if (stack) drawEarly(stack.getState(), name, definedOf(rest[0]));
+      },
+    });
 }
 
 export function useBack(): () => void {
-  const navigation = useNavigation();
+  const navigation = useNavigationRef();
   return useCallback(() => {
-    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
+    const { isFocused, canGoBack, goBack } = navigation.current;
+    if (isFocused() && canGoBack()) goBack();
   }, [navigation]);
 }
 
-type Picker = keyof RouteAnswers & RouteName;
-type Ask = <Name extends Picker>(
-  name: Name,
-  params: RouteParams[Name],
-  onAnswer: (answer: RouteAnswers[Name]) => void,
-) => void;
-
-const askers = new Map<string, (answer: never) => void>();
-
-export function useAsk(): Ask {
-  const navigation = useNavigation<Navigation>();
-  return useCallback<Ask>(
-    (name, params, onAnswer) => {
-      askers.set(name, onAnswer);
-      open(navigation, name, params);
-    },
-    [navigation],
-  );
-}
-
+/** Closes a picker, and hands its answer to the screen that asked. */
 export function useAnswer<Name extends Picker>(name: Name): (answer: RouteAnswers[Name]) => void {
   const back = useBack();
-  useEffect(() => {
-    const asker = askers.get(name);
-    return () => {
-      if (askers.get(name) === asker) askers.delete(name);
-    };
-  }, [name]);
   return useCallback(
     answer => {
-      const asker = askers.get(name);
-      askers.delete(name);
+      const asker = takeAsker(name);
       back();
       asker?.(answer as never);
     },

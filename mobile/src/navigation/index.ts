@@ -1,3 +1,3 @@
 export { useCovered } from './Cover';
-export { useAnswer, useAsk, useBack, useGo, useOpenDetail } from './hooks';
+export { useAnswer, useBack, useGo, useLink, useOpenDetail } from './hooks';
 export { route, type RouteParams, type ScreenProps } from './routes';

@@ -1,21 +1,26 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useContext, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Box,
+  EarlyContext,
   type Frame,
   FrameContext,
   KeyboardRoom,
+  OnceOpen,
   SafeEdges,
   useDismissKey,
+  useVanishedKey,
 } from '@/components';
 import { GestureRoot } from '@/platform/motion';
 import { radius, size, space, useColors, useFills, useIsWide } from '@/theme';
 
+import { holdAsker } from './askers';
 import { Cover } from './Cover';
 import { useBack } from './hooks';
+import { Place } from './Place';
 import type { Layout, Route } from './routes';
 import { presentationOf } from './routeTable';
 import { Scheme } from './Scheme';
@@ -44,27 +49,35 @@ export function optionsOf(
 export const layoutOf =
   (of: Route): Layout =>
   ({ route, children }) => (
-    <Layer routeKey={route.key}>
-      <GestureRoot style={styles.fill}>
-        <Scheme dark={of.dark}>
-          {of.presentation && <Presented of={of}>{children}</Presented>}
-          {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
-        </Scheme>
-      </GestureRoot>
-    </Layer>
+    <Place routeKey={route.key}>
+      <Layer routeKey={route.key}>
+        <GestureRoot style={styles.fill}>
+          <Scheme dark={of.dark}>
+            {of.presentation && <Presented of={of}>{children}</Presented>}
+            {!of.presentation && (of.name === TABS_ROUTE ? children : <Entry>{children}</Entry>)}
+          </Scheme>
+        </GestureRoot>
+      </Layer>
+    </Place>
   );
 
 function Layer({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const wide = useIsWide();
+  const vanishedKey = useVanishedKey();
   const routes = useStackRoutes();
-  const hiders = routes
-    .slice(routes.findIndex(({ key }) => key === routeKey) + 1)
+  const index = routes.findIndex(({ key }) => key === routeKey);
+  const hiders = (index < 0 ? [] : routes.slice(index + 1))
+    .filter(({ key }) => key !== vanishedKey)
     .map(({ name }) => {
       const presentation = presentationOf(name);
       return presentation === 'fullScreen' || (presentation === 'modal' && !wide);
     });
   return (
-    <Cover covered={hiders.includes(true)} behind={hiders[0] === false}>
+    <Cover
+      covered={hiders.includes(true)}
+      behind={hiders[0] === false}
+      veiled={routeKey === vanishedKey}
+    >
       {children}
     </Cover>
   );
@@ -101,7 +114,7 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
   const kind = of.presentation === 'modal' ? 'cancel' : 'back';
   const frame = useMemo<Frame>(() => ({ exit: { kind, onPress: back } }), [back, kind]);
   const floating = useIsWide() && of.presentation === 'modal';
-  useDismissKey(back);
+  useDismissKey(back, !useContext(EarlyContext));
   const ground = of.presentation !== 'sheet' && fills.ground;
   return (
     <Box onAccessibilityEscape={back} style={[styles.fill, floating ? fills.scrim : ground]}>
@@ -112,6 +125,7 @@ function Presented({ of, children }: { of: Route; children: ReactNode }): ReactN
           </Box>
         </Middle>
       </KeyboardRoom>
+      <OnceOpen effect={() => holdAsker(of.name)} />
     </Box>
   );
 }

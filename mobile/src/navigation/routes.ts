@@ -1,5 +1,6 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 /** Each feature adds its routes' params here. They live in the URL, so they are text. */
 export interface RouteParams {}
@@ -35,7 +36,9 @@ export function route<Name extends RouteName>(
   component: ComponentType<ScreenProps<NoInfer<Name>>>,
   options: RouteOptions,
 ): Route {
-  return { name, component: component as ComponentType, ...options };
+  // A screen that was drawn early gets new props when it opens, and has nothing to redraw.
+  const steady = memo(component, (a, b) => shallowEqual(a.route.params, b.route.params));
+  return { name, component: steady as unknown as ComponentType, ...options };
 }
 
 /** So that a screen opened by a bare URL still has params to read. */

@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components';
 
+import { useEarlyRoute } from './earlyScreen';
+
 /**
  * A caret stays behind in a field that is closed or covered, and Chromium then searches the whole
  * page for its place at every layout.
@@ -22,9 +24,12 @@ function dropStrayCaret(): void {
 export function StackView({
   state,
   descriptors,
+  describe,
 }: ComponentProps<typeof NativeStackView>): ReactNode {
   useLayoutEffect(dropStrayCaret, [state.routes]);
-  return state.routes.map(({ key }) => descriptors[key]!.render());
+  const early = useEarlyRoute(state);
+  const screens = state.routes.map(({ key }) => descriptors[key]!);
+  return [...screens, ...(early ? [describe(early, true)] : [])].map(screen => screen.render());
 }
 
 export function TabsView({ tabBar, ...props }: ComponentProps<typeof BottomTabView>): ReactNode {

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { SubmitContext } from '../Field/Field';
+import { OnceOpen } from '../Frame/OnceOpen';
 import { useAttempt } from '../Frame/useAttempt';
 import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { Screen } from '../Screen/Screen';
@@ -24,7 +25,6 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
   const { isDirty } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
   const { attempt, failure } = useAttempt({ once: true });
-  useEffect(dismissSnackbar, []);
 
   const save = (): Promise<void> =>
     attempt(async () => {
@@ -47,6 +47,7 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
       >
         {children}
       </Screen>
+      <OnceOpen effect={dismissSnackbar} />
     </SubmitContext>
   );
 }

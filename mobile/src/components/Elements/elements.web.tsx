@@ -1,7 +1,6 @@
 // Plain elements. Each of React Native Web's own runs a dozen hooks, merges its styles anew at
 // every render and is a paint layer, and a screen has hundreds.
 import './elements.css';
-import './browser/earlyTaps';
 
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import {
@@ -14,6 +13,7 @@ import {
 } from 'react';
 
 import { cssOf } from './browser/cssOf';
+import { isPageStill } from './browser/earlyTaps';
 import { useLayoutEvents } from './browser/useLayoutEvents';
 import type {
   BoxProps,
@@ -95,7 +95,7 @@ export function Glyph({ name, size, style, ...meaning }: GlyphProps): ReactNode 
 }
 
 export function Target(props: TargetProps): ReactNode {
-  const { pressedColor } = props;
+  const { pressedColor, onFingerDown } = props;
   const { className, style } = cssOf(
     pressedColor ? 'box target fills' : 'box target dims',
     props.style,
@@ -114,6 +114,7 @@ export function Target(props: TargetProps): ReactNode {
       aria-expanded={props['aria-expanded']}
       aria-selected={props['aria-selected']}
       onClick={props.onPress}
+      onPointerDown={onFingerDown && (({ timeStamp }) => isPageStill(timeStamp) && onFingerDown())}
     >
       {props.children}
     </button>

@@ -85,6 +85,8 @@ export interface TargetProps extends Pick<
   role?: 'button' | 'radio' | 'tab';
   disabled?: boolean;
   onPress: () => void;
+  /** For browsers: a touch that may become a press. */
+  onFingerDown?: () => void;
   style?: StyleProp<ViewStyle>;
   /** Its ground while it is pressed. Without one it dims. */
   pressedColor?: string;

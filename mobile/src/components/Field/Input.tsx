@@ -1,21 +1,24 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 
 import { useColors } from '@/theme';
 
 import { TextBox } from '../Elements/elements';
 import type { TextBoxProps } from '../Elements/props';
+import { EarlyContext } from '../Frame/OnceOpen';
 import { scaled } from '../Text/scaled';
 import { MAX_TEXT_SCALE, useTones } from '../Text/Text';
 
 /** The bare text input of every field, in the app's greys. */
 export function Input({
   style,
+  autoFocus,
   maxFontSizeMultiplier = MAX_TEXT_SCALE,
   ...rest
 }: TextBoxProps): ReactNode {
   const { ink, muted } = useColors();
   return (
     <TextBox
+      autoFocus={autoFocus && !use(EarlyContext)}
       placeholderTextColor={muted}
       cursorColor={ink}
       selectionColor={muted}

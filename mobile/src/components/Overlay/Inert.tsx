@@ -1,25 +1,34 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useContext, useDeferredValue } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Box } from '../Elements/elements';
+import { EarlyContext } from '../Frame/OnceOpen';
 
 interface Props {
   when: boolean;
   /** Nothing of the children can be seen. */
   unseen?: boolean;
+  /** Laid out, and yet not to be seen. */
+  veiled?: boolean;
   children: ReactNode;
 }
 
 /** Fills its parent. While `when` or `unseen` holds, screen readers and the Tab key pass it by. */
-export function Inert({ when, unseen, children }: Props): ReactNode {
+export function Inert({ when, unseen, veiled, children }: Props): ReactNode {
   // It restyles every child, which can wait until what lies over them has been painted.
   const isInert = useDeferredValue(when) && when;
+  const isEarly = useContext(EarlyContext);
   return (
     <Box
-      aria-hidden={when || unseen}
+      aria-hidden={when || unseen || isEarly}
       inert={isInert}
       collapsable={false}
-      style={[styles.fill, unseen && styles.unseen]}
+      style={[
+        styles.fill,
+        unseen && styles.unseen,
+        veiled && styles.veiled,
+        isEarly && styles.early,
+      ]}
     >
       {children}
     </Box>
@@ -33,4 +42,7 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, ...inBrowsers({ contain: 'strict' }) },
   // Keeps the layout and the scroll position, and unlike `inert` it restyles none of the children.
   unseen: inBrowsers({ contentVisibility: 'hidden', visibility: 'var(--unseen)', zIndex: -1 }),
+  veiled: { opacity: 0 },
+  // Behind the link that the finger is on.
+  early: { opacity: 0, zIndex: -1 },
 });

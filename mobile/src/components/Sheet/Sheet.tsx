@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { Box, Gauge, Target } from '../Elements/elements';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
+import { OnceOpen } from '../Frame/OnceOpen';
 import { useAttempt } from '../Frame/useAttempt';
 import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { WhileInFront } from '../Frame/WhileInFront';
@@ -18,6 +19,7 @@ import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
 import { Panel } from './Panel';
 import { HANDLE_HEIGHT, type PanelHandle } from './panelParts';
+import { vanishThen } from './vanish';
 
 interface Props {
   title: string;
@@ -44,12 +46,12 @@ export function Sheet(props: Props): ReactNode {
   const { scrim } = useFills();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const { key } = useRoute();
   const sheet = useRef<PanelHandle>(null);
   const dialog = useRef<View>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
   const leave = useLeaveGuard(dirty, () => sheet.current?.expand());
   const { attempt, failure } = useAttempt({ once: true });
-  useEffect(dismissSnackbar, []);
 
   const close = (): void => {
     if (navigation.isFocused()) navigation.goBack();
@@ -57,7 +59,7 @@ export function Sheet(props: Props): ReactNode {
   const save = (): Promise<void> =>
     attempt(async () => {
       if (!canSave || (await onSave?.()) === false) return false;
-      return leave();
+      return vanishThen(key, leave);
     });
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
@@ -101,6 +103,7 @@ export function Sheet(props: Props): ReactNode {
           </Box>
         </Panel>
       </Box>
+      <OnceOpen effect={dismissSnackbar} />
       <WhileInFront effect={() => holdFocus(dialog.current)} />
     </Gauge>
   );

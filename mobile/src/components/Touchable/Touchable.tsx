@@ -4,9 +4,15 @@ import { Target } from '../Elements/elements';
 import type { TargetProps } from '../Elements/props';
 import { messageOf, showSnackbar } from '../Snackbar/snackbarMessages';
 
+/** While a returned promise is open, further taps are ignored. Its failure is shown. */
+export interface Press {
+  (): unknown;
+  /** Gets ready for the tap while the finger is still down, and changes nothing. */
+  prepare?(): void;
+}
+
 interface Props extends TargetProps {
-  /** While a returned promise is open, further taps are ignored. Its failure is shown. */
-  onPress: () => unknown;
+  onPress: Press;
 }
 
 /** What every control is made of. */
@@ -23,5 +29,5 @@ export function Touchable({ onPress, ...rest }: Props): ReactNode {
       running.current = false;
     }
   };
-  return <Target onPress={press} {...rest} />;
+  return <Target onPress={press} onFingerDown={onPress.prepare} {...rest} />;
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, Chip } from '@/components';
+import { Box, Chip, type Press } from '@/components';
 import { useView } from '@/hooks';
-import { useAsk } from '@/navigation';
+import { useLink } from '@/navigation';
 import { space } from '@/theme';
 
 import { type FilterField, FILTERS } from './filters';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function FilterChips({ filter, onChange }: Props): ReactNode {
-  const ask = useAsk();
+  const link = useLink();
   const labels = useView(
     view =>
       FIELDS.map(field => {
@@ -28,10 +28,10 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
       }),
     shallowEqual,
   );
-  const choose = (field: FilterField): void => {
+  const pickerOf = (field: FilterField): Press => {
     const apply = (value: string): void => onChange({ ...filter, [field]: value || undefined });
-    if (field === 'itemId') ask('ItemPicker', { purpose: 'filter' }, apply);
-    else ask('FilterPicker', { field, value: filter[field] }, apply);
+    if (field === 'itemId') return link('ItemPicker', { purpose: 'filter' }, apply);
+    return link('FilterPicker', { field, value: filter[field] }, apply);
   };
   return (
     <Box role="toolbar" aria-label="Filters" style={styles.chips}>
@@ -40,7 +40,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
           key={field}
           label={labels[index] ?? ''}
           selected={Boolean(filter[field])}
-          onPress={() => choose(field)}
+          onPress={pickerOf(field)}
         />
       ))}
       {FIELDS.some(field => filter[field]) && (

@@ -1,9 +1,9 @@
 import type { ActivityEntry, ActivityFilter } from '@mbi/domain';
 import { ApiError, type DeviceState, type ShownEntry } from '@mbi/sync';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
-import { messageOf } from '@/components';
+import { EarlyContext, messageOf } from '@/components';
 import { useDevice, useView } from '@/hooks';
 import { device } from '@/platform/device';
 
@@ -69,10 +69,12 @@ export function useActivity(filter: ActivityFilter, pageSize: number): Activity 
 
   const error = failed?.filter === filter ? failed.error : undefined;
   const isShort = hasOlder && entries.length < pageSize;
+  const isEarly = useContext(EarlyContext);
   const catchUp = useEffectEvent(() => {
+    if (isEarly) return;
     if (isShort || (isOnline && error)) void loadOlder();
   });
-  useEffect(() => catchUp(), [filter, isShort, isOnline]);
+  useEffect(() => catchUp(), [filter, isShort, isOnline, isEarly]);
 
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
   return {

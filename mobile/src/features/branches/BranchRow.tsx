@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
 import { useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useLink } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
-  const go = useGo();
+  const link = useLink();
   const { zoneCount, ...stock } = useView(
     view => ({
       zoneCount: view.zoneCount(branch.id),
@@ -28,7 +28,7 @@ export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
       title={branch.name}
       detail={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(zoneCount, 'zone'))}
       selected={selected}
-      onPress={() => go('Branch', { branchId: branch.id })}
+      onPress={link('Branch', { branchId: branch.id })}
       {...stock}
     />
   );

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen } from '@/components';
 import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+import { type ScreenProps, useBack, useLink } from '@/navigation';
 
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { Gone } from '../records/Gone';
@@ -14,8 +14,7 @@ import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
 
 export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const { branchId } = route.params;
-  const go = useGo();
-  const ask = useAsk();
+  const link = useLink();
   const back = useBack();
   const canEdit = useCan('editBranches');
   const canEditZones = useCan('editZones');
@@ -26,9 +25,9 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const sections = useZoneTreeSections(zones, query);
 
   if (!branch || branch.deletedAt) return <Gone noun="branch" record={branch} />;
-  const edit = (): void => ask('BranchEditor', { branchId }, ({ deleted }) => deleted && back());
+  const edit = link('BranchEditor', { branchId }, ({ deleted }) => deleted && back());
   const add = canEditZones &&
-    !branch.archived && { label: 'Add zone', onPress: () => go('ZoneEditor', { branchId }) };
+    !branch.archived && { label: 'Add zone', onPress: link('ZoneEditor', { branchId }) };
   const isSearchable = zones.length >= SEARCHABLE_FROM || query !== '';
   return (
     <Screen

@@ -1,10 +1,10 @@
 import type { Branch } from '@mbi/domain';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen, section } from '@/components';
 import { useCan, useView } from '@/hooks';
-import { useGo, useOpenDetail } from '@/navigation';
+import { useLink, useOpenDetail } from '@/navigation';
 
 import { CompanySwitch } from '../companies/CompanySwitch';
 import { useRecentItemIds } from '../items/itemLists';
@@ -12,14 +12,13 @@ import { ItemRow } from '../items/ItemRow';
 import { BranchRow } from './BranchRow';
 
 export function HomeScreen(): ReactNode {
-  const go = useGo();
+  const link = useLink();
   const canEdit = useCan('editBranches');
   const branches = useView(view => view.branches(), shallowEqual);
   const recentItemIds = useRecentItemIds();
   const openBranchId = useOpenDetail('Branch')?.branchId;
   const openItemId = useOpenDetail('Item')?.itemId;
-  const openItem = useCallback((itemId: string) => go('Item', { itemId }), [go]);
-  const add = canEdit && { label: 'Add branch', onPress: () => go('BranchEditor', {}) };
+  const add = canEdit && { label: 'Add branch', onPress: link('BranchEditor', {}) };
   const rows = {
     keyOf: (branch: Branch) => branch.id,
     renderRow: (branch: Branch) => (
@@ -39,7 +38,7 @@ export function HomeScreen(): ReactNode {
           header: 'Recent items',
           data: recentItemIds,
           keyOf: id => id,
-          renderRow: id => <ItemRow itemId={id} selected={id === openItemId} onPress={openItem} />,
+          renderRow: id => <ItemRow itemId={id} selected={id === openItemId} />,
         }),
         section({
           key: 'archived',

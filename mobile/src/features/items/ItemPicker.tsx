@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Group, Row, Screen, section } from '@/components';
 import { useCan } from '@/hooks';
-import { type ScreenProps, useAnswer, useAsk } from '@/navigation';
+import { type ScreenProps, useAnswer, useGo } from '@/navigation';
 
 import { useRecentItemIds } from './itemLists';
 import { ItemRow } from './ItemRow';
@@ -13,17 +13,15 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
   const { zoneId, purpose } = route.params;
   const isFilter = purpose === 'filter';
   const answer = useAnswer('ItemPicker');
-  const ask = useAsk();
+  const go = useGo();
   const canCreate = useCan('editItems') && !isFilter;
   const recentIds = useRecentItemIds();
   const { query, itemIds, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
-  const create = (start: object): void => ask('ItemEditor', start, ({ id }) => answer(id));
+  const create = (start: object): void => go('ItemEditor', start, ({ id }) => answer(id));
   const rows = {
     keyOf: (id: string) => id,
-    renderRow: (id: string) => (
-      <ItemRow itemId={id} zoneId={zoneId} chevron={false} onPress={answer} />
-    ),
+    renderRow: (id: string) => <ItemRow itemId={id} zoneId={zoneId} onChoose={answer} />,
   };
 
   return (

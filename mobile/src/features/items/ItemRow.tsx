@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
 import { useView } from '@/hooks';
+import { useLink } from '@/navigation';
 
 import { dotted } from '../records/wording';
 
@@ -14,14 +15,15 @@ interface Props {
   /** Shows what this zone holds, not the item's total. */
   zoneId?: string;
   selected?: boolean;
-  chevron?: boolean;
-  onPress(itemId: string): void;
+  /** Makes the row a choice. Otherwise it opens the item. */
+  onChoose?(itemId: string): void;
   renderControls?(item: { id: string; name: string }): ReactNode;
 }
 
 /** Reads its own item, so that a change to one item renders one row. */
 export const ItemRow = memo((props: Props): ReactNode => {
-  const { itemId, zoneId, selected, chevron, onPress, renderControls } = props;
+  const { itemId, zoneId, selected, onChoose, renderControls } = props;
+  const link = useLink();
   const { item, quantity, pending } = useView(
     view => ({
       item: view.item(itemId),
@@ -46,8 +48,8 @@ export const ItemRow = memo((props: Props): ReactNode => {
       unit={isTight ? undefined : item.unit}
       pending={pending}
       selected={selected}
-      chevron={chevron}
-      onPress={() => onPress(itemId)}
+      chevron={!onChoose && !renderControls}
+      onPress={onChoose ? () => onChoose(itemId) : link('Item', { itemId, zoneId })}
       trailing={renderControls?.(item)}
     />
   );

@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, Quantity, Screen } from '@/components';
+import { Box, OnceOpen, Quantity, Screen } from '@/components';
 import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+import { type ScreenProps, useBack, useLink } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -16,30 +16,25 @@ import { ItemStock } from './ItemStock';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const { itemId, zoneId } = route.params;
-  const go = useGo();
-  const ask = useAsk();
+  const link = useLink();
   const back = useBack();
   const canEdit = useCan('editItems');
   const canMove = useCan('moveStock');
   const item = useView(view => view.item(itemId));
-  const exists = item !== undefined && !item.deletedAt;
-  useEffect(() => {
-    if (exists) device.company.noteViewedItem(itemId);
-  }, [exists, itemId]);
 
-  if (!exists) return <Gone noun="item" record={item} />;
-  const edit = (): void => ask('ItemEditor', { itemId }, ({ deleted }) => deleted && back());
+  if (!item || item.deletedAt) return <Gone noun="item" record={item} />;
+  const edit = link('ItemEditor', { itemId }, ({ deleted }) => deleted && back());
   return (
     <Screen
       title={item.name}
       subtitle={dotted(item.sku, item.barcode)}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
       bottomActions={[
-        canMove && { label: 'Transfer', onPress: () => go('Transfer', { itemId, zoneId }) },
+        canMove && { label: 'Transfer', onPress: link('Transfer', { itemId, zoneId }) },
         canMove && {
           label: 'Adjust',
           primary: true,
-          onPress: () => go('Adjust', { itemId, zoneId }),
+          onPress: link('Adjust', { itemId, zoneId }),
         },
       ]}
     >
@@ -47,6 +42,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
       <ArchivedNotice noun="item" record={item} />
       <ItemStock itemId={itemId} />
       <RecentActivity itemId={itemId} />
+      <OnceOpen key={itemId} effect={() => device.company.noteViewedItem(itemId)} />
     </Screen>
   );
 }

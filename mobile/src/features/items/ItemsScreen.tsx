@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Screen, section, Segmented } from '@/components';
@@ -19,7 +19,7 @@ export function ItemsScreen(): ReactNode {
   const go = useGo();
   const canEdit = useCan('editItems');
   const openId = useOpenDetail('Item')?.itemId;
-  const open = useCallback((itemId: string) => go('Item', { itemId }), [go]);
+  const open = (itemId: string): void => go('Item', { itemId });
   const hasArchived = useView(view => view.searchItemIds('', 'archived').length > 0);
   const [chosenScope, setScope] = useState<'active' | 'archived'>('active');
   const scope = hasArchived ? chosenScope : 'active';
@@ -44,7 +44,7 @@ export function ItemsScreen(): ReactNode {
           key: 'items',
           data: shownIds,
           keyOf: id => id,
-          renderRow: id => <ItemRow itemId={id} selected={id === openId} onPress={open} />,
+          renderRow: id => <ItemRow itemId={id} selected={id === openId} />,
         }),
       ]}
     >

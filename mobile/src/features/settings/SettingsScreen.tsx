@@ -7,13 +7,13 @@ import { InsecureAddressNotice } from '@/features/account/InsecureAddressNotice'
 import { signOut, signOutOthers } from '@/features/account/signOut';
 import { SyncGroups } from '@/features/sync/SyncGroups';
 import { useCan, useDevice, useRole, useView } from '@/hooks';
-import { useGo, useOpenDetail } from '@/navigation';
+import { useGo, useLink, useOpenDetail } from '@/navigation';
 
 export function SettingsScreen(): ReactNode {
   const user = useDevice(state => state.user);
   const serverUrl = useDevice(state => state.serverUrl);
   const mayDelete = useCan('deleteCompany');
-  const go = useGo();
+  const link = useLink();
   return (
     <Screen title="Settings">
       <Group>
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactNode {
           icon="account-outline"
           title={user?.name ?? ''}
           detail={[user?.email, user?.phone].filter(Boolean).join(' · ')}
-          onPress={() => go('Profile')}
+          onPress={link('Profile')}
         />
       </Group>
       <SyncGroups />
@@ -38,11 +38,7 @@ export function SettingsScreen(): ReactNode {
       </Group>
       <Group>
         {mayDelete && (
-          <Row
-            icon="trash-can-outline"
-            title="Delete company"
-            onPress={() => go('DeleteCompany')}
-          />
+          <Row icon="trash-can-outline" title="Delete company" onPress={link('DeleteCompany')} />
         )}
       </Group>
     </Screen>

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Chip, Chips } from '@/components';
 import { useView } from '@/hooks';
-import { useAsk } from '@/navigation';
+import { useLink } from '@/navigation';
 
 import { likelyZoneIds, zoneChoices, type ZoneQuestion, zonesInUse } from '../zones/zoneSearch';
 
@@ -26,7 +26,7 @@ function suggestedIds(view: CompanyView, question: ZoneQuestion): string[] {
 }
 
 export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props): ReactNode {
-  const ask = useAsk();
+  const link = useLink();
   const question = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
   const [pickedId, setPickedId] = useState(value);
   const suggested = useView(view => suggestedIds(view, question), shallowEqual);
@@ -34,11 +34,10 @@ export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props)
     (id): id is string => Boolean(id) && id !== fromZoneId,
   );
   const paths = useView(view => ids.map(id => zonePath(view, id)), shallowEqual);
-  const pick = (): void =>
-    ask('ZonePicker', question, zoneId => {
-      setPickedId(zoneId);
-      onChange(zoneId);
-    });
+  const pick = link('ZonePicker', question, zoneId => {
+    setPickedId(zoneId);
+    onChange(zoneId);
+  });
   return (
     <Chips
       label="To"

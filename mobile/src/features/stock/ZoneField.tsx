@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import { useView } from '@/hooks';
-import { useAsk } from '@/navigation';
+import { useLink } from '@/navigation';
 import { radius, size, space, useColors } from '@/theme';
 
 import type { ZoneQuestion } from '../zones/zoneSearch';
@@ -19,13 +19,13 @@ interface Props {
 
 /** The movement as a sentence that ends in its zone. A tap changes the zone. */
 export function ZoneField({ lead, question, value, onChange }: Props): ReactNode {
-  const ask = useAsk();
+  const link = useLink();
   const colors = useColors();
   const path = useView(view => (value ? zonePath(view, value) : 'Choose a zone'));
   return (
     <Touchable
       accessibilityHint="Changes the zone"
-      onPress={() => ask('ZonePicker', question, onChange)}
+      onPress={link('ZonePicker', question, onChange)}
       style={[styles.field, { borderColor: value ? colors.line : colors.ink }]}
     >
       <Text variant="label" tone="muted" style={styles.sentence}>

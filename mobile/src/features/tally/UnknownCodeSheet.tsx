@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { Button, Sheet, useAttempt } from '@/components';
 import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useAsk, useBack } from '@/navigation';
+import { type ScreenProps, useBack, useLink } from '@/navigation';
 import { device } from '@/platform/device';
 
 import { countOf, dotted } from '../records/wording';
@@ -13,7 +13,7 @@ import { editTally } from './tallyActions';
 /** Gives a code's scans to an item, or drops them. */
 export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNode {
   const { barcode } = route.params;
-  const ask = useAsk();
+  const link = useLink();
   const back = useBack();
   const canCreate = useCan('editItems');
   const { attempt, failure } = useAttempt();
@@ -26,7 +26,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
 
   const countAs = (itemId: string): Promise<void> =>
     attempt(() => device.company.resolveUnknownCode(barcode, itemId));
-  const create = (): void => ask('ItemEditor', { barcode }, ({ id }) => countAs(id));
+  const create = link('ItemEditor', { barcode }, ({ id }) => countAs(id));
   const remove = (): Promise<void> =>
     attempt(() => editTally(tally => withoutUnknownCode(tally, barcode)));
   return (
@@ -39,7 +39,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
       {!item && canCreate && (
         <Button primary label="Create item with this barcode" onPress={create} />
       )}
-      <Button label="Count as another item" onPress={() => ask('ItemPicker', {}, countAs)} />
+      <Button label="Count as another item" onPress={link('ItemPicker', {}, countAs)} />
       <Button plain label="Remove from tally" onPress={remove} />
     </Sheet>
   );

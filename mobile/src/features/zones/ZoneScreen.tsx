@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState, IconButton, Screen, section } from '@/components';
 import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useAsk, useBack, useGo } from '@/navigation';
+import { type ScreenProps, useBack, useGo, useLink } from '@/navigation';
 
 import { ITEM_SEARCH_HINT } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
@@ -16,7 +16,7 @@ import { SEARCHABLE_FROM } from './zoneSearch';
 export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const { zoneId } = route.params;
   const go = useGo();
-  const ask = useAsk();
+  const link = useLink();
   const back = useBack();
   const canEdit = useCan('editZones');
   const canMove = useCan('moveStock');
@@ -25,17 +25,20 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const branch = useView(view => zone && view.branch(zone.branchId));
   const itemCount = useView(view => view.itemIdsInZone(zoneId).length);
   const itemIds = useView(view => view.itemIdsInZone(zoneId, query.trim()), shallowEqual);
-  const open = useCallback((itemId: string) => go('Item', { itemId, zoneId }), [go, zoneId]);
   const renderControls = useCallback(
     (item: { id: string; name: string }) => <RowControls item={item} zoneId={zoneId} />,
     [zoneId],
   );
 
   if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
-  const edit = (): void =>
-    ask('ZoneEditor', { branchId: zone.branchId, zoneId }, ({ deleted }) => deleted && back());
-  const addItem = (): void =>
-    ask('ItemPicker', { zoneId }, itemId => go('Adjust', { itemId, zoneId, reason: 'received' }));
+  const edit = link(
+    'ZoneEditor',
+    { branchId: zone.branchId, zoneId },
+    ({ deleted }) => deleted && back(),
+  );
+  const addItem = link('ItemPicker', { zoneId }, itemId =>
+    go('Adjust', { itemId, zoneId, reason: 'received' }),
+  );
   const takesStock = canMove && !zone.archived && !branch?.archived;
   const isSearchable = itemCount >= SEARCHABLE_FROM || query !== '';
   return (
@@ -54,7 +57,6 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
             <ItemRow
               itemId={id}
               zoneId={zoneId}
-              onPress={open}
               renderControls={canMove ? renderControls : undefined}
             />
           ),
@@ -85,19 +87,19 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
 
 function RowControls(props: { item: { id: string; name: string }; zoneId: string }): ReactNode {
   const { item, zoneId } = props;
-  const go = useGo();
+  const link = useLink();
   const params = { itemId: item.id, zoneId };
   return (
     <>
       <IconButton
         icon="swap-horizontal"
         label={`Transfer ${item.name}`}
-        onPress={() => go('Transfer', params)}
+        onPress={link('Transfer', params)}
       />
       <IconButton
         icon="plus-minus-variant"
         label={`Adjust ${item.name}`}
-        onPress={() => go('Adjust', params)}
+        onPress={link('Adjust', params)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactNode, Ref } from 'react';
+import { type CSSProperties, type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
 
 import type { TextBoxProps } from '../props';
 import { cssOf } from './cssOf';
@@ -17,10 +17,16 @@ function selectAll(input: HTMLInputElement): void {
  * covered screens too, at each focus and each change of address.
  */
 export function TextBox(props: TextBoxProps): ReactNode {
-  const { inputMode, autoCorrect = true } = props;
+  const { inputMode, autoFocus, autoCorrect = true } = props;
   const { className, style } = cssOf('text-box', props.style);
+  const form = useRef<HTMLFormElement>(null);
+  // React's own works only at the mount, and a screen may be mounted before it opens.
+  useLayoutEffect(() => {
+    if (autoFocus) form.current!.querySelector('input')!.focus();
+  }, [autoFocus]);
   return (
     <form
+      ref={form}
       className="lone-field"
       noValidate
       onSubmit={event => {
@@ -43,7 +49,6 @@ export function TextBox(props: TextBoxProps): ReactNode {
         maxLength={props.maxLength}
         inputMode={inputMode}
         enterKeyHint={props.returnKeyType}
-        autoFocus={props.autoFocus}
         autoCapitalize={props.autoCapitalize}
         autoComplete={props.autoComplete}
         autoCorrect={autoCorrect ? 'on' : 'off'}

@@ -12,14 +12,15 @@ let lastScrollMs = -Infinity;
 const buttonOf = (target: EventTarget | null): HTMLElement | null =>
   target instanceof Element ? target.closest('button.target') : null;
 
+export const isPageStill = (atMs: number): boolean => atMs - lastScrollMs > SCROLL_SETTLES_MS;
+
 function onScroll({ timeStamp }: Event): void {
   lastScrollMs = timeStamp;
   start = undefined;
 }
 
 function onTouchStart({ touches, timeStamp }: TouchEvent): void {
-  const isStill = timeStamp - lastScrollMs > SCROLL_SETTLES_MS;
-  start = isStill && touches.length === 1 ? touches[0] : undefined;
+  start = isPageStill(timeStamp) && touches.length === 1 ? touches[0] : undefined;
 }
 
 function onTouchEnd(event: TouchEvent): void {

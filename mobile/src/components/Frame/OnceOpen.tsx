@@ -1,0 +1,12 @@
+import { createContext, type EffectCallback, useContext, useEffect, useEffectEvent } from 'react';
+
+/** True in a screen that is drawn while a finger is still on its link, and may never be opened. */
+export const EarlyContext = createContext(false);
+
+/** Runs an effect when its screen opens. For whatever a mere touch of the link must not do. */
+export function OnceOpen({ effect }: { effect: EffectCallback }): null {
+  const isEarly = useContext(EarlyContext);
+  const run = useEffectEvent(effect);
+  useEffect(() => (isEarly ? undefined : run()), [isEarly]);
+  return null;
+}
