@@ -18,7 +18,7 @@ export { useAttempt } from './Frame/useAttempt';
 export { Group, useRowLine } from './Group/Group';
 export { Icon, type IconName } from './Icon/Icon';
 export { Inert } from './Overlay/Inert';
-export { createSlot } from './Overlay/slot';
+export { createSlot, type Slot } from './Overlay/slot';
 export { Problem } from './Problem/Problem';
 export { Quantity } from './Quantity/Quantity';
 export { QuantityStepper } from './QuantityStepper/QuantityStepper';

@@ -81,9 +81,9 @@ function Pane({ routeKey, children }: { routeKey: string; children: ReactNode })
   const { split } = usePanes();
   const routes = useStackRoutes();
   const first = routes[0]?.key === routeKey;
-  const last = routes.at(-1)?.key === routeKey;
-  const inFront = !useCovered() && last;
+  const beneath = routes.slice(0, -1).some(({ key }) => key === routeKey);
   const isEarly = useContext(EarlyContext);
+  const inFront = !useCovered() && !beneath && !isEarly;
   const back = useBack();
   const frame = useMemo<Frame>(
     () => ({
@@ -94,7 +94,7 @@ function Pane({ routeKey, children }: { routeKey: string; children: ReactNode })
     [back, first, split],
   );
   return (
-    <Cover covered={!last && !isEarly && !(first && split)}>
+    <Cover covered={beneath && !(first && split)}>
       <FrameContext value={frame}>
         <InFrontContext value={inFront}>{children}</InFrontContext>
       </FrameContext>

@@ -18,9 +18,10 @@ const NavigationRefContext = createContext<RefObject<Navigation>>(null!);
 /** `useNavigation` would redraw a screen that was drawn early, at the moment when it opens. */
 export const useNavigationRef = (): RefObject<Navigation> => useContext(NavigationRefContext);
 
-/** Tells a screen whether it is in its stack yet, and gives it the means to navigate. */
+/** Tells a screen whether it is open yet, and gives it the means to navigate. */
 export function Place(props: { routeKey: string; children: ReactNode }): ReactNode {
-  const isEarly = useStackRoutes().every(({ key }) => key !== props.routeKey);
+  const isInStack = useStackRoutes().some(({ key }) => key === props.routeKey);
+  const isEarly = useContext(EarlyContext) || !isInStack;
   const navigation = useNavigation<Navigation>();
   const latest = useRef(navigation);
   useInsertionEffect(() => {

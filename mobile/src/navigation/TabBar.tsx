@@ -3,9 +3,10 @@ import { StackActions } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Box, Icon, Text, Touchable } from '@/components';
+import { Box, Icon, type Press, Text, Touchable } from '@/components';
 import { ForcedDark, space, useColors, useIsWide } from '@/theme';
 
+import { drawTabEarly, dropEarlyScreen } from './earlyScreen';
 import { type Tab, TABS } from './tabs';
 
 const BAR_HEIGHT = 56;
@@ -52,13 +53,17 @@ interface ButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
 const TabButton = memo(({ tab, selected, navigation }: ButtonProps): ReactNode => {
   const wide = useIsWide();
   const tone = selected ? 'ink' : 'muted';
-  const press = (): void => {
-    const { name, state: stack } = navigation.getState().routes[TABS.indexOf(tab)]!;
+  const routeNow = (): BottomTabBarProps['state']['routes'][number] =>
+    navigation.getState().routes[TABS.indexOf(tab)]!;
+  const press: Press = () => {
+    const { name, state: stack } = routeNow();
     if ((selected || tab.camera) && stack && stack.routes.length > 1) {
       navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
     }
     navigation.navigate(name);
+    dropEarlyScreen();
   };
+  press.prepare = () => drawTabEarly(routeNow().key);
   return (
     <Touchable
       role="tab"

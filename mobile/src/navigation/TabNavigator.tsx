@@ -17,11 +17,12 @@ import {
 } from '@react-navigation/native';
 import { createContext, memo, type ReactNode, useContext } from 'react';
 
-import { SafeEdges } from '@/components';
+import { EarlyContext, SafeEdges } from '@/components';
 import { useReducedMotion } from '@/platform/motion';
 import { useIsWide } from '@/theme';
 
 import { Cover } from './Cover';
+import { useEarlyTabKey } from './earlyScreen';
 import { paneRouter } from './paneRouter';
 import { paneLayoutOf, Panes } from './Panes';
 import { TRANSITION_MS } from './presentations';
@@ -58,7 +59,13 @@ function Navigator(config: BottomTabNavigatorProps): ReactNode {
 const Tabs: TypedNavigator<BottomTabTypeBag, undefined> = createNavigatorFactory(Navigator)();
 
 function TabCover({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
-  return <Cover covered={useContext(OpenTabContext) !== routeKey}>{children}</Cover>;
+  const isOpen = useContext(OpenTabContext) === routeKey;
+  const isEarly = useEarlyTabKey() === routeKey && !isOpen;
+  return (
+    <EarlyContext value={isEarly}>
+      <Cover covered={!isOpen && !isEarly}>{children}</Cover>
+    </EarlyContext>
+  );
 }
 
 const tabLayout: Layout = ({ route, children }) => (

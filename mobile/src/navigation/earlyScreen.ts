@@ -2,7 +2,7 @@
 import type { StackRouter } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
-import { createSlot } from '@/components';
+import { createSlot, type Slot } from '@/components';
 
 import type { StackState } from './Stack';
 
@@ -17,24 +17,35 @@ interface EarlyScreen {
   over: string | undefined;
 }
 
-const slot = createSlot<EarlyScreen>();
+const earlyScreen = createSlot<EarlyScreen>();
+const earlyTab = createSlot<{ key: string }>();
 let drawnCount = 0;
+
+function holdBriefly<T>(slot: Slot<T>, value: T): void {
+  slot.set(value);
+  setTimeout(() => slot.get() === value && slot.set(null), KEPT_MS);
+}
 
 const topKeyOf = (stack: Pick<StackState, 'routes'>): string | undefined =>
   stack.routes.at(-1)?.key;
 const routeFor = (stack: StackState, early: EarlyScreen | null): StackRoute | undefined =>
   early?.over === topKeyOf(stack) ? early?.route : undefined;
 
-export const dropEarlyScreen = (): void => slot.set(null);
+export function dropEarlyScreen(): void {
+  earlyScreen.set(null);
+  earlyTab.set(null);
+}
+
+export const drawTabEarly = (key: string): void => holdBriefly(earlyTab, { key });
+export const useEarlyTabKey = (): string | undefined => earlyTab.useValue()?.key;
 
 export function drawEarly(stack: Pick<StackState, 'routes'>, name: string, params: object): void {
   const route = { key: `${name}-early-${++drawnCount}`, name, params };
-  slot.set({ route, over: topKeyOf(stack) });
-  setTimeout(() => slot.get()?.route === route && dropEarlyScreen(), KEPT_MS);
+  holdBriefly(earlyScreen, { route, over: topKeyOf(stack) });
 }
 
 export function useEarlyRoute(stack: StackState): StackRoute | undefined {
-  return routeFor(stack, slot.useValue());
+  return routeFor(stack, earlyScreen.useValue());
 }
 
 /** A screen that was drawn early is pushed under the same key, so that it is not drawn again. */
@@ -46,7 +57,7 @@ export const keepingEarlyScreen =
       ...router,
       getStateForAction(state, action, config) {
         const next = router.getStateForAction(state, action, config) as StackState | null;
-        const early = routeFor(state, slot.get());
+        const early = routeFor(state, earlyScreen.get());
         const top = next?.routes.at(-1);
         if (!next || !top || !early || action.type !== 'NAVIGATE') return next;
         const isNew = state.routes.every(({ key }) => key !== top.key);

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components';
 
-import { useEarlyRoute } from './earlyScreen';
+import { useEarlyRoute, useEarlyTabKey } from './earlyScreen';
 
 /**
  * A caret stays behind in a field that is closed or covered, and Chromium then searches the whole
@@ -37,7 +37,8 @@ export function TabsView({ tabBar, ...props }: ComponentProps<typeof BottomTabVi
   const insets = useSafeAreaInsets();
   const openKey = state.routes[state.index]!.key;
   const [visitedKeys, setVisitedKeys] = useState([openKey]);
-  if (!visitedKeys.includes(openKey)) setVisitedKeys([...visitedKeys, openKey]);
+  const newKey = [openKey, useEarlyTabKey()].find(key => key && !visitedKeys.includes(key));
+  if (newKey) setVisitedKeys([...visitedKeys, newKey]);
   const isRail = descriptors[openKey]!.options.tabBarPosition === 'left';
   const bar = tabBar?.({ state, descriptors, navigation, insets });
   return (

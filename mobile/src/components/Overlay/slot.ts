@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-interface Slot<T> {
+export interface Slot<T> {
   get(): T | null;
   set(value: T | null): void;
   useValue(): T | null;

@@ -1,6 +1,13 @@
 import './panel.css';
 
-import { type PointerEvent, type ReactNode, useContext, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type PointerEvent,
+  type ReactNode,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 
 import { Box } from '../Elements/elements';
 import { EarlyContext } from '../Frame/OnceOpen';

@@ -1,20 +1,20 @@
 import { transfer, wrap } from 'comlink';
 
 import type { Sighting } from '../sighting';
-import type { DecodeBitmap } from './decoder.worker';
+import type { DecodeVideoFrame } from './decoder.worker';
 
 /** Started at the first scan and then kept, unless it fails. */
-let decoder: DecodeBitmap | null = null;
+let decoder: DecodeVideoFrame | null = null;
 
-function startDecoder(): DecodeBitmap {
+function startDecoder(): DecodeVideoFrame {
   const worker = new Worker(new URL('./decoder.worker.ts', import.meta.url), { type: 'module' });
-  const decode = wrap<DecodeBitmap>(worker);
+  const decode = wrap<DecodeVideoFrame>(worker);
   let onCrash = (_cause: Error): void => {};
   worker.onerror = () => onCrash(new Error('The decoder could not be loaded'));
-  return (bitmap, view) =>
+  return (frame, view) =>
     new Promise<Sighting[]>((resolve, reject) => {
       onCrash = reject;
-      decode(transfer(bitmap, [bitmap]), view).then(resolve, reject);
+      decode(transfer(frame, [frame]), view).then(resolve, reject);
     }).catch((error: unknown) => {
       worker.terminate();
       decoder = null;
@@ -33,9 +33,10 @@ export async function watchVideo(
     if (signal.aborted) return;
     const view = { width: video.clientWidth, height: video.clientHeight };
     if (view.width === 0 || view.height === 0) continue;
-    const bitmap = await createImageBitmap(video);
+    // Unlike a bitmap, it leaves the conversion of its pixels to the worker.
+    const frame = new VideoFrame(video);
     decoder ??= startDecoder();
-    const sightings = await decoder(bitmap, view);
+    const sightings = await decoder(frame, view);
     if (signal.aborted) return;
     onFrame(sightings);
   }
