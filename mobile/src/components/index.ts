@@ -28,7 +28,6 @@ export { SearchField } from './SearchField/SearchField';
 export { type Section, section } from './SectionList/SectionList';
 export { Segmented } from './Segmented/Segmented';
 export { Sheet } from './Sheet/Sheet';
-export { useVanishedKey } from './Sheet/vanish';
 export { SnackbarHost } from './Snackbar/Snackbar';
 export { dismissSnackbar, messageOf, showSnackbar } from './Snackbar/snackbarMessages';
 export { isTextLarge, Text } from './Text/Text';

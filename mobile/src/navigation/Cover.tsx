@@ -38,12 +38,11 @@ interface Props {
   covered: boolean;
   /** Behind a sheet or a dialog, and out of reach. */
   behind?: boolean;
-  veiled?: boolean;
   children: ReactNode;
 }
 
 /** While covered, the children are out of reach and hear of no change to the store. */
-export function Cover({ covered, behind = false, veiled, children }: Props): ReactNode {
+export function Cover({ covered, behind = false, children }: Props): ReactNode {
   const source = useStore();
   const [{ store, setPaused }] = useState(() => pausable(source));
   const hidden = useCovered() || covered;
@@ -51,7 +50,7 @@ export function Cover({ covered, behind = false, veiled, children }: Props): Rea
   return (
     <CoveredContext value={hidden}>
       <Provider store={store}>
-        <Inert when={behind} unseen={covered} veiled={veiled}>
+        <Inert when={behind} unseen={covered}>
           {children}
         </Inert>
       </Provider>

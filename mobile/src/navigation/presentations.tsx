@@ -12,7 +12,6 @@ import {
   OnceOpen,
   SafeEdges,
   useDismissKey,
-  useVanishedKey,
 } from '@/components';
 import { GestureRoot } from '@/platform/motion';
 import { radius, size, space, useColors, useFills, useIsWide } from '@/theme';
@@ -63,21 +62,14 @@ export const layoutOf =
 
 function Layer({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const wide = useIsWide();
-  const vanishedKey = useVanishedKey();
   const routes = useStackRoutes();
   const index = routes.findIndex(({ key }) => key === routeKey);
-  const hiders = (index < 0 ? [] : routes.slice(index + 1))
-    .filter(({ key }) => key !== vanishedKey)
-    .map(({ name }) => {
-      const presentation = presentationOf(name);
-      return presentation === 'fullScreen' || (presentation === 'modal' && !wide);
-    });
+  const hiders = (index < 0 ? [] : routes.slice(index + 1)).map(({ name }) => {
+    const presentation = presentationOf(name);
+    return presentation === 'fullScreen' || (presentation === 'modal' && !wide);
+  });
   return (
-    <Cover
-      covered={hiders.includes(true)}
-      behind={hiders[0] === false}
-      veiled={routeKey === vanishedKey}
-    >
+    <Cover covered={hiders.includes(true)} behind={hiders[0] === false}>
       {children}
     </Cover>
   );

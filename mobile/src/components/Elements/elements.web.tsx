@@ -45,8 +45,9 @@ export function Box(props: BoxProps): ReactNode {
   );
 }
 
-export function Gauge({ style, onLayout, ...rest }: GaugeProps): ReactNode {
+export function Gauge({ ref, style, onLayout, ...rest }: GaugeProps): ReactNode {
   const gauge = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref as Ref<HTMLDivElement>, () => gauge.current!, []);
   useLayoutEvents(gauge, onLayout);
   return <div ref={gauge} {...cssOf('box', style)} {...rest} />;
 }

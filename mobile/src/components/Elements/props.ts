@@ -36,6 +36,7 @@ export type OnLayout = (event: {
 }) => void;
 
 export interface GaugeProps extends Pick<ViewProps, 'style' | 'children'> {
+  ref?: Ref<View>;
   onLayout: OnLayout;
   onTouchEnd?(): void;
 }

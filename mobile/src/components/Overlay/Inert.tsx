@@ -8,13 +8,11 @@ interface Props {
   when: boolean;
   /** Nothing of the children can be seen. */
   unseen?: boolean;
-  /** Laid out, and yet not to be seen. */
-  veiled?: boolean;
   children: ReactNode;
 }
 
 /** Fills its parent. While `when` or `unseen` holds, screen readers and the Tab key pass it by. */
-export function Inert({ when, unseen, veiled, children }: Props): ReactNode {
+export function Inert({ when, unseen, children }: Props): ReactNode {
   // It restyles every child, which can wait until what lies over them has been painted.
   const isInert = useDeferredValue(when) && when;
   const isEarly = useContext(EarlyContext);
@@ -23,12 +21,7 @@ export function Inert({ when, unseen, veiled, children }: Props): ReactNode {
       aria-hidden={when || unseen || isEarly}
       inert={isInert}
       collapsable={false}
-      style={[
-        styles.fill,
-        unseen && styles.unseen,
-        veiled && styles.veiled,
-        isEarly && styles.early,
-      ]}
+      style={[styles.fill, unseen && styles.unseen, isEarly && styles.early]}
     >
       {children}
     </Box>
@@ -42,7 +35,6 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, ...inBrowsers({ contain: 'strict' }) },
   // Keeps the layout and the scroll position, and unlike `inert` it restyles none of the children.
   unseen: inBrowsers({ contentVisibility: 'hidden', visibility: 'var(--unseen)', zIndex: -1 }),
-  veiled: { opacity: 0 },
-  // Behind the link that the finger is on.
+  // Laid out, behind the link that the finger is on.
   early: { opacity: 0, zIndex: -1 },
 });

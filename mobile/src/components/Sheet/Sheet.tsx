@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,7 @@ export function Sheet(props: Props): ReactNode {
   const { scrim } = useFills();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const whole = useRef<View>(null);
   const sheet = useRef<PanelHandle>(null);
   const dialog = useRef<View>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
@@ -59,7 +59,7 @@ export function Sheet(props: Props): ReactNode {
   const save = (): Promise<void> =>
     attempt(async () => {
       if (!canSave || (await onSave?.()) === false) return false;
-      return vanishThen(key, leave);
+      return vanishThen(whole.current, leave);
     });
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
@@ -69,7 +69,11 @@ export function Sheet(props: Props): ReactNode {
     paddingBottom: insets.bottom + space.md,
   };
   return (
-    <Gauge style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+    <Gauge
+      ref={whole}
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
       <Target
         pressedColor={useColors().scrim}
         aria-hidden

@@ -1,4 +1,4 @@
-/** On a phone a saved sheet fades out with its route. */
-export const vanishThen = (_routeKey: string, leave: () => void): void => leave();
+import type { View } from 'react-native';
 
-export const useVanishedKey = (): string | null => null;
+/** On a phone a saved sheet fades out with its route. */
+export const vanishThen = (_sheet: View | null, leave: () => void): void => leave();

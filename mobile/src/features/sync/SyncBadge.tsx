@@ -1,5 +1,5 @@
 import { type Badge, badgeOf } from '@mbi/sync';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -20,7 +20,8 @@ const ICONS: Record<Badge['state'], IconName> = {
 
 /** With `quiet`, it is shown only when there is something to say. */
 export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
-  const { state, label } = useDevice(badgeOf, shallowEqual);
+  // After a save, the new quantity is painted first.
+  const { state, label } = useDeferredValue(useDevice(badgeOf, shallowEqual));
   const covered = useCovered();
   const shapes = useShapes();
   const go = useGo();
