@@ -1,6 +1,6 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useContext, useDeferredValue, useMemo } from 'react';
 
-import { Group, Row } from '@/components';
+import { EarlyContext, Group, Row } from '@/components';
 import { useGo } from '@/navigation';
 
 import { keyOfEntry } from './entries';
@@ -12,7 +12,8 @@ const ENTRIES_SHOWN = 5;
 export function RecentActivity({ itemId }: { itemId: string }): ReactNode {
   const go = useGo();
   const filter = useMemo(() => ({ itemId }), [itemId]);
-  const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN);
+  const isOpen = !useContext(EarlyContext);
+  const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN, isOpen);
   // After a save, the new quantity is painted first.
   const entries = useDeferredValue(latest.entries);
   const shown = entries.slice(0, ENTRIES_SHOWN);

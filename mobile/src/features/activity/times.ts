@@ -1,7 +1,11 @@
-/** Building a format costs far more than using one, so it is built once, when first needed. */
+import { whenIdle } from '@/platform/idle';
+
+/** Building a format costs far more than using one, so it is built once, in a quiet moment. */
 function formatter(options: Intl.DateTimeFormatOptions): (time: string) => string {
   let format: Intl.DateTimeFormat | undefined;
-  return time => (format ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(time));
+  const built = (): Intl.DateTimeFormat => (format ??= new Intl.DateTimeFormat(undefined, options));
+  whenIdle?.(built);
+  return time => built().format(new Date(time));
 }
 
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;

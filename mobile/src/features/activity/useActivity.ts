@@ -1,9 +1,9 @@
 import type { ActivityEntry, ActivityFilter } from '@mbi/domain';
 import { ApiError, type DeviceState, type ShownEntry } from '@mbi/sync';
-import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
-import { EarlyContext, messageOf } from '@/components';
+import { messageOf } from '@/components';
 import { useDevice, useView } from '@/hooks';
 import { device } from '@/platform/device';
 
@@ -34,9 +34,9 @@ function joined(recent: readonly ShownEntry[], paged: Paged | undefined): readon
 
 /**
  * The device's entries at once, and older ones from the server on request, or by itself while
- * there are fewer than `pageSize`. `filter` has to keep its identity.
+ * there are fewer than `pageSize` and it `mayFetch`. `filter` has to keep its identity.
  */
-export function useActivity(filter: ActivityFilter, pageSize: number): Activity {
+export function useActivity(filter: ActivityFilter, pageSize: number, mayFetch = true): Activity {
   const store = useStore<DeviceState>();
   const recent = useView(view => view.activity(filter), shallowEqual);
   const isWhole = useView(view => view.activitySpan().isWhole);
@@ -69,12 +69,11 @@ export function useActivity(filter: ActivityFilter, pageSize: number): Activity 
 
   const error = failed?.filter === filter ? failed.error : undefined;
   const isShort = hasOlder && entries.length < pageSize;
-  const isEarly = useContext(EarlyContext);
   const catchUp = useEffectEvent(() => {
-    if (isEarly) return;
+    if (!mayFetch) return;
     if (isShort || (isOnline && error)) void loadOlder();
   });
-  useEffect(() => catchUp(), [filter, isShort, isOnline, isEarly]);
+  useEffect(() => catchUp(), [filter, isShort, isOnline, mayFetch]);
 
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
   return {

@@ -34,9 +34,15 @@ function onTouchEnd(event: TouchEvent): void {
 }
 
 /** React would look for a handler of each, twice over, and a button has none. */
-const OTHER_LIFT_EVENTS = ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout'];
+const UNUSED_EVENTS = [
+  'pointerover',
+  'gotpointercapture',
+  'pointerup',
+  'lostpointercapture',
+  'pointerout',
+];
 
-for (const type of OTHER_LIFT_EVENTS) {
+for (const type of UNUSED_EVENTS) {
   document.addEventListener(type, event => buttonOf(event.target) && event.stopPropagation(), true);
 }
 document.addEventListener('scroll', onScroll, true);
