@@ -6,11 +6,11 @@ import { radius, size, space, useShapes } from '@/theme';
 import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { Touchable } from '../Touchable/Touchable';
+import { type Press, Touchable } from '../Touchable/Touchable';
 
 export interface Action {
   label: string;
-  onPress: () => unknown;
+  onPress: Press;
   icon?: IconName;
   primary?: boolean;
   disabled?: boolean;

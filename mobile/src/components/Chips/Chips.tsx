@@ -6,7 +6,7 @@ import { radius, size, space, useShapes } from '@/theme';
 import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { Touchable } from '../Touchable/Touchable';
+import { type Press, Touchable } from '../Touchable/Touchable';
 
 export interface ChoiceProps<Value extends string> {
   /** Names the set for screen readers. */
@@ -21,7 +21,7 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio';
-  onPress: () => unknown;
+  onPress: Press;
 }
 
 export function Chip({ label, selected, icon, role = 'button', onPress }: ChipProps): ReactNode {

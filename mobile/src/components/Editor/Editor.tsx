@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { SubmitContext } from '../Field/Field';
+import { type Exits, LeaveGuard } from '../Frame/LeaveGuard';
 import { OnceOpen } from '../Frame/OnceOpen';
 import { useAttempt } from '../Frame/useAttempt';
-import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { Screen } from '../Screen/Screen';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 
@@ -23,7 +23,7 @@ interface Props<Typed extends FieldValues, Parsed> {
 export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
   const { title, subtitle, form, onSave, afterSave, saveLabel = 'Save', children } = props;
   const { isDirty } = useFormState({ control: form.control });
-  const leave = useLeaveGuard(isDirty);
+  const exits = useRef<Exits>(null);
   const { attempt, failure } = useAttempt({ once: true });
 
   const save = (): Promise<void> =>
@@ -32,7 +32,7 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
       await form.handleSubmit(async values => {
         saved = (await onSave(values)) !== false;
         if (!saved) return;
-        leave();
+        exits.current?.leave();
         afterSave?.(values);
       })();
       return saved;
@@ -47,6 +47,7 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
       >
         {children}
       </Screen>
+      <LeaveGuard ref={exits} dirty={isDirty} />
       <OnceOpen effect={dismissSnackbar} />
     </SubmitContext>
   );

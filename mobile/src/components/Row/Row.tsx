@@ -8,7 +8,7 @@ import { useRowLine } from '../Group/Group';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Quantity } from '../Quantity/Quantity';
 import { isTextLarge, Text } from '../Text/Text';
-import { Touchable } from '../Touchable/Touchable';
+import { type Press, Touchable } from '../Touchable/Touchable';
 
 interface Props {
   title: string;
@@ -30,7 +30,7 @@ interface Props {
   expanded?: boolean;
   problem?: boolean;
   chevron?: boolean;
-  onPress?: () => unknown;
+  onPress?: Press;
   /** Controls beside the row, which are targets of their own. */
   trailing?: ReactNode;
 }

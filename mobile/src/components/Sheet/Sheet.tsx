@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +9,9 @@ import { Box, Gauge, Target } from '../Elements/elements';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
+import { type Exits, LeaveGuard } from '../Frame/LeaveGuard';
 import { OnceOpen } from '../Frame/OnceOpen';
 import { useAttempt } from '../Frame/useAttempt';
-import { useLeaveGuard } from '../Frame/useLeaveGuard';
 import { WhileInFront } from '../Frame/WhileInFront';
 import { Problem } from '../Problem/Problem';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
@@ -45,21 +44,18 @@ export function Sheet(props: Props): ReactNode {
   const { title, subtitle, dirty = false, saveLabel = 'Save', canSave = true, onSave } = props;
   const { scrim } = useFills();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const whole = useRef<View>(null);
   const sheet = useRef<PanelHandle>(null);
+  const exits = useRef<Exits>(null);
   const dialog = useRef<View>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
-  const leave = useLeaveGuard(dirty, () => sheet.current?.expand());
   const { attempt, failure } = useAttempt({ once: true });
 
-  const close = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const close = (): void => exits.current?.close();
   const save = (): Promise<void> =>
     attempt(async () => {
       if (!canSave || (await onSave?.()) === false) return false;
-      return vanishThen(whole.current, leave);
+      return vanishThen(whole.current, () => exits.current?.leave());
     });
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
@@ -107,6 +103,7 @@ export function Sheet(props: Props): ReactNode {
           </Box>
         </Panel>
       </Box>
+      <LeaveGuard ref={exits} dirty={dirty} onStay={() => sheet.current?.expand()} />
       <OnceOpen effect={dismissSnackbar} />
       <WhileInFront effect={() => holdFocus(dialog.current)} />
     </Gauge>

@@ -2,9 +2,9 @@ import type { ShownEntry } from '@mbi/sync';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { Row, useTimeAgo } from '@/components';
+import { type Press, Row, useTimeAgo } from '@/components';
 import { useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useLink } from '@/navigation';
 
 import { dotted } from '../records/wording';
 import { addressOf, isLogged, isMovement, wordsOf } from './entries';
@@ -19,18 +19,20 @@ interface Props {
 const stacked = (...lines: string[]): string => lines.filter(Boolean).join('\n');
 
 /** A movement opens its detail, and another entry the record that it changed. */
-function useOpener(entry: ShownEntry): (() => void) | undefined {
-  const go = useGo();
+function useOpener(entry: ShownEntry): Press | undefined {
+  const link = useLink();
   if (isMovement(entry)) {
-    return () => {
+    const open = link('Movement', addressOf(entry));
+    const holding = (next?: () => unknown) => (): void => {
       holdForDetail(entry);
-      go('Movement', addressOf(entry));
+      next?.();
     };
+    return Object.assign(holding(open), { prepare: holding(open.prepare) });
   }
   if (entry.type === 'member_changed') return undefined;
-  if (entry.type === 'branch_changed') return () => go('Branch', { branchId: entry.entityId });
-  if (entry.type === 'zone_changed') return () => go('Zone', { zoneId: entry.entityId });
-  return () => go('Item', { itemId: entry.entityId });
+  if (entry.type === 'branch_changed') return link('Branch', { branchId: entry.entityId });
+  if (entry.type === 'zone_changed') return link('Zone', { zoneId: entry.entityId });
+  return link('Item', { itemId: entry.entityId });
 }
 
 /** A line of the log, under the heading of its day. */

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Box, Icon, type IconName, Text, Touchable } from '@/components';
 import { useDevice } from '@/hooks';
-import { useCovered, useGo } from '@/navigation';
+import { useCovered, useLink } from '@/navigation';
 import { radius, size, space, useShapes } from '@/theme';
 
 const ICONS: Record<Badge['state'], IconName> = {
@@ -24,7 +24,7 @@ export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
   const { state, label } = useDeferredValue(useDevice(badgeOf, shallowEqual));
   const covered = useCovered();
   const shapes = useShapes();
-  const go = useGo();
+  const link = useLink();
   if (covered || (quiet && (state === 'synced' || state === 'syncing'))) return null;
 
   const needsUser = state === 'rejected' || state === 'signIn';
@@ -33,7 +33,7 @@ export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
   return (
     <Touchable
       accessibilityHint="Opens the pending changes"
-      onPress={() => go('Pending')}
+      onPress={link('Pending')}
       style={styles.target}
     >
       <Box style={[styles.pill, shape]}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Group, Row } from '@/components';
 import { useDevice, useView } from '@/hooks';
-import { useGo, useOpenDetail } from '@/navigation';
+import { useLink, useOpenDetail } from '@/navigation';
 
 import { RejectedRows } from './RejectedRows';
 import { syncNow } from './syncNow';
@@ -16,7 +16,7 @@ export function SyncGroups(): ReactNode {
   const count = useView(view => view.waiting.length + view.rejected.length);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const listOpen = useOpenDetail('Pending') !== undefined;
-  const go = useGo();
+  const link = useLink();
   return (
     <>
       {groups.slice(0, listOpen ? 0 : REJECTED_SHOWN).map((group, index) => (
@@ -29,14 +29,14 @@ export function SyncGroups(): ReactNode {
           icon="sync"
           title="Sync now"
           chevron={false}
-          onPress={needsSignIn ? () => go('SignInAgain') : syncNow}
+          onPress={needsSignIn ? link('SignInAgain') : syncNow}
         />
         <Row
           icon="clock-outline"
           title="Pending changes"
           value={count > 0 ? formatQuantity(count) : 'None'}
           selected={listOpen}
-          onPress={() => go('Pending')}
+          onPress={link('Pending')}
         />
       </Group>
     </>
