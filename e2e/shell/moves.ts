@@ -1,5 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { save } from '../stock/screens';
 import { button, field, openTab } from './controls';
 
 async function openItems(page: Page) {
@@ -14,11 +15,6 @@ async function fillAdjustment(page: Page, item: string, reason: string, quantity
   await button(page, 'Adjust').click();
   await page.getByRole('radio', { name: reason }).click();
   await field(page, 'Quantity').fill(String(quantity));
-}
-
-async function save(page: Page) {
-  await button(page, 'Save').click();
-  await expect(button(page, 'Save')).toHaveCount(0);
 }
 
 export const startSale = (page: Page, quantity: number) =>
