@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, ...inBrowsers({ contain: 'strict' }) },
   // Keeps the layout and the scroll position, and unlike `inert` it restyles none of the children.
   unseen: inBrowsers({ contentVisibility: 'hidden', visibility: 'var(--unseen)', zIndex: -1 }),
-  // Laid out, behind the link that the finger is on.
-  early: { opacity: 0, zIndex: -1 },
+  // Laid out, but too far from the window to be painted or touched.
+  early: { transform: [{ translateY: -20_000 }] },
 });

@@ -18,7 +18,7 @@ import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
 import { Panel } from './Panel';
 import { HANDLE_HEIGHT, type PanelHandle } from './panelParts';
-import { vanishThen } from './vanish';
+import { VANISHABLE, vanishThen } from './vanish';
 
 interface Props {
   title: string;
@@ -129,7 +129,7 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
 }
 
 const styles = StyleSheet.create({
-  room: { position: 'relative', flex: 1, alignItems: 'center' },
+  room: { position: 'relative', flex: 1, alignItems: 'center', ...VANISHABLE },
   column: {
     position: 'relative',
     flex: 1,
