@@ -35,6 +35,29 @@ test('search ignores case, accents and word order, and names sort naturally', as
   }
 });
 
+test('scrolling reaches the last of many matches, in Items and in the picker', async ({
+  device,
+  page,
+  northGoods: { company },
+}) => {
+  const parts = numbers(250).map(number => ({ id: randomUUID(), name: `Part ${number}` }));
+  await company.apply(parts.map(part => company.operation('item.create', part)));
+  await device.enter(OWNER, company.name);
+  const scrollToLast = async () => {
+    await page.getByRole('searchbox').fill('part');
+    await row(page, 'Part 1').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5_000);
+      await expect(row(page, 'Part 250')).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  };
+  await openTab(page, 'Items');
+  await scrollToLast();
+  await openZone(page, 'Depot', ZONE_A);
+  await button(page, 'Add item here').click();
+  await scrollToLast();
+});
+
 test('a hardware scanner in the search opens the item, or starts a new one', async ({
   device,
   page,

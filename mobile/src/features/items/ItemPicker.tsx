@@ -16,7 +16,7 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
   const go = useGo();
   const canCreate = useCan('editItems') && !isFilter;
   const recentIds = useRecentItemIds();
-  const { query, itemIds, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
+  const { query, itemIds, findMore, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
   const create = (start: object): void => go('ItemEditor', start, ({ id }) => answer(id));
   const rows = {
@@ -32,6 +32,7 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
           itemIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
       ]}
       search={{ ...field, autoFocus: true }}
+      onEndReached={findMore}
       sections={[
         showsRecent && section({ key: 'recent', header: 'Recent', data: recentIds, ...rows }),
         section({ key: 'all', header: showsRecent ? 'A to Z' : undefined, data: itemIds, ...rows }),

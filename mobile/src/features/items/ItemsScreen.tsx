@@ -20,10 +20,10 @@ export function ItemsScreen(): ReactNode {
   const canEdit = useCan('editItems');
   const openId = useOpenDetail('Item')?.itemId;
   const open = (itemId: string): void => go('Item', { itemId });
-  const hasArchived = useView(view => view.searchItemIds('', 'archived').length > 0);
+  const hasArchived = useView(view => view.searchItemIds('', 'archived', 1).length > 0);
   const [chosenScope, setScope] = useState<'active' | 'archived'>('active');
   const scope = hasArchived ? chosenScope : 'active';
-  const { query, itemIds, field } = useItemSearch(scope, open);
+  const { query, itemIds, findMore, field } = useItemSearch(scope, open);
   // A search that finds nothing in use may still be for something archived.
   const archivedIds = useView(view =>
     query && itemIds.length === 0 ? view.searchItemIds(query, 'archived') : undefined,
@@ -39,6 +39,7 @@ export function ItemsScreen(): ReactNode {
           shownIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
       ]}
       search={field}
+      onEndReached={findMore}
       sections={[
         section({
           key: 'items',

@@ -7,9 +7,14 @@ import { useView } from '@/hooks';
 
 import { ITEM_SEARCH_HINT, itemIdMeantBy } from './itemLists';
 
+/** A first letter matches most items, and only those near the screen are worth finding. */
+const FIRST_MATCHES = 200;
+
 interface ItemSearch {
   query: string;
   itemIds: readonly string[];
+  /** For the end of the list. */
+  findMore(): void;
   field: ComponentProps<typeof SearchField>;
 }
 
@@ -18,6 +23,12 @@ export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => vo
   const store = useStore<DeviceState>();
   const [value, setValue] = useState('');
   const query = value.trim();
+  const [wanted, setWanted] = useState({ query, limit: FIRST_MATCHES });
+  const limit = wanted.query === query ? wanted.limit : FIRST_MATCHES;
+  const itemIds = useView(view => view.searchItemIds(query, scope, limit));
+  const findMore = (): void => {
+    if (itemIds.length === limit) setWanted({ query, limit: limit * 4 });
+  };
   const onSubmit = (text: string): void => {
     const { view } = store.getState();
     const itemId = view && itemIdMeantBy(view, text, scope);
@@ -27,7 +38,8 @@ export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => vo
   };
   return {
     query,
-    itemIds: useView(view => view.searchItemIds(query, scope)),
+    itemIds,
+    findMore,
     field: { value, onChange: setValue, onSubmit, placeholder: ITEM_SEARCH_HINT },
   };
 }

@@ -116,8 +116,8 @@ export class CompanyView {
     return this.books.zonesOf(branchId).filter(zone => !zone.archived).length;
   }
 
-  searchItemIds(query: string, scope: ItemScope = 'active'): readonly string[] {
-    return this.search.find(query, scope);
+  searchItemIds(query: string, scope: ItemScope = 'active', limit?: number): readonly string[] {
+    return this.search.find(query, scope, limit);
   }
 
   /** Items that the zone holds, and those whose change to zero is still waiting. */

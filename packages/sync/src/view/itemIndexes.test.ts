@@ -120,6 +120,28 @@ describe('a search’s short cuts', () => {
     fc.assert(isIndependent, { seed: 1 });
   });
 
+  test('give the start of the whole result up to a limit, over several shards', () => {
+    const padding = 'x'.repeat(1_500);
+    const longRows = rows.map((_, number) => rowOf(number, `${names[number % 7]} ${padding}`));
+    const records = withRows(NOTHING_CONFIRMED, longRows);
+    expect(Object.keys(records.names).length).toBeGreaterThan(2);
+    const searchOf = () => {
+      const { search, show } = openBooks();
+      show(records);
+      return search;
+    };
+    const limits = fc.infiniteStream(fc.integer({ min: 1, max: 700 }));
+    const isStart = fc.property(queries, limits, (typed, nextLimits) => {
+      const search = searchOf();
+      for (const query of typed) {
+        const limit = nextLimits.next().value;
+        const whole = searchOf().find(query, 'active');
+        expect(search.find(query, 'active', limit)).toEqual(whole.slice(0, limit));
+      }
+    });
+    fc.assert(isStart, { seed: 1 });
+  });
+
   test.each([2, 40])('list %d items of a zone as the whole list does', count => {
     const held = new Set(rows.slice(0, count).map(([item]) => item[0]));
     for (const query of ['', 'nut']) {

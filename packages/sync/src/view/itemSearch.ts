@@ -40,15 +40,12 @@ export class ItemSearch {
   constructor(private readonly replay: Replay) {}
 
   /** The same array until an item is created or edited, however much stock moves. */
-  find(query: string, scope: ItemScope): readonly string[] {
+  find(query: string, scope: ItemScope, limit = Infinity): readonly string[] {
     const tables = this.tables();
-    const key = `${scope} ${query}`;
+    const key = `${scope}/${limit} ${query}`;
     let ids = this.results.get(key);
     if (!ids) {
-      const places = this.matching(tables, searchWords(query));
-      ids = joined(
-        tables.map((table, at) => table.idsAt(orWithBarcode(table, places[at], query), scope)),
-      );
+      ids = this.scan(tables, query, scope, limit);
       if (this.results.size >= MOST_RESULTS_KEPT) this.forgetSearches();
       this.results.set(key, ids);
     }
@@ -65,18 +62,30 @@ export class ItemSearch {
     return table.idsAt(orWithBarcode(table, places, query), 'all');
   }
 
-  /** A query that only adds letters to the last one is looked for among that one's matches. */
-  private matching(tables: readonly NameTable[], words: string[]): Places[] {
-    if (words.length === 0) return [];
+  /**
+   * Stops at the table that fills the limit. A query that only adds letters to the last one is
+   * looked for among that one's matches, in the tables that it reached.
+   */
+  private scan(tables: NameTable[], query: string, scope: ItemScope, limit: number): string[] {
+    const words = searchWords(query);
     const narrows = this.latest?.words.every(earlier => words.some(word => word.includes(earlier)));
     const base = narrows ? this.latest : undefined;
     const newWords = words.filter(word => !base?.words.includes(word));
-    const places = tables.map((table, at) => withEveryWord(table, newWords, base?.places[at]));
-    this.latest = { words, places };
-    return places;
+    const places: Places[] = [];
+    const lists: (readonly string[])[] = [];
+    for (let at = 0, count = 0; at < tables.length && count < limit; at++) {
+      const table = tables[at]!;
+      const among = base?.places[at];
+      places[at] = withEveryWord(table, among ? newWords : words, among);
+      lists[at] = table.idsAt(orWithBarcode(table, places[at], query), scope);
+      count += lists[at]!.length;
+    }
+    if (words.length > 0) this.latest = { words, places };
+    const ids = joined(lists);
+    return ids.length > limit ? ids.slice(0, limit) : ids;
   }
 
-  /** The whole lists stay, since screens ask for them again and again. */
+  /** The unfiltered lists stay, since screens ask for them again and again. */
   private forgetSearches(): void {
     for (const key of this.results.keys()) if (/ ./s.test(key)) this.results.delete(key);
   }
