@@ -10,15 +10,14 @@ import { frameSizeFor } from './frameSize';
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
 /** Reads the part of the camera's image that shows in a view of the given size. */
-function decodeVideoFrame(frame: VideoFrame, view: Size): Promise<Sighting[]> {
-  const image = { width: frame.displayWidth, height: frame.displayHeight };
-  const part = visiblePart(image, view);
+function decodeBitmap(bitmap: ImageBitmap, view: Size): Promise<Sighting[]> {
+  const part = visiblePart(bitmap, view);
   const { width, height } = frameSizeFor(part);
-  const left = Math.floor((image.width - part.width) / 2);
-  const top = Math.floor((image.height - part.height) / 2);
+  const left = Math.floor((bitmap.width - part.width) / 2);
+  const top = Math.floor((bitmap.height - part.height) / 2);
   const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
   canvas.drawImage(
-    frame,
+    bitmap,
     left,
     top,
     Math.round(part.width),
@@ -28,9 +27,9 @@ function decodeVideoFrame(frame: VideoFrame, view: Size): Promise<Sighting[]> {
     width,
     height,
   );
-  frame.close();
+  bitmap.close();
   return decodeFrame(canvas.getImageData(0, 0, width, height));
 }
 
-export type DecodeVideoFrame = typeof decodeVideoFrame;
-expose(decodeVideoFrame);
+export type DecodeBitmap = typeof decodeBitmap;
+expose(decodeBitmap);

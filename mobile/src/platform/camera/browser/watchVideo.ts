@@ -1,20 +1,20 @@
 import { transfer, wrap } from 'comlink';
 
 import type { Sighting } from '../sighting';
-import type { DecodeVideoFrame } from './decoder.worker';
+import type { DecodeBitmap } from './decoder.worker';
 
 /** Started at the first scan and then kept, unless it fails. */
-let decoder: DecodeVideoFrame | null = null;
+let decoder: DecodeBitmap | null = null;
 
-function startDecoder(): DecodeVideoFrame {
+function startDecoder(): DecodeBitmap {
   const worker = new Worker(new URL('./decoder.worker.ts', import.meta.url), { type: 'module' });
-  const decode = wrap<DecodeVideoFrame>(worker);
+  const decode = wrap<DecodeBitmap>(worker);
   let onCrash = (_cause: Error): void => {};
   worker.onerror = () => onCrash(new Error('The decoder could not be loaded'));
-  return (frame, view) =>
+  return (bitmap, view) =>
     new Promise<Sighting[]>((resolve, reject) => {
       onCrash = reject;
-      decode(transfer(frame, [frame]), view).then(resolve, reject);
+      decode(transfer(bitmap, [bitmap]), view).then(resolve, reject);
     }).catch((error: unknown) => {
       worker.terminate();
       decoder = null;
@@ -33,10 +33,9 @@ export async function watchVideo(
     if (signal.aborted) return;
     const view = { width: video.clientWidth, height: video.clientHeight };
     if (view.width === 0 || view.height === 0) continue;
-    // Unlike a bitmap, it leaves the conversion of its pixels to the worker.
-    const frame = new VideoFrame(video);
+    const bitmap = await createImageBitmap(video);
     decoder ??= startDecoder();
-    const sightings = await decoder(frame, view);
+    const sightings = await decoder(bitmap, view);
     if (signal.aborted) return;
     onFrame(sightings);
   }
