@@ -6,7 +6,6 @@ import { useDevice } from '@/hooks';
 import { useReducedMotion } from '@/platform/motion';
 import { useColors, useIsDark, useIsWide } from '@/theme';
 
-import { updateAddressAfterPaint } from './addressBar';
 import { linkingOf } from './linking';
 import { layoutOf, optionsOf } from './presentations';
 import { NO_PARAMS } from './routes';
@@ -34,12 +33,7 @@ export function AppNavigator(): ReactNode {
   useEffect(() => dismissSnackbar, [companyId, stage]);
 
   return (
-    <NavigationContainer
-      ref={updateAddressAfterPaint}
-      linking={linking}
-      theme={theme}
-      documentTitle={DOCUMENT_TITLE}
-    >
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A new key drops every open screen, so nothing of one company is shown in another. */}
         <Stack.Group navigationKey={`${stage[0].name} ${companyId}`}>
