@@ -31,9 +31,11 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
   const line = useView(view => view.tally?.lines.find(other => other.itemId === itemId));
   const book = useView(view => view.tally && view.quantity(itemId, view.tally.zoneId));
   const [mode, setMode] = useState<'number' | 'cases'>('number');
-  const [text, setText] = useState(formatQuantity(line?.quantity ?? 0));
+  const [typedText, setText] = useState<string>();
   const [packs, setPacks] = useState({ cases: '', size: '', loose: '' });
 
+  // A scan may still add to the line after this sheet is drawn.
+  const text = typedText ?? formatQuantity(line?.quantity ?? 0);
   const total = mode === 'number' ? readTypedQuantity(text) : casesTimesSize(packs);
   const isFilledIn = mode === 'number' ? text !== '' : packs.cases !== '' && packs.size !== '';
   const remove = async (): Promise<void> => {
@@ -50,7 +52,13 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
     >
       <Segmented label="Enter as" options={MODES} value={mode} onChange={setMode} />
       {mode === 'number' ? (
-        <QuantityStepper label="Quantity" value={text} onChange={setText} autoFocus />
+        <QuantityStepper
+          label="Quantity"
+          value={text}
+          onChange={setText}
+          autoFocus
+          focusKey={line?.quantity}
+        />
       ) : (
         <Box style={!isTextLarge() && styles.cases}>
           {CASE_FIELDS.map(([name, label]) => (
