@@ -1,6 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { adjust, expectQuantity, openItem, row, sheet, total } from '../stock/screens';
+import {
+  adjust,
+  expectQuantity,
+  openItem,
+  openZone,
+  row,
+  sheet,
+  total,
+  ZONE_A,
+} from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 import { button, field, heading, openTab } from './controls';
 
@@ -106,4 +115,39 @@ test('a tab is drawn while the finger is down, and shown only at the tap', async
   await page.mouse.up();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Settings');
   await expect(page).toHaveTitle(/^Settings/);
+});
+
+test('an item in a tab that is touched and not opened does not become the latest', async ({
+  page,
+  northGoods: { company, zoneA },
+}) => {
+  await company.adjust(await company.addItem('Washer'), zoneA, 1);
+  await openItem(page, 'Bolt M6');
+  await openZone(page, 'Depot', ZONE_A);
+  await row(page, 'Washer').click();
+  await page.getByRole('tab', { name: 'Items' }).hover();
+  await page.mouse.down();
+  await slideOff(page);
+  await openTab(page, 'Branches');
+  await expect(button(page, /^(Washer|Bolt M6)/)).toHaveText([/Washer/, /Bolt M6/]);
+});
+
+test('a saved sheet asks no question in the frame before it is removed', async ({ page }) => {
+  await openItem(page, 'Bolt M6');
+  await button(page, 'Adjust').click();
+  await field(page, 'Quantity').fill('5');
+  const unloads = await sheet(page).evaluateHandle(dialog => {
+    const allowed: boolean[] = [];
+    new MutationObserver((_, observer) => {
+      if (dialog.checkVisibility({ opacityProperty: true })) return;
+      observer.disconnect();
+      allowed.push(dispatchEvent(new Event('beforeunload', { cancelable: true })));
+      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
+    }).observe(document.body, { attributes: true, subtree: true });
+    return allowed;
+  });
+  await button(page, 'Save').click();
+  await expect.poll(() => unloads.jsonValue()).toEqual([true]);
+  await expect(page.getByText('Change by')).toHaveCount(0);
+  await expectQuantity(total(page), 55);
 });

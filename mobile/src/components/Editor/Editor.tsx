@@ -28,11 +28,14 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
 
   const save = (): Promise<void> =>
     attempt(async () => {
+      // Read first: the form may be gone by the end of the save.
+      const guard = exits.current!;
       let saved = false;
       await form.handleSubmit(async values => {
         saved = (await onSave(values)) !== false;
         if (!saved) return;
-        exits.current?.leave();
+        guard.markSaved();
+        guard.close();
         afterSave?.(values);
       })();
       return saved;

@@ -7,8 +7,8 @@ import { askBeforeUnload } from './systemKeys';
 export interface Exits {
   /** Asks first, if there is unsaved work. */
   close(): void;
-  /** Without the question, for after a save. */
-  leave(): void;
+  /** From now on nothing is asked, however the screen is left. */
+  markSaved(): void;
 }
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 export function LeaveGuard({ ref, dirty, onStay }: Props): null {
   const navigation = useNavigation();
   const saved = useRef(false);
-  useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
+  useEffect(() => (dirty ? askBeforeUnload(() => !saved.current) : undefined), [dirty]);
   usePreventRemove(dirty, async ({ data }) => {
     const leave =
       saved.current ||
@@ -37,17 +37,17 @@ export function LeaveGuard({ ref, dirty, onStay }: Props): null {
     if (leave) navigation.dispatch(data.action);
     else onStay?.();
   });
-  useImperativeHandle(ref, () => {
-    const close = (): void => {
-      if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
-    };
-    return {
-      close,
-      leave() {
-        saved.current = true;
-        close();
+  useImperativeHandle(
+    ref,
+    () => ({
+      close() {
+        if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
       },
-    };
-  }, [navigation]);
+      markSaved() {
+        saved.current = true;
+      },
+    }),
+    [navigation],
+  );
   return null;
 }

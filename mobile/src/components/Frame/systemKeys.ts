@@ -7,4 +7,4 @@ export function onDismissKey(listener: () => boolean): () => void {
 }
 
 /** A phone gives an app no say in being closed. */
-export const askBeforeUnload = (): (() => void) | undefined => undefined;
+export const askBeforeUnload = (_isUnsaved: () => boolean): (() => void) | undefined => undefined;

@@ -13,8 +13,10 @@ export function onDismissKey(listener: () => boolean): () => void {
 }
 
 /** Has the browser ask before the page is closed or reloaded. */
-export function askBeforeUnload(): (() => void) | undefined {
-  const ask = (event: Event): void => event.preventDefault();
+export function askBeforeUnload(isUnsaved: () => boolean): (() => void) | undefined {
+  const ask = (event: Event): void => {
+    if (isUnsaved()) event.preventDefault();
+  };
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }

@@ -54,8 +54,11 @@ export function Sheet(props: Props): ReactNode {
   const close = (): void => exits.current?.close();
   const save = (): Promise<void> =>
     attempt(async () => {
+      // Read first: the form may be gone by the end of the save.
+      const guard = exits.current!;
       if (!canSave || (await onSave?.()) === false) return false;
-      return vanishThen(whole.current, () => exits.current?.leave());
+      guard.markSaved();
+      return vanishThen(whole.current, guard.close);
     });
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
