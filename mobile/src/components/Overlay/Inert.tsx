@@ -1,7 +1,8 @@
 import { type ReactNode, useContext, useDeferredValue } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Box } from '../Elements/elements';
+import { inBrowsers } from '../Elements/inBrowsers';
 import { EarlyContext } from '../Frame/OnceOpen';
 
 interface Props {
@@ -27,8 +28,6 @@ export function Inert({ when, unseen, children }: Props): ReactNode {
     </Box>
   );
 }
-
-const inBrowsers = (style: object): ViewStyle => (Platform.OS === 'web' ? style : {});
 
 const styles = StyleSheet.create({
   // A change inside lays out and repaints nothing outside.

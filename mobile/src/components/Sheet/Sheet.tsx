@@ -6,6 +6,7 @@ import { size, space, useColors, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
 import { Box, Gauge, Target } from '../Elements/elements';
+import { inBrowsers } from '../Elements/inBrowsers';
 import { InsetContext, SubmitContext } from '../Field/Field';
 import { holdFocus } from '../Frame/focus';
 import { FormScroll } from '../Frame/FormScroll';
@@ -18,7 +19,7 @@ import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
 import { Panel } from './Panel';
 import { HANDLE_HEIGHT, type PanelHandle } from './panelParts';
-import { VANISHABLE, vanishThen } from './vanish';
+import { vanishThen } from './vanish';
 
 interface Props {
   title: string;
@@ -132,7 +133,13 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
 }
 
 const styles = StyleSheet.create({
-  room: { position: 'relative', flex: 1, alignItems: 'center', ...VANISHABLE },
+  room: {
+    position: 'relative',
+    flex: 1,
+    alignItems: 'center',
+    // Lets a saved sheet vanish without being painted again.
+    ...inBrowsers({ willChange: 'opacity' }),
+  },
   column: {
     position: 'relative',
     flex: 1,

@@ -1,9 +1,6 @@
-import type { View, ViewStyle } from 'react-native';
+import type { View } from 'react-native';
 
 import { afterPaint } from '@/platform/paint';
-
-/** Lets the browser hide the sheet without painting it again. */
-export const VANISHABLE = { willChange: 'opacity' } as ViewStyle;
 
 /**
  * Hides a saved sheet at once. Removing its route takes as long as the save, and can wait a frame.
