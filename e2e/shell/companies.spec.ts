@@ -176,3 +176,22 @@ async function memberPath(owner: ApiUser, companyId: string, role: string) {
   const { members } = await owner.call<{ members: { id: string; role: string }[] }>('GET', path);
   return `${path}/${members.find(member => member.role === role)?.id}`;
 }
+
+test('the editor of an owner who steps down closes, even if the new role arrives before the reply', async ({
+  device,
+  page,
+  northGoods,
+}) => {
+  await northGoods.company.addMember('owner', 'second@example.com');
+  await device.enter(OWNER, 'North Goods');
+  await device.context.route('**/members/*', async route => {
+    const response = await route.fetch();
+    await heading(page, 'Member').waitFor();
+    await route.fulfill({ response });
+  });
+  await openSetting(page, 'Members');
+  await button(page, /\(you\)/).click();
+  await page.getByRole('radio', { name: /^Staff/ }).click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/settings/members');
+});
