@@ -12,11 +12,14 @@ export function findFlaws(): string[] {
 
   function textFlaws(text: Element): Record<string, boolean> {
     const { width, top, bottom } = text.getBoundingClientRect();
-    const { fontSize, textOverflow } = getComputedStyle(text);
+    const { fontSize, textAlign, textOverflow, webkitLineClamp } = getComputedStyle(text);
+    const isShortened = webkitLineClamp !== 'none' && text.scrollHeight > text.clientHeight + 1;
     const control = text.closest('button')?.getBoundingClientRect();
     const longestWord = Math.max(...text.textContent!.split(/\s/).map(word => word.length));
     return {
       'cut off': text.scrollWidth > text.clientWidth + 1 && textOverflow !== 'ellipsis',
+      // Chromium draws it after the aligned line, beyond the edge.
+      'ellipsis out of sight': isShortened && textAlign !== 'start',
       'spills from its control':
         !!control && (top < control.top - 1 || bottom > control.bottom + 1),
       squeezed: longestWord > 5 && width < 2 * parseFloat(fontSize),

@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    // Round for one line, and clear of the text in several.
+    borderRadius: radius.lg,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

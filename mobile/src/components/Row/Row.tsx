@@ -88,7 +88,7 @@ function contentOf(props: Props): ReactNode {
   const figures = (
     <>
       {value ? (
-        <Text variant="label" tone={quietTone} numberOfLines={2} style={!stacked && styles.value}>
+        <Text variant="label" tone={quietTone} style={!stacked && styles.value}>
           {value}
         </Text>
       ) : null}
@@ -123,7 +123,7 @@ function contentOf(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   withControls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
-  beside: { flex: 1 },
+  beside: { flex: 1, paddingEnd: 0 },
   body: {
     minHeight: size.row,
     flexDirection: 'row',
