@@ -199,3 +199,18 @@ test('a code that is scanned while a finger is on its line counts in that lineâ€
   await page.mouse.up();
   await expect(field(page, 'Quantity')).toHaveValue('2');
 });
+
+test('in a short window, the frameâ€™s corners lie under the lines', async ({ page }) => {
+  await page.setViewportSize({ width: 568, height: 260 });
+  await typeAsScanner(page, TAPE_BARCODE);
+  const name = line(page, 'Packing tape').getByText('Packing tape');
+  const cornerless = await name.screenshot({ style: '* { border-color: #0000 !important }' });
+  expect(cornerless.equals(await name.screenshot())).toBe(true);
+});
+
+test('a thumb that rests on the screen does not stop the scanning', async ({ page, camera }) => {
+  await page.mouse.move(10, 300);
+  await page.mouse.down();
+  await pass(page, camera, TAPE_BARCODE);
+  await expect(line(page, 'Packing tape')).toBeVisible();
+});

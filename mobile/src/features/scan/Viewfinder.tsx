@@ -29,7 +29,7 @@ export function Viewfinder({ readCount, hint }: Props): ReactNode {
   }, [opacity, readCount]);
 
   return (
-    <Box style={[StyleSheet.absoluteFill, styles.untouchable]}>
+    <Box style={[StyleSheet.absoluteFill, styles.whole]}>
       <Box style={dimmed}>
         <Text variant="label" center maxFontSizeMultiplier={1.3} style={styles.hint}>
           {hint}
@@ -57,7 +57,8 @@ const RIGHT = { right: CORNER_OFFSET, borderRightWidth: CORNER_WEIGHT };
 const CORNERS = [TOP, BOTTOM].flatMap(end => [LEFT, RIGHT].map(side => ({ ...end, ...side })));
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
+  // Without a zIndex here, a browser lifts the frame over the results too.
+  whole: { pointerEvents: 'none', zIndex: 0 },
   surround: { flex: 1, justifyContent: 'flex-end' },
   hint: { marginHorizontal: space.md, marginBottom: space.lg },
   band: { position: 'relative', height: '28%', flexDirection: 'row', zIndex: 1 },
