@@ -3,6 +3,9 @@ import { transfer, wrap } from 'comlink';
 import type { Sighting } from '../sighting';
 import type { DecodeBitmap } from './decoder.worker';
 
+/** Copying a frame holds up the page, so none is copied while a touch becomes a tap. */
+const REST_AFTER_TOUCH_MS = 150;
+
 /** Started at the first scan and then kept, unless it fails. */
 let decoder: DecodeBitmap | null = null;
 
@@ -28,9 +31,12 @@ export async function watchVideo(
   onFrame: (sightings: Sighting[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
+  let touchedMs = -Infinity;
+  addEventListener('pointerdown', () => (touchedMs = performance.now()), { signal });
   for (;;) {
     await new Promise(resolve => video.requestVideoFrameCallback(resolve));
     if (signal.aborted) return;
+    if (performance.now() - touchedMs < REST_AFTER_TOUCH_MS) continue;
     const view = { width: video.clientWidth, height: video.clientHeight };
     if (view.width === 0 || view.height === 0) continue;
     const bitmap = await createImageBitmap(video);
