@@ -123,7 +123,7 @@ function contentOf(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   withControls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
-  beside: { flex: 1, paddingEnd: 0 },
+  beside: { flex: 1, paddingEnd: space.xs },
   body: {
     minHeight: size.row,
     flexDirection: 'row',
