@@ -16,6 +16,7 @@ test('the camera is released while the page is hidden', async ({ page }) => {
   await expectReady(page);
   await setVisibility('hidden');
   await expect.poll(() => cameraState(page)).toBe('ended');
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
   await setVisibility('visible');
   await expect.poll(() => cameraState(page)).toBe('live');
 });

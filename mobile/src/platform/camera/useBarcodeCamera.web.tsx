@@ -48,6 +48,8 @@ export function useBarcodeCamera({ active, torchOn, onFrame }: CameraOptions): B
     const running = new AbortController();
     const stop = (): void => {
       running.abort();
+      // It would play on without its camera, and wake the page four times a second.
+      video.pause();
       setTrack(null);
     };
     const fail = (cause: CameraProblem): void => {
