@@ -3,6 +3,7 @@ export * from './barcode';
 export * from './calls';
 export * from './describe';
 export * from './fields';
+export * from './labels';
 export * from './limits';
 export * from './movements';
 export * from './operations';

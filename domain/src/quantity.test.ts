@@ -9,9 +9,12 @@ test('a quantity that is shown and saved untouched stays the same', () => {
   fc.assert(survives, { seed: 1 });
 });
 
-test.each(['1234', ' 1234 ', '1 234', '1’234', '01234'])('“%s” is 1234', typed => {
-  expect(readTypedQuantity(typed)).toEqual({ valid: true, quantity: 1234 });
-});
+test.each(['1234', ' 1234 ', '1 234', '1’234', '01234', '١٢٣٤', '١٬٢٣٤', '۱۲۳۴', '１２３４'])(
+  '“%s” is 1234',
+  typed => {
+    expect(readTypedQuantity(typed)).toEqual({ valid: true, quantity: 1234 });
+  },
+);
 
 const fractionOfThreeDigits = (1.234).toLocaleString();
 

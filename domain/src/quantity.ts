@@ -1,4 +1,5 @@
 import { MAX_QUANTITY } from './limits';
+import { withPlainDigits } from './text';
 
 let numberFormat: Intl.NumberFormat | undefined;
 
@@ -15,7 +16,7 @@ export function formatDelta(delta: number): string {
 export type TypedQuantity = { valid: true; quantity: number } | { valid: false; cause: string };
 
 // Groups of three, or the Indian 10,00,000, with one kind of separator throughout.
-const GROUPED = /^[1-9]\d{0,2}([,.\s'’])(?:\d{2,3}\1)*\d{3}$/;
+const GROUPED = /^[1-9]\d{0,2}([,.\s'’٬])(?:\d{2,3}\1)*\d{3}$/;
 
 /** A comma or a point groups digits only where the device does so; elsewhere it starts a fraction. */
 function isGrouped(typed: string): boolean {
@@ -26,7 +27,7 @@ function isGrouped(typed: string): boolean {
 
 /** Reads a quantity as a person types it or a screen shows it. A fraction is refused, never cut. */
 export function readTypedQuantity(text: string): TypedQuantity {
-  const typed = text.trim();
+  const typed = withPlainDigits(text).trim();
   if (typed === '') return { valid: false, cause: 'Enter a quantity' };
   if (!/^\d+$/.test(typed) && !isGrouped(typed)) {
     return { valid: false, cause: 'Enter a whole number' };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { fold, hasEveryWord, placeLabel, searchWords, sortNaturally } from './text';
+import { fold, hasEveryWord, placeLabel, searchWords, shortPlace, sortNaturally } from './text';
 
 const sorted = names => sortNaturally(names, name => name);
 
@@ -39,4 +39,14 @@ test('a place names its aisle and shelf once', () => {
   expect(placeLabel({ name: 'A', aisle: '3', shelf: 'Shelf 2' }, 'Depot')).toBe(
     'Depot › A › Aisle 3 › Shelf 2',
   );
+});
+
+test.each([
+  ['4', '3', 'Racking 4·3'],
+  ['Aisle 4', 'shelf 3', 'Racking 4·3'],
+  ['4', null, 'Racking, aisle 4'],
+  [null, 'Top', 'Racking, shelf Top'],
+  [null, null, 'Racking'],
+])('aisle %s and shelf %s are, in short, %s', (aisle, shelf, short) => {
+  expect(shortPlace({ name: 'Racking', aisle, shelf })).toBe(short);
 });

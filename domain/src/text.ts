@@ -1,6 +1,7 @@
 const BEYOND_ASCII = /[^ -~]/;
-const ACCENTS = /[\u0300-\u036f]/g;
-// Letters that Unicode does not split into a base letter and an accent.
+// Accents, Hebrew's vowel points, and Arabic's vowels, hamza and lengthening stroke.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u0640]/g;
+// Letters that people type in another form, and that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -10,14 +11,27 @@ const PLAIN_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ة: 'ه',
+  '⁄': '/',
   '’': "'",
 };
 const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+// Arabic, Persian and full-width digits. Each run starts at a multiple of 16.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+
+/** Text with the digits of other keyboards as 0 to 9. */
+export function withPlainDigits(text: string): string {
+  return text.replace(OTHER_DIGITS, digit => String(digit.charCodeAt(0) % 16));
+}
+
 /** Text without case or accents, for searching and sorting. */
 export function fold(text: string): string {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
-  return text
+  return withPlainDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
@@ -76,4 +90,16 @@ export const shelfLabel = (shelf: string | null): string | null => withNoun('She
 /** "A › Aisle 3 › Shelf 2", after the branch's name when one is given. */
 export function placeLabel({ name, aisle, shelf }: Place, branchName?: string): string {
   return [branchName, name, aisleLabel(aisle), shelfLabel(shelf)].filter(Boolean).join(' › ');
+}
+
+const withoutNoun = (noun: RegExp, value: string | null): string | undefined =>
+  value?.replace(noun, '') || undefined;
+
+/** "Racking 4·3", or "Racking, aisle 4" with no shelf. */
+export function shortPlace(place: Place): string {
+  const aisle = withoutNoun(/^aisle\s*/i, place.aisle);
+  const shelf = withoutNoun(/^shelf\s*/i, place.shelf);
+  if (aisle && shelf) return `${place.name} ${aisle}·${shelf}`;
+  if (aisle) return `${place.name}, aisle ${aisle}`;
+  return shelf ? `${place.name}, shelf ${shelf}` : place.name;
 }
