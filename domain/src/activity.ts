@@ -20,6 +20,8 @@ export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 const id = z.string();
 
+const tallyId = id.optional().describe('Shared by the lines of one tally');
+
 const common = {
   id,
   position: z.int().describe('Rises with each entry of the company, in order of arrival'),
@@ -48,6 +50,7 @@ const adjustmentEntrySchema = z.object({
     counted: z.int().nullable().describe('What was on the shelf, if this is a count'),
     undoes: id.nullable(),
     corrects: id.nullable().describe('The count whose difference a late movement explained'),
+    tallyId,
   }),
 });
 
@@ -65,6 +68,7 @@ const transferEntrySchema = z.object({
     toBranchId: id,
     note: z.string().nullable(),
     undoes: id.nullable(),
+    tallyId,
   }),
 });
 

@@ -56,7 +56,7 @@ function nameOf(directory: Directory, noun: Noun, id: string): string {
 const route = (directory: Directory, ends: { fromZoneId: string; toZoneId: string }): string =>
   `${zonePath(directory, ends.fromZoneId)} → ${zonePath(directory, ends.toZoneId)}`;
 
-const fieldLabel = (field: string): string => (field === 'sku' ? 'SKU' : field);
+export const fieldLabel = (field: string): string => (field === 'sku' ? 'SKU' : field);
 
 /** A change that is yet to be applied, as an order: "Transfer 25 Bolt M6". */
 export function describeOperation(directory: Directory, operation: Operation): Description {

@@ -22,6 +22,12 @@ export const itemFieldsSchema = z.strictObject({
   unit: fields.unit.optional(),
 });
 
+const tallyId = id.nullish().describe('Shared by the lines of one tally');
+const resent = z
+  .boolean()
+  .optional()
+  .describe('It was confirmed before a restore. A rejection of it is not stored');
+
 const adjustSchema = z
   .object({
     itemId: id,
@@ -31,6 +37,7 @@ const adjustSchema = z
     note: fields.note.optional(),
     count: z.object({ quantity: fields.countedQuantity }).nullish(),
     undoes: id.nullish(),
+    tallyId,
   })
   .refine(({ count, reason, undoes }) => !count || (reason === 'counted' && !undoes), {
     error: 'A count needs the reason "counted", and cannot be an undo',
@@ -44,6 +51,7 @@ const transferSchema = z.object({
   quantity: fields.transferQuantity,
   note: fields.note.optional(),
   undoes: id.nullish(),
+  tallyId,
 });
 
 const edit = <Changes extends z.ZodType<object, object>>(
@@ -65,7 +73,16 @@ const operation = <Kind extends string, Payload extends z.ZodType>(
   kind: z.ZodLiteral<Kind>;
   payload: Payload;
   clientCreatedAt: Time;
-}> => z.object({ id, companyId: id, kind: z.literal(kind), payload, clientCreatedAt: fields.time });
+  resent: typeof resent;
+}> =>
+  z.object({
+    id,
+    companyId: id,
+    kind: z.literal(kind),
+    payload,
+    clientCreatedAt: fields.time,
+    resent,
+  });
 
 export const operationSchema = z.discriminatedUnion(
   'kind',

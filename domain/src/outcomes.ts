@@ -35,6 +35,7 @@ export const outcomeSchema = z.discriminatedUnion('status', [
     id: z.string(),
     status: z.literal('applied'),
     delta: z.int().optional().describe('What an adjustment really applied'),
+    notice: z.string().optional().describe('A sentence that the user should read'),
   }),
   rejectionSchema.extend({
     id: z.string().nullable().describe('Null when the operation had no readable id'),

@@ -37,4 +37,6 @@ export interface Effects {
   entries: Unlogged[];
   /** What an adjustment really applied. */
   delta?: number;
+  /** What the user should be told, although it was applied. */
+  notice?: string;
 }

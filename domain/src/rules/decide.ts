@@ -61,6 +61,11 @@ export function decide(books: Books, operation: Operation, { userId, role, now }
 
 export function outcomeOf(id: string, { effects, rejection }: Decision): Outcome {
   if (rejection) return { id, status: 'rejected', ...rejection };
-  const { delta } = effects;
-  return delta === undefined ? { id, status: 'applied' } : { id, status: 'applied', delta };
+  const { delta, notice } = effects;
+  return {
+    id,
+    status: 'applied',
+    ...(delta !== undefined && { delta }),
+    ...(notice && { notice }),
+  };
 }

@@ -1,4 +1,5 @@
 import type { CatalogueEntry, Unlogged } from '../activity';
+import { fieldLabel } from '../describe';
 import { formatQuantity } from '../quantity';
 import type { CatalogueRecord } from '../records';
 import { laterOf } from '../time';
@@ -62,6 +63,14 @@ export function createRecord<T extends CatalogueRecord>(
   return effectsOf(kind, record, context, { action: 'create', before: null, after });
 }
 
+function describeLostEdit({ name, archived }: CatalogueRecord, lost: readonly string[]): string {
+  if (lost.includes('archived')) {
+    return `${name} stays ${archived ? 'archived' : 'in use'}, because of a change made after yours`;
+  }
+  const labels = lost.map(fieldLabel).join(' and ');
+  return `${name} keeps its ${labels} from an edit made after yours`;
+}
+
 /** The last write wins for each field, and a tie goes to the later arrival. */
 export function editRecord<T extends CatalogueRecord>(
   kind: CatalogueKind<T>,
@@ -72,8 +81,11 @@ export function editRecord<T extends CatalogueRecord>(
   const before = existing(kind.noun, kind.find(books, id));
   const names: (keyof T & string)[] = [...kind.editableFields, 'archived'];
   const timeOf = (name: string): string => before.fieldTimes?.[name] ?? before.updatedAt;
-  const won = names.filter(name => changes[name] !== undefined && at >= timeOf(name));
-  if (won.length === 0) return { entries: [] };
+  const edited = names.filter(name => changes[name] !== undefined);
+  const won = edited.filter(name => at >= timeOf(name));
+  const lost = edited.filter(name => !won.includes(name) && changes[name] !== before[name]);
+  const notice = lost.length > 0 ? describeLostEdit(before, lost) : undefined;
+  if (won.length === 0) return { entries: [], notice };
 
   const record: T = {
     ...before,
@@ -86,9 +98,9 @@ export function editRecord<T extends CatalogueRecord>(
   kind.check(books, record, before);
   const changed = won.filter(name => record[name] !== before[name]);
   // An edit to the same value logs nothing, but its time still beats an older edit on its way.
-  if (changed.length === 0) return { ...kind.write(books, record), entries: [] };
+  if (changed.length === 0) return { ...kind.write(books, record), entries: [], notice };
   const change = { action, before: valuesOf(before, changed), after: valuesOf(record, changed) };
-  return effectsOf(kind, record, context, change);
+  return { ...effectsOf(kind, record, context, change), notice };
 }
 
 export function describeHolding(record: CatalogueRecord, units: number): string {

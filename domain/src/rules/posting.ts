@@ -8,7 +8,9 @@ import { correctionsFor } from './counts';
 import { existing, refuse, refuseIfArchived, type RuleContext } from './rule';
 
 type AdjustmentDetails = Pick<AdjustmentEntry['after'], 'delta' | 'reason'> &
-  Partial<Pick<AdjustmentEntry['after'], 'note' | 'counted' | 'undoes' | 'corrects'>>;
+  Partial<Pick<AdjustmentEntry['after'], 'note' | 'counted' | 'undoes' | 'corrects'>> & {
+    tallyId?: string | null;
+  };
 
 export interface Posting {
   level: StockLevel;
@@ -45,7 +47,15 @@ export function openLevel(itemId: string, zoneId: string, context: RuleContext):
 export function adjustmentEntry(
   { itemId, zoneId, branchId }: StockLevel,
   quantityBefore: number,
-  { delta, reason, note = null, counted = null, undoes = null, corrects = null }: AdjustmentDetails,
+  {
+    delta,
+    reason,
+    note = null,
+    counted = null,
+    undoes = null,
+    corrects = null,
+    tallyId,
+  }: AdjustmentDetails,
   { companyId, operationId, userId, at }: RuleContext,
 ): Unlogged<AdjustmentEntry> {
   const quantity = quantityBefore + delta;
@@ -59,7 +69,19 @@ export function adjustmentEntry(
     branchId,
     toBranchId: null,
     before: { quantity: quantityBefore },
-    after: { quantity, itemId, zoneId, branchId, delta, reason, note, counted, undoes, corrects },
+    after: {
+      quantity,
+      itemId,
+      zoneId,
+      branchId,
+      delta,
+      reason,
+      note,
+      counted,
+      undoes,
+      corrects,
+      ...(tallyId && { tallyId }),
+    },
   };
 }
 

@@ -5,7 +5,7 @@ import { refuse, type Rule } from './rule';
 import { reversalOf } from './undo';
 
 const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
-  const { itemId, fromZoneId, toZoneId, quantity, note = null, undoes = null } = payload;
+  const { itemId, fromZoneId, toZoneId, quantity, note = null, undoes = null, tallyId } = payload;
   const source = openLevel(itemId, fromZoneId, context);
   const destination = openLevel(itemId, toZoneId, context);
   const from = post(source, -quantity, context);
@@ -31,6 +31,7 @@ const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
       toBranchId: destination.branchId,
       note,
       undoes,
+      ...(tallyId && { tallyId }),
     },
   };
   return {

@@ -73,6 +73,8 @@ export async function applyRequests(
     const decision = operation && role && draft.apply(operation, { userId: caller.id, role, now });
     const outcome = decision ? outcomeOf(id, decision) : refusalOf(submission);
     if (operation && decision?.effects) announce(commit, operation);
+    // It may fit once other devices have sent their lost work again, so its id stays free.
+    if (operation?.resent && outcome.status === 'rejected') return outcome;
     known.set(caller.id + id, outcome);
     // Outsiders leave no trace in a company.
     if (memberships.has(caller.email)) settled.push({ caller, submission, outcome });

@@ -35,6 +35,39 @@ describe.each(ENGINES)('outcomes on %s', engine => {
     expect(await stock()).toEqual([100, 0]);
   });
 
+  test('a rejection of a resent operation is not kept, so that it applies once it fits', async () => {
+    const { owner, company, adjust, transfer, stock } = await northGoods(server);
+    const resent = { ...transfer(60), resent: true };
+    expect(await owner.batch([resent])).toMatchObject([{ code: 'insufficient_stock' }]);
+    expect(await stored(resent.id)).toEqual([]);
+    await company.apply([adjust(20, 'received'), resent, resent]);
+    expect(await stock()).toEqual([10, 60]);
+  });
+
+  test('a notice is kept with its outcome', async () => {
+    const { owner, company, bolt } = await northGoods(server);
+    const { cursor } = await company.page();
+    const changes = { name: 'Bolt', sku: 'B' };
+    const edit = company.op('item.update', {
+      id: bolt,
+      changes,
+      updatedAt: '2020-01-01T00:00:00Z',
+    });
+    const notice = 'Bolt M6 keeps its name and SKU from an edit made after yours';
+    const outcomes = [{ id: edit.id, status: 'applied', notice }];
+    expect(await owner.batch([edit])).toEqual(outcomes);
+    expect(await owner.batch([edit])).toEqual(outcomes);
+    expect((await company.page(cursor)).outcomes).toEqual(outcomes);
+  });
+
+  test('the lines of a tally keep its id in the log', async () => {
+    const { company, adjust, transfer } = await northGoods(server);
+    const tallyId = randomUUID();
+    await company.apply([adjust(-1, 'sold', { tallyId }), transfer(1, { tallyId }), transfer(1)]);
+    const { entries } = await company.activity('limit=3');
+    expect(entries.map(({ after }) => after?.tallyId)).toEqual([undefined, tallyId, tallyId]);
+  });
+
   test('two users may use the same id', async () => {
     const { company, transfer, stock } = await northGoods(server);
     const op = transfer(10);
