@@ -109,11 +109,11 @@ export const scanIntoTally = atSpot((sitting, itemId, anyZoneId) =>
     const { company } = sitting;
     let zoneId = anyZoneId;
     await Promise.allSettled([
-      company.editTally(tally => {
+      company.tally.edit(tally => {
         zoneId = tally?.zoneId ?? anyZoneId;
         return tally ?? emptyTally(zoneId);
       }),
-      company.countInTally(itemId, () => onShelf(sitting, itemId, zoneId)),
+      company.tally.count(itemId, () => onShelf(sitting, itemId, zoneId)),
     ]);
   }),
 );
@@ -127,7 +127,7 @@ export const saveTally: Deed = async sitting => {
     { toZoneId: sitting.anyZoneId() ?? '' },
   ];
   const purpose = stage.plan.isTruthful ? asCount : random.pick([asCount, ...others]);
-  await sitting.record(company.saveTally(purpose ?? asCount));
+  await sitting.record(company.tally.save(purpose ?? asCount));
 };
 
 export const retry: Deed = async sitting => {

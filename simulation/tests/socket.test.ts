@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { startServer } from '@mbi/server';
 import { createDevice, type Device, type DeviceState, type KeyValueStorage } from '@mbi/sync';
-import { openSocketLine } from '@mbi/sync/src/api/noticeLine';
+import { openChangeSocket } from '@mbi/sync/src/api/changeSocket';
 
 // The one test on real sockets. The devices' timers never fire, so only a notice can bring a pull.
 
@@ -48,16 +48,16 @@ test('notices arrive over Socket.IO, also after the server has refused the token
       watchConnection: () => () => {},
       watchForeground: () => () => {},
       clock: { now: Date.now, after: () => () => {} },
-      openNoticeLine: (url, listener) =>
+      openChangeSocket: (url, listener) =>
         isWatched
-          ? openSocketLine(url, {
+          ? openChangeSocket(url, {
               ...listener,
               token() {
                 joins.emit('handshake');
                 return listener.token();
               },
-              onLineChange(isUp) {
-                listener.onLineChange(isUp);
+              onConnectionChange(isUp) {
+                listener.onConnectionChange(isUp);
                 joins.emit(isUp ? 'up' : 'down');
               },
             })

@@ -95,12 +95,12 @@ describe('counts against a book of 50', () => {
 
   test('a tally scans 20, 3 are sold, then it is saved as a count', async () => {
     const { company } = ann.device;
-    await shop.finish(company.editTally(() => emptyTally(shop.zoneA)));
-    await shop.finish(company.countInTally(shop.bolt, () => 20));
+    await shop.finish(company.tally.edit(() => emptyTally(shop.zoneA)));
+    await shop.finish(company.tally.count(shop.bolt, () => 20));
     await shop.save(bob, shop.adjust(-3));
     await shop.reconnect(bob);
     await shop.reconnect(ann);
-    await shop.finish(company.saveTally({ reason: 'counted', sign: 1 }));
+    await shop.finish(company.tally.save({ reason: 'counted', sign: 1 }));
     await shop.sync(ann);
     expect(await shop.booked()).toEqual([17, 0]);
     expect(ann.view.tally).toBeNull();

@@ -59,11 +59,11 @@ test.each([
   async (call, left) => {
     ann.setOnline(false);
     const { company } = ann.device;
-    await shop.finish(company.editTally(() => emptyTally(shop.zoneA)));
-    await shop.finish(company.countInTally(shop.bolt, () => 5));
+    await shop.finish(company.tally.edit(() => emptyTally(shop.zoneA)));
+    await shop.finish(company.tally.count(shop.bolt, () => 5));
     await shop.pass(100);
     ann.life.callsLeft = call;
-    company.saveTally({ reason: 'received', sign: 1 });
+    company.tally.save({ reason: 'received', sign: 1 });
     await shop.finish(ann.life.ended);
     await shop.finish(ann.launch());
     const { tally, waiting } = ann.view;

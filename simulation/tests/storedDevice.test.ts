@@ -39,7 +39,7 @@ test.each(FIXTURES)(
       rejected: [{ rejection: { reason: 'Only 49 available' } }],
       tally: { lines: [{ quantity: 18, book: 20 }], unknownCodes: [{ barcode: '050000463916' }] },
       pullProgress: { loaded: 2, total: 3 },
-      habits: { recentDestinationIds: [shop.zoneB] },
+      recents: { recentDestinationIds: [shop.zoneB] },
     });
     expect(shop.shown(phone)).toEqual([29, 20]);
     expect(phone.view.itemByBarcode('4006381333931')).toMatchObject({
@@ -58,7 +58,7 @@ test.each(FIXTURES)('the work stored in format %d reaches the server', async (_f
   await shop.pass(60_000);
   phone.setOnline(true);
   await shop.finish(phone.signIn(ANN));
-  await shop.finish(phone.device.company.saveTally({ reason: 'counted', sign: 1 }));
+  await shop.finish(phone.device.company.tally.save({ reason: 'counted', sign: 1 }));
   await shop.sync(phone);
   await shop.enter(phone, BOB);
   expect(await shop.booked()).toEqual([130, 18]);

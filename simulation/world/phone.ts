@@ -1,11 +1,11 @@
 import {
   type Cancel,
+  type ChangeListener,
   type CompanyView,
   createDevice,
   type Device,
   type DeviceState,
   type KeyValueStorage,
-  type NoticeListener,
   type Ports,
 } from '@mbi/sync';
 
@@ -24,7 +24,7 @@ export class Phone {
   onState: (state: DeviceState) => void = () => {};
   wrapStorage: (storage: KeyValueStorage) => KeyValueStorage = storage => storage;
 
-  private line: { listener: NoticeListener; companyIds: Set<string> } | undefined;
+  private line: { listener: ChangeListener; companyIds: Set<string> } | undefined;
   private watchers: { connection?(isOnline: boolean): void; foreground?(): void } = {};
 
   constructor(
@@ -77,7 +77,7 @@ export class Phone {
     const { line } = this;
     if (!line?.companyIds.size || this.life.isOver) return;
     line.companyIds.clear();
-    line.listener.onLineChange(false);
+    line.listener.onConnectionChange(false);
   }
 
   hear(companyId: string): void {
@@ -108,14 +108,14 @@ export class Phone {
       watchForeground: foreground => watch({ foreground }),
       clock: { now: () => scheduler.now() + this.clockErrorMs, after },
       httpAdapter: this.link.adapter(life),
-      openNoticeLine: (_url, listener) => {
+      openChangeSocket: (_url, listener) => {
         const companyIds = new Set<string>();
         this.line = { listener, companyIds };
         return {
           follow: companyId => {
             if (companyIds.has(companyId) || !this.link.isUp) return;
             companyIds.add(companyId);
-            after(50, () => companyIds.has(companyId) && listener.onLineChange(true));
+            after(50, () => companyIds.has(companyId) && listener.onConnectionChange(true));
           },
           close: () => companyIds.clear(),
         };

@@ -4,13 +4,14 @@ import * as z from 'zod';
 import {
   ACCOUNT_SHAPE,
   type AccountState,
-  afterSignOut,
+  clockCorrected,
   type Profile,
-  withProfile,
+  signedIn,
+  signedOut,
 } from './account/accountState';
 import { Workspace, type WorkspaceSettings } from './account/workspace';
+import { openChangeSocket } from './api/changeSocket';
 import { ApiError, type HttpSettings, request } from './api/http';
-import { openSocketLine } from './api/noticeLine';
 import { serverAddressField } from './api/serverAddress';
 import { SignedSession } from './api/session';
 import { correctedOffsetMs, systemClock } from './clock';
@@ -18,7 +19,7 @@ import type { CompanyActions } from './company/companyActions';
 import { createDeviceStore, published, stateOf } from './deviceState';
 import type { Ports } from './ports';
 import { DurableStore } from './storage/durableStore';
-import { Serial } from './storage/serial';
+import { TaskQueue } from './storage/taskQueue';
 
 const STORED_OFFSET_TOLERANCE_MS = 1_000;
 const startAnswer = z.union([answers.session, answers.challenge]);
@@ -34,13 +35,13 @@ export class Device {
   readonly store = createDeviceStore();
 
   private readonly ports: WorkspaceSettings['ports'];
-  private readonly turns = new Serial();
+  private readonly tasks = new TaskQueue();
   private account: DurableStore<AccountState> | null = null;
   private signedIn: Workspace | null = null;
   private clockOffsetMs = 0;
 
   constructor(ports: Ports) {
-    this.ports = { clock: systemClock, openNoticeLine: openSocketLine, ...ports };
+    this.ports = { clock: systemClock, openChangeSocket, ...ports };
   }
 
   /** The signed-in user's companies and profile. */
@@ -60,7 +61,7 @@ export class Device {
 
   /** Resolves when what is stored is on show. It does not wait for the network. */
   start(): Promise<void> {
-    return this.turns.run(async () => {
+    return this.tasks.run(async () => {
       if (this.account) return;
       try {
         const account = await DurableStore.open(this.ports.openStorage('account'), ACCOUNT_SHAPE);
@@ -81,7 +82,7 @@ export class Device {
 
   /** Resolves when nothing more will be written. */
   stop(): Promise<void> {
-    return this.turns.run(async () => {
+    return this.tasks.run(async () => {
       this.store.dispatch(published({}));
       await this.shutDown();
     });
@@ -95,19 +96,19 @@ export class Device {
     const call = { method: 'POST', path: '/auth/start', answer: startAnswer } as const;
     const answer = await request(this.http(serverUrl), { ...call, body: { email } });
     if ('challengeId' in answer) return { ...answer, serverUrl };
-    await this.turns.run(() => this.adoptSession(serverUrl, answer));
+    await this.tasks.run(() => this.adoptSession(serverUrl, answer));
     return null;
   }
 
   async verifyCode({ challengeId, serverUrl }: Challenge, code: string): Promise<void> {
     const call = { method: 'POST', path: '/auth/verify', answer: answers.session } as const;
     const session = await request(this.http(serverUrl), { ...call, body: { challengeId, code } });
-    await this.turns.run(() => this.adoptSession(serverUrl, session));
+    await this.tasks.run(() => this.adoptSession(serverUrl, session));
   }
 
   /** Syncs first. What is still unsent stays on the device for this user's next sign-in. */
   signOut(): Promise<void> {
-    return this.turns.run(async () => {
+    return this.tasks.run(async () => {
       await this.signedIn?.syncNow();
       await this.leave();
     });
@@ -124,11 +125,7 @@ export class Device {
     const blank = { companies: [], storedCompanyIds: [], openCompanyId: null, unsentCount: 0 };
     const known = account.state.profiles.find(isSamePerson) ?? { id: this.newId(), ...blank };
     const profile = { ...known, serverUrl, user };
-    await account.commit(state => ({
-      ...withProfile(state, profile),
-      signedInProfileId: profile.id,
-      lastServerUrl: serverUrl,
-    }));
+    await account.commit(signedIn(profile));
     if (this.signedIn) {
       await this.signedIn.session.adopt(session);
       this.signedIn.syncNow();
@@ -165,17 +162,15 @@ export class Device {
     this.signedIn = null;
     this.publish();
     // What is stored must not wait for the server, or closing the app would undo the sign-out.
-    const leaving = workspace
-      .leave()
-      .then(profile => this.account?.commit(state => afterSignOut(state, profile)));
+    const leaving = workspace.leave().then(profile => this.account?.commit(signedOut(profile)));
     await Promise.all([leaving, workspace.session.end()]);
   }
 
   private async shutDown(): Promise<void> {
-    const { signedIn, account } = this;
+    const { signedIn: workspace, account } = this;
     this.signedIn = null;
     this.account = null;
-    await signedIn?.close();
+    await workspace?.close();
     await account?.close();
   }
 
@@ -189,7 +184,7 @@ export class Device {
         const driftMs = Math.abs(clockOffsetMs - (this.account?.state.clockOffsetMs ?? 0));
         if (driftMs <= STORED_OFFSET_TOLERANCE_MS) return;
         // The next answer stores it if this write fails.
-        this.account?.commit(state => ({ ...state, clockOffsetMs })).catch(() => {});
+        this.account?.commit(clockCorrected(clockOffsetMs)).catch(() => {});
       },
     };
   }

@@ -68,7 +68,7 @@ export function stateOf(account: AccountState, workspace: Workspace | null): Par
     unsentWork,
     needsSignIn: workspace.session.token === undefined,
     companies: companies.map(company => {
-      const view = workspace.shelf.open.get(company.id)?.replica.view;
+      const view = workspace.replicas.open.get(company.id)?.replica.view;
       return {
         ...company,
         ...(view?.isLoaded && { name: view.name, role: view.role }),

@@ -4,7 +4,7 @@ export { serverAddressField } from './api/serverAddress';
 export { type Badge, badgeOf } from './badge';
 export { systemClock } from './clock';
 export { type Change, type Correction, type MovementEntry, undoOf } from './company/changes';
-export type { SaveResult } from './company/companyActions';
+export type { SaveResult } from './company/outbox';
 export type { PendingOp, RejectedGroup } from './company/queue';
 export * from './company/tally';
 export { type Challenge, createDevice, type Device } from './device';

@@ -26,15 +26,15 @@ export interface Clock {
   whenIdle?(task: () => void): Cancel;
 }
 
-export interface NoticeListener {
+export interface ChangeListener {
   token(): string | undefined;
   onChange(notice: ChangeNotice): void;
   /** The line came up or went down, so notices may have been missed. */
-  onLineChange(isUp: boolean): void;
+  onConnectionChange(isUp: boolean): void;
 }
 
 /** The line that carries `change` notices. */
-export interface NoticeLine {
+export interface ChangeSocket {
   /** Listens to the company, reconnecting first if the server had refused the line. */
   follow(companyId: string): void;
   close(): void;
@@ -55,5 +55,5 @@ export interface Ports {
   /** These default to the real clock, axios's own adapter and Socket.IO. */
   clock?: Clock;
   httpAdapter?: AxiosAdapter;
-  openNoticeLine?(serverUrl: string, listener: NoticeListener): NoticeLine;
+  openChangeSocket?(serverUrl: string, listener: ChangeListener): ChangeSocket;
 }

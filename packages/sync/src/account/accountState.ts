@@ -1,5 +1,6 @@
 import type { CompanySummary, User } from '@mbi/domain';
 
+import { defineAction } from '../storage/action';
 import type { StoredShape } from '../storage/durableStore';
 
 /** A company stays listed as "removed" while this device holds changes that it never took. */
@@ -33,17 +34,36 @@ export const ACCOUNT_SHAPE: StoredShape<AccountState> = {
   shardedFields: [],
 };
 
-export function withProfile(state: AccountState, profile: Profile): AccountState {
+function withProfile(state: AccountState, profile: Profile): AccountState {
   const others = state.profiles.filter(({ id }) => id !== profile.id);
   return { ...state, profiles: [...others, profile] };
 }
 
+export const profileEdited = defineAction('account/profileEdited', withProfile);
+
+export const signedIn = defineAction(
+  'account/signedIn',
+  (state: AccountState, profile: Profile) => ({
+    ...withProfile(state, profile),
+    signedInProfileId: profile.id,
+    lastServerUrl: profile.serverUrl,
+  }),
+);
+
 /** The profile is forgotten unless work is waiting for it. */
-export function afterSignOut(state: AccountState, profile: Profile): AccountState {
-  const { profiles } = withProfile(state, { ...profile, openCompanyId: null });
-  return {
-    ...state,
-    profiles: profiles.filter(({ storedCompanyIds }) => storedCompanyIds.length > 0),
-    signedInProfileId: null,
-  };
-}
+export const signedOut = defineAction(
+  'account/signedOut',
+  (state: AccountState, profile: Profile) => {
+    const { profiles } = withProfile(state, { ...profile, openCompanyId: null });
+    return {
+      ...state,
+      profiles: profiles.filter(({ storedCompanyIds }) => storedCompanyIds.length > 0),
+      signedInProfileId: null,
+    };
+  },
+);
+
+export const clockCorrected = defineAction(
+  'account/clockCorrected',
+  (state: AccountState, clockOffsetMs: number) => ({ ...state, clockOffsetMs }),
+);

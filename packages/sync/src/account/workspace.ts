@@ -2,15 +2,15 @@ import { answers, type User } from '@mbi/domain';
 
 import { CompanyApi } from '../api/companyApi';
 import type { SignedSession } from '../api/session';
-import type { ActionSources } from '../company/companyActions';
-import type { Cancel, NoticeLine, Ports } from '../ports';
+import type { ActionSources } from '../company/outbox';
+import type { Cancel, ChangeSocket, Ports } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
-import { Serial } from '../storage/serial';
-import { type AccountState, type KnownCompany, type Profile, withProfile } from './accountState';
-import { type OpenCompany, ReplicaShelf } from './replicaShelf';
+import { TaskQueue } from '../storage/taskQueue';
+import { type AccountState, type KnownCompany, type Profile, profileEdited } from './accountState';
+import { type OpenCompany, Replicas } from './replicas';
 
 export interface WorkspaceSettings extends ActionSources {
-  ports: Ports & Required<Pick<Ports, 'clock' | 'openNoticeLine'>>;
+  ports: Ports & Required<Pick<Ports, 'clock' | 'openChangeSocket'>>;
   account: DurableStore<AccountState>;
   session: SignedSession;
   profile: Profile;
@@ -20,18 +20,18 @@ export interface WorkspaceSettings extends ActionSources {
 /** The signed-in user's companies: the open one, and any other whose queue is still draining. */
 export class Workspace {
   readonly session: SignedSession;
-  readonly shelf: ReplicaShelf;
+  readonly replicas: Replicas;
 
-  private readonly turns = new Serial();
-  private readonly refreshes = new Serial();
-  private readonly line: NoticeLine;
+  private readonly tasks = new TaskQueue();
+  private readonly refreshes = new TaskQueue();
+  private readonly socket: ChangeSocket;
   private readonly stopWatching: Cancel[];
   private isClosed = false;
 
   constructor(private readonly settings: WorkspaceSettings) {
     const { ports, session, profile } = settings;
     this.session = session;
-    this.shelf = new ReplicaShelf({
+    this.replicas = new Replicas({
       ...settings,
       clock: ports.clock,
       storageOf: companyId => ports.openStorage(`${profile.id}-${companyId}`),
@@ -39,15 +39,15 @@ export class Workspace {
       userId: () => this.profile.user.id,
       onRoundEnd: () => this.afterRound(),
     });
-    this.line = ports.openNoticeLine(profile.serverUrl, {
+    this.socket = ports.openChangeSocket(profile.serverUrl, {
       token: () => session.token,
-      onChange: ({ companyId }) => this.shelf.open.get(companyId)?.replica.loop.nudge(),
-      onLineChange: isUp => this.current?.replica.loop[isUp ? 'run' : 'nudge'](),
+      onChange: ({ companyId }) => this.replicas.open.get(companyId)?.replica.loop.nudge(),
+      onConnectionChange: isUp => this.current?.replica.loop[isUp ? 'run' : 'nudge'](),
     });
     this.stopWatching = [
-      ports.watchForeground(() => this.shelf.replicas.forEach(({ loop }) => loop.run())),
+      ports.watchForeground(() => this.replicas.all.forEach(({ loop }) => loop.run())),
       ports.watchConnection(profile.serverUrl, isOnline => {
-        for (const { loop } of this.shelf.replicas) {
+        for (const { loop } of this.replicas.all) {
           if (!isOnline) loop.markOffline();
           loop.restart();
         }
@@ -62,16 +62,16 @@ export class Workspace {
   }
 
   get current(): OpenCompany | undefined {
-    return this.shelf.open.get(this.profile.openCompanyId ?? '');
+    return this.replicas.open.get(this.profile.openCompanyId ?? '');
   }
 
   /** Loads the open company and each one with a queue. It does not wait for the network. */
   resume(): Promise<void> {
-    return this.turns.run(async () => {
+    return this.tasks.run(async () => {
       const { companies, storedCompanyIds, openCompanyId } = this.profile;
       for (const company of companies.filter(({ id }) => storedCompanyIds.includes(id))) {
-        if (company.id === openCompanyId || (await this.shelf.hasQueue(company.id))) {
-          await this.shelf.load(company);
+        if (company.id === openCompanyId || (await this.replicas.hasQueue(company.id))) {
+          await this.replicas.load(company);
         }
       }
       this.syncNow();
@@ -80,15 +80,15 @@ export class Workspace {
 
   /** Resolves when every queue has drained or failed to. */
   async syncNow(): Promise<void> {
-    await Promise.all(this.shelf.replicas.map(({ loop }) => loop.restart()));
+    await Promise.all(this.replicas.all.map(({ loop }) => loop.restart()));
   }
 
   /** Shows that company, or with null the picker. Works offline. */
   openCompany(companyId: string | null): Promise<void> {
-    return this.turns.run(async () => {
+    return this.tasks.run(async () => {
       if (this.isClosed) return;
       const company = this.profile.companies.find(({ id }) => id === companyId);
-      if (company) await this.shelf.load(company);
+      if (company) await this.replicas.load(company);
       await this.editProfile(({ storedCompanyIds }) => ({
         openCompanyId: company?.id ?? null,
         storedCompanyIds: [...new Set([...storedCompanyIds, ...(company ? [company.id] : [])])],
@@ -103,7 +103,7 @@ export class Workspace {
     // One refresh at a time, so that an older list never replaces a newer one.
     await this.refreshes.run(async () => {
       const { companies } = await this.session.call(call);
-      await this.turns.run(() => this.adoptCompanies(companies));
+      await this.tasks.run(() => this.adoptCompanies(companies));
     });
   }
 
@@ -139,21 +139,21 @@ export class Workspace {
 
   close(): Promise<void> {
     this.isClosed = true;
-    this.line.close();
+    this.socket.close();
     this.stopWatching.forEach(stop => stop());
-    return this.turns.run(async () => {
-      for (const companyId of [...this.shelf.open.keys()]) await this.shelf.unload(companyId);
+    return this.tasks.run(async () => {
+      for (const companyId of [...this.replicas.open.keys()]) await this.replicas.unload(companyId);
     });
   }
 
   /** Closes, and erases each company that has no unsent work. Returns what is left. */
   async leave(): Promise<Profile> {
-    const { replicas } = this.shelf;
+    const replicas = this.replicas.all;
     await this.close();
     const unsentCount = replicas.flatMap(({ view }) => [...view.waiting, ...view.rejected]).length;
     const storedCompanyIds: string[] = [];
     for (const companyId of this.profile.storedCompanyIds) {
-      if (!(await this.shelf.eraseUnlessBusy(companyId))) storedCompanyIds.push(companyId);
+      if (!(await this.replicas.eraseUnlessBusy(companyId))) storedCompanyIds.push(companyId);
     }
     return { ...this.profile, storedCompanyIds, unsentCount };
   }
@@ -165,8 +165,8 @@ export class Workspace {
       listed.some(c => c.id === id && c.status === 'active');
     const erasedIds: string[] = [];
     for (const id of storedCompanyIds) {
-      const isInUse = isActive(id) || id === openCompanyId || this.shelf.open.has(id);
-      if (!isInUse && (await this.shelf.eraseUnlessBusy(id))) erasedIds.push(id);
+      const isInUse = isActive(id) || id === openCompanyId || this.replicas.open.has(id);
+      if (!isInUse && (await this.replicas.eraseUnlessBusy(id))) erasedIds.push(id);
     }
     const keptIds = storedCompanyIds.filter(id => !erasedIds.includes(id));
     const removed = companies
@@ -181,20 +181,22 @@ export class Workspace {
   private afterRound(): void {
     const replica = this.current?.replica;
     const isInStep = replica?.loop.status.connection === 'online' && !replica.view.isRemoved;
-    if (isInStep && this.session.token && !this.isClosed) this.line.follow(replica.view.companyId);
+    if (isInStep && this.session.token && !this.isClosed)
+      this.socket.follow(replica.view.companyId);
     this.settings.onChange();
-    if (this.shelf.open.size > (replica ? 1 : 0)) this.turns.run(() => this.unloadIdle());
+    if (this.replicas.open.size > (replica ? 1 : 0)) this.tasks.run(() => this.unloadIdle());
   }
 
   private async unloadIdle(): Promise<void> {
-    for (const companyId of [...this.shelf.open.keys()]) {
-      if (companyId !== this.profile.openCompanyId) await this.shelf.unloadUnlessQueued(companyId);
+    for (const companyId of [...this.replicas.open.keys()]) {
+      if (companyId !== this.profile.openCompanyId)
+        await this.replicas.unloadUnlessQueued(companyId);
     }
   }
 
   private editProfile(change: (profile: Profile) => Partial<Profile>): Promise<void> {
-    return this.settings.account.commit(state =>
-      this.isClosed ? state : withProfile(state, { ...this.profile, ...change(this.profile) }),
+    return this.settings.account.commit(() =>
+      this.isClosed ? null : profileEdited({ ...this.profile, ...change(this.profile) }),
     );
   }
 }

@@ -10,7 +10,7 @@ import {
 } from '@mbi/domain';
 import * as z from 'zod';
 
-import { MAILING_TIMEOUT_MS, type Patience } from './http';
+import { MAILING_TIMEOUT_MS, type RequestOptions } from './http';
 import type { SignedSession } from './session';
 
 // Enough to tell this server's page from a stranger's answer; a page is too large to check whole.
@@ -32,18 +32,18 @@ export class CompanyApi {
     this.path = `/companies/${companyId}`;
   }
 
-  async push(ops: readonly Operation[], patience: Patience): Promise<Outcome[]> {
+  async push(ops: readonly Operation[], options: RequestOptions): Promise<Outcome[]> {
     const answer = answers.outcomes.refine(({ outcomes }) =>
       ops.every((operation, index) => operation.id === outcomes[index]?.id),
     );
     const call = { method: 'POST', path: '/ops/batch', body: { ops }, answer } as const;
-    return (await this.session.call({ ...call, ...patience })).outcomes;
+    return (await this.session.call({ ...call, ...options })).outcomes;
   }
 
-  pull(since: string | null, patience: Patience): Promise<PackedSnapshot> {
+  pull(since: string | null, options: RequestOptions): Promise<PackedSnapshot> {
     const query = { since: since ?? undefined, format: 'packed' };
     const path = `${this.path}/snapshot`;
-    return this.session.call({ method: 'GET', path, query, answer: pageAnswer, ...patience });
+    return this.session.call({ method: 'GET', path, query, answer: pageAnswer, ...options });
   }
 
   activity(query: ActivityFilter & { before?: string; limit?: number }): Promise<ActivityPage> {

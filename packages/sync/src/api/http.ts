@@ -28,12 +28,12 @@ export const DEFAULT_TIMEOUT_MS = 8_000;
 /** For a call that sends an email: the server waits for its mail server before it answers. */
 export const MAILING_TIMEOUT_MS = 40_000;
 
-export interface Patience {
+export interface RequestOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
 }
 
-export interface Call<Answer> extends Patience {
+export interface Call<Answer> extends RequestOptions {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   query?: object;

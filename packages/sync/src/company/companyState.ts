@@ -1,10 +1,10 @@
 import type { ActivityEntry, Branch, Company, PackedSnapshot, Role, Zone } from '@mbi/domain';
 
 import { shardOfId, type Shards } from '../storage/shards';
-import type { Habits } from './habits';
 import type { ItemRow } from './itemRow';
 import type { NameList } from './nameList';
 import type { PendingOp } from './queue';
+import type { Recents } from './recents';
 import type { Tally } from './tally';
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
@@ -42,7 +42,7 @@ export interface CompanyState extends Confirmed {
   staged: Shards<PackedSnapshot>;
   queue: Shards<PendingOp>;
   tally: Tally | null;
-  habits: Habits;
+  recents: Recents;
   isRemoved: boolean;
   /** Set until the user has seen that the server was restored from a backup. */
   wasRestored: boolean;

@@ -1,10 +1,11 @@
 import type { PackedSnapshot } from '@mbi/domain';
 
+import { defineAction } from '../storage/action';
 import { allOf } from '../storage/shards';
 import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
-import { NO_HABITS } from './habits';
 import { mergePages, prepareMerge } from './mergePages';
 import { type Queue, without, withVerdicts } from './queue';
+import { NO_RECENTS } from './recents';
 
 /** The pages staged ahead of `page`. A reset starts from nothing, so it voids them. */
 function pagesBefore(state: CompanyState, page: PackedSnapshot): PackedSnapshot[] {
@@ -20,7 +21,7 @@ export function isFullPull(state: CompanyState, page: PackedSnapshot): boolean {
   return state.cursor === null || page.reset || state.staged[0]?.[0]?.reset === true;
 }
 
-export function withStagedPage(state: CompanyState, page: PackedSnapshot): CompanyState {
+function withStagedPage(state: CompanyState, page: PackedSnapshot): CompanyState {
   const earlier = pagesBefore(state, page);
   const number = earlier.length;
   prepareMerge(isFullPull(state, page) ? NOTHING_CONFIRMED : state, [...earlier, page]);
@@ -39,7 +40,7 @@ function unlessUnchanged(state: CompanyState, changes: Partial<CompanyState>): C
 }
 
 /** Shows the whole pull, and in the same step stops replaying the operations that it covers. */
-export function withFinishedPull(
+function withFinishedPull(
   state: CompanyState,
   last: PackedSnapshot,
   coveredIds: ReadonlySet<string>,
@@ -55,12 +56,16 @@ export function withFinishedPull(
 }
 
 /** A removed member keeps nothing of the company but the list of changes that were not applied. */
-export function afterRemoval(state: CompanyState, appliedIds: ReadonlySet<string>): CompanyState {
+function afterRemoval(state: CompanyState, appliedIds: ReadonlySet<string>): CompanyState {
   const queue = withoutApplied(state.queue, appliedIds);
   if (state.isRemoved && !state.staged[0]) return unlessUnchanged(state, { queue });
-  const emptied = { ...NOTHING_CONFIRMED, staged: {}, tally: null, habits: NO_HABITS };
+  const emptied = { ...NOTHING_CONFIRMED, staged: {}, tally: null, recents: NO_RECENTS };
   return { ...state, ...emptied, queue, isRemoved: true };
 }
+
+export const pageStaged = defineAction('pull/pageStaged', withStagedPage);
+export const pullFinished = defineAction('pull/finished', withFinishedPull);
+export const memberRemoved = defineAction('pull/memberRemoved', afterRemoval);
 
 export interface PullProgress {
   loaded: number;

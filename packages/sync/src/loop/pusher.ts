@@ -1,9 +1,9 @@
 import { MAX_BATCH_OPERATIONS, type Operation, type Outcome } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
-import { ApiError, type Patience } from '../api/http';
+import { ApiError, type RequestOptions } from '../api/http';
 import type { CompanyState } from '../company/companyState';
-import { type Queue, withFailedAttempt, withVerdicts } from '../company/queue';
+import { pushAnswered, pushFailed } from '../company/queueActions';
 import type { DurableStore } from '../storage/durableStore';
 
 /** Sends waiting operations in order, in batches that shrink while requests fail. */
@@ -16,41 +16,34 @@ export class Pusher {
   ) {}
 
   /** Stores the rejections, and returns the ids of the applied operations. */
-  async push(operations: readonly Operation[], patience: Patience): Promise<string[]> {
+  async push(operations: readonly Operation[], options: RequestOptions): Promise<string[]> {
     const appliedIds: string[] = [];
     for (let sent = 0; sent < operations.length;) {
-      const outcomes = await this.send(operations.slice(sent, sent + this.batchSize), patience);
+      const outcomes = await this.send(operations.slice(sent, sent + this.batchSize), options);
       sent += outcomes.length;
       for (const { status, id } of outcomes) if (status === 'applied') appliedIds.push(id);
       const rejections = outcomes.filter(({ status }) => status === 'rejected');
-      await this.changeQueue(queue => withVerdicts(queue, rejections));
+      await this.store.commit(pushAnswered(rejections));
     }
     return appliedIds;
   }
 
   /** No outcomes means that the batch was refused as a whole, and is to go again in halves. */
-  private async send(batch: readonly Operation[], patience: Patience): Promise<Outcome[]> {
+  private async send(batch: readonly Operation[], options: RequestOptions): Promise<Outcome[]> {
     try {
-      const outcomes = await this.api.push(batch, patience);
+      const outcomes = await this.api.push(batch, options);
       this.batchSize = Math.min(this.batchSize * 2, MAX_BATCH_OPERATIONS);
       return outcomes;
     } catch (error) {
-      if (!(error instanceof ApiError) || patience.signal?.aborted) throw error;
+      if (!(error instanceof ApiError) || options.signal?.aborted) throw error;
       const { kind, code, message } = error;
       this.batchSize = Math.ceil(batch.length / 2);
       if (kind !== 'refused') {
-        await this.changeQueue(queue => withFailedAttempt(queue, batch, message));
+        await this.store.commit(pushFailed(batch, message));
         throw error;
       }
       const alone = batch.length === 1 ? batch : [];
       return alone.map(({ id }) => ({ id, status: 'rejected', code, reason: message }));
     }
-  }
-
-  private changeQueue(change: (queue: Queue) => Queue): Promise<void> {
-    return this.store.commit(state => {
-      const queue = change(state.queue);
-      return queue === state.queue ? state : { ...state, queue };
-    });
   }
 }

@@ -7,7 +7,7 @@ test.each([
   let rounds = 0;
   const loop: SyncLoop = new SyncLoop(
     { now: () => 0, after: () => () => {} },
-    async (_patience, events) => {
+    async (_options, events) => {
       await Promise.resolve();
       if (++rounds > 1) return;
       for (const step of order) step === 'pull' ? events.beforePull() : loop.nudge();

@@ -1,4 +1,4 @@
-import { ApiError, DEFAULT_TIMEOUT_MS, type Patience } from '../api/http';
+import { ApiError, DEFAULT_TIMEOUT_MS, type RequestOptions } from '../api/http';
 import type { Cancel, Clock } from '../ports';
 
 const FIRST_RETRY_MS = 2_000;
@@ -42,7 +42,7 @@ export class SyncLoop {
 
   constructor(
     private readonly clock: Clock,
-    private readonly round: (patience: Patience, events: RoundEvents) => Promise<void>,
+    private readonly round: (options: RequestOptions, events: RoundEvents) => Promise<void>,
     private readonly onRoundEnd: () => void,
   ) {}
 

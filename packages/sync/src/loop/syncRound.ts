@@ -1,14 +1,14 @@
 import { MAX_BATCH_OPERATIONS, type Operation, type PackedSnapshot } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
-import { ApiError, type Patience } from '../api/http';
+import { ApiError, type RequestOptions } from '../api/http';
 import type { CompanyState } from '../company/companyState';
 import {
-  afterRemoval,
   isFullPull,
+  memberRemoved,
   nextCursor,
-  withFinishedPull,
-  withStagedPage,
+  pageStaged,
+  pullFinished,
 } from '../company/pullSteps';
 import { listsOf } from '../company/queue';
 import type { Clock } from '../ports';
@@ -59,7 +59,7 @@ function nullIfRemoved(error: unknown): null {
 /** Pushes and pulls until the queue has no waiting change and the records are the server's. */
 export async function syncRound(
   { store, api, pusher, clock }: RoundParts,
-  patience: Patience,
+  options: RequestOptions,
   events: RoundEvents,
 ): Promise<void> {
   const coverage = new Coverage();
@@ -70,10 +70,10 @@ export async function syncRound(
   for (const page of allOf(store.state.staged)) coverage.takeIn(page);
   const pull = (cursor: string | null): Promise<PackedSnapshot | null> => {
     events.beforePull();
-    return api.pull(cursor, patience).catch(nullIfRemoved);
+    return api.pull(cursor, options).catch(nullIfRemoved);
   };
   const pushAndPull = async (): Promise<PackedSnapshot | null> => {
-    const appliedIds = await pusher.push(unsent().slice(0, OPERATIONS_BETWEEN_PULLS), patience);
+    const appliedIds = await pusher.push(unsent().slice(0, OPERATIONS_BETWEEN_PULLS), options);
     for (const id of appliedIds) coverage.appliedIds.add(id);
     return pull(nextCursor(store.state));
   };
@@ -85,7 +85,7 @@ export async function syncRound(
     events.onPage();
     if (!page) {
       const applied = new Set([...coverage.appliedIds, ...coverage.coveredIds]);
-      await store.commit(state => afterRemoval(state, applied));
+      await store.commit(memberRemoved(applied));
       continue;
     }
     coverage.takeIn(page);
@@ -99,8 +99,6 @@ export async function syncRound(
     // A full pull may already hold operations that it does not list. Showing it before they are
     // accounted for would count them twice.
     const mustWait = page.more || (isFullPull(store.state, page) && unsent().length > 0);
-    await store.commit(state =>
-      mustWait ? withStagedPage(state, page) : withFinishedPull(state, page, coverage.coveredIds),
-    );
+    await store.commit(mustWait ? pageStaged(page) : pullFinished(page, coverage.coveredIds));
   } while (store.state.staged[0] || listsOf(store.state.queue).waiting.length > 0);
 }

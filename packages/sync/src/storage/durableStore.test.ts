@@ -16,7 +16,7 @@ test('a change is reported saved without waiting for old shards to be removed', 
   const initial = { queue: { 0: ['sale'] } };
   const store = await DurableStore.open(storage, { initial, shardedFields: ['queue'] });
 
-  await store.commit(() => ({ queue: {} }));
+  await store.commit({ type: 'queue/emptied', reduce: () => ({ queue: {} }) });
   expect(store.state.queue).toEqual({});
 
   await new Promise(setImmediate);

@@ -1,4 +1,4 @@
-import { configureStore, createAction, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { configureStore, type Store, type UnknownAction } from '@reduxjs/toolkit';
 import {
   type PersistConfig,
   type Persistor,
@@ -8,11 +8,12 @@ import {
 } from 'redux-persist';
 
 import type { KeyValueStorage } from '../ports';
-import { Serial } from './serial';
+import type { Action } from './action';
 import { type Layout, ShardEngine } from './shardEngine';
+import { TaskQueue } from './taskQueue';
 
 /** Raise it with any change to what is stored, and add to the shape's `formerFormats`. */
-const STORAGE_FORMAT = 2;
+const STORAGE_FORMAT = 3;
 
 export class StorageError extends Error {}
 
@@ -45,8 +46,6 @@ async function readState<State>(
   return { ...initial, ...(former?.migrate(fields) ?? fields) };
 }
 
-const replaced = createAction<object>('replaced');
-
 /**
  * A Redux store whose changes are transactions: one at a time, on disk before anyone sees them,
  * and taken back when the write fails. So memory never holds what a restart would lose.
@@ -56,7 +55,7 @@ export class DurableStore<State extends object> {
   state: State;
   onCommit: () => void = () => {};
 
-  private readonly serial = new Serial();
+  private readonly tasks = new TaskQueue();
   private writeFailure: unknown;
   private isClosed = false;
   private readonly redux: Store<State>;
@@ -72,7 +71,7 @@ export class DurableStore<State extends object> {
     if (state === 'newer') {
       throw new StorageError('A newer version of the app saved this data. Update the app.');
     }
-    return new DurableStore(engine, state);
+    return new DurableStore<State>(engine, state);
   }
 
   private constructor(
@@ -92,9 +91,8 @@ export class DurableStore<State extends object> {
       timeout: 0,
       writeFailHandler: (failure: unknown) => (this.writeFailure = failure ?? 'unknown'),
     } satisfies PersistConfig<State>;
-    // Not a slice: Immer would walk and freeze every record of a large company.
     const reducer = (state: State = opened, action: UnknownAction): State =>
-      replaced.match(action) ? (action.payload as State) : state;
+      (action as Partial<Action<State>>).reduce?.(state) ?? state;
     this.redux = configureStore({
       reducer: persistReducer(config, reducer),
       middleware: () => [] as never,
@@ -103,25 +101,32 @@ export class DurableStore<State extends object> {
     let onReady = (): void => {};
     const ready = new Promise<void>(resolve => (onReady = resolve));
     this.persistor = persistStore(this.redux, undefined, onReady);
-    this.serial.run(() => ready.then(() => this.persistor.flush()).then(() => engine.sweep()));
+    this.tasks.run(() => ready.then(() => this.persistor.flush()).then(() => engine.sweep()));
   }
 
-  /** Resolves once the change is on disk. Rejects with a StorageError, having changed nothing. */
-  commit(change: (state: State) => State): Promise<void> {
-    return this.serial.run(async () => {
+  /**
+   * Resolves once the change is on disk. Rejects with a StorageError, having changed nothing.
+   * Given a function, it asks for the action after all earlier commits have ended.
+   */
+  commit(source: Action<State> | ((state: State) => Action<State> | null)): Promise<void> {
+    return this.tasks.run(async () => {
       if (this.isClosed) throw new StorageError('This company is no longer open on this device.');
-      const next = change(this.state);
-      if (next === this.state) return;
-      const cause = await this.persist(next);
+      const action = typeof source === 'function' ? source(this.state) : source;
+      const before = this.redux.getState();
+      if (action) this.redux.dispatch(action);
+      const next = this.redux.getState();
+      if (next === before) return;
+      const cause = await this.flush();
       if (cause) {
-        await this.persist(this.state);
+        this.redux.dispatch({ type: 'store/writeFailed', reduce: () => before });
+        await this.flush();
         const message = 'This device could not save the change. Free some storage and try again.';
         throw new StorageError(message, { cause });
       }
       this.state = next;
       this.onCommit();
       // A turn of its own, so that the user is not kept waiting for the tidying up.
-      this.serial.run(() => (this.isClosed ? undefined : this.engine.sweep()));
+      this.tasks.run(() => (this.isClosed ? undefined : this.engine.sweep()));
     });
   }
 
@@ -132,12 +137,12 @@ export class DurableStore<State extends object> {
 
   /** Judges the state after the changes under way, so that none slips in before it closes. */
   closeIf(isDue: (state: State) => boolean): Promise<boolean> {
-    return this.serial.run(() => (this.isClosed ||= isDue(this.state)));
+    return this.tasks.run(() => (this.isClosed ||= isDue(this.state)));
   }
 
-  private async persist(state: State): Promise<unknown> {
+  /** Returns the failure of the write, if any, which redux-persist's own `flush` swallows. */
+  private async flush(): Promise<unknown> {
     this.writeFailure = undefined;
-    this.redux.dispatch(replaced(state));
     await this.persistor.flush();
     return this.writeFailure;
   }

@@ -19,9 +19,9 @@ import {
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { CompanyState } from '../company/companyState';
-import type { Habits } from '../company/habits';
 import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
+import type { Recents } from '../company/recents';
 import type { Tally } from '../company/tally';
 import { allOf } from '../storage/shards';
 import type { ItemSearch } from './itemSearch';
@@ -52,7 +52,7 @@ export class CompanyView {
   readonly pullProgress: PullProgress | null;
   readonly waiting: readonly PendingOp[];
   readonly rejected: readonly PendingOp[];
-  readonly habits: Habits;
+  readonly recents: Recents;
   readonly tally: Tally | null;
 
   private readonly books: Draft;
@@ -67,10 +67,14 @@ export class CompanyView {
     ({ companyId: this.companyId, name: this.name, role: this.role } = identity);
     ({ waiting: this.waiting, rejected: this.rejected } = listsOf(state.queue));
     ({ isRemoved: this.isRemoved, wasRestored: this.wasRestored } = state);
-    ({ habits: this.habits, tally: this.tally } = state);
+    ({ recents: this.recents, tally: this.tally } = state);
     this.isLoaded = state.cursor !== null;
     this.pullProgress = pullProgressOf(state);
     this.books = replay.draft;
+  }
+
+  get habits(): Recents {
+    return this.recents;
   }
 
   /** By id. Deleted records are found too, since history keeps their names. */

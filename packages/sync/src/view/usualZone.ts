@@ -5,7 +5,7 @@ import type { CompanyView } from './companyView';
  * last worked and never in another. Undefined when the user has to choose.
  */
 export function usualZoneId(view: CompanyView, itemId: string): string | undefined {
-  const { lastBranchId, recentZoneIds } = view.habits;
+  const { lastBranchId, recentZoneIds } = view.recents;
   const lastBranch = view.branches().find(({ id }) => id === lastBranchId);
   const branches = lastBranch ? [lastBranch] : view.branches();
   const isUsable = (zoneId: string): boolean => {

@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
 
-import type { NoticeLine, NoticeListener } from '../ports';
+import type { ChangeListener, ChangeSocket } from '../ports';
 
-export function openSocketLine(serverUrl: string, listener: NoticeListener): NoticeLine {
+export function openChangeSocket(serverUrl: string, listener: ChangeListener): ChangeSocket {
   const [, origin = serverUrl, prefix = ''] = /^(\w+:\/\/[^/]+)(.*)$/.exec(serverUrl) ?? [];
   const socket = io(origin, {
     path: `${prefix}/socket.io`,
@@ -20,7 +20,7 @@ export function openSocketLine(serverUrl: string, listener: NoticeListener): Not
     if (!socket.connected || joined === wanted) return;
     joined = wanted;
     socket.emit('join', { companyId: wanted }, ({ ok }: { ok: boolean }) => {
-      if (ok) listener.onLineChange(true);
+      if (ok) listener.onConnectionChange(true);
       else joined = undefined;
     });
   }
@@ -29,13 +29,13 @@ export function openSocketLine(serverUrl: string, listener: NoticeListener): Not
   socket.on('change', listener.onChange);
   socket.on('disconnect', reason => {
     joined = undefined;
-    if (reason !== 'io client disconnect') listener.onLineChange(false);
+    if (reason !== 'io client disconnect') listener.onConnectionChange(false);
   });
   socket.on('connect_error', () => {
     // The pull that follows renews the token. Once for each token, so that a refusal cannot loop.
     if (socket.active || refusedToken === listener.token()) return;
     refusedToken = listener.token();
-    listener.onLineChange(false);
+    listener.onConnectionChange(false);
   });
 
   return {

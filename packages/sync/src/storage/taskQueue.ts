@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in the order given. A task that fails does not stop the next. */
-export class Serial {
+export class TaskQueue {
   private last: Promise<unknown> = Promise.resolve();
 
   run<T>(task: () => T | Promise<T>): Promise<T> {

@@ -3,7 +3,7 @@ import { type AdjustReason, type Directory, isStockOperation, type Operation } f
 const RECENT_COUNT = 8;
 
 /** What this device did lately, newest first. It presets the forms. */
-export interface Habits {
+export interface Recents {
   recentItemIds: readonly string[];
   /** Zones that stock was adjusted in or taken from. */
   recentZoneIds: readonly string[];
@@ -12,7 +12,7 @@ export interface Habits {
   lastBranchId: string | null;
 }
 
-export const NO_HABITS: Habits = {
+export const NO_RECENTS: Recents = {
   recentItemIds: [],
   recentZoneIds: [],
   recentDestinationIds: [],
@@ -24,21 +24,21 @@ function putFirst(ids: readonly string[], id: string): readonly string[] {
   return ids[0] === id ? ids : [id, ...ids.filter(other => other !== id)].slice(0, RECENT_COUNT);
 }
 
-export function afterViewing(habits: Habits, itemId: string): Habits {
-  const recentItemIds = putFirst(habits.recentItemIds, itemId);
-  return recentItemIds === habits.recentItemIds ? habits : { ...habits, recentItemIds };
+export function afterViewing(recents: Recents, itemId: string): Recents {
+  const recentItemIds = putFirst(recents.recentItemIds, itemId);
+  return recentItemIds === recents.recentItemIds ? recents : { ...recents, recentItemIds };
 }
 
-export function afterSaving(habits: Habits, operation: Operation, directory: Directory): Habits {
-  if (!isStockOperation(operation) || operation.payload.undoes) return habits;
+export function afterSaving(recents: Recents, operation: Operation, directory: Directory): Recents {
+  if (!isStockOperation(operation) || operation.payload.undoes) return recents;
   const { kind, payload } = operation;
   const zoneId = kind === 'stock.adjust' ? payload.zoneId : payload.fromZoneId;
   return {
-    ...afterViewing(habits, payload.itemId),
-    recentZoneIds: putFirst(habits.recentZoneIds, zoneId),
+    ...afterViewing(recents, payload.itemId),
+    recentZoneIds: putFirst(recents.recentZoneIds, zoneId),
     lastBranchId: directory.zone(zoneId)?.branchId ?? null,
     ...(kind === 'stock.adjust'
       ? { lastReason: payload.reason }
-      : { recentDestinationIds: putFirst(habits.recentDestinationIds, payload.toZoneId) }),
+      : { recentDestinationIds: putFirst(recents.recentDestinationIds, payload.toZoneId) }),
   };
 }

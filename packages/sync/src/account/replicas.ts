@@ -1,5 +1,6 @@
 import type { CompanyApi } from '../api/companyApi';
-import { type ActionSources, CompanyActions } from '../company/companyActions';
+import { CompanyActions } from '../company/companyActions';
+import type { ActionSources } from '../company/outbox';
 import { Replica, type ReplicaSettings } from '../company/replica';
 import { COMPANY_SHAPE } from '../company/storedCompany';
 import type { KeyValueStorage } from '../ports';
@@ -10,19 +11,19 @@ export interface OpenCompany {
   actions: CompanyActions;
 }
 
-export interface ShelfSettings
+export interface ReplicasSettings
   extends Pick<ReplicaSettings, 'clock' | 'userId' | 'onChange' | 'onRoundEnd'>, ActionSources {
   storageOf(companyId: string): KeyValueStorage;
   apiOf(companyId: string): CompanyApi;
 }
 
-/** One user's companies in memory and in storage. Callers take turns: it is not re-entrant. */
-export class ReplicaShelf {
+/** One user's companies in memory and in storage. Its calls must not overlap. */
+export class Replicas {
   readonly open = new Map<string, OpenCompany>();
 
-  constructor(private readonly settings: ShelfSettings) {}
+  constructor(private readonly settings: ReplicasSettings) {}
 
-  get replicas(): Replica[] {
+  get all(): Replica[] {
     return Array.from(this.open.values(), ({ replica }) => replica);
   }
 
