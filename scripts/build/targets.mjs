@@ -1,3 +1,4 @@
+import { existsSync, readdirSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -6,13 +7,25 @@ import { DIST, ROOT, run } from './workspace.mjs';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build', 'domain/src'];
 
+/**
+ * Each `FOLDER/worker.ts` of the server becomes `workers/FOLDER.js`, where `workers.ts` looks for it.
+ *
+ * @returns {{ in: string, out: string }[]}
+ */
+function workerEntries() {
+  const source = path.join(ROOT, 'packages/server/src');
+  return readdirSync(source)
+    .map(folder => ({ in: path.join(source, folder, 'worker.ts'), out: `workers/${folder}` }))
+    .filter(entry => existsSync(entry.in));
+}
+
 /** @returns {Promise<void>} */
 async function bundleServer() {
   const esbuild = await import('esbuild');
   await esbuild.build({
     absWorkingDir: ROOT,
-    entryPoints: ['packages/server/src/cli/main.ts'],
-    outfile: path.join(DIST, 'server.js'),
+    entryPoints: [{ in: 'packages/server/src/cli/main.ts', out: 'server' }, ...workerEntries()],
+    outdir: DIST,
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -1,0 +1,80 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import workerpool, { type Pool } from 'workerpool';
+
+import { ApiError } from './errors';
+
+/** Idle processes end after this long, which gives their memory back. */
+const IDLE_MS = 60_000;
+
+interface Limits {
+  /** Further tasks wait for their turn. */
+  maxWorkers: number;
+  heapMegabytes: number;
+  timeoutMs: number;
+  /** What the caller is told when a task runs out of memory or time. */
+  overrun: ApiError;
+}
+
+type Task = (...inputs: never[]) => unknown;
+
+/** The build bundles each `FOLDER/worker.ts`. Without a build, it runs from its source. */
+function programOf(folder: string): { file: string; flags: string[] } {
+  const built = join(__dirname, 'workers', `${folder}.js`);
+  return existsSync(built)
+    ? { file: built, flags: [] }
+    : { file: join(__dirname, folder, 'worker.ts'), flags: ['--import', 'tsx'] };
+}
+
+/**
+ * Runs the tasks that `FOLDER/worker.ts` gives to `workerpool.worker`, in child processes that start
+ * on demand. So a task can neither hold up the server's thread nor take the server down with it.
+ */
+export class Workers<Tasks extends Record<keyof Tasks, Task>> {
+  private pool?: Pool;
+  private running = 0;
+  private idleTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly folder: string,
+    private readonly limits: Limits,
+  ) {}
+
+  /** Inputs and results are copied as by `structuredClone`. A task may throw an `ApiError`. */
+  async run<Name extends keyof Tasks & string>(
+    name: Name,
+    ...inputs: Parameters<Tasks[Name]>
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+    clearTimeout(this.idleTimer);
+    this.running++;
+    try {
+      this.pool ??= this.start();
+      return await this.pool.exec(name, inputs).timeout(this.limits.timeoutMs);
+    } catch (error) {
+      const { name: kind, status, code, message } = error as ApiError;
+      if (status) throw new ApiError(status, code, message);
+      throw kind === 'TimeoutError' || kind === 'TerminateError' ? this.limits.overrun : error;
+    } finally {
+      if (--this.running === 0) this.idleTimer = setTimeout(() => this.close(), IDLE_MS).unref();
+    }
+  }
+
+  async close(): Promise<void> {
+    const { pool } = this;
+    this.pool = undefined;
+    clearTimeout(this.idleTimer);
+    await pool?.terminate(true);
+  }
+
+  private start(): Pool {
+    const { maxWorkers, heapMegabytes } = this.limits;
+    const { file, flags } = programOf(this.folder);
+    const execArgv = [...flags, `--max-old-space-size=${heapMegabytes}`];
+    return workerpool.pool(file, {
+      maxWorkers,
+      workerType: 'process',
+      forkOpts: { execArgv, serialization: 'advanced' },
+    });
+  }
+}
