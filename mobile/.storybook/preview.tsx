@@ -8,13 +8,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost, SnackbarHost } from '@/components';
-import { ForcedDark, space, ThemeProvider, useColors } from '@/theme';
+import { ForcedDark, space, ThemeProvider, usePalette } from '@/theme';
 
 const Stack = createNativeStackNavigator();
 
 /** What the app puts around a screen. A story that is a frame itself gets no margin. */
 function Stage({ frame, children }: { frame: boolean; children: ReactNode }): ReactNode {
-  const backgroundColor = useColors().ground;
+  const backgroundColor = usePalette().ground;
   return (
     <View style={{ height: useWindowDimensions().height }}>
       <SafeAreaProvider>

@@ -10,7 +10,7 @@ import { useDevice } from '@/hooks';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { device } from '@/platform/device';
 import { GestureRoot } from '@/platform/motion';
-import { ThemeProvider, useColors, useIsDark } from '@/theme';
+import { ThemeProvider, useIsDark, usePalette } from '@/theme';
 
 export function App(): ReactNode {
   useEffect(() => {
@@ -29,7 +29,7 @@ export function App(): ReactNode {
 
 function Window(): ReactNode {
   const phase = useDevice(state => state.phase);
-  const backgroundColor = useColors().ground;
+  const backgroundColor = usePalette().ground;
   return (
     <GestureRoot style={[styles.window, { backgroundColor }]}>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />

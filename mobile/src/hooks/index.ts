@@ -9,12 +9,15 @@ export const useDevice = useSelector.withTypes<DeviceState>();
  * Something read from the open company. A new view follows every change, so select values or
  * records, or pass `isEqual` for a list or an object that the selector builds.
  */
-export function useView<T>(select: (view: CompanyView) => T, isEqual?: (a: T, b: T) => boolean): T {
+export function useCompany<T>(
+  select: (view: CompanyView) => T,
+  isEqual?: (a: T, b: T) => boolean,
+): T {
   return useDevice(({ view }) => {
     if (!view) throw new Error('No company is open');
     return select(view);
   }, isEqual);
 }
 
-export const useRole = (): Role => useView(view => view.role);
+export const useRole = (): Role => useCompany(view => view.role);
 export const useCan = (permission: Permission): boolean => can(useRole(), permission);

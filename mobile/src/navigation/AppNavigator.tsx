@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { dismissSnackbar } from '@/components';
 import { useDevice } from '@/hooks';
 import { useReducedMotion } from '@/platform/motion';
-import { useColors, useIsDark, useIsWide } from '@/theme';
+import { useIsDark, useIsWide, usePalette } from '@/theme';
 
 import { linkingOf } from './linking';
 import { layoutOf, optionsOf } from './presentations';
@@ -23,7 +23,7 @@ export function AppNavigator(): ReactNode {
   const linking = useMemo(() => linkingOf(stage), [stage]);
   const surroundings = { wide: useIsWide(), still: useReducedMotion() };
   const dark = useIsDark();
-  const { card, ink, line } = useColors();
+  const { card, ink, line } = usePalette();
   const theme = useMemo(() => {
     // Each screen brings its own ground, and a tab's first screen shows through its stack.
     const colors = { background: 'transparent', card, text: ink, border: line };

@@ -12,10 +12,10 @@ import {
 } from '@/components';
 import { SyncBadge } from '@/features/sync/SyncBadge';
 import { device } from '@/platform/device';
-import { size, useColors, useIsWide } from '@/theme';
+import { size, useIsWide, usePalette } from '@/theme';
 
 import { Cover, useCovered } from './Cover';
-import { useBack } from './hooks';
+import { useGoBack } from './hooks';
 import { Place } from './Place';
 import type { Layout, Route } from './routes';
 import { Scheme } from './Scheme';
@@ -39,7 +39,7 @@ function usePanes(): { tab: Tab; split: boolean } {
  */
 export function Panes({ descriptors, ...props }: StackViewProps): ReactNode {
   const { tab, split } = usePanes();
-  const { line } = useColors();
+  const { line } = usePalette();
   const { routes } = props.state;
   const { key } = routes[0]!;
   const list = descriptors[key]!;
@@ -84,14 +84,14 @@ function Pane({ routeKey, children }: { routeKey: string; children: ReactNode })
   const beneath = routes.slice(0, -1).some(({ key }) => key === routeKey);
   const isEarly = useContext(EarlyContext);
   const inFront = !useCovered() && !beneath && !isEarly;
-  const back = useBack();
+  const goBack = useGoBack();
   const frame = useMemo<Frame>(
     () => ({
-      exit: first ? undefined : { kind: 'back', onPress: back },
+      exit: first ? undefined : { kind: 'back', onPress: goBack },
       badge: (first || !split) && <SyncBadge quiet={!first} />,
       onRefresh,
     }),
-    [back, first, split],
+    [goBack, first, split],
   );
   return (
     <Cover covered={beneath && !(first && split)}>

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Icon, type Press, Text, Touchable } from '@/components';
-import { ForcedDark, space, useColors, useIsWide } from '@/theme';
+import { ForcedDark, space, useIsWide, usePalette } from '@/theme';
 
 import { drawTabEarly, dropEarlyScreen } from './earlyScreen';
 import { type Tab, TABS } from './tabs';
@@ -24,7 +24,7 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
 }
 
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const colors = useColors();
+  const colors = usePalette();
   const wide = useIsWide();
   const safe = { paddingLeft: insets.left, paddingBottom: insets.bottom };
   const shape = wide

@@ -66,12 +66,12 @@ function open(navigation: Navigation, name: string, params?: object, onAnswer?: 
 }
 
 /** Opens any route from anywhere. From a modal, a tab's screen closes the modal first. */
-export function useGo(): Go {
+export function useNavigate(): Go {
   const navigation = useNavigationRef();
   return useCallback<Go>((name, ...rest) => open(navigation.current, name, ...rest), [navigation]);
 }
 
-/** Like `useGo`, for a control's `onPress`. A browser draws the screen while the finger is down. */
+/** Like `useNavigate`, for a control's `onPress`. A browser draws the screen while the finger is down. */
 export function useLink(): Link {
   const navigation = useNavigationRef();
   return (name, ...rest) =>
@@ -83,7 +83,7 @@ export function useLink(): Link {
     });
 }
 
-export function useBack(): () => void {
+export function useGoBack(): () => void {
   const navigation = useNavigationRef();
   return useCallback(() => {
     const { isFocused, canGoBack, goBack } = navigation.current;
@@ -92,15 +92,17 @@ export function useBack(): () => void {
 }
 
 /** Closes a picker, and hands its answer to the screen that asked. */
-export function useAnswer<Name extends Picker>(name: Name): (answer: RouteAnswers[Name]) => void {
-  const back = useBack();
+export function useReturnResult<Name extends Picker>(
+  name: Name,
+): (answer: RouteAnswers[Name]) => void {
+  const goBack = useGoBack();
   return useCallback(
     answer => {
       const asker = takeAsker(name);
-      back();
+      goBack();
       asker?.(answer as never);
     },
-    [back, name],
+    [goBack, name],
   );
 }
 

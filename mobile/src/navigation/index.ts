@@ -1,3 +1,3 @@
 export { useCovered } from './Cover';
-export { useAnswer, useBack, useGo, useLink, useOpenDetail } from './hooks';
+export { useGoBack, useLink, useNavigate, useOpenDetail, useReturnResult } from './hooks';
 export { route, type RouteParams, type ScreenProps } from './routes';

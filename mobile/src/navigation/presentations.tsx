@@ -14,11 +14,11 @@ import {
   useDismissKey,
 } from '@/components';
 import { GestureRoot } from '@/platform/motion';
-import { radius, size, space, useColors, useFills, useIsWide } from '@/theme';
+import { radius, size, space, useFills, useIsWide, usePalette } from '@/theme';
 
 import { holdAsker } from './askers';
 import { Cover } from './Cover';
-import { useBack } from './hooks';
+import { useGoBack } from './hooks';
 import { Place } from './Place';
 import type { Layout, Route } from './routes';
 import { presentationOf } from './routeTable';
@@ -100,16 +100,16 @@ function Entry({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Presented({ of, children }: { of: Route; children: ReactNode }): ReactNode {
-  const { line } = useColors();
+  const { line } = usePalette();
   const fills = useFills();
-  const back = useBack();
+  const goBack = useGoBack();
   const kind = of.presentation === 'modal' ? 'cancel' : 'back';
-  const frame = useMemo<Frame>(() => ({ exit: { kind, onPress: back } }), [back, kind]);
+  const frame = useMemo<Frame>(() => ({ exit: { kind, onPress: goBack } }), [goBack, kind]);
   const floating = useIsWide() && of.presentation === 'modal';
-  useDismissKey(back, !useContext(EarlyContext));
+  useDismissKey(goBack, !useContext(EarlyContext));
   const ground = of.presentation !== 'sheet' && fills.ground;
   return (
-    <Box onAccessibilityEscape={back} style={[styles.fill, floating ? fills.scrim : ground]}>
+    <Box onAccessibilityEscape={goBack} style={[styles.fill, floating ? fills.scrim : ground]}>
       <KeyboardRoom>
         <Middle when={floating}>
           <Box style={[styles.fill, floating && [styles.card, { borderColor: line }]]}>

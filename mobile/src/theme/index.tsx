@@ -26,7 +26,7 @@ export function ForcedDark(props: { when?: boolean; children: ReactNode }): Reac
 
 export const useIsDark = (): boolean => useContext(DarkContext);
 export const useIsWide = (): boolean => useContext(WideContext);
-export const useColors = (): Palette => palettes[useIsDark() ? 'dark' : 'light'];
+export const usePalette = (): Palette => palettes[useIsDark() ? 'dark' : 'light'];
 
 /** A hook for styles that have colours. They are made once for each scheme, not at each render. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(make: (colors: Palette) => T): () => T {

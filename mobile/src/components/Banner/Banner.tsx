@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space, useColors, useIsDark } from '@/theme';
+import { size, space, useIsDark, usePalette } from '@/theme';
 
 import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import type { Action } from '../Button/Button';
@@ -24,7 +24,7 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   useSpokenAlert(`${title}. ${message}`);
   return (
-    <Box style={[styles.banner, safe, { backgroundColor: useColors().ink }]}>
+    <Box style={[styles.banner, safe, { backgroundColor: usePalette().ink }]}>
       <StatusBar barStyle={useIsDark() ? 'dark-content' : 'light-content'} />
       <Box role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
         <Text variant="label" tone="onInk" strong>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { radius, space, useColors } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 import { ActionBar } from '../Button/Button';
 import { Box, Scroller } from '../Elements/elements';
@@ -48,7 +48,7 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuestion): ReactNode {
-  const colors = useColors();
+  const colors = usePalette();
   const card = useRef<View>(null);
   useDismissKey(() => answer(false));
   useEffect(() => holdFocus(card.current), []);

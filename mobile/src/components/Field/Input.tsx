@@ -1,6 +1,6 @@
 import { type ReactNode, use } from 'react';
 
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { TextBox } from '../Elements/elements';
 import type { TextBoxProps } from '../Elements/props';
@@ -15,7 +15,7 @@ export function Input({
   maxFontSizeMultiplier = MAX_TEXT_SCALE,
   ...rest
 }: TextBoxProps): ReactNode {
-  const { ink, muted } = useColors();
+  const { ink, muted } = usePalette();
   return (
     <TextBox
       autoFocus={autoFocus && !use(EarlyContext)}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, space, useColors } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import { Box } from '../Elements/elements';
@@ -10,7 +10,7 @@ import { Text } from '../Text/Text';
 
 /** Why something cannot be saved, as an inverted pill that screen readers speak. */
 export function Problem({ message }: { message: string }): ReactNode {
-  const backgroundColor = useColors().ink;
+  const backgroundColor = usePalette().ink;
   useSpokenAlert(message);
   return (
     <Box role="alert" style={[styles.pill, { backgroundColor }]}>

@@ -3,7 +3,7 @@ import { type ReactNode, useContext, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
-import { radius, space, textSize, useColors } from '@/theme';
+import { radius, space, textSize, usePalette } from '@/theme';
 
 import { Box, Gauge } from '../Elements/elements';
 import { SubmitContext } from '../Field/Field';
@@ -89,7 +89,7 @@ export function QuantityStepper(props: Props): ReactNode {
 }
 
 function StepButton(props: { icon: 'minus' | 'plus'; label: string; onPress(): void }): ReactNode {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <Touchable
       aria-label={props.label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { size, space, useColors, useFills } from '@/theme';
+import { size, space, useFills, usePalette } from '@/theme';
 
 import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
@@ -37,7 +37,7 @@ interface Props {
 
 export function Row(props: Props): ReactNode {
   const { indent = 0, selected, checked, problem, onPress, trailing } = props;
-  const { pressed } = useColors();
+  const { pressed } = usePalette();
   const fills = useFills();
   const ground = [useRowLine(), selected && fills.pressed, problem && fills.ink];
   const style = [

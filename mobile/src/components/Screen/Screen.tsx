@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useContext, useEffect, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native';
 
-import { size, space, useColors, useFills } from '@/theme';
+import { size, space, useFills, usePalette } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
 import { Box } from '../Elements/elements';
@@ -35,7 +35,7 @@ const TITLE_GONE_AT = 44;
 
 function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
   const { onRefresh } = useContext(FrameContext);
-  const { muted } = useColors();
+  const { muted } = usePalette();
   const [refreshing, setRefreshing] = useState(false);
   if (!onRefresh) return undefined;
   const refresh = (): void => {

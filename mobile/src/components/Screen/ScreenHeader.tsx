@@ -1,7 +1,7 @@
 import { type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { size, space, useColors } from '@/theme';
+import { size, space, usePalette } from '@/theme';
 
 import { type Action, Button, IconButton } from '../Button/Button';
 import { Box } from '../Elements/elements';
@@ -17,7 +17,7 @@ interface BarProps {
 
 export function TopBar({ leading, actions, title }: BarProps): ReactNode {
   const { exit, badge } = useContext(FrameContext);
-  const { line } = useColors();
+  const { line } = usePalette();
   return (
     <Box style={[styles.bar, title ? { borderBottomColor: line } : null]}>
       {exit?.kind === 'back' && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, size, space, useColors, useIsDark } from '@/theme';
+import { radius, size, space, useIsDark, usePalette } from '@/theme';
 
 import type { ChoiceProps } from '../Chips/Chips';
 import { Box } from '../Elements/elements';
@@ -10,7 +10,7 @@ import { Touchable } from '../Touchable/Touchable';
 
 /** Two or three modes of one control. */
 export function Segmented<Value extends string>(props: ChoiceProps<Value>): ReactNode {
-  const colors = useColors();
+  const colors = usePalette();
   const track = [styles.track, { backgroundColor: colors.fill }];
   const thumb = {
     backgroundColor: useIsDark() ? colors.line : colors.card,

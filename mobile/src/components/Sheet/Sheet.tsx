@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space, useColors, useFills } from '@/theme';
+import { size, space, useFills, usePalette } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
 import { Box, Gauge, Target } from '../Elements/elements';
@@ -75,7 +75,7 @@ export function Sheet(props: Props): ReactNode {
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >
       <Target
-        pressedColor={useColors().scrim}
+        pressedColor={usePalette().scrim}
         aria-hidden
         tabIndex={-1}
         onPress={close}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormField, Group, Icon, Row, Screen, Text, useAttempt, useZodForm } from '@/components';
 import { countOfChanges } from '@/features/sync/wording';
 import { useDevice } from '@/hooks';
-import { useBack } from '@/navigation';
+import { useGoBack } from '@/navigation';
 import { defaultServerUrl } from '@/platform/address';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
@@ -88,10 +88,10 @@ export function SignInAgainScreen(): ReactNode {
   const waitingCount = useDevice(state => state.view?.waiting.length ?? 0);
   const [sent, send] = useSentCode();
   const { attempt, busy, failure } = useAttempt();
-  const back = useBack();
+  const goBack = useGoBack();
   useEffect(() => {
-    if (!needsSignIn) back();
-  }, [needsSignIn, back]);
+    if (!needsSignIn) goBack();
+  }, [needsSignIn, goBack]);
   if (sent) return <CodeStep {...sent} />;
   return (
     <Screen
@@ -99,7 +99,7 @@ export function SignInAgainScreen(): ReactNode {
       subtitle="Your sign-in has expired. Your work is kept on this device, and syncs once you sign in."
       error={failure}
       bottomActions={[
-        { label: 'Work offline', onPress: back },
+        { label: 'Work offline', onPress: goBack },
         {
           label: 'Continue',
           primary: true,

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { type Press, Row, useTimeAgo } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 import { dotted } from '../records/wording';
@@ -37,7 +37,7 @@ function useOpener(entry: ShownEntry): Press | undefined {
 
 /** A line of the log, under the heading of its day. */
 export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
-  const { title, deed, particulars, amount, author } = useView(
+  const { title, deed, particulars, amount, author } = useCompany(
     view => wordsOf(view, entry),
     shallowEqual,
   );
@@ -55,7 +55,10 @@ export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
 
 /** A line on its item's own screen, which need not name the item. */
 export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
-  const { deed, particulars, amount, author } = useView(view => wordsOf(view, entry), shallowEqual);
+  const { deed, particulars, amount, author } = useCompany(
+    view => wordsOf(view, entry),
+    shallowEqual,
+  );
   const open = useOpener(entry);
   const when = useTimeAgo(entry.at);
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Box, Chip, type Press } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 import { space } from '@/theme';
 
@@ -19,7 +19,7 @@ interface Props {
 
 export function FilterChips({ filter, onChange }: Props): ReactNode {
   const link = useLink();
-  const labels = useView(
+  const labels = useCompany(
     view =>
       FIELDS.map(field => {
         const { label, nameOf } = FILTERS[field];

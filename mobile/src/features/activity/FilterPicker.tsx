@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Row, Screen, section } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useAnswer } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useReturnResult } from '@/navigation';
 
 import { FILTER_LISTS, FILTERS } from './filters';
 
 export function FilterPicker({ route }: ScreenProps<'FilterPicker'>): ReactNode {
   const { value: chosen = '' } = route.params;
   const field = Object.hasOwn(FILTER_LISTS, route.params.field) ? route.params.field : 'type';
-  const answer = useAnswer('FilterPicker');
+  const answer = useReturnResult('FilterPicker');
   const { all, valuesOf } = FILTER_LISTS[field];
   const { label, nameOf } = FILTERS[field];
-  const names = useView(
+  const names = useCompany(
     view => Object.fromEntries(valuesOf(view).map(value => [value, nameOf(view, value)])),
     shallowEqual,
   );

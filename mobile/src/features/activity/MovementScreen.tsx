@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Box, confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useGo } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { type ScreenProps, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
@@ -67,10 +67,10 @@ async function reverse(entry: ShownMovement, itemName: string, paths: string[]):
 
 function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const { itemId, note, undoes } = entry.after;
-  const go = useGo();
+  const navigate = useNavigate();
   const ends = endsOf(entry);
-  const paths = useView(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
-  const { title, deed, amount, unit, author, isUndone } = useView(
+  const paths = useCompany(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
+  const { title, deed, amount, unit, author, isUndone } = useCompany(
     view => ({
       ...wordsOf(view, entry),
       unit: view.item(itemId)?.unit,
@@ -102,12 +102,12 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
             title={paths[index] ?? ''}
             detail={dotted(role, `${formatQuantity(was)} → ${formatQuantity(is)}`)}
             quantity={formatDelta(is - was)}
-            onPress={() => go('Zone', { zoneId })}
+            onPress={() => navigate('Zone', { zoneId })}
           />
         ))}
       </Group>
       <Group>
-        <Row title="Item" value={title} onPress={() => go('Item', { itemId })} />
+        <Row title="Item" value={title} onPress={() => navigate('Item', { itemId })} />
         <Row title="By" value={author} />
         <Row title="Made" value={dateAndTime(entry.at)} />
         <Row title="Synced" value={isLogged(entry) ? dateAndTime(entry.receivedAt) : 'Not yet'} />

@@ -1,7 +1,7 @@
 import { type ReactNode, useContext, useDeferredValue, useMemo } from 'react';
 
 import { EarlyContext, Group, Row } from '@/components';
-import { useGo } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { keyOfEntry } from './entries';
 import { ItemEntryRow } from './EntryRow';
@@ -10,7 +10,7 @@ import { useActivity } from './useActivity';
 const ENTRIES_SHOWN = 5;
 
 export function RecentActivity({ itemId }: { itemId: string }): ReactNode {
-  const go = useGo();
+  const navigate = useNavigate();
   const filter = useMemo(() => ({ itemId }), [itemId]);
   const isOpen = !useContext(EarlyContext);
   const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN, isOpen);
@@ -27,7 +27,7 @@ export function RecentActivity({ itemId }: { itemId: string }): ReactNode {
       {shown.map(entry => (
         <ItemEntryRow key={keyOfEntry(entry)} entry={entry} />
       ))}
-      {hasMore && <Row title="All activity" onPress={() => go('ItemActivity', { itemId })} />}
+      {hasMore && <Row title="All activity" onPress={() => navigate('ItemActivity', { itemId })} />}
     </Group>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
 import { messageOf } from '@/components';
-import { useDevice, useView } from '@/hooks';
+import { useCompany, useDevice } from '@/hooks';
 import { device } from '@/platform/device';
 
 import { isLogged } from './entries';
@@ -38,13 +38,13 @@ function joined(recent: readonly ShownEntry[], paged: Paged | undefined): readon
  */
 export function useActivity(filter: ActivityFilter, pageSize: number, mayFetch = true): Activity {
   const store = useStore<DeviceState>();
-  const recent = useView(view => view.activity(filter), shallowEqual);
-  const isWhole = useView(view => view.activitySpan().isWhole);
+  const recent = useCompany(view => view.activity(filter), shallowEqual);
+  const isWhole = useCompany(view => view.activitySpan().isWhole);
   const isOnline = useDevice(({ sync }) => sync.connection === 'online');
   const [lastPaged, setPaged] = useState<Paged>();
   const [failed, setFailed] = useState<{ filter: ActivityFilter; error: unknown }>();
   // Once the device's entries have moved on past the pages, there would be a gap between them.
-  const adjoins = useView(view => (lastPaged?.head ?? 0) >= view.activitySpan().oldest);
+  const adjoins = useCompany(view => (lastPaged?.head ?? 0) >= view.activitySpan().oldest);
   const paged = lastPaged?.filter === filter && adjoins ? lastPaged : undefined;
   const entries = useMemo(() => joined(recent, paged), [recent, paged]);
   const hasOlder = !isWhole && paged?.next !== null;

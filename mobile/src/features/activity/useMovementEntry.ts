@@ -2,7 +2,7 @@ import type { ShownEntry } from '@mbi/sync';
 import { useEffect, useState } from 'react';
 
 import { messageOf } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
 import { type EntryAddress, isAt, isLogged, isMovement, type ShownMovement } from './entries';
@@ -26,7 +26,7 @@ function movementAt(entries: readonly ShownEntry[], address: EntryAddress): Look
 
 export function useMovementEntry({ operationId, corrects, position }: EntryAddress): Lookup {
   const address = { operationId, corrects };
-  const onDevice = useView(view => movementAt(view.activity(), address));
+  const onDevice = useCompany(view => movementAt(view.activity(), address));
   const [fromServer, setFromServer] = useState<Lookup | undefined>(() =>
     lastOpened && isAt(lastOpened, address) ? { entry: lastOpened } : undefined,
   );

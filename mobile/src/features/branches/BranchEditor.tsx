@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FormField, Group, Row, useZodForm } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useAnswer } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useReturnResult } from '@/navigation';
 
 import { RecordEditor } from '../records/RecordEditor';
 
 export function BranchEditor({ route }: ScreenProps<'BranchEditor'>): ReactNode {
   const { branchId } = route.params;
-  const answer = useAnswer('BranchEditor');
-  const branch = useView(view => (branchId ? view.branch(branchId) : undefined));
+  const answer = useReturnResult('BranchEditor');
+  const branch = useCompany(view => (branchId ? view.branch(branchId) : undefined));
   const form = useZodForm(branchFieldsSchema, {
     name: branch?.name ?? '',
     kind: branch?.kind ?? 'warehouse',

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
@@ -15,7 +15,7 @@ interface Props {
 
 export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
   const link = useLink();
-  const { zoneCount, ...stock } = useView(
+  const { zoneCount, ...stock } = useCompany(
     view => ({
       zoneCount: view.zoneCount(branch.id),
       quantity: view.unitsInBranch(branch.id),

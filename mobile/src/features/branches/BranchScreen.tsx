@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useBack, useLink } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack, useLink } from '@/navigation';
 
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { Gone } from '../records/Gone';
@@ -15,17 +15,17 @@ import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
 export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const { branchId } = route.params;
   const link = useLink();
-  const back = useBack();
+  const goBack = useGoBack();
   const canEdit = useCan('editBranches');
   const canEditZones = useCan('editZones');
-  const branch = useView(view => view.branch(branchId));
-  const zones = useView(view => view.zonesOf(branchId), shallowEqual);
-  const units = useView(view => view.unitsInBranch(branchId));
+  const branch = useCompany(view => view.branch(branchId));
+  const zones = useCompany(view => view.zonesOf(branchId), shallowEqual);
+  const units = useCompany(view => view.unitsInBranch(branchId));
   const [query, setQuery] = useState('');
   const sections = useZoneTreeSections(zones, query);
 
   if (!branch || branch.deletedAt) return <Gone noun="branch" record={branch} />;
-  const edit = link('BranchEditor', { branchId }, ({ deleted }) => deleted && back());
+  const edit = link('BranchEditor', { branchId }, ({ deleted }) => deleted && goBack());
   const add = canEditZones &&
     !branch.archived && { label: 'Add zone', onPress: link('ZoneEditor', { branchId }) };
   const isSearchable = zones.length >= SEARCHABLE_FROM || query !== '';

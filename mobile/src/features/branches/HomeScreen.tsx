@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen, section } from '@/components';
-import { useCan, useView } from '@/hooks';
+import { useCan, useCompany } from '@/hooks';
 import { useLink, useOpenDetail } from '@/navigation';
 
 import { CompanySwitch } from '../companies/CompanySwitch';
@@ -14,7 +14,7 @@ import { BranchRow } from './BranchRow';
 export function HomeScreen(): ReactNode {
   const link = useLink();
   const canEdit = useCan('editBranches');
-  const branches = useView(view => view.branches(), shallowEqual);
+  const branches = useCompany(view => view.branches(), shallowEqual);
   const recentItemIds = useRecentItemIds();
   const openBranchId = useOpenDetail('Branch')?.branchId;
   const openItemId = useOpenDetail('Item')?.itemId;

@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { Editor, FormField, Group, useZodForm } from '@/components';
 import { Allowed } from '@/features/members/Allowed';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
 const nameSchema = requests.createCompany.pick({ name: true });
@@ -44,7 +44,7 @@ export function NewCompanyEditor(): ReactNode {
 }
 
 export function RenameCompanyEditor(): ReactNode {
-  const current = useView(view => view.name);
+  const current = useCompany(view => view.name);
   const rename = async (name: string): Promise<void> => {
     await device.company.server.rename(name);
     await device.workspace.syncNow();
@@ -62,8 +62,8 @@ export function RenameCompanyEditor(): ReactNode {
 }
 
 export function DeleteCompanyEditor(): ReactNode {
-  const name = useView(view => view.name);
-  const companyId = useView(view => view.companyId);
+  const name = useCompany(view => view.name);
+  const companyId = useCompany(view => view.companyId);
   const typedName = fields.companyName.refine(typed => typed === name, `Type “${name}” to confirm`);
   return (
     <Allowed to="deleteCompany" title="Delete company">

@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { signOut } from '@/features/account/signOut';
 import { useDevice } from '@/hooks';
-import { useBack, useGo } from '@/navigation';
+import { useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
 type Company = DeviceState['companies'][number];
@@ -70,11 +70,11 @@ export function CompanyPicker(): ReactNode {
   const needsSignIn = useDevice(state => state.needsSignIn);
   const openId = useDevice(state => state.view?.companyId);
   const { settled, failure, refresh } = useRefresh();
-  const go = useGo();
-  const back = useBack();
+  const navigate = useNavigate();
+  const goBack = useGoBack();
 
   const open = ({ id, status }: Company): unknown => {
-    if (id === openId) return back();
+    if (id === openId) return goBack();
     const { workspace } = device;
     return status === 'invited' ? workspace.acceptInvitation(id) : workspace.openCompany(id);
   };
@@ -108,7 +108,12 @@ export function CompanyPicker(): ReactNode {
       subtitle={email}
       actions={[!openId && { label: 'Sign out', onPress: signOut }]}
       bottomActions={[
-        { label: 'New company', primary: isEmpty, icon: 'plus', onPress: () => go('NewCompany') },
+        {
+          label: 'New company',
+          primary: isEmpty,
+          icon: 'plus',
+          onPress: () => navigate('NewCompany'),
+        },
       ]}
       sections={[
         listOf('invited', 'Invitations'),
@@ -118,7 +123,7 @@ export function CompanyPicker(): ReactNode {
     >
       {needsSignIn && (
         <Group>
-          <Row problem title="Sign in to sync" onPress={() => go('SignInAgain')} />
+          <Row problem title="Sign in to sync" onPress={() => navigate('SignInAgain')} />
         </Group>
       )}
       {isEmpty && failure && !needsSignIn ? (

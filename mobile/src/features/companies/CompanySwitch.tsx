@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Icon, Text, Touchable } from '@/components';
-import { useRole, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany, useRole } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { size, space } from '@/theme';
 
 /** Home's header: the open company and the user's role in it. */
 export function CompanySwitch(): ReactNode {
-  const name = useView(view => view.name);
+  const name = useCompany(view => view.name);
   const role = ROLE_LABELS[useRole()];
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Touchable
       aria-label={`${name}, ${role}. Switch company`}
-      onPress={() => go('SwitchCompany')}
+      onPress={() => navigate('SwitchCompany')}
       style={styles.control}
     >
       <Text variant="label" strong numberOfLines={1} style={styles.name}>

@@ -2,8 +2,8 @@ import { DEFAULT_UNIT, itemFieldsSchema, type Rejection } from '@mbi/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Group, Row, useZodForm } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useAnswer, useGo } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useNavigate, useReturnResult } from '@/navigation';
 
 import type { EditorOutcome } from '../records/kinds';
 import { RecordEditor } from '../records/RecordEditor';
@@ -17,9 +17,9 @@ const FIELD_OF_REFUSAL: Partial<Record<string, 'barcode' | 'sku'>> = {
 
 export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
   const { itemId, name, barcode, next } = route.params;
-  const go = useGo();
-  const answer = useAnswer('ItemEditor');
-  const item = useView(view => (itemId ? view.item(itemId) : undefined));
+  const navigate = useNavigate();
+  const answer = useReturnResult('ItemEditor');
+  const item = useCompany(view => (itemId ? view.item(itemId) : undefined));
   const form = useZodForm(itemFieldsSchema, {
     name: item?.name ?? name ?? '',
     sku: item?.sku ?? '',
@@ -31,7 +31,7 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
   // The form drops the error when the field is edited, and its explanation goes with it.
   const isRefused = refusedField && form.formState.errors[refusedField]?.type === 'refused';
   const refusal = isRefused ? lastRefusal : undefined;
-  const holder = useView(view => (refusal?.itemId ? view.item(refusal.itemId) : undefined));
+  const holder = useCompany(view => (refusal?.itemId ? view.item(refusal.itemId) : undefined));
 
   const showRefusal = (rejection: Rejection): boolean => {
     const field = FIELD_OF_REFUSAL[rejection.code];
@@ -43,8 +43,8 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
   };
   const finish = (outcome: EditorOutcome): void => {
     answer(outcome);
-    if (next) go('Item', { itemId: outcome.id });
-    if (next === 'receive') go('Adjust', { itemId: outcome.id, reason: 'received' });
+    if (next) navigate('Item', { itemId: outcome.id });
+    if (next === 'receive') navigate('Adjust', { itemId: outcome.id, reason: 'received' });
   };
 
   return (
@@ -59,7 +59,10 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
       <ItemFields form={form} isNew={!itemId} hint={refusal?.hint} />
       {holder && (
         <Group>
-          <Row title={`Open ${holder.name}`} onPress={() => go('Item', { itemId: holder.id })} />
+          <Row
+            title={`Open ${holder.name}`}
+            onPress={() => navigate('Item', { itemId: holder.id })}
+          />
         </Group>
       )}
     </RecordEditor>

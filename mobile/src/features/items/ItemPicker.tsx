@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Group, Row, Screen, section } from '@/components';
 import { useCan } from '@/hooks';
-import { type ScreenProps, useAnswer, useGo } from '@/navigation';
+import { type ScreenProps, useNavigate, useReturnResult } from '@/navigation';
 
 import { useRecentItemIds } from './itemLists';
 import { ItemRow } from './ItemRow';
@@ -12,13 +12,13 @@ import { useItemSearch } from './useItemSearch';
 export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
   const { zoneId, purpose } = route.params;
   const isFilter = purpose === 'filter';
-  const answer = useAnswer('ItemPicker');
-  const go = useGo();
+  const answer = useReturnResult('ItemPicker');
+  const navigate = useNavigate();
   const canCreate = useCan('editItems') && !isFilter;
   const recentIds = useRecentItemIds();
   const { query, itemIds, findMore, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
-  const create = (start: object): void => go('ItemEditor', start, ({ id }) => answer(id));
+  const create = (start: object): void => navigate('ItemEditor', start, ({ id }) => answer(id));
   const rows = {
     keyOf: (id: string) => id,
     renderRow: (id: string) => <ItemRow itemId={id} zoneId={zoneId} onChoose={answer} />,

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 import { dotted } from '../records/wording';
@@ -24,7 +24,7 @@ interface Props {
 export const ItemRow = memo((props: Props): ReactNode => {
   const { itemId, zoneId, selected, onChoose, renderControls } = props;
   const link = useLink();
-  const { item, quantity, pending } = useView(
+  const { item, quantity, pending } = useCompany(
     view => ({
       item: view.item(itemId),
       quantity: zoneId ? view.quantity(itemId, zoneId) : view.unitsOfItem(itemId),

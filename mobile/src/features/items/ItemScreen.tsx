@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Box, OnceOpen, Quantity, Screen } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useBack, useLink } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack, useLink } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -17,13 +17,13 @@ import { ItemStock } from './ItemStock';
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const { itemId, zoneId } = route.params;
   const link = useLink();
-  const back = useBack();
+  const goBack = useGoBack();
   const canEdit = useCan('editItems');
   const canMove = useCan('moveStock');
-  const item = useView(view => view.item(itemId));
+  const item = useCompany(view => view.item(itemId));
 
   if (!item || item.deletedAt) return <Gone noun="item" record={item} />;
-  const edit = link('ItemEditor', { itemId }, ({ deleted }) => deleted && back());
+  const edit = link('ItemEditor', { itemId }, ({ deleted }) => deleted && goBack());
   return (
     <Screen
       title={item.name}
@@ -48,7 +48,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
 }
 
 function Total({ itemId, unit }: { itemId: string; unit: string }): ReactNode {
-  const total = useView(
+  const total = useCompany(
     view => ({ value: view.unitsOfItem(itemId), pending: view.isItemPending(itemId) }),
     shallowEqual,
   );

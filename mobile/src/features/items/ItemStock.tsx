@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Group, Row, Screen, section } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { type ScreenProps, useLink } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
@@ -31,10 +31,10 @@ function headerOf(view: CompanyView, itemId: string, zones: readonly Zone[]): st
 }
 
 function useZonesByBranch(itemId: string): { key: string; header?: string; data: Zone[] }[] {
-  const zones = useView(view => zonesHolding(view, itemId), shallowEqual);
+  const zones = useCompany(view => zonesHolding(view, itemId), shallowEqual);
   const branchIds = [...new Set(zones.map(zone => zone.branchId))];
   const groups = branchIds.map(key => ({ key, data: zones.filter(zone => zone.branchId === key) }));
-  const headers = useView(
+  const headers = useCompany(
     view => groups.map(({ data }) => headerOf(view, itemId, data)),
     shallowEqual,
   );
@@ -65,7 +65,7 @@ export function ItemStock({ itemId }: { itemId: string }): ReactNode {
 
 export function ItemStockScreen({ route }: ScreenProps<'ItemStock'>): ReactNode {
   const { itemId, branchId } = route.params;
-  const name = useView(view => view.item(itemId)?.name);
+  const name = useCompany(view => view.item(itemId)?.name);
   const group = useZonesByBranch(itemId).find(({ key }) => key === branchId);
   return (
     <Screen
@@ -87,7 +87,7 @@ export function ItemStockScreen({ route }: ScreenProps<'ItemStock'>): ReactNode 
 const LevelRow = memo((props: { itemId: string; zone: Zone }): ReactNode => {
   const { itemId, zone } = props;
   const link = useLink();
-  const level = useView(
+  const level = useCompany(
     view => ({
       quantity: view.quantity(itemId, zone.id),
       pending: view.isLevelPending(itemId, zone.id),

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Screen, section, Segmented } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { useGo, useOpenDetail } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { useNavigate, useOpenDetail } from '@/navigation';
 import { space } from '@/theme';
 
 import { ItemRow } from './ItemRow';
@@ -16,20 +16,20 @@ const SCOPES = [
 ] as const;
 
 export function ItemsScreen(): ReactNode {
-  const go = useGo();
+  const navigate = useNavigate();
   const canEdit = useCan('editItems');
   const openId = useOpenDetail('Item')?.itemId;
-  const open = (itemId: string): void => go('Item', { itemId });
-  const hasArchived = useView(view => view.searchItemIds('', 'archived', 1).length > 0);
+  const open = (itemId: string): void => navigate('Item', { itemId });
+  const hasArchived = useCompany(view => view.searchItemIds('', 'archived', 1).length > 0);
   const [chosenScope, setScope] = useState<'active' | 'archived'>('active');
   const scope = hasArchived ? chosenScope : 'active';
   const { query, itemIds, findMore, field } = useItemSearch(scope, open);
   // A search that finds nothing in use may still be for something archived.
-  const archivedIds = useView(view =>
+  const archivedIds = useCompany(view =>
     query && itemIds.length === 0 ? view.searchItemIds(query, 'archived') : undefined,
   );
   const shownIds = archivedIds ?? itemIds;
-  const create = (start: object): void => go('ItemEditor', { ...start, next: 'open' });
+  const create = (start: object): void => navigate('ItemEditor', { ...start, next: 'open' });
 
   return (
     <Screen

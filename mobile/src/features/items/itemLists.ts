@@ -2,14 +2,14 @@ import { readBarcode } from '@mbi/domain';
 import type { CompanyView, ItemScope } from '@mbi/sync';
 import { shallowEqual } from 'react-redux';
 
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 
 const RECENT_ITEMS_SHOWN = 5;
 
 export const ITEM_SEARCH_HINT = 'Name, SKU or barcode';
 
 export function useRecentItemIds(): readonly string[] {
-  return useView(
+  return useCompany(
     view =>
       view.habits.recentItemIds
         .filter(id => {

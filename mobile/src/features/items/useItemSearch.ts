@@ -3,7 +3,7 @@ import { type ComponentProps, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import type { SearchField } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 
 import { ITEM_SEARCH_HINT, itemIdMeantBy } from './itemLists';
 
@@ -25,7 +25,7 @@ export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => vo
   const query = value.trim();
   const [wanted, setWanted] = useState({ query, limit: FIRST_MATCHES });
   const limit = wanted.query === query ? wanted.limit : FIRST_MATCHES;
-  const itemIds = useView(view => view.searchItemIds(query, scope, limit));
+  const itemIds = useCompany(view => view.searchItemIds(query, scope, limit));
   const findMore = (): void => {
     if (itemIds.length === limit) setWanted({ query, limit: limit * 4 });
   };

@@ -13,8 +13,8 @@ import {
   showSnackbar,
   useZodForm,
 } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useBack } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
 
 import { Allowed } from './Allowed';
@@ -81,10 +81,10 @@ export function MemberEditor({ route }: ScreenProps<'Member'>): ReactNode {
 function MemberForm({ member }: { member: Membership }): ReactNode {
   const { id, email, status } = member;
   const name = member.name || email;
-  const company = useView(view => view.name);
+  const company = useCompany(view => view.name);
   const form = useZodForm(requests.changeRole, { role: member.role });
   const { field } = useController({ control: form.control, name: 'role' });
-  const back = useBack();
+  const goBack = useGoBack();
 
   const save = async ({ role }: { role: Role }): Promise<void> => {
     if (role !== member.role) await device.company.server.changeRole(id, role);
@@ -98,7 +98,7 @@ function MemberForm({ member }: { member: Membership }): ReactNode {
     if (!confirmed) return;
     form.reset();
     await device.company.server.removeMember(id);
-    back();
+    goBack();
     refreshMembers();
     showSnackbar({ message: `Removed ${name}` });
   };

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, Group, Row, Screen, section } from '@/components';
 import { useDevice, useRole } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { Allowed } from './Allowed';
 import { useMembers } from './useMembers';
 
 export function MembersScreen(): ReactNode {
   const query = useMembers();
-  const go = useGo();
+  const navigate = useNavigate();
   const members = section({
     key: 'members',
     footer: query.error?.message ?? 'Changing members needs a connection.',
@@ -25,7 +25,7 @@ export function MembersScreen(): ReactNode {
         title="Members"
         sections={[members]}
         bottomActions={[
-          query.data && { label: 'Invite', primary: true, onPress: () => go('Invite') },
+          query.data && { label: 'Invite', primary: true, onPress: () => navigate('Invite') },
         ]}
       >
         {!query.data && <MembersMissing query={query} />}
@@ -50,7 +50,7 @@ function MemberRow({ member }: { member: Membership }): ReactNode {
   const { id, userId, name, email, role, status } = member;
   const isSelf = useDevice(state => state.user?.id === userId);
   const mayEdit = canManageRole(useRole(), role);
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Row
       title={`${name || email}${isSelf ? ' (you)' : ''}`}
@@ -58,7 +58,7 @@ function MemberRow({ member }: { member: Membership }): ReactNode {
         .filter(Boolean)
         .join(' · ')}
       value={ROLE_LABELS[role]}
-      onPress={mayEdit ? () => go('Member', { memberId: id }) : undefined}
+      onPress={mayEdit ? () => navigate('Member', { memberId: id }) : undefined}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { Membership } from '@mbi/domain';
 import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useCan, useDevice, useView } from '@/hooks';
+import { useCan, useCompany, useDevice } from '@/hooks';
 import { device } from '@/platform/device';
 
 // Emails are not kept on the device: the list is dropped when its last screen closes.
@@ -12,8 +12,8 @@ const client = new QueryClient({
 
 /** Asks again when someone changes the members, and when the connection comes or goes. */
 export function useMembers(): UseQueryResult<Membership[]> {
-  const companyId = useView(view => view.companyId);
-  const lastChangeId = useView(view => view.activity({ type: 'member_changed' })[0]?.id);
+  const companyId = useCompany(view => view.companyId);
+  const lastChangeId = useCompany(view => view.activity({ type: 'member_changed' })[0]?.id);
   const connection = useDevice(state => state.sync.connection);
   const enabled = useCan('manageMembers');
   const query = useQuery(

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { HardwareScanner, type Scanner } from '@/platform/camera';
-import { size, space, useColors } from '@/theme';
+import { size, space, usePalette } from '@/theme';
 
 import { CameraTrouble } from './CameraTrouble';
 import type { CodeInput } from './useCodeInput';
@@ -38,7 +38,7 @@ function hintFor({ status, isHolding }: Scanner): string {
 /** The frame of every screen that scans. */
 export function CameraStage({ title, subtitle, input, results, children }: Props): ReactNode {
   const { scanner, cameraProblem, inFront, readCount, refusal, enter } = input;
-  const backgroundColor = useColors().ground;
+  const backgroundColor = usePalette().ground;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (

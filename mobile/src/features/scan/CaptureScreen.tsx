@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { announce } from '@/components';
-import { useAnswer } from '@/navigation';
+import { useReturnResult } from '@/navigation';
 
 import { CameraStage } from './CameraStage';
 import { CodeField } from './CodeField';
@@ -9,7 +9,7 @@ import { useCodeInput } from './useCodeInput';
 
 /** Hands one code back to a form. */
 export function CaptureScreen(): ReactNode {
-  const answer = useAnswer('BarcodeCapture');
+  const answer = useReturnResult('BarcodeCapture');
   const input = useCodeInput(({ digits }) => {
     announce(`Scanned ${digits}`);
     answer(digits);

@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Box, Button, dismissKeyboard, Field, focusAndSelect } from '@/components';
-import { radius, useColors } from '@/theme';
+import { radius, usePalette } from '@/theme';
 
 interface Props {
   onEnter(text: string): boolean;
@@ -14,7 +14,7 @@ interface Props {
 export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNode {
   const [text, setText] = useState('');
   const field = useRef<TextInput>(null);
-  const backgroundColor = useColors().card;
+  const backgroundColor = usePalette().card;
   const submit = (typed: string): void => {
     if (typed.trim() === '') return;
     if (!onEnter(typed)) return focusAndSelect(field.current, typed.length);

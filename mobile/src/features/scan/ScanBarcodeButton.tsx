@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components';
-import { useGo } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 export function ScanBarcodeButton({ onScanned }: { onScanned(digits: string): void }): ReactNode {
-  const go = useGo();
-  const open = (): void => go('BarcodeCapture', undefined, onScanned);
+  const navigate = useNavigate();
+  const open = (): void => navigate('BarcodeCapture', undefined, onScanned);
   return <IconButton icon="barcode-scan" label="Scan barcode" onPress={open} />;
 }

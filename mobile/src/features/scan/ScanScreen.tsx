@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { announce, Group, KeyboardRoom, Row } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { tabRouteOf } from '@/navigation/tabs';
 import { device } from '@/platform/device';
 
@@ -14,7 +14,7 @@ import { CodeField } from './CodeField';
 import { useCodeInput } from './useCodeInput';
 
 export function ScanScreen(): ReactNode {
-  const go = useGo();
+  const navigate = useNavigate();
   const navigation = useNavigation();
   const [last, setLast] = useState<Barcode | null>(null);
   const [visit, setVisit] = useState(0);
@@ -32,7 +32,7 @@ export function ScanScreen(): ReactNode {
     const item = device.store.getState().view?.itemByBarcode(barcode.key);
     setLast(barcode);
     announce(item ? `Scanned ${item.name}` : `Not found: ${barcode.digits}`);
-    if (item) go('Item', { itemId: item.id });
+    if (item) navigate('Item', { itemId: item.id });
   }, visit);
 
   const results =
@@ -47,16 +47,16 @@ export function ScanScreen(): ReactNode {
 }
 
 function LastCode({ barcode: { key, digits } }: { barcode: Barcode }): ReactNode {
-  const go = useGo();
+  const navigate = useNavigate();
   const canCreate = useCan('editItems');
-  const item = useView(view => view.itemByBarcode(key));
+  const item = useCompany(view => view.itemByBarcode(key));
   if (item) {
     return (
       <Group>
         <Row
           title={item.name}
           detail="Last scanned"
-          onPress={() => go('Item', { itemId: item.id })}
+          onPress={() => navigate('Item', { itemId: item.id })}
         />
       </Group>
     );
@@ -73,7 +73,7 @@ function LastCode({ barcode: { key, digits } }: { barcode: Barcode }): ReactNode
           strong
           icon="plus"
           title="Create item with this barcode"
-          onPress={() => go('ItemEditor', { barcode: digits, next: 'receive' })}
+          onPress={() => navigate('ItemEditor', { barcode: digits, next: 'receive' })}
         />
       )}
     </Group>

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 
 import { Box, Text } from '@/components';
-import { space, useColors, useFills } from '@/theme';
+import { space, useFills, usePalette } from '@/theme';
 
 interface Props {
   /** The frame flashes each time that this rises. */
@@ -19,7 +19,7 @@ const CORNER_OFFSET = -space.sm;
 
 /** The frame to aim with, in the middle of the camera's picture. */
 export function Viewfinder({ readCount, hint }: Props): ReactNode {
-  const { ink } = useColors();
+  const { ink } = usePalette();
   const dimmed = [styles.surround, useFills().scrim];
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {

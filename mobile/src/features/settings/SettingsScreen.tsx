@@ -6,8 +6,8 @@ import { Group, Row, Screen } from '@/components';
 import { InsecureAddressNotice } from '@/features/account/InsecureAddressNotice';
 import { signOut, signOutOthers } from '@/features/account/signOut';
 import { SyncGroups } from '@/features/sync/SyncGroups';
-import { useCan, useDevice, useRole, useView } from '@/hooks';
-import { useGo, useLink, useOpenDetail } from '@/navigation';
+import { useCan, useCompany, useDevice, useRole } from '@/hooks';
+import { useLink, useNavigate, useOpenDetail } from '@/navigation';
 
 export function SettingsScreen(): ReactNode {
   const user = useDevice(state => state.user);
@@ -46,13 +46,13 @@ export function SettingsScreen(): ReactNode {
 }
 
 function CompanyGroup(): ReactNode {
-  const name = useView(view => view.name);
+  const name = useCompany(view => view.name);
   const role = useRole();
   const dashboardUrl = useDevice(state => `${state.serverUrl}/dashboard/${state.view?.companyId}`);
   const mayManageMembers = useCan('manageMembers');
   const mayRename = useCan('editCompany');
   const membersOpen = useOpenDetail('Members') !== undefined;
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Group header="Company">
       <Row
@@ -60,18 +60,22 @@ function CompanyGroup(): ReactNode {
         title={name}
         detail="Switch company"
         value={ROLE_LABELS[role]}
-        onPress={() => go('SwitchCompany')}
+        onPress={() => navigate('SwitchCompany')}
       />
       {mayManageMembers && (
         <Row
           icon="account-multiple-outline"
           title="Members"
           selected={membersOpen}
-          onPress={() => go('Members')}
+          onPress={() => navigate('Members')}
         />
       )}
       {mayRename && (
-        <Row icon="pencil-outline" title="Rename company" onPress={() => go('RenameCompany')} />
+        <Row
+          icon="pencil-outline"
+          title="Rename company"
+          onPress={() => navigate('RenameCompany')}
+        />
       )}
       <Row
         icon="open-in-new"

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Chips, QuantityStepper, Segmented, Sheet } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
 import {
@@ -34,8 +34,8 @@ const SIGNS = { [1]: '+', [-1]: '−' };
 
 export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = route.params;
-  const itemName = useView(view => view.item(itemId)?.name);
-  const obstacle = useView(view => obstacleToAdjusting(view, itemId), shallowEqual);
+  const itemName = useCompany(view => view.item(itemId)?.name);
+  const obstacle = useCompany(view => obstacleToAdjusting(view, itemId), shallowEqual);
   if (!obstacle) return <AdjustForm route={route} />;
   return <ObstacleSheet title="Adjust" itemId={itemId} itemName={itemName} obstacle={obstacle} />;
 }

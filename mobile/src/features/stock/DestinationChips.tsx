@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Chip, Chips } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 import { likelyZoneIds, zoneChoices, type ZoneQuestion, zonesInUse } from '../zones/zoneSearch';
@@ -29,11 +29,11 @@ export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props)
   const link = useLink();
   const question = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
   const [pickedId, setPickedId] = useState(value);
-  const suggested = useView(view => suggestedIds(view, question), shallowEqual);
+  const suggested = useCompany(view => suggestedIds(view, question), shallowEqual);
   const ids = [...new Set([...suggested, pickedId, value])].filter(
     (id): id is string => Boolean(id) && id !== fromZoneId,
   );
-  const paths = useView(view => ids.map(id => zonePath(view, id)), shallowEqual);
+  const paths = useCompany(view => ids.map(id => zonePath(view, id)), shallowEqual);
   const pick = link('ZonePicker', question, zoneId => {
     setPickedId(zoneId);
     onChange(zoneId);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { type Action, EmptyState, Sheet } from '@/components';
-import { useBack, useGo } from '@/navigation';
+import { useGoBack, useNavigate } from '@/navigation';
 
 import type { Obstacle } from './obstacles';
 
@@ -15,15 +15,15 @@ interface Props {
 /** The editors open over the sheet, which becomes its form once the obstacle is gone. */
 export function ObstacleSheet({ title, itemId, itemName, obstacle }: Props): ReactNode {
   const { remedy, branchId = '', ...words } = obstacle;
-  const go = useGo();
-  const back = useBack();
+  const navigate = useNavigate();
+  const goBack = useGoBack();
   const receive = (): void => {
-    back();
-    go('Adjust', { itemId, reason: 'received' });
+    goBack();
+    navigate('Adjust', { itemId, reason: 'received' });
   };
   const remedies: Record<NonNullable<typeof remedy>, Action> = {
-    branch: { label: 'Add branch', onPress: () => go('BranchEditor', {}) },
-    zone: { label: 'Add zone', onPress: () => go('ZoneEditor', { branchId }) },
+    branch: { label: 'Add branch', onPress: () => navigate('BranchEditor', {}) },
+    zone: { label: 'Add zone', onPress: () => navigate('ZoneEditor', { branchId }) },
     stock: { label: 'Receive stock', onPress: receive },
   };
   return (

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Box, QuantityStepper, Sheet, Text } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
 import { DestinationChips } from './DestinationChips';
@@ -18,8 +18,8 @@ import { ZoneField } from './ZoneField';
 
 export function TransferSheet({ route }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = route.params;
-  const itemName = useView(view => view.item(itemId)?.name);
-  const obstacle = useView(view => obstacleToTransferring(view, itemId), shallowEqual);
+  const itemName = useCompany(view => view.item(itemId)?.name);
+  const obstacle = useCompany(view => obstacleToTransferring(view, itemId), shallowEqual);
   if (!obstacle) return <TransferForm route={route} />;
   return <ObstacleSheet title="Transfer" itemId={itemId} itemName={itemName} obstacle={obstacle} />;
 }

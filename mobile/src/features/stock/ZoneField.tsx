@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 import type { ZoneQuestion } from '../zones/zoneSearch';
 
@@ -20,8 +20,8 @@ interface Props {
 /** The movement as a sentence that ends in its zone. A tap changes the zone. */
 export function ZoneField({ lead, question, value, onChange }: Props): ReactNode {
   const link = useLink();
-  const colors = useColors();
-  const path = useView(view => (value ? zonePath(view, value) : 'Choose a zone'));
+  const colors = usePalette();
+  const path = useCompany(view => (value ? zonePath(view, value) : 'Choose a zone'));
   return (
     <Touchable
       accessibilityHint="Changes the zone"

@@ -3,7 +3,7 @@ import type { Change, CompanyView } from '@mbi/sync';
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
@@ -13,7 +13,7 @@ import { offerUndo } from './offerUndo';
 interface Movement {
   /** Fixed when the sheet opens, so that however often it is saved, it is applied once. */
   id: string;
-  /** Like `useView`, but still while saving: the sheet must not judge its own change again. */
+  /** Like `useCompany`, but still while saving: the sheet must not judge its own change again. */
   useBooks<T>(select: (view: CompanyView) => T): T;
   save(change: Change, confirmation: string): Promise<void>;
 }
@@ -32,7 +32,7 @@ export function useMovement(): Movement {
   const isSaving = useRef(false);
   return {
     id,
-    useBooks: select => useView(select, (a, b) => isSaving.current || shallowEqual(a, b)),
+    useBooks: select => useCompany(select, (a, b) => isSaving.current || shallowEqual(a, b)),
     async save(change, confirmation) {
       isSaving.current = true;
       try {

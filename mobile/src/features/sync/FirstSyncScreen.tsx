@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, Text } from '@/components';
-import { useDevice, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany, useDevice } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
-import { radius, space, useColors } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 /** The one time that the user waits: the company is not on this device yet. */
 export function FirstSyncScreen(): ReactNode {
-  const name = useView(view => view.name);
-  const { loaded = 0, total = 0 } = useView(view => view.pullProgress) ?? {};
+  const name = useCompany(view => view.name);
+  const { loaded = 0, total = 0 } = useCompany(view => view.pullProgress) ?? {};
   const { connection, problem } = useDevice(state => state.sync);
   const needsSignIn = useDevice(state => state.needsSignIn);
-  const colors = useColors();
-  const go = useGo();
+  const colors = usePalette();
+  const navigate = useNavigate();
   const percent = total > 0 ? Math.floor((100 * loaded) / total) : 0;
   const stalled = connection === 'offline' || connection === 'error';
   const progress =
@@ -28,7 +28,7 @@ export function FirstSyncScreen(): ReactNode {
       bottomActions={[
         { label: 'Companies', onPress: () => device.workspace.openCompany(null) },
         needsSignIn
-          ? { label: 'Sign in', primary: true, onPress: () => go('SignInAgain') }
+          ? { label: 'Sign in', primary: true, onPress: () => navigate('SignInAgain') }
           : stalled && {
               label: 'Try again',
               primary: true,

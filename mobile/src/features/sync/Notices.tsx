@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Banner, Box, SafeEdges } from '@/components';
-import { useDevice, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany, useDevice } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
@@ -16,23 +16,23 @@ function useSignInPrompt(): void {
   const needsSignIn = useDevice(state => state.needsSignIn);
   const inFront = useIsFocused();
   const asked = useRef(false);
-  const go = useGo();
+  const navigate = useNavigate();
   useEffect(() => {
     if (!needsSignIn) asked.current = false;
     else if (inFront && !asked.current) {
       asked.current = true;
-      go('SignInAgain');
+      navigate('SignInAgain');
     }
-  }, [needsSignIn, inFront, go]);
+  }, [needsSignIn, inFront, navigate]);
 }
 
 const rejectedTitle = (count: number): string =>
   count > 1 ? `${countOfChanges(count)} were rejected` : 'A change was rejected';
 
 function useRejectionBanner(): ReactNode {
-  const rejected = useView(view => view.rejected, shallowEqual);
+  const rejected = useCompany(view => view.rejected, shallowEqual);
   const [seenIds, setSeenIds] = useState<ReadonlySet<string>>(new Set());
-  const go = useGo();
+  const navigate = useNavigate();
   const news = rejected.filter(({ operation }) => !seenIds.has(operation.id));
   const [first] = news;
   const firstId = first?.operation.id;
@@ -50,7 +50,7 @@ function useRejectionBanner(): ReactNode {
         label: 'Review',
         onPress() {
           dismiss();
-          go('Pending');
+          navigate('Pending');
         },
       }}
       onDismiss={dismiss}
@@ -83,7 +83,7 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
   useSignInPrompt();
   const rejectionBanner = useRejectionBanner();
   const otherCompanyBanner = useOtherCompanyBanner();
-  const banner = useView(view => view.wasRestored) ? (
+  const banner = useCompany(view => view.wasRestored) ? (
     <Banner
       title="The server was restored from a backup"
       message="Changes that it confirmed after the backup are gone. Your unsent changes were kept."

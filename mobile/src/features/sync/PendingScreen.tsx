@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState, Group, Row, Screen, section } from '@/components';
-import { useCan, useDevice, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCan, useCompany, useDevice } from '@/hooks';
+import { useNavigate } from '@/navigation';
 
 import { changesIn, discard, isCountConflict, retry } from './rejected';
 import { rejectedSection } from './RejectedRows';
@@ -10,12 +10,12 @@ import { syncNow } from './syncNow';
 
 /** Everything that this device holds and the server has not applied. */
 export function PendingScreen(): ReactNode {
-  const groups = useView(view => view.rejectedGroups());
-  const waiting = useView(view => view.waiting);
+  const groups = useCompany(view => view.rejectedGroups());
+  const waiting = useCompany(view => view.waiting);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const problem = useDevice(({ sync }) => (sync.connection === 'error' ? sync.problem : null));
   const retriable = useCan('moveStock') ? groups.filter(group => !isCountConflict(group)) : [];
-  const go = useGo();
+  const navigate = useNavigate();
 
   const waitingSection = section({
     key: 'waiting',
@@ -43,7 +43,7 @@ export function PendingScreen(): ReactNode {
           label: 'Retry all',
           onPress: () => retry(retriable.flatMap(changesIn)),
         },
-        needsSignIn && { label: 'Sign in', primary: true, onPress: () => go('SignInAgain') },
+        needsSignIn && { label: 'Sign in', primary: true, onPress: () => navigate('SignInAgain') },
         !needsSignIn &&
           waiting.length > 0 && { label: 'Sync now', primary: true, onPress: syncNow },
       ]}

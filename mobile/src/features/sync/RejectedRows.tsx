@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Row, type Section, useRowLine } from '@/components';
-import { useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -69,13 +69,13 @@ function DependentRow({ change }: { change: PendingOp }): ReactNode {
 function Choices({ group }: { group: RejectedGroup }): ReactNode {
   const { operation } = group.cause;
   const changes = changesIn(group);
-  const mayRetry = useView(() => device.company.check([operation])[0]?.code !== 'forbidden');
+  const mayRetry = useCompany(() => device.company.check([operation])[0]?.code !== 'forbidden');
   const keepable = mayRetry && isCountConflict(group);
-  const go = useGo();
+  const navigate = useNavigate();
   const startRetry = (): unknown => {
     const params = { operationId: operation.id };
-    if (quantityOf(operation) !== undefined) return go('RetryMovement', params);
-    if (Object.keys(fieldsOf(operation)).length > 0) return go('RetryRecord', params);
+    if (quantityOf(operation) !== undefined) return navigate('RetryMovement', params);
+    if (Object.keys(fieldsOf(operation)).length > 0) return navigate('RetryRecord', params);
     return retry(changes);
   };
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Row, Screen, section } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
 import { discard } from './rejected';
@@ -9,8 +9,8 @@ import { discard } from './rejected';
 const leave = (): Promise<void> => device.workspace.openCompany(null);
 
 export function RemovedScreen(): ReactNode {
-  const name = useView(view => view.name);
-  const rejected = useView(view => view.rejected);
+  const name = useCompany(view => view.name);
+  const rejected = useCompany(view => view.rejected);
   const unsent = section({
     key: 'unsent',
     header: 'Changes that were not sent',

@@ -14,7 +14,7 @@ import {
   Text,
   useZodForm,
 } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
 import { changesIn, FIELD_LABELS, fieldsOf, quantityOf, retry, type TypedFields } from './rejected';
@@ -24,7 +24,7 @@ const GONE = <EmptyState icon="check-circle-outline" title="Already retried or d
 
 /** The group as it was when the screen opened: a retry takes it off the list before that closes. */
 function useRejectedGroup(operationId: string): RejectedGroup | undefined {
-  const found = useView(view =>
+  const found = useCompany(view =>
     view.rejectedGroups().find(({ cause }) => cause.operation.id === operationId),
   );
   return useState(found)[0];
@@ -37,7 +37,7 @@ export function RetryMovementSheet({ route }: ScreenProps<'RetryMovement'>): Rea
   const group = useRejectedGroup(route.params.operationId);
   const operation = group?.cause.operation;
   const [text, setText] = useState(String((operation && quantityOf(operation)) ?? ''));
-  const available = useView(view => {
+  const available = useCompany(view => {
     if (operation?.kind === 'stock.transfer') {
       return view.quantity(operation.payload.itemId, operation.payload.fromZoneId);
     }

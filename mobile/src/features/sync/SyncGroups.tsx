@@ -2,7 +2,7 @@ import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { Group, Row } from '@/components';
-import { useDevice, useView } from '@/hooks';
+import { useCompany, useDevice } from '@/hooks';
 import { useLink, useOpenDetail } from '@/navigation';
 
 import { RejectedRows } from './RejectedRows';
@@ -12,8 +12,8 @@ const REJECTED_SHOWN = 3;
 
 /** Sync in Settings: the first rejected changes, and the way to all that is pending. */
 export function SyncGroups(): ReactNode {
-  const groups = useView(view => view.rejectedGroups());
-  const count = useView(view => view.waiting.length + view.rejected.length);
+  const groups = useCompany(view => view.rejectedGroups());
+  const count = useCompany(view => view.waiting.length + view.rejected.length);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const listOpen = useOpenDetail('Pending') !== undefined;
   const link = useLink();

@@ -2,7 +2,7 @@ import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 /** An item in a tally. A tap takes its number. */
 export function LineRow({ itemId, quantity, detail, problem }: Props): ReactNode {
   const link = useLink();
-  const item = useView(view => view.item(itemId));
+  const item = useCompany(view => view.item(itemId));
   const amount = problem
     ? { value: formatQuantity(quantity ?? 0) }
     : { quantity, unit: item?.unit };

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useBack } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -26,10 +26,10 @@ const CASE_FIELDS = [
 
 export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
   const { itemId } = route.params;
-  const back = useBack();
-  const item = useView(view => view.item(itemId));
-  const line = useView(view => view.tally?.lines.find(other => other.itemId === itemId));
-  const book = useView(view => view.tally && view.quantity(itemId, view.tally.zoneId));
+  const goBack = useGoBack();
+  const item = useCompany(view => view.item(itemId));
+  const line = useCompany(view => view.tally?.lines.find(other => other.itemId === itemId));
+  const book = useCompany(view => view.tally && view.quantity(itemId, view.tally.zoneId));
   const [mode, setMode] = useState<'number' | 'cases'>('number');
   const [typedText, setText] = useState<string>();
   const [packs, setPacks] = useState({ cases: '', size: '', loose: '' });
@@ -40,7 +40,7 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
   const isFilledIn = mode === 'number' ? text !== '' : packs.cases !== '' && packs.size !== '';
   const remove = async (): Promise<void> => {
     await editTally(tally => withoutLine(tally, itemId));
-    back();
+    goBack();
   };
   return (
     <Sheet

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Chips, EmptyState, Group, Screen, Segmented, Text, useAttempt } from '@/components';
-import { useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -24,7 +24,7 @@ import { describeSaved } from './wording';
 const KIND_OPTIONS = [...REASON_OPTIONS, { value: 'transfer', label: 'Transfer' } as const];
 
 export function TallyReviewScreen(): ReactNode {
-  const tally = useView(view => view.tally);
+  const tally = useCompany(view => view.tally);
   return (
     <Allowed to="moveStock" title="Review">
       {hasContents(tally) ? (
@@ -44,22 +44,22 @@ export function TallyReviewScreen(): ReactNode {
 
 function TallyReview({ tally }: { tally: Tally }): ReactNode {
   const { zoneId } = tally;
-  const go = useGo();
+  const navigate = useNavigate();
   const review = useReview(tally);
   const { choices, purpose, problemCount, canSave } = review;
   const { attempt, failure } = useAttempt({ once: true });
-  const place = useView(view => zonePath(view, zoneId));
-  const target = useView(view =>
+  const place = useCompany(view => zonePath(view, zoneId));
+  const target = useCompany(view =>
     'toZoneId' in purpose ? zonePath(view, purpose.toZoneId) : place,
   );
 
   const save = async (): Promise<void> => {
     const saving = device.company.saveTally({ ...purpose, note: choices.note });
     const operations = await savedOrThrow(saving);
-    go('Zone', { zoneId });
+    navigate('Zone', { zoneId });
     offerUndo(describeSaved(purpose, operations.length, target), operations);
   };
-  const discard = (): Promise<void> => discardTally(tally, () => go('Zone', { zoneId }));
+  const discard = (): Promise<void> => discardTally(tally, () => navigate('Zone', { zoneId }));
   const problems = `${countOf(problemCount, 'line')} cannot be saved. Change or remove ${problemCount > 1 ? 'them' : 'it'}.`;
   return (
     <Screen

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar, Group, messageOf, Row, Screen, showSnackbar, Text } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { type ScreenProps, useLink } from '@/navigation';
 import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
@@ -31,8 +31,8 @@ export function TallyScreen({ route }: ScreenProps<'Tally'>): ReactNode {
 }
 
 function ZoneTally({ zoneId }: { zoneId: string }): ReactNode {
-  const zone = useView(view => view.zone(zoneId));
-  const tally = useView(view => view.tally);
+  const zone = useCompany(view => view.zone(zoneId));
+  const tally = useCompany(view => view.tally);
   if (hasContents(tally)) {
     return tally.zoneId === zoneId ? <TallyCamera tally={tally} /> : <OtherTally tally={tally} />;
   }
@@ -60,7 +60,7 @@ function showUncounted(error: unknown): void {
 function TallyCamera({ tally }: { tally: Tally }): ReactNode {
   const { zoneId, lines } = tally;
   const link = useLink();
-  const place = useView(view => zonePath(view, zoneId));
+  const place = useCompany(view => zonePath(view, zoneId));
   const input = useCodeInput(barcode => addScan(zoneId, barcode).catch(showUncounted));
   const findItem = link('ItemPicker', { zoneId }, itemId =>
     addOne(zoneId, itemId).catch(showUncounted),

@@ -3,8 +3,8 @@ import { withoutUnknownCode } from '@mbi/sync';
 import { type ReactNode, useEffect } from 'react';
 
 import { Button, Sheet, useAttempt } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useBack, useLink } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack, useLink } from '@/navigation';
 import { device } from '@/platform/device';
 
 import { countOf, dotted } from '../records/wording';
@@ -14,15 +14,17 @@ import { editTally } from './tallyActions';
 export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNode {
   const { barcode } = route.params;
   const link = useLink();
-  const back = useBack();
+  const goBack = useGoBack();
   const canCreate = useCan('editItems');
   const { attempt, failure } = useAttempt();
-  const code = useView(view => view.tally?.unknownCodes.find(other => other.barcode === barcode));
+  const code = useCompany(view =>
+    view.tally?.unknownCodes.find(other => other.barcode === barcode),
+  );
   // A colleague may have added the item since the scan.
-  const item = useView(view => view.itemByBarcode(barcodeKeyOf(barcode)));
+  const item = useCompany(view => view.itemByBarcode(barcodeKeyOf(barcode)));
   useEffect(() => {
-    if (!code) back();
-  }, [code, back]);
+    if (!code) goBack();
+  }, [code, goBack]);
 
   const countAs = (itemId: string): Promise<void> =>
     attempt(() => device.company.resolveUnknownCode(barcode, itemId));

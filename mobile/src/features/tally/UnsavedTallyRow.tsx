@@ -2,8 +2,8 @@ import { zonePath } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { Group, Row } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
 
 import { dotted } from '../records/wording';
 import { hasContents } from './tallyActions';
@@ -11,10 +11,10 @@ import { describeContents } from './wording';
 
 /** The way back to a tally that was left, or that a restart interrupted. */
 export function UnsavedTallyRow(): ReactNode {
-  const go = useGo();
+  const navigate = useNavigate();
   const canMove = useCan('moveStock');
-  const tally = useView(view => view.tally);
-  const place = useView(view => tally && zonePath(view, tally.zoneId));
+  const tally = useCompany(view => view.tally);
+  const place = useCompany(view => tally && zonePath(view, tally.zoneId));
   if (!hasContents(tally) || !canMove) return null;
   return (
     <Group>
@@ -22,7 +22,7 @@ export function UnsavedTallyRow(): ReactNode {
         icon="clipboard-list-outline"
         title="Unsaved tally"
         detail={dotted(place, describeContents(tally))}
-        onPress={() => go('Tally', { zoneId: tally.zoneId })}
+        onPress={() => navigate('Tally', { zoneId: tally.zoneId })}
       />
     </Group>
   );

@@ -8,7 +8,7 @@ import {
 } from '@mbi/sync';
 import { useMemo, useState } from 'react';
 
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
 import { editTally } from './tallyActions';
@@ -30,7 +30,7 @@ function purposeOf({ kind, sign, toZoneId }: Omit<TallyChoices, 'note'>): TallyP
 
 /** What the tally would be saved as, and which of its lines would be refused. */
 export function useReview(tally: Tally): Review {
-  const view = useView(latest => latest);
+  const view = useCompany(latest => latest);
   const [choices, setChoices] = useState<TallyChoices>(
     tally.choices ?? { kind: view.habits.lastReason, sign: 1, toZoneId: '', note: '' },
   );

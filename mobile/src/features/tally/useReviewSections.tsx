@@ -2,8 +2,8 @@ import { formatQuantity } from '@mbi/domain';
 import type { Tally } from '@mbi/sync';
 
 import { Row, type Section, section } from '@/components';
-import { useView } from '@/hooks';
-import { useGo } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
 import { LineRow } from './LineRow';
@@ -12,8 +12,8 @@ import { describeLine } from './wording';
 
 export function useReviewSections(tally: Tally, { lines, purpose, choices }: Review): Section[] {
   const { zoneId, unknownCodes } = tally;
-  const go = useGo();
-  const view = useView(latest => latest);
+  const navigate = useNavigate();
+  const view = useCompany(latest => latest);
   const scannedIds = new Set(tally.lines.map(line => line.itemId));
   const heldIds = choices.kind === 'counted' ? view.itemIdsInZone(zoneId) : [];
   return [
@@ -45,7 +45,7 @@ export function useReviewSections(tally: Tally, { lines, purpose, choices }: Rev
           icon="barcode-off"
           title={barcode}
           value={countOf(scans, 'scan')}
-          onPress={() => go('UnknownCode', { barcode })}
+          onPress={() => navigate('UnknownCode', { barcode })}
         />
       ),
     }),

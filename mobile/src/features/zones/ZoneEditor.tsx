@@ -2,16 +2,16 @@ import { zoneFieldsSchema } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { FormField, Group, useZodForm } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useAnswer } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useReturnResult } from '@/navigation';
 
 import { RecordEditor } from '../records/RecordEditor';
 
 export function ZoneEditor({ route }: ScreenProps<'ZoneEditor'>): ReactNode {
   const { branchId, zoneId } = route.params;
-  const answer = useAnswer('ZoneEditor');
-  const branchName = useView(view => view.branch(branchId)?.name);
-  const zone = useView(view => (zoneId ? view.zone(zoneId) : undefined));
+  const answer = useReturnResult('ZoneEditor');
+  const branchName = useCompany(view => view.branch(branchId)?.name);
+  const zone = useCompany(view => (zoneId ? view.zone(zoneId) : undefined));
   const form = useZodForm(zoneFieldsSchema, {
     name: zone?.name ?? '',
     aisle: zone?.aisle ?? '',

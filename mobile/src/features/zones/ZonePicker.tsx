@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Box, Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
-import { useView } from '@/hooks';
-import { type ScreenProps, useAnswer } from '@/navigation';
+import { useCompany } from '@/hooks';
+import { type ScreenProps, useReturnResult } from '@/navigation';
 import { space } from '@/theme';
 
 import {
@@ -21,18 +21,18 @@ const LIKELY_ZONES_SHOWN = 6;
 const EVERY_BRANCH = { value: '', label: 'All branches' };
 
 export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): ReactNode {
-  const answer = useAnswer('ZonePicker');
+  const answer = useReturnResult('ZonePicker');
   const [query, setQuery] = useState('');
   const [branchId, setBranchId] = useState(EVERY_BRANCH.value);
-  const zones = useView(view => zoneChoices(view, params), shallowEqual);
-  const likely = useView(
+  const zones = useCompany(view => zoneChoices(view, params), shallowEqual);
+  const likely = useCompany(
     view =>
       likelyZoneIds(view, params)
         .slice(0, LIKELY_ZONES_SHOWN)
         .flatMap(id => view.zone(id) ?? []),
     shallowEqual,
   );
-  const branches = useView(view => view.branches(), shallowEqual)
+  const branches = useCompany(view => view.branches(), shallowEqual)
     .map(branch => ({ ...branch, zones: zones.filter(zone => zone.branchId === branch.id) }))
     .filter(branch => branch.zones.length > 0);
   const shown = branches
@@ -99,7 +99,7 @@ interface ChoiceProps {
 
 const Choice = memo((props: ChoiceProps): ReactNode => {
   const { zone, itemId, namesBranch, onPress } = props;
-  const shown = useView(
+  const shown = useCompany(
     view => ({
       title: placeLabel(zone, namesBranch ? view.branch(zone.branchId)?.name : undefined),
       quantity: (itemId && view.quantity(itemId, zone.id)) || null,

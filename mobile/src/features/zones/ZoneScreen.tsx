@@ -3,8 +3,8 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState, IconButton, Screen, section } from '@/components';
-import { useCan, useView } from '@/hooks';
-import { type ScreenProps, useBack, useGo, useLink } from '@/navigation';
+import { useCan, useCompany } from '@/hooks';
+import { type ScreenProps, useGoBack, useLink, useNavigate } from '@/navigation';
 
 import { ITEM_SEARCH_HINT } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
@@ -15,16 +15,16 @@ import { SEARCHABLE_FROM } from './zoneSearch';
 
 export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const { zoneId } = route.params;
-  const go = useGo();
+  const navigate = useNavigate();
   const link = useLink();
-  const back = useBack();
+  const goBack = useGoBack();
   const canEdit = useCan('editZones');
   const canMove = useCan('moveStock');
   const [query, setQuery] = useState('');
-  const zone = useView(view => view.zone(zoneId));
-  const branch = useView(view => zone && view.branch(zone.branchId));
-  const itemCount = useView(view => view.itemIdsInZone(zoneId).length);
-  const itemIds = useView(view => view.itemIdsInZone(zoneId, query.trim()), shallowEqual);
+  const zone = useCompany(view => view.zone(zoneId));
+  const branch = useCompany(view => zone && view.branch(zone.branchId));
+  const itemCount = useCompany(view => view.itemIdsInZone(zoneId).length);
+  const itemIds = useCompany(view => view.itemIdsInZone(zoneId, query.trim()), shallowEqual);
   const renderControls = useCallback(
     (item: { id: string; name: string }) => <RowControls item={item} zoneId={zoneId} />,
     [zoneId],
@@ -34,10 +34,10 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const edit = link(
     'ZoneEditor',
     { branchId: zone.branchId, zoneId },
-    ({ deleted }) => deleted && back(),
+    ({ deleted }) => deleted && goBack(),
   );
   const addItem = link('ItemPicker', { zoneId }, itemId =>
-    go('Adjust', { itemId, zoneId, reason: 'received' }),
+    navigate('Adjust', { itemId, zoneId, reason: 'received' }),
   );
   const takesStock = canMove && !zone.archived && !branch?.archived;
   const isSearchable = itemCount >= SEARCHABLE_FROM || query !== '';
@@ -69,7 +69,7 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
             label: 'Scan',
             icon: 'barcode-scan',
             primary: true,
-            onPress: () => go('Tally', { zoneId }),
+            onPress: () => navigate('Tally', { zoneId }),
           },
       ]}
     >

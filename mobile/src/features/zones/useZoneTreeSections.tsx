@@ -3,7 +3,7 @@ import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Row, type Section, section } from '@/components';
-import { useView } from '@/hooks';
+import { useCompany } from '@/hooks';
 import { useLink } from '@/navigation';
 
 import { countOf } from '../records/wording';
@@ -60,7 +60,7 @@ const ZoneTreeRow = memo(({ row, onToggle }: RowProps): ReactNode => {
   const { title, depth, zones, expanded } = row;
   const link = useLink();
   const isHeading = expanded !== undefined;
-  const stock = useView(
+  const stock = useCompany(
     view => ({
       quantity: zones.reduce((sum, zone) => sum + view.unitsInZone(zone.id), 0),
       pending: zones.some(zone => view.isZonePending(zone.id)),
