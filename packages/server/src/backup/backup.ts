@@ -38,6 +38,7 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   activity: ['companyId', 'position'],
   activityIndex: ['companyId', 'type', 'userId', 'branchId', 'block'],
   outcomes: ['companyId', 'operationId', 'userId'],
+  imports: ['companyId', 'id'],
 };
 
 type Row = Record<string, unknown>;

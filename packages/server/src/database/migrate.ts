@@ -2,13 +2,14 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Db, Engine } from './database';
 import { activityIndex } from './migrations/activityIndex';
+import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { reportChunks } from './migrations/reportChunks';
 
 type Migration = (engine: Engine) => (string | RawBuilder<unknown>)[];
 
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
-const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex];
+const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex, imports];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;

@@ -168,6 +168,19 @@ export interface ReportChunkRow {
   lines: Buffer;
 }
 
+/** An import that wrote something. Each of its commits writes the row again, with a new stamp. */
+export interface ImportRecordRow extends Stamped {
+  id: string;
+  userId: string;
+  /** Empty if none was given. */
+  filename: string;
+  fileHash: string;
+  kind: 'stock' | 'sold' | 'received';
+  /** The time of its counts, or of its lines without a date. */
+  at: number;
+  importedAt: number;
+}
+
 export interface Tables {
   schemaVersion: { version: number };
   users: UserRow;
@@ -185,6 +198,7 @@ export interface Tables {
   activity: ActivityRow;
   activityIndex: ActivityIndexRow;
   outcomes: OutcomeRow;
+  imports: ImportRecordRow;
   reportChunks: ReportChunkRow;
 }
 
