@@ -9,6 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Sessions } from './auth/sessions';
 import type { Database, Db } from './database/database';
+import type { Storage } from './database/open';
 import type { Mailer } from './mail';
 import type { Realtime } from './realtime/realtime';
 import type { Commits } from './writing/commits';
@@ -26,6 +27,8 @@ export type App = FastifyInstance<
 export interface Context {
   database: Database;
   db: Db;
+  /** Where a worker finds the same database. */
+  storage: Storage;
   /** Epoch milliseconds. */
   now: () => number;
   pageRecords: number;

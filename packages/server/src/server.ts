@@ -84,6 +84,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
   return {
     database,
     db,
+    storage: { databaseFile: options.databaseFile, databaseUrl: options.databaseUrl },
     now,
     pageRecords,
     mailer,
