@@ -81,11 +81,33 @@ const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+const restoreSchema = z.object({
+  restoredAt: z.string(),
+  backedUpAt: z.string(),
+  membersKept: z.boolean().describe('False if members and roles went back to the backup’s'),
+  lostImports: z
+    .array(z.object({ filename: z.string(), at: z.string().describe('The time it was given') }))
+    .describe('Empty for roles that cannot import'),
+});
+export type RestoreDetails = z.infer<typeof restoreSchema>;
+export type LostImport = RestoreDetails['lostImports'][number];
+
+const syncCheckSchema = z.object({
+  serverTime,
+  databaseId: z.string().describe('Stays the same through backups, restores and upgrades'),
+  membership: z
+    .enum(['active', 'removed', 'unknown'])
+    .describe('"removed" is a recorded removal or deletion; "unknown" is no record at all'),
+  reset: z.boolean().describe('A pull from this cursor would be answered with a reset'),
+});
+export type SyncCheck = z.infer<typeof syncCheckSchema>;
+
 const snapshotSchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
   remaining: z.int().describe('About how many records the later pages hold'),
   reset: z.boolean(),
+  restore: restoreSchema.optional().describe('With a reset: the latest restore by the command'),
   serverTime,
   role: z.enum(ROLES),
   company: companySchema,
@@ -119,6 +141,7 @@ export const answers = {
   members: z.object({ members: z.array(membershipSchema) }),
   outcomes: z.object({ outcomes: z.array(outcomeSchema) }),
   snapshot: snapshotSchema,
+  syncCheck: syncCheckSchema,
   activity: z.object({ entries: z.array(activityEntrySchema), next: z.string().nullable() }),
 };
 export type ActivityPage = z.infer<typeof answers.activity>;

@@ -8,6 +8,7 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 
 import { type Db, readConsistently } from '../database/database';
+import { LOCK_SUFFIX } from '../database/lock';
 import { SCHEMA_VERSION } from '../database/migrate';
 import { openDatabase, type Storage } from '../database/open';
 import type { ColumnOf, TableName } from '../database/tables';
@@ -27,6 +28,8 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   rateLimits: null,
   commits: null,
   reportChunks: null,
+  restores: null,
+  databaseId: ['id'],
   users: ['id'],
   companies: ['id'],
   memberships: ['companyId', 'email'],
@@ -100,7 +103,7 @@ export async function backup(file: string, storage: Storage): Promise<void> {
   }
   if (
     !databaseUrl &&
-    ['', '-wal', '-shm'].some(end => resolve(file) === resolve(databaseFile + end))
+    ['', '-wal', '-shm', LOCK_SUFFIX].some(end => resolve(file) === resolve(databaseFile + end))
   ) {
     throw new Error(`${file} is the database itself. Choose another name for the backup.`);
   }

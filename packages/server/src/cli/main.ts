@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 import { version } from '../../package.json';
 import { backup } from '../backup/backup';
-import { restore } from '../backup/restore';
+import { describeRestore, restore } from '../backup/restore';
 import {
   PROGRAM,
   type ServeFlags,
@@ -35,9 +35,7 @@ withStorageFlags(program.command('backup <FILE>'))
 withStorageFlags(program.command('restore <FILE>'))
   .description('replace all data with a backup’s; stop the server first')
   .action(async (file: string, flags: StorageFlags) => {
-    const { createdAt, safetyCopy } = await restore(file, storageOf(flags));
-    console.log(`Restored the backup of ${createdAt}. Everyone must sign in again.`);
-    if (safetyCopy) console.log(`The data that it replaced is in ${safetyCopy}`);
+    console.log(describeRestore(await restore(file, storageOf(flags))));
   });
 
 program.parseAsync().catch((error: Error) => {

@@ -5,11 +5,12 @@ import { activityIndex } from './migrations/activityIndex';
 import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { reportChunks } from './migrations/reportChunks';
+import { restores } from './migrations/restores';
 
 type Migration = (engine: Engine) => (string | RawBuilder<unknown>)[];
 
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
-const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex, imports];
+const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex, imports, restores];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;

@@ -15,7 +15,7 @@ export interface Storage {
   databaseUrl?: string;
 }
 
-function prepareFolder(file: string): void {
+export function prepareFolder(file: string): void {
   try {
     mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
     accessSync(dirname(file), constants.W_OK);

@@ -42,6 +42,12 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     await expectIntact(new TestUser(server, session), false);
   });
 
+  test('is known as the same database in its backup, whose restore keeps the members', async () => {
+    const storage = await newStorage('sqlite');
+    writeFileSync(storage.databaseFile!, gunzipSync(readFileSync(file('inventory.sqlite.gz'))));
+    expect(await restore(file('inventory.backup'), storage)).toMatchObject({ membersKept: true });
+  });
+
   test.each(ENGINES)('restores into %s', async engine => {
     const storage = await newStorage(engine);
     await restore(file('inventory.backup'), storage);

@@ -183,6 +183,10 @@ export interface ImportRecordRow extends Stamped {
 
 export interface Tables {
   schemaVersion: { version: number };
+  /** One row. Backups and copies of a database share its id. */
+  databaseId: { id: string };
+  /** `details` is JSON of the RestoreDetails of the company's latest restore. */
+  restores: { companyId: string; details: string };
   users: UserRow;
   tokens: TokenRow;
   challenges: ChallengeRow;

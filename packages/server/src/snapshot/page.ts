@@ -1,8 +1,8 @@
-import { type Snapshot, toIso } from '@mbi/domain';
+import { can, type RestoreDetails, type Snapshot, toIso } from '@mbi/domain';
 
 import { entryOf } from '../activity/rows';
 import type { Caller } from '../auth/sessions';
-import { requireMember } from '../companies/access';
+import { type Access, requireMember } from '../companies/access';
 import type { Context } from '../context';
 import { type Db, readConsistently } from '../database/database';
 import { branchOf, companyOf, zoneOf } from '../database/rows';
@@ -44,6 +44,14 @@ async function progressAfterPage(
   return { ...progress, after: beyond.stamp - 1, remaining: Math.max(1, before - pageRecords) };
 }
 
+async function latestRestore(tx: Db, { id, role }: Access): Promise<RestoreDetails | undefined> {
+  const restores = tx.selectFrom('restores').select('details').where('companyId', '=', id);
+  const row = await restores.executeTakeFirst();
+  return (
+    row && { ...JSON.parse(row.details), ...(!can(role, 'importFiles') && { lostImports: [] }) }
+  );
+}
+
 /** What a page holds for every member alike, and the entries that each sees by their role. */
 interface Changes<Records> {
   span: Span;
@@ -56,7 +64,7 @@ interface Changes<Records> {
  * and the last page reaches the latest commit, so the pages together are that commit's state.
  */
 export class PageReader<Records> {
-  /** After a notice, every connected device asks for the same few changes. */
+  /** After a `change` event, every connected device asks for the same few changes. */
   private latest?: { key: string; changes: Changes<Records> };
 
   constructor(
@@ -83,6 +91,7 @@ export class PageReader<Records> {
         role: company.role,
         outcomes: outcomes.map(row => JSON.parse(row.outcome)),
         activity: activity.map(row => entryOf(row, company.role)),
+        restore: common.reset ? await latestRestore(tx, company) : undefined,
         ...common,
       };
     });
