@@ -22,6 +22,11 @@ const id = z.string();
 
 const tallyId = id.optional().describe('Shared by the lines of one tally');
 
+const original = z
+  .object({ at: z.string(), counted: z.int().nullable() })
+  .optional()
+  .describe('With an undo: when what it undoes was done, and its quantity if that was a count');
+
 const common = {
   id,
   position: z.int().describe('Rises with each entry of the company, in order of arrival'),
@@ -49,7 +54,8 @@ const adjustmentEntrySchema = z.object({
     note: z.string().nullable(),
     counted: z.int().nullable().describe('What was on the shelf, if this is a count'),
     undoes: id.nullable(),
-    corrects: id.nullable().describe('The count whose difference a late movement explained'),
+    original,
+    corrects: id.nullable().describe('The count whose difference a late change explained'),
     tallyId,
   }),
 });
@@ -68,6 +74,7 @@ const transferEntrySchema = z.object({
     toBranchId: id,
     note: z.string().nullable(),
     undoes: id.nullable(),
+    original,
     tallyId,
   }),
 });

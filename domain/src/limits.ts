@@ -4,6 +4,8 @@ export const MAX_BATCH_OPERATIONS = 500;
 /** Activity entries that a device keeps for offline reading, and that one pull carries. */
 export const RECENT_ACTIVITY_ENTRIES = 500;
 export const MAX_ACTIVITY_PAGE = 500;
+/** For this long, whoever counts an item again is told of a colleague's count. */
+export const RECENT_COUNT_MS = 12 * 3_600_000;
 
 export const MAX_LENGTH = {
   companyName: 80,

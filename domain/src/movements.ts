@@ -10,19 +10,21 @@ export interface Movement {
   branchId: string;
   delta: number;
   reason: AdjustReason | 'transfer';
+  /** An undo has its original's time. */
   madeAt: string;
   /** What was on the shelf, if this is a count. */
   counted: number | null;
   /** The operation that this reverses. */
   undoes: string | null;
-  /** The count whose difference this takes back, because a late movement explained it. */
+  /** The count whose difference this changes: a late arrival explained it, or it is undone. */
   corrects: string | null;
 }
 
 /** An adjustment has one line; a transfer has its source's, then its destination's. */
 export function movementsOf(entry: Unlogged): Movement[] {
   if (entry.type !== 'adjustment' && entry.type !== 'transfer') return [];
-  const { itemId, undoes } = entry.after;
+  const { itemId, undoes, original } = entry.after;
+  const undoesCount = typeof original?.counted === 'number';
   const adjustment = entry.type === 'adjustment' ? entry.after : undefined;
   const line = (zoneId: string, branchId: string, delta: number): Movement => ({
     operationId: entry.entityId,
@@ -32,10 +34,10 @@ export function movementsOf(entry: Unlogged): Movement[] {
     branchId,
     delta,
     reason: adjustment?.reason ?? 'transfer',
-    madeAt: entry.at,
+    madeAt: original?.at ?? entry.at,
     counted: adjustment?.counted ?? null,
     undoes,
-    corrects: adjustment?.corrects ?? null,
+    corrects: undoesCount ? undoes : (adjustment?.corrects ?? null),
   });
   if (entry.type === 'adjustment') {
     return [line(entry.after.zoneId, entry.after.branchId, entry.after.delta)];
@@ -43,6 +45,9 @@ export function movementsOf(entry: Unlogged): Movement[] {
   const { fromZoneId, fromBranchId, toZoneId, toBranchId, quantity } = entry.after;
   return [line(fromZoneId, fromBranchId, -quantity), line(toZoneId, toBranchId, quantity)];
 }
+
+/** Goods that came or went, as opposed to the difference that a count found. */
+export const isFlow = (line: Movement): boolean => line.counted === null && line.corrects === null;
 
 export function sumOfDeltas(movements: readonly Movement[]): number {
   return movements.reduce((sum, movement) => sum + movement.delta, 0);

@@ -28,6 +28,11 @@ const resent = z
   .optional()
   .describe('It was confirmed before a restore. A rejection of it is not stored');
 
+const countSchema = z.object({
+  quantity: fields.countedQuantity,
+  seenCountedAt: fields.time.nullish().describe('The level’s countedAt as the device showed it'),
+});
+
 const adjustSchema = z
   .object({
     itemId: id,
@@ -35,7 +40,7 @@ const adjustSchema = z
     delta: fields.delta,
     reason: fields.reason,
     note: fields.note.optional(),
-    count: z.object({ quantity: fields.countedQuantity }).nullish(),
+    count: countSchema.nullish(),
     undoes: id.nullish(),
     tallyId,
   })

@@ -16,7 +16,6 @@ export type RejectionCode =
   | 'same_zone'
   | 'insufficient_stock'
   | 'over_limit'
-  | 'count_conflict'
   | 'cannot_undo';
 
 export const rejectionSchema = z.object({
@@ -26,7 +25,6 @@ export const rejectionSchema = z.object({
   hint: z.string().optional().describe('A second line that names the cause'),
   itemId: z.string().optional().describe('The item that already has the barcode or SKU'),
   available: z.int().optional().describe('With insufficient_stock: what the zone holds'),
-  book: z.int().optional().describe('With count_conflict: the book when the shelf was counted'),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 

@@ -23,9 +23,6 @@ export const startSale = (page: Page, quantity: number) =>
 export const sell = (page: Page, quantity: number) =>
   startSale(page, quantity).then(() => save(page));
 
-export const count = (page: Page, quantity: number) =>
-  fillAdjustment(page, 'Bolt M6', 'Counted', quantity).then(() => save(page));
-
 export const receive = (page: Page, item: string, quantity: number) =>
   fillAdjustment(page, item, 'Received', quantity).then(() => save(page));
 

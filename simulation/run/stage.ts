@@ -22,6 +22,7 @@ export interface Stage {
   /** Items that are only ever sold, and go missing. */
   shrinkingItemIds: Set<string>;
   undoneIds: Set<string>;
+  countedItemIds: Set<string>;
 }
 
 const DAY_MS = 86_400_000;
@@ -71,6 +72,7 @@ export async function setStage(world: World, plan: Plan, journal: Journal): Prom
     heldItemIds: new Set(),
     shrinkingItemIds: new Set(),
     undoneIds: new Set(),
+    countedItemIds: new Set(),
   };
   await addCompany(stage, 'North Goods');
   if (world.random.chance(0.5)) await addCompany(stage, 'South Goods');

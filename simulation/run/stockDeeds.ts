@@ -48,6 +48,7 @@ function someOf({ random, view }: Sitting, itemId: string, zoneId: string): numb
 }
 
 function onShelf({ stage, random, view }: Sitting, itemId: string, zoneId: string): number {
+  stage.countedItemIds.add(itemId);
   if (stage.plan.isTruthful) return stage.shelf.get(itemId + zoneId) ?? 0;
   return Math.max(0, view.quantity(itemId, zoneId) + random.between(-6, 6));
 }
@@ -97,6 +98,8 @@ export const undo: Deed = async sitting => {
   const isPlain =
     !entry.after.undoes && !('counted' in entry.after && entry.after.counted !== null);
   if (stage.plan.isTruthful && (!isPlain || stage.undoneIds.has(entry.entityId))) return;
+  // Here the goods go back, which is the same as a mistake only while no count has seen them gone.
+  if (stage.plan.isTruthful && stage.countedItemIds.has(entry.after.itemId)) return;
   stage.undoneIds.add(entry.entityId);
   const lines = linesOfEntry(entry).map(([spot, delta]): Line => [spot, -delta]);
   await handle(sitting, { itemId: entry.after.itemId, lines }, () =>

@@ -77,3 +77,20 @@ test('a migration that cannot be stored leaves format 1 whole, and goes with the
   expect(shop.shown(phone)).toEqual([28, 20]);
   expect(phone.view.searchItemIds('bolt')).toEqual([shop.bolt]);
 });
+
+test('a count that an earlier server rejected as count_conflict opens, and is retried', async () => {
+  const sale = /delta\\":-50,\\"reason\\":\\"sold\\"/;
+  const stored = JSON.stringify(formatTwo)
+    .replace(sale, 'delta\\":-12,\\"reason\\":\\"counted\\",\\"count\\":{\\"quantity\\":38}')
+    .replace('insufficient_stock', 'count_conflict');
+  const { shop, phone } = await deviceFrom(JSON.parse(stored));
+  const [{ operation, rejection }] = phone.view.rejected as never;
+  expect(rejection).toMatchObject({ code: 'count_conflict' });
+  await shop.pass(60_000);
+  await shop.finish(phone.device.company.retry([operation.id]));
+  expect(phone.view.rejected).toEqual([]);
+  phone.setOnline(true);
+  await shop.finish(phone.signIn(ANN));
+  await shop.sync(phone);
+  expect(await shop.booked()).toEqual([18, 20]);
+});

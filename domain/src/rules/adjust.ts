@@ -1,28 +1,28 @@
 import type { Movement } from '../movements';
 import type { OperationOf } from '../operations';
 import { REASONS } from '../reasons';
-import type { StockLevel } from '../records';
-import { laterOf } from '../time';
 import type { Effects } from './books';
-import { settleCount } from './counts';
-import { adjustmentEntry, openLevel, post } from './posting';
+import { planCount, planCountUndo, planFlow } from './counts';
+import { adjustmentEntry, openLevel, post, type Posting } from './posting';
 import { refuse, type Rule, type RuleContext } from './rule';
 import { reversalOf } from './undo';
 
 type Adjustment = OperationOf<'stock.adjust'>['payload'];
 
-function postAdjustment(opened: StockLevel, adjustment: Adjustment, context: RuleContext): Effects {
-  const { delta, count } = adjustment;
-  const { level, loggedBefore, loggedAfter, quantityBefore } = post(opened, delta, context);
-  const details = { counted: count?.quantity, ...adjustment };
-  const countedAt = count ? laterOf(level.countedAt ?? '', context.at) : level.countedAt;
+function postAdjustment(
+  posting: Posting,
+  adjustment: Adjustment,
+  context: RuleContext,
+  undone?: Movement,
+): Effects {
+  const { delta } = posting;
+  const posted = post(posting, Boolean(undone), context);
+  const original = undone && { at: undone.madeAt, counted: undone.counted };
+  const details = { counted: adjustment.count?.quantity, original, ...adjustment, delta };
+  const entry = adjustmentEntry(posted.level, posted.quantityBefore, details, context);
   return {
-    levels: [{ ...level, countedAt }],
-    entries: [
-      ...loggedBefore,
-      adjustmentEntry(level, quantityBefore, details, context),
-      ...loggedAfter,
-    ],
+    levels: [posted.level],
+    entries: [...posted.loggedBefore, entry, ...posted.loggedAfter],
     delta,
   };
 }
@@ -42,13 +42,21 @@ export const adjust: Rule<'stock.adjust'> = (adjustment, context) => {
     const isOriginal = (line: Movement): boolean =>
       line.itemId === itemId && line.zoneId === zoneId && line.reason !== 'transfer';
     const { original, delta, context: dated } = reversalOf(undoes, isOriginal, context);
+    const posting =
+      original.counted === null
+        ? planFlow(level, delta, original.madeAt, context)
+        : planCountUndo(level, original, delta, context);
     const reason = original.reason as Adjustment['reason'];
-    return postAdjustment(level, { ...adjustment, delta, reason }, dated);
+    return postAdjustment(posting, { ...adjustment, reason }, dated, original);
   }
   if (count) {
-    const delta = settleCount(level, { counted: count.quantity, delta: adjustment.delta }, context);
-    return postAdjustment(level, { ...adjustment, delta }, context);
+    const posting = planCount(level, count, adjustment.delta, context);
+    return { ...postAdjustment(posting, adjustment, context), notice: posting.notice };
   }
   refuseWrongSign(adjustment);
-  return postAdjustment(level, adjustment, context);
+  return postAdjustment(
+    planFlow(level, adjustment.delta, context.at, context),
+    adjustment,
+    context,
+  );
 };

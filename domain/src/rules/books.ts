@@ -1,6 +1,6 @@
 import type { Unlogged } from '../activity';
-import type { Movement } from '../movements';
 import type { Branch, Item, StockLevel, Zone } from '../records';
+import type { Ledger } from './ledger';
 
 /** What the rules may read of one company. The server and the device each provide it. */
 export interface Books {
@@ -19,13 +19,7 @@ export interface Books {
   unitsOfItem(itemId: string): number;
   unitsInZone(zoneId: string): number;
 
-  /**
-   * Lines made after `time`, in order of arrival. Asked only by a count when the level's
-   * `updatedAt` is after `time`, and by any movement when the level's `countedAt` is.
-   */
-  movementsAfter(itemId: string, zoneId: string, time: string): Movement[];
-  /** The lines of an operation, and those that undo or correct it. Asked only by an undo. */
-  movementsAbout(operationId: string): Movement[];
+  readonly ledger: Ledger;
 }
 
 /** Everything that one applied operation writes. */

@@ -1,60 +1,114 @@
-import { type Movement, sumOfDeltas } from '../movements';
+import { RECENT_COUNT_MS } from '../limits';
+import type { Movement } from '../movements';
+import type { OperationOf } from '../operations';
 import { formatQuantity } from '../quantity';
 import type { StockLevel } from '../records';
+import { offsetBy, type Posting } from './posting';
 import { refuse, type RuleContext } from './rule';
 
-function standingCounts(lines: readonly Movement[]): Movement[] {
-  const undone = new Set(lines.map(line => line.undoes));
-  return lines
-    .filter(line => line.counted !== null && !undone.has(line.operationId))
-    .sort((a, b) => Date.parse(a.madeAt) - Date.parse(b.madeAt));
-}
+// A level's quantity is its latest count plus the flows made after that count. At equal times the
+// count comes last, and of two counts the later to arrive.
 
-/** What a line still changes in the book, after the corrections that took part of it back. */
-export function uncorrectedDelta(line: Movement, lines: readonly Movement[]): number {
-  return line.delta + sumOfDeltas(lines.filter(other => other.corrects === line.operationId));
-}
+type Count = NonNullable<OperationOf<'stock.adjust'>['payload']['count']>;
 
-/** The delta that a count really applies, so that the same units are never corrected twice. */
-export function settleCount(
-  level: StockLevel,
-  { counted, delta }: { counted: number; delta: number },
-  { books, at }: RuleContext,
-): number {
-  const since = level.updatedAt > at ? books.movementsAfter(level.itemId, level.zoneId, at) : [];
-  const book = level.quantity - sumOfDeltas(since);
-  if (book === counted || standingCounts(since).length > 0) return 0;
-  const seen = counted - delta;
-  if (book === seen) return delta;
-  return refuse(
-    'count_conflict',
-    `You counted ${formatQuantity(counted)}, but the book had changed from ` +
-      `${formatQuantity(seen)} to ${formatQuantity(book)} by then`,
-    { book },
-  );
-}
-
-export interface Correction {
-  count: Movement;
-  delta: number;
-}
-
-/** Offsets a movement that arrives late, as far as later counts had already found its effect. */
-export function correctionsFor(
+/** What a flow posts. The first count made after it has already found its effect. */
+export function planFlow(
   level: StockLevel,
   delta: number,
-  { books, at }: RuleContext,
-): Correction[] {
-  if (level.countedAt === null || level.countedAt <= at) return [];
-  const since = books.movementsAfter(level.itemId, level.zoneId, at);
-  const corrections: Correction[] = [];
-  const sign = Math.sign(delta);
-  let unitsLeft = Math.abs(delta);
-  for (const count of standingCounts(since)) {
-    const explained = Math.min(unitsLeft, sign * uncorrectedDelta(count, since));
-    if (explained <= 0) continue;
-    corrections.push({ count, delta: -sign * explained });
-    unitsLeft -= explained;
+  madeAt: string,
+  { books }: RuleContext,
+): Posting {
+  const posting = { level, delta, madeAt };
+  if (level.countedAt === null || level.countedAt < madeAt) return posting;
+  const next = books.ledger.countsAround(level, madeAt).find(count => count.madeAt >= madeAt);
+  return offsetBy(next, posting);
+}
+
+/** The book from a count, or from the beginning, carried up to a time or to the present. */
+function bookFrom(
+  level: StockLevel,
+  count: Movement | undefined,
+  upTo: string | null,
+  { books }: RuleContext,
+): number {
+  return (count?.counted ?? 0) + books.ledger.flowBetween(level, count?.madeAt ?? null, upTo);
+}
+
+/** What the book held just before the count that covers `time`. */
+export function bookBeforeCount(level: StockLevel, time: string, context: RuleContext): number {
+  const counts = context.books.ledger.countsAround(level, time);
+  const next = counts.findIndex(count => count.madeAt >= time);
+  return bookFrom(level, counts[next - 1], counts[next]?.madeAt ?? null, context);
+}
+
+function describeCount(level: StockLevel, quantity: number, { books }: RuleContext): string {
+  return `Your count of ${formatQuantity(quantity)} ${books.item(level.itemId)?.name}`;
+}
+
+/** Whether the count disagrees with a colleague's recent one that its device had not shown. */
+function overrulesUnseen(
+  previous: Movement,
+  { quantity, seenCountedAt }: Count,
+  { shown, found }: Record<'shown' | 'found', number>,
+  { userId, at }: RuleContext,
+): boolean {
+  const isRecent = Date.parse(at) - Date.parse(previous.madeAt) <= RECENT_COUNT_MS;
+  const isDifferent = quantity !== found && quantity !== previous.counted;
+  const wasSeen =
+    seenCountedAt === undefined
+      ? shown === found || shown === previous.counted
+      : (seenCountedAt ?? '') >= previous.madeAt;
+  return previous.userId !== userId && isRecent && isDifferent && !wasSeen;
+}
+
+/** What a count posts. `shownDelta` is its difference from the book that its device showed. */
+export function planCount(
+  level: StockLevel,
+  count: Count,
+  shownDelta: number,
+  context: RuleContext,
+): Posting & { notice?: string } {
+  const { books, at } = context;
+  const { quantity } = count;
+  const counts = level.countedAt === null ? [] : books.ledger.countsAround(level, at);
+  const previous = counts.filter(other => other.madeAt <= at).pop();
+  const next = counts.find(other => other.madeAt > at);
+  if (next) {
+    const delta = quantity - bookFrom(level, previous, at, context);
+    const later = formatQuantity(next.counted ?? 0);
+    const notice = `${describeCount(level, quantity, context)} was already replaced by a later count of ${later}`;
+    return { ...offsetBy(next, { level, delta, madeAt: at }), notice };
   }
-  return corrections;
+
+  const flowSince = level.updatedAt > at ? books.ledger.flowBetween(level, at, null) : 0;
+  if (quantity + flowSince < 0) {
+    const [counted, gone] = [quantity, -flowSince].map(formatQuantity);
+    refuse('insufficient_stock', `You counted ${counted}, but ${gone} have left since`);
+  }
+  const delta = quantity + flowSince - level.quantity;
+  const figures = { shown: quantity - shownDelta, found: quantity - delta };
+  const notice =
+    previous && overrulesUnseen(previous, count, figures, context)
+      ? `${describeCount(level, quantity, context)} replaced a colleague’s count of ` +
+        `${formatQuantity(previous.counted ?? 0)} that you had not seen`
+      : undefined;
+  return { level: { ...level, countedAt: at }, delta, madeAt: at, notice };
+}
+
+/** What the undo of a count posts. `delta` takes back the difference that the count still has. */
+export function planCountUndo(
+  level: StockLevel,
+  { operationId, madeAt }: Movement,
+  delta: number,
+  context: RuleContext,
+): Posting {
+  const counts = context.books.ledger.countsAround(level, madeAt);
+  const index = counts.findIndex(count => count.operationId === operationId);
+  const [previous, next] = [counts[index - 1], counts[index + 1]];
+  if (next) return offsetBy(next, { level, delta, madeAt });
+  const posting = { level: { ...level, countedAt: previous?.madeAt ?? null }, delta, madeAt };
+  if (!previous) return posting;
+  // Earlier releases logged some counts with less than their whole difference. The rest is due now.
+  const rest = bookFrom(level, previous, null, context) - (level.quantity + delta);
+  return { ...posting, correction: { count: previous, delta: rest } };
 }

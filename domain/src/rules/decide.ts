@@ -1,7 +1,7 @@
-import type { Operation, OperationKind } from '../operations';
+import { isStockOperation, type Operation, type OperationKind, zoneIdsOf } from '../operations';
 import type { Outcome, Rejection } from '../outcomes';
 import { can, explainForbidden, type Permission, type Role } from '../roles';
-import { earlierOf } from '../time';
+import { earlierOf, laterOf, toIso } from '../time';
 import { adjust } from './adjust';
 import type { Books, Effects } from './books';
 import { branchRules } from './branches';
@@ -45,14 +45,31 @@ function actedAt({ payload, clientCreatedAt }: Operation): string {
   return 'updatedAt' in payload ? payload.updatedAt : clientCreatedAt;
 }
 
+/**
+ * The latest time that an operation can have: the server's, or just enough more to follow what its
+ * levels have seen. Otherwise a count and then a sale, cut to one time, would swap places.
+ */
+function latestTime(books: Books, operation: Operation, now: string): string {
+  if (!isStockOperation(operation)) return now;
+  const { payload } = operation;
+  return zoneIdsOf(operation).reduce((latest, zoneId) => {
+    const { updatedAt = now, countedAt } = books.level(payload.itemId, zoneId) ?? {};
+    if ('count' in payload && payload.count) return laterOf(latest, updatedAt);
+    return countedAt ? laterOf(latest, toIso(Date.parse(countedAt) + 1)) : latest;
+  }, now);
+}
+
 /** What an operation does to the books, or why it is refused. It changes nothing. */
 export function decide(books: Books, operation: Operation, { userId, role, now }: Actor): Decision {
   const [permission, rule] = RULES[operation.kind] as [Permission, Rule<OperationKind>];
-  const at = now ? earlierOf(actedAt(operation), now) : actedAt(operation);
+  const claimed = actedAt(operation);
+  const at = now && claimed > now ? earlierOf(claimed, latestTime(books, operation, now)) : claimed;
   const { id: operationId, companyId, payload } = operation;
   try {
     if (!can(role, permission)) refuse('forbidden', explainForbidden(role, permission));
-    return { effects: rule(payload, { books, companyId, operationId, userId, at }) };
+    const effects = rule(payload, { books, companyId, operationId, userId, at });
+    // That later work has replaced a change which is only sent again is no news to its author.
+    return { effects: operation.resent ? { ...effects, notice: undefined } : effects };
   } catch (thrown) {
     if (thrown instanceof Refusal) return { rejection: thrown.rejection };
     throw thrown;

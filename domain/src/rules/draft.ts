@@ -1,6 +1,6 @@
 import type { Unlogged } from '../activity';
 import { barcodeKeyOf } from '../barcode';
-import { type Movement, movementsOf } from '../movements';
+import { movementsOf } from '../movements';
 import type { Operation } from '../operations';
 import {
   type Branch,
@@ -13,7 +13,7 @@ import {
 import { placeKeyOf, skuKeyOf } from '../text';
 import type { Books, Effects } from './books';
 import { type Actor, decide, type Decision } from './decide';
-import { Ledger } from './ledger';
+import { type Ledger, MemoryLedger } from './ledger';
 
 /** A unique key of the changed records, which hides the base's holder once that has changed. */
 class UniqueKey<T extends CatalogueRecord> {
@@ -54,13 +54,15 @@ export class Draft implements Books {
   readonly itemDeltas = new Map<string, number>();
   readonly zoneDeltas = new Map<string, number>();
 
-  private readonly lines = new Ledger();
+  private readonly lines: MemoryLedger;
   private entriesInLedger = 0;
   private readonly barcodes = new UniqueKey(this.items, i => i.barcode && barcodeKeyOf(i.barcode));
   private readonly skus = new UniqueKey(this.items, item => item.sku && skuKeyOf(item.sku));
   private readonly places = new UniqueKey(this.zones, zone => zone.branchId + placeKeyOf(zone));
 
-  constructor(private readonly base: Books) {}
+  constructor(private readonly base: Books) {
+    this.lines = new MemoryLedger(base);
+  }
 
   apply(operation: Operation, actor: Actor): Decision {
     const decision = decide(this, operation, actor);
@@ -90,7 +92,7 @@ export class Draft implements Books {
   }
 
   /** Filled only when asked for, since few operations read it. */
-  private get ledger(): Ledger {
+  get ledger(): Ledger {
     for (const entry of this.entries.slice(this.entriesInLedger)) {
       for (const line of movementsOf(entry)) this.lines.add(line);
     }
@@ -138,15 +140,5 @@ export class Draft implements Books {
 
   unitsInZone(zoneId: string): number {
     return this.base.unitsInZone(zoneId) + (this.zoneDeltas.get(zoneId) ?? 0);
-  }
-
-  movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
-    return this.base
-      .movementsAfter(itemId, zoneId, time)
-      .concat(this.ledger.movementsAfter(itemId, zoneId, time));
-  }
-
-  movementsAbout(operationId: string): Movement[] {
-    return this.base.movementsAbout(operationId).concat(this.ledger.movementsAbout(operationId));
   }
 }

@@ -1,31 +1,77 @@
-import type { Movement } from '../movements';
+import { isFlow, type Movement } from '../movements';
 import { stockLevelIdOf } from '../records';
 
-function append(index: Map<string, Movement[]>, key: string | null, line: Movement): void {
-  if (key === null) return;
-  const lines = index.get(key);
-  if (lines) lines.push(line);
-  else index.set(key, [line]);
+/** An item in a zone. */
+export type LevelKey = Pick<Movement, 'itemId' | 'zoneId'>;
+
+/** What the rules ask about the past. An operation that comes in order of time asks next to nothing. */
+export interface Ledger {
+  /**
+   * Counts that were not undone, by time and then by arrival. They include at least those made at
+   * `time`, the last before it and the first after it.
+   */
+  countsAround(level: LevelKey, time: string): readonly Movement[];
+  /** The net of the flows made after one count's time and up to another's. Null is no bound. */
+  flowBetween(level: LevelKey, after: string | null, upTo: string | null): number;
+  /** The lines of an operation, and those that undo or correct it. */
+  linesAbout(operationId: string): readonly Movement[];
 }
 
-/** Ledger lines in memory, indexed for the two questions that the rules ask of them. */
-export class Ledger {
-  private readonly byLevel = new Map<string, Movement[]>();
+export const NO_HISTORY: Ledger = {
+  countsAround: () => [],
+  flowBetween: () => 0,
+  linesAbout: () => [],
+};
+
+export const levelIdOf = ({ itemId, zoneId }: LevelKey): string => stockLevelIdOf(itemId, zoneId);
+
+function append(index: Map<string, Movement[]>, key: string, line: Movement): void {
+  if (!index.get(key)?.push(line)) index.set(key, [line]);
+}
+
+export function byTime(a: Movement, b: Movement): number {
+  return Number(a.madeAt > b.madeAt) - Number(a.madeAt < b.madeAt);
+}
+
+/** Lines in memory, which arrived after those of the base's ledger. */
+export class MemoryLedger implements Ledger {
+  private readonly flows = new Map<string, Movement[]>();
+  private readonly counts = new Map<string, Movement[]>();
   private readonly byOperation = new Map<string, Movement[]>();
+  private readonly undoneIds = new Set<string | null>();
+
+  constructor(private readonly base: { readonly ledger: Ledger } = { ledger: NO_HISTORY }) {}
 
   add(line: Movement): void {
-    append(this.byLevel, stockLevelIdOf(line.itemId, line.zoneId), line);
-    append(this.byOperation, line.operationId, line);
-    append(this.byOperation, line.undoes, line);
-    append(this.byOperation, line.corrects, line);
+    if (isFlow(line)) append(this.flows, levelIdOf(line), line);
+    if (line.counted !== null) append(this.counts, levelIdOf(line), line);
+    for (const id of new Set([line.operationId, line.undoes, line.corrects])) {
+      if (id !== null) append(this.byOperation, id, line);
+    }
+    this.undoneIds.add(line.undoes);
   }
 
-  movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
-    const lines = this.byLevel.get(stockLevelIdOf(itemId, zoneId)) ?? [];
-    return lines.filter(line => line.madeAt > time);
+  countsAround(level: LevelKey, time: string): readonly Movement[] {
+    return [
+      ...this.base.ledger.countsAround(level, time),
+      ...(this.counts.get(levelIdOf(level)) ?? []),
+    ]
+      .filter(count => !this.undoneIds.has(count.operationId))
+      .sort(byTime);
   }
 
-  movementsAbout(operationId: string): Movement[] {
-    return this.byOperation.get(operationId) ?? [];
+  flowBetween(level: LevelKey, after: string | null, upTo: string | null): number {
+    let flow = this.base.ledger.flowBetween(level, after, upTo);
+    for (const { madeAt, delta } of this.flows.get(levelIdOf(level)) ?? []) {
+      if ((after === null || madeAt > after) && (upTo === null || madeAt <= upTo)) flow += delta;
+    }
+    return flow;
+  }
+
+  linesAbout(operationId: string): readonly Movement[] {
+    return [
+      ...this.base.ledger.linesAbout(operationId),
+      ...(this.byOperation.get(operationId) ?? []),
+    ];
   }
 }

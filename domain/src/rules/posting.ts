@@ -1,47 +1,66 @@
 import type { AdjustmentEntry, Unlogged } from '../activity';
 import { MAX_QUANTITY } from '../limits';
+import type { Movement } from '../movements';
 import { formatQuantity } from '../quantity';
 import { type StockLevel, stockLevelIdOf } from '../records';
 import { placeLabel } from '../text';
 import { laterOf } from '../time';
-import { correctionsFor } from './counts';
 import { existing, refuse, refuseIfArchived, type RuleContext } from './rule';
 
-type AdjustmentDetails = Pick<AdjustmentEntry['after'], 'delta' | 'reason'> &
-  Partial<Pick<AdjustmentEntry['after'], 'note' | 'counted' | 'undoes' | 'corrects'>> & {
+type Logged = AdjustmentEntry['after'];
+type AdjustmentDetails = Pick<Logged, 'delta' | 'reason'> &
+  Partial<Pick<Logged, 'note' | 'counted' | 'undoes' | 'original' | 'corrects'>> & {
     tallyId?: string | null;
   };
 
+/** A change that is about to be made to one level. */
 export interface Posting {
   level: StockLevel;
+  delta: number;
+  /** Its time in the ledger. */
+  madeAt: string;
+  /** What it changes in the difference that a count found. */
+  correction?: { count: Movement; delta: number };
+  /** A later count has found its effect, so the present quantity stays. */
+  isCovered?: boolean;
+}
+
+export interface Posted {
+  level: StockLevel;
   /**
-   * Corrections to later counts. Whatever adds units is logged before whatever takes them, so that
-   * no entry shows a quantity below zero.
+   * The correction, if any. Whatever adds units is logged before whatever takes them, so that no
+   * entry shows a quantity below zero.
    */
   loggedBefore: Unlogged<AdjustmentEntry>[];
   loggedAfter: Unlogged<AdjustmentEntry>[];
-  /** The quantity that the movement starts from. */
+  /** The quantity that the change's own entry starts from. */
   quantityBefore: number;
 }
 
 /** The item's level in the zone, which is empty if it has never been there. */
 export function openLevel(itemId: string, zoneId: string, context: RuleContext): StockLevel {
   const { books, companyId, at } = context;
+  const level = books.level(itemId, zoneId);
+  if (level) return level;
   existing('item', books.item(itemId));
   const { branchId } = existing('zone', books.zone(zoneId));
-  return (
-    books.level(itemId, zoneId) ?? {
-      id: stockLevelIdOf(itemId, zoneId),
-      companyId,
-      itemId,
-      zoneId,
-      branchId,
-      quantity: 0,
-      version: 0,
-      updatedAt: at,
-      countedAt: null,
-    }
-  );
+  return {
+    id: stockLevelIdOf(itemId, zoneId),
+    companyId,
+    itemId,
+    zoneId,
+    branchId,
+    quantity: 0,
+    version: 0,
+    updatedAt: at,
+    countedAt: null,
+  };
+}
+
+/** The posting, offset in full by a correction to the count that came after it, if one did. */
+export function offsetBy(count: Movement | undefined, posting: Posting): Posting {
+  if (!count) return posting;
+  return { ...posting, correction: { count, delta: 0 - posting.delta }, isCovered: true };
 }
 
 export function adjustmentEntry(
@@ -53,6 +72,7 @@ export function adjustmentEntry(
     note = null,
     counted = null,
     undoes = null,
+    original,
     corrects = null,
     tallyId,
   }: AdjustmentDetails,
@@ -80,15 +100,30 @@ export function adjustmentEntry(
       counted,
       undoes,
       corrects,
+      ...(original && { original }),
       ...(tallyId && { tallyId }),
     },
   };
 }
 
-function refuseUnlessItFits(level: StockLevel, quantity: number, { books }: RuleContext): void {
+export function refuseShortage(available: number, hint?: string): never {
+  const details = { available, ...(hint && { hint }) };
+  refuse('insufficient_stock', `Only ${formatQuantity(available)} available`, details);
+}
+
+function refuseUnlessItFits(
+  level: StockLevel,
+  quantity: number,
+  isUndo: boolean,
+  { books }: RuleContext,
+): void {
+  const item = existing('item', books.item(level.itemId));
   const zone = existing('zone', books.zone(level.zoneId));
+  if (quantity < 0) refuseShortage(level.quantity);
+  if (quantity <= level.quantity) return;
   const branch = existing('branch', books.branch(level.branchId));
-  for (const record of [existing('item', books.item(level.itemId)), zone, branch]) {
+  // An archived item or branch may hold stock, so a mistake can be put right there. A zone may not.
+  for (const record of isUndo ? [zone] : [item, zone, branch]) {
     refuseIfArchived(record, 'stock can move out but not in');
   }
   if (quantity > MAX_QUANTITY) {
@@ -97,29 +132,26 @@ function refuseUnlessItFits(level: StockLevel, quantity: number, { books }: Rule
   }
 }
 
-/** Moves `delta` units into or out of one level. Every change of stock passes through here. */
-export function post(level: StockLevel, delta: number, context: RuleContext): Posting {
-  const isInflow = delta > 0;
-  let corrected = level.quantity + (isInflow ? delta : 0);
-  const corrections = correctionsFor(level, delta, context).map(correction => {
+/** Every change of stock passes through here. */
+export function post(
+  { level, delta, madeAt, correction, isCovered }: Posting,
+  isUndo: boolean,
+  context: RuleContext,
+): Posted {
+  const corrected = correction?.delta ?? 0;
+  const quantity = level.quantity + delta + corrected;
+  if (!isCovered) refuseUnlessItFits(level, quantity, isUndo, context);
+  const logCorrection = (quantityBefore: number): Unlogged<AdjustmentEntry>[] => {
+    if (!correction) return [];
     const { operationId: corrects, madeAt: at } = correction.count;
-    const details = { delta: correction.delta, reason: 'counted', corrects } as const;
-    const entry = adjustmentEntry(level, corrected, details, { ...context, at });
-    corrected = entry.after.quantity;
-    return entry;
-  });
-  const quantityBefore = isInflow ? level.quantity : corrected;
-  const quantity = isInflow ? corrected : corrected + delta;
-  if (quantity < 0) {
-    const available = quantityBefore;
-    refuse('insufficient_stock', `Only ${formatQuantity(available)} available`, { available });
-  }
-  if (quantity > level.quantity) refuseUnlessItFits(level, quantity, context);
-  const updatedAt = laterOf(level.updatedAt, context.at);
+    const details = { delta: corrected, reason: 'counted', corrects } as const;
+    return [adjustmentEntry(level, quantityBefore, details, { ...context, at })];
+  };
+  const updatedAt = laterOf(level.updatedAt, madeAt);
   return {
     level: { ...level, quantity, version: level.version + 1, updatedAt },
-    loggedBefore: isInflow ? [] : corrections,
-    loggedAfter: isInflow ? corrections : [],
-    quantityBefore,
+    loggedBefore: corrected > 0 ? logCorrection(level.quantity) : [],
+    loggedAfter: corrected < 0 ? logCorrection(level.quantity + delta) : [],
+    quantityBefore: level.quantity + Math.max(corrected, 0),
   };
 }

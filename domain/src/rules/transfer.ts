@@ -1,15 +1,30 @@
 import type { TransferEntry, Unlogged } from '../activity';
 import type { Movement } from '../movements';
-import { openLevel, post } from './posting';
-import { refuse, type Rule } from './rule';
+import type { OperationOf } from '../operations';
+import { earlierOf } from '../time';
+import type { Effects } from './books';
+import { bookBeforeCount, planFlow } from './counts';
+import { openLevel, post, refuseShortage } from './posting';
+import { refuse, type Rule, type RuleContext } from './rule';
 import { reversalOf } from './undo';
 
-const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
+function postTransfer(
+  payload: OperationOf<'stock.transfer'>['payload'],
+  context: RuleContext,
+  undone?: Record<'from' | 'to', Movement>,
+): Effects {
   const { itemId, fromZoneId, toZoneId, quantity, note = null, undoes = null, tallyId } = payload;
   const source = openLevel(itemId, fromZoneId, context);
   const destination = openLevel(itemId, toZoneId, context);
-  const from = post(source, -quantity, context);
-  const to = post(destination, quantity, context);
+  const outflow = planFlow(source, -quantity, undone?.from.madeAt ?? context.at, context);
+  const inflow = planFlow(destination, quantity, undone?.to.madeAt ?? context.at, context);
+  if (outflow.isCovered && !undone) {
+    // The destination still gains, so a count at the source must not let the same units leave twice.
+    const held = Math.max(0, bookBeforeCount(source, context.at, context));
+    if (held < quantity) refuseShortage(held, 'That is what was left when the zone was counted');
+  }
+  const from = post(outflow, Boolean(undone), context);
+  const to = post(inflow, Boolean(undone), context);
   const entry: Unlogged<TransferEntry> = {
     type: 'transfer',
     companyId: context.companyId,
@@ -31,6 +46,7 @@ const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
       toBranchId: destination.branchId,
       note,
       undoes,
+      ...(undone && { original: { at: earlierOf(outflow.madeAt, inflow.madeAt), counted: null } }),
       ...(tallyId && { tallyId }),
     },
   };
@@ -38,7 +54,7 @@ const postTransfer: Rule<'stock.transfer'> = (payload, context) => {
     levels: [from.level, to.level],
     entries: [...from.loggedBefore, entry, ...to.loggedAfter],
   };
-};
+}
 
 export const transfer: Rule<'stock.transfer'> = (payload, context) => {
   const { itemId, fromZoneId, toZoneId, undoes } = payload;
@@ -53,7 +69,7 @@ export const transfer: Rule<'stock.transfer'> = (payload, context) => {
       line.zoneId === zoneId &&
       Math.sign(line.delta) === sign;
   // Both legs must be the original's, the other way round.
-  reversalOf(undoes, isLeg(fromZoneId, 1), context);
-  const { delta: quantity, context: dated } = reversalOf(undoes, isLeg(toZoneId, -1), context);
-  return postTransfer({ ...payload, quantity }, dated);
+  const from = reversalOf(undoes, isLeg(fromZoneId, 1), context).original;
+  const { original: to, delta, context: dated } = reversalOf(undoes, isLeg(toZoneId, -1), context);
+  return postTransfer({ ...payload, quantity: delta }, dated, { from, to });
 };

@@ -1,6 +1,5 @@
-import type { Movement } from '../movements';
+import { type Movement, sumOfDeltas } from '../movements';
 import { laterOf } from '../time';
-import { uncorrectedDelta } from './counts';
 import { refuse, type RuleContext } from './rule';
 
 export interface Reversal {
@@ -15,18 +14,21 @@ export function reversalOf(
   isOriginal: (line: Movement) => boolean,
   context: RuleContext,
 ): Reversal {
-  const related = context.books.movementsAbout(undoes);
-  const named = related.filter(line => line.operationId === undoes && line.corrects === null);
+  const related = context.books.ledger.linesAbout(undoes);
+  const named = related.filter(line => line.operationId === undoes);
   if (named.length === 0) refuse('cannot_undo', 'The change to undo was not applied');
-  const original = named.find(isOriginal);
+  if (named.some(line => line.undoes)) {
+    refuse('cannot_undo', 'An undo cannot be undone. Make a new change instead');
+  }
+  const original = named.find(line => line.corrects === null && isOriginal(line));
   if (!original) refuse('cannot_undo', 'An undo must have the item and zones of its change');
-  if (original.undoes) refuse('cannot_undo', 'An undo cannot be undone. Make a new change instead');
   if (related.some(line => line.undoes === undoes)) {
     refuse('cannot_undo', 'That change was already undone');
   }
+  const corrections = related.filter(line => line.corrects === undoes);
   return {
     original,
-    delta: 0 - uncorrectedDelta(original, related),
+    delta: 0 - sumOfDeltas([original, ...corrections]),
     context: { ...context, at: laterOf(context.at, original.madeAt) },
   };
 }

@@ -1,6 +1,7 @@
 import { operationSchema } from '../operations';
 import { outcomeOf } from '../rules/decide';
 import { Draft } from '../rules/draft';
+import { NO_HISTORY } from '../rules/ledger';
 
 const nothing = () => undefined;
 const NO_BOOKS = {
@@ -14,8 +15,7 @@ const NO_BOOKS = {
   zonesOf: () => [],
   unitsOfItem: () => 0,
   unitsInZone: () => 0,
-  movementsAfter: () => [],
-  movementsAbout: () => [],
+  ledger: NO_HISTORY,
 };
 
 let idCount = 0;
@@ -28,10 +28,10 @@ export function northGoods() {
   const companyId = newId();
   const books = new Draft(NO_BOOKS);
 
-  function apply(kind, payload, { at = 0, role = 'owner' } = {}) {
-    const sent = { id: newId(), companyId, kind, payload, clientCreatedAt: minute(at) };
+  function apply(kind, payload, { at = 0, role = 'owner', userId = 'user', resent = false } = {}) {
+    const sent = { id: newId(), companyId, kind, payload, clientCreatedAt: minute(at), resent };
     const operation = operationSchema.parse(sent);
-    return outcomeOf(sent.id, books.apply(operation, { userId: 'user', role, now: minute(1000) }));
+    return outcomeOf(sent.id, books.apply(operation, { userId, role, now: minute(1000) }));
   }
 
   function create(noun, values) {

@@ -4,7 +4,7 @@ import { EmptyState, Group, Row, Screen, section } from '@/components';
 import { useCan, useCompany, useDevice } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { changesIn, discard, isCountConflict, retry } from './rejected';
+import { changesIn, discard, retry } from './rejected';
 import { rejectedSection } from './RejectedRows';
 import { syncNow } from './syncNow';
 
@@ -14,7 +14,7 @@ export function PendingScreen(): ReactNode {
   const waiting = useCompany(view => view.waiting);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const problem = useDevice(({ sync }) => (sync.connection === 'error' ? sync.problem : null));
-  const retriable = useCan('moveStock') ? groups.filter(group => !isCountConflict(group)) : [];
+  const retriable = useCan('moveStock') ? groups : [];
   const navigate = useNavigate();
 
   const waitingSection = section({

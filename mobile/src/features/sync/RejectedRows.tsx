@@ -8,7 +8,7 @@ import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { changesIn, discard, fieldsOf, isCountConflict, quantityOf, retry } from './rejected';
+import { changesIn, discard, fieldsOf, quantityOf, retry } from './rejected';
 import { countOfChanges, whereAndWhy } from './wording';
 
 /** A rejected change in short, with those behind it only counted. */
@@ -70,7 +70,6 @@ function Choices({ group }: { group: RejectedGroup }): ReactNode {
   const { operation } = group.cause;
   const changes = changesIn(group);
   const mayRetry = useCompany(() => device.company.check([operation])[0]?.code !== 'forbidden');
-  const keepable = mayRetry && isCountConflict(group);
   const navigate = useNavigate();
   const startRetry = (): unknown => {
     const params = { operationId: operation.id };
@@ -80,8 +79,7 @@ function Choices({ group }: { group: RejectedGroup }): ReactNode {
   };
   return (
     <View style={[styles.choices, useRowLine()]}>
-      {keepable && <Button plain primary label="Keep my count" onPress={() => retry(changes)} />}
-      {mayRetry && <Button plain primary={!keepable} label="Retry" onPress={startRetry} />}
+      {mayRetry && <Button plain primary label="Retry" onPress={startRetry} />}
       <Button plain label="Discard" onPress={() => discard(changes)} />
     </View>
   );

@@ -12,10 +12,6 @@ export const changesIn = ({ cause, dependents }: RejectedGroup): PendingOp[] => 
 ];
 const idsOf = (changes: readonly PendingOp[]): string[] => changes.map(c => c.operation.id);
 
-/** A count that only the user can say still stands. */
-export const isCountConflict = ({ cause }: RejectedGroup): boolean =>
-  cause.rejection?.code === 'count_conflict';
-
 /** The quantity that a retry may correct. An undo has none: it is whatever it undoes. */
 export function quantityOf(operation: Operation): number | undefined {
   if (!isStockOperation(operation) || operation.payload.undoes) return undefined;

@@ -6,11 +6,19 @@ import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { reportChunks } from './migrations/reportChunks';
 import { restores } from './migrations/restores';
+import { stockRule } from './migrations/stockRule';
 
 type Migration = (engine: Engine) => (string | RawBuilder<unknown>)[];
 
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
-const MIGRATIONS: readonly Migration[] = [initial, reportChunks, activityIndex, imports, restores];
+const MIGRATIONS: readonly Migration[] = [
+  initial,
+  reportChunks,
+  activityIndex,
+  imports,
+  restores,
+  stockRule,
+];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;

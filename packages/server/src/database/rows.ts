@@ -118,6 +118,7 @@ export function levelRowOf(level: StockLevel, stamp: number): LevelRow {
   return { companyId, itemId, zoneId, branchId, stamp, quantity, version, updatedAt, countedAt };
 }
 
-export function movementOf(row: MovementRow): Movement {
-  return { ...row, madeAt: toIso(row.madeAt) };
+export function movementOf({ redatedAt, ...row }: MovementRow): Movement {
+  const counted = redatedAt === null ? row.counted : null;
+  return { ...row, counted, madeAt: toIso(redatedAt ?? row.madeAt) };
 }

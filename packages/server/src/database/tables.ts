@@ -104,6 +104,8 @@ export interface LevelRow extends Stamped {
 export interface MovementRow extends Omit<Movement, 'madeAt'> {
   companyId: string;
   madeAt: number;
+  /** Its time for the rules, once `madeAt` was found to lie in the future. See futureLines.ts. */
+  redatedAt: number | null;
   /** Its activity entry, and its place among that entry's lines. */
   position: number;
   line: number;

@@ -11,9 +11,10 @@ import {
 import type { Caller } from '../auth/sessions';
 import { LoadedBooks } from './books';
 import type { Commit } from './commit';
+import { redateFutureLines } from './futureLines';
 import { saveDraft, type Settled } from './saveDraft';
-import type { StandingCache } from './standing';
-import { refusalOf, type Submission } from './submission';
+import { StandingCache } from './standing';
+import { refusalOf, type Submission, submissionOf } from './submission';
 
 export interface Request {
   caller: Caller;
@@ -44,7 +45,7 @@ function announce(commit: Commit, operation: Operation): void {
 export async function applyRequests(
   commit: Commit,
   requests: readonly Request[],
-  cache: StandingCache,
+  cache = new StandingCache(),
 ): Promise<Outcome[][]> {
   const standing = cache.before(commit);
   const { memberships } = standing;
@@ -59,10 +60,12 @@ export async function applyRequests(
   const operations = requests
     .filter(({ caller }) => roleOf(caller))
     .flatMap(({ submissions }) => submissions.flatMap(({ operation }) => operation ?? []));
-  const [known, books] = await Promise.all([
+  const [known, loaded] = await Promise.all([
     loadOutcomes(commit, requests),
     LoadedBooks.load(commit, operations, standing),
   ]);
+  const wasRedated = await redateFutureLines(commit, loaded.levels.values());
+  const books = wasRedated ? await LoadedBooks.load(commit, operations, standing) : loaded;
   const draft = new Draft(books);
   const now = toIso(commit.nowMs);
   const settled: Settled[] = [];
@@ -88,4 +91,19 @@ export async function applyRequests(
   saveDraft(commit, draft, books, settled);
   cache.after(commit, standing, draft);
   return outcomes;
+}
+
+/**
+ * Decides one user's operations in order, as `/ops` does, and has the commit write what they do.
+ * A commit takes one call, since its rows are written at its end.
+ */
+export async function applyOperations(
+  commit: Commit,
+  caller: Caller,
+  operations: readonly Operation[],
+): Promise<Outcome[]> {
+  const [outcomes] = await applyRequests(commit, [
+    { caller, submissions: operations.map(submissionOf) },
+  ]);
+  return outcomes!;
 }

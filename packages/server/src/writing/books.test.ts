@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Books, Draft, operationSchema, outcomeOf, toIso } from '@mbi/domain';
+import { type Books, Draft, NO_HISTORY, operationSchema, outcomeOf, toIso } from '@mbi/domain';
 import fc from 'fast-check';
 
 import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
@@ -10,7 +10,7 @@ const nothing = () => undefined;
 const EMPTY: Books = {
   ...{ branch: nothing, zone: nothing, item: nothing, level: nothing },
   ...{ itemByBarcode: nothing, itemBySku: nothing, zoneByPlace: nothing },
-  ...{ zonesOf: () => [], movementsAfter: () => [], movementsAbout: () => [] },
+  ...{ zonesOf: () => [], ledger: NO_HISTORY },
   ...{ unitsOfItem: () => 0, unitsInZone: () => 0 },
 };
 

@@ -2,8 +2,6 @@ import {
   type Books,
   type Branch,
   type Item,
-  Ledger,
-  type Movement,
   type Operation,
   placeKeyOf,
   type StockLevel,
@@ -12,9 +10,10 @@ import {
 } from '@mbi/domain';
 
 import { branchOf, itemOf, levelOf, zoneOf } from '../database/rows';
-import { type Commit, keysOf } from './commit';
-import { loadLedger } from './ledger';
+import type { Commit } from './commit';
+import { LoadedLedger } from './ledger';
 import { Needs } from './needs';
+import { keysOf } from './reader';
 import type { Standing } from './standing';
 
 /** The part of a company's books that some operations read, loaded ahead so that rules never wait. */
@@ -23,26 +22,28 @@ export class LoadedBooks implements Books {
   private readonly items = new Map<string, Item>();
   private readonly itemsByBarcode = new Map<string | null, Item>();
   private readonly itemsBySku = new Map<string | null, Item>();
-  private readonly levels = new Map<string, StockLevel>();
+  readonly levels = new Map<string, StockLevel>();
   private readonly units = { itemId: new Map<string, number>(), zoneId: new Map<string, number>() };
-  private ledger = new Ledger();
+  readonly ledger: LoadedLedger;
 
   private constructor(
     private readonly commit: Commit,
     private readonly needs: Needs,
     private readonly standing: Standing,
-  ) {}
+  ) {
+    this.ledger = new LoadedLedger(needs, key => this.level(key.itemId, key.zoneId));
+  }
 
   static async load(
     commit: Commit,
     operations: readonly Operation[],
     standing: Standing,
-  ): Promise<Books> {
+  ): Promise<LoadedBooks> {
     const books = new LoadedBooks(commit, new Needs(operations), standing);
     await Promise.all([books.loadZones(), books.loadItems(), books.loadLevels()]);
     await Promise.all([books.loadBranches(), books.loadNeighbours()]);
     await books.loadUnits();
-    books.ledger = await loadLedger(commit, books.needs, books.levels);
+    await books.ledger.load(commit);
     return books;
   }
 
@@ -59,9 +60,6 @@ export class LoadedBooks implements Books {
     [...this.zonesByPlace.values()].filter(zone => zone.branchId === branchId);
   unitsOfItem = (itemId: string): number => this.units.itemId.get(itemId) ?? 0;
   unitsInZone = (zoneId: string): number => this.units.zoneId.get(zoneId) ?? 0;
-  movementsAfter = (itemId: string, zoneId: string, time: string): Movement[] =>
-    this.ledger.movementsAfter(itemId, zoneId, time);
-  movementsAbout = (operationId: string): Movement[] => this.ledger.movementsAbout(operationId);
 
   private branchIdsOf(zoneIds: Iterable<string>): string[] {
     return [...zoneIds].flatMap(id => this.zone(id)?.branchId ?? []);

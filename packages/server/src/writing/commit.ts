@@ -4,19 +4,16 @@ import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 
 import { indexCompletedBlocks } from '../activity/blocks';
 import { activityRowOf } from '../activity/rows';
-import type { Database, Db, RowBatch, RowSearch } from '../database/database';
+import type { Database, Db, RowBatch } from '../database/database';
 import type { ColumnOf, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
+import { CompanyReader, keysOf } from './reader';
 
 type BatchOf<Table extends TableName> = Extract<RowBatch, { table: Table }>;
 
 export const newTag = (): string => randomUUID().slice(-12);
 
-/** One-column keys for `findRows`, each once. */
-export const keysOf = (values: Iterable<string>): string[][] =>
-  Array.from(new Set(values), value => [value]);
-
 /** One transaction that holds a company's lock. Every change to a company is made through one. */
-export class Commit {
+export class Commit extends CompanyReader {
   /** What the company's sockets hear once it is on disk. */
   notice?: ChangeNotice;
   /** The company's from this commit on, if it writes anything. */
@@ -25,12 +22,13 @@ export class Commit {
   private readonly lastBatches: RowBatch[] = [];
 
   constructor(
-    private readonly database: Database,
-    readonly tx: Db,
+    database: Database,
+    tx: Db,
     /** As it was when the lock was taken. */
     readonly company: CompanyRow,
-    readonly nowMs: number,
+    nowMs: number,
   ) {
+    super(database, tx, company.id, nowMs);
     this.head = { ...company, tag: this.tag };
   }
 
@@ -44,14 +42,6 @@ export class Commit {
 
   markPeopleChanged(): void {
     this.head.peopleStamp = this.nextStamp();
-  }
-
-  findRows<Table extends TableName>(
-    table: Table,
-    by: RowSearch<Table>['by'],
-    keys: RowSearch<Table>['keys'],
-  ): Promise<Tables[Table][]> {
-    return this.database.findRows(this.tx, { table, companyId: this.company.id, by, keys });
   }
 
   /** The rows with those keys that `held` lacks. */
@@ -88,14 +78,15 @@ export class Commit {
     const lines: MovementRow[] = [];
     const rows = entries.map(entry => {
       const row = activityRowOf(entry, this.nextStamp(), this.nowMs);
-      const { companyId, position, at: madeAt } = row;
+      const { companyId, position, at } = row;
       movementsOf(entry).forEach((movement, line) => {
         lines.push(
           Object.assign(movement as Omit<typeof movement, 'madeAt'>, {
             companyId,
             position,
             line,
-            madeAt,
+            madeAt: movement.undoes ? Date.parse(movement.madeAt) : at,
+            redatedAt: null,
           }),
         );
       });

@@ -11,9 +11,12 @@ import {
 export interface LevelNeed {
   itemId: string;
   zoneId: string;
-  /** When the earliest operation on this level was made. */
-  earliestAt: string;
-  hasCount: boolean;
+  operations: StockOperation[];
+}
+
+/** A rule must never take a record that was not loaded for one that does not exist. */
+export function notLoaded(what: string, key: string): never {
+  throw new Error(`A rule read the ${what} of ${key}, which needs.ts does not list`);
 }
 
 /** What the rules may read while deciding some operations. A new operation adds its reads here. */
@@ -41,21 +44,14 @@ export class Needs {
   }
 
   private addMovement(operation: StockOperation): void {
-    const { payload, clientCreatedAt } = operation;
-    const { itemId, undoes } = payload;
+    const { itemId, undoes } = operation.payload;
     this.itemIds.add(itemId);
     if (undoes) this.undoneIds.add(undoes);
     for (const zoneId of zoneIdsOf(operation)) {
       this.zoneIds.add(zoneId);
       const id = stockLevelIdOf(itemId, zoneId);
-      const need = this.levels.get(id) ?? {
-        itemId,
-        zoneId,
-        earliestAt: clientCreatedAt,
-        hasCount: false,
-      };
-      if (clientCreatedAt < need.earliestAt) need.earliestAt = clientCreatedAt;
-      if ('count' in payload && payload.count) need.hasCount = true;
+      const need = this.levels.get(id) ?? { itemId, zoneId, operations: [] };
+      need.operations.push(operation);
       this.levels.set(id, need);
     }
   }

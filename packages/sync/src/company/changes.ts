@@ -73,17 +73,16 @@ export interface Correction {
   fields?: Partial<Record<'name' | 'sku' | 'barcode' | 'aisle' | 'shelf', string | null>>;
 }
 
-function correctedPayload({ operation, rejection }: PendingOp, correction: Correction): object {
+function correctedPayload({ operation }: PendingOp, correction: Correction): object {
   const { kind, payload } = operation;
   const { quantity, fields } = correction;
   if (kind === 'stock.transfer') return { ...payload, quantity: quantity ?? payload.quantity };
   if (kind === 'stock.adjust') {
     const { count, delta } = payload;
     if (!count) return { ...payload, delta: Math.sign(delta) * (quantity ?? Math.abs(delta)) };
-    // Retrying a count accepts the book that the server found for that moment.
-    const book = rejection?.book ?? count.quantity - delta;
     const counted = quantity ?? count.quantity;
-    return { ...payload, count: { quantity: counted }, delta: counted - book };
+    const shown = count.quantity - delta;
+    return { ...payload, count: { ...count, quantity: counted }, delta: counted - shown };
   }
   if ('changes' in payload) return { id: payload.id, changes: { ...payload.changes, ...fields } };
   return { ...payload, ...fields };

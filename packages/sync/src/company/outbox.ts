@@ -67,8 +67,7 @@ export class Outbox {
         return { rejection: { code: 'malformed', reason: error.issues[0]?.message ?? '' } };
       const description = describeOperation(books, operation);
       const { rejection } = books.apply(asForecast(operation, books, view), actor);
-      // The device has too little history to judge a count, so that is left to the server.
-      if (rejection && rejection.code !== 'count_conflict') return { rejection };
+      if (rejection) return { rejection };
       return { pending: { operation, description, attempts: 0, lastError: null, rejection: null } };
     });
     return { trials, books };

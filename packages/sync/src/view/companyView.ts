@@ -203,7 +203,7 @@ export class CompanyView {
   isUndone(operationId: string): boolean {
     const isUndo = ({ operation: { payload } }: PendingOp): boolean =>
       'undoes' in payload && payload.undoes === operationId;
-    const related = this.books.movementsAbout(operationId);
+    const related = this.books.ledger.linesAbout(operationId);
     return related.some(line => line.undoes === operationId) || this.waiting.some(isUndo);
   }
 

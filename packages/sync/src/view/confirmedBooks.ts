@@ -3,9 +3,7 @@ import {
   type Books,
   type Branch,
   type Item,
-  Ledger,
-  type Movement,
-  movementsOf,
+  type Ledger,
   type PackedLevel,
   placeKeyOf,
   type StockLevel,
@@ -38,6 +36,7 @@ import {
 import { allOf, type Shards } from '../storage/shards';
 import { KeyIndex, ZoneContents } from './itemIndexes';
 import { prepareTable } from './nameTable';
+import { RecentLedger } from './recentLedger';
 import { LazyIndex, rowAt } from './rowIndex';
 
 interface ZoneIndex {
@@ -60,12 +59,6 @@ function indexZones(shards: Shards<Zone>): ZoneIndex {
   return { byId, byBranch, byPlace };
 }
 
-function ledgerOf(activity: Shards<ActivityEntry>): Ledger {
-  const ledger = new Ledger();
-  for (const line of allOf(activity).flatMap(movementsOf)) ledger.add(line);
-  return ledger;
-}
-
 /**
  * The latest confirmed records, as the rules read them. Its ledger is only the recent activity,
  * so what it says of an old count or undo is a forecast, and the server has the last word.
@@ -76,7 +69,10 @@ export class ConfirmedBooks implements Books {
   private latest: { items: Shards<ItemRow>; itemId: string; row?: ItemRow } | undefined;
   private readonly unpacked = new Map<string, { row: ItemRow; item: Item }>();
   private readonly zoneIndex = lruMemoize(indexZones);
-  private readonly ledger = lruMemoize(ledgerOf);
+  private readonly recentLedger = lruMemoize(
+    (activity: Shards<ActivityEntry>, _items: Shards<ItemRow>) =>
+      new RecentLedger(allOf(activity), key => this.level(key.itemId, key.zoneId)),
+  );
   private readonly contents = new LazyIndex(() => new ZoneContents());
   private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeyIn));
   private readonly skus = new LazyIndex(() => new KeyIndex(skuKeyIn));
@@ -154,12 +150,8 @@ export class ConfirmedBooks implements Books {
     return Array.from(addresses ?? [], address => idOfRow(rowAt(items, address)));
   }
 
-  movementsAfter(itemId: string, zoneId: string, time: string): Movement[] {
-    return this.ledger(this.records.activity).movementsAfter(itemId, zoneId, time);
-  }
-
-  movementsAbout(operationId: string): Movement[] {
-    return this.ledger(this.records.activity).movementsAbout(operationId);
+  get ledger(): Ledger {
+    return this.recentLedger(this.records.activity, this.records.items);
   }
 
   private row(itemId: string): ItemRow | undefined {

@@ -10,7 +10,7 @@ import { ConfirmedBooks } from './confirmedBooks';
  */
 export function asForecast(operation: Operation, books: Books, queue: QueueLists): Operation {
   const undoes = isStockOperation(operation) && operation.payload.undoes;
-  if (!undoes || books.movementsAbout(undoes).length > 0) return operation;
+  if (!undoes || books.ledger.linesAbout(undoes).length > 0) return operation;
   const isOriginal = (pending: PendingOp): boolean => pending.operation.id === undoes;
   if (queue.waiting.some(isOriginal) || queue.rejected.some(isOriginal)) return operation;
   return {

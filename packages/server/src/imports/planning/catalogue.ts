@@ -4,7 +4,7 @@ import {
   type Branch,
   fold,
   type Item,
-  type Movement,
+  NO_HISTORY,
   placeKeyOf,
   skuKeyOf,
   type StockLevel,
@@ -43,6 +43,8 @@ export function codeKeyOf(
 
 /** One company's records in memory, with the look-ups by name that only an import needs. */
 export class Catalogue implements Books {
+  /** An import's operations are dated now, and undo nothing. */
+  readonly ledger = NO_HISTORY;
   private readonly branches = new Map<string, Branch>();
   private readonly zones = new Map<string, Zone>();
   private readonly items = new Map<string, Item>();
@@ -126,16 +128,6 @@ export class Catalogue implements Books {
 
   unitsInZone(zoneId: string): number {
     return this.unitsWhere(level => level.zoneId === zoneId);
-  }
-
-  /** An import's operations are dated now, so no movement is later. */
-  movementsAfter(): Movement[] {
-    return [];
-  }
-
-  /** An import undoes nothing. */
-  movementsAbout(): Movement[] {
-    return [];
   }
 
   private absorbItem(item: Item): void {

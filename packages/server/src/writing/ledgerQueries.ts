@@ -1,0 +1,70 @@
+import type { LevelKey } from '@mbi/domain';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { MovementRow } from '../database/tables';
+import type { CompanyReader } from './reader';
+
+/** A stretch of one level's ledger, in epoch milliseconds. */
+export interface Stretch extends LevelKey {
+  fromMs: number;
+  toMs: number;
+}
+
+// These are written as in the indexes movements_by_level and counts_by_level, which they use.
+export const RULE_TIME = sql<number>`coalesce("redatedAt", "madeAt")`;
+const IS_COUNT = sql`counted is not null and "redatedAt" is null`;
+
+const IS_FLOW = sql`(counted is null and corrects is null or "redatedAt" is not null)`;
+export const IS_STANDING_COUNT = sql<boolean>`${IS_COUNT} and not exists (
+  select 1 from movements undo
+  where undo."companyId" = movements."companyId" and undo.undoes = movements."operationId"
+  limit 1 offset 0)`;
+
+/** One value for each stretch, in one query. `valueOf` may name "fromMs" and "toMs". */
+async function readEach<Value>(
+  { database, tx, companyId }: CompanyReader,
+  stretches: readonly Stretch[],
+  valueOf: (ofLevel: RawBuilder<unknown>) => RawBuilder<unknown>,
+): Promise<Value[]> {
+  if (stretches.length === 0) return [];
+  const json = JSON.stringify(
+    stretches.map((each, place) => [place, each.itemId, each.zoneId, each.fromMs, each.toMs]),
+  );
+  const list = sql.raw(database.engine === 'sqlite' ? 'json_each' : 'json_array_elements');
+  // The company is hidden from PostgreSQL's planner, for the reason given in `findRows`.
+  const ofLevel = sql`"companyId" = (select cast(${companyId} as text))
+    and "itemId" = item and "zoneId" = zone`;
+  const { rows } = await sql<{ found: Value }>`
+    with stretches as materialized (
+      select cast(value ->> 0 as bigint) as place, value ->> 1 as item, value ->> 2 as zone,
+        cast(value ->> 3 as bigint) as "fromMs", cast(value ->> 4 as bigint) as "toMs"
+      from ${list}(${json}))
+    select (${valueOf(ofLevel)}) as found from stretches order by place`.execute(tx);
+  return rows.map(row => row.found);
+}
+
+/** The standing counts within each stretch, with the last before it and the first after it. */
+export async function findCounts(
+  reader: CompanyReader,
+  stretches: readonly Stretch[],
+): Promise<MovementRow[]> {
+  const lists = await readEach<string | null>(reader, stretches, ofLevel => {
+    const counts = sql`from movements where ${ofLevel} and ${IS_STANDING_COUNT}`;
+    const before = sql`select "madeAt" ${counts} and "madeAt" < "fromMs" order by 1 desc limit 1`;
+    const after = sql`select "madeAt" ${counts} and "madeAt" > "toMs" order by 1 limit 1`;
+    return sql`select string_agg(cast(position as text), ',') ${counts}
+      and "madeAt" between coalesce((${before}), "fromMs") and coalesce((${after}), "toMs")`;
+  });
+  const positions = lists.flatMap(list => list?.split(',') ?? []).map(text => [Number(text)]);
+  return reader.findRows('movements', ['position'], positions);
+}
+
+/** The net flow of each stretch, leaving out its first moment. */
+export function sumFlows(reader: CompanyReader, stretches: readonly Stretch[]): Promise<number[]> {
+  return readEach(
+    reader,
+    stretches,
+    ofLevel => sql`select coalesce(sum(delta), 0) from movements
+      where ${ofLevel} and ${RULE_TIME} > "fromMs" and ${RULE_TIME} <= "toMs" and ${IS_FLOW}`,
+  );
+}
