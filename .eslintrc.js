@@ -33,7 +33,14 @@ module.exports = {
   plugins: ['simple-import-sort'],
   env: { es2022: true },
   reportUnusedDisableDirectives: true,
-  ignorePatterns: ['dist/', 'mobile/android/', 'mobile/ios/', 'storybook-static/', '!.storybook'],
+  ignorePatterns: [
+    'dist/',
+    'mobile/android/',
+    'mobile/ios/',
+    'storybook-static/',
+    'test-results/',
+    '!.storybook',
+  ],
   rules: {
     'simple-import-sort/imports': 'error',
     'simple-import-sort/exports': 'error',

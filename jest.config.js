@@ -12,7 +12,10 @@ module.exports = {
   projects: [
     nodeProject('domain', 'domain'),
     nodeProject('sync', 'packages/sync'),
-    nodeProject('server', 'packages/server'),
+    {
+      ...nodeProject('server', 'packages/server'),
+      globalSetup: '<rootDir>/scripts/buildServerForTests.js',
+    },
     nodeProject('simulation', 'simulation'),
     '<rootDir>/mobile',
   ],

@@ -2,20 +2,23 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './e2e/support/chromium';
+import { quickChromiumOptions } from './e2e/support/chromium';
 import { DIST } from './e2e/support/server';
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: path.join('test-results', path.basename(DIST)),
   globalSetup: './e2e/support/installChromium.ts',
+  // Playwright would otherwise compile the built server again, in every worker.
+  build: { external: [path.join(DIST, '**')] },
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: quickChromiumOptions(),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

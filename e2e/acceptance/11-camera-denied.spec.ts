@@ -1,6 +1,14 @@
-import { openScan, test } from '../scanning/fixtures';
+import { openScan } from '../scanning/fixtures';
 import { button, field, heading, text } from '../shell/controls';
-import { BOLT_BARCODE, expect, OWNER } from '../support';
+import { BOLT_BARCODE, chromiumOptions, expect, OWNER, test } from '../support';
+
+// The whole browser, so that the refusal is Chromium's own.
+test.use({
+  launchOptions: chromiumOptions([
+    '--use-fake-device-for-media-stream',
+    '--deny-permission-prompts',
+  ]),
+});
 
 test('Check 11: with camera permission denied, Scan explains and a manual lookup works', async ({
   openDevice,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, text } from '../shell/controls';
-import { chromiumOptions, expect, test as base } from '../support';
+import { expect, quickChromiumOptions, test as base } from '../support';
 import { FakeCamera } from './fakeCamera';
 
 export const TAPE_BARCODE = '050000463916';
@@ -18,7 +18,7 @@ export const test = base.extend<{ emptyView: void }, { camera: FakeCamera }>({
   ],
   launchOptions: [
     ({ camera }, provide) =>
-      provide(chromiumOptions([...camera.chromiumArgs, '--deny-permission-prompts'])),
+      provide(quickChromiumOptions([...camera.chromiumArgs, '--deny-permission-prompts'])),
     { scope: 'worker' },
   ],
   emptyView: [({ camera }, provide) => provide(camera.show()), { auto: true }],

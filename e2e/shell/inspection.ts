@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expect } from '../support';
+import { accessibilityViolations, expect } from '../support';
 
 /** Runs in the page. Lists whatever is coloured, does not fit, or is too small to use. */
 export function findFlaws(): string[] {
@@ -55,8 +54,7 @@ export async function inspect(page: Page, screen: string) {
     .configure({ soft: true })
     .poll(() => page.evaluate(findFlaws), screen)
     .toEqual([]);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
+  const serious = (await accessibilityViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
   expect.soft(serious, screen).toEqual([]);

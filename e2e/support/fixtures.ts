@@ -1,10 +1,11 @@
 import { type BrowserContextOptions, expect, test as base } from '@playwright/test';
 
-import { INSECURE_HOST } from './chromium';
+import { findHeadlessShell, INSECURE_HOST, obeyCameraPermission } from './chromium';
 import { TestDevice } from './device';
 import { Link } from './link';
 import { createNorthGoods, type NorthGoods } from './northGoods';
 import { Server } from './server';
+import { SharedProcessServer } from './sharedProcessServer';
 
 interface DeviceOptions extends BrowserContextOptions {
   /** Reach the server as over plain http on a LAN, where browsers withhold some features. */
@@ -12,7 +13,7 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  /** Set with `test.use`. `real` keeps its data on disk and signs in by code. */
+  /** Set with `test.use`. `real` is a process of its own, with data on disk and sign-in codes. */
   serverMode: 'stand-in' | 'sample' | 'real';
   server: Server;
   openDevice: (options?: DeviceOptions) => Promise<TestDevice>;
@@ -25,12 +26,10 @@ export const test = base.extend<Fixtures>({
   serverMode: ['stand-in', { option: true }],
 
   server: async ({ serverMode }, provide, testInfo) => {
-    const flags = {
-      'stand-in': ['--stand-in'],
-      sample: ['--stand-in', '--sample'],
-      real: ['--data', testInfo.outputPath('data')],
-    };
-    const server = new Server(flags[serverMode]);
+    const server =
+      serverMode === 'real'
+        ? new Server(['--data', testInfo.outputPath('data')])
+        : new SharedProcessServer(serverMode === 'sample');
     try {
       await server.start();
       await provide(server);
@@ -42,14 +41,16 @@ export const test = base.extend<Fixtures>({
     }
   },
 
-  openDevice: async ({ browser, server }, provide) => {
+  openDevice: async ({ browser, launchOptions, server }, provide) => {
     const devices: TestDevice[] = [];
     const uncaughtErrors: string[] = [];
+    const isHeadlessShell = launchOptions.executablePath === findHeadlessShell();
 
     await provide(async ({ insecure, ...options } = {}) => {
       const link = new Link(() => server.port);
       const baseURL = `http://${insecure ? INSECURE_HOST : '127.0.0.1'}:${await link.open()}`;
       const context = await browser.newContext({ baseURL, ...options });
+      if (isHeadlessShell) await context.addInitScript(obeyCameraPermission);
       context.on('weberror', event =>
         uncaughtErrors.push(event.error().stack || `${event.error()}`),
       );

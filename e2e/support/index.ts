@@ -1,5 +1,6 @@
+export { accessibilityViolations } from './accessibility';
 export { ApiCompany, ApiUser } from './api';
-export { chromiumOptions } from './chromium';
+export { chromiumOptions, quickChromiumOptions } from './chromium';
 export { SCREENS } from './device';
 export { test } from './fixtures';
 export { BOLT_BARCODE, type NorthGoods, OWNER } from './northGoods';

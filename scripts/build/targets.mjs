@@ -24,7 +24,12 @@ async function bundleServer() {
   const esbuild = await import('esbuild');
   await esbuild.build({
     absWorkingDir: ROOT,
-    entryPoints: [{ in: 'packages/server/src/cli/main.ts', out: 'server' }, ...workerEntries()],
+    entryPoints: [
+      { in: 'packages/server/src/cli/main.ts', out: 'server' },
+      // Not shipped: browser tests load it once, and start a server in it for each test.
+      { in: 'packages/server/src/index.ts', out: 'library' },
+      ...workerEntries(),
+    ],
     outdir: DIST,
     bundle: true,
     platform: 'node',

@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 
 import type { Storage } from '../database/open';
 import { until } from './socket';
 import { cleanUp } from './storage';
 
-const PROGRAM = [process.execPath, '--import', 'tsx', join(__dirname, '../cli/main.ts')];
+const DIST = resolve(__dirname, '../../../..', process.env.MBI_DIST ?? 'dist');
+const PROGRAM = [process.execPath, join(DIST, 'server.js')];
 
 interface Surroundings {
   env?: Record<string, string>;
@@ -18,7 +19,7 @@ export function storageFlags({ databaseFile, databaseUrl }: Storage) {
   return databaseUrl ? ['--database-url', databaseUrl] : ['--data', dirname(databaseFile!)];
 }
 
-/** The command line, as a process of its own. */
+/** The built command line, as a process of its own. */
 export function launch(args: string[], { env, maxFileKilobytes }: Surroundings = {}) {
   const limit = maxFileKilobytes
     ? ['bash', '-c', `ulimit -f ${maxFileKilobytes}; exec "$@"`, 'limited']
