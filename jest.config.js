@@ -17,6 +17,6 @@ module.exports = {
       globalSetup: '<rootDir>/scripts/buildServerForTests.js',
     },
     nodeProject('simulation', 'simulation'),
-    '<rootDir>/mobile',
+    ...require('./mobile/jest.config').projects,
   ],
 };

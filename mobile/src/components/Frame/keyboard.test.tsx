@@ -1,7 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, StyleSheet, View } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { NativeView } from '../../../testing/native/views';
 import { SnackbarHost } from '../Snackbar/Snackbar';
 import { showSnackbar } from '../Snackbar/snackbarMessages';
 import { KeyboardRoom } from './KeyboardRoom';
@@ -19,7 +20,9 @@ const tell = (event, screenY = WINDOW.height - KEYBOARD_HEIGHT) =>
   act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY } }));
 
 function renderRoom({ top, height }) {
-  View.prototype.measure.mockImplementation(tellPlace => tellPlace(0, 0, 390, height, 0, top));
+  jest
+    .spyOn(NativeView.prototype, 'measure')
+    .mockImplementation(tellPlace => tellPlace(0, 0, 390, height, 0, top));
   let inset;
   const room = (
     <KeyboardRoom>
@@ -53,6 +56,6 @@ test('a snackbar stays above the keyboard', () => {
   showSnackbar({ message: 'A new code is on its way' });
   render(<SnackbarHost />, { wrapper: Phone });
   tell('keyboardDidShow');
-  const [place] = screen.toJSON().children;
+  const place = screen.root.find(({ props }) => StyleSheet.flatten(props.style)?.bottom);
   expect(StyleSheet.flatten(place.props.style).bottom).toBeGreaterThan(KEYBOARD_HEIGHT);
 });
