@@ -17,6 +17,7 @@ module.exports = {
       globalSetup: '<rootDir>/scripts/buildServerForTests.js',
     },
     nodeProject('simulation', 'simulation'),
+    nodeProject('decoder', 'mobile/src/platform/camera/browser'),
     ...require('./mobile/jest.config').projects,
   ],
 };

@@ -18,6 +18,7 @@ const project = (platform, testMatch) => ({
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['<rootDir>/src', '<rootDir>/journeys'],
   testMatch,
+  testPathIgnorePatterns: ['/browser/'],
   resolver: 'react-native-worklets/jest/resolver.js',
   globalSetup: '<rootDir>/testing/startServers.js',
   globalTeardown: '<rootDir>/testing/stopServers.js',
