@@ -99,7 +99,9 @@ function memberDeed({ userId, before, after }: Unlogged<MemberEntry>): string {
   if (after.status === 'removed' && before?.status === 'invited') {
     return userId === after.userId ? 'Declined the invitation' : 'Invitation withdrawn';
   }
-  if (after.status === 'removed') return 'Removed from the company';
+  if (after.status === 'removed') {
+    return userId === after.userId ? 'Left the company' : 'Removed from the company';
+  }
   if (before?.status === after.status) return `Role changed from ${before.role} to ${after.role}`;
   return `${after.status === 'invited' ? 'Invited' : 'Joined'} as ${after.role}`;
 }

@@ -20,3 +20,7 @@ export const MAX_LENGTH = {
   email: 254,
   phone: 32,
 } as const;
+
+export const CODE_LIFE_MINUTES = 10;
+/** How long the server waits for its mail server. A client must wait longer than this. */
+export const MAIL_DEADLINE_MS = 30_000;

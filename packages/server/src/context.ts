@@ -32,6 +32,7 @@ export interface Context {
   /** Epoch milliseconds. */
   now: () => number;
   pageRecords: number;
+  inviteOnly: boolean;
   sessions: Sessions;
   commits: Commits;
   operations: OperationQueue;

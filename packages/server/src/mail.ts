@@ -1,10 +1,9 @@
-import { type Role, ROLE_LABELS } from '@mbi/domain';
+import { CODE_LIFE_MINUTES, MAIL_DEADLINE_MS, type Role, ROLE_LABELS } from '@mbi/domain';
 import { createTransport } from 'nodemailer';
 
-import { CODE_LIFE_MINUTES } from './auth/challenges';
+import { withDeadline } from './deadline';
 
 const PRODUCT = 'Multi Branch Inventory';
-const SMTP_TIMEOUT_MS = 10_000;
 
 export interface Invitation {
   email: string;
@@ -30,22 +29,22 @@ interface SmtpSettings {
   publicUrl?: string;
 }
 
-export function smtpMailer({ smtpUrl, mailFrom, publicUrl }: SmtpSettings): Mailer {
+export function smtpMailer(
+  { smtpUrl, mailFrom, publicUrl }: SmtpSettings,
+  deadlineMs = MAIL_DEADLINE_MS,
+): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: deadlineMs,
+    greetingTimeout: deadlineMs,
+    socketTimeout: deadlineMs,
   });
   const domain = new URL(publicUrl ?? 'http://localhost').hostname;
   const from = mailFrom ?? { name: PRODUCT, address: `no-reply@${domain}` };
   const send = async (address: string, subject: string, lines: string[]): Promise<void> => {
-    await transport.sendMail({
-      from,
-      to: { name: '', address },
-      subject,
-      text: lines.join('\n\n'),
-    });
+    const mail = { from, to: { name: '', address }, subject, text: lines.join('\n\n') };
+    // The transport's own time-outs are for each step, so a slow mail server could outlast them all.
+    await withDeadline(transport.sendMail(mail), deadlineMs);
   };
   return {
     sendCode: (email, code) =>

@@ -2,7 +2,6 @@ import { type AddressInfo, isIPv6 } from 'node:net';
 
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
 import { activityRoutes } from './activity/routes';
 import { emailCodeRoutes, profileRoutes, sessionRoutes } from './auth/routes';
@@ -16,6 +15,7 @@ import { codeOf, explained } from './errors';
 import { requireSignIn } from './http/authentication';
 import { sendFailure } from './http/failures';
 import { addSafeHeaders, compressLargeAnswers } from './http/headers';
+import { serveHealth } from './http/health';
 import { speakJson } from './http/json';
 import { serveOpenApi } from './http/openapi';
 import { type PageFolders, servePages } from './http/pages';
@@ -50,6 +50,8 @@ export interface ServerOptions extends Storage, PageFolders {
   /** Signs any email in at once, with fixed tokens. */
   standIn?: boolean;
   sample?: boolean;
+  /** Once a company exists, only its members and invited people can sign in. */
+  inviteOnly?: boolean;
   mailer?: Mailer;
   /** Epoch milliseconds. */
   now?: () => number;
@@ -70,6 +72,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
     now = Date.now,
     mailer = terminalMailer,
     standIn = false,
+    inviteOnly = false,
     pageRecords = PAGE_RECORDS,
   } = options;
   const { db } = database;
@@ -87,6 +90,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
     storage: { databaseFile: options.databaseFile, databaseUrl: options.databaseUrl },
     now,
     pageRecords,
+    inviteOnly,
     mailer,
     sessions,
     realtime,
@@ -101,11 +105,7 @@ async function addCalls(
   { standIn, sample }: ServerOptions,
 ): Promise<void> {
   await compressLargeAnswers(api);
-  const health = {
-    summary: 'Check that the server is up',
-    response: { 200: z.object({ status: z.literal('ok') }) },
-  };
-  api.get('/health', { schema: health }, async () => ({ status: 'ok' as const }));
+  serveHealth(api, context.db);
   if (standIn) api.register(standInRoutes, { context, sample });
   else api.register(emailCodeRoutes, context);
   api.register(sessionRoutes, context);
@@ -117,7 +117,7 @@ async function addCalls(
 
 /** The whole server, ready for `inject` but not listening. `close` releases the database. */
 export async function buildServer(options: ServerOptions = {}): Promise<App> {
-  const database = await openDatabase(options);
+  const database = await openDatabase(options, { isServing: true });
   const app = Fastify({
     logger: options.logger,
     trustProxy: options.trustProxy,
@@ -130,7 +130,8 @@ export async function buildServer(options: ServerOptions = {}): Promise<App> {
   app.addHook('onClose', () => database.db.destroy());
   try {
     const context = createContext(app, database, options);
-    if (options.databaseUrl) await context.realtime.connectPeers(options.databaseUrl);
+    if (options.databaseUrl)
+      await context.realtime.connectPeers(options.databaseUrl, () => database.dropConnections?.());
     speakJson(app);
     app.setErrorHandler(sendFailure);
     addSafeHeaders(app);

@@ -1,10 +1,11 @@
 import { randomInt } from 'node:crypto';
 
+import { CODE_LIFE_MINUTES } from '@mbi/domain';
+
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { hashOf, newSecret } from './secrets';
 
-export const CODE_LIFE_MINUTES = 10;
 const MAX_TRIES = 5;
 
 export interface Challenge {

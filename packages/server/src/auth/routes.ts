@@ -4,9 +4,12 @@ import type { App, Context } from '../context';
 import { userOf } from '../database/rows';
 import { ApiError } from '../errors';
 import { NO_CONTENT } from '../http/openapi';
+import { refund, spend } from '../rateLimits';
+import { requireAdmitted } from './admission';
 import { createChallenge, redeemChallenge } from './challenges';
-import { spend } from './rateLimits';
 import { editProfile, findOrCreateUser, readUser } from './users';
+
+const EMAIL_LIMITS = ['codesForEmail', 'dailyCodesForEmail'] as const;
 
 export async function emailCodeRoutes(app: App, context: Context): Promise<void> {
   const schema = {
@@ -16,12 +19,13 @@ export async function emailCodeRoutes(app: App, context: Context): Promise<void>
   };
   app.post('/auth/start', { schema }, async ({ body: { email }, ip, log }, reply) => {
     await spend(context, 'codesFromAddress', ip);
-    await spend(context, 'codesForEmail', email);
-    await spend(context, 'dailyCodesForEmail', email);
+    await requireAdmitted(context, email);
+    for (const limit of EMAIL_LIMITS) await spend(context, limit, email);
     const { challengeId, code } = await createChallenge(context, email);
-    await context.mailer.sendCode(email, code).catch((error: Error) => {
+    await context.mailer.sendCode(email, code).catch(async (error: Error) => {
       log.error(`Cannot send a sign-in code: ${error.message}`);
-      const message = 'The code could not be emailed. Check the address, or try again later.';
+      for (const limit of EMAIL_LIMITS) await refund(context, limit, email);
+      const message = `The email to ${email} could not be sent. Check the address, or try again later.`;
       throw new ApiError(502, 'mail_failed', message);
     });
     return reply.code(202).send({ challengeId });
@@ -38,7 +42,9 @@ export async function sessionRoutes(app: App, context: Context): Promise<void> {
     async ({ body, ip }) => {
       await spend(context, 'triesFromAddress', ip);
       const { name } = body;
-      const user = await findOrCreateUser(context, await redeemChallenge(context, body), name);
+      const email = await redeemChallenge(context, body);
+      await requireAdmitted(context, email);
+      const user = await findOrCreateUser(context, email, name);
       return sessions.start(
         name && !user.name ? await editProfile(context, user.id, { name }) : user,
       );

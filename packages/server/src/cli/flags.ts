@@ -21,6 +21,7 @@ export interface ServeFlags extends StorageFlags {
   mailFrom?: string;
   publicUrl?: string;
   trustProxy?: string;
+  inviteOnly?: boolean;
   standIn?: boolean;
   sample?: boolean;
   logLevel: string;
@@ -85,6 +86,10 @@ export function withServeFlags(command: Command): Command {
         .choices(['silent', 'error', 'warn', 'info'])
         .default('warn'),
     );
+  withSwitch(
+    command,
+    flag('--invite-only', 'once a company exists, only members and invited people can sign in'),
+  );
   withSwitch(command, flag('--stand-in', 'keep data in memory, and sign any email in at once'));
   return withSwitch(command, flag('--sample', 'with --stand-in: start with a sample company'));
 }

@@ -9,10 +9,12 @@ import {
 } from '@mbi/domain';
 import type * as z from 'zod';
 
+import { requireAdmitted } from '../auth/admission';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { companyOf } from '../database/rows';
 import { ApiError } from '../errors';
+import { spend } from '../rateLimits';
 import { requireMember } from './access';
 import { addOwner, findMembership } from './members';
 
@@ -30,17 +32,23 @@ export async function listCompanies({ db }: Context, { email }: Caller): Promise
   return sortNaturally(companies, company => company.name);
 }
 
-export function createCompany(
-  { commits, now }: Context,
+export async function createCompany(
+  context: Context,
   caller: Caller,
   { id = randomUUID(), ...settings }: z.output<typeof requests.createCompany>,
 ): Promise<Company> {
+  const { commits, now } = context;
+  // A session outlasts its member's removal.
+  await requireAdmitted(context, caller.email);
   const origin = { createdBy: caller.id, createdAt: now(), deletedAt: null };
   return commits.create(
     { id, ...DEFAULT_COMPANY_SETTINGS, ...settings, ...origin },
     async commit => {
       const { company } = commit;
-      if (company.stamp === 0) await addOwner(commit, caller);
+      if (company.stamp === 0) {
+        await spend({ db: commit.tx, now }, 'companiesByUser', caller.id);
+        await addOwner(commit, caller);
+      }
       const membership = await findMembership(commit, 'email', caller.email);
       if (
         company.createdBy !== caller.id ||

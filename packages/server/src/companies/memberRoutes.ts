@@ -1,13 +1,13 @@
 import { answers, requests } from '@mbi/domain';
 import * as z from 'zod';
 
-import { spend } from '../auth/rateLimits';
 import { readUser } from '../auth/users';
 import type { App, Context } from '../context';
 import { NO_CONTENT } from '../http/openapi';
 import { terminalMailer } from '../mail';
+import { refund, spend } from '../rateLimits';
 import { companyParams as params, requireMember } from './access';
-import { changeMember, decline, invite, join, listMembers } from './members';
+import { changeMember, decline, invite, join, leave, listMembers } from './members';
 
 const memberParams = params.extend({ memberId: z.string() });
 const response = { 200: answers.member };
@@ -35,8 +35,9 @@ export async function invitationRoutes(app: App, context: Context): Promise<void
         .sendInvitation({ ...body, companyName: company.name, inviter })
         .then(
           () => false,
-          (error: Error) => {
+          async (error: Error) => {
             log.error(`Cannot send an invitation: ${error.message}`);
+            await refund(context, 'invitationsByUser', caller.id);
             return true;
           },
         );
@@ -101,6 +102,16 @@ export async function memberRoutes(app: App, { db, commits, realtime }: Context)
         changeMember(commit, caller, memberId, { status: 'removed' }),
       );
       if (userId) realtime.expel(id, userId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/companies/:id/leave',
+    { schema: { summary: 'Leave a company', params, response: NO_CONTENT } },
+    async ({ caller, params: { id } }, reply) => {
+      await commits.run(id, commit => leave(commit, caller));
+      realtime.expel(id, caller.id);
       return reply.code(204).send();
     },
   );

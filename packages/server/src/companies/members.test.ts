@@ -97,6 +97,22 @@ describe.each(ENGINES)('companies and members on %s', engine => {
     expect(await answer(invited, 'join')).toBe(200);
   });
 
+  test('any member can leave, also twice, and an outsider cannot', async () => {
+    const company = await newCompany();
+    const [viewer, outsider] = [await company.addMember('viewer'), await TestUser.signIn(server)];
+    const leave = async (user: TestUser) =>
+      (await user.call('POST', `${company.path}/leave`)).status;
+    expect([await leave(viewer), await leave(viewer), await leave(outsider)]).toEqual([
+      204, 204, 403,
+    ]);
+    expect([await companiesOf(viewer), (await membersOf(company)).length]).toEqual([[], 1]);
+    const [left, joined] = (await company.activity('type=member_changed')).entries;
+    expect([left, joined]).toMatchObject([
+      { userId: viewer.id, after: { status: 'removed', userId: viewer.id } },
+      { after: { status: 'active' } },
+    ]);
+  });
+
   test('an admin cannot replace an owner’s invitation', async () => {
     const company = await newCompany();
     const [admin, { email }] = [await company.addMember('admin'), await company.invite('owner')];
@@ -112,6 +128,7 @@ describe.each(ENGINES)('companies and members on %s', engine => {
     for (const answer of [
       await company.owner.call('PATCH', path, { role: 'admin' }),
       await company.owner.call('DELETE', path),
+      await company.owner.call('POST', `${company.path}/leave`),
     ]) {
       expect([answer.status, answer.body.error.code]).toEqual([409, 'last_owner']);
     }

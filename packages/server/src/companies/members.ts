@@ -160,6 +160,13 @@ export async function decline(commit: Commit, caller: Caller): Promise<void> {
   await save(commit, caller, before, { ...before, status: 'removed' });
 }
 
+/** Leaving again is no failure, so a request whose answer was lost can be repeated. */
+export async function leave(commit: Commit, caller: Caller): Promise<void> {
+  const before = await findMembership(commit, 'email', caller.email);
+  if (!before || commit.company.deletedAt !== null) throw notAMember();
+  await save(commit, caller, before, { ...before, status: 'removed' });
+}
+
 export async function changeMember(
   commit: Commit,
   caller: Caller,

@@ -41,6 +41,8 @@ export interface Database {
   /** In order, and none after one that fails. */
   saveRows(tx: Db, batches: readonly RowBatch[]): Promise<void>;
   readTuples<Table extends TableName>(tx: Db, search: TupleSearch<Table>): Promise<unknown[][]>;
+  /** Fails every query under way, and has the next ones connect anew. */
+  dropConnections?(): void;
 }
 
 /** Runs `read` on one unchanging state of the database. */

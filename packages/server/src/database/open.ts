@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import { explained } from '../errors';
 import type { Database } from './database';
 import { migrate } from './migrate';
-import { connectPostgres } from './postgres';
+import { connectPostgres, type PoolUse } from './postgres';
 import { connectSqlite } from './sqlite';
 
 /** Where the data lives. With neither, it is in memory. */
@@ -25,12 +25,15 @@ export function prepareFolder(file: string): void {
   }
 }
 
-export async function openDatabase({ databaseFile, databaseUrl }: Storage): Promise<Database> {
+export async function openDatabase(
+  { databaseFile, databaseUrl }: Storage,
+  use?: PoolUse,
+): Promise<Database> {
   if (databaseFile && !databaseUrl) prepareFolder(databaseFile);
   let database: Database | undefined;
   try {
     database = databaseUrl
-      ? connectPostgres(databaseUrl)
+      ? connectPostgres(databaseUrl, use)
       : connectSqlite(databaseFile ?? ':memory:');
     const { db, engine } = database;
     await db.transaction().execute(tx => migrate(tx, engine));

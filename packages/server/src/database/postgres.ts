@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import {
   CompiledQuery,
   type DatabaseConnection,
@@ -11,10 +13,15 @@ import { conflictClause, type Database, type Db, quoted, type RowBatch } from '.
 import type { Tables } from './tables';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
-// A process that hangs inside a transaction must not keep its company locked for the others.
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// A server that hangs or is cut off inside a transaction must not keep its company locked for long.
+// A backup or a worker locks none, and may work for a while between two queries.
+const IDLE_TRANSACTION_TIMEOUT_MS = { serving: 15_000, other: 60_000 };
 
-function createPool(url: string): pg.Pool {
+export interface PoolUse {
+  isServing?: boolean;
+}
+
+function createPool(url: string, sockets: Set<Socket>, { isServing }: PoolUse): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -23,7 +30,15 @@ function createPool(url: string): pg.Pool {
     types,
     pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout:
+      IDLE_TRANSACTION_TIMEOUT_MS[isServing ? 'serving' : 'other'],
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+    stream() {
+      const socket = new Socket();
+      sockets.add(socket);
+      return socket.once('close', () => sockets.delete(socket));
+    },
   });
   // A lost connection fails its query and is replaced. Unheard, its event would end the process.
   const ignore = (): void => {};
@@ -47,10 +62,14 @@ function insertOf({ table, rows, replaceBy }: RowBatch): CompiledQuery {
   return CompiledQuery.raw(insert, [JSON.stringify(rows)]);
 }
 
-export function connectPostgres(url: string): Database {
+export function connectPostgres(url: string, use: PoolUse = {}): Database {
+  const sockets = new Set<Socket>();
   return {
     engine: 'postgres',
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPool(url) }) }),
+    db: new Kysely<Tables>({
+      dialect: new PostgresDialect({ pool: createPool(url, sockets, use) }),
+    }),
+    dropConnections: () => sockets.forEach(socket => socket.destroy()),
 
     async findRows(tx, { table, companyId, by, keys }) {
       if (keys.length === 0) return [];

@@ -76,6 +76,15 @@ test.each([
   ],
   ['a large body', 'POST', '/companies', { name: 'x'.repeat(70_000) }, 413, 'at most 64 kB'],
   [
+    '4 MB of nesting',
+    'POST',
+    '/ops/batch',
+    '['.repeat(2e6) + ']'.repeat(2e6),
+    413,
+    '100,000 JSON values',
+  ],
+  ['a million lists', 'POST', '/ops/batch', `[${'[],'.repeat(1e6)}0]`, 413, '100,000 JSON values'],
+  [
     'a long batch',
     'POST',
     '/ops/batch',
@@ -108,6 +117,12 @@ test('a full batch with the longest notes fits', async () => {
     JSON.stringify({ ops }).replaceAll('🔩', '\\ud83d\\udd29'),
   );
   expect(body.outcomes).toMatchObject(Array(500).fill({ status: 'applied' }));
+});
+
+test('commas, brackets and quotes in text are not counted as values', async () => {
+  const note = '\\",[{'.repeat(100);
+  const ops = Array.from({ length: 500 }, () => goods.adjust(1, 'received', { note }));
+  expect(await goods.owner.batch(ops)).toMatchObject(Array(500).fill({ status: 'applied' }));
 });
 
 test('/openapi.json describes the calls from their schemas', async () => {

@@ -5,6 +5,9 @@ import type * as z from 'zod';
 import type { App } from '../context';
 import { ApiError } from '../errors';
 
+/** Several times what the largest batch holds. Parsing a million values would stall every request. */
+const MAX_VALUES = 100_000;
+
 export function validatorOf(
   schema: z.ZodType,
 ): (input: unknown) => { value?: unknown; error?: Error } {
@@ -16,6 +19,19 @@ export function validatorOf(
   };
 }
 
+/** Every value but the outermost follows one of three characters, whether nested or side by side. */
+function hasTooManyValues(json: string): boolean {
+  if (json.length <= MAX_VALUES) return false;
+  let isInString = false;
+  for (let at = 0, values = 0; at < json.length; at++) {
+    const character = json[at]!;
+    if (character === '\\') at++;
+    else if (character === '"') isInString = !isInString;
+    else if (!isInString && '[{,'.includes(character) && ++values > MAX_VALUES) return true;
+  }
+  return false;
+}
+
 // Clients label an empty body with all sorts of types, so that passes whatever its type.
 async function parseBody({ headers }: FastifyRequest, text: string): Promise<unknown> {
   if (text === '') return undefined;
@@ -25,6 +41,10 @@ async function parseBody({ headers }: FastifyRequest, text: string): Promise<unk
       'not_json',
       'Send JSON, with the header Content-Type: application/json.',
     );
+  }
+  if (hasTooManyValues(text)) {
+    const message = `A body can hold at most ${MAX_VALUES.toLocaleString('en')} JSON values.`;
+    throw new ApiError(413, 'too_large', message);
   }
   try {
     return JSON.parse(text);

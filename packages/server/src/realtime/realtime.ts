@@ -45,9 +45,10 @@ export class Realtime {
   }
 
   /** Shares events with every other process on the database. */
-  connectPeers(databaseUrl: string): Promise<void> {
+  connectPeers(databaseUrl: string, onSilence: () => void): Promise<void> {
     this.relay = new Relay(databaseUrl, {
       onMessage: event => this.deliver(event),
+      onSilence,
       onGap: () => this.dropConnections(),
     });
     return this.relay.connect();

@@ -4,9 +4,13 @@ import { CONNECT_TIMEOUT_MS } from '../database/postgres';
 
 const CHANNEL = 'multi_branch_inventory';
 const RECONNECT_DELAY_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 3_000;
+const ANSWER_TIMEOUT_MS = 10_000;
 
 interface Listener<Message> {
   onMessage(message: Message): void;
+  /** The open connection stopped answering, as in a failover. So, most likely, did all others. */
+  onSilence(): void;
   /** The connection is back, and messages may have been missed meanwhile. */
   onGap(): void;
 }
@@ -30,7 +34,7 @@ export class Relay<Message> {
     const client = new pg.Client({
       connectionString: this.url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
+      query_timeout: ANSWER_TIMEOUT_MS,
     });
     client.on('error', () => client.end());
     try {
@@ -45,16 +49,18 @@ export class Relay<Message> {
       await client.end();
       throw error;
     }
-    this.client = client.once('end', () => this.reconnectLater());
+    const heartbeat = setInterval(() => this.enqueue('select 1'), HEARTBEAT_INTERVAL_MS);
+    this.client = client.once('end', () => {
+      this.client = undefined;
+      clearInterval(heartbeat);
+      this.reconnectLater();
+    });
     if (this.closed) await client.end();
   }
 
+  /** It may be lost. Devices also pull on a timer, and every pull checks the membership. */
   send(message: Message): void {
-    this.sending = this.sending
-      .then(() =>
-        this.client?.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]),
-      )
-      .catch(() => {}); // Devices also pull on a timer, and every pull checks the membership.
+    this.enqueue('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]);
   }
 
   async close(): Promise<void> {
@@ -62,6 +68,16 @@ export class Relay<Message> {
     clearTimeout(this.timer);
     await this.sending;
     await this.client?.end();
+  }
+
+  private enqueue(query: string, values?: string[]): void {
+    this.sending = this.sending.then(() => {
+      const { client } = this;
+      return client?.query(query, values).catch(() => {
+        this.listener.onSilence();
+        return client.end();
+      });
+    });
   }
 
   private reconnectLater(): void {

@@ -9,6 +9,7 @@ import {
 } from '@mbi/domain';
 
 import type { Caller } from '../auth/sessions';
+import { allowance } from '../rateLimits';
 import { LoadedBooks } from './books';
 import type { Commit } from './commit';
 import { redateFutureLines } from './futureLines';
@@ -39,6 +40,28 @@ function announce(commit: Commit, operation: Operation): void {
   } else {
     commit.announce(operation.kind.slice(0, operation.kind.indexOf('.')), operation.payload.id);
   }
+}
+
+/** What a removed member had queued is worth keeping, but they must not fill the company's report. */
+async function withoutExcess(
+  { tx, companyId, nowMs }: Commit,
+  settled: Settled[],
+  roleOf: (caller: Caller) => Role | undefined,
+): Promise<Settled[]> {
+  const ofNonMembers = settled.filter(({ caller }) => !roleOf(caller));
+  const excess = new Set<Settled>();
+  for (const userId of new Set(ofNonMembers.map(({ caller }) => caller.id))) {
+    const own = ofNonMembers.filter(({ caller }) => caller.id === userId);
+    const counts = { db: tx, now: () => nowMs };
+    const { allowed } = await allowance(
+      counts,
+      'rejectionsOfNonMember',
+      companyId + userId,
+      own.length,
+    );
+    for (const each of own.slice(allowed)) excess.add(each);
+  }
+  return settled.filter(each => !excess.has(each));
 }
 
 /** Decides the requests in order and writes what they do. Answers with each one's outcomes. */
@@ -88,7 +111,7 @@ export async function applyRequests(
       submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
     ),
   );
-  saveDraft(commit, draft, books, settled);
+  saveDraft(commit, draft, books, await withoutExcess(commit, settled, roleOf));
   cache.after(commit, standing, draft);
   return outcomes;
 }
