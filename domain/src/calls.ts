@@ -68,6 +68,10 @@ const companySummarySchema = z.object({
   name: z.string(),
   role: z.enum(ROLES),
   status: z.enum(['invited', 'active']),
+  invitedBy: userSchema
+    .pick({ name: true, email: true })
+    .optional()
+    .describe('Who sent the invitation'),
 });
 export type CompanySummary = z.infer<typeof companySummarySchema>;
 

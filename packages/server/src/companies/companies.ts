@@ -12,23 +12,50 @@ import type * as z from 'zod';
 import { requireAdmitted } from '../auth/admission';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
+import type { Db } from '../database/database';
 import { companyOf } from '../database/rows';
 import { ApiError } from '../errors';
 import { spend } from '../rateLimits';
 import { requireMember } from './access';
 import { addOwner, findMembership } from './members';
 
+/** Whoever made the invitation as it now stands, which the log knows. */
+function senderOf(
+  db: Db,
+  companyId: string,
+  membershipId: string,
+): Promise<CompanySummary['invitedBy']> {
+  return db
+    .selectFrom('activity')
+    .innerJoin('users', 'users.id', 'activity.userId')
+    .select(['name', 'email'])
+    .where('companyId', '=', companyId)
+    .where('type', '=', 'member_changed')
+    .where('entityId', '=', membershipId)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 export async function listCompanies({ db }: Context, { email }: Caller): Promise<CompanySummary[]> {
-  const companies = await db
+  const rows = await db
     .selectFrom('memberships')
     .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['companies.id', 'name', 'role', 'status'])
+    .select(['companies.id', 'name', 'role', 'status', 'memberships.id as membershipId'])
     .where('email', '=', email)
     .where('status', '!=', 'removed')
     .where('deletedAt', 'is', null)
     .orderBy('createdAt')
     .$narrowType<Pick<CompanySummary, 'status'>>()
     .execute();
+  const companies: CompanySummary[] = [];
+  for (const { membershipId, ...company } of rows) {
+    const isInvited = company.status === 'invited';
+    companies.push({
+      ...company,
+      invitedBy: isInvited ? await senderOf(db, company.id, membershipId) : undefined,
+    });
+  }
   return sortNaturally(companies, company => company.name);
 }
 

@@ -97,6 +97,17 @@ describe.each(ENGINES)('companies and members on %s', engine => {
     expect(await answer(invited, 'join')).toBe(200);
   });
 
+  test('an invitation names whoever sent it last', async () => {
+    const company = await newCompany();
+    const [admin, invited] = [await company.addMember('admin'), await company.invite('staff')];
+    await admin.call('PATCH', '/me', { name: 'Bo' });
+    expect(await companiesOf(invited)).toMatchObject([
+      { invitedBy: { email: company.owner.email } },
+    ]);
+    await admin.call('POST', `${company.path}/members`, { email: invited.email, role: 'viewer' });
+    expect((await companiesOf(invited))[0]!.invitedBy).toEqual({ name: 'Bo', email: admin.email });
+  });
+
   test('any member can leave, also twice, and an outsider cannot', async () => {
     const company = await newCompany();
     const [viewer, outsider] = [await company.addMember('viewer'), await TestUser.signIn(server)];
