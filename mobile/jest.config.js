@@ -3,7 +3,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
-  '@op-engineering',
   '@shopify/flash-list',
   '@reduxjs',
   'immer',

@@ -30,7 +30,7 @@ let isAppRunning = false;
 async function killApp() {
   if (!isAppRunning) return;
   isAppRunning = false;
-  switchTo(newHardware({ screen: hardware.screen }));
+  switchTo(newHardware({ screen: hardware.screen, disk: hardware.disk.copy() }));
   setOnline(false);
   await screen.unmountAsync();
   await device.stop();
@@ -56,6 +56,13 @@ export class Phone {
   }
 
   restart = () => this.open();
+
+  /** The power goes and comes back. Whatever had not been flushed to the disk is gone. */
+  async pullBattery() {
+    await killApp();
+    this.hardware.disk.losePower();
+    await this.open();
+  }
 
   /** From the first screen, up to the company picker or the code step. */
   async signIn(email: string) {

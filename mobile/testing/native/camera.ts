@@ -150,7 +150,7 @@ class Session {
   }
 }
 
-const factory = {
+export const cameraFactory = {
   get cameraPermissionStatus() {
     return hardware.cameraPermission;
   },
@@ -177,10 +177,4 @@ const factory = {
   createZoomGestureController: () => ({}),
   createObjectOutput,
   createBarcodeScannerOutput,
-};
-
-export const nitroModules = {
-  NitroModules: { createHybridObject: () => factory },
-  getHostComponent: name => require('./views').nativeView(name),
-  callback: f => ({ f }),
 };

@@ -1,5 +1,7 @@
 import { DeviceEventEmitter } from 'react-native';
 
+import { Disk } from './disk';
+
 export const SCREENS = {
   smallPhone: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
@@ -25,8 +27,7 @@ export const newHardware = (overrides = {}) => ({
   serverUrl: '',
   /** Requests for a path that matches this fail, while the network stays up. */
   blockedPaths: null as RegExp | null,
-  /** AsyncStorage's databases by name. */
-  databases: {} as Record<string, Record<string, string>>,
+  disk: new Disk(),
   keychain: {} as Record<string, object>,
   cameras: [BACK_CAMERA],
   cameraPermission: 'authorized',

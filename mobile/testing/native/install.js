@@ -20,7 +20,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   dispatchCommand: (view, command, args) => view.commands?.[command]?.(...args),
   sendAccessibilityEvent() {},
 }));
-jest.mock('react-native-nitro-modules', () => require('./camera').nitroModules);
+jest.mock('react-native-nitro-modules', () => require('./modules').nitroModules);
 
 const { NativeModules } = require('react-native');
 Object.assign(NativeModules, require('./modules').modules, require('./network').modules);

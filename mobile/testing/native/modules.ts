@@ -1,27 +1,29 @@
 // Each follows the spec file of its library's native module.
+import { cameraFactory } from './camera';
 import { dimensions, hardware } from './hardware';
 
 const EMITTER = { addListener() {}, removeListeners() {} };
 
-/** Android's cursor window holds no larger row. */
-const MAX_ROW_BYTES = 2 * 1024 * 1024;
+/** A module whose calls go to the disk of whichever phone is running. */
+const onDisk = (part: 'asyncStorage' | 'nitroSqlite') =>
+  Object.fromEntries(
+    Object.keys(hardware.disk[part]).map(call => [
+      call,
+      async (...args) => hardware.disk[part][call](...args),
+    ]),
+  );
 
-const database = (name: string) => (hardware.databases[name] ??= {});
+const HYBRID_OBJECTS = {
+  CameraFactory: cameraFactory,
+  BarcodeScannerFactory: cameraFactory,
+  NitroSQLite: { open() {}, ...onDisk('nitroSqlite') },
+  NitroSQLiteOnLoad: { init() {} },
+};
 
-const asyncStorage = {
-  getKeys: async name => Object.keys(database(name)),
-  getValues: async (name, keys) =>
-    keys.map(key => {
-      const value = database(name)[key] ?? null;
-      if (Buffer.byteLength(value ?? '') > MAX_ROW_BYTES) throw new Error('Row too big');
-      return { key, value };
-    }),
-  async setValues(name, entries) {
-    for (const { key, value } of entries) database(name)[key] = value;
-    return entries;
-  },
-  removeValues: async (name, keys) => keys.forEach(key => delete database(name)[key]),
-  clearStorage: async name => void delete hardware.databases[name],
+export const nitroModules = {
+  NitroModules: { createHybridObject: name => HYBRID_OBJECTS[name] },
+  getHostComponent: name => require('./views').nativeView(name),
+  callback: f => ({ f }),
 };
 
 const keychain = {
@@ -35,7 +37,7 @@ const keychain = {
 };
 
 export const modules = {
-  RNAsyncStorage: asyncStorage,
+  RNAsyncStorage: onDisk('asyncStorage'),
   RNKeychainManager: keychain,
   RNHapticFeedback: { trigger: type => hardware.haptics.push(type) },
   RNCSafeAreaContext: {

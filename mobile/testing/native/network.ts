@@ -14,7 +14,7 @@ let lastRequestId = 0;
 
 function routeOf(url: string): string {
   const { host, pathname, search } = new URL(url);
-  const isBlocked = !hardware.isOnline || hardware.blockedPaths?.test(pathname);
+  const isBlocked = !hardware.isOnline || hardware.blockedPaths?.test(pathname + search);
   if (host !== SHOP_ADDRESS || isBlocked) throw new Error('Network request failed');
   return hardware.serverUrl + pathname + search;
 }

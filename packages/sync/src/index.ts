@@ -11,6 +11,7 @@ export { type Challenge, createDevice, type Device } from './device';
 export type { DeviceState } from './deviceState';
 export type * from './ports';
 export { StorageError } from './storage/durableStore';
+export { TaskQueue } from './storage/taskQueue';
 export type { CompanyView, ShownEntry } from './view/companyView';
 export type { ItemScope } from './view/nameTable';
 export { usualZoneId } from './view/usualZone';
