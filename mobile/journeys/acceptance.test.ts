@@ -165,7 +165,7 @@ test('8: of two offline transfers of the same 25, one is applied and one is reje
 
   const [toB, toC] = phones;
   toC.goOnline();
-  await seeNo(/1 pending/);
+  await eventually(async () => expect(await company.quantity(bolt, zoneC)).toBe(25));
   await toB.open();
   await openItem('Bolt M6');
   await seeRow('B', '25');

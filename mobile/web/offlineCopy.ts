@@ -1,10 +1,9 @@
 import { isInsecureAddress } from '@/platform/address';
 import { watchForeground } from '@/platform/foreground';
 
-/** Keeps the app's files in the browser, and asks it not to clear the data when space is short. */
+/** Keeps the app's files in the browser. */
 export async function keepOfflineCopy(): Promise<void> {
   if (isInsecureAddress) return;
-  void navigator.storage.persist();
   const registration = await navigator.serviceWorker.register('/sw.js');
   // An app on the home screen can stay open for weeks. Offline, the next return looks again.
   watchForeground(() => registration.update().catch(() => {}));

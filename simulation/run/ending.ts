@@ -20,6 +20,11 @@ export class Ending {
     for (let round = 0; plan.isTruthful && round < RETRY_ROUNDS; round++) {
       await this.visitQueues(phone => this.retryAll(phone));
     }
+    await this.visit(
+      (phone, email, id) => journal.savedOn(phone, email, id).length > 0,
+      () => {},
+    );
+    await this.visitQueues(phone => this.requireDrained(phone));
     const oracle = new FinalOracle(journal, await this.readTruths());
     oracle.checkServer();
     const listedIds = new Set<string>();

@@ -103,7 +103,7 @@ export class Journal {
         this.saved.get(id)?.email === sender,
         `${sender} sent ${id} but did not save it`,
       );
-      if (this.verdicts.has(id)) return;
+      if (this.verdicts.has(id) || (operation.resent && outcome.status === 'rejected')) return;
       this.verdicts.set(id, { operation, outcome, arrivedAtMs: this.world.scheduler.now() });
       this.world.note(outcome.status, JSON.stringify(outcome));
     });

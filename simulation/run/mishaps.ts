@@ -95,7 +95,7 @@ export class Mishaps {
     const { stage } = this;
     stage.world.note(method === 'command' ? 'restore by command' : 'restore by file copy');
     stage.journal.windBack(verdicts);
-    stage.roles = new Map(roles);
+    if (method === 'fileCopy') stage.roles = new Map(roles);
     await this.dropLines(stage.world.host.restore(method));
   }
 

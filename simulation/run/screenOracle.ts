@@ -44,7 +44,10 @@ export class ScreenOracle {
     const entryIds = view.activity().flatMap(entry => entry.id ?? []);
     const newest = this.newestEntryIds.get(view.companyId);
     const isWoundBack = view.isLoaded && newest && !entryIds.includes(newest);
-    this.require(!isWoundBack || view.wasRestored, 'an older history with no word of a restore');
+    this.require(
+      !isWoundBack || view.banners().some(({ kind }) => kind === 'restore'),
+      'an older history with no word of a restore',
+    );
     this.newestEntryIds.set(view.companyId, entryIds[0]);
   }
 
@@ -52,9 +55,10 @@ export class ScreenOracle {
   private checkChanges(view: CompanyView, email: string | undefined): void {
     const confirmed = ownEntries(view.activity()).filter(entry => entry.id);
     const queued = [...view.waiting, ...view.rejected];
-    const ids = [...confirmed.map(e => e.entityId), ...queued.map(({ operation }) => operation.id)];
-    const shown = new Set(ids);
-    this.require(shown.size === ids.length, 'one change twice');
+    const fresh = queued.filter(({ operation }) => !operation.resent);
+    const ids = [...confirmed.map(e => e.entityId), ...fresh.map(({ operation }) => operation.id)];
+    this.require(new Set(ids).size === ids.length, 'one change twice');
+    const shown = new Set([...ids, ...queued.map(({ operation }) => operation.id)]);
     for (const saved of this.journal.savedOn(this.phone, email, view.companyId)) {
       const { operation, isWithdrawn, withdrawalsUnderWay } = saved;
       if (shown.has(operation.id) || linesOf(operation).length === 0) continue;

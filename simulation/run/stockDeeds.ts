@@ -141,10 +141,10 @@ export const retry: Deed = async sitting => {
   const correction = { quantity: 1, fields: { barcode: null } };
   const isCorrected = !stage.plan.isTruthful && random.chance(0.5);
   const corrections = isCorrected ? { [group.cause.operation.id]: correction } : {};
-  await sitting.withdraw(ids, () => sitting.record(company.retry(ids, corrections)));
+  await sitting.withdraw(ids, () => sitting.record(company.rejected.retry(ids, corrections)));
 };
 
 export const discard: Deed = async sitting => {
   const id = sitting.random.pick(sitting.view.rejected)?.operation.id;
-  if (id) await sitting.withdraw([id], () => sitting.company.discard([id]));
+  if (id) await sitting.withdraw([id], () => sitting.company.rejected.discard([id]));
 };

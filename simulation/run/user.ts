@@ -22,7 +22,7 @@ const DEEDS = {
   signOut: ({ phone }) => phone.device.signOut(),
   syncNow: async ({ phone }) => void phone.device.workspace.syncNow(),
   returnToApp: async ({ phone }) => phone.comeToForeground(),
-  dismissNotice: ({ company }) => company.dismissRestoreNotice(),
+  dismissNotice: ({ company }) => company.dismissBanner('restore'),
 } satisfies Record<string, Deed>;
 type Weights = Partial<Record<keyof typeof DEEDS, number>>;
 
@@ -85,7 +85,8 @@ export class User {
   }
 
   private weights(): Weights {
-    const { isLoaded, tally, rejected, wasRestored } = this.phone.view;
+    const { isLoaded, tally, rejected } = this.phone.view;
+    const wasRestored = this.phone.view.banners().length > 0;
     const { isTruthful } = this.stage.plan;
     if (!isLoaded) return { ...ANY_TIME, syncNow: 6 };
     return {

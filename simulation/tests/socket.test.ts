@@ -47,7 +47,7 @@ test('notices arrive over Socket.IO, also after the server has refused the token
       defaultServerUrl: server.url,
       watchConnection: () => () => {},
       watchForeground: () => () => {},
-      clock: { now: Date.now, after: () => () => {} },
+      clock: { now: Date.now, uptimeMs: () => performance.now(), after: () => () => {} },
       openChangeSocket: (url, listener) =>
         isWatched
           ? openChangeSocket(url, {

@@ -87,7 +87,7 @@ test('a count that an earlier server rejected as count_conflict opens, and is re
   const [{ operation, rejection }] = phone.view.rejected as never;
   expect(rejection).toMatchObject({ code: 'count_conflict' });
   await shop.pass(60_000);
-  await shop.finish(phone.device.company.retry([operation.id]));
+  await shop.finish(phone.device.company.rejected.retry([operation.id]));
   expect(phone.view.rejected).toEqual([]);
   phone.setOnline(true);
   await shop.finish(phone.signIn(ANN));

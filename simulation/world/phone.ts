@@ -106,7 +106,11 @@ export class Phone {
       defaultServerUrl: SERVER_URL,
       watchConnection: (_url, connection) => watch({ connection }),
       watchForeground: foreground => watch({ foreground }),
-      clock: { now: () => scheduler.now() + this.clockErrorMs, after },
+      clock: {
+        now: () => scheduler.now() + this.clockErrorMs,
+        uptimeMs: scheduler.uptimeMs,
+        after,
+      },
       httpAdapter: this.link.adapter(life),
       openChangeSocket: (_url, listener) => {
         const companyIds = new Set<string>();

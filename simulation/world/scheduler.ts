@@ -18,6 +18,9 @@ export class Scheduler {
 
   readonly now = (): number => START_MS + this.elapsedMs + this.skippedMs;
 
+  /** As a device's monotonic clock, which stands still in sleep. */
+  readonly uptimeMs = (): number => this.elapsedMs;
+
   /** Moves the date without firing timers, as when every device sleeps. */
   skip(durationMs: number): void {
     this.skippedMs += durationMs;

@@ -6,11 +6,12 @@ import { watchConnection } from './connection';
 import { watchForeground } from './foreground';
 import { whenIdle } from './idle';
 import { secrets } from './secrets';
-import { openStorage } from './storage';
+import { keepStorage, openStorage } from './storage';
 
 /** The app's one device. It touches nothing until it is started. */
 export const device: Device = createDevice({
   openStorage,
+  keepStorage,
   secrets,
   // These land at the end of the server's indexes, and need no secure address.
   newId: () => timeOrderedUuid(),

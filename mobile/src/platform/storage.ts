@@ -7,3 +7,6 @@ import { withLongValues } from './phoneStorage/longValues';
 export function openStorage(name: string): KeyValueStorage {
   return withLongValues(withJournal(name, openAsyncStorage(name)));
 }
+
+/** A phone never clears an app's data by itself. */
+export const keepStorage = async (): Promise<boolean> => true;

@@ -45,3 +45,7 @@ export function openStorage(name: string): KeyValueStorage {
     clear: () => write(store => [store.clear()]),
   };
 }
+
+/** Asks the browser not to clear the data when space is short. It cannot be asked over plain http. */
+export const keepStorage = async (): Promise<boolean> =>
+  window.isSecureContext && navigator.storage.persist();

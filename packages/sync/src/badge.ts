@@ -15,6 +15,9 @@ export function badgeOf({ view, sync, needsSignIn }: DeviceState): Badge {
   const withPending = (label: string): string => (waiting > 0 ? `${label} · ${pending}` : label);
 
   if (needsSignIn) return { state: 'signIn', label: 'Sign in to sync' };
+  if (view && !view.isRemoved && view.membership !== 'active') {
+    return { state: 'error', label: withPending('Not syncing') };
+  }
   if (rejected > 0 && waiting === 0) {
     return { state: 'rejected', label: `${formatQuantity(rejected)} rejected` };
   }

@@ -14,14 +14,14 @@ import { openChangeSocket } from './api/changeSocket';
 import { ApiError, type HttpSettings, request } from './api/http';
 import { serverAddressField } from './api/serverAddress';
 import { SignedSession } from './api/session';
-import { correctedOffsetMs, systemClock } from './clock';
 import type { CompanyActions } from './company/companyActions';
 import { createDeviceStore, published, stateOf } from './deviceState';
 import type { Ports } from './ports';
 import { DurableStore } from './storage/durableStore';
 import { TaskQueue } from './storage/taskQueue';
+import { ServerClock, UNSET_CLOCK } from './time/serverClock';
+import { systemClock } from './time/systemClock';
 
-const STORED_OFFSET_TOLERANCE_MS = 1_000;
 const startAnswer = z.union([answers.session, answers.challenge]);
 
 /** A sign-in that is waiting for its code. */
@@ -38,10 +38,12 @@ export class Device {
   private readonly tasks = new TaskQueue();
   private account: DurableStore<AccountState> | null = null;
   private signedIn: Workspace | null = null;
-  private clockOffsetMs = 0;
+  private serverClock: ServerClock;
+  private isStorageAtRisk = false;
 
   constructor(ports: Ports) {
     this.ports = { clock: systemClock, openChangeSocket, ...ports };
+    this.serverClock = new ServerClock(this.ports.clock, UNSET_CLOCK, async () => {});
   }
 
   /** The signed-in user's companies and profile. */
@@ -66,12 +68,15 @@ export class Device {
       try {
         const account = await DurableStore.open(this.ports.openStorage('account'), ACCOUNT_SHAPE);
         this.account = account;
-        this.clockOffsetMs = account.state.clockOffsetMs;
+        this.serverClock = new ServerClock(this.ports.clock, account.state, clock =>
+          account.commit(clockCorrected(clock)),
+        );
         const { profiles, signedInProfileId } = account.state;
         const profile = profiles.find(({ id }) => id === signedInProfileId);
         if (profile) await this.enter(account, profile);
         account.onCommit = () => this.publish();
         this.publish();
+        this.askToKeepStorage();
       } catch (error) {
         await this.shutDown();
         const storageProblem = (error as Error).message;
@@ -140,14 +145,21 @@ export class Device {
     profile: Profile,
     fresh?: Session,
   ): Promise<void> {
-    const { ports, newId } = this;
+    const { ports, newId, serverClock } = this;
     const session = new SignedSession(this.http(profile.serverUrl), ports.secrets, profile.id);
     await (fresh ? session.adopt(fresh) : session.load());
     const onChange = (): void => {
       if (this.signedIn === workspace) this.publish();
     };
-    const nowMs = (): number => ports.clock.now() + this.clockOffsetMs;
-    const workspace = new Workspace({ ports, account, session, profile, newId, nowMs, onChange });
+    const workspace = new Workspace({
+      ports,
+      account,
+      session,
+      profile,
+      newId,
+      serverClock,
+      onChange,
+    });
     session.onChange = onChange;
     await workspace.resume().catch(async (error: unknown) => {
       await workspace.close();
@@ -175,22 +187,26 @@ export class Device {
   }
 
   private http(serverUrl: string): HttpSettings {
+    const { ports, serverClock } = this;
     return {
       serverUrl,
-      clock: this.ports.clock,
-      adapter: this.ports.httpAdapter,
-      onServerTime: reading => {
-        const clockOffsetMs = (this.clockOffsetMs = correctedOffsetMs(this.clockOffsetMs, reading));
-        const driftMs = Math.abs(clockOffsetMs - (this.account?.state.clockOffsetMs ?? 0));
-        if (driftMs <= STORED_OFFSET_TOLERANCE_MS) return;
-        // The next answer stores it if this write fails.
-        this.account?.commit(clockCorrected(clockOffsetMs)).catch(() => {});
-      },
+      clock: { ...ports.clock, now: serverClock.localMs },
+      adapter: ports.httpAdapter,
+      onServerTime: reading => serverClock.correct(reading),
     };
   }
 
+  /** A browser may first ask the user, so nothing waits for the answer. */
+  private async askToKeepStorage(): Promise<void> {
+    if (!this.ports.keepStorage) return;
+    this.isStorageAtRisk = !(await this.ports.keepStorage().catch(() => false));
+    this.publish();
+  }
+
   private publish(): void {
-    if (this.account) this.store.dispatch(published(stateOf(this.account.state, this.signedIn)));
+    const { account, signedIn: workspace, isStorageAtRisk } = this;
+    if (!account) return;
+    this.store.dispatch(published({ ...stateOf(account.state, workspace), isStorageAtRisk }));
   }
 }
 

@@ -11,6 +11,8 @@ export interface DeviceState {
   phase: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';
   /** Why the phase is "unreadable". Nothing is overwritten, and `start` tries again. */
   storageProblem: string | null;
+  /** The browser has not agreed to keep this app's data, and may clear it when space is short. */
+  isStorageAtRisk: boolean;
   /** The signed-in server, or the one last used. */
   serverUrl: string | null;
   user: User | null;
@@ -27,6 +29,7 @@ export interface DeviceState {
 const INITIAL: DeviceState = {
   phase: 'starting',
   storageProblem: null,
+  isStorageAtRisk: false,
   serverUrl: null,
   user: null,
   needsSignIn: false,

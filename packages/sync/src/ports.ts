@@ -21,6 +21,8 @@ export type Cancel = () => void;
 
 export interface Clock {
   now(): number;
+  /** A monotonic clock. It may stand still while the device sleeps. */
+  uptimeMs(): number;
   after(delayMs: number, task: () => void): Cancel;
   /** For work that must not come between a tap and its screen. Without it, a timer serves. */
   whenIdle?(task: () => void): Cancel;
@@ -29,13 +31,13 @@ export interface Clock {
 export interface ChangeListener {
   token(): string | undefined;
   onChange(notice: ChangeNotice): void;
-  /** The line came up or went down, so notices may have been missed. */
+  /** The socket came up or went down, so events may have been missed. */
   onConnectionChange(isUp: boolean): void;
 }
 
-/** The line that carries `change` notices. */
+/** The socket that carries `change` events. */
 export interface ChangeSocket {
-  /** Listens to the company, reconnecting first if the server had refused the line. */
+  /** Listens to the company, reconnecting first if the server had refused the socket. */
   follow(companyId: string): void;
   close(): void;
 }
@@ -51,6 +53,8 @@ export interface Ports {
   /** Reports the connection being lost and regained. Subscribed anew for each signed-in server. */
   watchConnection(serverUrl: string, onChange: (isOnline: boolean) => void): Cancel;
   watchForeground(onForeground: () => void): Cancel;
+  /** Asks the platform never to clear storage by itself, and tells whether it agreed. */
+  keepStorage?(): Promise<boolean>;
 
   /** These default to the real clock, axios's own adapter and Socket.IO. */
   clock?: Clock;

@@ -15,7 +15,7 @@ interface Props {
   title: string;
   message: string;
   action?: Action;
-  onDismiss: () => unknown;
+  onDismiss?: () => unknown;
 }
 
 /** News that must not be missed. It takes the top of the window until it is dismissed. */
@@ -41,9 +41,11 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
           </Text>
         </Touchable>
       )}
-      <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.control}>
-        <Icon name="close" size={20} tone="onInk" />
-      </Touchable>
+      {onDismiss && (
+        <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.control}>
+          <Icon name="close" size={20} tone="onInk" />
+        </Touchable>
+      )}
     </Box>
   );
 }

@@ -11,7 +11,7 @@ export const ITEM_SEARCH_HINT = 'Name, SKU or barcode';
 export function useRecentItemIds(): readonly string[] {
   return useCompany(
     view =>
-      view.habits.recentItemIds
+      view.recents.recentItemIds
         .filter(id => {
           const item = view.item(id);
           return item && !item.deletedAt && !item.archived;

@@ -45,7 +45,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   const { id, useBooks, save } = useMovement();
   const [zoneId, setZoneId] = useOpeningValue(view => params.zoneId ?? usualZoneId(view, itemId));
   const [draft, setDraft] = useOpeningValue<AdjustDraft>(view => ({
-    usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.habits.lastReason,
+    usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.recents.lastReason,
   }));
   const [note, setNote] = useState('');
   const { item, book, place } = useBooks(view => ({

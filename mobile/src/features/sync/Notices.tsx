@@ -83,11 +83,12 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
   useSignInPrompt();
   const rejectionBanner = useRejectionBanner();
   const otherCompanyBanner = useOtherCompanyBanner();
-  const banner = useCompany(view => view.wasRestored) ? (
+  const news = useCompany(view => view.banners()[0]);
+  const banner = news ? (
     <Banner
-      title="The server was restored from a backup"
-      message="Changes that it confirmed after the backup are gone. Your unsent changes were kept."
-      onDismiss={() => device.company.dismissRestoreNotice()}
+      title={news.title}
+      message={news.message}
+      onDismiss={news.isDismissible ? () => device.company.dismissBanner(news.kind) : undefined}
     />
   ) : (
     (rejectionBanner ?? otherCompanyBanner)

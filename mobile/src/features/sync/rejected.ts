@@ -43,7 +43,7 @@ export async function retry(
   correction: Correction = {},
 ): Promise<void> {
   const ids = idsOf(changes);
-  const result = await device.company.retry(ids, { [ids[0] ?? '']: correction });
+  const result = await device.company.rejected.retry(ids, { [ids[0] ?? '']: correction });
   if (!result.saved) throw new Error(explainRejection(result.rejection));
   showSnackbar({ message: `Retrying ${countOfChanges(ids.length)}` });
 }
@@ -55,6 +55,6 @@ export async function discard(changes: readonly PendingOp[]): Promise<boolean> {
     message: `${only ? `“${only.description.title}” was` : 'They were'} never applied, and will be forgotten.`,
     confirmLabel: 'Discard',
   });
-  if (confirmed) await device.company.discard(idsOf(changes));
+  if (confirmed) await device.company.rejected.discard(idsOf(changes));
   return confirmed;
 }

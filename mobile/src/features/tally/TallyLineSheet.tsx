@@ -48,7 +48,7 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
       subtitle={item?.name}
       saveLabel="Set"
       canSave={total.valid && book !== null}
-      onSave={() => total.valid && device.company.countInTally(itemId, () => total.quantity)}
+      onSave={() => total.valid && device.company.tally.count(itemId, () => total.quantity)}
     >
       <Segmented label="Enter as" options={MODES} value={mode} onChange={setMode} />
       {mode === 'number' ? (

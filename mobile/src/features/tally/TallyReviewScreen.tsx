@@ -54,7 +54,7 @@ function TallyReview({ tally }: { tally: Tally }): ReactNode {
   );
 
   const save = async (): Promise<void> => {
-    const saving = device.company.saveTally({ ...purpose, note: choices.note });
+    const saving = device.company.tally.save({ ...purpose, note: choices.note });
     const operations = await savedOrThrow(saving);
     navigate('Zone', { zoneId });
     offerUndo(describeSaved(purpose, operations.length, target), operations);

@@ -27,7 +27,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
   }, [code, goBack]);
 
   const countAs = (itemId: string): Promise<void> =>
-    attempt(() => device.company.resolveUnknownCode(barcode, itemId));
+    attempt(() => device.company.tally.resolveUnknownCode(barcode, itemId));
   const create = link('ItemEditor', { barcode }, ({ id }) => countAs(id));
   const remove = (): Promise<void> =>
     attempt(() => editTally(tally => withoutUnknownCode(tally, barcode)));

@@ -1,5 +1,5 @@
 import { type Barcode, formatQuantity } from '@mbi/domain';
-import { emptyTally, type Tally, withUnknownCode } from '@mbi/sync';
+import { emptyTally, type Tally } from '@mbi/sync';
 
 import { announce, confirm } from '@/components';
 import { device } from '@/platform/device';
@@ -13,7 +13,7 @@ export function hasContents(tally: Tally | null): tally is Tally {
 
 /** Changes the tally, if there is one. */
 export function editTally(change: (tally: Tally) => Tally): Promise<void> {
-  return device.company.editTally(tally => tally && change(tally));
+  return device.company.tally.edit(tally => tally && change(tally));
 }
 
 /** A tally begins with its first scan, so merely opening the camera leaves nothing behind. */
@@ -21,7 +21,7 @@ const begun = (tally: Tally | null, zoneId: string): Tally =>
   hasContents(tally) ? tally : emptyTally(zoneId);
 
 export async function addOne(zoneId: string, itemId: string): Promise<void> {
-  await device.company.countInTally(
+  await device.company.tally.count(
     itemId,
     quantity => quantity + 1,
     tally => begun(tally, zoneId),
@@ -35,7 +35,7 @@ export async function addScan(zoneId: string, { key, digits }: Barcode): Promise
   const item = device.store.getState().view?.itemByBarcode(key);
   if (item) return addOne(zoneId, item.id);
   haptics.warning();
-  await device.company.editTally(tally => withUnknownCode(begun(tally, zoneId), digits));
+  await device.company.tally.setAside(digits, tally => begun(tally, zoneId));
   announce(`Unknown code ${digits}, set aside`);
 }
 
@@ -47,5 +47,5 @@ export async function discardTally(tally: Tally, onAgreed?: () => void): Promise
   });
   if (!agreed) return;
   onAgreed?.();
-  await device.company.editTally(() => null);
+  await device.company.tally.edit(() => null);
 }

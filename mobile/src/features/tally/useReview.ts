@@ -32,7 +32,7 @@ function purposeOf({ kind, sign, toZoneId }: Omit<TallyChoices, 'note'>): TallyP
 export function useReview(tally: Tally): Review {
   const view = useCompany(latest => latest);
   const [choices, setChoices] = useState<TallyChoices>(
-    tally.choices ?? { kind: view.habits.lastReason, sign: 1, toZoneId: '', note: '' },
+    tally.choices ?? { kind: view.recents.lastReason, sign: 1, toZoneId: '', note: '' },
   );
   const choose = (changes: Partial<TallyChoices>): void => {
     const next = { ...choices, ...changes };

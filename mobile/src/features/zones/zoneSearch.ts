@@ -51,7 +51,7 @@ export function zoneChoices(view: CompanyView, question: ZoneQuestion): Zone[] {
 
 /** The zones used lately, newest first, and then those that hold the item. */
 export function likelyZoneIds(view: CompanyView, question: ZoneQuestion): string[] {
-  const { recentDestinationIds, recentZoneIds } = view.habits;
+  const { recentDestinationIds, recentZoneIds } = view.recents;
   const recentIds = question.purpose === 'destination' ? recentDestinationIds : recentZoneIds;
   const holdingIds = (question.itemId ? view.levelsOfItem(question.itemId) : [])
     .filter(level => level.quantity > 0)

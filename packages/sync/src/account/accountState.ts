@@ -2,10 +2,14 @@ import type { CompanySummary, User } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import type { StoredShape } from '../storage/durableStore';
+import { type ClockState, UNSET_CLOCK } from '../time/serverClock';
 
-/** A company stays listed as "removed" while this device holds changes that it never took. */
+/**
+ * A company that the server no longer lists is "removed" until the user has seen that, or "unknown"
+ * for as long as this device holds a copy that the server has no record of.
+ */
 export type KnownCompany = Omit<CompanySummary, 'status'> & {
-  status: CompanySummary['status'] | 'removed';
+  status: CompanySummary['status'] | 'removed' | 'unknown';
 };
 
 /** One person on one server. Found by email, which outlasts a restore of the server. */
@@ -22,15 +26,14 @@ export interface Profile {
   unsentCount: number;
 }
 
-export interface AccountState {
+export interface AccountState extends ClockState {
   profiles: readonly Profile[];
   signedInProfileId: string | null;
   lastServerUrl: string | null;
-  clockOffsetMs: number;
 }
 
 export const ACCOUNT_SHAPE: StoredShape<AccountState> = {
-  initial: { profiles: [], signedInProfileId: null, lastServerUrl: null, clockOffsetMs: 0 },
+  initial: { profiles: [], signedInProfileId: null, lastServerUrl: null, ...UNSET_CLOCK },
   shardedFields: [],
 };
 
@@ -65,5 +68,5 @@ export const signedOut = defineAction(
 
 export const clockCorrected = defineAction(
   'account/clockCorrected',
-  (state: AccountState, clockOffsetMs: number) => ({ ...state, clockOffsetMs }),
+  (state: AccountState, clock: ClockState) => ({ ...state, ...clock }),
 );

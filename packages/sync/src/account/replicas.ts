@@ -1,5 +1,6 @@
 import type { CompanyApi } from '../api/companyApi';
 import { CompanyActions } from '../company/companyActions';
+import type { CompanyState, Membership } from '../company/companyState';
 import type { ActionSources } from '../company/outbox';
 import { Replica, type ReplicaSettings } from '../company/replica';
 import { COMPANY_SHAPE } from '../company/storedCompany';
@@ -17,9 +18,18 @@ export interface ReplicasSettings
   apiOf(companyId: string): CompanyApi;
 }
 
+export interface Outline extends Pick<CompanyState, 'cursor' | 'databaseId' | 'membership'> {
+  hasQueue: boolean;
+  hasHistory: boolean;
+  /** A queue, a tally, or something that the user has yet to be told. */
+  hasUnseenWork: boolean;
+}
+
 /** One user's companies in memory and in storage. Its calls must not overlap. */
 export class Replicas {
   readonly open = new Map<string, OpenCompany>();
+
+  private readonly awaitingSync = new Set<string>();
 
   constructor(private readonly settings: ReplicasSettings) {}
 
@@ -39,29 +49,56 @@ export class Replicas {
   async unload(companyId: string): Promise<void> {
     const company = this.open.get(companyId);
     this.open.delete(companyId);
+    this.awaitingSync.delete(companyId);
     await company?.replica.close();
   }
 
-  async unloadUnlessQueued(companyId: string): Promise<void> {
-    const store = this.open.get(companyId)?.replica.store;
-    const isIdle = await store?.closeIf(({ queue }) => Object.keys(queue).length === 0);
+  /** Loads a company that the server has news about, and keeps it loaded until it has synced. */
+  async loadToSync(summary: ReplicaSettings['summary']): Promise<void> {
+    await this.load(summary);
+    this.awaitingSync.add(summary.id);
+    this.open.get(summary.id)?.replica.loop.run();
+  }
+
+  async unloadIfIdle(companyId: string): Promise<void> {
+    const replica = this.open.get(companyId)?.replica;
+    if (!replica || (this.awaitingSync.has(companyId) && !replica.loop.hasSynced)) return;
+    const isIdle = await replica.store.closeIf(({ queue }) => Object.keys(queue).length === 0);
     if (isIdle) await this.unload(companyId);
   }
 
-  /** Whether a queue is stored, found without loading the company's records. */
-  async hasQueue(companyId: string): Promise<boolean> {
-    const { queue } = await this.settings.storageOf(companyId).getMany(['queue']).catch(failToRead);
-    return (JSON.parse(queue ?? '[]') as string[]).length > 0;
+  /** Reads what a company holds without loading its records. */
+  async outline(companyId: string): Promise<Outline> {
+    const fields = [
+      'cursor',
+      'databaseId',
+      'membership',
+      'tally',
+      'queue',
+      'notices',
+      'doubts',
+      'history',
+    ];
+    const texts = await this.settings.storageOf(companyId).getMany(fields).catch(failToRead);
+    const read = (field: string): string | null => JSON.parse(texts[field] ?? 'null');
+    // A sharded field's own key lists its shards.
+    const hasAny = (field: string): boolean => Boolean(read(field)?.length);
+    return {
+      cursor: read('cursor'),
+      databaseId: read('databaseId'),
+      membership: (read('membership') ?? 'active') as Membership,
+      hasQueue: hasAny('queue'),
+      hasHistory: hasAny('history'),
+      hasUnseenWork: read('tally') !== null || ['queue', 'notices', 'doubts'].some(hasAny),
+    };
   }
 
-  /** Erases a company unless it has a queue or a tally, or cannot be read. True if it was erased. */
-  async eraseUnlessBusy(companyId: string): Promise<boolean> {
-    await this.unload(companyId);
-    const storage = this.settings.storageOf(companyId);
+  /** Erases a company if `mayGo` agrees and its storage can be read. True if it was erased. */
+  async erase(companyId: string, mayGo: (outline: Outline) => boolean): Promise<boolean> {
     try {
-      const { tally } = await storage.getMany(['tally']);
-      if (JSON.parse(tally ?? 'null') || (await this.hasQueue(companyId))) return false;
-      await storage.clear();
+      if (!mayGo(await this.outline(companyId))) return false;
+      await this.unload(companyId);
+      await this.settings.storageOf(companyId).clear();
       return true;
     } catch {
       return false;

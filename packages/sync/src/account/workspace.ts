@@ -7,7 +7,10 @@ import type { Cancel, ChangeSocket, Ports } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
 import { TaskQueue } from '../storage/taskQueue';
 import { type AccountState, type KnownCompany, type Profile, profileEdited } from './accountState';
-import { type OpenCompany, Replicas } from './replicas';
+import { ClosedCompanies } from './closedCompanies';
+import { type OpenCompany, type Outline, Replicas } from './replicas';
+
+const isSpent = ({ hasUnseenWork }: Outline): boolean => !hasUnseenWork;
 
 export interface WorkspaceSettings extends ActionSources {
   ports: Ports & Required<Pick<Ports, 'clock' | 'openChangeSocket'>>;
@@ -26,10 +29,11 @@ export class Workspace {
   private readonly refreshes = new TaskQueue();
   private readonly socket: ChangeSocket;
   private readonly stopWatching: Cancel[];
+  private readonly checker: ClosedCompanies;
   private isClosed = false;
 
   constructor(private readonly settings: WorkspaceSettings) {
-    const { ports, session, profile } = settings;
+    const { ports, session, profile, serverClock } = settings;
     this.session = session;
     this.replicas = new Replicas({
       ...settings,
@@ -39,14 +43,21 @@ export class Workspace {
       userId: () => this.profile.user.id,
       onRoundEnd: () => this.afterRound(),
     });
+    this.checker = new ClosedCompanies(this.replicas, session, serverClock, company =>
+      this.tasks.run(() => (this.isClosed ? undefined : this.replicas.loadToSync(company))),
+    );
     this.socket = ports.openChangeSocket(profile.serverUrl, {
       token: () => session.token,
       onChange: ({ companyId }) => this.replicas.open.get(companyId)?.replica.loop.nudge(),
-      onConnectionChange: isUp => this.current?.replica.loop[isUp ? 'run' : 'nudge'](),
+      onConnectionChange: isUp => {
+        if (!isUp) serverClock.breakContact();
+        this.current?.replica.loop[isUp ? 'run' : 'nudge']();
+      },
     });
     this.stopWatching = [
       ports.watchForeground(() => this.replicas.all.forEach(({ loop }) => loop.run())),
       ports.watchConnection(profile.serverUrl, isOnline => {
+        serverClock.breakContact();
         for (const { loop } of this.replicas.all) {
           if (!isOnline) loop.markOffline();
           loop.restart();
@@ -70,7 +81,7 @@ export class Workspace {
     return this.tasks.run(async () => {
       const { companies, storedCompanyIds, openCompanyId } = this.profile;
       for (const company of companies.filter(({ id }) => storedCompanyIds.includes(id))) {
-        if (company.id === openCompanyId || (await this.replicas.hasQueue(company.id))) {
+        if (company.id === openCompanyId || (await this.replicas.outline(company.id)).hasQueue) {
           await this.replicas.load(company);
         }
       }
@@ -80,7 +91,9 @@ export class Workspace {
 
   /** Resolves when every queue has drained or failed to. */
   async syncNow(): Promise<void> {
-    await Promise.all(this.replicas.all.map(({ loop }) => loop.restart()));
+    this.settings.serverClock.breakContact();
+    const rounds = this.replicas.all.map(({ loop }) => loop.restart());
+    await Promise.all([...rounds, this.checker.checkAll(this.profile)]);
   }
 
   /** Shows that company, or with null the picker. Works offline. */
@@ -88,14 +101,24 @@ export class Workspace {
     return this.tasks.run(async () => {
       if (this.isClosed) return;
       const company = this.profile.companies.find(({ id }) => id === companyId);
+      const left = this.current?.replica.view;
       if (company) await this.replicas.load(company);
       await this.editProfile(({ storedCompanyIds }) => ({
         openCompanyId: company?.id ?? null,
         storedCompanyIds: [...new Set([...storedCompanyIds, ...(company ? [company.id] : [])])],
       }));
       this.current?.replica.loop.run();
+      // The user has now seen the removal.
+      if (left?.isRemoved && left.companyId !== companyId)
+        await this.forget(left.companyId, isSpent);
       await this.unloadIdle();
     });
+  }
+
+  /** Erases this device's copy, with all its unsent work. Ask the user first. */
+  async eraseCompany(companyId: string): Promise<void> {
+    if (companyId === this.profile.openCompanyId) await this.openCompany(null);
+    await this.tasks.run(() => this.forget(companyId, () => true));
   }
 
   async refreshCompanies(): Promise<void> {
@@ -103,7 +126,13 @@ export class Workspace {
     // One refresh at a time, so that an older list never replaces a newer one.
     await this.refreshes.run(async () => {
       const { companies } = await this.session.call(call);
-      await this.tasks.run(() => this.adoptCompanies(companies));
+      const missing = await this.checker.explainMissing(this.profile, companies);
+      const isKnown = (profile: Profile, { id }: KnownCompany): boolean =>
+        profile.companies.some(company => company.id === id);
+      await this.editProfile(profile => ({
+        companies: [...companies, ...missing.filter(company => isKnown(profile, company))],
+      }));
+      await this.checker.checkAll(this.profile);
     });
   }
 
@@ -128,6 +157,7 @@ export class Workspace {
   async deleteCompany(companyId: string): Promise<void> {
     await new CompanyApi(this.session, companyId).delete();
     await this.openCompany(null);
+    await this.tasks.run(() => this.forget(companyId, isSpent));
     await this.refreshCompanies();
   }
 
@@ -146,51 +176,56 @@ export class Workspace {
     });
   }
 
-  /** Closes, and erases each company that has no unsent work. Returns what is left. */
+  /**
+   * Closes, and erases each company that holds nothing of the user's that may be its only copy.
+   * Returns what is left.
+   */
   async leave(): Promise<Profile> {
     const replicas = this.replicas.all;
+    const checkedIds = this.profile.storedCompanyIds.filter(id => {
+      const replica = this.replicas.open.get(id)?.replica;
+      return replica ? replica.syncer.isChecked : this.checker.isChecked(id);
+    });
     await this.close();
     const unsentCount = replicas.flatMap(({ view }) => [...view.waiting, ...view.rejected]).length;
     const storedCompanyIds: string[] = [];
-    for (const companyId of this.profile.storedCompanyIds) {
-      if (!(await this.replicas.eraseUnlessBusy(companyId))) storedCompanyIds.push(companyId);
+    for (const id of this.profile.storedCompanyIds) {
+      // Out of contact, the server may be about to come back from a backup.
+      const isErased = await this.replicas.erase(
+        id,
+        ({ hasUnseenWork, hasHistory, membership }) =>
+          !hasUnseenWork &&
+          (membership === 'active'
+            ? !hasHistory || checkedIds.includes(id)
+            : membership === 'removed'),
+      );
+      if (!isErased) storedCompanyIds.push(id);
     }
     return { ...this.profile, storedCompanyIds, unsentCount };
   }
 
-  private async adoptCompanies(listed: readonly KnownCompany[]): Promise<void> {
-    if (this.isClosed) return;
-    const { companies, storedCompanyIds, openCompanyId } = this.profile;
-    const isActive = (id: string): boolean =>
-      listed.some(c => c.id === id && c.status === 'active');
-    const erasedIds: string[] = [];
-    for (const id of storedCompanyIds) {
-      const isInUse = isActive(id) || id === openCompanyId || this.replicas.open.has(id);
-      if (!isInUse && (await this.replicas.eraseUnlessBusy(id))) erasedIds.push(id);
-    }
-    const keptIds = storedCompanyIds.filter(id => !erasedIds.includes(id));
-    const removed = companies
-      .filter(({ id }) => keptIds.includes(id) && !listed.some(company => company.id === id))
-      .map((company): KnownCompany => ({ ...company, status: 'removed' }));
-    await this.editProfile(() => ({
-      companies: [...listed, ...removed],
-      storedCompanyIds: keptIds,
+  private async forget(companyId: string, mayGo: (outline: Outline) => boolean): Promise<void> {
+    if (!(await this.replicas.erase(companyId, mayGo))) return;
+    await this.editProfile(({ companies, storedCompanyIds }) => ({
+      companies: companies.filter(({ id }) => id !== companyId),
+      storedCompanyIds: storedCompanyIds.filter(id => id !== companyId),
     }));
   }
 
   private afterRound(): void {
     const replica = this.current?.replica;
-    const isInStep = replica?.loop.status.connection === 'online' && !replica.view.isRemoved;
+    const isInStep =
+      replica?.loop.status.connection === 'online' && replica.view.membership === 'active';
     if (isInStep && this.session.token && !this.isClosed)
       this.socket.follow(replica.view.companyId);
+    if (isInStep && !this.isClosed) this.checker.checkAll(this.profile);
     this.settings.onChange();
     if (this.replicas.open.size > (replica ? 1 : 0)) this.tasks.run(() => this.unloadIdle());
   }
 
   private async unloadIdle(): Promise<void> {
     for (const companyId of [...this.replicas.open.keys()]) {
-      if (companyId !== this.profile.openCompanyId)
-        await this.replicas.unloadUnlessQueued(companyId);
+      if (companyId !== this.profile.openCompanyId) await this.replicas.unloadIfIdle(companyId);
     }
   }
 

@@ -21,7 +21,10 @@ export function openChangeSocket(serverUrl: string, listener: ChangeListener): C
     joined = wanted;
     socket.emit('join', { companyId: wanted }, ({ ok }: { ok: boolean }) => {
       if (ok) listener.onConnectionChange(true);
-      else joined = undefined;
+      else {
+        joined = undefined;
+        listener.onConnectionChange(false);
+      }
     });
   }
 

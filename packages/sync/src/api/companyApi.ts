@@ -7,6 +7,7 @@ import {
   type Outcome,
   type PackedSnapshot,
   type Role,
+  type SyncCheck,
 } from '@mbi/domain';
 import * as z from 'zod';
 
@@ -30,6 +31,11 @@ export class CompanyApi {
     companyId: string,
   ) {
     this.path = `/companies/${companyId}`;
+  }
+
+  check(since: string | null, options?: RequestOptions): Promise<SyncCheck> {
+    const call = { method: 'GET', path: `${this.path}/check`, answer: answers.syncCheck } as const;
+    return this.session.call({ ...call, query: { since: since ?? undefined }, ...options });
   }
 
   async push(ops: readonly Operation[], options: RequestOptions): Promise<Outcome[]> {

@@ -2,8 +2,8 @@ import { answers } from '@mbi/domain';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 
-import type { ClockReading } from '../clock';
 import type { Clock } from '../ports';
+import type { ClockReading } from '../time/serverClock';
 
 export type FailureKind =
   /** No answer, or one that did not come from this server. */

@@ -2,12 +2,15 @@ import type { Rejection, StockOperation } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
 import { defineAction } from '../storage/action';
-import { type Change, type Correction, type MovementEntry, retriesOf, undoOf } from './changes';
+import { type Banner, bannerDismissed } from './banners';
+import { type Change, type MovementEntry, undoOf } from './changes';
 import type { CompanyState } from './companyState';
+import { noticesDismissed } from './notices';
 import { type ActionSources, Outbox, type SaveResult } from './outbox';
 import { listsOf } from './queue';
-import { rejectedAmong, rejectedDiscarded } from './queueActions';
+import { rejectedDiscarded } from './queueActions';
 import { afterViewing } from './recents';
+import { RejectedActions } from './rejectedActions';
 import type { Replica } from './replica';
 import { TallyActions } from './tallyActions';
 
@@ -16,14 +19,10 @@ const itemViewed = defineAction('recents/itemViewed', (state: CompanyState, item
   return recents === state.recents ? state : { ...state, recents };
 });
 
-const restoreNoticeDismissed = defineAction('notices/restoreDismissed', (state: CompanyState) => ({
-  ...state,
-  wasRestored: false,
-}));
-
 /** What a user can do in one company. All of it works offline, but for the calls of `server`. */
 export class CompanyActions {
   readonly tally: TallyActions;
+  readonly rejected: RejectedActions;
 
   private readonly outbox: Outbox;
 
@@ -34,6 +33,7 @@ export class CompanyActions {
   ) {
     this.outbox = new Outbox(replica, sources);
     this.tally = new TallyActions(replica, this.outbox, sources);
+    this.rejected = new RejectedActions(replica, this.outbox, sources);
   }
 
   check(changes: readonly Change[]): (Rejection | null)[] {
@@ -45,37 +45,32 @@ export class CompanyActions {
     return this.outbox.enqueue(() => changes);
   }
 
+  /** Those of the originals that were rejected have nothing to undo, and just leave the list. */
   undo(originals: readonly (StockOperation | MovementEntry)[]): Promise<SaveResult> {
-    return this.save(originals.map(original => undoOf(original, this.sources.newId())).reverse());
-  }
-
-  /** Queues rejected changes again under new ids. `corrections` is by the old ids. */
-  retry(ids: readonly string[], corrections: Record<string, Correction> = {}): Promise<SaveResult> {
-    const isChosen = rejectedAmong(ids);
+    const idOf = (original: StockOperation | MovementEntry): string =>
+      'payload' in original ? original.id : original.entityId;
     return this.outbox.enqueue(
-      ({ queue }) =>
-        retriesOf(listsOf(queue).rejected.filter(isChosen), corrections, this.sources.newId),
-      rejectedDiscarded(ids),
+      ({ queue }) => {
+        const rejectedIds = new Set(listsOf(queue).rejected.map(({ operation }) => operation.id));
+        return originals
+          .filter(original => !rejectedIds.has(idOf(original)))
+          .map(original => undoOf(original, this.sources.newId()))
+          .reverse();
+      },
+      rejectedDiscarded(originals.map(idOf)),
     );
   }
 
-  /** Only rejected changes can be discarded: a waiting one may already have been applied. */
-  discard(ids: readonly string[]): Promise<void> {
-    return this.replica.store.commit(rejectedDiscarded(ids));
+  dismissNotices(ids: readonly string[]): Promise<void> {
+    return this.replica.store.commit(noticesDismissed(ids));
+  }
+
+  dismissBanner(kind: Banner['kind']): Promise<void> {
+    return this.replica.store.commit(bannerDismissed(kind));
   }
 
   /** A convenience only, so a failure to store it is not reported. */
   noteViewedItem(itemId: string): void {
     this.replica.store.commit(itemViewed(itemId)).catch(() => {});
   }
-
-  dismissRestoreNotice(): Promise<void> {
-    return this.replica.store.commit(restoreNoticeDismissed());
-  }
-
-  editTally: TallyActions['edit'] = (...args) => this.tally.edit(...args);
-  countInTally: TallyActions['count'] = (...args) => this.tally.count(...args);
-  resolveUnknownCode: TallyActions['resolveUnknownCode'] = (...args) =>
-    this.tally.resolveUnknownCode(...args);
-  saveTally: TallyActions['save'] = (...args) => this.tally.save(...args);
 }

@@ -1,11 +1,24 @@
-import type { ActivityEntry, Branch, Company, PackedSnapshot, Role, Zone } from '@mbi/domain';
+import type {
+  ActivityEntry,
+  Branch,
+  Company,
+  PackedSnapshot,
+  Role,
+  SyncCheck,
+  Zone,
+} from '@mbi/domain';
 
 import { shardOfId, type Shards } from '../storage/shards';
+import type { Banner } from './banners';
+import type { Doubt } from './doubts';
+import type { History } from './history';
 import type { ItemRow } from './itemRow';
 import type { NameList } from './nameList';
+import type { Notice } from './notices';
 import type { PendingOp } from './queue';
 import type { Recents } from './recents';
 import type { Tally } from './tally';
+import type { UnsentLine } from './unsentLines';
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
 // versions write at most 999 entries at once; at 500,000 items a shard is about 250 KB.
@@ -36,16 +49,25 @@ export interface Confirmed extends ItemRecords {
   activity: Shards<ActivityEntry>;
 }
 
+/** What the server last said of this user in this company. Only a removal erases anything. */
+export type Membership = SyncCheck['membership'] | 'otherDatabase';
+
 /** Everything that one user's device stores about one company. */
 export interface CompanyState extends Confirmed {
   /** The pages of an unfinished pull, one a shard. */
   staged: Shards<PackedSnapshot>;
   queue: Shards<PendingOp>;
+  history: History;
+  doubts: Shards<Doubt>;
+  notices: Shards<Notice>;
+  banners: readonly Banner[];
   tally: Tally | null;
+  /** The tally in words, written at a removal, when the names leave the device. */
+  removedTallyLines: Shards<UnsentLine>;
   recents: Recents;
-  isRemoved: boolean;
-  /** Set until the user has seen that the server was restored from a backup. */
-  wasRestored: boolean;
+  membership: Membership;
+  /** The database that the records came from. Null until the first check. */
+  databaseId: string | null;
 }
 
 export const NOTHING_CONFIRMED: Confirmed = {
@@ -60,3 +82,9 @@ export const NOTHING_CONFIRMED: Confirmed = {
   zoneUnits: {},
   activity: {},
 };
+
+/** Gives `state` itself when nothing changes, so that nothing is written. */
+export function unlessUnchanged(state: CompanyState, changes: Partial<CompanyState>): CompanyState {
+  const fields = Object.keys(changes) as (keyof CompanyState)[];
+  return fields.every(field => state[field] === changes[field]) ? state : { ...state, ...changes };
+}

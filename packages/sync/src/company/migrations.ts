@@ -2,21 +2,48 @@ import type { PackedItem, PackedLevel } from '@mbi/domain';
 
 import type { StoredShape } from '../storage/durableStore';
 import { allOf, type Shards } from '../storage/shards';
+import type { Banner } from './banners';
 import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
 import { ItemMerger } from './itemMerger';
 import { NO_RECENTS, type Recents } from './recents';
+import type { Tally, TallyLine } from './tally';
 
 type Stored = Record<string, unknown>;
 type FormerRow = [item: PackedItem, levels: PackedLevel[]];
 
+type FormerTally = Omit<Tally, 'lines'> & {
+  lines: (Omit<TallyLine, 'scanned'> & { countedAt: string })[];
+};
+
+const FORMER_RESTORE_BANNER: Banner = {
+  kind: 'restore',
+  title: 'The server was restored from a backup',
+  message: 'Changes that it confirmed after the backup are gone. Your unsent changes were kept.',
+  isDismissible: true,
+};
+
+function migrateTally({ lines, ...tally }: FormerTally): Tally {
+  return {
+    ...tally,
+    lines: lines.map(({ countedAt, ...line }) => ({ ...line, scanned: { at: countedAt } })),
+  };
+}
+
 /** Formats 1 and 2 differ only in their rows, from which all that follows from an item is rebuilt. */
 function migrate(
-  { habits = NO_RECENTS, ...stored }: Stored,
+  { habits = NO_RECENTS, isRemoved, wasRestored, tally, ...stored }: Stored,
   rows: FormerRow[],
 ): Partial<CompanyState> {
   const merger = new ItemMerger(NOTHING_CONFIRMED);
   for (const [item, levels] of rows) merger.addItem(item, levels);
-  return { ...stored, ...merger.result(), recents: habits as Recents };
+  return {
+    ...stored,
+    ...merger.result(),
+    recents: habits as Recents,
+    membership: isRemoved ? 'removed' : 'active',
+    banners: wasRestored ? [FORMER_RESTORE_BANNER] : [],
+    tally: tally ? migrateTally(tally as FormerTally) : null,
+  };
 }
 
 const rowsOf = <Row>({ items = {} }: Stored): Row[] => allOf(items as Shards<Row>);

@@ -9,10 +9,12 @@ import {
 
 import { type Action, defineAction } from '../storage/action';
 import { StorageError } from '../storage/durableStore';
+import { appended } from '../storage/shards';
+import type { ServerClock } from '../time/serverClock';
 import { asForecast } from '../view/replay';
-import { type Change, datedOperation } from './changes';
+import { type Change, datedAt } from './changes';
 import type { CompanyState } from './companyState';
-import { appended, type PendingOp } from './queue';
+import { listsOf, type PendingOp } from './queue';
 import { afterSaving, type Recents } from './recents';
 import type { Replica } from './replica';
 
@@ -20,11 +22,16 @@ import type { Replica } from './replica';
 export type SaveResult =
   { saved: true; operations: Operation[] } | { saved: false; rejection: Rejection };
 
-type Trial = { pending: PendingOp; rejection?: undefined } | { rejection: Rejection };
+type Attempt = { pending: PendingOp; rejection?: undefined } | { rejection: Rejection };
+
+/** Changes tried one after another over the view, which stays untouched. */
+export interface Trial {
+  books: Draft;
+  attempt(change: Change): Attempt;
+}
 
 export interface ActionSources {
-  /** The server's time, as well as the device knows it. */
-  nowMs(): number;
+  serverClock: ServerClock;
   newId(): string;
 }
 
@@ -34,10 +41,10 @@ const changesQueued = defineAction(
     state: CompanyState,
     added: readonly PendingOp[],
     recents: Recents,
-    alongside?: Action<CompanyState>,
+    alongside: readonly Action<CompanyState>[],
   ) => {
     const next = { ...state, recents, queue: appended(state.queue, added) };
-    return alongside?.reduce(next) ?? next;
+    return alongside.reduce((held, action) => action.reduce(held), next);
   },
 );
 
@@ -52,43 +59,60 @@ export class Outbox {
 
   /** Why each change would be refused, after those before it; null for one that would be saved. */
   check(changes: readonly Change[]): (Rejection | null)[] {
-    return this.tryOut(changes).trials.map(trial => trial.rejection ?? null);
+    const { attempt } = this.beginTrial();
+    return changes.map(change => attempt(change).rejection ?? null);
   }
 
-  private tryOut(changes: readonly Change[]): { trials: Trial[]; books: Draft } {
-    const { replay, actor, view } = this.replica;
+  /** Changes with no moment of their own are dated `tapped`. */
+  beginTrial(tapped = this.sources.serverClock.moment()): Trial {
+    const { replay, actor, view, store } = this.replica;
     const books = new Draft(replay.draft);
-    const dating = { books, companyId: view.companyId, nowMs: this.sources.nowMs() };
-    const trials = changes.map((change): Trial => {
+    let now = tapped;
+    const attempt = ({ moment = now, ...change }: Change): Attempt => {
       if (view.isRemoved)
         return { rejection: { code: 'not_a_member', reason: NOT_A_MEMBER_MESSAGE } };
-      const { data: operation, error } = operationSchema.safeParse(datedOperation(change, dating));
+      const { at, ...timing } = moment;
+      const dated = datedAt({ ...change, companyId: view.companyId }, at);
+      const { data: operation, error } = operationSchema.safeParse(dated);
       if (error)
         return { rejection: { code: 'malformed', reason: error.issues[0]?.message ?? '' } };
+      if (moment === now && operation.kind === 'stock.adjust' && operation.payload.count) {
+        const { itemId, zoneId, count } = operation.payload;
+        count.seenCountedAt = books.level(itemId, zoneId)?.countedAt ?? null;
+        // At equal times a count comes last, so whatever follows one needs a later time.
+        now = this.sources.serverClock.moment();
+      }
       const description = describeOperation(books, operation);
-      const { rejection } = books.apply(asForecast(operation, books, view), actor);
+      const forecast = asForecast(operation, books, listsOf(store.state.queue));
+      const { rejection } = books.apply(forecast, actor);
       if (rejection) return { rejection };
-      return { pending: { operation, description, attempts: 0, lastError: null, rejection: null } };
-    });
-    return { trials, books };
+      const unsent = { attempts: 0, lastError: null, rejection: null };
+      return { pending: { operation, description, ...unsent, ...timing } };
+    };
+    return { books, attempt };
   }
 
   /** Checks and queues inside the store's transaction, with `alongside` in the same write. */
   async enqueue(
     changesOf: (state: CompanyState) => readonly Change[],
-    alongside?: Action<CompanyState>,
+    ...alongside: Action<CompanyState>[]
   ): Promise<SaveResult> {
+    // The write may wait behind others, and the time that counts is the user's.
+    const tapped = this.sources.serverClock.moment();
     let result: SaveResult = { saved: true, operations: [] };
     let addedIds: string[] = [];
     try {
       await this.replica.store.commit(state => {
-        const { trials, books } = this.tryOut(
-          changesOf(state).filter(({ id }) => !this.savedIds.has(id)),
-        );
-        const rejection = trials.find(trial => trial.rejection)?.rejection;
-        if (rejection) result = { saved: false, rejection };
-        if (rejection || trials.length === 0) return null;
-        const added = trials.flatMap(trial => (trial.rejection ? [] : trial.pending));
+        const { attempt, books } = this.beginTrial(tapped);
+        const attempts = changesOf(state)
+          .filter(({ id, resent }) => resent || !this.savedIds.has(id))
+          .map(attempt);
+        const rejection = attempts.find(each => each.rejection)?.rejection;
+        if (rejection) {
+          result = { saved: false, rejection };
+          return null;
+        }
+        const added = attempts.flatMap(each => (each.rejection ? [] : each.pending));
         const operations = added.map(pending => pending.operation);
         result = { saved: true, operations };
         addedIds = operations.map(({ id }) => id);

@@ -1,11 +1,22 @@
-import type { PackedSnapshot } from '@mbi/domain';
+import type { Directory, PackedSnapshot } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
-import { allOf } from '../storage/shards';
-import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
+import { allOf, appended } from '../storage/shards';
+import { type Banner, restoreBanner, roleBanner, withBanner } from './banners';
+import { type CompanyState, NOTHING_CONFIRMED, unlessUnchanged } from './companyState';
+import { countAgainNoticeOf, doubtsOf, reviewDoubts } from './doubts';
+import { resendsOf, withConfirmed } from './history';
 import { mergePages, prepareMerge } from './mergePages';
-import { type Queue, without, withVerdicts } from './queue';
+import { outcomeNoticesOf, withNotices } from './notices';
+import { listsOf, type PendingOp, without, withOutcomes } from './queue';
 import { NO_RECENTS } from './recents';
+import { unsentLinesOfTally } from './unsentLines';
+
+/** The operations that the pages pulled so far are known to contain, and the time to note for them. */
+export interface Covered {
+  ids: ReadonlySet<string>;
+  nowMs: number;
+}
 
 /** The pages staged ahead of `page`. A reset starts from nothing, so it voids them. */
 function pagesBefore(state: CompanyState, page: PackedSnapshot): PackedSnapshot[] {
@@ -21,50 +32,116 @@ export function isFullPull(state: CompanyState, page: PackedSnapshot): boolean {
   return state.cursor === null || page.reset || state.staged[0]?.[0]?.reset === true;
 }
 
-function withStagedPage(state: CompanyState, page: PackedSnapshot): CompanyState {
-  const earlier = pagesBefore(state, page);
+/** After a restore: all that this device had confirmed goes ahead of its queue, to be sent again. */
+function withResends(state: CompanyState): CompanyState {
+  const queued = allOf(state.queue).map(pending =>
+    pending.operation.resent ? { ...pending, rejection: null } : pending,
+  );
+  return { ...state, history: {}, queue: appended({}, [...resendsOf(state.history), ...queued]) };
+}
+
+/** Moves applied operations from the queue to the history, and their notices to the list. */
+function withRetired(
+  state: CompanyState,
+  applied: readonly PendingOp[],
+  nowMs: number,
+): CompanyState {
+  if (applied.length === 0) return state;
+  const retired = new Set(applied);
+  return {
+    ...state,
+    queue: without(state.queue, pending => retired.has(pending)),
+    history: withConfirmed(state.history, applied, nowMs),
+    notices: withNotices(state.notices, applied.flatMap(outcomeNoticesOf)),
+  };
+}
+
+function coveredIn({ queue }: CompanyState, { ids }: Covered): PendingOp[] {
+  return listsOf(queue).waiting.filter(({ operation }) => ids.has(operation.id));
+}
+
+function withOutcomesOf(state: CompanyState, { outcomes }: PackedSnapshot): CompanyState {
+  return unlessUnchanged(state, { queue: withOutcomes(state.queue, outcomes) });
+}
+
+/** Resent operations are not replayed, so they need not wait for the last page to leave the queue. */
+function withStagedPage(held: CompanyState, page: PackedSnapshot, covered: Covered): CompanyState {
+  const earlier = pagesBefore(held, page);
   const number = earlier.length;
-  prepareMerge(isFullPull(state, page) ? NOTHING_CONFIRMED : state, [...earlier, page]);
-  const staged = { ...(number > 0 ? state.staged : {}), [number]: [page] };
-  return { ...state, staged, queue: withVerdicts(state.queue, page.outcomes) };
+  prepareMerge(isFullPull(held, page) ? NOTHING_CONFIRMED : held, [...earlier, page]);
+  const staged = { ...(number > 0 ? held.staged : {}), [number]: [page] };
+  const state = withOutcomesOf({ ...(page.reset ? withResends(held) : held), staged }, page);
+  // Only from the front, which keeps the history in order.
+  const { waiting } = listsOf(state.queue);
+  const end = waiting.findIndex(
+    ({ operation }) => !operation.resent || !covered.ids.has(operation.id),
+  );
+  return withRetired(state, end < 0 ? waiting : waiting.slice(0, end), covered.nowMs);
 }
 
-function withoutApplied(queue: Queue, answeredIds: ReadonlySet<string>): Queue {
-  if (answeredIds.size === 0) return queue;
-  return without(queue, ({ operation, rejection }) => !rejection && answeredIds.has(operation.id));
-}
-
-function unlessUnchanged(state: CompanyState, changes: Partial<CompanyState>): CompanyState {
-  const fields = Object.keys(changes) as (keyof CompanyState)[];
-  return fields.every(field => state[field] === changes[field]) ? state : { ...state, ...changes };
+function bannersAfter(state: CompanyState, pages: readonly PackedSnapshot[]): readonly Banner[] {
+  const { role } = pages.at(-1)!;
+  const { reset, restore } = pages[0]!;
+  let { banners } = state;
+  if (state.role && state.role !== role) banners = withBanner(banners, roleBanner(role));
+  if (!reset || state.cursor === null) return banners;
+  // Details from before the latest entry that this device saw are those of an earlier restore.
+  const isThisOne =
+    restore && restore.restoredAt >= (allOf(state.activity).at(-1)?.receivedAt ?? '');
+  return withBanner(banners, restoreBanner(role, isThisOne ? restore : undefined));
 }
 
 /** Shows the whole pull, and in the same step stops replaying the operations that it covers. */
 function withFinishedPull(
-  state: CompanyState,
+  held: CompanyState,
   last: PackedSnapshot,
-  coveredIds: ReadonlySet<string>,
+  covered: Covered,
 ): CompanyState {
-  const isFull = isFullPull(state, last);
+  const { nowMs } = covered;
+  const pages = [...pagesBefore(held, last), last];
+  const before = isFullPull(held, last) ? NOTHING_CONFIRMED : held;
+  const after = mergePages(before, pages);
+  const answered = withOutcomesOf(held, last);
+  const applied = coveredIn(answered, covered);
+  const state = withRetired(answered, applied, nowMs);
+  const fresh = applied.flatMap(doubtsOf);
+  const { doubts, raised } = reviewDoubts(state.doubts, fresh, { before, after, nowMs });
   return unlessUnchanged(state, {
-    ...mergePages(isFull ? NOTHING_CONFIRMED : state, [...pagesBefore(state, last), last]),
+    ...after,
     staged: state.staged[0] ? {} : state.staged,
-    queue: withoutApplied(withVerdicts(state.queue, last.outcomes), coveredIds),
-    isRemoved: false,
-    wasRestored: state.wasRestored || (isFull && state.cursor !== null),
+    doubts,
+    notices: withNotices(state.notices, raised.map(countAgainNoticeOf)),
+    banners: bannersAfter(held, pages),
   });
 }
 
-/** A removed member keeps nothing of the company but the list of changes that were not applied. */
-function afterRemoval(state: CompanyState, appliedIds: ReadonlySet<string>): CompanyState {
-  const queue = withoutApplied(state.queue, appliedIds);
-  if (state.isRemoved && !state.staged[0]) return unlessUnchanged(state, { queue });
-  const emptied = { ...NOTHING_CONFIRMED, staged: {}, tally: null, recents: NO_RECENTS };
-  return { ...state, ...emptied, queue, isRemoved: true };
+/** A removed member keeps nothing of the company but what they have yet to see or pass on. */
+function afterRemoval(held: CompanyState, covered: Covered, directory: Directory): CompanyState {
+  const applied = coveredIn(held, covered);
+  const state = withRetired(held, applied, covered.nowMs);
+  if (state === held && state.membership === 'removed') return state;
+  // No later pull will settle these.
+  const doubts = [...allOf(state.doubts), ...applied.flatMap(doubtsOf)];
+  return {
+    ...state,
+    ...NOTHING_CONFIRMED,
+    staged: {},
+    history: {},
+    doubts: {},
+    notices: withNotices(state.notices, doubts.map(countAgainNoticeOf)),
+    banners: [],
+    recents: NO_RECENTS,
+    membership: 'removed',
+    removedTallyLines:
+      state.cursor === null
+        ? state.removedTallyLines
+        : appended({}, unsentLinesOfTally(directory, state.tally)),
+  };
 }
 
 export const pageStaged = defineAction('pull/pageStaged', withStagedPage);
 export const pullFinished = defineAction('pull/finished', withFinishedPull);
+export const resendsQueued = defineAction('pull/resendsQueued', withResends);
 export const memberRemoved = defineAction('pull/memberRemoved', afterRemoval);
 
 export interface PullProgress {

@@ -1,16 +1,17 @@
 import type { Description, Operation, Outcome, Rejection } from '@mbi/domain';
 
 import { allOf, mapShards, type Shards } from '../storage/shards';
+import type { Moment, Timing } from '../time/moment';
 
-const OPERATIONS_PER_SHARD = 50;
-
-export interface PendingOp {
+export interface PendingOp extends Timing {
   operation: Operation;
   /** Written when it was saved, since the names may be gone by the time it is read. */
   description: Description;
   attempts: number;
   lastError: string | null;
   rejection: Rejection | null;
+  /** The server's, held until a pull shows the change. */
+  notice?: string;
 }
 
 export type Queue = Shards<PendingOp>;
@@ -21,28 +22,28 @@ export interface RejectedGroup {
   dependents: PendingOp[];
 }
 
-export function appended(queue: Queue, added: readonly PendingOp[]): Queue {
-  const next = { ...queue };
-  let number = Number(Object.keys(queue).pop() ?? 0);
-  for (const pending of added) {
-    if ((next[number]?.length ?? 0) >= OPERATIONS_PER_SHARD) number++;
-    next[number] = [...(next[number] ?? []), pending];
-  }
-  return next;
-}
+export const momentOf = ({ operation, unchecked, doubt }: PendingOp): Moment => ({
+  at: operation.clientCreatedAt,
+  unchecked,
+  doubt,
+});
 
 export function without(queue: Queue, isGone: (pending: PendingOp) => boolean): Queue {
   return mapShards(queue, pending => (isGone(pending) ? null : pending));
 }
 
-export function withVerdicts(queue: Queue, outcomes: readonly Outcome[]): Queue {
+export function withOutcomes(queue: Queue, outcomes: readonly Outcome[]): Queue {
   if (outcomes.length === 0) return queue;
   const byId = new Map(outcomes.map(outcome => [outcome.id, outcome]));
   return mapShards(queue, pending => {
     const outcome = byId.get(pending.operation.id);
-    const rejection = outcome?.status === 'rejected' ? outcome : null;
-    const isNews = outcome && Boolean(rejection) !== Boolean(pending.rejection);
-    return isNews ? { ...pending, rejection, lastError: rejection?.reason ?? null } : pending;
+    if (!outcome) return pending;
+    const rejection = outcome.status === 'rejected' ? outcome : null;
+    const notice = outcome.status === 'applied' ? outcome.notice : undefined;
+    const isKnown = rejection?.reason === pending.rejection?.reason && notice === pending.notice;
+    return isKnown
+      ? pending
+      : { ...pending, rejection, notice, lastError: rejection?.reason ?? null };
   });
 }
 
@@ -58,6 +59,8 @@ export function withFailedAttempt(queue: Queue, sent: readonly Operation[], erro
 export interface QueueLists {
   waiting: readonly PendingOp[];
   rejected: readonly PendingOp[];
+  /** The waiting ones to replay. A resent one is already in the records on show. */
+  replayed: readonly PendingOp[];
 }
 
 const listsByQueue = new WeakMap<Queue, QueueLists>();
@@ -67,10 +70,8 @@ export function listsOf(queue: Queue): QueueLists {
   if (!lists) {
     const all = allOf(queue);
     const rejected = all.filter(pending => pending.rejection);
-    lists = {
-      waiting: rejected.length ? all.filter(pending => !pending.rejection) : all,
-      rejected,
-    };
+    const waiting = rejected.length ? all.filter(pending => !pending.rejection) : all;
+    lists = { waiting, rejected, replayed: waiting.filter(({ operation }) => !operation.resent) };
     listsByQueue.set(queue, lists);
   }
   return lists;

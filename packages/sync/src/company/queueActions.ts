@@ -2,7 +2,7 @@ import type { Operation, Outcome } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import type { CompanyState } from './companyState';
-import { type PendingOp, type Queue, withFailedAttempt, without, withVerdicts } from './queue';
+import { type PendingOp, type Queue, withFailedAttempt, without, withOutcomes } from './queue';
 
 const withQueue = (state: CompanyState, queue: Queue): CompanyState =>
   queue === state.queue ? state : { ...state, queue };
@@ -15,7 +15,7 @@ export function rejectedAmong(ids: readonly string[]): (pending: PendingOp) => b
 export const pushAnswered = defineAction(
   'queue/pushAnswered',
   (state: CompanyState, outcomes: readonly Outcome[]) =>
-    withQueue(state, withVerdicts(state.queue, outcomes)),
+    withQueue(state, withOutcomes(state.queue, outcomes)),
 );
 
 export const pushFailed = defineAction(

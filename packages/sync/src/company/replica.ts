@@ -1,16 +1,19 @@
 import type { Actor, CompanySummary } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
-import { Pusher } from '../loop/pusher';
+import { Syncer } from '../loop/syncer';
 import { SyncLoop } from '../loop/syncLoop';
-import { syncRound } from '../loop/syncRound';
 import type { Cancel, Clock } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
+import { allOf } from '../storage/shards';
+import type { Moment } from '../time/moment';
+import type { ServerClock } from '../time/serverClock';
 import { CompanyView } from '../view/companyView';
 import { ItemSearch } from '../view/itemSearch';
 import { Replay } from '../view/replay';
 import type { CompanyState } from './companyState';
-import { listsOf } from './queue';
+import { listsOf, momentOf } from './queue';
+import { momentsOfTally } from './tally';
 
 // Lets the first screen paint before the indexes are built.
 const WARM_UP_DELAY_MS = 50;
@@ -21,14 +24,24 @@ export interface ReplicaSettings {
   store: DurableStore<CompanyState>;
   api: CompanyApi;
   clock: Clock;
+  serverClock: ServerClock;
   userId(): string;
   onChange(): void;
   onRoundEnd(): void;
 }
 
+/** Whatever the user does next comes after these. */
+function storedMoments({ activity, queue, tally }: CompanyState): Moment[] {
+  const latestEntry = allOf(activity)
+    .slice(-1)
+    .map(({ receivedAt }) => ({ at: receivedAt }));
+  return [...latestEntry, ...allOf(queue).map(momentOf), ...momentsOfTally(tally)];
+}
+
 /** One company on this device: its store, the view of it, and the loop that keeps it in step. */
 export class Replica {
   readonly store: DurableStore<CompanyState>;
+  readonly syncer: Syncer;
   readonly loop: SyncLoop;
   readonly replay: Replay;
   view: CompanyView;
@@ -38,10 +51,11 @@ export class Replica {
   private warmedItems: CompanyState['items'] | undefined;
 
   constructor(private readonly settings: ReplicaSettings) {
-    const { store, api, clock, summary } = settings;
-    const parts = { store, api, clock, pusher: new Pusher(store, api) };
+    const { store, clock, serverClock, summary } = settings;
+    serverClock.notBefore(storedMoments(store.state));
     this.store = store;
-    this.loop = new SyncLoop(clock, syncRound.bind(null, parts), settings.onRoundEnd);
+    this.syncer = new Syncer({ ...settings, directory: () => this.view });
+    this.loop = new SyncLoop(clock, this.syncer.runRound.bind(this.syncer), settings.onRoundEnd);
     this.replay = new Replay(summary.id);
     this.search = new ItemSearch(this.replay);
     this.view = this.currentView();

@@ -4,35 +4,56 @@ import type { CompanyApi } from '../api/companyApi';
 import { ApiError, type RequestOptions } from '../api/http';
 import type { CompanyState } from '../company/companyState';
 import { pushAnswered, pushFailed } from '../company/queueActions';
+import type { Clock } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
 
-/** Sends waiting operations in order, in batches that shrink while requests fail. */
+/** About two seconds on a line of 50 kbit/s. */
+const FIRST_BATCH = 50;
+/** Batches grow while they are answered within this time. */
+const QUICK_MS = 2_000;
+/** Only a pull takes operations off the queue, so a long push pauses for one now and then. */
+const BETWEEN_PULLS = { operations: 4 * MAX_BATCH_OPERATIONS, durationMs: 5_000 };
+
+/** Sends operations in order, in batches that follow the speed of the line. */
 export class Pusher {
-  private batchSize = MAX_BATCH_OPERATIONS;
+  private batchSize = FIRST_BATCH;
 
   constructor(
     private readonly store: DurableStore<CompanyState>,
     private readonly api: CompanyApi,
+    private readonly clock: Clock,
   ) {}
 
-  /** Stores the rejections, and returns the ids of the applied operations. */
-  async push(operations: readonly Operation[], options: RequestOptions): Promise<string[]> {
+  /** The line may have slowed since the last round. */
+  startSmall(): void {
+    this.batchSize = Math.min(this.batchSize, FIRST_BATCH);
+  }
+
+  /** Sends the first operations, as many as are due before a pull, and stores their outcomes. */
+  async pushSome(
+    operations: readonly Operation[],
+    options: RequestOptions,
+  ): Promise<{ sentCount: number; appliedIds: string[] }> {
+    const due = operations.slice(0, BETWEEN_PULLS.operations);
+    const endMs = this.clock.uptimeMs() + BETWEEN_PULLS.durationMs;
     const appliedIds: string[] = [];
-    for (let sent = 0; sent < operations.length;) {
-      const outcomes = await this.send(operations.slice(sent, sent + this.batchSize), options);
-      sent += outcomes.length;
+    let sentCount = 0;
+    while (sentCount < due.length && (sentCount === 0 || this.clock.uptimeMs() < endMs)) {
+      const outcomes = await this.send(due.slice(sentCount, sentCount + this.batchSize), options);
+      sentCount += outcomes.length;
       for (const { status, id } of outcomes) if (status === 'applied') appliedIds.push(id);
-      const rejections = outcomes.filter(({ status }) => status === 'rejected');
-      await this.store.commit(pushAnswered(rejections));
+      await this.store.commit(pushAnswered(outcomes));
     }
-    return appliedIds;
+    return { sentCount, appliedIds };
   }
 
   /** No outcomes means that the batch was refused as a whole, and is to go again in halves. */
   private async send(batch: readonly Operation[], options: RequestOptions): Promise<Outcome[]> {
     try {
+      const startMs = this.clock.uptimeMs();
       const outcomes = await this.api.push(batch, options);
-      this.batchSize = Math.min(this.batchSize * 2, MAX_BATCH_OPERATIONS);
+      const isQuick = this.clock.uptimeMs() - startMs < QUICK_MS;
+      this.batchSize = Math.min(this.batchSize * 2, isQuick ? MAX_BATCH_OPERATIONS : FIRST_BATCH);
       return outcomes;
     } catch (error) {
       if (!(error instanceof ApiError) || options.signal?.aborted) throw error;

@@ -19,29 +19,32 @@ const ONLINE: SyncStatus = { connection: 'online', problem: null };
 export interface RoundEvents {
   /** A pull is about to be sent, which will bring whatever has been announced so far. */
   beforePull(): void;
-  onPage(): void;
+  /** The server has brought this device up to date, or begun to. */
+  onAnswer(): void;
 }
 
 /** Decides when a round runs: one at a time, backing off after failures. */
 export class SyncLoop {
   status = STARTING;
+  /** Whether any round has run to its end. */
+  hasSynced = false;
 
   private failures = 0;
   /** Whether another round is to follow the one under way: in any case, or if it succeeds. */
-  private nextRound: 'none' | 'ifWell' | 'atOnce' = 'none';
+  private nextRound: 'none' | 'afterSuccess' | 'atOnce' = 'none';
   private isStopped = false;
   private running: Promise<void> | undefined;
   private aborter = new AbortController();
   private cancelTimer: Cancel = () => {};
   private readonly events: RoundEvents = {
     beforePull: () => {
-      if (this.nextRound === 'ifWell') this.nextRound = 'none';
+      if (this.nextRound === 'afterSuccess') this.nextRound = 'none';
     },
-    onPage: () => (this.status = ONLINE),
+    onAnswer: () => (this.status = ONLINE),
   };
 
   constructor(
-    private readonly clock: Clock,
+    private readonly clock: Pick<Clock, 'after'>,
     private readonly round: (options: RequestOptions, events: RoundEvents) => Promise<void>,
     private readonly onRoundEnd: () => void,
   ) {}
@@ -49,7 +52,7 @@ export class SyncLoop {
   /** There may be something to do. While backing off, it waits for the next retry. */
   nudge(): void {
     if (!this.running && this.failures === 0) this.run();
-    else if (this.nextRound === 'none') this.nextRound = 'ifWell';
+    else if (this.nextRound === 'none') this.nextRound = 'afterSuccess';
   }
 
   /** Runs a round now, or after the one under way. Resolves when it has ended, and never rejects. */
@@ -93,7 +96,9 @@ export class SyncLoop {
 
   private wantsAnotherRound(): boolean {
     const { nextRound, failures, isStopped } = this;
-    return !isStopped && (nextRound === 'atOnce' || (nextRound === 'ifWell' && failures === 0));
+    return (
+      !isStopped && (nextRound === 'atOnce' || (nextRound === 'afterSuccess' && failures === 0))
+    );
   }
 
   /** Returns how long to wait before the next round, or nothing when that needs a sign-in. */
@@ -104,6 +109,7 @@ export class SyncLoop {
     try {
       await this.round({ signal, timeoutMs }, this.events);
       this.failures = 0;
+      this.hasSynced = true;
       return IDLE_PULL_MS;
     } catch (error) {
       const kind = error instanceof ApiError ? error.kind : undefined;

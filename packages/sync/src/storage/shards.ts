@@ -11,6 +11,18 @@ export function allOf<T>(shards: Shards<T>): T[] {
   return ([] as T[]).concat(...Object.values(shards));
 }
 
+/** Adds to the end of a list whose shards are numbered in order. */
+export function appended<T>(shards: Shards<T>, added: readonly T[], perShard = 50): Shards<T> {
+  if (added.length === 0) return shards;
+  const next = { ...shards };
+  let number = Number(Object.keys(shards).pop() ?? 0);
+  for (const value of added) {
+    if ((next[number]?.length ?? 0) >= perShard) number++;
+    next[number] = [...(next[number] ?? []), value];
+  }
+  return next;
+}
+
 /** Rewrites each shard, keeping the identity of whatever did not change. Empty shards go. */
 export function mapShards<T>(shards: Shards<T>, change: (value: T) => T | null): Shards<T> {
   const next: Record<number, readonly T[]> = {};

@@ -2,6 +2,7 @@ import {
   type ActivityEntry,
   type ActivityFilter,
   type Branch,
+  can,
   type Draft,
   type Item,
   matchesFilter,
@@ -18,11 +19,14 @@ import {
 } from '@mbi/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { CompanyState } from '../company/companyState';
+import { type Banner, membershipBanner } from '../company/banners';
+import type { CompanyState, Membership } from '../company/companyState';
+import type { Notice } from '../company/notices';
 import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
 import type { Recents } from '../company/recents';
 import type { Tally } from '../company/tally';
+import { type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
 import type { ItemSearch } from './itemSearch';
 import type { ItemScope } from './nameTable';
@@ -37,6 +41,8 @@ const sortedZones = weakMapMemoize((zones: readonly Zone[]) =>
   sortNaturally(zones, zone => placeLabel(zone).replaceAll(' › ', '\t')),
 );
 
+const listedOnce = weakMapMemoize(allOf<Notice>);
+
 /**
  * What the screens show of one company: the confirmed records with the waiting changes replayed
  * over them. A new view replaces it after every change, and only the latest may be read.
@@ -47,8 +53,8 @@ export class CompanyView {
   readonly role: Role;
   /** False until the first pull has finished. */
   readonly isLoaded: boolean;
+  readonly membership: Membership;
   readonly isRemoved: boolean;
-  readonly wasRestored: boolean;
   readonly pullProgress: PullProgress | null;
   readonly waiting: readonly PendingOp[];
   readonly rejected: readonly PendingOp[];
@@ -66,15 +72,12 @@ export class CompanyView {
   ) {
     ({ companyId: this.companyId, name: this.name, role: this.role } = identity);
     ({ waiting: this.waiting, rejected: this.rejected } = listsOf(state.queue));
-    ({ isRemoved: this.isRemoved, wasRestored: this.wasRestored } = state);
+    this.membership = state.membership;
+    this.isRemoved = state.membership === 'removed';
     ({ recents: this.recents, tally: this.tally } = state);
     this.isLoaded = state.cursor !== null;
     this.pullProgress = pullProgressOf(state);
     this.books = replay.draft;
-  }
-
-  get habits(): Recents {
-    return this.recents;
   }
 
   /** By id. Deleted records are found too, since history keeps their names. */
@@ -209,6 +212,26 @@ export class CompanyView {
 
   rejectedGroups(): readonly RejectedGroup[] {
     return this.listed('rejected', () => groupRejected(this.rejected));
+  }
+
+  /** Oldest first. */
+  notices(): readonly Notice[] {
+    return listedOnce(this.state.notices);
+  }
+
+  /** The most pressing first. */
+  banners(): readonly Banner[] {
+    const { membership, banners } = this.state;
+    if (membership === 'active') return banners;
+    return this.listed('banners', () => [membershipBanner(membership, this.name), ...banners]);
+  }
+
+  /** The scans of a tally that this user may no longer save, to list with the unsent changes. */
+  strandedTallyLines(): readonly UnsentLine[] {
+    return this.listed('stranded', () => {
+      if (this.isRemoved) return this.tally ? allOf(this.state.removedTallyLines) : [];
+      return can(this.role, 'moveStock') ? [] : unsentLinesOfTally(this, this.tally);
+    });
   }
 
   private listed<T>(key: string, list: () => T): T {

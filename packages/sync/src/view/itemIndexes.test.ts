@@ -44,7 +44,7 @@ function openBooks() {
   const show = (records: ItemRecords, waiting: PendingOp[] = []) =>
     replay.update(
       { ...NOTHING_CONFIRMED, ...records },
-      { waiting, rejected: [] },
+      { waiting, replayed: waiting, rejected: [] },
       { userId: 'ann', role: 'owner' },
     );
   return { books: replay.confirmed, search, show };

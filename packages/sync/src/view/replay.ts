@@ -36,7 +36,7 @@ export class Replay {
 
   /** Applies only the new operations when nothing beneath them has changed. */
   update(records: Confirmed, queue: QueueLists, actor: Actor): void {
-    const { waiting } = queue;
+    const waiting = queue.replayed;
     const lastIndex = this.replayed.length - 1;
     // Operations join only at the end, so if the last is still in its place, so are the others.
     const canExtend =

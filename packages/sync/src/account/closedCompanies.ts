@@ -1,0 +1,67 @@
+import type { CompanySummary } from '@mbi/domain';
+
+import { CompanyApi } from '../api/companyApi';
+import type { SignedSession } from '../api/session';
+import { membershipOf } from '../company/checkSteps';
+import { TaskQueue } from '../storage/taskQueue';
+import type { Contact, ServerClock } from '../time/serverClock';
+import type { KnownCompany, Profile } from './accountState';
+import type { Replicas } from './replicas';
+
+/** Asks the server about the companies that are not loaded, and so run no sync loop of their own. */
+export class ClosedCompanies {
+  private readonly answers = new Map<string, { contact: Contact | null; isInStep: boolean }>();
+  private readonly tasks = new TaskQueue();
+
+  constructor(
+    private readonly replicas: Replicas,
+    private readonly session: SignedSession,
+    private readonly serverClock: ServerClock,
+    private readonly loadToSync: (company: KnownCompany) => Promise<void>,
+  ) {}
+
+  /** Whether the server is known, just now, to hold all that this device has confirmed there. */
+  isChecked(companyId: string): boolean {
+    return this.currentAnswer(companyId)?.isInStep ?? false;
+  }
+
+  /** Once in each contact, has every stored company sync that was restored or lost. Never rejects. */
+  checkAll({ companies, storedCompanyIds }: Profile): Promise<unknown> {
+    const stored = companies.filter(({ id }) => storedCompanyIds.includes(id));
+    return this.tasks.run(() => Promise.allSettled(stored.map(company => this.check(company))));
+  }
+
+  /** The companies to go on listing although the server does not, each with the reason. */
+  async explainMissing(
+    { companies, storedCompanyIds }: Profile,
+    listed: readonly CompanySummary[],
+  ): Promise<KnownCompany[]> {
+    const missing: KnownCompany[] = [];
+    for (const company of companies) {
+      const isStored = storedCompanyIds.includes(company.id);
+      const wasOnlyInvited = company.status === 'invited' && !isStored;
+      if (wasOnlyInvited || listed.some(({ id }) => id === company.id)) continue;
+      const { membership } = await new CompanyApi(this.session, company.id).check(null);
+      if (isStored || membership !== 'unknown') missing.push({ ...company, status: membership });
+    }
+    return missing;
+  }
+
+  private currentAnswer(companyId: string): { isInStep: boolean } | undefined {
+    const answer = this.answers.get(companyId);
+    return answer?.contact && answer.contact === this.serverClock.contact ? answer : undefined;
+  }
+
+  private async check(company: KnownCompany): Promise<void> {
+    const { id } = company;
+    const isAsked = company.status === 'active' && this.currentAnswer(id);
+    if (isAsked || this.replicas.open.has(id)) return;
+    const outline = await this.replicas.outline(id);
+    if (outline.cursor === null) return;
+    const check = await new CompanyApi(this.session, id).check(outline.cursor);
+    const membership = membershipOf(outline, check);
+    const isInStep = membership === 'active' && !check.reset;
+    this.answers.set(id, { contact: this.serverClock.contact, isInStep });
+    if (check.reset || membership !== outline.membership) await this.loadToSync(company);
+  }
+}
