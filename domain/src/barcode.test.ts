@@ -6,20 +6,24 @@ const SEEDED = { seed: 13, numRuns: 500 };
 const digits = length =>
   fc.string({ unit: fc.constantFrom(...'0123456789'), minLength: length, maxLength: length });
 const withCheckDigit = data => `${data}${checkDigitOf(data)}`;
-const longCodes = fc.oneof(digits(11), digits(12)).map(withCheckDigit);
+const longCodes = fc.oneof(digits(11), digits(12), digits(13)).map(withCheckDigit);
 const upcEs = fc
   .tuple(fc.constantFrom('0', '1'), digits(6))
   .map(([system, data]) => system + data)
   .map(data => `${data}${checkDigitOf(expandUpcE(`${data}0`).slice(0, -1))}`);
 
 test.each([
-  ['4006381333931', 'ean13', '4006381333931'],
-  ['050000463916', 'upca', '0050000463916'],
-  ['0050000463916', 'ean13', '0050000463916'],
-  ['04904403', 'upce', '0049000000443'],
-  ['01234531', 'upce', '0012300000451'],
-  ['12345649', 'upce', '0123450000069'],
-  ['01234565', 'upce', '0012345000065'],
+  ['4006381333931', 'ean13', '04006381333931'],
+  ['050000463916', 'upca', '00050000463916'],
+  ['0050000463916', 'ean13', '00050000463916'],
+  ['04904403', 'upce', '00049000000443'],
+  ['01234531', 'upce', '00012300000451'],
+  ['12345649', 'upce', '00123450000069'],
+  ['01234565', 'upce', '00012345000065'],
+  ['73513537', 'ean8', '00000073513537'],
+  ['12345670', 'upce', '00123456000070'],
+  ['12345618', 'ean8', '00000012345618'],
+  ['14006381333938', 'gtin14', '14006381333938'],
 ])('%s is a valid %s', (text, type, key) => {
   expect(readBarcode(text)).toEqual({ valid: true, digits: text, type, key });
 });
@@ -29,19 +33,23 @@ test.each([
   '400-6381-33393-1',
   '4006381\u2011333931\r\n',
   '4\u00a0006381333931',
-])('spaces and hyphens are forgiven in %j', text =>
+  '04006381333931',
+  ']E04006381333931',
+  ']e04006381333931',
+  '٤٠٠٦٣٨١٣٣٣٩٣١',
+])('spaces, hyphens, padding and a scanner’s prefix are forgiven in %j', text =>
   expect(readBarcode(text)).toMatchObject({ valid: true, digits: '4006381333931' }),
 );
 
 test.each([
   ['4006381333932', /last digit/],
   ['04904404', /last digit/],
-  ['73513537', /EAN-8/],
-  ['96385074', /EAN-8/],
-  ['73513538', /starts with 0 or 1/],
+  ['73513538', /last digit/],
+  ['00000017', /start with 0 are a UPC-E/],
+  ['14006381333939', /last digit/],
   ['12345', /This has 5/],
   ['', /This has 0/],
-  ['14006381333938', /This has 14/],
+  ['140063813339380', /This has 15/],
   ['4.00638E+12', /digits only/],
   ['40063813339O1', /digits only/],
 ])('%j is refused with its cause', (text, cause) => {
@@ -76,7 +84,7 @@ test('a UPC-E, its UPC-A and its EAN-13 are the same barcode', () => {
   const property = fc.property(upcEs, upcE => {
     const upcA = expandUpcE(upcE);
     const keys = [upcE, upcA, `0${upcA}`].map(form => readBarcode(form).key);
-    expect(keys).toEqual(Array(3).fill(`0${upcA}`));
+    expect(keys).toEqual(Array(3).fill(`00${upcA}`));
   });
   fc.assert(property, SEEDED);
 });
@@ -98,7 +106,7 @@ test('a UPC-A with a run of zeros comes back from its UPC-E', () => {
   );
   const property = fc.property(fc.constantFrom('0', '1'), compressible, (system, [long, short]) => {
     const upcA = withCheckDigit(system + long);
-    expect(readBarcode(system + short + upcA.slice(-1)).key).toBe(`0${upcA}`);
+    expect(readBarcode(system + short + upcA.slice(-1)).key).toBe(`00${upcA}`);
   });
   fc.assert(property, SEEDED);
 });
@@ -106,7 +114,7 @@ test('a UPC-A with a run of zeros comes back from its UPC-E', () => {
 test('a UPC-E has exactly one right check digit', () => {
   const property = fc.property(upcEs, upcE => {
     const variants = [...'0123456789'].map(check => upcE.slice(0, -1) + check);
-    expect(variants.filter(variant => readBarcode(variant).valid)).toEqual([upcE]);
+    expect(variants.filter(variant => readBarcode(variant).type === 'upce')).toEqual([upcE]);
   });
   fc.assert(property, SEEDED);
 });
@@ -114,6 +122,8 @@ test('a UPC-E has exactly one right check digit', () => {
 test.each([
   ['0050000463916', '050000463916'],
   ['050000463916', '050000463916'],
+  ['00050000463916', '050000463916'],
+  ['04006381333931', '4006381333931'],
   ['04904403', '04904403'],
   ['4006381333931', '4006381333931'],
   ['4006381333932', undefined],

@@ -8,6 +8,7 @@ import type {
 import type { Operation } from './operations';
 import { formatDelta, formatQuantity } from './quantity';
 import { REASONS } from './reasons';
+import { DEFAULT_UNIT } from './records';
 import type { Books } from './rules/books';
 import { placeLabel } from './text';
 
@@ -56,6 +57,9 @@ function nameOf(directory: Directory, noun: Noun, id: string): string {
 const route = (directory: Directory, ends: { fromZoneId: string; toZoneId: string }): string =>
   `${zonePath(directory, ends.fromZoneId)} → ${zonePath(directory, ends.toZoneId)}`;
 
+const unitsOf = (directory: Directory, itemId: string, units: unknown): string =>
+  `${formatQuantity(Number(units))} ${directory.item(itemId)?.unit ?? DEFAULT_UNIT}`;
+
 export const fieldLabel = (field: string): string => (field === 'sku' ? 'SKU' : field);
 
 /** A change that is yet to be applied, as an order: "Transfer 25 Bolt M6". */
@@ -76,6 +80,21 @@ export function describeOperation(directory: Directory, operation: Operation): D
       detail: zonePath(directory, payload.zoneId),
       amount: formatDelta(delta),
     };
+  }
+  if (kind === 'item.setMinimum') {
+    const branch = nameOf(directory, 'branch', payload.branchId);
+    const minimum = payload.minimum === null ? 'none' : formatQuantity(payload.minimum);
+    const title = `Set minimum of ${nameOf(directory, 'item', payload.id)}`;
+    return { title, detail: `New minimum in ${branch}: ${minimum}`, amount: null };
+  }
+  if (kind === 'item.addBarcode') {
+    const title = `Add barcode to ${nameOf(directory, 'item', payload.id)}`;
+    const units = unitsOf(directory, payload.id, payload.units ?? 1);
+    return { title, detail: `${payload.barcode} for ${units}`, amount: null };
+  }
+  if (kind === 'item.removeBarcode') {
+    const title = `Remove barcode from ${nameOf(directory, 'item', payload.id)}`;
+    return { title, detail: payload.barcode, amount: null };
   }
   const [noun, action] = kind.split('.') as [Noun, Action];
   const name = 'name' in payload ? payload.name : nameOf(directory, noun, payload.id);
@@ -106,6 +125,26 @@ function memberDeed({ userId, before, after }: Unlogged<MemberEntry>): string {
   return `${after.status === 'invited' ? 'Invited' : 'Joined'} as ${after.role}`;
 }
 
+/** For an edit to one of an item's further codes or minimums. */
+function describePartEdit(
+  directory: Directory,
+  { entityId, branchId, before, after }: Unlogged<CatalogueEntry>,
+): string | undefined {
+  if (!before || !after) return undefined;
+  if ('minimum' in after) {
+    const [from, to] = [before, after].map(({ minimum }) =>
+      minimum ? formatQuantity(Number(minimum)) : 'none',
+    );
+    return `Minimum in ${nameOf(directory, 'branch', branchId ?? '')} ${from} → ${to}`;
+  }
+  if (!('otherBarcode' in after)) return undefined;
+  if (!after.otherBarcode) return `Removed barcode ${before.otherBarcode}`;
+  const units = unitsOf(directory, entityId, after.units);
+  return before.otherBarcode
+    ? `Barcode ${after.otherBarcode} for ${formatQuantity(Number(before.units))} → ${units}`
+    : `Added barcode ${after.otherBarcode} for ${units}`;
+}
+
 function describeCatalogueEntry(
   directory: Directory,
   entry: Unlogged<CatalogueEntry>,
@@ -117,7 +156,9 @@ function describeCatalogueEntry(
   );
   return {
     title: nameOf(directory, noun, entry.entityId),
-    detail: [`${ACTIONS[entry.action].done} ${noun}`, ...edits].join(' · '),
+    detail:
+      describePartEdit(directory, entry) ??
+      [`${ACTIONS[entry.action].done} ${noun}`, ...edits].join(' · '),
     amount: null,
   };
 }

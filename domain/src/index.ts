@@ -18,6 +18,8 @@ export { unitsInBranch } from './rules/branches';
 export * from './rules/decide';
 export * from './rules/draft';
 export * from './rules/ledger';
+export * from './search';
+export * from './shortage';
 export * from './text';
 export * from './time';
 export * from './tokens';

@@ -1,3 +1,5 @@
+import { withoutScannerPrefix } from './barcode';
+
 /** What a printed QR code stands for. */
 export interface Label {
   kind: 'zone' | 'item';
@@ -16,6 +18,6 @@ export function labelLinkOf(origin: string, { kind, id }: Label): string {
 /** Null for any other text. The host is ignored, so labels outlast a move of the server. */
 export function readLabel(text: string): Label | null {
   // A hardware scanner types in capitals while Caps Lock is on.
-  const [, zonePath, id] = LINK.exec(text.trim().toLowerCase()) ?? [];
+  const [, zonePath, id] = LINK.exec(withoutScannerPrefix(text).toLowerCase()) ?? [];
   return id ? { kind: zonePath ? 'zone' : 'item', id } : null;
 }

@@ -1,5 +1,7 @@
 /** Units of one item in one zone. */
 export const MAX_QUANTITY = 1_000_000;
+/** An item's codes beside its main barcode. */
+export const MAX_OTHER_BARCODES = 20;
 export const MAX_BATCH_OPERATIONS = 500;
 /** Activity entries that a device keeps for offline reading, and that one pull carries. */
 export const RECENT_ACTIVITY_ENTRIES = 500;

@@ -68,6 +68,9 @@ const edit = <Changes extends z.ZodType<object, object>>(
     updatedAt: fields.time,
   });
 const target = z.object({ id });
+const itemBarcode = target.extend({ barcode: fields.otherBarcode });
+const units = fields.unitsPerScan.nullish().describe('What one scan stands for: 1 by default');
+const minimum = fields.minimum.nullable().describe('Null for none. With 0 it is never low or out');
 
 const operation = <Kind extends string, Payload extends z.ZodType>(
   kind: Kind,
@@ -109,6 +112,9 @@ export const operationSchema = z.discriminatedUnion(
     operation('item.archive', target),
     operation('item.restore', target),
     operation('item.delete', target),
+    operation('item.addBarcode', itemBarcode.extend({ units })),
+    operation('item.removeBarcode', itemBarcode),
+    operation('item.setMinimum', target.extend({ branchId: id, minimum })),
   ],
   'Unknown kind of operation',
 );

@@ -1,4 +1,4 @@
-import { barcodeTypeOf } from './barcode';
+import { barcodeTypeOf, type ItemBarcode } from './barcode';
 import { type Item, type StockLevel, stockLevelIdOf } from './records';
 import { toIso } from './time';
 
@@ -15,6 +15,9 @@ export type PackedItem = readonly [
   updatedAtMs: number,
   deletedAtMs: number | null,
   fieldTimes: Record<string, string> | null,
+  // An older server leaves these out.
+  otherBarcodes?: readonly (readonly [barcode: string, units: number])[] | null,
+  minimums?: Record<string, number> | null,
 ];
 
 export type PackedLevel = readonly [
@@ -44,6 +47,10 @@ export interface PackedRecords {
 const optionalIso = (epochMs: number | null): string | null =>
   epochMs === null ? null : toIso(epochMs);
 
+export function unpackOtherBarcodes({ 9: codes }: PackedItem): ItemBarcode[] {
+  return codes?.map(code => ({ barcode: code[0], units: code[1] })) ?? [];
+}
+
 export function unpackItem(companyId: string, packed: PackedItem): Item {
   const [id, name, sku, barcode, unit, archived, updatedAtMs, deletedAtMs, fieldTimes] = packed;
   return {
@@ -54,6 +61,8 @@ export function unpackItem(companyId: string, packed: PackedItem): Item {
     barcode,
     barcodeType: barcodeTypeOf(barcode),
     unit,
+    otherBarcodes: unpackOtherBarcodes(packed),
+    minimums: packed[10] ?? {},
     archived: archived === 1,
     updatedAt: toIso(updatedAtMs),
     deletedAt: optionalIso(deletedAtMs),

@@ -56,7 +56,7 @@ const catalogueRecordSchema = z.object({
   fieldTimes: z
     .record(z.string(), time)
     .nullable()
-    .describe('When each field was last written; null while all of them date from updatedAt'),
+    .describe('When fields were last written. One that is not listed dates from updatedAt'),
 });
 export type CatalogueRecord = z.infer<typeof catalogueRecordSchema>;
 
@@ -75,6 +75,10 @@ export const itemSchema = catalogueRecordSchema.extend({
   barcode: z.string().nullable(),
   barcodeType: z.enum(BARCODE_TYPES).nullable(),
   unit: z.string(),
+  otherBarcodes: z
+    .array(z.object({ barcode: z.string(), units: z.int() }))
+    .describe('Further codes, each with the units that one scan stands for'),
+  minimums: z.record(id, z.int()).describe('By branch id'),
 });
 export type Item = z.infer<typeof itemSchema>;
 

@@ -11,6 +11,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  ٱ: 'ا',
   ى: 'ي',
   ی: 'ي',
   ک: 'ك',

@@ -93,8 +93,8 @@ test('an archived item opens, marked as archived', async ({ page, northGoods }) 
 test('a hardware scanner opens an item, and its Enter presses nothing else', async ({ page }) => {
   await openScan(page);
   await page.getByRole('tab', { name: 'Settings' }).focus();
-  await typeAsScanner(page, '73513537');
-  await expect(text(page, /^This looks like an EAN-8/)).toBeVisible();
+  await typeAsScanner(page, '73513538');
+  await expect(text(page, /^The last digit does not match/)).toBeVisible();
   await typeAsScanner(page, BOLT_BARCODE);
   await expect(heading(page, 'Bolt M6')).toBeVisible();
 });

@@ -42,13 +42,13 @@ test('the barcode of an archived item says so, in any of its forms, and opens it
   await openTab(page, 'Items');
   await expect(choice(page, 'Archived')).toBeVisible();
   await button(page, 'Add item').click();
-  await fillIn(page, { Name: 'Tape', Barcode: '73513537' });
+  await fillIn(page, { Name: 'Tape', Barcode: '14006381333938' });
   await button(page, 'Save').click();
   await expect(alert(page, 'Invalid barcode')).toBeVisible();
-  await expect(text(page, 'EAN-8')).toBeVisible();
+  await expect(text(page, 'a case’s code')).toBeVisible();
 
   await fillIn(page, { Barcode: `0${TAPE_BARCODE}` });
-  await expect(text(page, 'EAN-8')).toHaveCount(0);
+  await expect(text(page, 'a case’s code')).toHaveCount(0);
   await button(page, 'Save').click();
   await expect(alert(page, 'Used by Packing tape (archived)')).toBeVisible();
   await button(page, 'Open Packing tape').click();

@@ -42,7 +42,7 @@ test.each(FIXTURES)(
       recents: { recentDestinationIds: [shop.zoneB] },
     });
     expect(shop.shown(phone)).toEqual([29, 20]);
-    expect(phone.view.itemByBarcode('4006381333931')).toMatchObject({
+    expect(phone.view.itemByBarcode('04006381333931')).toMatchObject({
       name: 'Bolt M6',
       sku: 'B-6',
     });

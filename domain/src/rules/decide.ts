@@ -5,6 +5,7 @@ import { earlierOf, laterOf, toIso } from '../time';
 import { adjust } from './adjust';
 import type { Books, Effects } from './books';
 import { branchRules } from './branches';
+import { addBarcode, removeBarcode, setMinimum } from './itemParts';
 import { itemRules } from './items';
 import { Refusal, refuse, type Rule } from './rule';
 import { transfer } from './transfer';
@@ -28,6 +29,9 @@ const RULES: { [Kind in OperationKind]: [Permission, Rule<Kind>] } = {
   'item.archive': ['editItems', itemRules.archive],
   'item.restore': ['editItems', itemRules.restore],
   'item.delete': ['editItems', itemRules.delete],
+  'item.addBarcode': ['editItems', addBarcode],
+  'item.removeBarcode': ['editItems', removeBarcode],
+  'item.setMinimum': ['editItems', setMinimum],
 };
 
 export interface Actor {

@@ -1,5 +1,5 @@
 import type { Unlogged } from '../activity';
-import { barcodeKeyOf } from '../barcode';
+import { barcodeKeysOf } from '../barcode';
 import { movementsOf } from '../movements';
 import type { Operation } from '../operations';
 import {
@@ -21,17 +21,17 @@ class UniqueKey<T extends CatalogueRecord> {
 
   constructor(
     private readonly changed: ReadonlyMap<string, T>,
-    private readonly keyOf: (record: T) => string | null,
+    private readonly keysOf: (record: T) => string[],
   ) {}
 
   note(record: T): void {
-    const key = record.deletedAt ? null : this.keyOf(record);
-    if (key) this.holderIds.set(key, record.id);
+    if (!record.deletedAt)
+      for (const key of this.keysOf(record)) this.holderIds.set(key, record.id);
   }
 
   find(key: string, baseHolder: T | undefined): T | undefined {
     const holder = this.changed.get(this.holderIds.get(key) ?? '');
-    if (holder && !holder.deletedAt && this.keyOf(holder) === key) return holder;
+    if (holder && !holder.deletedAt && this.keysOf(holder).includes(key)) return holder;
     return baseHolder && !this.changed.has(baseHolder.id) ? baseHolder : undefined;
   }
 }
@@ -56,9 +56,9 @@ export class Draft implements Books {
 
   private readonly lines: MemoryLedger;
   private entriesInLedger = 0;
-  private readonly barcodes = new UniqueKey(this.items, i => i.barcode && barcodeKeyOf(i.barcode));
-  private readonly skus = new UniqueKey(this.items, item => item.sku && skuKeyOf(item.sku));
-  private readonly places = new UniqueKey(this.zones, zone => zone.branchId + placeKeyOf(zone));
+  private readonly barcodes = new UniqueKey(this.items, barcodeKeysOf);
+  private readonly skus = new UniqueKey(this.items, ({ sku }) => (sku ? [skuKeyOf(sku)] : []));
+  private readonly places = new UniqueKey(this.zones, zone => [zone.branchId + placeKeyOf(zone)]);
 
   constructor(private readonly base: Books) {
     this.lines = new MemoryLedger(base);

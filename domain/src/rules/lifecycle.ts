@@ -25,11 +25,13 @@ function valuesOf<T>(record: Partial<T>, names: readonly (keyof T & string)[]): 
   return Object.fromEntries(names.map(name => [name, record[name]])) as Values;
 }
 
-function effectsOf<T extends CatalogueRecord>(
+type Change = Pick<CatalogueEntry, 'action' | 'before' | 'after'> & { branchId?: string };
+
+export function effectsOf<T extends CatalogueRecord>(
   kind: CatalogueKind<T>,
   record: T,
   { books, companyId, userId, at }: RuleContext,
-  { action, before, after }: Pick<CatalogueEntry, 'action' | 'before' | 'after'>,
+  { action, before, after, branchId: changedIn }: Change,
 ): Effects {
   const { type, itemId, branchId } = kind.logAs(record, action);
   const entry: Unlogged<CatalogueEntry> = {
@@ -40,7 +42,7 @@ function effectsOf<T extends CatalogueRecord>(
     userId,
     at,
     itemId,
-    branchId,
+    branchId: changedIn ?? branchId,
     toBranchId: null,
     before,
     after,
@@ -71,6 +73,15 @@ function describeLostEdit({ name, archived }: CatalogueRecord, lost: readonly st
   return `${name} keeps its ${labels} from an edit made after yours`;
 }
 
+/** The time of every field, to keep before `updatedAt` moves on. */
+export function fieldTimesOf<T extends CatalogueRecord>(
+  kind: CatalogueKind<T>,
+  record: T,
+): Record<string, string> {
+  const times = [...kind.editableFields, 'archived'].map(name => [name, record.updatedAt]);
+  return Object.assign(Object.fromEntries(times), record.fieldTimes);
+}
+
 /** The last write wins for each field, and a tie goes to the later arrival. */
 export function editRecord<T extends CatalogueRecord>(
   kind: CatalogueKind<T>,
@@ -80,9 +91,9 @@ export function editRecord<T extends CatalogueRecord>(
   const { books, at } = context;
   const before = existing(kind.noun, kind.find(books, id));
   const names: (keyof T & string)[] = [...kind.editableFields, 'archived'];
-  const timeOf = (name: string): string => before.fieldTimes?.[name] ?? before.updatedAt;
+  const times = fieldTimesOf(kind, before);
   const edited = names.filter(name => changes[name] !== undefined);
-  const won = edited.filter(name => at >= timeOf(name));
+  const won = edited.filter(name => at >= times[name]!);
   const lost = edited.filter(name => !won.includes(name) && changes[name] !== before[name]);
   const notice = lost.length > 0 ? describeLostEdit(before, lost) : undefined;
   if (won.length === 0) return { entries: [], notice };
@@ -91,9 +102,7 @@ export function editRecord<T extends CatalogueRecord>(
     ...before,
     ...valuesOf<T>(changes, won),
     updatedAt: laterOf(before.updatedAt, at),
-    fieldTimes: Object.fromEntries(
-      names.map(name => [name, won.includes(name) ? at : timeOf(name)]),
-    ),
+    fieldTimes: { ...times, ...Object.fromEntries(won.map(name => [name, at])) },
   };
   kind.check(books, record, before);
   const changed = won.filter(name => record[name] !== before[name]);

@@ -18,4 +18,5 @@ export { TaskQueue } from './storage/taskQueue';
 export { systemClock } from './time/systemClock';
 export type { CompanyView, ShownEntry } from './view/companyView';
 export type { ItemScope } from './view/nameTable';
+export type { ResolvedCode } from './view/resolveCode';
 export { usualZoneId } from './view/usualZone';

@@ -54,6 +54,6 @@ test('the forms in which decoders report a UPC-A agree, and it is read as printe
   expect(confirmer.see([{ text: '050000463916', offCentre: 0 }], 30)).toEqual({
     digits: '050000463916',
     type: 'upca',
-    key: '0050000463916',
+    key: '00050000463916',
   });
 });

@@ -30,6 +30,8 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   reportChunks: null,
   restores: null,
   databaseId: ['id'],
+  itemBarcodes: null,
+  itemMinimums: null,
   users: ['id'],
   companies: ['id'],
   memberships: ['companyId', 'email'],

@@ -28,6 +28,14 @@ const NOUNS = {
 const OPERATIONS: Case[] = [
   ['stock.adjust', 'staff', ({ adjust }) => ['POST', '/ops', adjust(-1, 'sold')]],
   ['stock.transfer', 'staff', ({ transfer }) => ['POST', '/ops', transfer(1)]],
+  ...['item.addBarcode', 'item.removeBarcode', 'item.setMinimum'].map((kind): Case => [
+    kind,
+    'manager',
+    ({ company, bolt: id, shop: branchId }) => {
+      const payload = { id, branchId, barcode: '73513537', minimum: 6 };
+      return ['POST', '/ops', company.op(kind, payload)];
+    },
+  ]),
   ...(['branch', 'zone', 'item'] as const).flatMap(noun =>
     ['create', 'update', 'archive', 'restore', 'delete'].map((action): Case => [
       `${noun}.${action}`,

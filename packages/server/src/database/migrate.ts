@@ -4,11 +4,14 @@ import type { Db, Engine } from './database';
 import { activityIndex } from './migrations/activityIndex';
 import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
+import { itemCodes } from './migrations/itemCodes';
 import { reportChunks } from './migrations/reportChunks';
 import { restores } from './migrations/restores';
 import { stockRule } from './migrations/stockRule';
 
-type Migration = (engine: Engine) => (string | RawBuilder<unknown>)[];
+/** A statement, or a function for what SQL cannot work out. */
+export type MigrationStep = string | RawBuilder<unknown> | ((tx: Db) => Promise<void>);
+type Migration = (engine: Engine) => MigrationStep[];
 
 /** Each gives its statements for an engine. Add to the end, and never edit a released one. */
 const MIGRATIONS: readonly Migration[] = [
@@ -18,6 +21,7 @@ const MIGRATIONS: readonly Migration[] = [
   imports,
   restores,
   stockRule,
+  itemCodes,
 ];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -37,7 +41,8 @@ export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): 
   }
   if (version >= target) return;
   for (const statement of MIGRATIONS.slice(version, target).flatMap(step => step(engine))) {
-    await (typeof statement === 'string' ? sql.raw(statement) : statement).execute(tx);
+    if (typeof statement === 'function') await statement(tx);
+    else await (typeof statement === 'string' ? sql.raw(statement) : statement).execute(tx);
   }
   await tx.deleteFrom('schemaVersion').execute();
   await tx.insertInto('schemaVersion').values({ version: target }).execute();

@@ -4,7 +4,8 @@ import Sqlite from 'better-sqlite3';
 
 import { northGoods, startTestServer } from '../testing';
 
-const GROWING = 'zones|items|stockLevels|movements|activity|outcomes|commits|tokens|found';
+const GROWING =
+  'zones|items|itemBarcodes|stockLevels|movements|activity|outcomes|commits|tokens|found';
 const READS_EVERYTHING = new RegExp(
   `^SCAN (${GROWING})\\b|^SEARCH (${GROWING}) .*\\(companyId=\\?\\)`,
 );
@@ -20,6 +21,7 @@ test('no write, pull or activity page reads a whole table, or all of a companyâ€
     adjust(1, 'sold', { undoes: sale.id }),
     adjust(-1, 'counted', { count: { quantity: 49 } }, server.now() - 60_000),
     company.op('item.create', { id: randomUUID(), name: 'Nut', sku: 'N' }),
+    company.op('item.addBarcode', { id: bolt, barcode: '73513537' }),
     company.op('item.delete', { id: bolt }),
     ...[zoneA, zoneB].map(id => company.op('zone.archive', { id })),
     company.op('branch.delete', { id: shop }),

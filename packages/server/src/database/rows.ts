@@ -1,9 +1,10 @@
 import {
-  barcodeKeyOf,
+  barcodeKeysOf,
   type Branch,
   type CatalogueRecord,
   type Company,
   type Item,
+  itemSearchTextOf,
   type Movement,
   skuKeyOf,
   type StockLevel,
@@ -28,8 +29,9 @@ import type {
 export const optionalIso = (epochMs: number | null): string | null =>
   epochMs === null ? null : toIso(epochMs);
 const optionalMs = (iso: string | null): number | null => (iso === null ? null : Date.parse(iso));
-const fieldTimesOf = (json: string | null): CatalogueRecord['fieldTimes'] =>
-  json && JSON.parse(json);
+const parseOptional = <T>(json: string | null): T | null => json && JSON.parse(json);
+const jsonUnlessEmpty = (values: object): string | null =>
+  Object.keys(values).length > 0 ? JSON.stringify(values) : null;
 
 export function userOf({ id, email, name, phone, createdAt }: UserRow): User {
   return { id, email, name, phone, createdAt: toIso(createdAt) };
@@ -49,7 +51,7 @@ function catalogueRecordOf(row: CatalogueRow): CatalogueRecord {
     archived: row.archived === 1,
     updatedAt: toIso(row.updatedAt),
     deletedAt: optionalIso(row.deletedAt),
-    fieldTimes: fieldTimesOf(row.fieldTimes),
+    fieldTimes: parseOptional(row.fieldTimes),
   };
 }
 
@@ -86,7 +88,6 @@ export function zoneRowOf(zone: Zone, stamp: number): ZoneRow {
 
 export function itemOf(row: ItemRow): Item {
   const { companyId, id, name, sku, barcode, unit, archived, updatedAt, deletedAt } = row;
-  const fieldTimes = fieldTimesOf(row.fieldTimes);
   return unpackItem(companyId, [
     id,
     name,
@@ -96,15 +97,24 @@ export function itemOf(row: ItemRow): Item {
     archived,
     updatedAt,
     deletedAt,
-    fieldTimes,
+    parseOptional(row.fieldTimes),
+    parseOptional(row.otherBarcodes),
+    parseOptional(row.minimums),
   ]);
 }
 
 export function itemRowOf(item: Item, stamp: number): ItemRow {
   const { sku, barcode, unit, deletedAt } = item;
-  const skuKey = sku && !deletedAt ? skuKeyOf(sku) : null;
-  const barcodeKey = barcode && !deletedAt ? barcodeKeyOf(barcode) : null;
-  return Object.assign(catalogueRowOf(item, stamp), { sku, barcode, unit, skuKey, barcodeKey });
+  return Object.assign(catalogueRowOf(item, stamp), {
+    sku,
+    barcode,
+    unit,
+    otherBarcodes: jsonUnlessEmpty(item.otherBarcodes.map(code => [code.barcode, code.units])),
+    minimums: jsonUnlessEmpty(item.minimums),
+    searchText: itemSearchTextOf(item),
+    skuKey: sku && !deletedAt ? skuKeyOf(sku) : null,
+    barcodeKeys: deletedAt ? null : jsonUnlessEmpty(barcodeKeysOf(item)),
+  });
 }
 
 export function levelOf(row: LevelRow): StockLevel {

@@ -1,10 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { restore } from '../backup/restore';
-import { ENGINES, newStorage, startTestServer, TestCompany, TestUser } from '../testing';
+import {
+  ENGINES,
+  newStorage,
+  openBeside,
+  startTestServer,
+  TestCompany,
+  TestUser,
+} from '../testing';
+import { matchesSearch } from './itemSearch';
 import { SCHEMA_VERSION } from './migrate';
+import type { Storage } from './open';
 
 // Each folder holds a database and a backup as one schema version wrote them, with what its server
 // answered. Never edit one. For a new version, open the latest, then save those two files again.
@@ -20,7 +30,7 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     readFileSync(file('expected.json'), 'utf8'),
   );
 
-  async function expectIntact(owner: TestUser, reset: boolean) {
+  async function expectIntact(owner: TestUser, storage: Storage, reset: boolean) {
     const company = new TestCompany(companyId, owner);
     expect(await company.page()).toMatchObject(records);
     expect(await company.page(cursor)).toMatchObject({ reset });
@@ -28,6 +38,15 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     expect((await company.activity(`userId=${owner.id}`)).entries).toEqual(
       entries.filter(({ userId }) => userId === owner.id),
     );
+    const { barcode, name } = records.items.find(item => item.barcode && !item.deletedAt);
+    const twin = company.op('item.create', { id: randomUUID(), name: 'Twin', barcode });
+    expect(await owner.batch([twin])).toMatchObject([{ reason: `Used by ${name}` }]);
+    const db = await openBeside(storage);
+    const found = db
+      .selectFrom('items')
+      .select('name')
+      .where(matchesSearch(`${name} ${barcode}`));
+    expect(await found.execute()).toEqual([{ name }]);
     expect(await owner.batch(operations)).toMatchObject(outcomes);
     const [{ id, payload }] = operations;
     const back = { fromZoneId: payload.toZoneId, toZoneId: payload.fromZoneId, undoes: id };
@@ -39,7 +58,7 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     const storage = await newStorage('sqlite');
     writeFileSync(storage.databaseFile!, gunzipSync(readFileSync(file('inventory.sqlite.gz'))));
     const server = await startTestServer('sqlite', { ...storage, now: () => nowMs });
-    await expectIntact(new TestUser(server, session), false);
+    await expectIntact(new TestUser(server, session), storage, false);
   });
 
   test('is known as the same database in its backup, whose restore keeps the members', async () => {
@@ -52,6 +71,6 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
     const storage = await newStorage(engine);
     await restore(file('inventory.backup'), storage);
     const server = await startTestServer(engine, { ...storage, now: () => nowMs });
-    await expectIntact(await TestUser.signIn(server, session.user.email), true);
+    await expectIntact(await TestUser.signIn(server, session.user.email), storage, true);
   });
 });

@@ -86,9 +86,13 @@ export interface ItemRow extends CatalogueRow {
   sku: string | null;
   barcode: string | null;
   unit: string;
-  /** The unique keys, which are null once the item is deleted. */
+  /** JSON, as in a packed item. Null when there are none. */
+  otherBarcodes: string | null;
+  minimums: string | null;
+  searchText: string;
+  /** The unique keys, which are null once the item is deleted. `barcodeKeys` is a JSON list. */
   skuKey: string | null;
-  barcodeKey: string | null;
+  barcodeKeys: string | null;
 }
 
 export interface LevelRow extends Stamped {
@@ -199,6 +203,9 @@ export interface Tables {
   branches: BranchRow;
   zones: ZoneRow;
   items: ItemRow;
+  /** Triggers keep these two in step with `items`. */
+  itemBarcodes: { companyId: string; barcodeKey: string; itemId: string };
+  itemMinimums: { companyId: string; itemId: string; branchId: string; minimum: number };
   stockLevels: LevelRow;
   movements: MovementRow;
   activity: ActivityRow;

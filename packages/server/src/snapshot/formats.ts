@@ -12,6 +12,7 @@ export const asObjects: Format<Pick<Snapshot, 'items' | 'stockLevels'>> = async 
   stockLevels: (await changedLevels(tx, span)).map(levelOf),
 });
 
+const JSON_COLUMNS = ['fieldTimes', 'otherBarcodes', 'minimums'] as const;
 // In the order of PackedItem and WireLevel.
 const ITEM_COLUMNS = [
   'id',
@@ -22,7 +23,7 @@ const ITEM_COLUMNS = [
   'archived',
   'updatedAt',
   'deletedAt',
-  'fieldTimes',
+  ...JSON_COLUMNS,
 ] as const;
 const LEVEL_COLUMNS = [
   'itemId',
@@ -32,13 +33,15 @@ const LEVEL_COLUMNS = [
   'updatedAt',
   'countedAt',
 ] as const;
-const FIELD_TIMES = ITEM_COLUMNS.indexOf('fieldTimes');
+const JSON_PLACES = JSON_COLUMNS.map(column => ITEM_COLUMNS.indexOf(column));
 const ITEM = LEVEL_COLUMNS.indexOf('itemId');
 const ZONE = LEVEL_COLUMNS.indexOf('zoneId');
 
 export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span, database) => {
   const items = await database.readTuples(tx, { table: 'items', columns: ITEM_COLUMNS, span });
-  for (const item of items) item[FIELD_TIMES] &&= JSON.parse(item[FIELD_TIMES] as string);
+  for (const item of items) {
+    for (const place of JSON_PLACES) item[place] &&= JSON.parse(item[place] as string);
+  }
 
   const levels = await database.readTuples(tx, {
     table: 'stockLevels',

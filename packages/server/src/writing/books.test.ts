@@ -22,6 +22,7 @@ const itemKeys = {
   sku: one('a', 'A', 'b', null),
   barcode: one('049000000443', '04904403', '4006381333931', null),
 };
+const someCode = one('049000000443', '04904403', '14006381333938', '73513537');
 const step = (weight: number, kind: string, payload: fc.Arbitrary<object>) => ({
   weight,
   arbitrary: fc.record({
@@ -63,6 +64,17 @@ const steps = fc.array(
     step(10, 'undo', someFields({ back: fc.nat(6) })),
     step(2, 'item.create', someFields({ id: one(...items), name: one('Nut'), ...itemKeys })),
     step(4, 'item.update', someFields({ id: one(...items), changes: someFields(itemKeys) })),
+    step(
+      4,
+      'item.addBarcode',
+      someFields({ id: one(...items), barcode: someCode, units: one(1, 6) }),
+    ),
+    step(2, 'item.removeBarcode', someFields({ id: one(...items), barcode: someCode })),
+    step(
+      2,
+      'item.setMinimum',
+      someFields({ id: one(...items), branchId: one(...branches), minimum: one(0, 5, null) }),
+    ),
     step(
       2,
       'zone.create',

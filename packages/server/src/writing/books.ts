@@ -20,7 +20,7 @@ import type { Standing } from './standing';
 export class LoadedBooks implements Books {
   private readonly zonesByPlace = new Map<string, Zone>();
   private readonly items = new Map<string, Item>();
-  private readonly itemsByBarcode = new Map<string | null, Item>();
+  private readonly itemsByBarcode = new Map<string, Item>();
   private readonly itemsBySku = new Map<string | null, Item>();
   readonly levels = new Map<string, StockLevel>();
   private readonly units = { itemId: new Map<string, number>(), zoneId: new Map<string, number>() };
@@ -76,11 +76,15 @@ export class LoadedBooks implements Books {
     const { commit, needs } = this;
     const [byId, byBarcode, bySku] = await Promise.all([
       commit.findRows('items', ['id'], keysOf(needs.itemIds)),
-      commit.findRows('items', ['barcodeKey'], keysOf(needs.barcodeKeys)),
+      commit.findRows('itemBarcodes', ['barcodeKey'], keysOf(needs.barcodeKeys)),
       commit.findRows('items', ['skuKey'], keysOf(needs.skuKeys)),
     ]);
     for (const row of byId) this.items.set(row.id, itemOf(row));
-    for (const row of byBarcode) this.itemsByBarcode.set(row.barcodeKey, itemOf(row));
+    const holderIds = byBarcode.map(row => row.itemId);
+    for (const row of await commit.findMissing('items', 'id', holderIds, this.items)) {
+      this.items.set(row.id, itemOf(row));
+    }
+    for (const row of byBarcode) this.itemsByBarcode.set(row.barcodeKey, this.item(row.itemId)!);
     for (const row of bySku) this.itemsBySku.set(row.skuKey, itemOf(row));
   }
 

@@ -64,8 +64,9 @@ export class Needs {
       this.zoneIds.add(id);
       this.editedZoneIds.add(id);
     }
-    if (kind === 'item.create') this.addItemKeys(payload);
+    if (kind === 'item.create' || kind === 'item.addBarcode') this.addItemKeys(payload);
     if (kind === 'item.update') this.addItemKeys(payload.changes);
+    if (kind === 'item.setMinimum') this.branchIds.add(payload.branchId);
     if (kind === 'item.delete') this.emptyItemIds.add(id);
     if (kind === 'zone.create') this.parentBranchIds.add(payload.branchId);
     if (kind === 'zone.archive' || kind === 'zone.delete') this.emptyZoneIds.add(id);

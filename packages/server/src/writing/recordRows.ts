@@ -19,7 +19,7 @@ export function recordRowsOf(commit: Commit, draft: Draft, base: Books): RowBatc
   const items = stamped(draft.items, itemRowOf);
   // Uniqueness is checked row by row, so edited items first let go of keys that others may take.
   const edited = items.length > 1 ? items.filter(item => base.item(item.id)) : [];
-  const keyless = edited.map(item => ({ ...item, skuKey: null, barcodeKey: null }));
+  const keyless = edited.map(item => ({ ...item, skuKey: null, barcodeKeys: null }));
   return [
     { table: 'branches', rows: branches, replaceBy: RECORD_KEY },
     { table: 'zones', rows: zones, replaceBy: RECORD_KEY },

@@ -111,7 +111,11 @@ describe.each(ENGINES)('stock on %s', engine => {
       db.updateTable('stockLevels').set({ quantity: -1 }).where('itemId', '=', bolt).execute(),
     ).rejects.toMatchObject(saying(/check constraint/i));
     await expect(
-      db.updateTable('items').set({ barcodeKey: '0050000463916' }).where('id', '=', bolt).execute(),
+      db
+        .updateTable('items')
+        .set({ barcodeKeys: '["00050000463916"]' })
+        .where('id', '=', bolt)
+        .execute(),
     ).rejects.toMatchObject(saying(/unique constraint/i));
     await expect(db.updateTable('activity').set({ at: 0 }).execute()).rejects.toMatchObject(
       saying(/append-only/),

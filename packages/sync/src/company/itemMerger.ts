@@ -1,23 +1,63 @@
-import type { PackedItem, PackedLevel } from '@mbi/domain';
+import {
+  type PackedItem,
+  type PackedLevel,
+  shortageOf,
+  stockByBranch,
+  unpackLevel,
+  unpackOtherBarcodes,
+  type Zone,
+} from '@mbi/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { ShardEditor } from '../storage/shards';
+import { allOf, ShardEditor, type Shards } from '../storage/shards';
 import { type ItemRecords, itemShardOf, positionOfZone, zoneShardOf } from './companyState';
-import { itemIn, type ItemRow, levelIn, positionOfRow, withItem, withLevels } from './itemRow';
+import {
+  itemIn,
+  type ItemRow,
+  levelIn,
+  levelsIn,
+  positionOfRow,
+  type RowShortage,
+  withItem,
+  withLevels,
+  withShortages,
+} from './itemRow';
 import { type NameLine, nameLineOf, withLines, withoutLines } from './nameList';
 
 function lineOf(item: PackedItem): NameLine | undefined {
   const { 0: id, 1: name, 2: sku, 3: barcode, 5: archived, 7: deletedAtMs } = item;
   if (deletedAtMs !== null) return undefined;
-  return nameLineOf({ id, name, sku, barcode, archived: archived === 1 });
+  const otherBarcodes = unpackOtherBarcodes(item);
+  return nameLineOf({ id, name, sku, barcode, otherBarcodes, archived: archived === 1 });
 }
 
-/** Takes in items and levels in any order, and keeps the names and the zones' units in step. */
+const zonesById = weakMapMemoize(
+  (zones: Shards<Zone>) => new Map(allOf(zones).map(zone => [zone.id, zone])),
+);
+
+function shortagesOf(row: ItemRow, zones: Shards<Zone>): RowShortage[] {
+  const { 0: itemId, 5: archived, 7: deletedAtMs, 10: minimums } = itemIn(row);
+  if (archived || deletedAtMs !== null) return [];
+  const levels = levelsIn(row).flatMap(level => {
+    const zone = zonesById(zones).get(level[0]);
+    if (!zone) return [];
+    return unpackLevel({ companyId: zone.companyId, itemId, branchId: zone.branchId }, level);
+  });
+  return [...stockByBranch(minimums ?? {}, levels)].flatMap(([branchId, stock]): RowShortage[] => {
+    const shortage = shortageOf(stock);
+    return shortage ? [[branchId, shortage]] : [];
+  });
+}
+
+/** Takes in items and levels in any order, and keeps what follows from them in step. */
 export class ItemMerger {
   private readonly rows: ShardEditor<ItemRow>;
   private readonly lines = new Map<string, { before?: NameLine; after?: NameLine }>();
   private readonly zoneDeltas = new Map<string, number>();
   /** An item that was edited arrives later than its stock. */
   private readonly earlyLevels = new Map<string, PackedLevel[]>();
+  /** The items whose shortages may have changed. */
+  private readonly unjudged = new Set<string>();
 
   constructor(private readonly held: ItemRecords) {
     this.rows = new ShardEditor(held.items, positionOfRow);
@@ -28,6 +68,9 @@ export class ItemMerger {
     this.rows.edit(itemShardOf(id), id, row => {
       const before = row && (this.lines.get(id) ?? { before: lineOf(itemIn(row)) }).before;
       this.lines.set(id, { before, after: lineOf(item) });
+      // This spares most items of a first sync.
+      const isAmple = !row && !item[10] && levels.every(level => level[1] > 0);
+      if (!isAmple) this.unjudged.add(id);
       let next = withItem(row, item);
       if (!row) this.earlyLevels.get(id)?.forEach(level => (next = this.withLevels(next, [level])));
       return this.withLevels(next, levels);
@@ -35,6 +78,7 @@ export class ItemMerger {
   }
 
   addLevel(itemId: string, level: PackedLevel): void {
+    this.unjudged.add(itemId);
     this.rows.edit(itemShardOf(itemId), itemId, row => {
       if (row) return this.withLevels(row, [level]);
       if (!this.earlyLevels.get(itemId)?.push(level)) this.earlyLevels.set(itemId, [level]);
@@ -42,8 +86,15 @@ export class ItemMerger {
     });
   }
 
-  /** Nothing may be added afterwards. */
-  result(): ItemRecords {
+  /** Nothing may be added afterwards. `zones` are all of the company's. */
+  result(zones: Shards<Zone>): ItemRecords {
+    for (const id of this.unjudged) {
+      this.rows.edit(
+        itemShardOf(id),
+        id,
+        row => row && withShortages(row, shortagesOf(row, zones)),
+      );
+    }
     const [removed, added]: [NameLine[], NameLine[]] = [[], []];
     this.lines.forEach(({ before, after }) => {
       if (before === after) return;

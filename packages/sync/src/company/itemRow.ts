@@ -1,15 +1,24 @@
-import { barcodeKeyOf, type PackedItem, type PackedLevel, skuKeyOf } from '@mbi/domain';
+import {
+  barcodeKeyOf,
+  type PackedItem,
+  type PackedLevel,
+  type Shortage,
+  skuKeyOf,
+} from '@mbi/domain';
 
 /**
- * An item with its stock levels, as one line of text: the packed item, its barcode key and its SKU
- * key, each before a tab, and then each packed level after a record separator. A start reads rows
- * without parsing them. No name or SKU can hold a control character.
+ * An item with its stock levels, as one line of text: the packed item, its barcode keys and its SKU
+ * key, each before a tab; each branch that is short of it after a unit separator; and each packed
+ * level after a record separator. A start reads rows without parsing them. No name or SKU can hold
+ * a control character.
  */
 export type ItemRow = string;
 
 export const ID_LENGTH = 36;
 const ID_START = '["'.length;
 const FIELD_END = '\t';
+const KEY_GAP = ' ';
+const SHORTAGE_START = '\x1f';
 const LEVEL_START = '\x1e';
 
 export const idOfRow = (row: ItemRow): string => row.slice(ID_START, ID_START + ID_LENGTH);
@@ -44,13 +53,22 @@ export const itemIn = (row: ItemRow): PackedItem => JSON.parse(itemTextOf(row));
 const fieldAfter = (row: ItemRow, end: number): string =>
   row.slice(end + 1, row.indexOf(FIELD_END, end + 1));
 
-/** Empty when the item has none, or is deleted. */
-export const barcodeKeyIn = (row: ItemRow): string => fieldAfter(row, row.indexOf(FIELD_END));
-export const skuKeyIn = (row: ItemRow): string =>
-  fieldAfter(row, row.indexOf(FIELD_END, row.indexOf(FIELD_END) + 1));
+/** A deleted item has no keys. */
+export function barcodeKeysIn(row: ItemRow): string[] {
+  const keys = fieldAfter(row, row.indexOf(FIELD_END));
+  return keys ? keys.split(KEY_GAP) : [];
+}
 
-/** Text that a row contains if it has that barcode or SKU key. */
-export const clueToKey = (key: string): string => FIELD_END + key + FIELD_END;
+export function skuKeysIn(row: ItemRow): string[] {
+  const key = fieldAfter(row, row.indexOf(FIELD_END, row.indexOf(FIELD_END) + 1));
+  return key ? [key] : [];
+}
+
+/** Text that a row contains if it has that SKU key. A barcode key is its own clue. */
+export const clueToSku = (key: string): string => FIELD_END + key + FIELD_END;
+
+/** Text that a row contains if any branch is short of the item. */
+export const CLUE_TO_SHORTAGE = SHORTAGE_START;
 
 /** Text that a row contains if it has a level in that zone. */
 export const clueToZone = (zoneId: string): string => `${LEVEL_START}["${zoneId}"`;
@@ -69,13 +87,32 @@ export function levelsIn(row: ItemRow): PackedLevel[] {
   return JSON.parse(`[${row.slice(levelEnd(row, 0) + 1).replaceAll(LEVEL_START, ',')}]`);
 }
 
-/** The item, with the levels of `row`. */
+export type RowShortage = readonly [branchId: string, shortage: Shortage];
+
+export function shortagesIn(row: ItemRow): RowShortage[] {
+  const start = row.indexOf(SHORTAGE_START);
+  if (start < 0) return [];
+  const marks = row.slice(start + 1, levelEnd(row, start)).split(SHORTAGE_START);
+  return marks.map(mark => [mark.slice(0, ID_LENGTH), mark.slice(ID_LENGTH) as Shortage]);
+}
+
+export function withShortages(row: ItemRow, shortages: readonly RowShortage[]): ItemRow {
+  const end = levelEnd(row, 0);
+  const start = row.lastIndexOf(FIELD_END, end) + 1;
+  const marks = shortages.map(([branchId, shortage]) => SHORTAGE_START + branchId + shortage);
+  if (marks.length === 0 && start === end) return row;
+  return [row.slice(0, start), ...marks, row.slice(end)].join('');
+}
+
+/** The item, with the levels of `row` and no shortages. */
 export function withItem(row: ItemRow | undefined, item: PackedItem): ItemRow {
-  const { 2: sku, 3: barcode, 7: deletedAtMs } = item;
+  const { 2: sku, 3: barcode, 7: deletedAtMs, 9: otherBarcodes } = item;
+  const keys = barcode ? [barcodeKeyOf(barcode)] : [];
+  otherBarcodes?.forEach(code => keys.push(barcodeKeyOf(code[0])));
   const isLive = deletedAtMs === null;
   return [
     JSON.stringify(item),
-    isLive && barcode ? barcodeKeyOf(barcode) : '',
+    isLive ? keys.join(KEY_GAP) : '',
     isLive && sku ? skuKeyOf(sku) : '',
     row ? row.slice(levelEnd(row, 0)) : '',
   ].join(FIELD_END);

@@ -77,6 +77,7 @@ export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): C
   const branches = [...held.branches, ...pages.flatMap(page => page.branches)];
   const names = pages.flatMap(page => page.people).map(({ id, name }) => [id, name]);
   const entries = pages.flatMap(page => page.activity);
+  const allZones = zones.result();
   return {
     cursor: last.cursor,
     company: unlessSame(held.company, last.company),
@@ -86,8 +87,8 @@ export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): C
       branches.length === held.branches.length
         ? held.branches
         : [...new Map(branches.map(branch => [branch.id, branch])).values()],
-    zones: zones.result(),
-    ...mergerThrough(held, pages).result(),
+    zones: allZones,
+    ...mergerThrough(held, pages).result(allZones),
     activity: mergeActivity(held.activity, entries, last.role),
   };
 }

@@ -38,7 +38,7 @@ function migrate(
   for (const [item, levels] of rows) merger.addItem(item, levels);
   return {
     ...stored,
-    ...merger.result(),
+    ...merger.result((stored.zones ?? {}) as CompanyState['zones']),
     recents: habits as Recents,
     membership: isRemoved ? 'removed' : 'active',
     banners: wasRestored ? [FORMER_RESTORE_BANNER] : [],

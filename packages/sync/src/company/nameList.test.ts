@@ -11,7 +11,14 @@ import {
 const idOf = (number: number) => String(number).padStart(36, '0');
 // So long that a few fill a shard.
 const lineOf = (number: number, name: string) =>
-  nameLineOf({ id: idOf(number), name, sku: 'x'.repeat(90_000), barcode: null, archived: false });
+  nameLineOf({
+    id: idOf(number),
+    name,
+    sku: 'x'.repeat(90_000),
+    barcode: null,
+    otherBarcodes: [],
+    archived: false,
+  });
 const headsOf = (lines: string[]) => lines.map(line => line.slice(0, 60));
 const linesOf = (list: NameList) => shardNumbersInOrder(list).flatMap(number => list[number]!);
 

@@ -1,4 +1,4 @@
-import { barcodeKeyOf, fold, type Item, naturalKey } from '@mbi/domain';
+import { fold, type Item, itemSearchTextOf, naturalKey } from '@mbi/domain';
 
 import type { Shards } from '../storage/shards';
 import { ID_LENGTH } from './itemRow';
@@ -20,15 +20,12 @@ const MOST_SHARD_CHARACTERS = 500_000;
 /** 500,000 items make about 200 such parts, so that a first sync writes under 999 entries. */
 const PART_CHARACTERS = 360_000;
 
-type Listed = Pick<Item, 'id' | 'name' | 'sku' | 'barcode' | 'archived'>;
+type Listed = Pick<Item, 'id' | 'name' | 'sku' | 'barcode' | 'otherBarcodes' | 'archived'>;
 
-export function nameLineOf({ id, name, sku, barcode, archived }: Listed): NameLine {
-  const folded = fold(name);
-  const barcodeForms =
-    barcode?.length === 8 ? `${barcode}\t${barcodeKeyOf(barcode)}` : barcode && `0${barcode}`;
-  const head = `${id}${archived ? 1 : 0}${folded}`;
+export function nameLineOf(item: Listed): NameLine {
+  const { id, name, archived } = item;
   // Joined, not concatenated: engines sort and search a flat string several times faster than a rope.
-  return [naturalKey(folded), head, sku && fold(sku), barcodeForms].join('\t');
+  return [naturalKey(fold(name)), '\t', id, archived ? 1 : 0, itemSearchTextOf(item)].join('');
 }
 
 export const idStartOf = (line: NameLine): number => line.indexOf('\t') + 1;

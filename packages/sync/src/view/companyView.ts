@@ -2,6 +2,7 @@ import {
   type ActivityEntry,
   type ActivityFilter,
   type Branch,
+  type BranchStock,
   can,
   type Draft,
   type Item,
@@ -9,6 +10,7 @@ import {
   placeLabel,
   RECENT_ACTIVITY_ENTRIES,
   type Role,
+  type Shortage,
   sortNaturally,
   type StockLevel,
   stockLevelIdOf,
@@ -31,6 +33,8 @@ import { allOf } from '../storage/shards';
 import type { ItemSearch } from './itemSearch';
 import type { ItemScope } from './nameTable';
 import type { Replay } from './replay';
+import { resolveCode, type ResolvedCode } from './resolveCode';
+import { BranchShortages } from './shortages';
 
 /** An entry of the log, or one that a waiting change will write. Only the former has an `id`. */
 export type ShownEntry = ActivityEntry | (Unlogged & { id?: undefined });
@@ -97,6 +101,11 @@ export class CompanyView {
     return this.books.itemByBarcode(barcodeKey);
   }
 
+  /** What any scanned or typed text stands for. */
+  resolveCode(text: string): ResolvedCode {
+    return resolveCode(this.books, text);
+  }
+
   personName(userId: string): string | undefined {
     return this.state.people[userId] || undefined;
   }
@@ -127,6 +136,12 @@ export class CompanyView {
     return this.search.find(query, scope, limit);
   }
 
+  /** What Enter in a search opens: the item with that code, the one exact match, or the only one. */
+  itemIdMeantBy(query: string, scope: ItemScope = 'active'): string | undefined {
+    const resolved = this.resolveCode(query);
+    return resolved.kind === 'item' ? resolved.item.id : this.search.onlyMatch(query, scope);
+  }
+
   /** Items that the zone holds, and those whose change to zero is still waiting. */
   itemIdsInZone(zoneId: string, query = ''): readonly string[] {
     return this.listed(`held ${zoneId} ${query}`, () => {
@@ -148,6 +163,29 @@ export class CompanyView {
       const live = [...zoneIds].filter(zoneId => !this.zone(zoneId)?.deletedAt);
       const sorted = sortNaturally(live, zoneId => zonePath(this, zoneId));
       return sorted.flatMap(zoneId => this.books.level(itemId, zoneId) ?? []);
+    });
+  }
+
+  /** By branch id, for the branches where the item has a level or a minimum. See `shortageOf`. */
+  stockByBranch(itemId: string): ReadonlyMap<string, BranchStock> {
+    return this.listed(`stock ${itemId}`, () => this.shortages.stockOf(itemId));
+  }
+
+  shortageCounts(branchId: string): Record<Shortage, number> {
+    return this.listed(`shortage counts ${branchId}`, () => {
+      const counts = { out: 0, low: 0 };
+      this.shortagesIn(branchId).forEach(shortage => counts[shortage]++);
+      return counts;
+    });
+  }
+
+  /** The items that the branch is out of, and those at or below their minimum, each by name. */
+  runningLow(branchId: string, query = ''): Record<Shortage, readonly string[]> {
+    return this.listed(`running low ${branchId} ${query}`, () => {
+      const shortages = this.shortagesIn(branchId);
+      const lists: Record<Shortage, string[]> = { out: [], low: [] };
+      for (const id of this.search.findAmong(shortages, query)) lists[shortages.get(id)!].push(id);
+      return lists;
     });
   }
 
@@ -232,6 +270,14 @@ export class CompanyView {
       if (this.isRemoved) return this.tally ? allOf(this.state.removedTallyLines) : [];
       return can(this.role, 'moveStock') ? [] : unsentLinesOfTally(this, this.tally);
     });
+  }
+
+  private get shortages(): BranchShortages {
+    return this.listed('shortages', () => new BranchShortages(this.replay));
+  }
+
+  private shortagesIn(branchId: string): ReadonlyMap<string, Shortage> {
+    return this.listed(`shortages ${branchId}`, () => this.shortages.in(branchId));
   }
 
   private listed<T>(key: string, list: () => T): T {

@@ -6,6 +6,7 @@ import {
   type Ledger,
   type PackedLevel,
   placeKeyOf,
+  type Shortage,
   type StockLevel,
   unpackItem,
   unpackLevel,
@@ -21,8 +22,9 @@ import {
   zoneShardOf,
 } from '../company/companyState';
 import {
-  barcodeKeyIn,
-  clueToKey,
+  barcodeKeysIn,
+  CLUE_TO_SHORTAGE,
+  clueToSku,
   clueToZone,
   idOfRow,
   itemIn,
@@ -31,10 +33,10 @@ import {
   levelIn,
   levelsIn,
   positionOfRow,
-  skuKeyIn,
+  skuKeysIn,
 } from '../company/itemRow';
 import { allOf, type Shards } from '../storage/shards';
-import { KeyIndex, ZoneContents } from './itemIndexes';
+import { KeyIndex, ShortageIndex, ZoneContents } from './itemIndexes';
 import { prepareTable } from './nameTable';
 import { RecentLedger } from './recentLedger';
 import { LazyIndex, rowAt } from './rowIndex';
@@ -74,15 +76,16 @@ export class ConfirmedBooks implements Books {
       new RecentLedger(allOf(activity), key => this.level(key.itemId, key.zoneId)),
   );
   private readonly contents = new LazyIndex(() => new ZoneContents());
-  private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeyIn));
-  private readonly skus = new LazyIndex(() => new KeyIndex(skuKeyIn));
+  private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeysIn));
+  private readonly skus = new LazyIndex(() => new KeyIndex(skuKeysIn));
+  private readonly shortages = new LazyIndex(() => new ShortageIndex());
 
   constructor(private readonly companyId: string) {}
 
   /** Builds a little more of the indexes, so that no tap has to. False when all are built. */
   warmUp(): boolean {
     const { items, names } = this.records;
-    const indexes = [this.barcodes, this.contents, this.skus];
+    const indexes = [this.barcodes, this.shortages, this.contents, this.skus];
     return !(prepareTable(names) && indexes.every(index => index.advance(items)));
   }
 
@@ -120,11 +123,11 @@ export class ConfirmedBooks implements Books {
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
-    return this.itemByKey(this.barcodes, barcodeKey);
+    return this.itemByKey(this.barcodes, barcodeKey, barcodeKey);
   }
 
   itemBySku(skuKey: string): Item | undefined {
-    return this.itemByKey(this.skus, skuKey);
+    return this.itemByKey(this.skus, skuKey, clueToSku(skuKey));
   }
 
   zoneByPlace(branchId: string, placeKey: string): Zone | undefined {
@@ -154,6 +157,15 @@ export class ConfirmedBooks implements Books {
     return this.recentLedger(this.records.activity, this.records.items);
   }
 
+  /** A new map, by item id. */
+  shortagesIn(branchId: string): Map<string, Shortage> {
+    const { items } = this.records;
+    const short = this.shortages.covering(items, CLUE_TO_SHORTAGE).byBranch.get(branchId);
+    const shortages = new Map<string, Shortage>();
+    short?.forEach((shortage, address) => shortages.set(idOfRow(rowAt(items, address)), shortage));
+    return shortages;
+  }
+
   private row(itemId: string): ItemRow | undefined {
     const { items } = this.records;
     // A rule asks for its item many times over.
@@ -164,9 +176,9 @@ export class ConfirmedBooks implements Books {
     return this.latest.row;
   }
 
-  private itemByKey(index: LazyIndex<KeyIndex>, key: string): Item | undefined {
+  private itemByKey(index: LazyIndex<KeyIndex>, key: string, clue: string): Item | undefined {
     const { items } = this.records;
-    const row = key && index.covering(items, clueToKey(key)).find(key, at => rowAt(items, at));
+    const row = key && index.covering(items, clue).find(key, at => rowAt(items, at));
     return row ? this.item(idOfRow(row)) : undefined;
   }
 }

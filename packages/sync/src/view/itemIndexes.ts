@@ -1,7 +1,9 @@
-import { type ItemRow, levelsIn } from '../company/itemRow';
+import type { Shortage } from '@mbi/domain';
+
+import { type ItemRow, levelsIn, shortagesIn } from '../company/itemRow';
 import type { RowAddress, RowIndex } from './rowIndex';
 
-// Both hold only small numbers for a row. A text for each would lengthen every full pause of the
+// These hold only small numbers for a row. A text for each would lengthen every full pause of the
 // garbage collector.
 
 /** The rows of the items that each zone holds some of. */
@@ -19,6 +21,20 @@ export class ZoneContents implements RowIndex {
   }
 }
 
+/** The rows of the items that each branch is short of. */
+export class ShortageIndex implements RowIndex {
+  readonly byBranch = new Map<string, Map<RowAddress, Shortage>>();
+
+  update(address: RowAddress, before: ItemRow | undefined, after: ItemRow): void {
+    if (before) shortagesIn(before).forEach(([id]) => this.byBranch.get(id)?.delete(address));
+    for (const [branchId, shortage] of shortagesIn(after)) {
+      let short = this.byBranch.get(branchId);
+      if (!short) this.byBranch.set(branchId, (short = new Map()));
+      short.set(address, shortage);
+    }
+  }
+}
+
 /** FNV-1a, cut to what every engine holds without an allocation. */
 function hashOf(key: string): number {
   let hash = 0x811c9dc5;
@@ -30,21 +46,21 @@ function hashOf(key: string): number {
 export class KeyIndex implements RowIndex {
   private readonly addresses = new Map<number, RowAddress>();
 
-  constructor(private readonly keyIn: (row: ItemRow) => string) {}
+  constructor(private readonly keysIn: (row: ItemRow) => string[]) {}
 
   /** A former key is left in place, since `find` checks each row. */
   update(address: RowAddress, _before: ItemRow | undefined, after: ItemRow): void {
-    const key = this.keyIn(after);
-    if (!key) return;
-    let slot = hashOf(key);
-    while ((this.addresses.get(slot) ?? address) !== address) slot++;
-    this.addresses.set(slot, address);
+    this.keysIn(after).forEach(key => {
+      let slot = hashOf(key);
+      while ((this.addresses.get(slot) ?? address) !== address) slot++;
+      this.addresses.set(slot, address);
+    });
   }
 
   find(key: string, rowAt: (address: RowAddress) => ItemRow): ItemRow | undefined {
     for (let slot = hashOf(key); this.addresses.has(slot); slot++) {
       const row = rowAt(this.addresses.get(slot)!);
-      if (this.keyIn(row) === key) return row;
+      if (this.keysIn(row).includes(key)) return row;
     }
     return undefined;
   }

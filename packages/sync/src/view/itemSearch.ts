@@ -1,4 +1,11 @@
-import { type Books, type Item, readBarcode, searchWords } from '@mbi/domain';
+import {
+  type Books,
+  type Item,
+  readSearch,
+  type Search,
+  skuKeyOf,
+  type Spellings,
+} from '@mbi/domain';
 
 import { type NameLine, nameLineOf, withLines, withoutLines } from '../company/nameList';
 import { type ItemScope, NameTable, type Places, tablesOf } from './nameTable';
@@ -13,28 +20,23 @@ const joined = (lists: (readonly string[])[]): string[] => ([] as string[]).conc
 const areSame = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((part, at) => part === b[at]);
 
-function withEveryWord(table: NameTable, words: readonly string[], among?: Places): Places {
+function withEveryWord(table: NameTable, words: readonly Spellings[], among?: Places): Places {
   return words.reduce((places, word) => table.containing(word, places), among);
 }
 
-/** A whole barcode matches in any form. */
-function orWithBarcode(table: NameTable, places: Places, query: string): Places {
-  const barcode = readBarcode(query);
-  if (!barcode.valid || !places) return places;
-  return [...new Set(places.concat(table.containing(barcode.key, undefined)))].sort(
-    (a, b) => a - b,
-  );
-}
+/** Whether all that has `word` also has `earlier`. */
+const implies = (word: Spellings, earlier: Spellings): boolean =>
+  word.every(spelling => earlier.some(part => spelling.includes(part)));
 
 /**
- * Finds items among the confirmed and the pending, in natural order of name. Every word must appear
- * in the name, SKU or barcode.
+ * Finds items among the confirmed and the pending, exact matches first, and otherwise in natural
+ * order of name. Every word must appear in the name, the SKU or a barcode.
  */
 export class ItemSearch {
   private readonly lines = new WeakMap<Item, NameLine>();
   private listed: { from: readonly unknown[]; tables: NameTable[] } | undefined;
   private few: { from: readonly unknown[]; table: NameTable } | undefined;
-  private latest: { words: string[]; places: Places[] } | undefined;
+  private latest: { words: readonly Spellings[]; places: Places[] } | undefined;
   private readonly results = new Map<string, readonly string[]>();
 
   constructor(private readonly replay: Replay) {}
@@ -45,44 +47,81 @@ export class ItemSearch {
     const key = `${scope}/${limit} ${query}`;
     let ids = this.results.get(key);
     if (!ids) {
-      ids = this.scan(tables, query, scope, limit);
+      const search = readSearch(query);
+      ids = this.exactFirst(this.scan(tables, search.words, scope, limit), tables, search, scope);
+      if (ids.length > limit) ids = ids.slice(0, limit);
       if (this.results.size >= MOST_RESULTS_KEPT) this.forgetSearches();
       this.results.set(key, ids);
     }
     return ids;
   }
 
-  findAmong(itemIds: ReadonlySet<string>, query: string): readonly string[] {
+  /** The only exact match, or else the only match. */
+  onlyMatch(query: string, scope: ItemScope): string | undefined {
+    const search = readSearch(query);
+    if (search.words.length === 0) return undefined;
+    const exact = this.exactMatches(this.tables(), search, scope);
+    const ids = exact.length > 0 ? exact : this.find(query, scope, 2);
+    return ids.length === 1 ? ids[0] : undefined;
+  }
+
+  findAmong(
+    itemIds: ReadonlySet<string> | ReadonlyMap<string, unknown>,
+    query: string,
+  ): readonly string[] {
     const shards = Object.values(this.replay.confirmed.records.names);
     if (itemIds.size * SCANNED_PER_LOOKUP > shards.reduce((sum, { length }) => sum + length, 0)) {
       return this.find(query, 'all').filter(id => itemIds.has(id));
     }
-    const table = this.tableOf([...itemIds].sort());
-    const places = withEveryWord(table, searchWords(query));
-    return table.idsAt(orWithBarcode(table, places, query), 'all');
+    const table = this.tableOf([...itemIds.keys()].sort());
+    const search = readSearch(query);
+    const ids = table.idsAt(withEveryWord(table, search.words), 'all');
+    return this.exactFirst(ids, [table], search, 'all');
+  }
+
+  private exactMatches(tables: NameTable[], { whole, skuKey }: Search, scope: ItemScope): string[] {
+    if (whole.length === 0) return [];
+    const ids = joined(tables.map(table => table.idsAt(table.matchingExactly(whole), scope)));
+    const hasThatSku = (id: string): boolean =>
+      skuKeyOf(this.replay.draft.item(id)?.sku ?? '') === skuKey;
+    const first = ids.length > 1 ? ids.find(hasThatSku) : undefined;
+    return first ? [first, ...ids.filter(id => id !== first)] : ids;
+  }
+
+  private exactFirst(
+    ids: readonly string[],
+    tables: NameTable[],
+    search: Search,
+    scope: ItemScope,
+  ): readonly string[] {
+    const exact = new Set(this.exactMatches(tables, search, scope));
+    return exact.size > 0 ? [...exact].concat(ids.filter(id => !exact.has(id))) : ids;
   }
 
   /**
    * Stops at the table that fills the limit. A query that only adds letters to the last one is
    * looked for among that one's matches, in the tables that it reached.
    */
-  private scan(tables: NameTable[], query: string, scope: ItemScope, limit: number): string[] {
-    const words = searchWords(query);
-    const narrows = this.latest?.words.every(earlier => words.some(word => word.includes(earlier)));
+  private scan(
+    tables: NameTable[],
+    words: readonly Spellings[],
+    scope: ItemScope,
+    limit: number,
+  ): string[] {
+    const narrows = this.latest?.words.every(earlier => words.some(word => implies(word, earlier)));
     const base = narrows ? this.latest : undefined;
-    const newWords = words.filter(word => !base?.words.includes(word));
+    const newWords = words.filter(word => !base?.words.some(earlier => implies(earlier, word)));
     const places: Places[] = [];
     const lists: (readonly string[])[] = [];
     for (let at = 0, count = 0; at < tables.length && count < limit; at++) {
       const table = tables[at]!;
       const among = base?.places[at];
       places[at] = withEveryWord(table, among ? newWords : words, among);
-      lists[at] = table.idsAt(orWithBarcode(table, places[at], query), scope);
+      lists[at] = table.idsAt(places[at], scope);
       count += lists[at]!.length;
     }
     if (words.length > 0) this.latest = { words, places };
-    const ids = joined(lists);
-    return ids.length > limit ? ids.slice(0, limit) : ids;
+    return joined(lists);
   }
 
   /** The unfiltered lists stay, since screens ask for them again and again. */

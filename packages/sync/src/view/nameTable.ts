@@ -1,3 +1,5 @@
+import { SEARCH_FIELD_EDGE, type Spellings } from '@mbi/domain';
+
 import {
   ARCHIVED_AFTER_ID_START,
   idOfLine,
@@ -13,6 +15,21 @@ export type ItemScope = 'active' | 'archived' | 'all';
 /** Places in a table, in order. Undefined stands for all of them. */
 export type Places = readonly number[] | undefined;
 
+/** Tells most texts apart without reading them: by the length, and the last three characters. */
+function fingerprintOf(text: string, start: number, end: number): number {
+  let fingerprint = end - start;
+  for (let at = Math.max(start, end - 3); at < end; at++) {
+    fingerprint = (fingerprint << 7) ^ text.charCodeAt(at);
+  }
+  return fingerprint;
+}
+
+/** Each name, SKU and barcode of a table, and the place of its line. */
+interface Fields {
+  fingerprints: Int32Array;
+  places: Int32Array;
+}
+
 /**
  * Sorted lines, taken apart for scanning. The loops are indexed, since they run over every item at a
  * keystroke, where there is no JIT.
@@ -21,6 +38,7 @@ export class NameTable {
   private readonly ids: string[] = [];
   private readonly textStarts: number[] = [];
   private readonly archived: boolean[] = [];
+  private fields: Fields | undefined;
 
   constructor(private readonly lines: readonly NameLine[]) {
     for (let place = 0; place < lines.length; place++) {
@@ -32,16 +50,54 @@ export class NameTable {
     }
   }
 
-  /** Those of `among` whose text contains the word. */
-  containing(word: string, among: Places): readonly number[] {
+  /** Those of `among` whose text contains the word, in any of its spellings. */
+  containing(word: Spellings, among: Places): readonly number[] {
     const { lines, textStarts } = this;
     const count = (among ?? lines).length;
     const found: number[] = [];
     for (let step = 0; step < count; step++) {
       const place = among ? among[step]! : step;
-      if (lines[place]!.includes(word, textStarts[place])) found.push(place);
+      let spelling = word.length - 1;
+      while (spelling >= 0 && !lines[place]!.includes(word[spelling]!, textStarts[place])) {
+        spelling--;
+      }
+      if (spelling >= 0) found.push(place);
     }
     return found;
+  }
+
+  /** As `containing` among all, for a search's `whole`. A scan would double a keystroke's time. */
+  matchingExactly(whole: Spellings): readonly number[] {
+    const { fingerprints, places } = this.prepareFields();
+    const likely = new Set<number>();
+    for (const spelling of whole) {
+      const wanted = fingerprintOf(spelling, 1, spelling.length - 1);
+      for (let at = -1; (at = fingerprints.indexOf(wanted, at + 1)) >= 0;) likely.add(places[at]!);
+    }
+    return this.containing(
+      whole,
+      [...likely].sort((a, b) => a - b),
+    );
+  }
+
+  prepareFields(): Fields {
+    if (this.fields) return this.fields;
+    const { lines, textStarts } = this;
+    const [fingerprints, places]: [number[], number[]] = [[], []];
+    for (let place = 0; place < lines.length; place++) {
+      const line = lines[place]!;
+      let start = textStarts[place]! + 1;
+      for (let end; (end = line.indexOf(SEARCH_FIELD_EDGE, start)) >= 0; start = end + 1) {
+        fingerprints.push(fingerprintOf(line, start, end));
+        places.push(place);
+      }
+    }
+    this.fields = { fingerprints: new Int32Array(fingerprints), places: new Int32Array(places) };
+    return this.fields;
+  }
+
+  get isPrepared(): boolean {
+    return this.fields !== undefined;
   }
 
   idsAt(places: Places, scope: ItemScope): readonly string[] {
@@ -72,7 +128,7 @@ export function tablesOf(list: NameList): NameTable[] {
 
 /** Prepares one more of the list's tables. True if all were ready. */
 export function prepareTable(list: NameList): boolean {
-  const lines = Object.values(list).find(shard => !tables.has(shard));
-  if (lines) tableOf(lines);
+  const lines = Object.values(list).find(shard => !tables.get(shard)?.isPrepared);
+  if (lines) tableOf(lines).prepareFields();
   return !lines;
 }

@@ -1,5 +1,6 @@
 import {
   barcodeKeyOf,
+  barcodeKeysOf,
   type Books,
   type Branch,
   fold,
@@ -132,15 +133,15 @@ export class Catalogue implements Books {
 
   private absorbItem(item: Item): void {
     const before = this.items.get(item.id);
-    const refile = (code: 'sku' | 'barcode', holders: Map<string, Item>): void => {
-      const oldKey = before && codeKeyOf(code, before);
-      // Another item may have taken the old code already.
-      if (oldKey && holders.get(oldKey) === before) holders.delete(oldKey);
-      const key = item.deletedAt ? null : codeKeyOf(code, item);
-      if (key) holders.set(key, item);
+    const refile = (keysOf: (of: Item) => string[], holders: Map<string, Item>): void => {
+      // Another item may have taken an old code already.
+      for (const key of before ? keysOf(before) : []) {
+        if (holders.get(key) === before) holders.delete(key);
+      }
+      for (const key of item.deletedAt ? [] : keysOf(item)) holders.set(key, item);
     };
-    refile('sku', this.itemsBySku);
-    refile('barcode', this.itemsByBarcode);
+    refile(({ sku }) => (sku ? [skuKeyOf(sku)] : []), this.itemsBySku);
+    refile(barcodeKeysOf, this.itemsByBarcode);
     this.items.set(item.id, item);
     this.itemsByName.file(item, before);
   }

@@ -82,7 +82,6 @@ describe('a barcode', () => {
     ['4,00638E+12', 'rounded'],
     ['50000463917', 'This has 11'],
     ['4006381333932', 'last digit'],
-    ['96385074', 'EAN-8'],
     ['#N/A', 'spreadsheet’s error'],
   ])('%p is refused: %s', (text, cause) => {
     expect(readText('barcode', text).problem).toContain(cause);

@@ -1,0 +1,96 @@
+import { barcodeKeyOf, barcodesOf, readBarcode, withoutScannerPrefix } from './barcode';
+import type { Item } from './records';
+import { fold, skuKeyOf } from './text';
+
+// A record has a search text, and a search is only ever "contains" tests on it. So a device and
+// both databases give the same result. The texts are stored: see docs/architecture.md.
+
+/** Spellings of one thing that was typed. A text that contains any of them has it. */
+export type Spellings = readonly string[];
+
+export interface Search {
+  /** A match has every one. */
+  words: readonly Spellings[];
+  /** An exact match has this too: all that was typed, as a whole name, SKU or barcode. */
+  whole: Spellings;
+  /** SKUs may differ in punctuation alone, so the one that was typed comes before the others. */
+  skuKey: string;
+}
+
+/** Before and after each name, SKU and barcode in a search text. */
+export const SEARCH_FIELD_EDGE = '\t';
+// Within a number, as in 1.5 or 1/2, a mark carries meaning. So does the percent sign.
+const PUNCTUATION = /(\d)([.,/])(?=\d)|(?!%)[\p{P}\p{Cf}`ʼ]/gu;
+const NEEDS_TIDYING = /[^a-z\d ]|^ | $| {2}/;
+
+/** Folded text with `gap` in place of its punctuation. */
+function spelled(folded: string, gap: '' | ' '): string {
+  if (!NEEDS_TIDYING.test(folded)) return folded;
+  return folded
+    .replace(PUNCTUATION, (_, digit?: string, mark?: string) =>
+      digit ? digit + (mark === '/' ? '/' : '.') : gap,
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+const hasNumberMark = (text: string): boolean => /[./]/.test(text);
+
+const distinct = (texts: readonly string[]): string[] => [...new Set(texts)].filter(Boolean);
+
+/** "coca-cola" is "cocacola" or "coca cola". */
+const spellingsOf = (folded: string): string[] => [spelled(folded, ''), spelled(folded, ' ')];
+
+/** The text in which searches look for a record that goes by these names. */
+export function searchTextOf(names: readonly (string | null)[]): string {
+  const fields = names.flatMap(name => (name ? spelled(fold(name), '') : []));
+  // So that 12345 finds 12.345. With no edge after them, they never make an exact match.
+  const marked = fields.filter(hasNumberMark).flatMap(field => field.split(' '));
+  const bareNumbers = marked.filter(hasNumberMark).join(' ').replace(/[./]/g, '');
+  return ['', ...fields, bareNumbers].join(SEARCH_FIELD_EDGE);
+}
+
+export function itemSearchTextOf(
+  item: Pick<Item, 'name' | 'sku' | 'barcode' | 'otherBarcodes'>,
+): string {
+  const codes = barcodesOf(item).flatMap(({ barcode }) => {
+    const key = barcodeKeyOf(barcode);
+    return key.endsWith(barcode) ? key : [key, barcode];
+  });
+  return searchTextOf([item.name, item.sku, ...codes]);
+}
+
+export function readSearch(query: string): Search {
+  const typed = withoutScannerPrefix(query);
+  const folded = fold(typed);
+  const barcode = readBarcode(typed);
+  const wholes = distinct([
+    ...spellingsOf(folded),
+    spelled(folded, '').replaceAll(' ', ''),
+    barcode.valid ? barcode.key : '',
+  ]);
+  const words = barcode.valid ? [wholes] : folded.split(/\s+/).map(spellingsOf).map(distinct);
+  return {
+    words: words.filter(spellings => spellings.length > 0),
+    whole: wholes.map(whole => SEARCH_FIELD_EDGE + whole + SEARCH_FIELD_EDGE),
+    skuKey: skuKeyOf(typed),
+  };
+}
+
+const has = (text: string, spellings: Spellings): boolean =>
+  spellings.some(spelling => text.includes(spelling));
+
+/** The values that a query finds: exact matches first, and otherwise in their order. */
+export function searchAmong<T>(
+  values: readonly T[],
+  query: string,
+  textOf: (value: T) => string,
+): T[] {
+  const { words, whole } = readSearch(query);
+  const [exact, others]: [T[], T[]] = [[], []];
+  for (const value of values) {
+    const text = textOf(value);
+    if (words.every(word => has(text, word))) (has(text, whole) ? exact : others).push(value);
+  }
+  return exact.concat(others);
+}

@@ -1,0 +1,109 @@
+import { labelLinkOf } from '@mbi/domain';
+
+import { ANN, BOB, openShop } from './testing/shop';
+
+const CASE = '14006381333938';
+const link = (kind, id) => labelLinkOf('https://stock.example.com', { kind, id });
+
+test('a scanned or typed text is resolved the same while its changes wait, and after', async () => {
+  const shop = await openShop();
+  const { bolt, change, zoneA, zoneB } = shop;
+  const ann = await shop.phoneOf(ANN);
+  const [gum, tape] = [shop.newId(), shop.newId()];
+  ann.setOnline(false);
+  await shop.save(
+    ann,
+    change('item.update', { id: bolt, changes: { barcode: '4006381333931', sku: 'Blt-M6' } }),
+    change('item.addBarcode', { id: bolt, barcode: CASE, units: 12 }),
+    change('item.create', { id: gum, name: 'Gum', barcode: '73513537', sku: '4006381333931' }),
+    change('item.create', { id: tape, name: 'Tape', sku: '036000291452' }),
+    change('zone.delete', { id: zoneB }),
+  );
+  const item = (id, units = 1) => ({ kind: 'item', item: { id }, units });
+  const refused = (reason, hint) => ({
+    kind: 'refused',
+    reason,
+    hint: expect.stringMatching(hint),
+  });
+  const expected = [
+    ['4006381333931', item(bolt)],
+    ['04006381333931', item(bolt)],
+    [`]I1${CASE}`, item(bolt, 12)],
+    ['73513537', item(gum)],
+    [' blt-m6 ', item(bolt)],
+    [']C0BLT-M6', item(bolt)],
+    ['036000291452', item(tape)],
+    [']E00036000291452', item(tape)],
+    [`]Q1${link('item', tape)}`, item(tape)],
+    [link('zone', zoneA).toUpperCase(), { kind: 'zone', zone: { id: zoneA } }],
+    ['96385074', { kind: 'unknown', barcode: { digits: '96385074', type: 'ean8' } }],
+    ['4006381333932', refused('Invalid barcode', /last digit/)],
+    ['bltm6', refused('Invalid barcode', /digits only/)],
+    ['', refused('Invalid barcode', /has 0/)],
+    [link('zone', zoneB), refused('Unknown label', /B was deleted/)],
+    [link('item', shop.newId()), refused('Unknown label', /another company/)],
+  ];
+  const resolved = ({ view }) => expected.map(([text]) => [text, view.resolveCode(text)]);
+  expect(resolved(ann)).toMatchObject(expected);
+  await shop.reconnect(ann);
+  expect(resolved(await shop.phoneOf(BOB))).toMatchObject(expected);
+});
+
+test('two offline devices that teach codes and set minimums keep each other’s', async () => {
+  const shop = await openShop();
+  const { bolt: id, change, depot, store } = shop;
+  const [ann, bob] = [await shop.phoneOf(ANN), await shop.phoneOf(BOB)];
+  for (const [phone, barcode, branchId] of [
+    [ann, CASE, depot],
+    [bob, '73513537', store],
+  ]) {
+    phone.setOnline(false);
+    await shop.save(
+      phone,
+      change('item.addBarcode', { id, barcode, units: 6 }),
+      change('item.setMinimum', { id, branchId, minimum: 5 }),
+    );
+    await shop.pass(60_000);
+  }
+  await shop.reconnect(bob);
+  await shop.reconnect(ann);
+  expect(ann.view.item(id)).toMatchObject({
+    otherBarcodes: [{ barcode: '73513537' }, { barcode: CASE }],
+    minimums: { [depot]: 5, [store]: 5 },
+  });
+});
+
+test('Running low follows stock, minimums and archiving, offline and once confirmed', async () => {
+  const shop = await openShop();
+  const { bolt: id, change, depot, store } = shop;
+  const ann = await shop.phoneOf(ANN);
+  const minimum = (branchId, value) => change('item.setMinimum', { id, branchId, minimum: value });
+  const shortages = () =>
+    [depot, store].map(branchId => {
+      const { out, low } = ann.view.runningLow(branchId);
+      expect(ann.view.shortageCounts(branchId)).toEqual({ out: out.length, low: low.length });
+      return [...out.map(() => 'out'), ...low.map(() => 'low')].join();
+    });
+  const steps = [
+    [minimum(store, 10), ['', 'out']],
+    [shop.transfer(10), ['', 'low']],
+    [shop.transfer(1), ['', '']],
+    [minimum(depot, 39), ['low', '']],
+    [minimum(depot, null), ['', '']],
+    [shop.transfer(39), ['out', '']],
+    [change('item.archive', { id }), ['', '']],
+    [change('item.restore', { id }), ['out', '']],
+    [change('item.update', { id, changes: { name: 'Hex bolt' } }), ['out', '']],
+    [minimum(depot, 0), ['', '']],
+    [minimum(store, 50), ['', 'low']],
+    [change('branch.archive', { id: store }), ['', '']],
+  ];
+  for (const [step, expected] of steps) {
+    ann.setOnline(false);
+    await shop.save(ann, step);
+    expect([step, shortages()]).toEqual([step, expected]);
+    await shop.reconnect(ann);
+    expect([step, ann.view.waiting, shortages()]).toEqual([step, [], expected]);
+  }
+  expect(ann.view.stockByBranch(id).get(store)).toMatchObject({ quantity: 50, minimum: 50 });
+});
