@@ -57,3 +57,16 @@ test('the forms in which decoders report a UPC-A agree, and it is read as printe
     key: '00050000463916',
   });
 });
+
+test.each(['14006381333938', '05012345678900'])(
+  'a carton that shows %s beside a unit’s code counts once, as the case',
+  text => {
+    const confirmer = new ReadConfirmer();
+    const unit = { text: '4006381333931', offCentre: 0 };
+    const both = [unit, { text, offCentre: 90 }];
+    // The case's code drops out of a frame, and at last leaves the view before the unit's does.
+    const frames = [both, [unit], [unit], both, both, ...Array(60).fill([unit])];
+    const read = frames.flatMap((frame, number) => confirmer.see(frame, number * 33)?.key ?? []);
+    expect(read).toEqual([text]);
+  },
+);

@@ -1,6 +1,6 @@
 import { type Barcode, readScannedBarcode } from '@mbi/domain';
 
-import type { Sighting } from './sighting';
+import { isCaseCode, type Sighting } from './sighting';
 
 const AGREEING_FRAMES = 2;
 /** Glare or a shaky hand hides a code for a few frames. It has left only after both of these. */
@@ -12,10 +12,11 @@ const OUTRANKS_FOR_MS = 300;
 
 interface Track {
   barcode: Barcode;
+  isCase: boolean;
   offCentre: number;
   missing: { sinceMs: number; frames: number } | null;
   reported: boolean;
-  /** The code that was nearer the centre when both were last in view. */
+  /** The code that ranked first when both were last in view. */
   outrankedBy?: Track;
 }
 
@@ -37,11 +38,14 @@ export class ReadConfirmer {
     if (seen.size > 0) this.warmAtMs = 0;
     if (nowMs >= this.warmAtMs) this.age(seen, nowMs);
 
-    const track = this.nearest(seen, nowMs);
+    const track = this.firstOf(seen, nowMs);
     if (!track) return null;
     const frames = this.leader?.track === track ? this.leader.frames + 1 : 1;
     this.leader = { track, frames };
-    if (frames < AGREEING_FRAMES || track.reported) return null;
+    if (frames < AGREEING_FRAMES && !track.reported) return null;
+    // A carton counts once, as the case, even if its unit's code stays in view for longer.
+    if (track.isCase) seen.forEach(beside => (beside.reported ||= !beside.isCase));
+    if (track.reported) return null;
     track.reported = true;
     return track.barcode;
   }
@@ -67,11 +71,13 @@ export class ReadConfirmer {
       if (!barcode) continue;
       const track = this.tracks.get(barcode.key) ?? {
         barcode,
+        isCase: false,
         offCentre,
         missing: null,
         reported: false,
       };
       track.offCentre = seen.has(track) ? Math.min(track.offCentre, offCentre) : offCentre;
+      track.isCase ||= isCaseCode(text);
       track.missing = null;
       this.tracks.set(barcode.key, track);
       seen.add(track);
@@ -90,10 +96,13 @@ export class ReadConfirmer {
     }
   }
 
-  private nearest(seen: Set<Track>, nowMs: number): Track | undefined {
-    const [nearest, ...others] = [...seen].sort((a, b) => a.offCentre - b.offCentre);
-    for (const other of others) other.outrankedBy = nearest;
-    const missing = nearest?.outrankedBy?.missing;
-    return missing && nowMs - missing.sinceMs < OUTRANKS_FOR_MS ? undefined : nearest;
+  /** A case's code, or else the one nearest the centre. */
+  private firstOf(seen: Set<Track>, nowMs: number): Track | undefined {
+    const [first, ...others] = [...seen].sort(
+      (a, b) => Number(b.isCase) - Number(a.isCase) || a.offCentre - b.offCentre,
+    );
+    for (const other of others) other.outrankedBy = first;
+    const missing = first?.outrankedBy?.missing;
+    return missing && nowMs - missing.sinceMs < OUTRANKS_FOR_MS ? undefined : first;
   }
 }

@@ -15,6 +15,15 @@ export interface Sighting {
   offCentre: number;
 }
 
+/** A code and where it lies in an image. */
+export interface Found {
+  text: string;
+  centre: Point;
+}
+
+/** Only an ITF-14 is reported with 14 digits, also where the first is 0. */
+export const isCaseCode = (text: string): boolean => /^\d{14}$/.test(text);
+
 /** The middle part of an image that shows when it covers a view. */
 export function visiblePart(image: Size, view: Size): Size {
   const scale = Math.min(image.width / view.width, image.height / view.height);
@@ -22,11 +31,7 @@ export function visiblePart(image: Size, view: Size): Size {
 }
 
 /** Leaves out codes in the cropped margins: the user cannot be aiming at what is not shown. */
-export function sightingsInView(
-  codes: readonly { text: string; centre: Point }[],
-  image: Size,
-  view: Size,
-): Sighting[] {
+export function sightingsInView(codes: readonly Found[], image: Size, view: Size): Sighting[] {
   const visible = visiblePart(image, view);
   return codes.flatMap(({ text, centre }) => {
     const x = Math.abs(centre.x - image.width / 2);

@@ -1,7 +1,7 @@
 /** @jest-environment node */
 import { readFileSync } from 'node:fs';
 
-import { checkDigitOf, readScannedBarcode } from '@mbi/domain';
+import { checkDigitOf, labelLinkOf, readLabel, readScannedBarcode } from '@mbi/domain';
 import fc from 'fast-check';
 import { prepareZXingModule } from 'zxing-wasm/reader';
 
@@ -10,8 +10,14 @@ import { decodeFrame } from './decodeFrame';
 
 const [WIDTH, HEIGHT] = [360, 360];
 const BOLT = '4006381333931';
+const ITF = 'interleaved2of5';
+const CASE = '14006381333938';
+const LABEL = labelLinkOf('https://stock.example.com', {
+  kind: 'zone',
+  id: '0194b2f0-5c1e-7d52-9a41-6c3f0e8d7b10',
+});
 
-/** The valid codes found, from the centre outwards. */
+/** The valid codes and labels found, from the centre outwards. */
 async function decode(codes, light = brightness => brightness) {
   const data = new Uint8ClampedArray(WIDTH * HEIGHT * 4);
   drawCodes(codes, WIDTH, HEIGHT).forEach((brightness, at) => {
@@ -20,7 +26,7 @@ async function decode(codes, light = brightness => brightness) {
   const sightings = await decodeFrame({ data, width: WIDTH, height: HEIGHT });
   return sightings
     .sort((a, b) => a.offCentre - b.offCentre)
-    .flatMap(({ text }) => readScannedBarcode(text)?.digits ?? []);
+    .flatMap(({ text }) => (readLabel(text) ? text : (readScannedBarcode(text)?.digits ?? [])));
 }
 
 beforeAll(() => {
@@ -28,12 +34,27 @@ beforeAll(() => {
   prepareZXingModule({ overrides: { wasmBinary } });
 });
 
-test.each([BOLT, '050000463916', '04904403'])('%s is read as printed', async text => {
-  expect(await decode([{ text }])).toEqual([text]);
-});
+test.each([BOLT, '050000463916', '04904403', '73513537', CASE, LABEL])(
+  '%s is read as printed',
+  async text => {
+    expect(await decode([{ text }])).toEqual([text]);
+  },
+);
 
 test.each([45, 90, 160])('a code turned by %i degrees is read', async degrees => {
   expect(await decode([{ text: BOLT, degrees }])).toEqual([BOLT]);
+});
+
+test.each(['73513537', CASE, LABEL])('%s is read when it is turned, and blurred', async text => {
+  expect(await decode([{ text, degrees: 35, blur: 0.35 }])).toEqual([text]);
+});
+
+test('a case’s code is not outvoted by a clearer unit’s code next to it', async () => {
+  const codes = [
+    { text: BOLT, y: -20, modulePixels: 3.3 },
+    { text: CASE, y: 100, modulePixels: 2, blur: 0.35 },
+  ];
+  expect(await decode(codes)).toEqual([BOLT, CASE]);
 });
 
 test.each([0, 180])(
@@ -60,7 +81,10 @@ test.each([
   ['blank paper', []],
   ['a code cut off by the edge', [{ text: BOLT, x: 150 }]],
   ['half an EAN-13 that is a valid UPC-E', [{ text: '2228818596036', x: 166 }]],
-  ['an EAN-8', [{ text: '73513537', symbology: 'ean8' }]],
+  ['an ITF of 12 digits that are a valid UPC-A', [{ text: '050000463916', symbology: ITF }]],
+  ['an ITF with a wrong check digit', [{ text: '14006381333939', symbology: ITF }]],
+  ['a case’s code cut off by the edge', [{ text: CASE, x: 100 }]],
+  ['a QR code that is no label, but holds a barcode', [{ text: BOLT, symbology: 'qrcode' }]],
   ['a Code 128', [{ text: '4006381333', symbology: 'code128' }]],
 ])('%s reads as nothing', async (_, codes) => {
   expect(await decode(codes)).toEqual([]);

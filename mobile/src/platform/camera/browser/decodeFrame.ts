@@ -1,14 +1,17 @@
+import { readBarcode, readLabel } from '@mbi/domain';
 import { readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 
-import { type Point, type Sighting, sightingsInView } from '../sighting';
+import { type Found, isCaseCode, type Point, type Sighting, sightingsInView } from '../sighting';
 import { barsOf, redraw, REDRAW_SCALE, type Span, type Treatment } from './bars';
 import { matchDigits, symbolSpans } from './matchDigits';
 import { angleAcrossBars, LINE_COUNT, type Scanlines, scanlinesOf, toGrey } from './scanlines';
 import { between, elect, type Vote } from './votes';
 
-const AS_SEEN: ReaderOptions = { formats: ['EAN13', 'UPCA', 'UPCE'], tryInvert: false };
+const BAR_FORMATS = ['EAN13', 'UPCA', 'UPCE', 'EAN8', 'ITF'] as const;
+const AS_SEEN: ReaderOptions = { formats: [...BAR_FORMATS, 'QRCodeModel2'], tryInvert: false };
 const REDRAWN: ReaderOptions = {
   ...AS_SEEN,
+  formats: [...BAR_FORMATS],
   binarizer: 'FixedThreshold',
   minLineCount: 1,
   tryRotate: false,
@@ -48,17 +51,34 @@ function voteOf(result: ReadResult, lines: number, place = (point: Point) => poi
   };
 }
 
-async function readAsSeen(frame: ImageData): Promise<Vote[]> {
+const isQrCode = ({ symbology }: ReadResult): boolean => symbology === 'QRCode';
+
+function isOurs({ symbology, text }: ReadResult): boolean {
+  // ITF has no fixed length, so part of a code can read as a shorter one.
+  if (symbology === 'ITF') return isCaseCode(text) && readBarcode(text).valid;
+  return symbology !== 'QRCode' || readLabel(text) !== null;
+}
+
+async function readAsSeen(frame: ImageData): Promise<{ votes: Vote[]; qrCodes: Found[] }> {
   // ZXing reads up to 256 lines of a whole frame. So close together, they share their mistakes.
   const lineWeight = LINE_COUNT / 256;
-  const results = await readBarcodes(frame, AS_SEEN);
-  return results.map(result => voteOf(result, result.lineCount * lineWeight));
+  const results = (await readBarcodes(frame, AS_SEEN)).filter(isOurs);
+  return {
+    votes: results
+      .filter(result => !isQrCode(result))
+      .map(result => voteOf(result, result.lineCount * lineWeight)),
+    // Its error correction makes one reading of a QR code certain.
+    qrCodes: results.filter(isQrCode).map(({ text, position }) => ({
+      text,
+      centre: between(position.topLeft, position.bottomRight, 0.5),
+    })),
+  };
 }
 
 async function readRedrawn(rows: Span[][], { lines, pointAt }: Scanlines): Promise<Vote[]> {
   const place = ({ x, y }: Point): Point => pointAt(x / REDRAW_SCALE, y);
   const results = await readBarcodes(redraw(rows, lines[0]!.length), REDRAWN);
-  return results.map(result => voteOf(result, result.lineCount, place));
+  return results.filter(isOurs).map(result => voteOf(result, result.lineCount, place));
 }
 
 /** Lines that fail the check digit vote too: they are evidence that the code is hard to make out. */
@@ -80,7 +100,7 @@ function readByShape(rows: Span[][], { lines, pointAt }: Scanlines): Vote[] {
 export async function decodeFrame(frame: ImageData): Promise<Sighting[]> {
   const grey = toGrey(frame);
   const scanlines = scanlinesOf(grey, angleAcrossBars(grey));
-  const votes = await readAsSeen(frame);
+  const { votes, qrCodes } = await readAsSeen(frame);
   for (const treatment of TREATMENTS) {
     const rows = scanlines.lines.map(line => barsOf(line, treatment));
     if (rows.every(bars => bars.length < MIN_BARS)) break;
@@ -88,5 +108,12 @@ export async function decodeFrame(frame: ImageData): Promise<Sighting[]> {
     if (elect(votes, frame).some(code => code.lines >= CONCLUSIVE_LINES)) break;
     if (treatment.matchesShapes) votes.push(...readByShape(rows, scanlines));
   }
-  return sightingsInView(elect(votes, frame), frame, frame);
+  // A case's code and a unit's are printed side by side, and are no rival readings of one code.
+  const cases = votes.filter(({ text }) => isCaseCode(text));
+  const units = votes.filter(({ text }) => !isCaseCode(text));
+  return sightingsInView(
+    [...elect(cases, frame), ...elect(units, frame), ...qrCodes],
+    frame,
+    frame,
+  );
 }

@@ -1,3 +1,4 @@
+import { readBarcode } from '@mbi/domain';
 import bwip from 'bwip-js';
 
 export interface PlacedCode {
@@ -9,16 +10,33 @@ export interface PlacedCode {
   degrees?: number;
   /** The lens's blur, in modules. */
   blur?: number;
+  /** As bwip-js names it. By default a barcode's own, and a QR code for any other text. */
   symbology?: string;
 }
 
-const SYMBOLOGIES: Record<number, string> = { 8: 'upce', 12: 'upca', 13: 'ean13' };
 const [PAPER, INK] = [215, 35];
 const BAR_MODULES = 40;
 const STEPS_PER_MODULE = 16;
 
-/** How much ink lies at each distance from the middle of the code, in modules. */
-function inkProfile({ text, blur = 0.2, symbology = SYMBOLOGIES[text.length]! }: PlacedCode) {
+/** How much ink lies at a distance from the middle of the code, in modules. */
+type Ink = (along: number, across: number) => number;
+
+function symbologyOf(text: string): string {
+  const reading = readBarcode(text);
+  if (!reading.valid) return 'qrcode';
+  return text.length === 14 ? 'interleaved2of5' : reading.type;
+}
+
+function inkOfSquares(text: string): Ink {
+  const { pixs, pixx: side } = bwip.raw('qrcode', text, {})[0] as { pixs: number[]; pixx: number };
+  return (along, across) => {
+    if (Math.max(Math.abs(along), Math.abs(across)) >= side / 2) return 0;
+    return pixs[Math.floor(across + side / 2) * side + Math.floor(along + side / 2)]!;
+  };
+}
+
+function inkOf({ text, blur = 0.2, symbology = symbologyOf(text) }: PlacedCode): Ink {
+  if (symbology === 'qrcode') return inkOfSquares(text);
   const widths = (bwip.raw(symbology, text, {})[0] as { sbs: number[] }).sbs;
   const bars = widths.length % 2 === 0 ? widths.slice(0, -1) : widths;
   const sharp = bars.flatMap((width, at) => Array(width * STEPS_PER_MODULE).fill(1 - (at % 2)));
@@ -31,7 +49,10 @@ function inkProfile({ text, blur = 0.2, symbology = SYMBOLOGIES[text.length]! }:
     }
     return ink / (sigma * Math.sqrt(2 * Math.PI));
   });
-  return (modules: number) => soft[Math.round(modules * STEPS_PER_MODULE + soft.length / 2)] ?? 0;
+  return (along, across) =>
+    Math.abs(across) > BAR_MODULES / 2
+      ? 0
+      : (soft[Math.round(along * STEPS_PER_MODULE + soft.length / 2)] ?? 0);
 }
 
 /** Printed codes as a camera sees them, one byte of brightness a pixel. */
@@ -39,14 +60,14 @@ export function drawCodes(codes: PlacedCode[], width: number, height: number): U
   const picture = new Uint8Array(width * height).fill(PAPER);
   for (const code of codes) {
     const { x = 0, y = 0, modulePixels = 2.5, degrees = 0 } = code;
-    const inkAt = inkProfile(code);
+    const inkAt = inkOf(code);
     const cos = Math.cos((degrees * Math.PI) / 180) / modulePixels;
     const sin = Math.sin((degrees * Math.PI) / 180) / modulePixels;
     picture.forEach((brightness, at) => {
       const right = (at % width) - width / 2 - x;
       const down = Math.floor(at / width) - height / 2 - y;
-      if (Math.abs(down * cos - right * sin) > BAR_MODULES / 2) return;
-      picture[at] = brightness - (PAPER - INK) * inkAt(right * cos + down * sin);
+      const ink = inkAt(right * cos + down * sin, down * cos - right * sin);
+      picture[at] = brightness - (PAPER - INK) * ink;
     });
   }
   return picture;
