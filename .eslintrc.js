@@ -1,11 +1,12 @@
 const SERVER = ['@mbi/server', '@mbi/server/*'];
+const CLIENT = ['@mbi/client', '@mbi/client/*'];
 const SYNC = ['@mbi/sync', '@mbi/sync/*'];
 const APPS = ['@mbi/mobile', '@mbi/mobile/*', '@mbi/dashboard', '@mbi/dashboard/*'];
 const REACT_NATIVE = ['react-native*', '@react-native*', '@react-navigation/*'];
 const NODE = ['node:*'];
 const TESTS = ['*.test.*', '*.spec.*', '*.stories.*', '**/testing/**'];
 
-/** Imports point one way: mobile → sync → domain, server → domain, dashboard → domain. */
+/** Imports point one way: mobile → sync → client → domain, dashboard → client, server → domain. */
 const mayNotImport = (folder, group) => ({
   files: [`${folder}/src/**`],
   excludedFiles: TESTS,
@@ -16,7 +17,7 @@ const mayNotImport = (folder, group) => ({
         patterns: [
           { group, message: `${folder} may not depend on this: see docs/architecture.md.` },
           {
-            group: ['domain', 'mobile', 'sync', 'server', 'dashboard'].map(
+            group: ['domain', 'mobile', 'client', 'sync', 'server', 'dashboard'].map(
               workspace => `../**/${workspace}/src`,
             ),
             message: 'Import another workspace by its package name.',
@@ -69,9 +70,25 @@ module.exports = {
       files: [...TESTS, 'e2e/**'],
       rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
     },
-    mayNotImport('domain', [...SYNC, ...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
+    mayNotImport('packages/client', [
+      ...SYNC,
+      ...SERVER,
+      ...APPS,
+      ...REACT_NATIVE,
+      ...NODE,
+      'react',
+    ]),
+    mayNotImport('domain', [
+      ...CLIENT,
+      ...SYNC,
+      ...SERVER,
+      ...APPS,
+      ...REACT_NATIVE,
+      ...NODE,
+      'react',
+    ]),
     mayNotImport('packages/sync', [...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
-    mayNotImport('packages/server', [...SYNC, ...APPS, ...REACT_NATIVE]),
+    mayNotImport('packages/server', [...CLIENT, ...SYNC, ...APPS, ...REACT_NATIVE]),
     mayNotImport('packages/dashboard', [...SYNC, ...SERVER, '@mbi/mobile', ...REACT_NATIVE]),
     mayNotImport('mobile', [...SERVER, '@mbi/dashboard', ...NODE]),
   ],

@@ -6,7 +6,7 @@ const expandAlias = name =>
   name.startsWith('@/') ? fromRoot(`mobile/src/${name.slice(2)}`) : name;
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: ['node_modules', 'domain', 'packages/sync'].map(fromRoot),
+  watchFolders: ['node_modules', 'domain', 'packages/client', 'packages/sync'].map(fromRoot),
   resolver: {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(context, expandAlias(name), platform),

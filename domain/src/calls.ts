@@ -12,6 +12,7 @@ import {
   membershipSchema,
   personSchema,
   stockLevelSchema,
+  type User,
   userSchema,
   zoneSchema,
 } from './records';
@@ -155,4 +156,9 @@ export interface ChangeNotice {
   companyId: string;
   entityType: string;
   entityId: string;
+}
+
+/** With the email, since anyone can take any name. */
+export function describeSender({ name, email }: Pick<User, 'name' | 'email'>): string {
+  return `From ${name ? `${name} (${email})` : email}`;
 }

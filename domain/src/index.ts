@@ -2,6 +2,7 @@ export * from './activity';
 export * from './barcode';
 export * from './calls';
 export * from './describe';
+export * from './editedFields';
 export * from './fields';
 export * from './labels';
 export * from './limits';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, OWNER, SCREENS, type Server, test } from '../support';
+import { readSecret, writeSecret } from '../support/secrets';
 import { openDashboard, rowsOf, sellInShop } from './support';
 
 test.use({ viewport: SCREENS.desktop });
@@ -25,11 +26,46 @@ test('an ended session asks for a sign-in, and the next person sees none of the 
   await openDashboard(page, company.id, 'stock');
   await expect(rowsOf(page)).toHaveCount(1);
   await company.user.call('POST', '/stand-in/expire', { email: OWNER });
-  await page.getByRole('link', { name: 'Movements' }).click();
   await page.getByLabel('Email').fill('stranger@example.com');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toContainText('You are not a member');
   await expect(page.getByText('North Goods')).toHaveCount(0);
+});
+
+test('a tab that is left open follows a demotion, and is cleared by a removal', async ({
+  device,
+  page,
+  northGoods: { company },
+}) => {
+  const { user } = await company.addMember('manager');
+  await device.openAs(user.email, `/dashboard/${company.id}/stock`);
+  await expect(rowsOf(page)).toHaveCount(1);
+  const path = await company.memberPath(user.email);
+
+  await company.user.call('PATCH', path, { role: 'viewer' });
+  await expect(page.getByRole('link', { name: 'Import' })).toHaveCount(0);
+  await company.user.call('DELETE', path);
+  await expect(page.getByRole('alert')).toHaveText('You are not a member of this company.');
+  await expect(page.getByText(/North Goods|Bolt M6/)).toHaveCount(0);
+});
+
+test('settings that two people change at once both hold', async ({
+  device,
+  page,
+  northGoods: { company },
+}) => {
+  const path = `/companies/${company.id}`;
+  await device.context.routeWebSocket(/socket.io/, () => {});
+  await device.openAs(OWNER, `/dashboard/${company.id}/settings`);
+  await page.getByLabel('Lead time').fill('12');
+  await company.user.call('PATCH', path, { name: 'Nordic', serviceLevel: 0.9 });
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('Saved');
+  await expect(page.getByLabel('Company name')).toHaveValue('Nordic');
+  expect(await company.user.call('GET', path)).toMatchObject({
+    company: { name: 'Nordic', serviceLevel: 0.9, leadTimeDays: 12 },
+  });
 });
 
 test('an invitation can be declined, after a question', async ({ page, northGoods }) => {
@@ -40,6 +76,7 @@ test('an invitation can be declined, after a question', async ({ page, northGood
   await page.getByLabel('Email').fill(email);
   await page.keyboard.press('Enter');
   const decline = page.getByRole('button', { name: 'Decline the invitation to North Goods' });
+  await expect(page.getByText('From ann (ann@example.com)')).toBeVisible();
   await decline.click();
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(decline).toBeFocused();
@@ -70,6 +107,8 @@ test.describe('with emailed codes', () => {
     await page.goto('/dashboard');
     await page.getByLabel('Email').fill('Ben@Example.com');
     await page.keyboard.press('Enter');
+    await page.getByLabel('Code').waitFor();
+    await page.reload();
     await page.getByLabel('Code').fill('12');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('alert')).toHaveText('Enter the six-digit code');
@@ -96,10 +135,8 @@ test.describe('with emailed codes', () => {
       const other = await context.newPage();
 
       const expireAndLoadBoth = async () => {
-        await page.evaluate(key => {
-          const session = JSON.parse(localStorage.getItem(key)!);
-          localStorage.setItem(key, JSON.stringify({ ...session, token: 'expired' }));
-        }, 'dashboard.session.v1');
+        const stored = await readSecret(page);
+        await writeSecret(page, { ...stored, tokens: { ...stored.tokens, token: 'expired' } });
         await Promise.all([page.reload(), other.goto(page.url())]);
         for (const tab of [page, other]) await expect(rowsOf(tab)).toHaveCount(1);
       };

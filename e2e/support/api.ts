@@ -4,6 +4,7 @@ import {
   type AdjustReason,
   type BranchKind,
   MAX_BATCH_OPERATIONS,
+  type Membership,
   type OperationKind,
   type OperationOf,
   type Outcome,
@@ -22,6 +23,8 @@ type Payload<Kind extends OperationKind> = OperationOf<Kind>['payload'];
 /** Someone who uses the server over HTTP, to set a scene or to check one. */
 export class ApiUser {
   token = '';
+  refreshToken = '';
+  profile!: Session['user'];
 
   private constructor(
     readonly server: Server,
@@ -38,7 +41,11 @@ export class ApiUser {
           code: await server.signInCode(email),
           name: email.split('@')[0],
         });
-    user.token = session.token;
+    Object.assign(user, {
+      token: session.token,
+      refreshToken: session.refreshToken,
+      profile: session.user,
+    });
     return user;
   }
 
@@ -125,6 +132,12 @@ export class ApiCompany {
     const member = await ApiUser.signIn(this.user.server, email);
     await member.call('POST', `/companies/${this.id}/join`);
     return new ApiCompany(this.id, this.name, member);
+  }
+
+  async memberPath(email: string): Promise<string> {
+    const path = `/companies/${this.id}/members`;
+    const { members } = await this.user.call<{ members: Membership[] }>('GET', path);
+    return `${path}/${members.find(member => member.email === email)?.id}`;
   }
 
   /** What the server says that the zone holds. */

@@ -1,6 +1,8 @@
 import { type BrowserContext, expect, type Page } from '@playwright/test';
 
+import { ApiUser } from './api';
 import type { Link } from './link';
+import { openWithSecret } from './secrets';
 import type { Server } from './server';
 
 export const SCREENS = {
@@ -16,6 +18,7 @@ export class TestDevice {
     readonly page: Page,
     readonly link: Link,
     private readonly server: Server,
+    readonly origin: string,
   ) {}
 
   get context(): BrowserContext {
@@ -48,9 +51,20 @@ export class TestDevice {
     await expect(this.page.getByRole('button', { name: 'New company' })).toBeVisible();
   }
 
+  /** Opens an address as a user who signed in earlier. The session comes from the API. */
+  async openAs(email: string, address = '/'): Promise<void> {
+    const { profile: user, token, refreshToken } = await ApiUser.signIn(this.server, email);
+    const person = { serverUrl: this.origin, user };
+    await openWithSecret(this.page, address, {
+      person,
+      tokens: { token, refreshToken },
+      challenge: null,
+    });
+  }
+
   /** Signs in, picks the company and lands on Home. */
   async enter(email: string, companyName: string): Promise<void> {
-    await this.signIn(email);
+    await (this.page.url() === 'about:blank' ? this.openAs(email) : this.signIn(email));
     await this.page.getByRole('button', { name: companyName }).click();
     await expect(this.page.getByText('Synced', { exact: true }).first()).toBeVisible();
   }

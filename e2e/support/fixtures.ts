@@ -54,7 +54,7 @@ export const test = base.extend<Fixtures>({
       context.on('weberror', event =>
         uncaughtErrors.push(event.error().stack || `${event.error()}`),
       );
-      const device = new TestDevice(await context.newPage(), link, server);
+      const device = new TestDevice(await context.newPage(), link, server, baseURL);
       devices.push(device);
       return device;
     });

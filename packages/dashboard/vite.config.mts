@@ -8,5 +8,7 @@ export default defineConfig({
   base: '/dashboard/',
   plugins: [react()],
   build: { outDir: '../../dist/dashboard', emptyOutDir: true, chunkSizeWarningLimit: 700 },
-  server: { proxy: { '^/(auth|me|companies|ops)\\b': SERVER } },
+  server: {
+    proxy: { '^/(auth|me|companies|ops)\\b': SERVER, '/socket.io': { target: SERVER, ws: true } },
+  },
 });

@@ -72,6 +72,7 @@ export const TARGETS = {
   app: {
     inputs: [
       ...SHARED_INPUTS,
+      'packages/client/src',
       'packages/sync/src',
       'mobile/src',
       'mobile/web',
@@ -82,7 +83,7 @@ export const TARGETS = {
     build: () => bundleWithVite('mobile', 'app'),
   },
   dashboard: {
-    inputs: [...SHARED_INPUTS, 'packages/dashboard'],
+    inputs: [...SHARED_INPUTS, 'packages/client/src', 'packages/dashboard'],
     output: 'dashboard/index.html',
     build: () => bundleWithVite('packages/dashboard', 'dashboard'),
   },

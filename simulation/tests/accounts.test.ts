@@ -1,5 +1,8 @@
+import { OWNER } from '../world/office';
 import type { Phone } from '../world/phone';
 import { ANN, badge, BOB, openShop, pushesOf, type Shop } from './testing/shop';
+
+const SIGNED_OUT = { person: null, tokens: null, challenge: null };
 
 let shop: Shop;
 let phone: Phone;
@@ -38,6 +41,33 @@ describe('with two companies', () => {
     ]);
   });
 
+  test('a company that is renamed while it is open keeps its new name once it is left', async () => {
+    await shop.office.call(OWNER, 'PATCH', `/companies/${shop.companyId}`, { name: 'Nordic' });
+    await shop.sync(phone);
+    phone.setOnline(false);
+    await shop.finish(phone.device.workspace.openCompany(southId));
+    await shop.finish(phone.launch());
+    expect(phone.state.companies.map(({ name }) => name).sort()).toEqual(['Nordic', 'South Goods']);
+  });
+
+  test('a company that is renamed while it is closed opens with its new name, also offline', async () => {
+    await shop.finish(phone.device.workspace.openCompany(southId));
+    await shop.pass(1_000);
+    await shop.office.call(OWNER, 'PATCH', `/companies/${shop.companyId}`, { name: 'Nordic' });
+    await shop.finish(phone.device.workspace.refreshCompanies());
+    await shop.pass(1_000);
+    phone.setOnline(false);
+    await shop.finish(phone.device.workspace.openCompany(shop.companyId));
+    expect(phone.view.name).toBe('Nordic');
+  });
+
+  test('one that the user leaves is erased, and is not listed as a removal', async () => {
+    await shop.finish(phone.device.workspace.leaveCompany(shop.companyId));
+    await shop.pass(1_000);
+    expect(phone.state).toMatchObject({ view: null, companies: [{ id: southId }] });
+    expect(stored()).not.toContain('Bolt M6');
+  });
+
   test('a change still being written when the user switches company is sent', async () => {
     const fates = ['slow' as const];
     phone.disk.fate = () => fates.pop() ?? 'ok';
@@ -59,7 +89,7 @@ describe('signing out', () => {
     expect(await shop.booked()).toEqual([49, 0]);
     expect(phone.state).toMatchObject({ phase: 'signedOut', unsentWork: [] });
     expect(stored()).not.toMatch(/Bolt M6|ann@/);
-    expect(phone.disk.secret).toBeNull();
+    expect(JSON.parse(phone.disk.secret!)).toEqual(SIGNED_OUT);
   });
 
   test('offline keeps the work for the same user; another never sees or sends it', async () => {
@@ -98,7 +128,31 @@ describe('signing out', () => {
     await shop.pass(1_000);
     await shop.finish(phone.launch());
     expect(phone.state.phase).toBe('signedOut');
-    expect(phone.disk.secret).toBeNull();
+    expect(JSON.parse(phone.disk.secret!)).toEqual(SIGNED_OUT);
+  });
+
+  test.each([20, 500, 3_000])(
+    'holds when every request hangs and the app is closed after %d ms',
+    async ms => {
+      phone.link.fate = () => 'hang';
+      await shop.save(phone, shop.adjust(-1));
+      phone.device.signOut();
+      await shop.pass(ms);
+      expect(phone.state).toMatchObject({ phase: 'signedOut', view: null });
+
+      const phases = new Set<string>();
+      phone.onState = ({ phase }) => phases.add(phase);
+      await shop.finish(phone.launch());
+      expect([...phases]).toEqual(['signedOut']);
+      expect(phone.state.unsentWork).toEqual([{ email: ANN, count: 1 }]);
+    },
+  );
+
+  test('ends the session on the server', async () => {
+    const { token } = phone.link.sent.at(-1)!;
+    await shop.finish(phone.device.signOut());
+    await shop.pass(1_000);
+    expect((await shop.host.handle({ method: 'GET', url: '/me', token })).status).toBe(401);
   });
 
   test('and in again says so in plain words when the kept work cannot be read', async () => {

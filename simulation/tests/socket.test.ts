@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
+import { openChangeSocket } from '@mbi/client';
 import { startServer } from '@mbi/server';
 import { createDevice, type Device, type DeviceState, type KeyValueStorage } from '@mbi/sync';
-import { openChangeSocket } from '@mbi/sync/src/api/changeSocket';
 
 // The one test on real sockets. The devices' timers never fire, so only a notice can bring a pull.
 

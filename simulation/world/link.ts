@@ -45,6 +45,8 @@ function requestOf({ method, url = '', params, data, headers }: Parameters<Adapt
 /** The network between one device and the server. */
 export class Link {
   isUp = true;
+  /** Added to the time that each answer takes. */
+  slownessMs = 0;
   fate: (request: Request) => Fate = () => 'ok';
   onDelivery: (request: Request, answer: Answer) => void = () => {};
   readonly sent: (Request & { atMs: number })[] = [];
@@ -78,7 +80,9 @@ export class Link {
   private carry(request: Request, deliver: (answer?: Answer) => void): void {
     const { random, scheduler } = this.world;
     const reply = (answer?: Answer): void =>
-      void scheduler.after(random.between(5, 80), () => deliver(this.isUp ? answer : undefined));
+      void scheduler.after(random.between(5, 80) + this.slownessMs, () =>
+        deliver(this.isUp ? answer : undefined),
+      );
     const fate = this.isUp ? this.fate(request) : 'offline';
     if (typeof fate === 'object') return reply(fate);
     if (fate !== 'ok' && fate !== 'offline') this.world.note(fate);

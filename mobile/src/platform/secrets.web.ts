@@ -1,12 +1,1 @@
-import type { SecretStorage } from '@mbi/sync';
-
-import { openStorage } from './storage';
-
-// Browsers have no keychain, so the tokens stay with the site's other data.
-const storage = openStorage('secrets');
-
-export const secrets: SecretStorage = {
-  read: async () => (await storage.getMany(['session'])).session ?? null,
-  write: session => storage.setMany({ session }),
-  clear: () => storage.clear(),
-};
+export { browserSecrets as secrets } from '@mbi/client/src/browserSecrets';

@@ -10,10 +10,12 @@ import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 
 import { queryClient } from './api/queryClient';
+import { auth } from './api/session';
 import { App } from './App';
 import { applyTokens } from './styles/tokens';
 
 applyTokens();
+await auth.load();
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

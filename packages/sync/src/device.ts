@@ -1,5 +1,11 @@
-import { answers, type Session } from '@mbi/domain';
-import * as z from 'zod';
+import {
+  ApiError,
+  Auth,
+  type Challenge,
+  type HttpSettings,
+  isSamePerson,
+  openChangeSocket,
+} from '@mbi/client';
 
 import {
   ACCOUNT_SHAPE,
@@ -10,25 +16,17 @@ import {
   signedOut,
 } from './account/accountState';
 import { Workspace, type WorkspaceSettings } from './account/workspace';
-import { openChangeSocket } from './api/changeSocket';
-import { ApiError, type HttpSettings, request } from './api/http';
 import { serverAddressField } from './api/serverAddress';
-import { SignedSession } from './api/session';
 import type { CompanyActions } from './company/companyActions';
 import { createDeviceStore, published, stateOf } from './deviceState';
-import type { Ports } from './ports';
+import type { Cancel, Ports } from './ports';
 import { DurableStore } from './storage/durableStore';
 import { TaskQueue } from './storage/taskQueue';
 import { ServerClock, UNSET_CLOCK } from './time/serverClock';
 import { systemClock } from './time/systemClock';
 
-const startAnswer = z.union([answers.session, answers.challenge]);
-
-/** A sign-in that is waiting for its code. */
-export interface Challenge {
-  challengeId: string;
-  serverUrl: string;
-}
+/** How long a sign-out goes on sending what is waiting. The screens do not wait for it. */
+const LAST_SYNC_MS = 3_000;
 
 /** One installation of the app: who is signed in, and the store that the screens read. */
 export class Device {
@@ -36,14 +34,29 @@ export class Device {
 
   private readonly ports: WorkspaceSettings['ports'];
   private readonly tasks = new TaskQueue();
+  private readonly auth: Auth;
   private account: DurableStore<AccountState> | null = null;
   private signedIn: Workspace | null = null;
   private serverClock: ServerClock;
   private isStorageAtRisk = false;
+  /** The one on show, which stays until its user is in. */
+  private challenge: Challenge | null = null;
+  private stopWatchingSecrets?: Cancel;
 
   constructor(ports: Ports) {
     this.ports = { clock: systemClock, openChangeSocket, ...ports };
     this.serverClock = new ServerClock(this.ports.clock, UNSET_CLOCK, async () => {});
+    this.auth = new Auth({
+      secrets: ports.secrets,
+      http: serverUrl => this.http(serverUrl),
+      upgrade: async ({ owner, ...tokens }) => {
+        const profile = this.storedProfile();
+        return profile?.id === owner
+          ? { person: { serverUrl: profile.serverUrl, user: profile.user }, tokens }
+          : {};
+      },
+    });
+    this.auth.subscribe(() => this.signedIn && this.publish());
   }
 
   /** The signed-in user's companies and profile. */
@@ -71,9 +84,15 @@ export class Device {
         this.serverClock = new ServerClock(this.ports.clock, account.state, clock =>
           account.commit(clockCorrected(clock)),
         );
-        const { profiles, signedInProfileId } = account.state;
-        const profile = profiles.find(({ id }) => id === signedInProfileId);
+        await this.auth.load();
+        const profile = this.storedProfile();
         if (profile) await this.enter(account, profile);
+        this.challenge = this.auth.state.challenge;
+        this.stopWatchingSecrets = this.ports.secrets.watch?.(() => this.followOtherPage());
+        // Only another page can have signed someone in meanwhile. A failed write is made next time.
+        await (this.ports.secrets.watch ? this.followSignIn() : this.followSignOut()).catch(
+          () => {},
+        );
         account.onCommit = () => this.publish();
         this.publish();
         this.askToKeepStorage();
@@ -95,59 +114,97 @@ export class Device {
 
   /** Returns the challenge to answer with `verifyCode`, or null if the server needs no code. */
   async signIn(email: string, serverAddress?: string): Promise<Challenge | null> {
-    const known = this.ports.defaultServerUrl ?? this.account?.state.lastServerUrl;
-    const { data: serverUrl, error } = serverAddressField.safeParse(serverAddress ?? known);
+    const challenge = await this.auth.start(email, this.serverUrlOf(serverAddress));
+    if (challenge) this.showChallenge();
+    else await this.finishSignIn();
+    return challenge;
+  }
+
+  async verifyCode(challenge: Challenge, code: string): Promise<void> {
+    await this.auth.verify(challenge, code);
+    await this.finishSignIn();
+  }
+
+  async dropChallenge(): Promise<void> {
+    await this.auth.dropChallenge();
+    this.showChallenge();
+  }
+
+  /** It holds at once. What a last sync leaves unsent stays for this user's next sign-in. */
+  async signOut(): Promise<void> {
+    const { signedIn: workspace, ports } = this;
+    this.challenge = null;
+    const lastSync = (): Promise<void> =>
+      new Promise(resolve => {
+        const cancel = ports.clock.after(LAST_SYNC_MS, resolve);
+        workspace?.syncNow().then(cancel).then(resolve);
+      });
+    await workspace?.session.signOut(lastSync);
+    await this.tasks.run(() => this.followSignOut());
+  }
+
+  /** The browser's own address is not checked, nor one where this device has work to deliver. */
+  private serverUrlOf(typed?: string): string {
+    const { profiles = [], lastServerUrl } = this.account?.state ?? {};
+    const { defaultServerUrl } = this.ports;
+    const address = typed?.trim() ?? defaultServerUrl ?? lastServerUrl ?? '';
+    if (address === defaultServerUrl || profiles.some(({ serverUrl }) => serverUrl === address))
+      return address;
+    const { data: serverUrl, error } = serverAddressField.safeParse(address);
     if (error) throw new ApiError('refused', error.issues[0]?.message ?? '', 'server_address');
-    const call = { method: 'POST', path: '/auth/start', answer: startAnswer } as const;
-    const answer = await request(this.http(serverUrl), { ...call, body: { email } });
-    if ('challengeId' in answer) return { ...answer, serverUrl };
-    await this.tasks.run(() => this.adoptSession(serverUrl, answer));
-    return null;
+    return serverUrl;
   }
 
-  async verifyCode({ challengeId, serverUrl }: Challenge, code: string): Promise<void> {
-    const call = { method: 'POST', path: '/auth/verify', answer: answers.session } as const;
-    const session = await request(this.http(serverUrl), { ...call, body: { challengeId, code } });
-    await this.tasks.run(() => this.adoptSession(serverUrl, session));
+  private storedProfile(): Profile | undefined {
+    const { profiles, signedInProfileId } = this.account?.state ?? {};
+    return profiles?.find(({ id }) => id === signedInProfileId);
   }
 
-  /** Syncs first. What is still unsent stays on the device for this user's next sign-in. */
-  signOut(): Promise<void> {
-    return this.tasks.run(async () => {
-      await this.signedIn?.syncNow();
-      await this.leave();
-    });
-  }
-
-  private async adoptSession(serverUrl: string, session: Session): Promise<void> {
-    const { account } = this;
-    const { user } = session;
-    if (!account) throw new Error('The device has not started');
-    const isSamePerson = (profile: Profile): boolean =>
-      profile.serverUrl === serverUrl && profile.user.email === user.email;
-    if (this.signedIn && !isSamePerson(this.signedIn.profile)) await this.leave();
-
-    const blank = { companies: [], storedCompanyIds: [], openCompanyId: null, unsentCount: 0 };
-    const known = account.state.profiles.find(isSamePerson) ?? { id: this.newId(), ...blank };
-    const profile = { ...known, serverUrl, user };
-    await account.commit(signedIn(profile));
-    if (this.signedIn) {
-      await this.signedIn.session.adopt(session);
-      this.signedIn.syncNow();
-    } else await this.enter(account, profile, session);
-    // The picker asks again, and shows the failure.
-    await this.workspace.refreshCompanies().catch(() => {});
+  private showChallenge(): void {
+    this.challenge = this.auth.state.challenge;
     this.publish();
   }
 
-  private async enter(
-    account: DurableStore<AccountState>,
-    profile: Profile,
-    fresh?: Session,
-  ): Promise<void> {
+  private async finishSignIn(): Promise<void> {
+    await this.tasks.run(() => this.followSignIn());
+    // The picker asks again, and shows the failure.
+    await this.signedIn?.refreshCompanies().catch(() => {});
+    this.showChallenge();
+  }
+
+  /** In a browser, the dashboard has signed in or out, or has renewed the tokens. */
+  private async followOtherPage(): Promise<void> {
+    await this.auth.load();
+    // It has no screen to fail on, and the next start does the same.
+    await this.tasks.run(() => this.followSignIn()).catch(() => {});
+    this.showChallenge();
+  }
+
+  private async followSignOut(): Promise<void> {
+    const workspace = this.signedIn;
+    if (!workspace?.session.isOver) return;
+    this.signedIn = null;
+    const left = await workspace.leave();
+    await this.account?.commit(signedOut(left));
+  }
+
+  /** Opens the workspace of whoever holds the tokens, after closing anyone else's. */
+  private async followSignIn(): Promise<void> {
+    await this.followSignOut();
+    const { account } = this;
+    const { person, tokens } = this.auth.state;
+    if (!account || !person || !tokens) return;
+    const blank = { companies: [], storedCompanyIds: [], openCompanyId: null, unsentCount: 0 };
+    const known = account.state.profiles.find(profile => isSamePerson(profile, person));
+    const profile = { ...(known ?? { id: this.newId(), ...blank }), ...person };
+    if (this.signedIn?.profile.user.id !== person.user.id) await account.commit(signedIn(profile));
+    if (this.signedIn) this.signedIn.syncNow();
+    else await this.enter(account, profile);
+  }
+
+  private async enter(account: DurableStore<AccountState>, profile: Profile): Promise<void> {
     const { ports, newId, serverClock } = this;
-    const session = new SignedSession(this.http(profile.serverUrl), ports.secrets, profile.id);
-    await (fresh ? session.adopt(fresh) : session.load());
+    const session = this.auth.sessionOf(profile);
     const onChange = (): void => {
       if (this.signedIn === workspace) this.publish();
     };
@@ -160,7 +217,6 @@ export class Device {
       serverClock,
       onChange,
     });
-    session.onChange = onChange;
     await workspace.resume().catch(async (error: unknown) => {
       await workspace.close();
       throw error;
@@ -168,31 +224,22 @@ export class Device {
     this.signedIn = workspace;
   }
 
-  private async leave(): Promise<void> {
-    const workspace = this.signedIn;
-    if (!workspace) return;
-    this.signedIn = null;
-    this.publish();
-    // What is stored must not wait for the server, or closing the app would undo the sign-out.
-    const leaving = workspace.leave().then(profile => this.account?.commit(signedOut(profile)));
-    await Promise.all([leaving, workspace.session.end()]);
-  }
-
   private async shutDown(): Promise<void> {
     const { signedIn: workspace, account } = this;
     this.signedIn = null;
     this.account = null;
+    this.stopWatchingSecrets?.();
     await workspace?.close();
     await account?.close();
   }
 
   private http(serverUrl: string): HttpSettings {
-    const { ports, serverClock } = this;
+    const { ports } = this;
     return {
       serverUrl,
-      clock: { ...ports.clock, now: serverClock.localMs },
+      clock: { ...ports.clock, now: () => this.serverClock.localMs() },
       adapter: ports.httpAdapter,
-      onServerTime: reading => serverClock.correct(reading),
+      onServerTime: reading => this.serverClock.correct(reading),
     };
   }
 
@@ -204,9 +251,11 @@ export class Device {
   }
 
   private publish(): void {
-    const { account, signedIn: workspace, isStorageAtRisk } = this;
+    const { account, signedIn: workspace, isStorageAtRisk, challenge } = this;
     if (!account) return;
-    this.store.dispatch(published({ ...stateOf(account.state, workspace), isStorageAtRisk }));
+    this.store.dispatch(
+      published({ ...stateOf(account.state, workspace), isStorageAtRisk, challenge }),
+    );
   }
 }
 

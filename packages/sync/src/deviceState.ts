@@ -1,3 +1,4 @@
+import type { Challenge } from '@mbi/client';
 import type { User } from '@mbi/domain';
 import { configureStore, createAction, type Store, type UnknownAction } from '@reduxjs/toolkit';
 
@@ -16,6 +17,8 @@ export interface DeviceState {
   /** The signed-in server, or the one last used. */
   serverUrl: string | null;
   user: User | null;
+  /** A code was sent, and has not been entered yet. It outlasts a restart. */
+  challenge: Challenge | null;
   /** The session has ended. Work goes on offline, and is sent after the next sign-in. */
   needsSignIn: boolean;
   companies: readonly (KnownCompany & { waitingCount: number; rejectedCount: number })[];
@@ -32,6 +35,7 @@ const INITIAL: DeviceState = {
   isStorageAtRisk: false,
   serverUrl: null,
   user: null,
+  challenge: null,
   needsSignIn: false,
   companies: [],
   view: null,
@@ -60,21 +64,21 @@ export function stateOf(account: AccountState, workspace: Workspace | null): Par
   const unsentWork = account.profiles
     .filter(({ id, unsentCount }) => unsentCount > 0 && id !== account.signedInProfileId)
     .map(({ user, unsentCount }) => ({ email: user.email, count: unsentCount }));
-  if (!workspace) return { phase: 'signedOut', serverUrl: account.lastServerUrl, unsentWork };
+  if (!workspace || workspace.session.isOver)
+    return { phase: 'signedOut', serverUrl: account.lastServerUrl, unsentWork };
 
   const { serverUrl, user, companies } = workspace.profile;
   const replica = workspace.current?.replica;
   return {
     phase: 'signedIn',
     serverUrl,
-    user,
+    user: workspace.session.user ?? user,
     unsentWork,
     needsSignIn: workspace.session.token === undefined,
     companies: companies.map(company => {
       const view = workspace.replicas.open.get(company.id)?.replica.view;
       return {
         ...company,
-        ...(view?.isLoaded && { name: view.name, role: view.role }),
         waitingCount: view?.waiting.length ?? 0,
         rejectedCount: view?.rejected.length ?? 0,
       };

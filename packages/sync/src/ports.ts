@@ -1,4 +1,4 @@
-import type { ChangeNotice } from '@mbi/domain';
+import type { ChangeListener, ChangeSocket, SecretStorage } from '@mbi/client';
 import type { AxiosAdapter } from 'axios';
 
 /** The part of AsyncStorage that the device uses. `setMany` writes every entry or none. */
@@ -7,13 +7,6 @@ export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
-  clear(): Promise<void>;
-}
-
-/** One secret text: the session's tokens. */
-export interface SecretStorage {
-  read(): Promise<string | null>;
-  write(secret: string): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -26,20 +19,6 @@ export interface Clock {
   after(delayMs: number, task: () => void): Cancel;
   /** For work that must not come between a tap and its screen. Without it, a timer serves. */
   whenIdle?(task: () => void): Cancel;
-}
-
-export interface ChangeListener {
-  token(): string | undefined;
-  onChange(notice: ChangeNotice): void;
-  /** The socket came up or went down, so events may have been missed. */
-  onConnectionChange(isUp: boolean): void;
-}
-
-/** The socket that carries `change` events. */
-export interface ChangeSocket {
-  /** Listens to the company, reconnecting first if the server had refused the socket. */
-  follow(companyId: string): void;
-  close(): void;
 }
 
 /** Everything that the device takes from its platform. */

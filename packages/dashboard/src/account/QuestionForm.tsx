@@ -10,7 +10,7 @@ interface Props {
   label: string;
   rule: z.ZodType<string, string>;
   input: ComponentProps<'input'>;
-  onAnswer(answer: string): Promise<void>;
+  onAnswer(answer: string): Promise<unknown>;
 }
 
 /** One field and Continue. The server's refusal shows where the field's own error would. */

@@ -1,34 +1,28 @@
-import { answers, type Session } from '@mbi/domain';
-import { useMemo, useSyncExternalStore } from 'react';
+import {
+  Auth,
+  type AuthState,
+  type HttpSettings,
+  realClock,
+  refresh,
+  type SignedSession,
+} from '@mbi/client';
+import { browserSecrets } from '@mbi/client/src/browserSecrets';
+import { useSyncExternalStore } from 'react';
 
-// Not the app's session: each rotates its own refresh token.
-const STORAGE_KEY = 'dashboard.session.v1';
+const http: HttpSettings = { serverUrl: location.origin, clock: realClock };
 
-const storedText = (): string | null => localStorage.getItem(STORAGE_KEY);
+/** The browser's one sign-in, which the app shares. */
+export const auth = new Auth({
+  secrets: browserSecrets,
+  http: () => http,
+  upgrade: tokens => refresh(http, tokens),
+});
+browserSecrets.watch(() => auth.load());
 
-function parseSession(text: string | null): Session | null {
-  try {
-    return answers.session.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
+export function currentSession(): SignedSession {
+  const { person } = auth.state;
+  if (!person) throw new Error('You are signed out.');
+  return auth.sessionOf(person);
 }
 
-export const readSession = (): Session | null => parseSession(storedText());
-
-export function storeSession(session: Session | null): void {
-  if (session) localStorage.setItem(STORAGE_KEY, JSON.stringify(session));
-  else localStorage.removeItem(STORAGE_KEY);
-  // The browser tells only the other tabs.
-  dispatchEvent(new StorageEvent('storage', { key: STORAGE_KEY }));
-}
-
-export function onSessionChange(listener: () => void): () => void {
-  addEventListener('storage', listener);
-  return () => removeEventListener('storage', listener);
-}
-
-export function useSession(): Session | null {
-  const text = useSyncExternalStore(onSessionChange, storedText);
-  return useMemo(() => parseSession(text), [text]);
-}
+export const useAuth = (): AuthState => useSyncExternalStore(auth.subscribe, () => auth.state);

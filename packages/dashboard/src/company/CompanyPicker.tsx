@@ -1,4 +1,4 @@
-import { type CompanySummary, ROLE_LABELS } from '@mbi/domain';
+import { type CompanySummary, describeSender, ROLE_LABELS } from '@mbi/domain';
 import { mdiChevronRight, mdiClose } from '@mdi/js';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -43,6 +43,7 @@ function CompanyList({ companies, onDecline }: ListProps): ReactElement {
                   {company.status === 'invited' && 'Join as '}
                   {ROLE_LABELS[company.role]}
                 </small>
+                {company.invitedBy && <small>{describeSender(company.invitedBy)}</small>}
               </span>
               <Icon path={mdiChevronRight} />
             </button>

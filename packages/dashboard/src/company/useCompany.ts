@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
 
 import { call } from '../api/client';
 
-interface OpenCompany extends ReportChoices {
+export interface OpenCompany extends ReportChoices {
   /** What to add to this browser's clock to get the server's. */
   clockOffsetMs: number;
 }

@@ -1,10 +1,10 @@
-import { can, explainForbidden } from '@mbi/domain';
-import { useQuery } from '@tanstack/react-query';
+import { can, explainForbidden, NOT_A_MEMBER_MESSAGE } from '@mbi/domain';
 import type { ReactElement } from 'react';
 import { Link, Navigate, useParams } from 'react-router';
 
-import { CompanyContext, readCompany, useCompany } from '../company/useCompany';
-import { Empty, Loaded } from '../components/States';
+import { CompanyContext, useCompany } from '../company/useCompany';
+import { useOpenCompany } from '../company/useOpenCompany';
+import { Empty, Loaded, Problem } from '../components/States';
 import { PAGE_GROUPS } from '../pages';
 import { Lobby } from './Lobby';
 import { Page } from './Page';
@@ -27,14 +27,11 @@ function CurrentPage(): ReactElement {
 
 export function CompanyFrame(): ReactElement {
   const { companyId = '' } = useParams();
-  const query = useQuery({
-    queryKey: [companyId, 'choices'],
-    queryFn: () => readCompany(companyId),
-  });
+  const query = useOpenCompany(companyId);
   if (!query.data) {
     return (
       <Lobby title="Dashboard">
-        <Loaded query={query}>{() => null}</Loaded>
+        <Loaded query={query}>{() => <Problem>{NOT_A_MEMBER_MESSAGE}</Problem>}</Loaded>
         <Link to="/">Choose another company</Link>
       </Lobby>
     );

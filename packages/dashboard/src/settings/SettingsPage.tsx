@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fields } from '@mbi/domain';
+import { editedFields, fields } from '@mbi/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -29,14 +29,19 @@ export function SettingsPage(): ReactElement {
   const { company } = useCompany();
   const refresh = useRefreshCompany();
   const { name, timeZone, leadTimeDays, serviceLevel } = company;
-  const { register, handleSubmit, formState } = useForm({
+  const { register, handleSubmit, formState, getValues, reset } = useForm({
     resolver: zodResolver(formSchema),
     values: { name, timeZone, leadTimeDays, serviceLevel: scaled(serviceLevel, 100) },
+    // A colleague's change shows in the fields that this user has not touched.
+    resetOptions: { keepDirtyValues: true },
   });
   const save = useMutation({
     mutationFn: (settings: z.output<typeof formSchema>) =>
-      call('PATCH', `/companies/${company.id}`, settings),
-    onSuccess: refresh,
+      call('PATCH', `/companies/${company.id}`, editedFields(settings, company)),
+    onSuccess() {
+      reset(getValues(), { keepDirtyValues: false });
+      return refresh();
+    },
   });
   const { errors, isDirty } = formState;
   const timeZones = [...new Set([timeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')])].sort();

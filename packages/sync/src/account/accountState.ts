@@ -14,7 +14,7 @@ export type KnownCompany = Omit<CompanySummary, 'status'> & {
 
 /** One person on one server. Found by email, which outlasts a restore of the server. */
 export interface Profile {
-  /** Names the profile's storages and marks its tokens. */
+  /** Names the profile's storages. */
   id: string;
   serverUrl: string;
   user: User;

@@ -1,7 +1,7 @@
+import type { SignedSession } from '@mbi/client';
 import type { CompanySummary } from '@mbi/domain';
 
 import { CompanyApi } from '../api/companyApi';
-import type { SignedSession } from '../api/session';
 import { membershipOf } from '../company/checkSteps';
 import { TaskQueue } from '../storage/taskQueue';
 import type { Contact, ServerClock } from '../time/serverClock';

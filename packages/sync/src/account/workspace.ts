@@ -1,11 +1,12 @@
+import type { ChangeSocket, SignedSession } from '@mbi/client';
 import { answers, type User } from '@mbi/domain';
 
 import { CompanyApi } from '../api/companyApi';
-import type { SignedSession } from '../api/session';
 import type { ActionSources } from '../company/outbox';
-import type { Cancel, ChangeSocket, Ports } from '../ports';
+import type { Cancel, Ports } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
 import { TaskQueue } from '../storage/taskQueue';
+import type { CompanyView } from '../view/companyView';
 import { type AccountState, type KnownCompany, type Profile, profileEdited } from './accountState';
 import { ClosedCompanies } from './closedCompanies';
 import { type OpenCompany, type Outline, Replicas } from './replicas';
@@ -44,7 +45,7 @@ export class Workspace {
       onRoundEnd: () => this.afterRound(),
     });
     this.checker = new ClosedCompanies(this.replicas, session, serverClock, company =>
-      this.tasks.run(() => (this.isClosed ? undefined : this.replicas.loadToSync(company))),
+      this.loadToSync(company),
     );
     this.socket = ports.openChangeSocket(profile.serverUrl, {
       token: () => session.token,
@@ -129,16 +130,25 @@ export class Workspace {
       const missing = await this.checker.explainMissing(this.profile, companies);
       const isKnown = (profile: Profile, { id }: KnownCompany): boolean =>
         profile.companies.some(company => company.id === id);
+      const { companies: before, storedCompanyIds } = this.profile;
       await this.editProfile(profile => ({
         companies: [...companies, ...missing.filter(company => isKnown(profile, company))],
       }));
+      // The stored copy must follow, or opening it offline would bring its old name back.
+      for (const company of companies.filter(({ id }) => storedCompanyIds.includes(id))) {
+        const isRenamed = before.some(({ id, name }) => id === company.id && name !== company.name);
+        if (isRenamed) await this.loadToSync(company);
+      }
       await this.checker.checkAll(this.profile);
     });
   }
 
   /** Creates the company and opens it. Pass the same id again to retry without making two. */
   async createCompany(body: { id: string; name: string; timeZone?: string }): Promise<void> {
-    await this.session.call({ method: 'POST', path: '/companies', body, answer: answers.company });
+    const call = { method: 'POST', path: '/companies', body, answer: answers.company } as const;
+    const { company } = await this.session.call(call);
+    // An earlier attempt, whose answer was lost, made it under the name that it had then.
+    if (company.name !== body.name) await new CompanyApi(this.session, body.id).rename(body.name);
     await this.refreshCompanies();
     await this.openCompany(body.id);
   }
@@ -154,16 +164,18 @@ export class Workspace {
     await this.refreshCompanies();
   }
 
-  async deleteCompany(companyId: string): Promise<void> {
-    await new CompanyApi(this.session, companyId).delete();
-    await this.openCompany(null);
-    await this.tasks.run(() => this.forget(companyId, isSpent));
-    await this.refreshCompanies();
+  async leaveCompany(companyId: string): Promise<void> {
+    await new CompanyApi(this.session, companyId).leave();
+    await this.partFrom(companyId);
   }
 
-  async editUser(body: Partial<Pick<User, 'name' | 'phone'>>): Promise<void> {
-    const call = { method: 'PATCH', path: '/me', body, answer: answers.user } as const;
-    const { user } = await this.session.call(call);
+  async deleteCompany(companyId: string): Promise<void> {
+    await new CompanyApi(this.session, companyId).delete();
+    await this.partFrom(companyId);
+  }
+
+  async editUser(changes: Partial<Pick<User, 'name' | 'phone'>>): Promise<void> {
+    const user = await this.session.editUser(changes);
     await this.editProfile(() => ({ user }));
   }
 
@@ -204,6 +216,27 @@ export class Workspace {
     return { ...this.profile, storedCompanyIds, unsentCount };
   }
 
+  /** The user chose to, so there is no removal to tell them of. Unsent work stays listed. */
+  private async partFrom(companyId: string): Promise<void> {
+    await this.openCompany(null);
+    await this.tasks.run(() => this.forget(companyId, isSpent));
+    await this.refreshCompanies();
+  }
+
+  private loadToSync(company: KnownCompany): Promise<void> {
+    return this.tasks.run(() => (this.isClosed ? undefined : this.replicas.loadToSync(company)));
+  }
+
+  /** Keeps the name and role that a pull brought in the list, for when the company is not loaded. */
+  private listAsPulled({ companyId, name, role }: CompanyView): void {
+    const isBehind = (company: KnownCompany): boolean =>
+      company.id === companyId && (company.name !== name || company.role !== role);
+    if (!this.profile.companies.some(isBehind)) return;
+    this.editProfile(({ companies }) => ({
+      companies: companies.map(each => (isBehind(each) ? { ...each, name, role } : each)),
+    })).catch(() => {}); // The next round tries again.
+  }
+
   private async forget(companyId: string, mayGo: (outline: Outline) => boolean): Promise<void> {
     if (!(await this.replicas.erase(companyId, mayGo))) return;
     await this.editProfile(({ companies, storedCompanyIds }) => ({
@@ -219,6 +252,9 @@ export class Workspace {
     if (isInStep && this.session.token && !this.isClosed)
       this.socket.follow(replica.view.companyId);
     if (isInStep && !this.isClosed) this.checker.checkAll(this.profile);
+    for (const { loop, view } of this.replicas.all) {
+      if (loop.status.connection === 'online' && view.isLoaded) this.listAsPulled(view);
+    }
     this.settings.onChange();
     if (this.replicas.open.size > (replica ? 1 : 0)) this.tasks.run(() => this.unloadIdle());
   }

@@ -1,3 +1,4 @@
+import { MAILING_TIMEOUT_MS, type RequestOptions, type SignedSession } from '@mbi/client';
 import {
   type ActivityFilter,
   type ActivityPage,
@@ -10,9 +11,6 @@ import {
   type SyncCheck,
 } from '@mbi/domain';
 import * as z from 'zod';
-
-import { MAILING_TIMEOUT_MS, type RequestOptions } from './http';
-import type { SignedSession } from './session';
 
 // Enough to tell this server's page from a stranger's answer; a page is too large to check whole.
 const pageEnvelope = z.object({
@@ -87,6 +85,10 @@ export class CompanyApi {
 
   decline(): Promise<void> {
     return this.session.call({ method: 'POST', path: `${this.path}/decline`, body: {} });
+  }
+
+  leave(): Promise<void> {
+    return this.session.call({ method: 'POST', path: `${this.path}/leave`, body: {} });
   }
 
   async rename(name: string): Promise<void> {

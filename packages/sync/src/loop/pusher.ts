@@ -1,7 +1,7 @@
+import { ApiError, type RequestOptions } from '@mbi/client';
 import { MAX_BATCH_OPERATIONS, type Operation, type Outcome } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
-import { ApiError, type RequestOptions } from '../api/http';
 import type { CompanyState } from '../company/companyState';
 import { pushAnswered, pushFailed } from '../company/queueActions';
 import type { Clock } from '../ports';

@@ -1,4 +1,5 @@
-import { ApiError, DEFAULT_TIMEOUT_MS, type RequestOptions } from '../api/http';
+import { ApiError, DEFAULT_TIMEOUT_MS, type RequestOptions } from '@mbi/client';
+
 import type { Cancel, Clock } from '../ports';
 
 const FIRST_RETRY_MS = 2_000;

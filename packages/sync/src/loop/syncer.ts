@@ -1,7 +1,7 @@
+import { ApiError, type RequestOptions } from '@mbi/client';
 import type { Directory, Operation, PackedSnapshot } from '@mbi/domain';
 
 import type { CompanyApi } from '../api/companyApi';
-import { ApiError, type RequestOptions } from '../api/http';
 import { checkAnswered, membershipOf } from '../company/checkSteps';
 import type { CompanyState, Membership } from '../company/companyState';
 import {

@@ -1,3 +1,4 @@
+import type { ClockReading } from '@mbi/client';
 import { toIso } from '@mbi/domain';
 
 import type { Clock } from '../ports';
@@ -27,13 +28,6 @@ export const UNSET_CLOCK: ClockState = {
   clockMovedMs: 0,
   lastContactMs: 0,
 };
-
-/** The server's time in an answer, between the `localMs` of the request and of the answer. */
-export interface ClockReading {
-  sentAtMs: number;
-  serverMs: number;
-  receivedAtMs: number;
-}
 
 /** An unbroken run of answers from the server. Only its identity matters. */
 export type Contact = object;

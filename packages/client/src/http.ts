@@ -1,9 +1,6 @@
-import { answers } from '@mbi/domain';
+import { answers, MAIL_DEADLINE_MS } from '@mbi/domain';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import * as z from 'zod';
-
-import type { Clock } from '../ports';
-import type { ClockReading } from '../time/serverClock';
 
 export type FailureKind =
   /** No answer, or one that did not come from this server. */
@@ -26,7 +23,7 @@ export class ApiError extends Error {
 
 export const DEFAULT_TIMEOUT_MS = 8_000;
 /** For a call that sends an email: the server waits for its mail server before it answers. */
-export const MAILING_TIMEOUT_MS = 40_000;
+export const MAILING_TIMEOUT_MS = MAIL_DEADLINE_MS + DEFAULT_TIMEOUT_MS;
 
 export interface RequestOptions {
   signal?: AbortSignal;
@@ -43,11 +40,27 @@ export interface Call<Answer> extends RequestOptions {
   answer?: z.ZodType<Answer>;
 }
 
+export const realClock = {
+  now: (): number => Date.now(),
+  /** Returns how to cancel it. */
+  after(delayMs: number, task: () => void): () => void {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** The server read its clock at some moment between the request and the answer. */
+export interface ClockReading {
+  sentAtMs: number;
+  serverMs: number;
+  receivedAtMs: number;
+}
+
 export interface HttpSettings {
   serverUrl: string;
-  clock: Clock;
+  clock: typeof realClock;
   adapter?: AxiosAdapter;
-  onServerTime(reading: ClockReading): void;
+  onServerTime?(reading: ClockReading): void;
 }
 
 const UNREACHABLE = 'The server cannot be reached. This needs a connection.';
@@ -55,7 +68,7 @@ const FOREIGN =
   'Something other than the inventory server answered. Check the network and address.';
 const timedAnswer = z.object({ serverTime: z.iso.datetime() });
 
-function failureOf({ status, data }: AxiosResponse): ApiError {
+export function failureOf({ status, data }: { status: number; data: unknown }): ApiError {
   const error = answers.failure.safeParse(data).data?.error;
   if (status >= 500 || status === 429) {
     const message = error?.message ?? `The server answered ${status}. Try again shortly.`;
@@ -105,7 +118,7 @@ export async function request<Answer = void>(
   if (!answer?.success) throw failureOf(response);
   if (response.data.serverTime && timedAnswer.safeParse(response.data).success) {
     const serverMs = Date.parse(response.data.serverTime);
-    settings.onServerTime({ sentAtMs, serverMs, receivedAtMs });
+    settings.onServerTime?.({ sentAtMs, serverMs, receivedAtMs });
   }
   return answer.data;
 }

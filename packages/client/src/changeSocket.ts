@@ -1,6 +1,19 @@
+import type { ChangeNotice } from '@mbi/domain';
 import { io } from 'socket.io-client';
 
-import type { ChangeListener, ChangeSocket } from '../ports';
+export interface ChangeListener {
+  token(): string | undefined;
+  onChange(notice: ChangeNotice): void;
+  /** The socket came up or went down, so events may have been missed. */
+  onConnectionChange(isUp: boolean): void;
+}
+
+/** The socket that carries `change` events. */
+export interface ChangeSocket {
+  /** Listens to the company, reconnecting first if the server had refused the socket. */
+  follow(companyId: string): void;
+  close(): void;
+}
 
 export function openChangeSocket(serverUrl: string, listener: ChangeListener): ChangeSocket {
   const [, origin = serverUrl, prefix = ''] = /^(\w+:\/\/[^/]+)(.*)$/.exec(serverUrl) ?? [];
