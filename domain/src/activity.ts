@@ -23,9 +23,11 @@ const id = z.string();
 const tallyId = id.optional().describe('Shared by the lines of one tally');
 
 const original = z
-  .object({ at: z.string(), counted: z.int().nullable() })
+  .object({ at: z.string(), counted: z.int().nullable(), tallyId })
   .optional()
-  .describe('With an undo: when what it undoes was done, and its quantity if that was a count');
+  .describe(
+    'With an undo: the time of what it undoes, its quantity if it was a count, and its tally',
+  );
 
 const common = {
   id,
@@ -119,16 +121,21 @@ export type Unlogged<Entry = ActivityEntry> = Entry extends ActivityEntry
   ? Omit<Entry, 'id' | 'position' | 'receivedAt'>
   : never;
 
+export const isStockEntry = (entry: Unlogged): entry is Unlogged<AdjustmentEntry | TransferEntry> =>
+  entry.type === 'adjustment' || entry.type === 'transfer';
+
 export interface ActivityFilter {
   branchId?: string;
   itemId?: string;
   userId?: string;
   type?: ActivityType;
+  tallyId?: string;
 }
 
 export function matchesFilter(entry: Unlogged, filter: ActivityFilter): boolean {
   return (
     (!filter.type || entry.type === filter.type) &&
+    (!filter.tallyId || (isStockEntry(entry) && entry.after.tallyId === filter.tallyId)) &&
     (!filter.userId || entry.userId === filter.userId) &&
     (!filter.itemId || entry.itemId === filter.itemId) &&
     (!filter.branchId || entry.branchId === filter.branchId || entry.toBranchId === filter.branchId)

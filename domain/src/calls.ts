@@ -17,6 +17,7 @@ import {
   zoneSchema,
 } from './records';
 import { ROLES } from './roles';
+import { tallyTotalsSchema } from './tallies';
 
 const secret = (label: string): z.ZodString => z.string(`${label} is missing`).max(256);
 
@@ -58,6 +59,8 @@ export const requests = {
       itemId: fields.id,
       userId: fields.id,
       type: z.enum(ACTIVITY_TYPES),
+      tallyId: fields.id,
+      collapse: z.literal('tallies').describe('Gives only the last line of each tally'),
       before: z.string().regex(/^\d{1,15}$/, 'Pass the last answer’s "next" as "before"'),
       limit: z.coerce.number<string | number>().int().min(1).max(MAX_ACTIVITY_PAGE),
     })
@@ -107,6 +110,8 @@ const syncCheckSchema = z.object({
 });
 export type SyncCheck = z.infer<typeof syncCheckSchema>;
 
+const tallies = z.array(tallyTotalsSchema).describe('Of the tallies that the entries name');
+
 const snapshotSchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
@@ -121,6 +126,7 @@ const snapshotSchema = z.object({
   activity: z
     .array(activityEntrySchema)
     .describe('On the last page: the latest entries since the pull’s cursor, oldest first'),
+  tallies,
   branches: z.array(branchSchema),
   zones: z.array(zoneSchema),
   items: z.array(itemSchema),
@@ -147,7 +153,12 @@ export const answers = {
   outcomes: z.object({ outcomes: z.array(outcomeSchema) }),
   snapshot: snapshotSchema,
   syncCheck: syncCheckSchema,
-  activity: z.object({ entries: z.array(activityEntrySchema), next: z.string().nullable() }),
+  activity: z.object({
+    entries: z.array(activityEntrySchema),
+    next: z.string().nullable(),
+    undoneIds: z.array(z.string()).describe('The operations on this page that have been undone'),
+    tallies,
+  }),
 };
 export type ActivityPage = z.infer<typeof answers.activity>;
 

@@ -1,4 +1,4 @@
-import type { Unlogged } from './activity';
+import { isStockEntry, type Unlogged } from './activity';
 import type { AdjustReason } from './reasons';
 
 /** One line of the stock ledger. An item's quantity in a zone is the sum of its lines there. */
@@ -18,12 +18,13 @@ export interface Movement {
   undoes: string | null;
   /** The count whose difference this changes: a late arrival explained it, or it is undone. */
   corrects: string | null;
+  tallyId: string | null;
 }
 
 /** An adjustment has one line; a transfer has its source's, then its destination's. */
 export function movementsOf(entry: Unlogged): Movement[] {
-  if (entry.type !== 'adjustment' && entry.type !== 'transfer') return [];
-  const { itemId, undoes, original } = entry.after;
+  if (!isStockEntry(entry)) return [];
+  const { itemId, undoes, original, tallyId = null } = entry.after;
   const undoesCount = typeof original?.counted === 'number';
   const adjustment = entry.type === 'adjustment' ? entry.after : undefined;
   const line = (zoneId: string, branchId: string, delta: number): Movement => ({
@@ -38,6 +39,7 @@ export function movementsOf(entry: Unlogged): Movement[] {
     counted: adjustment?.counted ?? null,
     undoes,
     corrects: undoesCount ? undoes : (adjustment?.corrects ?? null),
+    tallyId,
   });
   if (entry.type === 'adjustment') {
     return [line(entry.after.zoneId, entry.after.branchId, entry.after.delta)];
@@ -51,4 +53,16 @@ export const isFlow = (line: Movement): boolean => line.counted === null && line
 
 export function sumOfDeltas(movements: readonly Movement[]): number {
   return movements.reduce((sum, movement) => sum + movement.delta, 0);
+}
+
+export function byTime(a: Movement, b: Movement): number {
+  return Number(a.madeAt > b.madeAt) - Number(a.madeAt < b.madeAt);
+}
+
+/** Lines in order of arrival, put in the order that counts and without what was undone. */
+export function standingLines(lines: readonly Movement[]): Movement[] {
+  const undoneIds = new Set(lines.map(line => line.undoes));
+  return lines
+    .filter(line => !undoneIds.has(line.corrects ?? line.undoes ?? line.operationId))
+    .sort((a, b) => byTime(a, b) || Number(isFlow(b)) - Number(isFlow(a)));
 }

@@ -20,12 +20,23 @@ export type PackedItem = readonly [
   minimums?: Record<string, number> | null,
 ];
 
+/** The end of a packed level. After the first two, nulls at its end are left out. */
+type LevelHistory = readonly [
+  // How long before `updatedAtMs` these were.
+  carriedForMs?: number | null,
+  heldForMs?: number | null,
+  emptiedForMs?: number | null,
+  countedQuantity?: number | null,
+  countedBy?: string | null,
+];
+
 export type PackedLevel = readonly [
   zoneId: string,
   quantity: number,
   version: number,
   updatedAtMs: number,
   countedAtMs: number | null,
+  ...history: LevelHistory,
 ];
 
 /** A level on the wire names its zone, and its item if that is on the page too, by position. */
@@ -36,6 +47,7 @@ export type WireLevel = readonly [
   version: number,
   updatedAtMs: number,
   countedAtMs: number | null,
+  ...history: LevelHistory,
 ];
 
 export interface PackedRecords {
@@ -72,8 +84,13 @@ export function unpackItem(companyId: string, packed: PackedItem): Item {
 
 export function unpackLevel(
   { companyId, itemId, branchId }: Pick<StockLevel, 'companyId' | 'itemId' | 'branchId'>,
-  [zoneId, quantity, version, updatedAtMs, countedAtMs]: PackedLevel,
+  packed: PackedLevel,
 ): StockLevel {
+  const [zoneId, quantity, version, updatedAtMs, countedAtMs] = packed;
+  const { 5: carriedForMs = 0, 6: heldForMs = 0, 7: emptiedForMs = null } = packed;
+  const updatedAt = toIso(updatedAtMs);
+  const timeOf = (forMs: number | null): string | null =>
+    forMs === null ? null : forMs === 0 ? updatedAt : toIso(updatedAtMs - forMs);
   return {
     id: stockLevelIdOf(itemId, zoneId),
     companyId,
@@ -82,7 +99,12 @@ export function unpackLevel(
     branchId,
     quantity,
     version,
-    updatedAt: toIso(updatedAtMs),
+    updatedAt,
     countedAt: optionalIso(countedAtMs),
+    countedQuantity: packed[8] ?? null,
+    countedBy: packed[9] ?? null,
+    carriedSince: timeOf(carriedForMs),
+    heldSince: timeOf(heldForMs),
+    emptiedAt: timeOf(emptiedForMs),
   };
 }

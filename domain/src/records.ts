@@ -67,6 +67,8 @@ export const zoneSchema = catalogueRecordSchema.extend({
   branchId: id,
   aisle: z.string().nullable(),
   shelf: z.string().nullable(),
+  countedAt: time.nullable().describe('When it was last counted by tally'),
+  countedBy: id.nullable(),
 });
 export type Zone = z.infer<typeof zoneSchema>;
 
@@ -92,6 +94,11 @@ export const stockLevelSchema = z.object({
   version: z.int(),
   updatedAt: time.describe('When its latest movement was made'),
   countedAt: time.nullable().describe('When its latest count was made'),
+  countedQuantity: z.int().nullable(),
+  countedBy: id.nullable(),
+  carriedSince: time.nullable().describe('Its first movement or count that was not undone'),
+  heldSince: time.nullable().describe('When stock first came, or came again after emptiedAt'),
+  emptiedAt: time.nullable().describe('When a transfer took the last unit, if none came since'),
 });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
 

@@ -15,7 +15,7 @@ export interface BranchStock {
 
 /** Whether a level shows that its branch deals in the item, even while it holds none. */
 export function hasCarried(level: StockLevel): boolean {
-  return level.version > 0;
+  return level.carriedSince !== null;
 }
 
 /** The one rule for what is low or out, in the app and on the dashboard. */

@@ -1,11 +1,12 @@
 import type { Movement } from '../movements';
 import type { OperationOf } from '../operations';
 import { REASONS } from '../reasons';
+import type { Zone } from '../records';
 import type { Effects } from './books';
 import { planCount, planCountUndo, planFlow } from './counts';
 import { adjustmentEntry, openLevel, post, type Posting } from './posting';
 import { refuse, type Rule, type RuleContext } from './rule';
-import { reversalOf } from './undo';
+import { reversalOf, summaryOf } from './undo';
 
 type Adjustment = OperationOf<'stock.adjust'>['payload'];
 
@@ -16,8 +17,8 @@ function postAdjustment(
   undone?: Movement,
 ): Effects {
   const { delta } = posting;
-  const posted = post(posting, Boolean(undone), context);
-  const original = undone && { at: undone.madeAt, counted: undone.counted };
+  const posted = post(posting, adjustment, context);
+  const original = undone && summaryOf(undone);
   const details = { counted: adjustment.count?.quantity, original, ...adjustment, delta };
   const entry = adjustmentEntry(posted.level, posted.quantityBefore, details, context);
   return {
@@ -25,6 +26,14 @@ function postAdjustment(
     entries: [...posted.loggedBefore, entry, ...posted.loggedAfter],
     delta,
   };
+}
+
+/** The zone, if this line of a tally is its latest. */
+function zonesCounted(zoneId: string, { books, at, userId }: RuleContext): Zone[] {
+  const zone = books.zone(zoneId);
+  return zone && at >= (zone.countedAt ?? '')
+    ? [{ ...zone, countedAt: at, countedBy: userId }]
+    : [];
 }
 
 function refuseWrongSign({ delta, reason }: Adjustment): void {
@@ -51,7 +60,8 @@ export const adjust: Rule<'stock.adjust'> = (adjustment, context) => {
   }
   if (count) {
     const posting = planCount(level, count, adjustment.delta, context);
-    return { ...postAdjustment(posting, adjustment, context), notice: posting.notice };
+    const zones = adjustment.tallyId ? zonesCounted(zoneId, context) : undefined;
+    return { ...postAdjustment(posting, adjustment, context), zones, notice: posting.notice };
   }
   refuseWrongSign(adjustment);
   return postAdjustment(

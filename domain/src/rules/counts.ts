@@ -3,7 +3,7 @@ import type { Movement } from '../movements';
 import type { OperationOf } from '../operations';
 import { formatQuantity } from '../quantity';
 import type { StockLevel } from '../records';
-import { offsetBy, type Posting } from './posting';
+import { lastCountOf, offsetBy, type Posting } from './posting';
 import { refuse, type RuleContext } from './rule';
 
 // A level's quantity is its latest count plus the flows made after that count. At equal times the
@@ -47,18 +47,19 @@ function describeCount(level: StockLevel, quantity: number, { books }: RuleConte
 
 /** Whether the count disagrees with a colleague's recent one that its device had not shown. */
 function overrulesUnseen(
-  previous: Movement,
+  { countedAt, countedQuantity, countedBy }: StockLevel,
   { quantity, seenCountedAt }: Count,
   { shown, found }: Record<'shown' | 'found', number>,
   { userId, at }: RuleContext,
 ): boolean {
-  const isRecent = Date.parse(at) - Date.parse(previous.madeAt) <= RECENT_COUNT_MS;
-  const isDifferent = quantity !== found && quantity !== previous.counted;
+  if (countedAt === null || countedBy === userId) return false;
+  const isRecent = Date.parse(at) - Date.parse(countedAt) <= RECENT_COUNT_MS;
+  const isDifferent = quantity !== found && quantity !== countedQuantity;
   const wasSeen =
     seenCountedAt === undefined
-      ? shown === found || shown === previous.counted
-      : (seenCountedAt ?? '') >= previous.madeAt;
-  return previous.userId !== userId && isRecent && isDifferent && !wasSeen;
+      ? shown === found || shown === countedQuantity
+      : (seenCountedAt ?? '') >= countedAt;
+  return isRecent && isDifferent && !wasSeen;
 }
 
 /** What a count posts. `shownDelta` is its difference from the book that its device showed. */
@@ -70,7 +71,7 @@ export function planCount(
 ): Posting & { notice?: string } {
   const { books, at } = context;
   const { quantity } = count;
-  const counts = level.countedAt === null ? [] : books.ledger.countsAround(level, at);
+  const counts = (level.countedAt ?? '') > at ? books.ledger.countsAround(level, at) : [];
   const previous = counts.filter(other => other.madeAt <= at).pop();
   const next = counts.find(other => other.madeAt > at);
   if (next) {
@@ -87,12 +88,12 @@ export function planCount(
   }
   const delta = quantity + flowSince - level.quantity;
   const figures = { shown: quantity - shownDelta, found: quantity - delta };
-  const notice =
-    previous && overrulesUnseen(previous, count, figures, context)
-      ? `${describeCount(level, quantity, context)} replaced a colleague’s count of ` +
-        `${formatQuantity(previous.counted ?? 0)} that you had not seen`
-      : undefined;
-  return { level: { ...level, countedAt: at }, delta, madeAt: at, notice };
+  const notice = overrulesUnseen(level, count, figures, context)
+    ? `${describeCount(level, quantity, context)} replaced a colleague’s count of ` +
+      `${formatQuantity(level.countedQuantity ?? 0)} that you had not seen`
+    : undefined;
+  const last = lastCountOf({ madeAt: at, counted: quantity, userId: context.userId });
+  return { level: { ...level, ...last }, delta, madeAt: at, notice };
 }
 
 /** What the undo of a count posts. `delta` takes back the difference that the count still has. */
@@ -106,7 +107,7 @@ export function planCountUndo(
   const index = counts.findIndex(count => count.operationId === operationId);
   const [previous, next] = [counts[index - 1], counts[index + 1]];
   if (next) return offsetBy(next, { level, delta, madeAt });
-  const posting = { level: { ...level, countedAt: previous?.madeAt ?? null }, delta, madeAt };
+  const posting = { level: { ...level, ...lastCountOf(previous) }, delta, madeAt };
   if (!previous) return posting;
   // Earlier releases logged some counts with less than their whole difference. The rest is due now.
   const rest = bookFrom(level, previous, null, context) - (level.quantity + delta);

@@ -1,6 +1,6 @@
 import type { Unlogged } from '../activity';
 import { barcodeKeysOf } from '../barcode';
-import { movementsOf } from '../movements';
+import { type Movement, movementsOf } from '../movements';
 import type { Operation } from '../operations';
 import {
   type Branch,
@@ -53,6 +53,8 @@ export class Draft implements Books {
   /** Net change of units, for each item and zone that a movement touched. */
   readonly itemDeltas = new Map<string, number>();
   readonly zoneDeltas = new Map<string, number>();
+  /** The lines of undos and of operations that came out of order, until `reviewDraft` takes them. */
+  readonly lateLines: Movement[] = [];
 
   private readonly lines: MemoryLedger;
   private entriesInLedger = 0;
@@ -82,13 +84,15 @@ export class Draft implements Books {
       this.skus.note(item);
     }
     for (const level of levels) this.levels.set(level.id, level);
-    for (const entry of entries) {
-      this.entries.push(entry);
-      for (const line of movementsOf(entry)) {
-        addTo(this.itemDeltas, line.itemId, line.delta);
-        addTo(this.zoneDeltas, line.zoneId, line.delta);
-      }
+    this.entries.push(...entries);
+    const lines = entries.flatMap(movementsOf);
+    for (const line of lines) {
+      addTo(this.itemDeltas, line.itemId, line.delta);
+      addTo(this.zoneDeltas, line.zoneId, line.delta);
     }
+    const isLate = ({ undoes, corrects, madeAt }: Movement): boolean =>
+      undoes !== null || corrects !== null || levels.some(level => madeAt < level.updatedAt);
+    if (lines.some(isLate)) this.lateLines.push(...lines);
   }
 
   /** Filled only when asked for, since few operations read it. */

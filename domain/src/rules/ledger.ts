@@ -1,4 +1,4 @@
-import { isFlow, type Movement } from '../movements';
+import { byTime, isFlow, type Movement } from '../movements';
 import { stockLevelIdOf } from '../records';
 
 /** An item in a zone. */
@@ -25,12 +25,8 @@ export const NO_HISTORY: Ledger = {
 
 export const levelIdOf = ({ itemId, zoneId }: LevelKey): string => stockLevelIdOf(itemId, zoneId);
 
-function append(index: Map<string, Movement[]>, key: string, line: Movement): void {
+export function append(index: Map<string, Movement[]>, key: string, line: Movement): void {
   if (!index.get(key)?.push(line)) index.set(key, [line]);
-}
-
-export function byTime(a: Movement, b: Movement): number {
-  return Number(a.madeAt > b.madeAt) - Number(a.madeAt < b.madeAt);
 }
 
 /** Lines in memory, which arrived after those of the base's ledger. */

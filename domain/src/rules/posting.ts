@@ -1,10 +1,12 @@
 import type { AdjustmentEntry, Unlogged } from '../activity';
 import { MAX_QUANTITY } from '../limits';
 import type { Movement } from '../movements';
+import type { StockOperation } from '../operations';
 import { formatQuantity } from '../quantity';
 import { type StockLevel, stockLevelIdOf } from '../records';
 import { placeLabel } from '../text';
 import { laterOf } from '../time';
+import { holdingAfter } from './holding';
 import { existing, refuse, refuseIfArchived, type RuleContext } from './rule';
 
 type Logged = AdjustmentEntry['after'];
@@ -37,6 +39,14 @@ export interface Posted {
   quantityBefore: number;
 }
 
+/** What a level says of its latest count. */
+export function lastCountOf(
+  count: Pick<Movement, 'madeAt' | 'counted' | 'userId'> | undefined,
+): Pick<StockLevel, 'countedAt' | 'countedQuantity' | 'countedBy'> {
+  const { madeAt = null, counted = null, userId = null } = count ?? {};
+  return { countedAt: madeAt, countedQuantity: counted, countedBy: userId };
+}
+
 /** The item's level in the zone, which is empty if it has never been there. */
 export function openLevel(itemId: string, zoneId: string, context: RuleContext): StockLevel {
   const { books, companyId, at } = context;
@@ -53,7 +63,10 @@ export function openLevel(itemId: string, zoneId: string, context: RuleContext):
     quantity: 0,
     version: 0,
     updatedAt: at,
-    countedAt: null,
+    ...lastCountOf(undefined),
+    carriedSince: null,
+    heldSince: null,
+    emptiedAt: null,
   };
 }
 
@@ -135,21 +148,25 @@ function refuseUnlessItFits(
 /** Every change of stock passes through here. */
 export function post(
   { level, delta, madeAt, correction, isCovered }: Posting,
-  isUndo: boolean,
+  payload: StockOperation['payload'],
   context: RuleContext,
 ): Posted {
+  const { undoes, tallyId } = payload;
   const corrected = correction?.delta ?? 0;
   const quantity = level.quantity + delta + corrected;
-  if (!isCovered) refuseUnlessItFits(level, quantity, isUndo, context);
+  if (!isCovered) refuseUnlessItFits(level, quantity, Boolean(undoes), context);
   const logCorrection = (quantityBefore: number): Unlogged<AdjustmentEntry>[] => {
     if (!correction) return [];
     const { operationId: corrects, madeAt: at } = correction.count;
-    const details = { delta: corrected, reason: 'counted', corrects } as const;
+    const details = { delta: corrected, reason: 'counted', corrects, tallyId } as const;
     return [adjustmentEntry(level, quantityBefore, details, { ...context, at })];
   };
   const updatedAt = laterOf(level.updatedAt, madeAt);
+  const { reason, count } = { reason: 'transfer', count: null, ...payload } as const;
+  const step = { madeAt, delta, reason, counted: count?.quantity ?? null };
+  const holding = holdingAfter(level, step, quantity);
   return {
-    level: { ...level, quantity, version: level.version + 1, updatedAt },
+    level: { ...level, ...holding, quantity, version: level.version + 1, updatedAt },
     loggedBefore: corrected > 0 ? logCorrection(level.quantity) : [],
     loggedAfter: corrected < 0 ? logCorrection(level.quantity + delta) : [],
     quantityBefore: level.quantity + Math.max(corrected, 0),

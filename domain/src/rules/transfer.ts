@@ -1,12 +1,11 @@
 import type { TransferEntry, Unlogged } from '../activity';
-import type { Movement } from '../movements';
+import { byTime, type Movement } from '../movements';
 import type { OperationOf } from '../operations';
-import { earlierOf } from '../time';
 import type { Effects } from './books';
 import { bookBeforeCount, planFlow } from './counts';
 import { openLevel, post, refuseShortage } from './posting';
 import { refuse, type Rule, type RuleContext } from './rule';
-import { reversalOf } from './undo';
+import { reversalOf, summaryOf } from './undo';
 
 function postTransfer(
   payload: OperationOf<'stock.transfer'>['payload'],
@@ -23,8 +22,8 @@ function postTransfer(
     const held = Math.max(0, bookBeforeCount(source, context.at, context));
     if (held < quantity) refuseShortage(held, 'That is what was left when the zone was counted');
   }
-  const from = post(outflow, Boolean(undone), context);
-  const to = post(inflow, Boolean(undone), context);
+  const from = post(outflow, payload, context);
+  const to = post(inflow, payload, context);
   const entry: Unlogged<TransferEntry> = {
     type: 'transfer',
     companyId: context.companyId,
@@ -46,7 +45,7 @@ function postTransfer(
       toBranchId: destination.branchId,
       note,
       undoes,
-      ...(undone && { original: { at: earlierOf(outflow.madeAt, inflow.madeAt), counted: null } }),
+      ...(undone && { original: summaryOf([undone.from, undone.to].sort(byTime)[0]!) }),
       ...(tallyId && { tallyId }),
     },
   };

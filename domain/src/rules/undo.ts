@@ -1,3 +1,4 @@
+import type { AdjustmentEntry } from '../activity';
 import { type Movement, sumOfDeltas } from '../movements';
 import { laterOf } from '../time';
 import { refuse, type RuleContext } from './rule';
@@ -6,6 +7,15 @@ export interface Reversal {
   original: Movement;
   delta: number;
   context: RuleContext;
+}
+
+/** What the entry of an undo says of the line that it undoes. */
+export function summaryOf({
+  madeAt,
+  counted,
+  tallyId,
+}: Movement): AdjustmentEntry['after']['original'] {
+  return { at: madeAt, counted, ...(tallyId && { tallyId }) };
 }
 
 /** Finds the line that an undo names, and the delta that reverses what it really applied. */

@@ -32,7 +32,7 @@ const zones: CatalogueKind<Zone> = {
 };
 
 const create: Rule<'zone.create'> = ({ aisle = null, shelf = null, ...named }, context) =>
-  createRecord(zones, { ...named, aisle, shelf }, context);
+  createRecord(zones, { ...named, aisle, shelf, countedAt: null, countedBy: null }, context);
 const update: Rule<'zone.update'> = (payload, context) => editRecord(zones, payload, context);
 
 export const zoneRules = { create, update, ...retirementRules(zones) };

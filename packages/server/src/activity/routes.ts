@@ -4,10 +4,11 @@ import { companyParams as params, requireMember } from '../companies/access';
 import type { App, Context } from '../context';
 import { entryOf } from './rows';
 import { searchActivity } from './search';
+import { readTallyTotals } from './tallies';
 
 const DEFAULT_PAGE = 50;
 
-export async function activityRoutes(app: App, { db }: Context): Promise<void> {
+export async function activityRoutes(app: App, { db, database }: Context): Promise<void> {
   const schema = {
     summary: 'Read the activity log, newest first',
     params,
@@ -24,6 +25,17 @@ export async function activityRoutes(app: App, { db }: Context): Promise<void> {
       limit: limit + 1,
     });
     const entries = rows.slice(0, limit).map(row => entryOf(row, role));
-    return { entries, next: rows.length > limit ? String(entries.at(-1)?.position) : null };
+    const undos = await database.findRows(db, {
+      table: 'movements',
+      companyId: id,
+      by: ['undoes'],
+      keys: entries.map(entry => [entry.entityId]),
+    });
+    return {
+      entries,
+      next: rows.length > limit ? String(entries.at(-1)?.position) : null,
+      undoneIds: [...new Set(undos.flatMap(line => line.undoes ?? []))],
+      tallies: await readTallyTotals(db, id, entries),
+    };
   });
 }

@@ -1,77 +1,71 @@
-import { ACTIVITY_TYPES, type ActivityFilter, type ActivityType } from '@mbi/domain';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { ACTIVITY_TYPES, type ActivityFilter } from '@mbi/domain';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/database';
 import type { ActivityRow } from '../database/tables';
-import { blockOf, findOpenBlock, startOfBlock } from './blocks';
+import { IS_OWN_LINE } from './tallies';
 
 export interface ActivitySearch extends ActivityFilter {
   companyId: string;
   before: number;
   limit: number;
+  collapse?: 'tallies';
 }
 
-function matching(search: ActivitySearch, type = search.type): RawBuilder<SqlBool> {
-  const { companyId, itemId, userId, branchId, before } = search;
-  return sql`"companyId" = ${companyId} and position < ${before}
-    ${type ? sql`and type = ${type}` : sql``}
-    ${itemId ? sql`and "itemId" = ${itemId}` : sql``}
-    ${userId ? sql`and "userId" = ${userId}` : sql``}
-    ${branchId ? sql`and ${branchId} in ("branchId", "toBranchId")` : sql``}`;
-}
+type Condition = RawBuilder<unknown>;
+const when = (isWanted: unknown, condition: Condition): Condition => (isWanted ? condition : sql``);
 
-async function positionsOf(db: Db, query: RawBuilder<{ position: number }>): Promise<number[]> {
-  return (await query.execute(db)).rows.map(row => row.position);
-}
+/** Leaves of each tally only its last line in the branch, if one is named. */
+const lastOfTally = (branchId?: string): Condition => sql`not exists (
+  select 1 from movements own
+  where "companyId" = activity."companyId" and position = activity.position
+    and "tallyId" is not null and (not ${IS_OWN_LINE} or exists (
+      select 1 from movements
+      where "companyId" = own."companyId" and "tallyId" = own."tallyId" and position > own.position
+        and ${IS_OWN_LINE} ${when(branchId, sql`and "branchId" = ${branchId}`)} limit 1 offset 0))
+  limit 1 offset 0)`;
 
-/** Merges one short run of the item's index for each type. */
-function positionsOfItem(db: Db, search: ActivitySearch): Promise<number[]> {
-  const newest = sql`order by position desc limit ${sql.lit(search.limit)}`;
-  const runOf = (type: ActivityType): RawBuilder<unknown> => sql`select position from (
-    select position from activity where ${matching(search, type)} ${newest}) as run`;
-  const runs = (search.type ? [search.type] : ACTIVITY_TYPES).map(runOf);
-  return positionsOf(db, sql`${sql.join(runs, sql` union all `)} ${newest}`);
-}
-
-/** Reads the block that is still open, then the index's rows, in ever larger steps. */
-async function positionsInBlocks(db: Db, search: ActivitySearch): Promise<number[]> {
-  const { companyId, type = '', userId = '', branchId = '', before, limit } = search;
-  const openBlock = await findOpenBlock(db, companyId);
-  const positions = await positionsOf(
-    db,
-    sql`select position from activity
-      where ${matching(search)} and position >= ${startOfBlock(openBlock)}
-      order by position desc limit ${sql.lit(limit)}`,
-  );
-  let beforeBlock = Math.min(openBlock, blockOf(before) + 1);
-  for (let step = 2; positions.length < limit && beforeBlock > 0; step *= 4) {
-    const rows = await db
-      .selectFrom('activityIndex')
-      .select(['block', 'positions'])
-      .where(row => row.and({ companyId, type, userId, branchId }))
-      .where('block', '<', beforeBlock)
-      .orderBy('block', 'desc')
-      .limit(step)
-      .execute();
-    const listed = rows.flatMap(row => row.positions.split(',').map(Number));
-    const earlier = listed.filter(position => position < before).sort((a, b) => b - a);
-    positions.push(...earlier.slice(0, limit - positions.length));
-    beforeBlock = rows[step - 1]?.block ?? 0;
+/** Conditions that each walk one index from its newest entry. The most telling filter leads. */
+function runsOf({
+  companyId,
+  tallyId,
+  itemId,
+  branchId,
+  userId,
+  type,
+}: ActivitySearch): Condition[] {
+  if (tallyId) {
+    return [
+      sql`position in (
+        select position from movements where "companyId" = ${companyId} and "tallyId" = ${tallyId})`,
+    ];
   }
-  return positions;
+  if (!(itemId || branchId || userId || type)) return [sql`true`];
+  let leads = [userId ? sql`"userId" = ${userId}` : sql`true`];
+  if (branchId) leads = [sql`"branchId" = ${branchId}`, sql`"toBranchId" = ${branchId}`];
+  if (itemId) leads = [sql`"itemId" = ${itemId}`];
+  const types = type ? [type] : ACTIVITY_TYPES;
+  return leads.flatMap(lead => types.map(each => sql`${lead} and type = ${each}`));
 }
 
-/** Newest first. A page costs the same however long the log is, and however little of it matches. */
+/** Newest first. */
 export async function searchActivity(db: Db, search: ActivitySearch): Promise<ActivityRow[]> {
-  const { companyId, itemId, userId, branchId, type, before, limit } = search;
-  const newest = db
-    .selectFrom('activity')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .orderBy('position', 'desc');
-  if (!(itemId || userId || branchId || type)) {
-    return newest.where('position', '<', before).limit(limit).execute();
-  }
-  const positions = await (itemId ? positionsOfItem : positionsInBlocks)(db, search);
-  return positions.length > 0 ? newest.where('position', 'in', positions).execute() : [];
+  const { companyId, tallyId, itemId, branchId, userId, type, before, limit, collapse } = search;
+  // As expressions, the filters cannot draw the planner away from the index that leads.
+  const is = (column: string, value?: string): Condition =>
+    value ? sql`${sql.ref(column)} || '' = ${value}` : sql`true`;
+  const matches = sql`"companyId" = ${companyId} and position < ${before}
+    and ${is('type', type)} and ${is('itemId', itemId)} and ${is('userId', userId)}
+    ${when(branchId && (itemId || tallyId), sql`and (${is('branchId', branchId)} or ${is('toBranchId', branchId)})`)}
+    ${when(collapse && !itemId && !tallyId, sql`and ${lastOfTally(branchId)}`)}`;
+  const newest = sql`order by position desc limit ${sql.lit(limit)}`;
+  const runs = runsOf(search).map(
+    run => sql`select position from (
+      select position from activity where ${run} and ${matches} ${newest}) as run`,
+  );
+  const { rows } = await sql<ActivityRow>`
+    select * from activity where "companyId" = ${companyId}
+      and position in (${sql.join(runs, sql` union `)} ${newest})
+    order by position desc`.execute(db);
+  return rows;
 }

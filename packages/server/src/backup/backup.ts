@@ -41,7 +41,6 @@ export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   stockLevels: ['companyId', 'itemId', 'zoneId'],
   movements: ['companyId', 'position', 'line'],
   activity: ['companyId', 'position'],
-  activityIndex: ['companyId', 'type', 'userId', 'branchId', 'block'],
   outcomes: ['companyId', 'operationId', 'userId'],
   imports: ['companyId', 'id'],
 };

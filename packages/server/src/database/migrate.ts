@@ -1,12 +1,14 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Db, Engine } from './database';
+import { activityFilters } from './migrations/activityFilters';
 import { activityIndex } from './migrations/activityIndex';
 import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { itemCodes } from './migrations/itemCodes';
 import { reportChunks } from './migrations/reportChunks';
 import { restores } from './migrations/restores';
+import { shelves } from './migrations/shelves';
 import { stockRule } from './migrations/stockRule';
 
 /** A statement, or a function for what SQL cannot work out. */
@@ -22,6 +24,8 @@ const MIGRATIONS: readonly Migration[] = [
   restores,
   stockRule,
   itemCodes,
+  activityFilters,
+  shelves,
 ];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -8,9 +8,9 @@ import {
   type Movement,
   skuKeyOf,
   type StockLevel,
+  stockLevelIdOf,
   toIso,
   unpackItem,
-  unpackLevel,
   type User,
   type Zone,
 } from '@mbi/domain';
@@ -77,13 +77,15 @@ export function branchRowOf(branch: Branch, stamp: number): BranchRow {
 }
 
 export function zoneOf(row: ZoneRow): Zone {
-  const { branchId, aisle, shelf } = row;
-  return Object.assign(catalogueRecordOf(row), { branchId, aisle, shelf });
+  const { branchId, aisle, shelf, countedBy } = row;
+  const countedAt = optionalIso(row.countedAt);
+  return Object.assign(catalogueRecordOf(row), { branchId, aisle, shelf, countedAt, countedBy });
 }
 
 export function zoneRowOf(zone: Zone, stamp: number): ZoneRow {
-  const { branchId, aisle, shelf } = zone;
-  return { ...catalogueRowOf(zone, stamp), branchId, aisle, shelf };
+  const { branchId, aisle, shelf, countedBy } = zone;
+  const countedAt = optionalMs(zone.countedAt);
+  return { ...catalogueRowOf(zone, stamp), branchId, aisle, shelf, countedAt, countedBy };
 }
 
 export function itemOf(row: ItemRow): Item {
@@ -118,14 +120,41 @@ export function itemRowOf(item: Item, stamp: number): ItemRow {
 }
 
 export function levelOf(row: LevelRow): StockLevel {
-  return unpackLevel(row, [row.zoneId, row.quantity, row.version, row.updatedAt, row.countedAt]);
+  return {
+    id: stockLevelIdOf(row.itemId, row.zoneId),
+    companyId: row.companyId,
+    itemId: row.itemId,
+    zoneId: row.zoneId,
+    branchId: row.branchId,
+    quantity: row.quantity,
+    version: row.version,
+    updatedAt: toIso(row.updatedAt),
+    countedAt: optionalIso(row.countedAt),
+    countedQuantity: row.countedQuantity,
+    countedBy: row.countedBy,
+    carriedSince: optionalIso(row.carriedSince),
+    heldSince: optionalIso(row.heldSince),
+    emptiedAt: optionalIso(row.emptiedAt),
+  };
 }
 
 export function levelRowOf(level: StockLevel, stamp: number): LevelRow {
-  const { companyId, itemId, zoneId, branchId, quantity, version } = level;
-  const updatedAt = Date.parse(level.updatedAt);
-  const countedAt = optionalMs(level.countedAt);
-  return { companyId, itemId, zoneId, branchId, stamp, quantity, version, updatedAt, countedAt };
+  return {
+    companyId: level.companyId,
+    itemId: level.itemId,
+    zoneId: level.zoneId,
+    branchId: level.branchId,
+    stamp,
+    quantity: level.quantity,
+    version: level.version,
+    updatedAt: Date.parse(level.updatedAt),
+    countedAt: optionalMs(level.countedAt),
+    countedQuantity: level.countedQuantity,
+    countedBy: level.countedBy,
+    carriedSince: optionalMs(level.carriedSince),
+    heldSince: optionalMs(level.heldSince),
+    emptiedAt: optionalMs(level.emptiedAt),
+  };
 }
 
 export function movementOf({ redatedAt, ...row }: MovementRow): Movement {

@@ -80,6 +80,8 @@ export interface ZoneRow extends CatalogueRow {
   branchId: string;
   aisle: string | null;
   shelf: string | null;
+  countedAt: number | null;
+  countedBy: string | null;
 }
 
 export interface ItemRow extends CatalogueRow {
@@ -103,6 +105,11 @@ export interface LevelRow extends Stamped {
   version: number;
   updatedAt: number;
   countedAt: number | null;
+  countedQuantity: number | null;
+  countedBy: string | null;
+  carriedSince: number | null;
+  heldSince: number | null;
+  emptiedAt: number | null;
 }
 
 export interface MovementRow extends Omit<Movement, 'madeAt'> {
@@ -130,17 +137,6 @@ export interface ActivityRow {
   receivedAt: number;
   /** JSON of `{action?, before, after}`. */
   details: string;
-}
-
-/** The entries of one block of stamps that match a filter. Empty text stands for "any". */
-interface ActivityIndexRow {
-  companyId: string;
-  type: ActivityType | '';
-  userId: string;
-  branchId: string;
-  block: number;
-  /** Separated by commas, in no order. */
-  positions: string;
 }
 
 export interface OutcomeRow extends Stamped {
@@ -209,7 +205,6 @@ export interface Tables {
   stockLevels: LevelRow;
   movements: MovementRow;
   activity: ActivityRow;
-  activityIndex: ActivityIndexRow;
   outcomes: OutcomeRow;
   imports: ImportRecordRow;
   reportChunks: ReportChunkRow;

@@ -25,6 +25,7 @@ const ITEM_COLUMNS = [
   'deletedAt',
   ...JSON_COLUMNS,
 ] as const;
+const RELATIVE_TIMES = ['carriedSince', 'heldSince', 'emptiedAt'] as const;
 const LEVEL_COLUMNS = [
   'itemId',
   'zoneId',
@@ -32,10 +33,23 @@ const LEVEL_COLUMNS = [
   'version',
   'updatedAt',
   'countedAt',
+  ...RELATIVE_TIMES,
+  'countedQuantity',
+  'countedBy',
 ] as const;
 const JSON_PLACES = JSON_COLUMNS.map(column => ITEM_COLUMNS.indexOf(column));
 const ITEM = LEVEL_COLUMNS.indexOf('itemId');
 const ZONE = LEVEL_COLUMNS.indexOf('zoneId');
+const UPDATED_AT = LEVEL_COLUMNS.indexOf('updatedAt');
+const RELATIVE_PLACES = RELATIVE_TIMES.map(column => LEVEL_COLUMNS.indexOf(column));
+const SHORTEST_LEVEL = LEVEL_COLUMNS.indexOf('emptiedAt');
+
+function shortenHistory(level: unknown[]): void {
+  for (const place of RELATIVE_PLACES) {
+    if (level[place] !== null) level[place] = Number(level[UPDATED_AT]) - Number(level[place]);
+  }
+  while (level.length > SHORTEST_LEVEL && level.at(-1) === null) level.pop();
+}
 
 export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span, database) => {
   const items = await database.readTuples(tx, { table: 'items', columns: ITEM_COLUMNS, span });
@@ -55,6 +69,7 @@ export const asTuples: Format<Pick<PackedSnapshot, 'packed'>> = async (tx, span,
     zoneIndexes.set(level[ZONE], zoneIndex);
     level[ZONE] = zoneIndex;
     level[ITEM] = itemIndexes.get(level[ITEM]) ?? level[ITEM];
+    shortenHistory(level);
   }
   const packed: Record<keyof PackedRecords, unknown> = {
     items,

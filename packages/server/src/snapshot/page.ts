@@ -1,12 +1,20 @@
-import { can, type RestoreDetails, type Snapshot, toIso } from '@mbi/domain';
+import {
+  type ActivityEntry,
+  can,
+  entryAsSeenBy,
+  type RestoreDetails,
+  type Snapshot,
+  toIso,
+} from '@mbi/domain';
 
 import { entryOf } from '../activity/rows';
+import { readTallyTotals } from '../activity/tallies';
 import type { Caller } from '../auth/sessions';
 import { type Access, requireMember } from '../companies/access';
 import type { Context } from '../context';
 import { type Db, readConsistently } from '../database/database';
 import { branchOf, companyOf, zoneOf } from '../database/rows';
-import type { ActivityRow, CompanyRow } from '../database/tables';
+import type { CompanyRow } from '../database/tables';
 import { type Progress, readCursor, writeCursor } from './cursor';
 import type { Format } from './formats';
 import {
@@ -55,7 +63,7 @@ async function latestRestore(tx: Db, { id, role }: Access): Promise<RestoreDetai
 /** What a page holds for every member alike, and the entries that each sees by their role. */
 interface Changes<Records> {
   span: Span;
-  activity: ActivityRow[];
+  activity: ActivityEntry[];
   common: Omit<Page<object>, 'serverTime' | 'role' | 'outcomes' | 'activity'> & Records;
 }
 
@@ -90,7 +98,7 @@ export class PageReader<Records> {
         serverTime: toIso(now()),
         role: company.role,
         outcomes: outcomes.map(row => JSON.parse(row.outcome)),
-        activity: activity.map(row => entryOf(row, company.role)),
+        activity: activity.map(entry => entryAsSeenBy(company.role, entry)),
         restore: common.reset ? await latestRestore(tx, company) : undefined,
         ...common,
       };
@@ -109,9 +117,11 @@ export class PageReader<Records> {
     const rest = { companyId, userId: caller.id, after, outcomesAfter, upTo: company.stamp };
     const next = await progressAfterPage(tx, rest, progress, this.context);
     const span = { ...rest, upTo: next?.after ?? rest.upTo };
+    const rows = next ? [] : (await latestActivity(tx, { companyId, origin })).reverse();
+    const activity = rows.map(row => entryOf(row, 'owner'));
     return {
       span,
-      activity: next ? [] : (await latestActivity(tx, { companyId, origin })).reverse(),
+      activity,
       common: {
         cursor: writeCursor(company, next),
         more: Boolean(next),
@@ -119,6 +129,7 @@ export class PageReader<Records> {
         reset: Boolean(since) && !resumed,
         company: companyOf(company),
         people: company.peopleStamp > origin ? await everyMemberEver(tx, { companyId }) : [],
+        tallies: await readTallyTotals(tx, companyId, activity),
         branches: (await changedBranches(tx, span)).map(branchOf),
         zones: (await changedZones(tx, span)).map(zoneOf),
         ...(await this.format(tx, span, this.context.database)),

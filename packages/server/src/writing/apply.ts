@@ -4,6 +4,7 @@ import {
   type Operation,
   type Outcome,
   outcomeOf,
+  reviewDraft,
   type Role,
   toIso,
 } from '@mbi/domain';
@@ -13,6 +14,7 @@ import { allowance } from '../rateLimits';
 import { LoadedBooks } from './books';
 import type { Commit } from './commit';
 import { redateFutureLines } from './futureLines';
+import { loadPast } from './past';
 import { saveDraft, type Settled } from './saveDraft';
 import { StandingCache } from './standing';
 import { refusalOf, type Submission, submissionOf } from './submission';
@@ -111,6 +113,7 @@ export async function applyRequests(
       submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
     ),
   );
+  if (draft.lateLines.length > 0) reviewDraft(draft, books, await loadPast(commit, draft));
   saveDraft(commit, draft, books, await withoutExcess(commit, settled, roleOf));
   cache.after(commit, standing, draft);
   return outcomes;

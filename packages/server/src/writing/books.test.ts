@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Books, Draft, NO_HISTORY, operationSchema, outcomeOf, toIso } from '@mbi/domain';
+import {
+  type Books,
+  Draft,
+  NO_HISTORY,
+  operationSchema,
+  outcomeOf,
+  reviewDraft,
+  toIso,
+} from '@mbi/domain';
 import fc from 'fast-check';
 
 import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
@@ -49,6 +57,7 @@ const steps = fc.array(
         delta: fc.integer({ min: -3, max: 3 }),
         reason: one('counted'),
         count: someFields({ quantity: fc.nat(3) }),
+        tallyId: one(null, randomUUID()),
       }),
     ),
     step(
@@ -155,6 +164,8 @@ test.each(ENGINES)('on %s, any batching decides as books held whole in memory do
       );
       expect(await owner.batch(batch)).toEqual(expected);
     }
+    const nothingEarlier = { latestLines: () => [], tallyCounts: () => [] };
+    reviewDraft(model, EMPTY, nothingEarlier);
     const page = await company.page();
     const byId = (records: { id: string }[]) => new Map(records.map(record => [record.id, record]));
     expect([page.branches, page.zones, page.items, page.stockLevels].map(byId)).toEqual([

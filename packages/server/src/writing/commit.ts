@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 
-import { indexCompletedBlocks } from '../activity/blocks';
 import { activityRowOf } from '../activity/rows';
 import type { Database, Db, RowBatch } from '../database/database';
 import type { ColumnOf, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
@@ -108,6 +107,5 @@ export class Commit extends CompanyReader {
       { table: 'companies', rows: [head], replaceBy: ['id'] },
       { table: 'commits', rows: [{ companyId, stamp, tag }] },
     );
-    await indexCompletedBlocks(this.tx, companyId, [company.stamp, stamp]);
   }
 }

@@ -1,37 +1,54 @@
-import { type StockLevel, toIso } from '@mbi/domain';
+import { earlierOf, lastCountOf, type StockLevel, toIso } from '@mbi/domain';
 
-import { levelRowOf, optionalIso } from '../database/rows';
+import { levelRowOf } from '../database/rows';
 import type { Commit } from './commit';
-import { IS_STANDING_COUNT, RULE_TIME } from './ledgerQueries';
+import { findCounts, RULE_TIME } from './ledgerQueries';
 
 /** How far the clocks of a server's processes may differ, or one be set back, with no effect. */
 const CLOCK_TOLERANCE_MS = 5_000;
 
-async function redate(commit: Commit, level: StockLevel, horizonMs: number): Promise<void> {
+async function redateLevel(commit: Commit, level: StockLevel, horizonMs: number): Promise<void> {
   const { tx, companyId, company, nowMs } = commit;
-  const ofLevel = { companyId, itemId: level.itemId, zoneId: level.zoneId };
-  const past = await tx
+  const { itemId, zoneId } = level;
+  const { lastMs } = await tx
     .selectFrom('movements')
-    .select(({ fn }) => [
-      fn.max<number | null>(RULE_TIME).as('lineMs'),
-      fn.max<number | null>('madeAt').filterWhere(IS_STANDING_COUNT).as('countMs'),
-    ])
-    .where(row => row.and(ofLevel))
+    .select(({ fn }) => fn.max<number | null>(RULE_TIME).as('lastMs'))
+    .where(row => row.and({ companyId, itemId, zoneId }))
     .where(RULE_TIME, '<=', horizonMs)
     .executeTakeFirstOrThrow();
-  const redatedAt = past.lineMs === null ? Math.min(company.createdAt, nowMs) : past.lineMs + 1;
+  const redatedAt = lastMs === null ? Math.min(company.createdAt, nowMs) : lastMs + 1;
   await tx
     .updateTable('movements')
     .set({ redatedAt })
-    .where(row => row.and(ofLevel))
+    .where(row => row.and({ companyId, itemId, zoneId }))
     .where(RULE_TIME, '>', horizonMs)
     .execute();
-  const redated = { ...level, updatedAt: toIso(redatedAt), countedAt: optionalIso(past.countMs) };
+
+  const end = { itemId, zoneId, fromMs: redatedAt, toMs: redatedAt };
+  const updatedAt = toIso(redatedAt);
+  const cut = (time: string | null): string | null => time && earlierOf(time, updatedAt);
+  const redated = {
+    ...level,
+    ...lastCountOf((await findCounts(commit, [end])).at(-1)),
+    updatedAt,
+    carriedSince: cut(level.carriedSince),
+    heldSince: cut(level.heldSince),
+    emptiedAt: cut(level.emptiedAt),
+  };
   await commit.saveRows({
     table: 'stockLevels',
     rows: [levelRowOf(redated, commit.nextStamp())],
     replaceBy: ['companyId', 'itemId', 'zoneId'],
   });
+}
+
+async function forgetZoneCount(commit: Commit, id: string, horizonMs: number): Promise<void> {
+  await commit.tx
+    .updateTable('zones')
+    .set({ countedAt: null, countedBy: null, stamp: commit.nextStamp() })
+    .where(row => row.and({ companyId: commit.companyId, id }))
+    .where('countedAt', '>', horizonMs)
+    .execute();
 }
 
 /**
@@ -47,6 +64,9 @@ export async function redateFutureLines(
   const horizonMs = commit.nowMs + CLOCK_TOLERANCE_MS;
   const horizon = toIso(horizonMs);
   const ahead = [...levels].filter(level => level.updatedAt > horizon);
-  for (const level of ahead) await redate(commit, level, horizonMs);
+  for (const level of ahead) {
+    await redateLevel(commit, level, horizonMs);
+    await forgetZoneCount(commit, level.zoneId, horizonMs);
+  }
   return ahead.length > 0;
 }

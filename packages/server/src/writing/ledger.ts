@@ -12,9 +12,8 @@ import {
   toIso,
 } from '@mbi/domain';
 
-import { movementOf } from '../database/rows';
-import type { MovementRow, OutcomeRow } from '../database/tables';
-import { findCounts, type Stretch, sumFlows } from './ledgerQueries';
+import type { OutcomeRow } from '../database/tables';
+import { findCounts, inOrderOfArrival, type Stretch, sumFlows } from './ledgerQueries';
 import { type Needs, notLoaded } from './needs';
 import { type CompanyReader, keysOf } from './reader';
 
@@ -36,13 +35,6 @@ const NO_BOUND_MS = -Number.MAX_SAFE_INTEGER;
 
 const isCount = ({ payload }: StockOperation): boolean => 'count' in payload && !!payload.count;
 
-function inOrderOfArrival(rows: readonly MovementRow[]): Movement[] {
-  const distinct = new Map(rows.map(row => [`${row.position}.${row.line}`, row]));
-  return [...distinct.values()]
-    .sort((a, b) => a.position - b.position || a.line - b.line)
-    .map(movementOf);
-}
-
 function positionsOf({ firstPosition: first, lastPosition: last }: OutcomeRow): number[][] {
   if (first === null || last === null) return [];
   return Array.from({ length: last - first + 1 }, (_, offset) => [first + offset]);
@@ -62,15 +54,16 @@ function historyFor(
   times.push(...originals.map(line => line.madeAt));
   const earliest = times.reduce(earlierOf, now);
   const countTimes = operations.filter(isCount).map(count => count.clientCreatedAt);
-  const isLate = earliest <= (level.countedAt ?? '');
-  if (!isLate && countTimes.length === 0) return undefined;
+  const isLate = earliest <= (countTimes.length > 0 ? level.updatedAt : (level.countedAt ?? ''));
+  const mayMeetNewCount = countTimes.length > 0 && operations.length > 1;
+  if (!isLate && !mayMeetNewCount) return undefined;
 
   const takesFromIt = ({ payload }: StockOperation): boolean =>
     'fromZoneId' in payload && payload.fromZoneId === level.zoneId && !payload.undoes;
   const needsFlows =
-    countTimes.length > 0
-      ? operations.length > 1 || earliest < level.updatedAt
-      : operations.some(takesFromIt) || originals.some(line => line.counted !== null);
+    countTimes.length > 0 ||
+    operations.some(takesFromIt) ||
+    originals.some(line => line.counted !== null);
   const latest = times.reduce(laterOf);
   return { level, earliest, latest, countTimes, needsFlows, counts: [], netAt: new Map() };
 }
@@ -149,7 +142,7 @@ export class LoadedLedger implements Ledger {
     const stretches = [...this.histories.values()]
       .filter(({ level }) => level.countedAt)
       .map(({ level, earliest, latest }) => stretchOf(level, earliest, latest));
-    for (const count of inOrderOfArrival(await findCounts(reader, stretches)).sort(byTime)) {
+    for (const count of (await findCounts(reader, stretches)).sort(byTime)) {
       this.histories.get(levelIdOf(count))?.counts.push(count);
     }
   }

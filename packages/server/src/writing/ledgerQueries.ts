@@ -1,6 +1,7 @@
-import type { LevelKey } from '@mbi/domain';
+import { type LevelKey, type Movement } from '@mbi/domain';
 import { type RawBuilder, sql } from 'kysely';
 
+import { movementOf } from '../database/rows';
 import type { MovementRow } from '../database/tables';
 import type { CompanyReader } from './reader';
 
@@ -15,15 +16,32 @@ export const RULE_TIME = sql<number>`coalesce("redatedAt", "madeAt")`;
 const IS_COUNT = sql`counted is not null and "redatedAt" is null`;
 
 const IS_FLOW = sql`(counted is null and corrects is null or "redatedAt" is not null)`;
-export const IS_STANDING_COUNT = sql<boolean>`${IS_COUNT} and not exists (
+const IS_STANDING_COUNT = sql<boolean>`${IS_COUNT} and not exists (
   select 1 from movements undo
   where undo."companyId" = movements."companyId" and undo.undoes = movements."operationId"
   limit 1 offset 0)`;
 
+/** How far back in a level's ledger a late change or an undo can move the item's own shelf. */
+const REVIEWED_LINES = sql.lit(200);
+const POSITIONS = sql`string_agg(cast(position as text), ',')`;
+
+export function inOrderOfArrival(rows: readonly MovementRow[]): Movement[] {
+  const distinct = new Map(rows.map(row => [`${row.position}.${row.line}`, row]));
+  return [...distinct.values()]
+    .sort((a, b) => a.position - b.position || a.line - b.line)
+    .map(movementOf);
+}
+
+/** The lines of the entries in these lists of positions. */
+async function linesAt(reader: CompanyReader, lists: (string | null)[]): Promise<Movement[]> {
+  const positions = lists.flatMap(list => list?.split(',') ?? []).map(text => [Number(text)]);
+  return inOrderOfArrival(await reader.findRows('movements', ['position'], positions));
+}
+
 /** One value for each stretch, in one query. `valueOf` may name "fromMs" and "toMs". */
 async function readEach<Value>(
   { database, tx, companyId }: CompanyReader,
-  stretches: readonly Stretch[],
+  stretches: readonly (LevelKey & Partial<Stretch>)[],
   valueOf: (ofLevel: RawBuilder<unknown>) => RawBuilder<unknown>,
 ): Promise<Value[]> {
   if (stretches.length === 0) return [];
@@ -47,16 +65,15 @@ async function readEach<Value>(
 export async function findCounts(
   reader: CompanyReader,
   stretches: readonly Stretch[],
-): Promise<MovementRow[]> {
+): Promise<Movement[]> {
   const lists = await readEach<string | null>(reader, stretches, ofLevel => {
     const counts = sql`from movements where ${ofLevel} and ${IS_STANDING_COUNT}`;
     const before = sql`select "madeAt" ${counts} and "madeAt" < "fromMs" order by 1 desc limit 1`;
     const after = sql`select "madeAt" ${counts} and "madeAt" > "toMs" order by 1 limit 1`;
-    return sql`select string_agg(cast(position as text), ',') ${counts}
+    return sql`select ${POSITIONS} ${counts}
       and "madeAt" between coalesce((${before}), "fromMs") and coalesce((${after}), "toMs")`;
   });
-  const positions = lists.flatMap(list => list?.split(',') ?? []).map(text => [Number(text)]);
-  return reader.findRows('movements', ['position'], positions);
+  return linesAt(reader, lists);
 }
 
 /** The net flow of each stretch, leaving out its first moment. */
@@ -67,4 +84,46 @@ export function sumFlows(reader: CompanyReader, stretches: readonly Stretch[]): 
     ofLevel => sql`select coalesce(sum(delta), 0) from movements
       where ${ofLevel} and ${RULE_TIME} > "fromMs" and ${RULE_TIME} <= "toMs" and ${IS_FLOW}`,
   );
+}
+
+const latestOf = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+  select position, reason, delta from movements where ${condition}
+  order by ${RULE_TIME} desc, position desc limit ${REVIEWED_LINES}) latest`;
+
+/** With the other end of each transfer among them. */
+export async function findLatestLines(
+  reader: CompanyReader,
+  levels: readonly LevelKey[],
+): Promise<Movement[]> {
+  const positionsOf = (ofLevel: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`select ${POSITIONS} from ${latestOf(ofLevel)}`;
+  return linesAt(reader, await readEach(reader, levels, positionsOf));
+}
+
+/** Whether the latest lines of each line's level hold a transfer out that was made after it. */
+export async function hasTransferOut(
+  reader: CompanyReader,
+  lines: readonly Movement[],
+): Promise<boolean[]> {
+  const counts = await readEach<number>(
+    reader,
+    lines.map(({ itemId, zoneId, madeAt }) => ({ itemId, zoneId, fromMs: Date.parse(madeAt) })),
+    ofLevel => sql`select count(*) from ${latestOf(sql`${ofLevel} and ${RULE_TIME} >= "fromMs"`)}
+      where reason = 'transfer' and delta < 0`,
+  );
+  return counts.map(count => count > 0);
+}
+
+/** The zone's latest standing counts by tally. */
+export async function findTallyCounts(
+  { tx, companyId }: CompanyReader,
+  zoneId: string,
+  limit: number,
+): Promise<Movement[]> {
+  const { rows } = await sql<MovementRow>`
+    select * from movements
+    where "companyId" = ${companyId} and "zoneId" = ${zoneId} and "tallyId" is not null
+      and ${IS_STANDING_COUNT}
+    order by "madeAt" desc, position desc limit ${limit}`.execute(tx);
+  return inOrderOfArrival(rows);
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
+import { sql } from 'kysely';
 
-import { ENGINES, northGoods, startTestServer } from '../testing';
+import { shelves } from '../database/migrations/shelves';
+import { ENGINES, northGoods, openBeside, startTestServer } from '../testing';
 
 // The oracle keeps only what was done and not undone, and works each figure out from scratch.
 
@@ -12,6 +14,7 @@ interface Deed {
   minute: number;
   delta?: number;
   counted?: number;
+  isMove?: boolean;
 }
 
 /** By time, with counts last, and otherwise as they arrived. */
@@ -25,6 +28,14 @@ const bookAfter = (deeds: Deed[]) =>
 function bookBefore(deeds: Deed[], count: Deed) {
   const line = timeline(deeds, count.zone);
   return bookAfter(line.slice(0, line.indexOf(count)));
+}
+
+/** Since which minute the zone has held the item without being emptied by a transfer. */
+function heldSince(line: Deed[]) {
+  const emptied = line.findLastIndex(
+    (deed, index) => deed.isMove && deed.delta! < 0 && bookAfter(line.slice(0, index + 1)) === 0,
+  );
+  return line.slice(emptied + 1).find(deed => (deed.counted ?? deed.delta!) > 0)?.minute;
 }
 
 const ZONES = [0, 1, 2];
@@ -75,7 +86,7 @@ test.each(ENGINES)('on %s, the book is the latest count plus what moved after it
         const to = (zone + 1 + (units % 2)) % 3;
         const ends = { fromZoneId: zoneIds[zone], toZoneId: zoneIds[to] };
         made = op('stock.transfer', { ...ends, quantity: units });
-        source = { id: made.id, zone, minute, delta: -units };
+        source = { id: made.id, zone, minute, delta: -units, isMove: true };
         next = [...deeds, source, { ...source, zone: to, delta: units }];
       } else if (kind === 'count') {
         const counted = 2 * (units - 1);
@@ -107,15 +118,27 @@ test.each(ENGINES)('on %s, the book is the latest count plus what moved after it
   const levels = new Map(
     (await company.pages()).flatMap(page => page.stockLevels).map(level => [level.id, level]),
   );
+  const minuteOf = (time?: string | null) =>
+    time ? (Date.parse(time) - startMs) / 60_000 : undefined;
   for (const { itemId, deeds } of runs) {
     const held = zoneIds.map(zoneId => levels.get(itemId + zoneId));
     expect(held.map(level => level?.quantity ?? 0)).toEqual(quantitiesOf(deeds));
     const counts = deeds.filter(deed => 'counted' in deed);
-    expect(held.map(level => level?.countedAt ?? null)).toEqual(
-      ZONES.map(zone => timeline(counts, zone).at(-1)).map(count =>
-        count ? new Date(startMs + count.minute * 60_000).toISOString() : null,
-      ),
-    );
+    for (const [zone, level] of held.entries()) {
+      const line = timeline(deeds, zone);
+      const count = timeline(counts, zone).at(-1);
+      expect({
+        countedAt: minuteOf(level?.countedAt),
+        counted: level?.countedQuantity ?? undefined,
+        carriedSince: minuteOf(level?.carriedSince),
+        heldSince: level?.emptiedAt ? undefined : minuteOf(level?.heldSince),
+      }).toEqual({
+        countedAt: count?.minute,
+        counted: count?.counted,
+        carriedSince: line[0]?.minute,
+        heldSince: heldSince(line),
+      });
+    }
     // With its corrections, each count shows the true loss or surplus.
     const { entries } = await company.activity(`itemId=${itemId}&type=adjustment&limit=500`);
     const differenceOf = ({ id }: Deed) =>
@@ -126,4 +149,19 @@ test.each(ENGINES)('on %s, the book is the latest count plus what moved after it
       counts.map(count => count.counted! - bookBefore(deeds, count)),
     );
   }
+
+  // The upgrade works the same fields out from the ledger alone.
+  const db = await openBeside(server.storage);
+  const readLevels = () =>
+    db.selectFrom('stockLevels').selectAll().orderBy('itemId').orderBy('zoneId').execute();
+  const written = await readLevels();
+  const times = { carriedSince: null, heldSince: null, emptiedAt: null };
+  await db
+    .updateTable('stockLevels')
+    .set({ ...times, countedQuantity: null, countedBy: null })
+    .execute();
+  for (const step of shelves(engine).filter(text => !/^(alter|create)/.test(text))) {
+    await sql.raw(step).execute(db);
+  }
+  expect(await readLevels()).toEqual(written);
 });

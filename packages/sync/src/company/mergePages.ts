@@ -21,7 +21,7 @@ function addRecords(merger: ItemMerger, { items, zoneIds, levels }: PackedRecord
   levels.forEach(wire => {
     const zoneId = zoneIds[wire[1]];
     if (!zoneId) return;
-    const level: PackedLevel = [zoneId, wire[2], wire[3], wire[4], wire[5]];
+    const level = [zoneId, ...wire.slice(2)] as unknown as PackedLevel;
     if (typeof wire[0] === 'string') merger.addLevel(wire[0], level);
     else levelsOfItems[wire[0]]?.push(level);
   });

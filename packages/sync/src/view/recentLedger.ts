@@ -16,7 +16,7 @@ import {
 /** A line for what the device does not hold. */
 function standIn(level: StockLevel, madeAt: string, delta: number): Movement {
   const { id: operationId, itemId, zoneId, branchId } = level;
-  const place = { operationId, userId: '', itemId, zoneId, branchId };
+  const place = { operationId, userId: '', tallyId: null, itemId, zoneId, branchId };
   return { ...place, delta, reason: 'other', madeAt, counted: null, undoes: null, corrects: null };
 }
 

@@ -4,14 +4,14 @@ import type { Engine } from '../database';
 import { DIALECTS } from './initial';
 
 /** Part of the stored format, as is the statement below. */
-export const BLOCK_STAMPS = 4096;
+const BLOCK_STAMPS = 4096;
 const BLOCK = sql.lit(BLOCK_STAMPS);
 
 /**
  * Lists the entries that meet `condition` under every filter that they match, a row for each filter
  * and block. It must be given whole blocks.
  */
-export const indexBlocks = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+const indexBlocks = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   insert into "activityIndex" ("companyId", type, "userId", "branchId", block, positions)
   with alike as (
     select "companyId", type, "userId", "branchId", "toBranchId",
