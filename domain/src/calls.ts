@@ -17,6 +17,7 @@ import {
   zoneSchema,
 } from './records';
 import { ROLES } from './roles';
+import { forecastSchema } from './rules/forecast';
 import { tallyTotalsSchema } from './tallies';
 
 const secret = (label: string): z.ZodString => z.string(`${label} is missing`).max(256);
@@ -151,6 +152,7 @@ export const answers = {
   }),
   members: z.object({ members: z.array(membershipSchema) }),
   outcomes: z.object({ outcomes: z.array(outcomeSchema) }),
+  preview: z.object({ forecasts: z.array(forecastSchema) }),
   snapshot: snapshotSchema,
   syncCheck: syncCheckSchema,
   activity: z.object({

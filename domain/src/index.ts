@@ -19,6 +19,7 @@ export * from './rules/books';
 export { unitsInBranch } from './rules/branches';
 export * from './rules/decide';
 export * from './rules/draft';
+export * from './rules/forecast';
 export { isTransferOut } from './rules/holding';
 export * from './rules/ledger';
 export { lastCountOf } from './rules/posting';

@@ -63,6 +63,7 @@ const CALLS: Case[] = [
   ['read the company', 'viewer', ({ company }) => ['GET', company.path]],
   ['pull', 'viewer', ({ company }) => ['GET', `${company.path}/snapshot`]],
   ['read activity', 'viewer', ({ company }) => ['GET', `${company.path}/activity`]],
+  ['preview', 'viewer', ({ company }) => ['POST', `${company.path}/preview`, { ops: [] }]],
   ['edit the company', 'admin', ({ company }) => ['PATCH', company.path, { leadTimeDays: 3 }]],
   ['list members', 'admin', ({ company }) => ['GET', `${company.path}/members`]],
   [

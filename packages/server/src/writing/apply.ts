@@ -15,8 +15,8 @@ import { LoadedBooks } from './books';
 import type { Commit } from './commit';
 import { redateFutureLines } from './futureLines';
 import { loadPast } from './past';
+import { keysOf } from './reader';
 import { saveDraft, type Settled } from './saveDraft';
-import { StandingCache } from './standing';
 import { refusalOf, type Submission, submissionOf } from './submission';
 
 export interface Request {
@@ -70,14 +70,13 @@ async function withoutExcess(
 export async function applyRequests(
   commit: Commit,
   requests: readonly Request[],
-  cache = new StandingCache(),
 ): Promise<Outcome[][]> {
-  const standing = cache.before(commit);
-  const { memberships } = standing;
-  const emails = requests.map(({ caller }) => caller.email);
-  for (const row of await commit.findMissing('memberships', 'email', emails, memberships)) {
-    memberships.set(row.email, row);
-  }
+  const emails = keysOf(requests.map(({ caller }) => caller.email));
+  const [members, known] = await Promise.all([
+    commit.findRows('memberships', ['email'], emails),
+    loadOutcomes(commit, requests),
+  ]);
+  const memberships = new Map(members.map(row => [row.email, row]));
   const roleOf = ({ email }: Caller): Role | undefined => {
     const { status, role } = memberships.get(email) ?? {};
     return status === 'active' && commit.company.deletedAt === null ? role : undefined;
@@ -85,12 +84,10 @@ export async function applyRequests(
   const operations = requests
     .filter(({ caller }) => roleOf(caller))
     .flatMap(({ submissions }) => submissions.flatMap(({ operation }) => operation ?? []));
-  const [known, loaded] = await Promise.all([
-    loadOutcomes(commit, requests),
-    LoadedBooks.load(commit, operations, standing),
-  ]);
-  const wasRedated = await redateFutureLines(commit, loaded.levels.values());
-  const books = wasRedated ? await LoadedBooks.load(commit, operations, standing) : loaded;
+  let books = await LoadedBooks.load(commit, operations);
+  if (await redateFutureLines(commit, books.allLevels())) {
+    books = await LoadedBooks.load(commit, operations);
+  }
   const draft = new Draft(books);
   const now = toIso(commit.nowMs);
   const settled: Settled[] = [];
@@ -115,7 +112,6 @@ export async function applyRequests(
   );
   if (draft.lateLines.length > 0) reviewDraft(draft, books, await loadPast(commit, draft));
   saveDraft(commit, draft, books, await withoutExcess(commit, settled, roleOf));
-  cache.after(commit, standing, draft);
   return outcomes;
 }
 

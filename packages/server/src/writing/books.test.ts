@@ -11,7 +11,10 @@ import {
 } from '@mbi/domain';
 import fc from 'fast-check';
 
-import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
+import { openDatabase } from '../database/open';
+import { cleanUp, ENGINES, northGoods, openBeside, startTestServer, TestUser } from '../testing';
+import { LoadedBooks } from './books';
+import { CompanyReader } from './reader';
 
 const NOW = Date.UTC(2030, 0, 1);
 const nothing = () => undefined;
@@ -191,4 +194,33 @@ test.each(ENGINES)('on %s, any batching decides as books held whole in memory do
     numRuns: engine === 'sqlite' ? 25 : 10,
     endOnFailure: true,
   });
+});
+
+test('a rule that reads what its operation did not list throws', async () => {
+  const server = await startTestServer('sqlite');
+  const { company, adjust, bolt, depot, shop, zoneA, zoneB } = await northGoods(server);
+  await company.apply([adjust(0, 'counted', { count: { quantity: 50 } }, server.now() - 1_000)]);
+  const database = await openDatabase(server.storage);
+  cleanUp(() => database.db.destroy());
+  const reader = new CompanyReader(database, database.db, company.id, server.now());
+  const books = await LoadedBooks.load(reader, [operationSchema.parse(adjust(-1, 'sold'))]);
+  const level = books.level(bolt, zoneA)!;
+  expect(level.quantity).toBe(50);
+  for (const read of [
+    () => books.branch(shop),
+    () => books.zone(zoneB),
+    () => books.item(zoneA),
+    () => books.level(bolt, zoneB),
+    () => books.itemByBarcode('04006381333931'),
+    () => books.itemBySku('a'),
+    () => books.zonesOf(depot),
+    () => books.zoneByPlace(depot, 'a'),
+    () => books.unitsOfItem(bolt),
+    () => books.unitsInZone(zoneA),
+    () => books.ledger.countsAround(level, toIso(0)),
+    () => books.ledger.flowBetween(level, null, null),
+    () => books.ledger.linesAbout(bolt),
+  ]) {
+    expect(read).toThrow('which needs.ts does not list');
+  }
 });

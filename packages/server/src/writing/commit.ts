@@ -4,8 +4,8 @@ import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 
 import { activityRowOf } from '../activity/rows';
 import type { Database, Db, RowBatch } from '../database/database';
-import type { ColumnOf, CompanyRow, MovementRow, TableName, Tables } from '../database/tables';
-import { CompanyReader, keysOf } from './reader';
+import type { CompanyRow, MovementRow, TableName } from '../database/tables';
+import { CompanyReader } from './reader';
 
 type BatchOf<Table extends TableName> = Extract<RowBatch, { table: Table }>;
 
@@ -41,16 +41,6 @@ export class Commit extends CompanyReader {
 
   markPeopleChanged(): void {
     this.head.peopleStamp = this.nextStamp();
-  }
-
-  /** The rows with those keys that `held` lacks. */
-  findMissing<Table extends TableName>(
-    table: Table,
-    by: ColumnOf<Table>,
-    keys: Iterable<string>,
-    held: ReadonlyMap<string, unknown>,
-  ): Promise<Tables[Table][]> {
-    return this.findRows(table, [by], keysOf([...keys].filter(key => !held.has(key))));
   }
 
   saveRows(...batches: RowBatch[]): Promise<void> {

@@ -4,7 +4,6 @@ import type { Caller } from '../auth/sessions';
 import { codeOf } from '../errors';
 import { applyRequests, type Request } from './apply';
 import type { Commits } from './commits';
-import { StandingCache } from './standing';
 import { readSubmission, refusalOf, type Submission } from './submission';
 
 /** Bounds how long a shared commit holds the company. A larger request commits alone. */
@@ -35,7 +34,6 @@ async function gather(line: readonly Waiting[]): Promise<void> {
 /** The one way in for operations. Requests that wait for the same company share a commit. */
 export class OperationQueue {
   private readonly lines = new Map<string, Waiting[]>();
-  private readonly standing = new StandingCache();
 
   constructor(private readonly commits: Commits) {}
 
@@ -76,9 +74,7 @@ export class OperationQueue {
 
   private async commit(companyId: string, group: readonly Waiting[]): Promise<void> {
     try {
-      const outcomes = await this.commits.run(companyId, commit =>
-        applyRequests(commit, group, this.standing),
-      );
+      const outcomes = await this.commits.run(companyId, commit => applyRequests(commit, group));
       outcomes.forEach((own, index) => group[index]?.resolve(own));
     } catch (error) {
       for (const waiting of group) {

@@ -1,14 +1,21 @@
 import {
   answers,
+  Draft,
+  forecast,
   MAX_BATCH_OPERATIONS,
   operationSchema,
   type Outcome,
   outcomeSchema,
+  toIso,
 } from '@mbi/domain';
 import * as z from 'zod';
 
+import { companyParams, requireMember } from '../companies/access';
 import type { App, Context } from '../context';
+import { readConsistently } from '../database/database';
 import { validatorOf } from '../http/json';
+import { LoadedBooks } from './books';
+import { CompanyReader } from './reader';
 
 const MAX_BATCH_BYTES = 4 * 1024 * 1024;
 const STATUS_BY_CODE: Partial<Record<string, 400 | 403>> = {
@@ -17,7 +24,7 @@ const STATUS_BY_CODE: Partial<Record<string, 400 | 403>> = {
   not_a_member: 403,
 };
 
-const batchOf = (member: z.ZodType): z.ZodType<{ ops: unknown[] }> =>
+const batchOf = <Member>(member: z.ZodType<Member>): z.ZodType<{ ops: Member[] }> =>
   z.object({
     ops: z
       .array(member, 'Send the operations as a list')
@@ -26,7 +33,10 @@ const batchOf = (member: z.ZodType): z.ZodType<{ ops: unknown[] }> =>
 
 // The schemas of operations are here for the OpenAPI document. The queue validates each one alone,
 // since a malformed operation gets an outcome too.
-export async function operationRoutes(app: App, { operations }: Context): Promise<void> {
+export async function operationRoutes(
+  app: App,
+  { operations, database, now }: Context,
+): Promise<void> {
   const outcomeOrFailure = z.union([outcomeSchema, answers.failure]);
   app.post(
     '/ops',
@@ -57,5 +67,26 @@ export async function operationRoutes(app: App, { operations }: Context): Promis
       bodyLimit: MAX_BATCH_BYTES,
     },
     async ({ caller, body }) => ({ outcomes: await operations.submit(caller, body.ops) }),
+  );
+
+  app.post(
+    '/companies/:id/preview',
+    {
+      schema: {
+        summary: 'Say what operations would do now, and apply none',
+        params: companyParams,
+        body: batchOf(operationSchema),
+        response: { 200: answers.preview },
+      },
+      bodyLimit: MAX_BATCH_BYTES,
+    },
+    ({ caller, params: { id }, body }) =>
+      readConsistently(database.db, async tx => {
+        const { role } = await requireMember(tx, caller, id);
+        const reader = new CompanyReader(database, tx, id, now());
+        const draft = new Draft(await LoadedBooks.load(reader, body.ops));
+        const actor = { userId: caller.id, role, now: toIso(reader.nowMs) };
+        return { forecasts: body.ops.map(operation => forecast(draft, operation, actor)) };
+      }),
   );
 }
