@@ -113,6 +113,7 @@ export const activityEntrySchema = z.discriminatedUnion('type', [
 export type ActivityEntry = z.infer<typeof activityEntrySchema>;
 export type AdjustmentEntry = z.infer<typeof adjustmentEntrySchema>;
 export type TransferEntry = z.infer<typeof transferEntrySchema>;
+export type Original = NonNullable<z.infer<typeof original>>;
 export type CatalogueEntry = z.infer<typeof catalogueEntrySchema>;
 export type MemberEntry = z.infer<typeof memberEntrySchema>;
 
@@ -129,10 +130,11 @@ export interface ActivityFilter {
   itemId?: string;
   userId?: string;
   type?: ActivityType;
-  tallyId?: string;
 }
 
-export function matchesFilter(entry: Unlogged, filter: ActivityFilter): boolean {
+export type EntryFilter = ActivityFilter & { tallyId?: string };
+
+export function matchesFilter(entry: Unlogged, filter: EntryFilter): boolean {
   return (
     (!filter.type || entry.type === filter.type) &&
     (!filter.tallyId || (isStockEntry(entry) && entry.after.tallyId === filter.tallyId)) &&

@@ -53,6 +53,10 @@ export const requests = {
   snapshotQuery: z.object({
     since: z.string().max(256).optional(),
     format: z.enum(['objects', 'packed']).optional(),
+    records: z
+      .literal('all')
+      .optional()
+      .describe('On a first page: also those that have not changed'),
   }),
   activityQuery: z
     .object({

@@ -51,6 +51,10 @@ export function movementsOf(entry: Unlogged): Movement[] {
 /** Goods that came or went, as opposed to the difference that a count found. */
 export const isFlow = (line: Movement): boolean => line.counted === null && line.corrects === null;
 
+/** The operation's own line, as opposed to a correction that it caused. */
+export const isOwnLine = (line: Movement): boolean =>
+  line.corrects === null || line.undoes !== null;
+
 export function sumOfDeltas(movements: readonly Movement[]): number {
   return movements.reduce((sum, movement) => sum + movement.delta, 0);
 }

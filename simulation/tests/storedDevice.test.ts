@@ -94,3 +94,22 @@ test('a count that an earlier server rejected as count_conflict opens, and is re
   await shop.sync(phone);
   expect(await shop.booked()).toEqual([18, 20]);
 });
+
+test('an upgraded device pulls the records that had not changed again, once', async () => {
+  const shop = await openShop();
+  const bob = await shop.phoneOf(BOB);
+  await shop.save(bob, shop.count(48, 50));
+  await shop.sync(bob);
+  const { cursor } = Object.values(bob.disk.storages).find(storage => storage.cursor)!;
+  const phone = shop.world.addPhone();
+  Object.assign(phone.disk, structuredClone(formatTwo));
+  for (const storage of Object.values(phone.disk.storages).filter(each => each.cursor)) {
+    Object.assign(storage, { cursor, staged: '[]', queue: '[]' });
+  }
+  await shop.finish(phone.launch());
+  await shop.enter(phone, ANN);
+  await shop.sync(phone);
+  expect(phone.view.level(shop.bolt, shop.zoneA)).toEqual(bob.view.level(shop.bolt, shop.zoneA));
+  expect(phone.view.banners()).toEqual([]);
+  expect(phone.link.sent.filter(({ url }) => url.includes('records=all'))).toHaveLength(1);
+});

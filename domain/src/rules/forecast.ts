@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { movementsOf, sumOfDeltas } from '../movements';
+import { isOwnLine, movementsOf, sumOfDeltas } from '../movements';
 import type { Operation } from '../operations';
 import { rejectionSchema } from '../outcomes';
 import type { Actor } from './decide';
@@ -28,7 +28,7 @@ export function forecast(draft: Draft, operation: Operation, actor: Actor): Fore
   const changes = (effects.levels ?? []).map(({ itemId, zoneId, quantity }) => {
     const own = lines.filter(line => line.zoneId === zoneId);
     const delta = sumOfDeltas(own);
-    const correction = own.find(line => line.corrects !== null && line.undoes === null);
+    const correction = own.find(line => !isOwnLine(line));
     return { itemId, zoneId, delta, quantity, coveredAt: (!delta && correction?.madeAt) || null };
   });
   return { rejection: null, changes };

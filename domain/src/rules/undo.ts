@@ -1,4 +1,4 @@
-import type { AdjustmentEntry } from '../activity';
+import type { Original } from '../activity';
 import { type Movement, sumOfDeltas } from '../movements';
 import { laterOf } from '../time';
 import { refuse, type RuleContext } from './rule';
@@ -10,11 +10,7 @@ export interface Reversal {
 }
 
 /** What the entry of an undo says of the line that it undoes. */
-export function summaryOf({
-  madeAt,
-  counted,
-  tallyId,
-}: Movement): AdjustmentEntry['after']['original'] {
+export function summaryOf({ madeAt, counted, tallyId }: Movement): Original {
   return { at: madeAt, counted, ...(tallyId && { tallyId }) };
 }
 

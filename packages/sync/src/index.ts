@@ -3,6 +3,7 @@ export { serverAddressField } from './api/serverAddress';
 export { type Badge, badgeOf } from './badge';
 export type { Banner } from './company/banners';
 export { type Change, type MovementEntry, undoOf } from './company/changes';
+export type { UndoPreview } from './company/companyActions';
 export type { Notice } from './company/notices';
 export type { SaveResult } from './company/outbox';
 export type { PendingOp, RejectedGroup } from './company/queue';

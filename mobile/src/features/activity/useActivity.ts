@@ -57,7 +57,7 @@ export function useActivity(filter: ActivityFilter, pageSize: number, mayFetch =
     setFailed(undefined);
     try {
       const before = String(Math.min(Number(paged?.next ?? Infinity), span.oldest));
-      const page = await device.company.server.activity({ ...filter, before, limit: pageSize });
+      const page = await device.company.readActivity({ ...filter, before, limit: pageSize });
       if (loading.current !== filter) return;
       const all = [...entries.filter(isLogged), ...page.entries];
       setPaged({ filter, head: span.newest, entries: all, next: page.next });

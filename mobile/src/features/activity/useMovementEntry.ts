@@ -33,7 +33,7 @@ export function useMovementEntry({ operationId, corrects, position }: EntryAddre
   const isLoading = !onDevice && !fromServer && position !== undefined;
   useEffect(() => {
     if (!isLoading) return;
-    device.company.server.activity({ before: String(Number(position) + 1), limit: 1 }).then(
+    device.company.readActivity({ before: String(Number(position) + 1), limit: 1 }).then(
       ({ entries }) => {
         setFromServer({ entry: movementAt(entries, { operationId, corrects }) });
       },

@@ -1,11 +1,11 @@
-import { ACTIVITY_TYPES, type ActivityFilter } from '@mbi/domain';
+import { ACTIVITY_TYPES, type EntryFilter } from '@mbi/domain';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/database';
 import type { ActivityRow } from '../database/tables';
 import { IS_OWN_LINE } from './tallies';
 
-export interface ActivitySearch extends ActivityFilter {
+export interface ActivitySearch extends EntryFilter {
   companyId: string;
   before: number;
   limit: number;

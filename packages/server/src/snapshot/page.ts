@@ -36,6 +36,7 @@ interface PageRequest {
   caller: Caller;
   companyId: string;
   since?: string;
+  records?: 'all';
 }
 
 /** Where the pull stands after this page, or undefined when all the rest fits on it. */
@@ -82,10 +83,10 @@ export class PageReader<Records> {
 
   read(request: PageRequest): Promise<Page<Records>> {
     const { db, now, pageRecords } = this.context;
-    const { caller, companyId, since } = request;
+    const { caller, companyId, since, records } = request;
     return readConsistently(db, async tx => {
       const company = await requireMember(tx, caller, companyId);
-      const key = `${companyId} ${writeCursor(company)} ${since}`;
+      const key = `${companyId} ${writeCursor(company)} ${since} ${records}`;
       const changes =
         this.latest?.key === key
           ? this.latest.changes
@@ -108,10 +109,11 @@ export class PageReader<Records> {
   private async readChanges(
     tx: Db,
     company: CompanyRow,
-    { caller, companyId, since }: PageRequest,
+    { caller, companyId, since, records }: PageRequest,
   ): Promise<Changes<Records>> {
     const resumed = since ? await readCursor(tx, company, since) : undefined;
     const progress = resumed ?? { after: 0, origin: 0, outcomesAfter: company.stamp, remaining: 0 };
+    if (records === 'all') progress.after = 0;
     const { after, origin } = progress;
     const outcomesAfter = Math.max(after, progress.outcomesAfter);
     const rest = { companyId, userId: caller.id, after, outcomesAfter, upTo: company.stamp };

@@ -26,7 +26,7 @@ export async function snapshotRoutes(app: App, context: Context): Promise<void> 
     packed: new PageReader(context, asTuples),
   };
   app.get('/companies/:id/snapshot', { schema }, ({ caller, params: { id }, query }) => {
-    const request = { caller, companyId: id, since: query.since };
+    const request = { caller, companyId: id, since: query.since, records: query.records };
     return readers[query.format ?? 'objects'].read(request);
   });
 

@@ -1,6 +1,7 @@
 import {
   append,
   type Draft,
+  isOwnLine,
   isTransferOut,
   levelIdOf,
   type Movement,
@@ -22,7 +23,7 @@ const isRemoval = (line: Movement): boolean =>
 async function levelsToReview(reader: CompanyReader, draft: Draft): Promise<Movement[]> {
   const lateByLevel = new Map<string, Movement[]>();
   for (const line of draft.lateLines) {
-    if (line.corrects === null || line.undoes !== null) append(lateByLevel, levelIdOf(line), line);
+    if (isOwnLine(line)) append(lateByLevel, levelIdOf(line), line);
   }
   const movedOut = new Set(draft.entries.flatMap(movementsOf).filter(isTransferOut).map(levelIdOf));
   const [certain, doubtful]: [Movement[], Movement[]] = [[], []];

@@ -1,8 +1,9 @@
 import { MAILING_TIMEOUT_MS, type RequestOptions, type SignedSession } from '@mbi/client';
 import {
-  type ActivityFilter,
   type ActivityPage,
   answers,
+  type EntryFilter,
+  type Forecast,
   type Membership,
   type Operation,
   type Outcome,
@@ -19,6 +20,12 @@ const pageEnvelope = z.object({
   packed: z.object({ items: z.custom(Array.isArray), levels: z.custom(Array.isArray) }),
 });
 const pageAnswer = z.custom<PackedSnapshot>(page => pageEnvelope.safeParse(page).success);
+
+export interface ActivityQuery extends EntryFilter {
+  before?: string;
+  limit?: number;
+  collapse?: 'tallies';
+}
 
 /** The server's calls about one company. Each needs a connection, and throws an ApiError. */
 export class CompanyApi {
@@ -44,13 +51,18 @@ export class CompanyApi {
     return (await this.session.call({ ...call, ...options })).outcomes;
   }
 
-  pull(since: string | null, options: RequestOptions): Promise<PackedSnapshot> {
-    const query = { since: since ?? undefined, format: 'packed' };
+  pull(since: string | null, options: RequestOptions, records?: 'all'): Promise<PackedSnapshot> {
+    const query = { since: since ?? undefined, format: 'packed', records };
     const path = `${this.path}/snapshot`;
     return this.session.call({ method: 'GET', path, query, answer: pageAnswer, ...options });
   }
 
-  activity(query: ActivityFilter & { before?: string; limit?: number }): Promise<ActivityPage> {
+  async preview(ops: readonly Operation[], options: RequestOptions): Promise<Forecast[]> {
+    const call = { method: 'POST', path: `${this.path}/preview`, body: { ops } } as const;
+    return (await this.session.call({ ...call, answer: answers.preview, ...options })).forecasts;
+  }
+
+  activity(query: ActivityQuery): Promise<ActivityPage> {
     const path = `${this.path}/activity`;
     return this.session.call({ method: 'GET', path, query, answer: answers.activity });
   }

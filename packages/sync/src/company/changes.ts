@@ -1,6 +1,7 @@
 import type {
   AdjustmentEntry,
   Operation,
+  Original,
   StockOperation,
   TransferEntry,
   Unlogged,
@@ -12,6 +13,7 @@ type Undated<Source> = Source extends Operation
   ? Pick<Source, 'id' | 'kind' | 'resent'> & {
       payload: Omit<Source['payload'], 'updatedAt'>;
       moment?: Moment;
+      original?: Original;
     }
   : never;
 
@@ -30,23 +32,28 @@ export function datedAt<Dated extends Pick<Change, 'payload'>>(
   return { ...operation, payload: dated, clientCreatedAt: at };
 }
 
+function summaryOf(undone: StockOperation | MovementEntry): Original {
+  if ('payload' in undone) {
+    const { clientCreatedAt: at, payload } = undone;
+    const counted = ('count' in payload ? payload.count?.quantity : null) ?? null;
+    return { at, counted, tallyId: payload.tallyId ?? undefined };
+  }
+  const { at, after } = undone;
+  return { at, counted: 'counted' in after ? after.counted : null, tallyId: after.tallyId };
+}
+
 /** The opposite of a saved operation or of a logged movement. */
-export function undoOf(original: StockOperation | MovementEntry, id: string): Change {
+export function undoOf(undone: StockOperation | MovementEntry, id: string): Change {
   const [undoes, moved] =
-    'payload' in original ? [original.id, original.payload] : [original.entityId, original.after];
+    'payload' in undone ? [undone.id, undone.payload] : [undone.entityId, undone.after];
   const { itemId } = moved;
+  const original = summaryOf(undone);
   if ('toZoneId' in moved) {
     const { fromZoneId: toZoneId, toZoneId: fromZoneId, quantity } = moved;
-    return {
-      id,
-      kind: 'stock.transfer',
-      payload: { itemId, fromZoneId, toZoneId, quantity, undoes },
-    };
+    const payload = { itemId, fromZoneId, toZoneId, quantity, undoes };
+    return { id, kind: 'stock.transfer', payload, original };
   }
   const { zoneId, delta, reason } = moved;
-  return {
-    id,
-    kind: 'stock.adjust',
-    payload: { itemId, zoneId, delta: 0 - delta, reason, undoes },
-  };
+  const payload = { itemId, zoneId, delta: 0 - delta, reason, undoes };
+  return { id, kind: 'stock.adjust', payload, original };
 }

@@ -1,9 +1,17 @@
-import type { Rejection, StockOperation } from '@mbi/domain';
+import { ApiError } from '@mbi/client';
+import {
+  type ActivityPage,
+  type Forecast,
+  MAX_BATCH_OPERATIONS,
+  type Operation,
+  type Rejection,
+  type StockOperation,
+} from '@mbi/domain';
 
-import type { CompanyApi } from '../api/companyApi';
+import type { ActivityQuery, CompanyApi } from '../api/companyApi';
 import { defineAction } from '../storage/action';
 import { type Banner, bannerDismissed } from './banners';
-import { type Change, type MovementEntry, undoOf } from './changes';
+import { type Change, datedAt, type MovementEntry, undoOf } from './changes';
 import type { CompanyState } from './companyState';
 import { noticesDismissed } from './notices';
 import { type ActionSources, Outbox, type SaveResult } from './outbox';
@@ -13,6 +21,14 @@ import { afterViewing } from './recents';
 import { RejectedActions } from './rejectedActions';
 import type { Replica } from './replica';
 import { TallyActions } from './tallyActions';
+
+const PREVIEW_TIMEOUT_MS = 2_000;
+
+export interface UndoPreview {
+  /** In the order of the originals. */
+  forecasts: Forecast[];
+  isExact: boolean;
+}
 
 const itemViewed = defineAction('recents/itemViewed', (state: CompanyState, itemId: string) => {
   const recents = afterViewing(state.recents, itemId);
@@ -59,6 +75,39 @@ export class CompanyActions {
       },
       rejectedDiscarded(originals.map(idOf)),
     );
+  }
+
+  /**
+   * What undoing each would do to the quantities. The server is asked if it answers soon and knows
+   * all that this device does. Otherwise this is the device's own forecast.
+   */
+  async previewUndo(originals: readonly (StockOperation | MovementEntry)[]): Promise<UndoPreview> {
+    const { companyId, waiting } = this.replica.view;
+    const undos = originals.map(original => undoOf(original, this.sources.newId())).reverse();
+    if (waiting.length === 0 && undos.length <= MAX_BATCH_OPERATIONS) {
+      const { at } = this.sources.serverClock.moment();
+      const operations = undos.map(
+        ({ id, kind, payload }) => datedAt({ id, kind, payload, companyId }, at) as Operation,
+      );
+      try {
+        const forecasts = await this.server.preview(operations, { timeoutMs: PREVIEW_TIMEOUT_MS });
+        return { forecasts: forecasts.reverse(), isExact: true };
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+      }
+    }
+    const forecasts = undos.map(this.outbox.beginTrial().attempt).map(tried => ({
+      rejection: tried.rejection ?? null,
+      changes: tried.rejection ? [] : tried.changes,
+    }));
+    return { forecasts: forecasts.reverse(), isExact: false };
+  }
+
+  /** A page of the log from the server. The view then knows its tallies, and what was undone. */
+  async readActivity(query: ActivityQuery): Promise<ActivityPage> {
+    const page = await this.server.activity(query);
+    this.replica.replay.confirmed.notePage(page);
+    return page;
   }
 
   dismissNotices(ids: readonly string[]): Promise<void> {

@@ -5,6 +5,7 @@ import type {
   PackedSnapshot,
   Role,
   SyncCheck,
+  TallyTotals,
   Zone,
 } from '@mbi/domain';
 
@@ -47,6 +48,8 @@ export interface Confirmed extends ItemRecords {
   branches: readonly Branch[];
   zones: Shards<Zone>;
   activity: Shards<ActivityEntry>;
+  /** Of the tallies that `activity` names. */
+  tallyTotals: readonly TallyTotals[];
 }
 
 /** What the server last said of this user in this company. Only a removal erases anything. */
@@ -68,6 +71,8 @@ export interface CompanyState extends Confirmed {
   membership: Membership;
   /** The database that the records came from. Null until the first check. */
   databaseId: string | null;
+  /** An earlier release stored them without today's fields, so all are to be pulled again. */
+  hasOldRecords: boolean;
 }
 
 export const NOTHING_CONFIRMED: Confirmed = {
@@ -81,6 +86,7 @@ export const NOTHING_CONFIRMED: Confirmed = {
   names: {},
   zoneUnits: {},
   activity: {},
+  tallyTotals: [],
 };
 
 /** Gives `state` itself when nothing changes, so that nothing is written. */

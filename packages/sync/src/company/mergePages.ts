@@ -6,6 +6,7 @@ import {
   type PackedSnapshot,
   RECENT_ACTIVITY_ENTRIES,
   type Role,
+  tallyIdsOf,
 } from '@mbi/domain';
 
 import { allOf, mapShards, ShardEditor, type Shards } from '../storage/shards';
@@ -78,6 +79,9 @@ export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): C
   const names = pages.flatMap(page => page.people).map(({ id, name }) => [id, name]);
   const entries = pages.flatMap(page => page.activity);
   const allZones = zones.result();
+  const activity = mergeActivity(held.activity, entries, last.role);
+  const totals = new Map([...held.tallyTotals, ...last.tallies].map(each => [each.id, each]));
+  const named = totals.size > 0 ? tallyIdsOf(allOf(activity)) : [];
   return {
     cursor: last.cursor,
     company: unlessSame(held.company, last.company),
@@ -89,6 +93,10 @@ export function mergePages(held: Confirmed, pages: readonly PackedSnapshot[]): C
         : [...new Map(branches.map(branch => [branch.id, branch])).values()],
     zones: allZones,
     ...mergerThrough(held, pages).result(allZones),
-    activity: mergeActivity(held.activity, entries, last.role),
+    activity,
+    tallyTotals: unlessSame(
+      held.tallyTotals,
+      named.flatMap(id => totals.get(id) ?? []),
+    ),
   };
 }

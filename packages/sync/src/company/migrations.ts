@@ -39,6 +39,7 @@ function migrate(
   return {
     ...stored,
     ...merger.result((stored.zones ?? {}) as CompanyState['zones']),
+    hasOldRecords: true,
     recents: habits as Recents,
     membership: isRemoved ? 'removed' : 'active',
     banners: wasRestored ? [FORMER_RESTORE_BANNER] : [],

@@ -1,6 +1,8 @@
 import {
   describeOperation,
   Draft,
+  type Forecast,
+  forecast,
   NOT_A_MEMBER_MESSAGE,
   type Operation,
   operationSchema,
@@ -11,10 +13,9 @@ import { type Action, defineAction } from '../storage/action';
 import { StorageError } from '../storage/durableStore';
 import { appended } from '../storage/shards';
 import type { ServerClock } from '../time/serverClock';
-import { asForecast } from '../view/replay';
 import { type Change, datedAt } from './changes';
 import type { CompanyState } from './companyState';
-import { listsOf, type PendingOp } from './queue';
+import type { PendingOp } from './queue';
 import { afterSaving, type Recents } from './recents';
 import type { Replica } from './replica';
 
@@ -22,7 +23,9 @@ import type { Replica } from './replica';
 export type SaveResult =
   { saved: true; operations: Operation[] } | { saved: false; rejection: Rejection };
 
-type Attempt = { pending: PendingOp; rejection?: undefined } | { rejection: Rejection };
+type Attempt =
+  | { pending: PendingOp; changes: Forecast['changes']; rejection?: undefined }
+  | { rejection: Rejection };
 
 /** Changes tried one after another over the view, which stays untouched. */
 export interface Trial {
@@ -65,10 +68,10 @@ export class Outbox {
 
   /** Changes with no moment of their own are dated `tapped`. */
   beginTrial(tapped = this.sources.serverClock.moment()): Trial {
-    const { replay, actor, view, store } = this.replica;
+    const { replay, actor, view } = this.replica;
     const books = new Draft(replay.draft);
     let now = tapped;
-    const attempt = ({ moment = now, ...change }: Change): Attempt => {
+    const attempt = ({ moment = now, original, ...change }: Change): Attempt => {
       if (view.isRemoved)
         return { rejection: { code: 'not_a_member', reason: NOT_A_MEMBER_MESSAGE } };
       const { at, ...timing } = moment;
@@ -83,11 +86,11 @@ export class Outbox {
         now = this.sources.serverClock.moment();
       }
       const description = describeOperation(books, operation);
-      const forecast = asForecast(operation, books, listsOf(store.state.queue));
-      const { rejection } = books.apply(forecast, actor);
+      replay.recallUndone({ operation, original }, books);
+      const { rejection, changes } = forecast(books, operation, actor);
       if (rejection) return { rejection };
       const unsent = { attempts: 0, lastError: null, rejection: null };
-      return { pending: { operation, description, ...unsent, ...timing } };
+      return { pending: { operation, description, original, ...unsent, ...timing }, changes };
     };
     return { books, attempt };
   }

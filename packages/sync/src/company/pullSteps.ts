@@ -109,6 +109,8 @@ function withFinishedPull(
   return unlessUnchanged(state, {
     ...after,
     staged: state.staged[0] ? {} : state.staged,
+    // A pull that an earlier release began, whose pages have no tallies, did not ask for them all.
+    hasOldRecords: state.hasOldRecords && !pages[0]!.tallies,
     doubts,
     notices: withNotices(state.notices, raised.map(countAgainNoticeOf)),
     banners: bannersAfter(held, pages),

@@ -1,4 +1,4 @@
-import type { Description, Operation, Outcome, Rejection } from '@mbi/domain';
+import type { Description, Operation, Original, Outcome, Rejection } from '@mbi/domain';
 
 import { allOf, mapShards, type Shards } from '../storage/shards';
 import type { Moment, Timing } from '../time/moment';
@@ -7,6 +7,8 @@ export interface PendingOp extends Timing {
   operation: Operation;
   /** Written when it was saved, since the names may be gone by the time it is read. */
   description: Description;
+  /** With an undo: kept since the device may not hold the entry of what it undoes. */
+  original?: Original;
   attempts: number;
   lastError: string | null;
   rejection: Rejection | null;

@@ -87,6 +87,7 @@ export class Replica {
     const { state } = this.store;
     const { actor } = this;
     const { id: companyId, name } = state.company ?? this.settings.summary;
+    this.replay.confirmed.noteServerTime(this.settings.serverClock.lastContactMs);
     this.replay.update(state, listsOf(state.queue), actor);
     if (state.items !== this.warmedItems)
       this.cancelWarmUp ??= this.settings.clock.after(WARM_UP_DELAY_MS, this.warmUp);

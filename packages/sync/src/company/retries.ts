@@ -59,6 +59,7 @@ export function retriesOf(
       kind,
       payload: withIdsReplaced(correctedPayload(operation, correction), replacements),
       moment: resent || isStockOperation(operation) ? momentOf(pending) : undefined,
+      original: pending.original,
       ...(resent && { resent }),
     } as Change;
     if (accept(retry)) retries.set(id, retry);

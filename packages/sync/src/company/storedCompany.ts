@@ -17,6 +17,7 @@ export const COMPANY_SHAPE: StoredShape<CompanyState> = {
     recents: NO_RECENTS,
     membership: 'active',
     databaseId: null,
+    hasOldRecords: false,
   },
   shardedFields: [
     'zones',

@@ -137,11 +137,12 @@ export class Syncer {
   private async pull(round: Round): Promise<boolean> {
     const { api, store, clock } = this.parts;
     const { options, events, coverage } = round;
-    const request = (cursor: string | null): Promise<PackedSnapshot | null> => {
+    const request = (cursor: string | null, records?: 'all'): Promise<PackedSnapshot | null> => {
       events.beforePull();
-      return api.pull(cursor, options).catch(nullIfRefused);
+      return api.pull(cursor, options, records).catch(nullIfRefused);
     };
-    let next: Promise<PackedSnapshot | null> | undefined = request(nextCursor(this.state));
+    const records = this.state.hasOldRecords && !this.state.staged[0] ? 'all' : undefined;
+    let next: Promise<PackedSnapshot | null> | undefined = request(nextCursor(this.state), records);
     while (next) {
       const page: PackedSnapshot | null = await next;
       if (!page) return false;

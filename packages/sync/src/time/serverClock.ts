@@ -85,6 +85,11 @@ export class ServerClock {
     return Math.min(this.clock.now(), this.localMs() + this.state.clockOffsetMs);
   }
 
+  /** The server's time at its last answer, or 0. */
+  get lastContactMs(): number {
+    return this.state.lastContactMs;
+  }
+
   /** Now, and later than every moment given before. */
   moment(): Moment {
     this.lastMomentMs = Math.max(this.localMs(), this.lastMomentMs + 1);

@@ -1,10 +1,10 @@
 import {
   type ActivityEntry,
-  type ActivityFilter,
   type Branch,
   type BranchStock,
   can,
   type Draft,
+  type EntryFilter,
   type Item,
   matchesFilter,
   placeLabel,
@@ -14,6 +14,8 @@ import {
   sortNaturally,
   type StockLevel,
   stockLevelIdOf,
+  type TallyTotals,
+  totalsWith,
   unitsInBranch,
   type Unlogged,
   type Zone,
@@ -189,6 +191,10 @@ export class CompanyView {
     });
   }
 
+  level(itemId: string, zoneId: string): StockLevel | undefined {
+    return this.books.level(itemId, zoneId);
+  }
+
   quantity(itemId: string, zoneId: string): number {
     return this.books.level(itemId, zoneId)?.quantity ?? 0;
   }
@@ -223,7 +229,7 @@ export class CompanyView {
   }
 
   /** Waiting changes, then the recent log, newest first. */
-  activity(filter: ActivityFilter = {}): readonly ShownEntry[] {
+  activity(filter: EntryFilter = {}): readonly ShownEntry[] {
     return this.listed(`activity ${JSON.stringify(filter)}`, () =>
       [...allOf(this.state.activity), ...this.books.entries]
         .filter(entry => matchesFilter(entry, filter))
@@ -244,8 +250,15 @@ export class CompanyView {
   isUndone(operationId: string): boolean {
     const isUndo = ({ operation: { payload } }: PendingOp): boolean =>
       'undoes' in payload && payload.undoes === operationId;
-    const related = this.books.ledger.linesAbout(operationId);
-    return related.some(line => line.undoes === operationId) || this.waiting.some(isUndo);
+    return this.replay.confirmed.isUndone(operationId) || this.waiting.some(isUndo);
+  }
+
+  /** Of all its lines, waiting or confirmed, for any tally of `activity` or `readActivity`. */
+  tallyTotals(id: string): TallyTotals {
+    const { confirmed } = this.replay;
+    return this.listed(`tally ${id}`, () =>
+      totalsWith(confirmed.tallyTotals(id), this.books.entries),
+    );
   }
 
   rejectedGroups(): readonly RejectedGroup[] {

@@ -1,13 +1,17 @@
 import {
   type ActivityEntry,
+  type ActivityPage,
   type Books,
   type Branch,
   type Item,
-  type Ledger,
+  lastCountOf,
+  type Movement,
   type PackedLevel,
   placeKeyOf,
   type Shortage,
   type StockLevel,
+  type TallyTotals,
+  toIso,
   unpackItem,
   unpackLevel,
   type Zone,
@@ -41,6 +45,9 @@ import { prepareTable } from './nameTable';
 import { RecentLedger } from './recentLedger';
 import { LazyIndex, rowAt } from './rowIndex';
 
+/** The stored time of the last contact lags a little behind the records. */
+const CLOCK_MARGIN_MS = 300_000;
+
 interface ZoneIndex {
   byId: Map<string, Zone>;
   byBranch: Map<string, Zone[]>;
@@ -67,13 +74,17 @@ function indexZones(shards: Shards<Zone>): ZoneIndex {
  */
 export class ConfirmedBooks implements Books {
   records: Confirmed = NOTHING_CONFIRMED;
+  /** From pages of the log that were read from the server since the company was opened. */
+  private readonly olderUndoneIds = new Set<string>();
+  private readonly olderTallyTotals = new Map<string, TallyTotals>();
 
+  private horizonMs = Infinity;
   private latest: { items: Shards<ItemRow>; itemId: string; row?: ItemRow } | undefined;
   private readonly unpacked = new Map<string, { row: ItemRow; item: Item }>();
   private readonly zoneIndex = lruMemoize(indexZones);
   private readonly recentLedger = lruMemoize(
     (activity: Shards<ActivityEntry>, _items: Shards<ItemRow>) =>
-      new RecentLedger(allOf(activity), key => this.level(key.itemId, key.zoneId)),
+      new RecentLedger(activity, key => this.level(key.itemId, key.zoneId)),
   );
   private readonly contents = new LazyIndex(() => new ZoneContents());
   private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeysIn));
@@ -81,6 +92,11 @@ export class ConfirmedBooks implements Books {
   private readonly shortages = new LazyIndex(() => new ShortageIndex());
 
   constructor(private readonly companyId: string) {}
+
+  /** 0 if it is not known. */
+  noteServerTime(lastContactMs: number): void {
+    this.horizonMs = lastContactMs > 0 ? lastContactMs + CLOCK_MARGIN_MS : Infinity;
+  }
 
   /** Builds a little more of the indexes, so that no tap has to. False when all are built. */
   warmUp(): boolean {
@@ -119,7 +135,10 @@ export class ConfirmedBooks implements Books {
     const level = row && levelIn(row, zoneId);
     const branchId = this.zone(zoneId)?.branchId;
     if (!level || !branchId) return undefined;
-    return unpackLevel({ companyId: this.companyId, itemId, branchId }, level);
+    const unpacked = unpackLevel({ companyId: this.companyId, itemId, branchId }, level);
+    if (level[3] <= this.horizonMs) return unpacked;
+    // It was written while the server's clock was ahead. The server will put it before any change.
+    return { ...unpacked, ...lastCountOf(undefined), updatedAt: toIso(0) };
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
@@ -153,7 +172,23 @@ export class ConfirmedBooks implements Books {
     return Array.from(addresses ?? [], address => idOfRow(rowAt(items, address)));
   }
 
-  get ledger(): Ledger {
+  notePage({ undoneIds, tallies }: ActivityPage): void {
+    for (const id of undoneIds) this.olderUndoneIds.add(id);
+    for (const totals of tallies) this.olderTallyTotals.set(totals.id, totals);
+  }
+
+  isUndone(operationId: string): boolean {
+    const isUndo = (line: Movement): boolean => line.undoes === operationId;
+    return this.olderUndoneIds.has(operationId) || this.ledger.linesAbout(operationId).some(isUndo);
+  }
+
+  tallyTotals(id: string): TallyTotals {
+    const held = this.records.tallyTotals.find(totals => totals.id === id);
+    const none = { id, lines: 0, units: 0, delta: 0, undoneLines: 0 };
+    return held ?? this.olderTallyTotals.get(id) ?? none;
+  }
+
+  get ledger(): RecentLedger {
     return this.recentLedger(this.records.activity, this.records.items);
   }
 

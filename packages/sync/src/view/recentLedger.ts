@@ -1,4 +1,6 @@
 import {
+  type ActivityEntry,
+  append,
   isFlow,
   type Ledger,
   levelIdOf,
@@ -7,36 +9,73 @@ import {
   MemoryLedger,
   type Movement,
   movementsOf,
+  type Original,
+  type Past,
   type StockLevel,
+  type StockOperation,
   sumOfDeltas,
   toIso,
-  type Unlogged,
 } from '@mbi/domain';
 
+import { allOf, type Shards } from '../storage/shards';
+
+const BLANK = {
+  userId: '',
+  branchId: '',
+  counted: null,
+  undoes: null,
+  corrects: null,
+  tallyId: null,
+};
+
 /** A line for what the device does not hold. */
-function standIn(level: StockLevel, madeAt: string, delta: number): Movement {
-  const { id: operationId, itemId, zoneId, branchId } = level;
-  const place = { operationId, userId: '', tallyId: null, itemId, zoneId, branchId };
-  return { ...place, delta, reason: 'other', madeAt, counted: null, undoes: null, corrects: null };
+function standIn({ id, itemId, zoneId }: StockLevel, madeAt: string, delta: number): Movement {
+  return { ...BLANK, operationId: id, itemId, zoneId, delta, reason: 'other', madeAt };
+}
+
+/** Without `original`, it is taken for a movement made just now. */
+function linesUndoneBy(undo: StockOperation, original: Original | undefined): Movement[] {
+  const { kind, payload, clientCreatedAt } = undo;
+  const { at: madeAt = clientCreatedAt, counted = null, tallyId = null } = original ?? {};
+  const line = { ...BLANK, operationId: payload.undoes!, itemId: payload.itemId, madeAt, tallyId };
+  if (kind === 'stock.adjust') {
+    const { zoneId, delta, reason } = payload;
+    return [{ ...line, zoneId, delta: 0 - delta, reason, counted }];
+  }
+  return [
+    { ...line, zoneId: payload.toZoneId, delta: -payload.quantity, reason: 'transfer' },
+    { ...line, zoneId: payload.fromZoneId, delta: payload.quantity, reason: 'transfer' },
+  ];
 }
 
 /**
  * The ledger as far as the device can tell it, from the entries that it holds and from each level.
  * What is missing between two counts, or since the last, becomes one flow just after the earlier.
  */
-export class RecentLedger implements Ledger {
+export class RecentLedger implements Ledger, Past {
   private readonly held = new MemoryLedger();
-  private readonly heldFlows: Movement[] = [];
+  private readonly linesByLevel = new Map<string, Movement[]>();
+  private readonly linesByZone = new Map<string, Movement[]>();
   private readonly byLevel = new Map<string, Ledger>();
 
   constructor(
-    entries: readonly Unlogged[],
+    entries: Shards<ActivityEntry>,
     private readonly levelOf: (key: LevelKey) => StockLevel | undefined,
   ) {
-    for (const line of entries.flatMap(movementsOf)) {
-      this.held.add(line);
-      if (isFlow(line)) this.heldFlows.push(line);
-    }
+    for (const line of allOf(entries).flatMap(movementsOf)) this.add(line);
+  }
+
+  /** Adds the older movement that an undo reverses. */
+  recall(undo: StockOperation, original: Original | undefined): void {
+    for (const line of linesUndoneBy(undo, original)) this.add(line);
+  }
+
+  latestLines(key: LevelKey): readonly Movement[] {
+    return this.linesByLevel.get(levelIdOf(key)) ?? [];
+  }
+
+  tallyCounts(zoneId: string): readonly Movement[] {
+    return this.linesByZone.get(zoneId) ?? [];
   }
 
   countsAround(key: LevelKey, time: string): readonly Movement[] {
@@ -49,6 +88,13 @@ export class RecentLedger implements Ledger {
 
   linesAbout(operationId: string): readonly Movement[] {
     return this.held.linesAbout(operationId);
+  }
+
+  private add(line: Movement): void {
+    this.held.add(line);
+    append(this.linesByLevel, levelIdOf(line), line);
+    append(this.linesByZone, line.zoneId, line);
+    this.byLevel.delete(levelIdOf(line));
   }
 
   private ledgerOf(key: LevelKey): Ledger {
@@ -67,11 +113,10 @@ export class RecentLedger implements Ledger {
   private complete(level: StockLevel | undefined): Ledger {
     const ledger = new MemoryLedger();
     if (!level) return ledger;
-    const { itemId, zoneId, updatedAt, countedAt } = level;
+    const { updatedAt, countedAt } = level;
     // Whatever is dated after the level's own times, the server has found to lie in its future.
-    for (const line of this.heldFlows) {
-      const isOwn = line.itemId === itemId && line.zoneId === zoneId && line.madeAt <= updatedAt;
-      if (isOwn && !this.cancelsOut(line)) ledger.add(line);
+    for (const line of this.latestLines(level)) {
+      if (isFlow(line) && line.madeAt <= updatedAt && !this.cancelsOut(line)) ledger.add(line);
     }
     const counts = this.held
       .countsAround(level, updatedAt)
@@ -94,11 +139,14 @@ export class RecentLedger implements Ledger {
       fillUpTo(null, level.quantity);
       return ledger;
     }
-    const counted = level.quantity - ledger.flowBetween(level, countedAt, null);
+    const counted =
+      level.countedQuantity ?? level.quantity - ledger.flowBetween(level, countedAt, null);
     fillUpTo(countedAt, counted);
     // The book before this count is not known, so it is left to the server to find it short.
     ledger.add(standIn(level, countedAt, MAX_QUANTITY));
-    ledger.add({ ...standIn(level, countedAt, 0), counted });
+    previous = { ...standIn(level, countedAt, 0), userId: level.countedBy ?? '', counted };
+    ledger.add(previous);
+    fillUpTo(null, level.quantity);
     return ledger;
   }
 }

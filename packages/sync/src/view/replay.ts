@@ -1,23 +1,8 @@
-import { type Actor, type Books, Draft, isStockOperation, type Operation } from '@mbi/domain';
+import { type Actor, Draft, isOwnLine, isStockOperation, reviewDraft } from '@mbi/domain';
 
 import type { Confirmed } from '../company/companyState';
 import type { PendingOp, QueueLists } from '../company/queue';
 import { ConfirmedBooks } from './confirmedBooks';
-
-/**
- * An undo of a movement older than the device's recent activity cannot be checked here, so it is
- * shown as the plain movement that it asks for.
- */
-export function asForecast(operation: Operation, books: Books, queue: QueueLists): Operation {
-  const undoes = isStockOperation(operation) && operation.payload.undoes;
-  if (!undoes || books.ledger.linesAbout(undoes).length > 0) return operation;
-  const isOriginal = (pending: PendingOp): boolean => pending.operation.id === undoes;
-  if (queue.waiting.some(isOriginal) || queue.rejected.some(isOriginal)) return operation;
-  return {
-    ...operation,
-    payload: { ...operation.payload, undoes: null, reason: 'other' },
-  } as Operation;
-}
 
 const RECORD_FIELDS = ['branches', 'zones', 'items', 'activity'] as const;
 
@@ -27,6 +12,7 @@ export class Replay {
   draft: Draft;
 
   private replayed: readonly PendingOp[] = [];
+  private rejected: readonly PendingOp[] = [];
   private actor: Actor | undefined;
 
   constructor(companyId: string) {
@@ -44,11 +30,30 @@ export class Replay {
       actor.role === this.actor?.role &&
       this.replayed[lastIndex]?.operation === waiting[lastIndex]?.operation;
     this.confirmed.records = records;
-    if (!canExtend) this.draft = new Draft(this.confirmed);
-    for (const { operation } of waiting.slice(canExtend ? lastIndex + 1 : 0)) {
-      this.draft.apply(asForecast(operation, this.draft, queue), actor);
-    }
     this.replayed = waiting;
+    this.rejected = queue.rejected;
     this.actor = actor;
+    if (!canExtend) this.draft = new Draft(this.confirmed);
+    for (const pending of waiting.slice(canExtend ? lastIndex + 1 : 0)) {
+      this.recallUndone(pending, this.draft);
+      this.draft.apply(pending.operation, actor);
+    }
+    if (this.draft.lateLines.length > 0)
+      reviewDraft(this.draft, this.confirmed, this.confirmed.ledger);
+  }
+
+  /** Lets an undo find a movement that is older than the entries which the device holds. */
+  recallUndone(
+    { operation, original }: Pick<PendingOp, 'operation' | 'original'>,
+    books: Draft,
+  ): void {
+    if (!isStockOperation(operation) || !operation.payload.undoes) return;
+    const { undoes } = operation.payload;
+    const isHeld = books.ledger
+      .linesAbout(undoes)
+      .some(line => line.operationId === undoes && isOwnLine(line));
+    const isOriginal = (pending: PendingOp): boolean => pending.operation.id === undoes;
+    if (isHeld || this.replayed.some(isOriginal) || this.rejected.some(isOriginal)) return;
+    this.confirmed.ledger.recall(operation, original);
   }
 }
