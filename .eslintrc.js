@@ -4,18 +4,19 @@ const SYNC = ['@mbi/sync', '@mbi/sync/*'];
 const APPS = ['@mbi/mobile', '@mbi/mobile/*', '@mbi/dashboard', '@mbi/dashboard/*'];
 const REACT_NATIVE = ['react-native*', '@react-native*', '@react-navigation/*'];
 const NODE = ['node:*'];
+const BEYOND_THE_APP = [...SERVER, '@mbi/dashboard', ...NODE];
 const TESTS = ['*.test.*', '*.spec.*', '*.stories.*', '**/testing/**'];
 
 /** Imports point one way: mobile → sync → client → domain, dashboard → client, server → domain. */
-const mayNotImport = (folder, group) => ({
-  files: [`${folder}/src/**`],
+const mayNotImport = (folder, group, part = 'src') => ({
+  files: [`${folder}/${part}/**`],
   excludedFiles: TESTS,
   rules: {
     'no-restricted-imports': [
       'error',
       {
         patterns: [
-          { group, message: `${folder} may not depend on this: see docs/architecture.md.` },
+          { group, message: `${folder}/${part} may not depend on this: see docs/architecture.md.` },
           {
             group: ['domain', 'mobile', 'client', 'sync', 'server', 'dashboard'].map(
               workspace => `../**/${workspace}/src`,
@@ -90,6 +91,17 @@ module.exports = {
     mayNotImport('packages/sync', [...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
     mayNotImport('packages/server', [...CLIENT, ...SYNC, ...APPS, ...REACT_NATIVE]),
     mayNotImport('packages/dashboard', [...SYNC, ...SERVER, '@mbi/mobile', ...REACT_NATIVE]),
-    mayNotImport('mobile', [...SERVER, '@mbi/dashboard', ...NODE]),
+    mayNotImport('mobile', BEYOND_THE_APP),
+    mayNotImport('mobile', [...BEYOND_THE_APP, '**/navigators/*'], 'src/features'),
+    mayNotImport(
+      'mobile',
+      [...BEYOND_THE_APP, '**/navigators/*', '**/tally/*'],
+      'src/features/scan',
+    ),
+    mayNotImport(
+      'mobile',
+      [...BEYOND_THE_APP, '**/navigators/*', '**/features/*'],
+      'src/{components,hooks,navigation,platform,theme}',
+    ),
   ],
 };

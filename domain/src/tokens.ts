@@ -57,6 +57,7 @@ export const size = {
   /** The least side of anything that can be tapped. */
   target: 48,
   row: 52,
+  tabBar: 56,
   /** From this window width the tabs are a rail, and list and detail sit side by side. */
   wideWindow: 768,
   listPane: 380,

@@ -121,7 +121,7 @@ test('a sheet that is dragged away asks first, and comes back if it is kept', as
   await expect(heading(page, 'Bolt M6')).toBeVisible();
 });
 
-test('a covered screen stands still, and has caught up when it is shown', async ({
+test('a covered screen has caught up when it is shown', async ({
   page,
   northGoods: { company, depot },
 }) => {
@@ -134,8 +134,6 @@ test('a covered screen stands still, and has caught up when it is shown', async 
     }),
   );
   await expect(text(page, 'Depot → Yard')).toBeVisible();
-  await expect(page.getByText('Depot', { exact: true })).toBeHidden();
-  await expect(page.getByText('Depot', { exact: true })).toHaveCount(1);
 
   await openTab(page, 'Branches');
   await expect(button(page, /^Yard/)).toBeVisible();
@@ -162,6 +160,50 @@ test('a tablet shows list and detail side by side, and rotation keeps the place'
   // The second item took the first one's place, so Back leads to the list.
   await button(page, 'Back').click();
   await expect(heading(page, 'Items')).toBeVisible();
+});
+
+test('a list keeps its place while it is covered, and when the window turns', async ({
+  page,
+  northGoods: { company },
+}) => {
+  const parts = Array.from({ length: 150 }, (_, n) => `Part ${n + 1}`);
+  await company.apply(
+    parts.map(name => company.operation('item.create', { id: crypto.randomUUID(), name })),
+  );
+  await openTab(page, 'Items');
+  await button(page, /^Part 1\s/).hover();
+  const part = button(page, /^Part 120\s/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(part).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await part.evaluate(row => row.scrollIntoView({ block: 'center' }));
+  const { y } = (await part.boundingBox())!;
+
+  await part.click();
+  await openTab(page, 'Settings');
+  await openTab(page, 'Items');
+  await button(page, 'Back').click();
+  await expect.poll(async () => (await part.boundingBox())?.y).toBe(y);
+  for (const size of [SCREENS.tablet, SCREENS.phone]) {
+    await page.setViewportSize(size);
+    await expect(button(page, 'Adjust')).toHaveCount(size === SCREENS.tablet ? 1 : 0);
+    await expect(part).toBeInViewport();
+  }
+});
+
+test('keys reach only the open tab, and a tap on a control leaves the focus in its field', async ({
+  page,
+}) => {
+  await page.getByRole('tab', { name: 'Items' }).press('Space');
+  await expect(heading(page, 'Items')).toBeVisible();
+  await expect(page.getByText('Depot', { exact: true })).toBeHidden();
+
+  await startSale(page, 5);
+  await button(page, 'Decrease').click();
+  await expect(field(page, 'Quantity')).toBeFocused();
+  await page.getByRole('radio', { name: 'Damaged' }).press('Space');
+  await expect(page.getByRole('radio', { name: 'Damaged' })).toBeChecked();
 });
 
 test('turning the window keeps what was typed in both panes', async ({

@@ -37,11 +37,12 @@ const takeRendered = (page: Page) =>
     ...new Set((window as unknown as { rendered: string[] }).rendered.splice(0)),
   ]);
 
-for (const [place, open] of [
-  ['Items', (page: Page) => openTab(page, 'Items')],
-  ['a zone', (page: Page) => openZone(page, 'Depot', ZONE_A)],
+// The covered screens have rows for the branch and the zone, whose totals change too.
+for (const [place, open, totals] of [
+  ['Items', (page: Page) => openTab(page, 'Items'), ['Depot']],
+  ['a zone', (page: Page) => openZone(page, 'Depot', ZONE_A), ['Depot', ZONE_A]],
 ] as const) {
-  test(`a change to one item renders only its row in ${place}`, async ({
+  test(`a change to one item renders no other item’s row in ${place}`, async ({
     device,
     page,
     northGoods: { company, bolt, zoneA },
@@ -59,6 +60,6 @@ for (const [place, open] of [
 
     await company.adjust(bolt, zoneA, -1);
     await expectQuantity(row(page, 'Bolt M6'), 48);
-    expect(await takeRendered(page)).toEqual(['Bolt M6']);
+    expect(await takeRendered(page)).toEqual([...totals, 'Bolt M6']);
   });
 }

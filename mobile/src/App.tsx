@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { ConfirmHost, SnackbarHost } from '@/components';
 import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/TroubleScreens';
 import { useDevice } from '@/hooks';
-import { AppNavigator } from '@/navigation/AppNavigator';
+import { RootNavigator } from '@/navigators/RootNavigator';
 import { device } from '@/platform/device';
 import { GestureRoot } from '@/platform/motion';
 import { ThemeProvider, useIsDark, usePalette } from '@/theme';
@@ -36,7 +36,7 @@ function Window(): ReactNode {
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <ConfirmHost>
           {phase === 'unreadable' && <UnreadableStorageScreen />}
-          {(phase === 'signedIn' || phase === 'signedOut') && <AppNavigator />}
+          {(phase === 'signedIn' || phase === 'signedOut') && <RootNavigator />}
           <SnackbarHost />
         </ConfirmHost>
       </ErrorBoundary>
@@ -44,4 +44,4 @@ function Window(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ window: { position: 'relative', flex: 1 } });
+const styles = StyleSheet.create({ window: { flex: 1 } });

@@ -1,7 +1,9 @@
 import './zodSettings';
+import './controls';
 
 import NetInfo from '@react-native-community/netinfo';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { device } from '@/platform/device';
@@ -12,9 +14,8 @@ import { runInOneTab } from './singleTab';
 
 const root = createRoot(document.getElementById('root')!);
 
-// React Native Web tracks every touch for its gesture responders, and nothing here uses them.
-for (const event of ['touchstart', 'touchmove', 'touchend', 'touchcancel'])
-  document.body.addEventListener(event, touch => touch.stopPropagation(), { passive: true });
+// Without this, the tabs that are not open stay in reach of the Tab key.
+enableScreens();
 
 // Where a browser has navigator.connection, NetInfo ignores these two, and can miss the change.
 for (const event of ['online', 'offline']) addEventListener(event, () => NetInfo.refresh());

@@ -21,16 +21,13 @@ body {
   display: flex;
 }
 
-/* Older browsers cannot skip a covered screen, and have to hide it. */
-@supports not (content-visibility: hidden) {
-  :root {
-    --unseen: hidden;
-  }
-}
-
 /* Browsers would draw each of these in blue. */
 * {
   -webkit-tap-highlight-color: transparent;
+}
+
+a {
+  color: inherit;
 }
 
 ::selection {
@@ -39,6 +36,11 @@ body {
 
 :focus-visible {
   outline-color: #767676;
+}
+
+/* Each field shows its focus in another way than a ring. */
+input:focus-visible {
+  outline: 0;
 }
 
 input:autofill {

@@ -1,115 +1,122 @@
-import { StackActions, useNavigationState } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { createContext, useCallback, useContext } from 'react';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { dismissKeyboard, type Press } from '@/components';
 import { useIsWide } from '@/theme';
 
-import { type Asker, setAsker, takeAsker } from './askers';
-import { drawEarly, dropEarlyScreen } from './earlyScreen';
-import { useNavigationRef } from './Place';
-import type { Navigation, RouteAnswers, RouteName, RouteParams } from './routes';
-import { isTabHome, tabRouteOf, TABS, TABS_ROUTE } from './tabs';
+import { MODAL_PATHS, TAB_PATHS } from './paths';
+import { awaitResult, takeResultCallback } from './results';
+import {
+  type RouteName,
+  type RouteParams,
+  type RouteResults,
+  type StackParams,
+  type TabName,
+  tabRouteOf,
+} from './routes';
 
-type Picker = keyof RouteAnswers & RouteName;
-type OnAnswer<Name> = Name extends Picker ? (answer: RouteAnswers[Name]) => void : never;
-type ArgumentsOf<Name extends RouteName> = undefined extends RouteParams[Name]
-  ? [params?: RouteParams[Name], onAnswer?: OnAnswer<Name>]
-  : [params: RouteParams[Name], onAnswer?: OnAnswer<Name>];
-type Go = <Name extends RouteName>(name: Name, ...rest: ArgumentsOf<Name>) => void;
-type Link = <Name extends RouteName>(name: Name, ...rest: ArgumentsOf<Name>) => Press;
+type Navigation = NativeStackNavigationProp<ParamListBase>;
+type OnResultOf<Name> = Name extends keyof RouteResults
+  ? (result: RouteResults[Name]) => void
+  : never;
+type Navigate = <Name extends RouteName>(
+  name: Name,
+  ...rest: undefined extends RouteParams[Name]
+    ? [params?: RouteParams[Name], onResult?: OnResultOf<Name>]
+    : [params: RouteParams[Name], onResult?: OnResultOf<Name>]
+) => void;
+
+/** An absent param would reach the URL as the text "undefined". */
+const withoutAbsent = (params: object = {}): object =>
+  Object.fromEntries(
+    Object.entries(params).filter(([, value]) => value !== undefined && value !== null),
+  );
 
 function rootOf(navigation: Navigation): Navigation {
   const parent = navigation.getParent<Navigation | undefined>();
   return parent ? rootOf(parent) : navigation;
 }
 
-/** An absent param would reach the URL as the text "undefined". */
-const definedOf = (params: object = {}): object =>
-  Object.fromEntries(
-    Object.entries(params).filter(([, value]) => value !== undefined && value !== null),
+/**
+ * Pushes a screen straight over the one that asks, unless it is there already. So a row of a
+ * tablet's list replaces the detail beside it, and a double tap opens one screen.
+ */
+function pushOver(navigation: Navigation, fromKey: string, name: string, params: object): void {
+  const { routes, index: top } = navigation.getState();
+  const from = routes.findIndex(({ key }) => key === fromKey);
+  const open = [from, from + 1].find(
+    at => routes[at]?.name === name && shallowEqual(routes[at].params ?? {}, params),
   );
-
-/** The stack that takes the screen on top of those that it has, if one does. */
-function stackFor(navigation: Navigation, name: string): Navigation | undefined {
-  const root = rootOf(navigation);
-  if (root.getState().routeNames.includes(name)) return root;
-  return navigation !== root && !isTabHome(name) ? navigation : undefined;
+  const kept = open ?? from;
+  if (from >= 0 && top > kept) navigation.pop(top - kept);
+  if (open === undefined) navigation.push(name, params);
 }
 
-function openInTab(root: Navigation, name: string, params: object): void {
-  const { routes } = root.getState();
-  const tabs = routes[0]?.state;
-  const openTab = tabs?.routes[tabs.index ?? 0];
-  const beneath = openTab?.state?.routes.at(-1);
-  // Handing the params down would render each navigator on the way once more.
-  if (routes.length > 1 && beneath?.name === name && shallowEqual(beneath.params, params)) {
-    return root.dispatch(StackActions.popToTop());
-  }
-  root.dispatch(
-    StackActions.popTo(TABS_ROUTE, {
-      screen: isTabHome(name) ? tabRouteOf(name) : (openTab?.name ?? tabRouteOf(TABS[0]!.home)),
-      params: { screen: name, params, pop: isTabHome(name), initial: false },
-    }),
+/** Closes every modal. A tab's first screen opens in its own tab, and another in the open one. */
+function returnToTabs(root: Navigation, name: string, params: object): void {
+  const tabs = root.getState().routes[0]?.state;
+  const openTab = tabs?.routes[tabs.index ?? 0]?.name ?? tabRouteOf('Branches');
+  const isFirstScreen = name in TAB_PATHS;
+  root.popTo('Tabs', {
+    screen: isFirstScreen ? tabRouteOf(name as TabName) : openTab,
+    params: { screen: name, params, pop: isFirstScreen, initial: false },
+  });
+}
+
+/** Opens any route from any screen. `onResult` takes what a picker or an editor hands back. */
+export function useNavigate(): Navigate {
+  const navigation = useNavigation<Navigation>();
+  const { key } = useRoute();
+  const wide = useIsWide();
+  return useCallback<Navigate>(
+    (name, ...[givenParams, onResult]) => {
+      if (onResult) awaitResult(name, onResult);
+      const params = withoutAbsent(givenParams);
+      const root = rootOf(navigation);
+      const isModal = name in MODAL_PATHS;
+      // A list beside its detail keeps the focus, so that a hardware scanner can search again.
+      if (isModal || !wide || Keyboard.isVisible()) Keyboard.dismiss();
+
+      if (isModal) root.navigate<string>(name, params);
+      else if (navigation === root || name in TAB_PATHS) returnToTabs(root, name, params);
+      else pushOver(navigation, key, name, params);
+    },
+    [navigation, key, wide],
   );
 }
 
-function open(navigation: Navigation, name: string, params?: object, onAnswer?: Asker): void {
-  if (onAnswer) setAsker(name, onAnswer);
-  const root = rootOf(navigation);
-  const stack = stackFor(navigation, name);
-  // On Android a field keeps the keyboard, and the typing, while a modal lies over it.
-  if (stack === root) dismissKeyboard();
-  if (stack) stack.navigate(name, definedOf(params));
-  else openInTab(root, name, definedOf(params));
-  dropEarlyScreen();
-}
-
-/** Opens any route from anywhere. From a modal, a tab's screen closes the modal first. */
-export function useNavigate(): Go {
-  const navigation = useNavigationRef();
-  return useCallback<Go>((name, ...rest) => open(navigation.current, name, ...rest), [navigation]);
-}
-
-/** Like `useNavigate`, for a control's `onPress`. A browser draws the screen while the finger is down. */
-export function useLink(): Link {
-  const navigation = useNavigationRef();
-  return (name, ...rest) =>
-    Object.assign(() => open(navigation.current, name, ...rest), {
-      prepare() {
-        const stack = stackFor(navigation.current, name);
-        if (stack) drawEarly(stack.getState(), name, definedOf(rest[0]));
-      },
-    });
-}
-
+/** Closes the screen, if it is in front and not the first of its stack. */
 export function useGoBack(): () => void {
-  const navigation = useNavigationRef();
+  const navigation = useNavigation<Navigation>();
   return useCallback(() => {
-    const { isFocused, canGoBack, goBack } = navigation.current;
-    if (isFocused() && canGoBack()) goBack();
+    if (navigation.isFocused() && navigation.getState().index > 0) navigation.goBack();
   }, [navigation]);
 }
 
-/** Closes a picker, and hands its answer to the screen that asked. */
-export function useReturnResult<Name extends Picker>(
+/** Closes a picker or an editor, and hands its result to the screen that opened it. */
+export function useReturnResult<Name extends keyof RouteResults>(
   name: Name,
-): (answer: RouteAnswers[Name]) => void {
+): (result: RouteResults[Name]) => void {
   const goBack = useGoBack();
   return useCallback(
-    answer => {
-      const asker = takeAsker(name);
+    result => {
+      const onResult = takeResultCallback(name);
       goBack();
-      asker?.(answer as never);
+      onResult?.(result as never);
     },
     [goBack, name],
   );
 }
 
-/** The params of the screen that the list pane opened beside itself, if it is a `name`. */
-export function useOpenDetail<Name extends RouteName>(name: Name): RouteParams[Name] | undefined {
-  const wide = useIsWide();
-  return useNavigationState(({ routes: [, detail] }) =>
-    wide && detail?.name === name ? ((detail.params ?? {}) as RouteParams[Name]) : undefined,
-  );
+/** Tells a tablet's list pane which screen is open beside it. */
+export const OpenDetailContext = createContext<{ name: string; params?: object } | null>(null);
+
+/** The params of the screen beside this list, if it is a `name`. For marking the list's row. */
+export function useOpenDetail<Name extends keyof StackParams>(
+  name: Name,
+): StackParams[Name] | undefined {
+  const detail = useContext(OpenDetailContext);
+  return detail?.name === name ? ((detail.params ?? {}) as StackParams[Name]) : undefined;
 }

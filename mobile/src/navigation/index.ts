@@ -1,3 +1,2 @@
-export { useCovered } from './Cover';
-export { useGoBack, useLink, useNavigate, useOpenDetail, useReturnResult } from './hooks';
-export { route, type RouteParams, type ScreenProps } from './routes';
+export { useGoBack, useNavigate, useOpenDetail, useReturnResult } from './hooks';
+export { type EditorResult, type RouteParams, type ScreenProps, tabRouteOf } from './routes';

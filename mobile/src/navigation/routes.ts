@@ -1,49 +1,85 @@
-import type { NavigationProp, ParamListBase } from '@react-navigation/native';
-import { type ComponentType, memo, type ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
+// Every route's name and params. Params live in the URL, so they are text.
+import type { AdjustReason } from '@mbi/domain';
 
-/** Each feature adds its routes' params here. They live in the URL, so they are text. */
-export interface RouteParams {}
+/** Each tab's first screen, which gives the tab its name. */
+export type TabName = 'Branches' | 'Items' | 'Scan' | 'Activity' | 'Settings';
 
-/** What a picker hands back to the screen that asked. */
-export interface RouteAnswers {}
+/** The route of the tab itself, which holds its stack. */
+export const tabRouteOf = (name: TabName): string => `${name}Tab`;
 
+/** The screens on the way in, of which one fills the window until a company is open. */
+export type EntryName = 'SignIn' | 'YourName' | 'ChooseCompany' | 'Removed' | 'FirstSync';
+
+/** Screens that are pushed in whichever tab is open. */
+export type StackParams = {
+  Branch: { branchId: string };
+  Zone: { zoneId: string };
+  /** `zoneId` is where the user came from, which presets Adjust and Transfer. */
+  Item: { itemId: string; zoneId?: string };
+  ItemStock: { itemId: string; branchId: string };
+  ItemActivity: { itemId: string };
+  /**
+   * One operation also logs a correction for each count that it explains, which `corrects` names.
+   * `position` finds an entry that only the server has.
+   */
+  Movement: { operationId: string; corrects?: string; position?: string };
+  Members: undefined;
+  Pending: undefined;
+};
+
+/** Editors, pickers, sheets and cameras, which lie over the tabs. */
+export type ModalParams = {
+  SignInAgain: undefined;
+  Profile: undefined;
+  SwitchCompany: undefined;
+  NewCompany: undefined;
+  RenameCompany: undefined;
+  DeleteCompany: undefined;
+  Invite: undefined;
+  Member: { memberId: string };
+
+  BranchEditor: { branchId?: string };
+  ZoneEditor: { branchId: string; zoneId?: string };
+  /** After Save, `next` opens the item, and with "receive" its Adjust sheet too. */
+  ItemEditor: { itemId?: string; name?: string; barcode?: string; next?: 'open' | 'receive' };
+
+  /** `itemId` shows how much of that item each zone holds. */
+  ZonePicker: { purpose?: 'source' | 'destination'; itemId?: string; exceptZoneId?: string };
+  /** `zoneId` shows that zone's quantities. */
+  ItemPicker: { zoneId?: string; purpose?: 'filter' };
+  FilterPicker: { field: 'branchId' | 'userId' | 'type'; value?: string };
+
+  Adjust: { itemId: string; zoneId?: string; reason?: AdjustReason };
+  Transfer: { itemId: string; zoneId?: string };
+  RetryMovement: { operationId: string };
+  RetryRecord: { operationId: string };
+
+  BarcodeCapture: undefined;
+  Tally: { zoneId: string };
+  TallyReview: undefined;
+  TallyLine: { itemId: string };
+  UnknownCode: { barcode: string };
+};
+
+export interface EditorResult {
+  id: string;
+  deleted: boolean;
+}
+
+/** What a modal hands back to the screen that opened it. A filter's "all" is ''. */
+export interface RouteResults {
+  BranchEditor: EditorResult;
+  ZoneEditor: EditorResult;
+  ItemEditor: EditorResult;
+  ZonePicker: string;
+  ItemPicker: string;
+  FilterPicker: string;
+  BarcodeCapture: string;
+}
+
+export type RouteParams = Record<TabName, undefined> & StackParams & ModalParams;
 export type RouteName = keyof RouteParams;
 
 export interface ScreenProps<Name extends RouteName> {
-  route: { key: string; params: RouteParams[Name] };
+  route: { params: RouteParams[Name] };
 }
-
-interface RouteOptions {
-  /** For the browser's tab and history. */
-  title: string;
-  /** A tab's first screen has the tab's path, and none of its own. */
-  path?: string;
-  /** Without one, the screen is pushed in whichever tab is open. */
-  presentation?: 'modal' | 'sheet' | 'fullScreen';
-  /** The path of what a presented screen lies over when its URL is opened. Home, without one. */
-  over?: string;
-  dark?: boolean;
-}
-
-export interface Route extends RouteOptions {
-  name: string;
-  component: ComponentType;
-}
-
-export function route<Name extends RouteName>(
-  name: Name,
-  component: ComponentType<ScreenProps<NoInfer<Name>>>,
-  options: RouteOptions,
-): Route {
-  // A screen that was drawn early gets new props when it opens, and has nothing to redraw.
-  const steady = memo(component, (a, b) => shallowEqual(a.route.params, b.route.params));
-  return { name, component: steady as unknown as ComponentType, ...options };
-}
-
-/** So that a screen opened by a bare URL still has params to read. */
-export const NO_PARAMS = {};
-
-export type Layout = (props: { route: { key: string }; children: ReactElement }) => ReactElement;
-
-export type Navigation = NavigationProp<ParamListBase>;

@@ -1,3 +1,3 @@
 // A browser needs neither library: its stacks do not slide, and its sheets slide by CSS.
-export { Box as GestureRoot } from '@/components/Elements/elements';
+export { View as GestureRoot } from 'react-native';
 export const useReducedMotion = (): boolean => true;

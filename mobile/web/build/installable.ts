@@ -50,7 +50,7 @@ export function installable(): PluginOption {
         ),
       },
       workbox: {
-        globPatterns: ['**/*.{html,js,css,wasm,woff2,svg}'],
+        globPatterns: ['**/*.{html,js,css,wasm,woff2,svg}', 'assets/*.png'],
         maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
         // Only page loads fall back to the app. Calls to the API always go to the network.
         navigateFallbackDenylist: [SERVER_PAGES],

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, useIsDark, usePalette } from '@/theme';
 
-import { useSpokenAlert } from '../Announcer/useSpokenAlert';
 import type { Action } from '../Button/Button';
-import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
+import { useSpokenAlert } from '../Problem/useSpokenAlert';
 import { isTextLarge, Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -24,16 +23,16 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   useSpokenAlert(`${title}. ${message}`);
   return (
-    <Box style={[styles.banner, safe, { backgroundColor: usePalette().ink }]}>
+    <View style={[styles.banner, safe, { backgroundColor: usePalette().ink }]}>
       <StatusBar barStyle={useIsDark() ? 'dark-content' : 'light-content'} />
-      <Box role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
+      <View role="alert" style={[styles.texts, isTextLarge() && styles.wholeLine]}>
         <Text variant="label" tone="onInk" strong>
           <Icon name="alert-outline" size={15} tone="onInk" /> {title}
         </Text>
         <Text variant="caption" tone="onInkMuted" numberOfLines={3}>
           {message}
         </Text>
-      </Box>
+      </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.control}>
           <Text variant="label" tone="onInk" strong>
@@ -46,7 +45,7 @@ export function Banner({ title, message, action, onDismiss }: Props): ReactNode 
           <Icon name="close" size={20} tone="onInk" />
         </Touchable>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, size, space, useShapes } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { type Press, Touchable } from '../Touchable/Touchable';
@@ -69,11 +68,11 @@ export function IconButton({
 /** Buttons side by side, which stack when their labels need the room. */
 export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
   return (
-    <Box style={styles.bar}>
+    <View style={styles.bar}>
       {present(actions).map((action, index) => (
         <Button key={index} {...action} style={styles.share} />
       ))}
-    </Box>
+    </View>
   );
 }
 

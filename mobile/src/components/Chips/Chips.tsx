@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, useShapes } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { type Press, Touchable } from '../Touchable/Touchable';
@@ -34,12 +33,12 @@ export function Chip({ label, selected, icon, role = 'button', onPress }: ChipPr
       onPress={onPress}
       style={styles.target}
     >
-      <Box style={[styles.pill, shape]}>
+      <View style={[styles.pill, shape]}>
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -53,7 +52,7 @@ export function Chips<Value extends string>({
   trailing,
 }: ChoiceProps<Value> & { trailing?: ReactNode }): ReactNode {
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.chips}>
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -64,7 +63,7 @@ export function Chips<Value extends string>({
         />
       ))}
       {trailing}
-    </Box>
+    </View>
   );
 }
 

@@ -1,15 +1,14 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import { Overlay } from '@/platform/Overlay';
 import { radius, space, usePalette } from '@/theme';
 
 import { ActionBar } from '../Button/Button';
-import { Box, Scroller } from '../Elements/elements';
-import { useDismissKey } from '../Frame/dismissKey';
-import { dismissKeyboard, holdFocus } from '../Frame/focus';
-import { Inert } from '../Overlay/Inert';
-import { Overlay } from '../Overlay/Overlay';
-import { createSlot } from '../Overlay/slot';
+import { createGlobalState } from '../globalState';
+import { Inert } from '../Modal/Inert';
+import { ModalView } from '../Modal/ModalView';
+import { useDismissKey } from '../Modal/useDismissKey';
 import { Text } from '../Text/Text';
 
 interface Question {
@@ -21,16 +20,16 @@ interface Question {
 }
 
 type OpenQuestion = Question & { answer(confirmed: boolean): void };
-const questionSlot = createSlot<OpenQuestion>();
+const openQuestion = createGlobalState<OpenQuestion>();
 
 export function confirm(question: Question): Promise<boolean> {
-  questionSlot.get()?.answer(false);
-  dismissKeyboard();
+  openQuestion.get()?.answer(false);
+  Keyboard.dismiss();
   return new Promise(resolve =>
-    questionSlot.set({
+    openQuestion.set({
       ...question,
       answer(confirmed) {
-        questionSlot.set(null);
+        openQuestion.set(null);
         resolve(confirmed);
       },
     }),
@@ -38,7 +37,7 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
-  const question = questionSlot.useValue();
+  const question = openQuestion.useValue();
   return (
     <>
       <Inert when={question !== null}>{children}</Inert>
@@ -49,21 +48,17 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
 
 function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuestion): ReactNode {
   const colors = usePalette();
-  const card = useRef<View>(null);
   useDismissKey(() => answer(false));
-  useEffect(() => holdFocus(card.current), []);
   return (
     <Overlay modal>
-      <Box style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Box
-          ref={card}
+      <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
+        <ModalView
           role="alertdialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={() => answer(false)}
           style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }]}
         >
-          <Scroller tabIndex={0} contentContainerStyle={styles.texts}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -72,15 +67,15 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
                 {message}
               </Text>
             ) : null}
-          </Scroller>
+          </ScrollView>
           <ActionBar
             actions={[
               { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
               { label: confirmLabel, primary: true, onPress: () => answer(true) },
             ]}
           />
-        </Box>
-      </Box>
+        </ModalView>
+      </View>
     </Overlay>
   );
 }

@@ -1,10 +1,9 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { SubmitContext } from '../Field/Field';
-import { type Exits, LeaveGuard } from '../Frame/LeaveGuard';
-import { OnceOpen } from '../Frame/OnceOpen';
-import { useAttempt } from '../Frame/useAttempt';
+import { useLeaveGuard } from '../Form/useLeaveGuard';
+import { useSubmit } from '../Form/useSubmit';
 import { Screen } from '../Screen/Screen';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 
@@ -23,19 +22,17 @@ interface Props<Typed extends FieldValues, Parsed> {
 export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
   const { title, subtitle, form, onSave, afterSave, saveLabel = 'Save', children } = props;
   const { isDirty } = useFormState({ control: form.control });
-  const exits = useRef<Exits>(null);
-  const { attempt, failure } = useAttempt({ once: true });
+  const { closeAsSaved } = useLeaveGuard(isDirty);
+  const { run, failure } = useSubmit({ once: true });
+  useEffect(dismissSnackbar, []);
 
   const save = (): Promise<void> =>
-    attempt(async () => {
-      // Read first: the form may be gone by the end of the save.
-      const guard = exits.current!;
+    run(async () => {
       let saved = false;
       await form.handleSubmit(async values => {
         saved = (await onSave(values)) !== false;
         if (!saved) return;
-        guard.markSaved();
-        guard.close();
+        closeAsSaved();
         afterSave?.(values);
       })();
       return saved;
@@ -50,8 +47,6 @@ export function Editor<Typed extends FieldValues, Parsed>(props: Props<Typed, Pa
       >
         {children}
       </Screen>
-      <LeaveGuard ref={exits} dirty={isDirty} />
-      <OnceOpen effect={dismissSnackbar} />
     </SubmitContext>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
 import { type Action, Button } from '../Button/Button';
-import { Box } from '../Elements/elements';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 
@@ -18,7 +17,7 @@ interface Props {
 /** Says what goes here, and offers the next step. */
 export function EmptyState({ icon, title, message, action }: Props): ReactNode {
   return (
-    <Box style={styles.empty}>
+    <View style={styles.empty}>
       <Icon name={icon} size={40} tone="muted" />
       <Text variant="heading" center style={styles.text}>
         {title}
@@ -29,7 +28,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
         </Text>
       ) : null}
       {action && <Button primary {...action} style={styles.action} />}
-    </Box>
+    </View>
   );
 }
 

@@ -1,14 +1,12 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, space, textSize } from '@/theme';
 
-import { Box } from '../Elements/elements';
-import type { TextBoxProps } from '../Elements/props';
 import { useRowLine } from '../Group/Group';
 import { Problem } from '../Problem/Problem';
 import { Text } from '../Text/Text';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
 /** What Enter does in the fields of an editor or a sheet. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
@@ -16,7 +14,7 @@ export const SubmitContext = createContext<(() => unknown) | undefined>(undefine
 /** False where fields lie on a sheet and line up with its edge, not with a card's. */
 export const InsetContext = createContext(true);
 
-export interface FieldProps extends TextBoxProps {
+export interface FieldProps extends InputProps {
   label: string;
   error?: string;
   /** A control beside the text, such as a scan button. */
@@ -30,9 +28,9 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
   const margin = useContext(InsetContext) && styles.inset;
   const [focused, setFocused] = useState(Boolean(rest.autoFocus));
   return (
-    <Box style={line}>
-      <Box style={styles.row}>
-        <Box style={styles.entry}>
+    <View style={line}>
+      <View style={styles.row}>
+        <View style={styles.entry}>
           <Text
             aria-hidden
             variant="caption"
@@ -47,26 +45,26 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
             aria-invalid={Boolean(error)}
             returnKeyType="done"
             onSubmitEditing={submit}
-            onFocus={() => {
+            onFocus={event => {
               setFocused(true);
-              onFocus?.();
+              onFocus?.(event);
             }}
-            onBlur={() => {
+            onBlur={event => {
               setFocused(false);
-              onBlur?.();
+              onBlur?.(event);
             }}
             style={[styles.input, margin]}
             {...rest}
           />
-        </Box>
-        {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
-      </Box>
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
       {error ? (
-        <Box style={[styles.error, margin]}>
+        <View style={[styles.error, margin]}>
           <Problem message={error} />
-        </Box>
+        </View>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

@@ -1,14 +1,13 @@
 import { createContext, type ReactNode } from 'react';
 
-/** What a screen's frame is told by the place where it is shown. */
+/** What a navigator tells the screen that it shows, which cannot know where it is. */
 export interface Frame {
-  /** How it is left: an arrow in a stack, Cancel in a modal. */
+  /** How the screen is left: an arrow in a stack, Cancel in a modal. */
   exit?: { kind: 'back' | 'cancel'; onPress(): void };
   badge?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  /** The screen is in a tab's stack, so a snackbar may float over its bottom edge. */
+  inTabStack?: boolean;
 }
 
 export const FrameContext = createContext<Frame>({});
-
-/** In a tab, with nothing over it. Apart from the frame, because it changes far more often. */
-export const InFrontContext = createContext(false);

@@ -1,9 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, size, space, themed, useFills } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { Text } from '../Text/Text';
 
 export interface GroupTexts {
@@ -38,33 +37,33 @@ interface SliceProps extends Omit<GroupTexts, 'placeholder'> {
 /** A part of a group, so that a virtualised list can draw one a row at a time. */
 export function GroupSlice({ first, last, header, footer, children }: SliceProps): ReactNode {
   const { card } = useFills();
-  if (!first && !last) return <Box style={card}>{children}</Box>;
+  if (!first && !last) return <View style={card}>{children}</View>;
   return (
-    <Box style={last && styles.group}>
+    <View style={last && styles.group}>
       {first && header ? (
         <Text role="heading" aria-level={2} variant="caption" tone="muted" style={styles.header}>
           {header}
         </Text>
       ) : null}
-      <Box style={[card, first && styles.top, last && styles.bottom]}>
-        <Box style={first && styles.withoutFirstLine}>{children}</Box>
-      </Box>
+      <View style={[card, first && styles.top, last && styles.bottom]}>
+        <View style={first && styles.withoutFirstLine}>{children}</View>
+      </View>
       {last && footer ? (
         <Text variant="caption" tone="muted" style={styles.footer}>
           {footer}
         </Text>
       ) : null}
-    </Box>
+    </View>
   );
 }
 
 function Placeholder({ text }: { text?: string }): ReactNode {
   return (
-    <Box style={styles.placeholder}>
+    <View style={styles.placeholder}>
       <Text variant="label" tone="muted">
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }
 

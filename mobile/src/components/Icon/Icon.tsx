@@ -1,10 +1,13 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 
-import { Glyph } from '../Elements/elements';
-import type { GlyphProps } from '../Elements/props';
 import { type Tone, useTones } from '../Text/Text';
 
-export type IconName = GlyphProps['name'];
+export type IconName = MaterialDesignIconsIconName;
 
 interface Props {
   name: IconName;
@@ -12,10 +15,11 @@ interface Props {
   tone?: Tone;
   /** Only for an icon that says something that no text beside it does. */
   label?: string;
-  style?: GlyphProps['style'];
+  style?: StyleProp<TextStyle>;
 }
 
 export function Icon({ name, size = 24, tone = 'ink', label, style }: Props): ReactNode {
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
-  return <Glyph name={name} size={size} style={[useTones()[tone], style]} {...meaning} />;
+  const color = useTones()[tone];
+  return <MaterialDesignIcons name={name} size={size} style={[color, style]} {...meaning} />;
 }

@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, usePalette } from '@/theme';
 
-import { useSpokenAlert } from '../Announcer/useSpokenAlert';
-import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
+import { useSpokenAlert } from './useSpokenAlert';
 
 /** Why something cannot be saved, as an inverted pill that screen readers speak. */
 export function Problem({ message }: { message: string }): ReactNode {
   const backgroundColor = usePalette().ink;
   useSpokenAlert(message);
   return (
-    <Box role="alert" style={[styles.pill, { backgroundColor }]}>
+    <View role="alert" style={[styles.pill, { backgroundColor }]}>
       <Icon name="alert-outline" size={16} tone="onInk" />
       <Text variant="caption" tone="onInk" strong style={styles.message}>
         {message}
       </Text>
-    </Box>
+    </View>
   );
 }
 

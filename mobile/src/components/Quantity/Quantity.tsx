@@ -1,10 +1,9 @@
 import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { Icon } from '../Icon/Icon';
 import { isTextLarge, Text } from '../Text/Text';
 
@@ -28,7 +27,7 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
     />
   );
   return (
-    <Box style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
+    <View style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
       {!large && clock}
       <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
         {typeof value === 'number' ? formatQuantity(value) : value}
@@ -39,7 +38,7 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
         </Text>
       ) : null}
       {large && clock}
-    </Box>
+    </View>
   );
 }
 

@@ -1,15 +1,14 @@
 import { MAX_QUANTITY, readTypedQuantity } from '@mbi/domain';
-import { type ReactNode, useContext, useRef, useState } from 'react';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
+import { focusAndSelect } from '@/platform/focus';
 import { haptics } from '@/platform/haptics';
 import { radius, space, textSize, usePalette } from '@/theme';
 
-import { Box, Gauge } from '../Elements/elements';
 import { SubmitContext } from '../Field/Field';
 import { Input } from '../Field/Input';
-import { focusAndSelect } from '../Frame/focus';
-import { WhileInFront } from '../Frame/WhileInFront';
 import { Icon } from '../Icon/Icon';
 import { Text, variants } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -37,9 +36,14 @@ export function QuantityStepper(props: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const [room, setRoom] = useState(Infinity);
   const selectAll = (): void => focusAndSelect(input.current, value.length);
-  // On a phone the first call can come before the screen is in its window, and raise no keyboard.
+  const takesFocus = useIsFocused() && autoFocus;
+  const takeFocus = useEffectEvent(selectAll);
+  useEffect(() => {
+    if (takesFocus) takeFocus();
+  }, [takesFocus, focusKey]);
+  // On a phone that effect can come before the screen is in its window, and raise no keyboard.
   // So the field also focuses itself on arrival, and then iOS needs telling to select the text.
-  const arrival = Platform.OS !== 'web' && { autoFocus, onFocus: selectAll };
+  const onPhones = Platform.OS !== 'web' && { autoFocus, onFocus: selectAll };
 
   const step = (by: 1 | -1): void => {
     haptics.tick();
@@ -54,10 +58,9 @@ export function QuantityStepper(props: Props): ReactNode {
   const fontSize = Math.min(textSize.quantity, room / ((figures + sign.length) * FIGURE_WIDTH_EM));
   const width = sign ? figures * FIGURE_WIDTH_EM * fontSize + space.xs : '100%';
   return (
-    <Box style={styles.stepper}>
-      {autoFocus && <WhileInFront effect={selectAll} againOn={focusKey} />}
+    <View style={styles.stepper}>
       <StepButton icon="minus" label="Decrease" onPress={() => step(-1)} />
-      <Gauge
+      <View
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
         onTouchEnd={() => input.current?.focus()}
         style={styles.figure}
@@ -77,14 +80,14 @@ export function QuantityStepper(props: Props): ReactNode {
           autoComplete="off"
           maxLength={MAX_CHARACTERS}
           selectTextOnFocus
-          {...arrival}
+          {...onPhones}
           maxFontSizeMultiplier={1}
           placeholder="0"
           style={[variants.quantity, styles.input, { fontSize, width }]}
         />
-      </Gauge>
+      </View>
       <StepButton icon="plus" label="Increase" onPress={() => step(1)} />
-    </Box>
+    </View>
   );
 }
 
@@ -104,7 +107,12 @@ function StepButton(props: { icon: 'minus' | 'plus'; label: string; onPress(): v
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  figure: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  figure: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   input: { height: 68, padding: 0, textAlign: 'center' },
   button: {
     width: BUTTON_SIDE,

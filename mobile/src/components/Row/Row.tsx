@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, space, useFills, usePalette } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { useRowLine } from '../Group/Group';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Quantity } from '../Quantity/Quantity';
@@ -58,16 +57,16 @@ export function Row(props: Props): ReactNode {
       {contentOf(props)}
     </Touchable>
   ) : (
-    <Box accessible style={style}>
+    <View accessible style={style}>
       {contentOf(props)}
-    </Box>
+    </View>
   );
   if (!trailing) return body;
   return (
-    <Box style={[styles.withControls, ground]}>
+    <View style={[styles.withControls, ground]}>
       {body}
       {trailing}
-    </Box>
+    </View>
   );
 }
 
@@ -98,7 +97,7 @@ function contentOf(props: Props): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <Box style={styles.texts}>
+      <View style={styles.texts}>
         <Text tone={tone} strong={strong} numberOfLines={problem ? undefined : 3}>
           {title}
         </Text>
@@ -108,7 +107,7 @@ function contentOf(props: Props): ReactNode {
           </Text>
         ) : null}
         {stacked && figures}
-      </Box>
+      </View>
       {!stacked && figures}
       {pending && !hasQuantity && (
         <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />

@@ -1,18 +1,22 @@
-import { memo, type ReactNode, useContext, useEffect, useState } from 'react';
-import { RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native';
+import { type ReactNode, useContext, useState } from 'react';
+import {
+  RefreshControl,
+  type RefreshControlProps,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { size, space, useFills, usePalette } from '@/theme';
 
 import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
-import { Box } from '../Elements/elements';
-import type { ScrollerProps } from '../Elements/props';
-import { FormScroll } from '../Frame/FormScroll';
-import { FrameContext, InFrontContext } from '../Frame/FrameContext';
-import { useSafePadding } from '../Frame/SafeEdges';
+import { FrameContext } from '../Frame/FrameContext';
+import { FormScrollView } from '../Keyboard/FormScrollView';
 import { Problem } from '../Problem/Problem';
+import { useSafePadding } from '../SafeArea/SafeArea';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
-import { freeBottomSlot } from '../Snackbar/snackbarMessages';
+import { LowerSnackbar } from '../Snackbar/Snackbar';
 import { LargeTitle, TopBar } from './ScreenHeader';
 
 interface Props {
@@ -54,28 +58,17 @@ function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
 
 /** The frame of every screen: a top bar, a large title, content, and actions under the thumb. */
 export function Screen(props: Props): ReactNode {
-  const bottomIsFree = useContext(InFrontContext) && present(props.bottomActions).length === 0;
-  useEffect(() => {
-    if (!bottomIsFree) return;
-    freeBottomSlot.set(true);
-    return () => freeBottomSlot.set(null);
-  }, [bottomIsFree]);
-  return <Content {...props} />;
-}
-
-// Covering and uncovering the screen must not redraw its list.
-const Content = memo((props: Props): ReactNode => {
   const { title, subtitle, leading, search, error, sections, onEndReached, children } = props;
   const actions = present(props.actions);
   const bottomActions = present(props.bottomActions);
+  const { inTabStack } = useContext(FrameContext);
   const safe = useSafePadding();
   const { ground } = useFills();
   const [scrolled, setScrolled] = useState(false);
 
-  const scrolling: ScrollerProps = {
+  const scrolling: ScrollViewProps = {
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: search ? 'on-drag' : 'none',
     refreshControl: usePullToSync(),
     // Keys can then scroll a screen that has only text.
     tabIndex: 0,
@@ -91,14 +84,14 @@ const Content = memo((props: Props): ReactNode => {
     </>
   );
   return (
-    <Box style={[styles.screen, safe, ground]}>
-      <Box style={styles.column}>
+    <View style={[styles.screen, safe, ground]}>
+      <View style={styles.column}>
         <TopBar leading={leading} actions={actions} title={scrolled && !search ? title : ''} />
         {search && (
-          <Box style={styles.content}>
+          <View style={styles.content}>
             {heading}
             <SearchField {...search} />
-          </Box>
+          </View>
         )}
         {sections ? (
           <SectionList
@@ -109,18 +102,19 @@ const Content = memo((props: Props): ReactNode => {
             {...scrolling}
           />
         ) : (
-          <FormScroll {...scrolling}>{head}</FormScroll>
+          <FormScrollView {...scrolling}>{head}</FormScrollView>
         )}
         {(bottomActions.length > 0 || Boolean(error)) && (
-          <Box style={styles.bottom}>
+          <View style={styles.bottom}>
             {error ? <Problem message={error} /> : null}
             <ActionBar actions={bottomActions} />
-          </Box>
+          </View>
         )}
-      </Box>
-    </Box>
+      </View>
+      {inTabStack && bottomActions.length === 0 && <LowerSnackbar />}
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },

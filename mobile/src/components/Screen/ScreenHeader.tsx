@@ -1,10 +1,9 @@
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, space, usePalette } from '@/theme';
 
 import { type Action, Button, IconButton } from '../Button/Button';
-import { Box } from '../Elements/elements';
 import { FrameContext } from '../Frame/FrameContext';
 import { Text } from '../Text/Text';
 
@@ -19,28 +18,28 @@ export function TopBar({ leading, actions, title }: BarProps): ReactNode {
   const { exit, badge } = useContext(FrameContext);
   const { line } = usePalette();
   return (
-    <Box style={[styles.bar, title ? { borderBottomColor: line } : null]}>
+    <View style={[styles.bar, title ? { borderBottomColor: line } : null]}>
       {exit?.kind === 'back' && (
         <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />
       )}
       {exit?.kind === 'cancel' && (
         <Button plain label="Cancel" onPress={exit.onPress} style={styles.textAction} />
       )}
-      <Box style={styles.middle}>
+      <View style={styles.middle}>
         {leading ??
           (title ? (
             <Text aria-hidden strong numberOfLines={1} style={!exit && styles.smallTitle}>
               {title}
             </Text>
           ) : null)}
-      </Box>
+      </View>
       {badge}
       {actions.map(action =>
         action.icon ? null : (
           <Button key={action.label} plain {...action} style={styles.textAction} />
         ),
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -54,8 +53,8 @@ const LONG_TITLE_CHARACTERS = 20;
 
 export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode {
   return (
-    <Box style={styles.titles}>
-      <Box style={styles.titleRow}>
+    <View style={styles.titles}>
+      <View style={styles.titleRow}>
         <Text
           role="heading"
           variant={title.length > LONG_TITLE_CHARACTERS ? 'heading' : 'title'}
@@ -67,13 +66,13 @@ export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode 
           ({ icon, ...action }) =>
             icon && <IconButton key={action.label} icon={icon} {...action} />,
         )}
-      </Box>
+      </View>
       {subtitle ? (
         <Text variant="label" tone="muted" style={styles.subtitle}>
           {subtitle}
         </Text>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

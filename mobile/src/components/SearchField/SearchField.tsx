@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, textSize, useFills } from '@/theme';
 
-import { Box } from '../Elements/elements';
 import { Input } from '../Field/Input';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -18,7 +17,7 @@ export interface SearchProps {
 
 export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps): ReactNode {
   return (
-    <Box style={[styles.box, useFills().pressed]}>
+    <View style={[styles.box, useFills().pressed]}>
       <Icon name="magnify" size={20} tone="muted" />
       <Input
         role="searchbox"
@@ -38,7 +37,7 @@ export function SearchField({ value, onChange, onSubmit, ...rest }: SearchProps)
           <Icon name="close-circle" size={18} tone="muted" />
         </Touchable>
       )}
-    </Box>
+    </View>
   );
 }
 

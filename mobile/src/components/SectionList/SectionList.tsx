@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 
 import { present, type Sparse } from '../Button/Button';
 import { Group, GroupSlice, type GroupTexts } from '../Group/Group';
-import type { ListProps } from './listProps';
+import { useKeptRef } from '../KeptState/KeptState';
+import type { ListHandle, ListProps } from './listProps';
 import { VirtualList } from './VirtualList';
 
 export interface Section extends GroupTexts {
@@ -57,24 +58,46 @@ function renderCell({ item: { of, index } }: { item: Cell }): React.JSX.Element 
   );
 }
 
-interface Props extends Omit<ListProps<Cell>, 'cells' | 'keyOf' | 'renderCell'> {
+interface Props extends Omit<
+  ListProps<Cell>,
+  'ref' | 'cells' | 'keyOf' | 'renderCell' | 'initialIndex'
+> {
   sections: Sparse<Section>;
+  /** The list returns to its start when this changes. */
+  scrollResetKey?: string;
 }
 
 /**
  * Groups as a virtualised list. The list lays out every entry that it is given, so it is given
  * only as many as the user has scrolled towards: a keystroke costs the same at any length.
  */
-export function SectionList({ sections, scrollResetKey, onEndReached, ...rest }: Props): ReactNode {
-  const [limit, setLimit] = useState(FIRST_CELLS);
+export function SectionList(props: Props): ReactNode {
+  const { sections, scrollResetKey, onEndReached, onScroll, ...rest } = props;
+  const list = useRef<ListHandle>(null);
+  const topIndex = useKeptRef('topIndex', 0);
+  const [limit, setLimit] = useState(topIndex.current + FIRST_CELLS);
   const cells = useMemo(() => firstCells(sections, limit), [sections, limit]);
-  useEffect(() => setLimit(FIRST_CELLS), [scrollResetKey]);
+  const [initialIndex] = useState(topIndex.current < cells.length ? topIndex.current : 0);
+
+  const lastResetKey = useRef(scrollResetKey);
+  useEffect(() => {
+    if (lastResetKey.current === scrollResetKey) return;
+    lastResetKey.current = scrollResetKey;
+    setLimit(FIRST_CELLS);
+    list.current?.scrollToTop();
+  }, [scrollResetKey]);
+
   return (
     <VirtualList
+      ref={list}
       cells={cells}
       keyOf={keyOfCell}
       renderCell={renderCell}
-      scrollResetKey={scrollResetKey}
+      initialIndex={initialIndex}
+      onScroll={event => {
+        topIndex.current = list.current?.topIndex() ?? 0;
+        onScroll?.(event);
+      }}
       onEndReached={() => {
         if (firstCells(sections, limit + 1).length <= limit) onEndReached?.();
         if (cells.length === limit) setLimit(limit * 2);

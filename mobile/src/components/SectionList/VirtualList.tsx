@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
 
 import type { ListProps } from './listProps';
 
@@ -8,9 +8,12 @@ const ROWS_MAY_MOVE = { disabled: true };
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
 
 export function VirtualList<T>(props: ListProps<T>): ReactNode {
-  const { header, cells, keyOf, renderCell, scrollResetKey, ...rest } = props;
+  const { ref, header, cells, keyOf, renderCell, initialIndex, ...rest } = props;
   const list = useRef<FlashListRef<T>>(null);
-  useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.current?.scrollToTop(),
+    topIndex: () => list.current?.getFirstVisibleIndex() ?? 0,
+  }));
   return (
     <FlashList
       ref={list}
@@ -18,6 +21,8 @@ export function VirtualList<T>(props: ListProps<T>): ReactNode {
       data={cells}
       keyExtractor={keyOf}
       renderItem={renderCell}
+      initialScrollIndex={initialIndex || undefined}
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={ROWS_MAY_MOVE}
       overrideProps={A_SCREEN_AT_ONCE}
       onEndReachedThreshold={2}

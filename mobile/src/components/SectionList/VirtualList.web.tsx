@@ -1,23 +1,25 @@
-import { useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementOffset,
+  observeElementRect,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
 import {
   type ReactNode,
   useCallback,
   useEffect,
   useEffectEvent,
-  useLayoutEffect,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import type { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { Scroller } from '../Elements/elements';
 import type { ListProps } from './listProps';
 
 const USUAL_ROW_HEIGHT = 64;
-/** What a screen's bars, title and search take of the window, at most. */
-const FULL_FRAME_HEIGHT = 400;
-const ROWS_AHEAD_OF_A_SCROLL = 8;
+const ROWS_BEYOND_THE_EDGE = 6;
 const ROWS_NEAR_THE_END = 24;
 
 /**
@@ -25,103 +27,67 @@ const ROWS_NEAR_THE_END = 24;
  * each row itself, which in a browser takes six layouts before the first paint.
  */
 export function VirtualList<T>(props: ListProps<T>): ReactNode {
-  const { header, cells, keyOf, renderCell, scrollResetKey, onEndReached, onScroll, ...rest } =
-    props;
-  const scroller = useRef<ScrollView & HTMLElement>(null);
-  const rows = useRef<HTMLDivElement>(null);
-  // Until its first scroll the list is merely its first rows, and none of them is measured.
-  const [headerHeight, setHeaderHeight] = useState<number>();
-  const isScrolled = headerHeight !== undefined;
-  const [firstCount, setFirstCount] = useState(() =>
-    Math.max(Math.ceil((innerHeight - FULL_FRAME_HEIGHT) / USUAL_ROW_HEIGHT), 1),
-  );
+  const { ref, header, cells, keyOf, renderCell, initialIndex, onEndReached, ...rest } = props;
+  const scroller = useRef<ScrollView>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const virtualizer = useVirtualizer({
-    enabled: isScrolled,
     count: cells.length,
     getItemKey: useCallback((index: number) => keyOf(cells[index]!), [cells, keyOf]),
-    getScrollElement: () => scroller.current,
+    getScrollElement: () => scroller.current?.getScrollableNode() ?? null,
+    // A ScrollView replaces its element's own `scrollTo`.
+    scrollToFn: (offset, { adjustments = 0 }) =>
+      scroller.current?.scrollTo({ y: offset + adjustments, animated: false }),
     estimateSize: () => USUAL_ROW_HEIGHT,
     initialRect: { width: innerWidth, height: innerHeight },
-    initialOffset: () => scroller.current?.scrollTop ?? 0,
     scrollMargin: headerHeight,
-    overscan: ROWS_AHEAD_OF_A_SCROLL,
+    overscan: ROWS_BEYOND_THE_EDGE,
+    // On a covered screen everything measures 0, and believing that would lose the user's place.
+    observeElementRect: (list, report) =>
+      observeElementRect(list, rect => rect.height > 0 && report(rect)),
+    observeElementOffset: (list, report) =>
+      observeElementOffset(
+        list,
+        (...offset) => list.scrollElement?.clientHeight && report(...offset),
+      ),
+    measureElement: (row, entry, list) =>
+      measureElement(row, entry, list) ||
+      (list.measurementsCache[list.indexFromElement(row)]?.size ?? USUAL_ROW_HEIGHT),
   });
-  const { indexes, above, below } = isScrolled
-    ? inViewOf(virtualizer, headerHeight)
-    : firstOf(cells.length, firstCount);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => virtualizer.scrollToOffset(0),
+    topIndex: () => virtualizer.range?.startIndex ?? 0,
+  }));
+  useEffect(() => {
+    if (initialIndex > 0) virtualizer.scrollToIndex(initialIndex, { align: 'start' });
+  }, [initialIndex, virtualizer]);
 
-  const measure = (): void => {
-    if (isScrolled) return setHeaderHeight(rows.current!.offsetTop);
-    if (below === 0) return;
-    const { offsetTop, offsetHeight } = rows.current!;
-    const filled = offsetHeight - below;
-    const gap = scroller.current!.clientHeight - offsetTop - filled;
-    // One row must reach past the edge, so that the Tab key scrolls to the next.
-    if (gap >= 0 && filled > 0)
-      setFirstCount(firstCount + 1 + Math.floor((gap * firstCount) / filled));
-  };
-  useLayoutEffect(measure);
-  const returnToStart = useEffectEvent(() => {
-    if (!isScrolled) return;
-    scroller.current!.scrollTop = 0;
-    setHeaderHeight(undefined);
-  });
-  useLayoutEffect(() => returnToStart(), [scrollResetKey]);
-
-  const isNearEnd = cells.length > 0 && cells.length - (indexes.at(-1) ?? 0) <= ROWS_NEAR_THE_END;
+  const rows = virtualizer.getVirtualItems();
+  const isNearEnd = rows.length > 0 && cells.length - rows.at(-1)!.index <= ROWS_NEAR_THE_END;
   const reachEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
     if (isNearEnd) reachEnd();
   }, [isNearEnd, cells]);
 
-  // The virtualizer keeps the place itself.
-  const room = { paddingTop: above, paddingBottom: below, overflowAnchor: 'none' } as const;
+  const undrawnRows = {
+    paddingTop: (rows[0]?.start ?? headerHeight) - headerHeight,
+    paddingBottom: virtualizer.getTotalSize() + headerHeight - (rows.at(-1)?.end ?? headerHeight),
+    // The virtualizer keeps the place itself.
+    overflowAnchor: 'none',
+  } as const;
   return (
-    <Scroller
-      ref={scroller}
-      onLayout={measure}
-      onScroll={event => {
-        if (event.nativeEvent.contentOffset.y > 0) setHeaderHeight(rows.current!.offsetTop);
-        onScroll?.(event);
-      }}
-      {...rest}
-    >
-      {header}
-      <div ref={rows} style={room}>
-        {indexes.map(index => (
-          <div
-            // A search's results change at each key, and a row is quicker to refill than to replace.
-            key={scrollResetKey === undefined ? keyOf(cells[index]!) : index}
-            data-index={index}
-            ref={isScrolled ? virtualizer.measureElement : undefined}
-          >
+    <ScrollView ref={scroller} {...rest}>
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        {header}
+      </View>
+      <div style={undrawnRows}>
+        {rows.map(({ key, index }) => (
+          <div key={key} data-index={index} ref={virtualizer.measureElement}>
             <Cell item={cells[index]!} render={renderCell} />
           </div>
         ))}
       </div>
-    </Scroller>
+    </ScrollView>
   );
-}
-
-/** The rows that are drawn, and the room that stands in for the rest. */
-interface Drawn {
-  indexes: number[];
-  above: number;
-  below: number;
-}
-
-function firstOf(total: number, count: number): Drawn {
-  const indexes = Array.from({ length: Math.min(count, total) }, (_, index) => index);
-  return { indexes, above: 0, below: (total - indexes.length) * USUAL_ROW_HEIGHT };
-}
-
-function inViewOf(virtualizer: Virtualizer<ScrollView & HTMLElement, Element>, top: number): Drawn {
-  const shown = virtualizer.getVirtualItems();
-  return {
-    indexes: shown.map(({ index }) => index),
-    above: (shown[0]?.start ?? top) - top,
-    below: virtualizer.getTotalSize() + top - (shown.at(-1)?.end ?? top),
-  };
 }
 
 function Cell<T>({ item, render }: { item: T; render: ListProps<T>['renderCell'] }): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, useIsDark, usePalette } from '@/theme';
 
 import type { ChoiceProps } from '../Chips/Chips';
-import { Box } from '../Elements/elements';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -17,7 +16,7 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>): Reac
     borderColor: colors.line,
   };
   return (
-    <Box role="radiogroup" aria-label={props.label} style={track}>
+    <View role="radiogroup" aria-label={props.label} style={track}>
       {props.options.map(({ value, label }) => {
         const checked = value === props.value;
         return (
@@ -28,15 +27,15 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>): Reac
             onPress={() => props.onChange(value)}
             style={styles.target}
           >
-            <Box style={[styles.segment, checked && thumb]}>
+            <View style={[styles.segment, checked && thumb]}>
               <Text variant="label" center strong={checked} tone={checked ? 'ink' : 'muted'}>
                 {label}
               </Text>
-            </Box>
+            </View>
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

@@ -1,16 +1,8 @@
 import './panel.css';
 
-import {
-  type PointerEvent,
-  type ReactNode,
-  useContext,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { type PointerEvent, type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
 
-import { Box } from '../Elements/elements';
-import { EarlyContext } from '../Frame/OnceOpen';
 import { Handle, type PanelProps, SLIDE_MS, usePanelStyles } from './panelParts';
 
 /** A drag counts as far as it would get in this time more, so that a flick is enough. */
@@ -41,12 +33,11 @@ export function Panel({ ref, onDraggedAway, children }: PanelProps): ReactNode {
   const style = {
     translate: isAway ? '0 100%' : `0 ${dragged ?? 0}px`,
     animationDuration: `${SLIDE_MS}ms`,
-    animationPlayState: useContext(EarlyContext) ? 'paused' : undefined,
     transitionDuration: `${dragged === undefined ? SLIDE_MS : 0}ms`,
   };
   return (
     <div ref={panel} className="panel" style={style}>
-      <Box style={usePanelStyles().card}>
+      <View style={usePanelStyles().card}>
         <div
           className="panel-handle"
           onPointerDown={start}
@@ -57,7 +48,7 @@ export function Panel({ ref, onDraggedAway, children }: PanelProps): ReactNode {
           <Handle />
         </div>
         {children}
-      </Box>
+      </View>
     </div>
   );
 }

@@ -1,25 +1,28 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, type View, type ViewStyle } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space, useFills, usePalette } from '@/theme';
+import { size, space, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
-import { Box, Gauge, Target } from '../Elements/elements';
-import { inBrowsers } from '../Elements/inBrowsers';
 import { InsetContext, SubmitContext } from '../Field/Field';
-import { holdFocus } from '../Frame/focus';
-import { FormScroll } from '../Frame/FormScroll';
-import { type Exits, LeaveGuard } from '../Frame/LeaveGuard';
-import { OnceOpen } from '../Frame/OnceOpen';
-import { useAttempt } from '../Frame/useAttempt';
-import { WhileInFront } from '../Frame/WhileInFront';
+import { useLeaveGuard } from '../Form/useLeaveGuard';
+import { useSubmit } from '../Form/useSubmit';
+import { FormScrollView } from '../Keyboard/FormScrollView';
+import { ModalView } from '../Modal/ModalView';
 import { Problem } from '../Problem/Problem';
 import { dismissSnackbar } from '../Snackbar/snackbarMessages';
 import { isTextLarge, Text } from '../Text/Text';
 import { Panel } from './Panel';
 import { HANDLE_HEIGHT, type PanelHandle } from './panelParts';
-import { vanishThen } from './vanish';
 
 interface Props {
   title: string;
@@ -45,22 +48,15 @@ export function Sheet(props: Props): ReactNode {
   const { title, subtitle, dirty = false, saveLabel = 'Save', canSave = true, onSave } = props;
   const { scrim } = useFills();
   const insets = useSafeAreaInsets();
-  const whole = useRef<View>(null);
-  const sheet = useRef<PanelHandle>(null);
-  const exits = useRef<Exits>(null);
-  const dialog = useRef<View>(null);
+  const isFocused = useIsFocused();
+  const panel = useRef<PanelHandle>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
-  const { attempt, failure } = useAttempt({ once: true });
+  const { close, closeAsSaved } = useLeaveGuard(dirty, () => panel.current?.expand());
+  const { run, failure } = useSubmit({ once: true });
+  useEffect(dismissSnackbar, []);
 
-  const close = (): void => exits.current?.close();
   const save = (): Promise<void> =>
-    attempt(async () => {
-      // Read first: the form may be gone by the end of the save.
-      const guard = exits.current!;
-      if (!canSave || (await onSave?.()) === false) return false;
-      guard.markSaved();
-      return vanishThen(whole.current, guard.close);
-    });
+    run(async () => canSave && (await onSave?.()) !== false && closeAsSaved());
   const error = failure ?? props.error;
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
   const isCramped = room < CRAMPED_HEIGHT * (isTextLarge() ? 1.5 : 1);
@@ -69,55 +65,46 @@ export function Sheet(props: Props): ReactNode {
     paddingBottom: insets.bottom + space.md,
   };
   return (
-    <Gauge
-      ref={whole}
-      style={styles.room}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-    >
-      <Target
-        pressedColor={usePalette().scrim}
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={close}
         style={[StyleSheet.absoluteFill, scrim]}
       />
-      <Box style={[styles.column, CLIPPED]}>
-        <Panel ref={sheet} onDraggedAway={close}>
-          <Box
-            ref={dialog}
+      <View style={[styles.column, CLIPPED]}>
+        <Panel ref={panel} onDraggedAway={close}>
+          <ModalView
+            active={isFocused}
             role="dialog"
-            aria-modal
             aria-label={title}
             onAccessibilityEscape={close}
             style={fit}
           >
             {!isCramped && heading}
-            <FormScroll>
+            <FormScrollView>
               {isCramped && heading}
-              <Box style={styles.body}>
+              <View style={styles.body}>
                 <SubmitContext value={save}>
                   <InsetContext value={false}>{props.children}</InsetContext>
                 </SubmitContext>
-              </Box>
-            </FormScroll>
-            <Box style={styles.footer}>
+              </View>
+            </FormScrollView>
+            <View style={styles.footer}>
               {error ? <Problem message={error} /> : null}
               {onSave && <Button primary label={saveLabel} disabled={!canSave} onPress={save} />}
-            </Box>
-          </Box>
+            </View>
+          </ModalView>
         </Panel>
-      </Box>
-      <LeaveGuard ref={exits} dirty={dirty} onStay={() => sheet.current?.expand()} />
-      <OnceOpen effect={dismissSnackbar} />
-      <WhileInFront effect={() => holdFocus(dialog.current)} />
-    </Gauge>
+      </View>
+    </View>
   );
 }
 
 function Heading(props: { title: string; subtitle?: string; onClose(): void }): ReactNode {
   return (
-    <Box style={styles.heading}>
-      <Box style={styles.titles}>
+    <View style={styles.heading}>
+      <View style={styles.titles}>
         <Text role="heading" variant="heading">
           {props.title}
         </Text>
@@ -126,27 +113,15 @@ function Heading(props: { title: string; subtitle?: string; onClose(): void }): 
             {props.subtitle}
           </Text>
         ) : null}
-      </Box>
+      </View>
       <IconButton icon="close" label="Close" onPress={props.onClose} />
-    </Box>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: {
-    position: 'relative',
-    flex: 1,
-    alignItems: 'center',
-    // Lets a saved sheet vanish without being painted again.
-    ...inBrowsers({ willChange: 'opacity' }),
-  },
-  column: {
-    position: 'relative',
-    flex: 1,
-    width: '100%',
-    maxWidth: size.dialog,
-    pointerEvents: 'box-none',
-  },
+  room: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.dialog, pointerEvents: 'box-none' },
   heading: {
     flexDirection: 'row',
     paddingStart: space.lg,

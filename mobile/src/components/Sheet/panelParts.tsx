@@ -1,9 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, themed } from '@/theme';
-
-import { Box } from '../Elements/elements';
 
 export interface PanelHandle {
   /** Brings it back after it was dragged away. */
@@ -21,9 +19,9 @@ export const HANDLE_HEIGHT = 20;
 
 export function Handle(): ReactNode {
   return (
-    <Box style={styles.handle}>
-      <Box style={usePanelStyles().grip} />
-    </Box>
+    <View style={styles.handle}>
+      <View style={usePanelStyles().grip} />
+    </View>
   );
 }
 

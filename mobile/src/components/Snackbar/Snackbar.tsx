@@ -1,59 +1,61 @@
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Overlay } from '@/platform/Overlay';
 import { radius, size, space, useFills, useIsWide } from '@/theme';
 
-import { Box } from '../Elements/elements';
-import { useKeyboardTop } from '../Frame/keyboard';
-import { Overlay } from '../Overlay/Overlay';
+import { createGlobalState } from '../globalState';
+import { useKeyboardTop } from '../Keyboard/useKeyboardTop';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import {
-  dismissSnackbar,
-  freeBottomSlot,
-  type SnackbarMessage,
-  snackbarSlot,
-} from './snackbarMessages';
+import { currentSnackbar, dismissSnackbar, type SnackbarMessage } from './snackbarMessages';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 // It floats above a screen's bottom actions and the tab bar, so the next job need not wait for it.
 const ACTIONS_HEIGHT = 84;
-const TAB_BAR_HEIGHT = 56;
 
 export function SnackbarHost(): ReactNode {
-  const snack = snackbarSlot.useValue();
-  // What the message is about, such as a new quantity, is painted first.
-  const shown = useDeferredValue(snack);
-  return snack && shown && <Snackbar snack={shown} />;
+  const snack = currentSnackbar.useValue();
+  return snack && <Snackbar snack={snack} />;
 }
 
-/** False if it has gone already, or the next message is waiting to be drawn. */
-function dismissIfCurrent(snack: SnackbarMessage): boolean {
-  if (snackbarSlot.get() !== snack) return false;
-  dismissSnackbar();
-  return true;
+const bottomIsFree = createGlobalState<true>();
+
+/** For a screen with no bottom actions: while it is in front, the snackbar leaves no room for any. */
+export function LowerSnackbar(): null {
+  useFocusEffect(
+    useCallback(() => {
+      bottomIsFree.set(true);
+      return () => bottomIsFree.set(null);
+    }, []),
+  );
+  return null;
 }
 
 function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
   const fills = useFills();
-  const lift = freeBottomSlot.useValue() ? space.md : ACTIONS_HEIGHT;
-  const bars = useSafeAreaInsets().bottom + (useIsWide() ? 0 : TAB_BAR_HEIGHT);
+  const lift = bottomIsFree.useValue() ? space.md : ACTIONS_HEIGHT;
+  const bars = useSafeAreaInsets().bottom + (useIsWide() ? 0 : size.tabBar);
   const { height } = useSafeAreaFrame();
   const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));
   useEffect(() => {
     const shownMs = snack.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
-    const timer = setTimeout(() => dismissIfCurrent(snack), shownMs);
+    const timer = setTimeout(dismissSnackbar, shownMs);
     return () => clearTimeout(timer);
   }, [snack]);
 
   const { message, action } = snack;
-  const act = (): unknown => dismissIfCurrent(snack) && action?.onPress();
+  const act = (): unknown => {
+    dismissSnackbar();
+    return action?.onPress();
+  };
   return (
     <Overlay modal={false}>
-      <Box style={[styles.place, { bottom }]}>
-        <Box role="status" style={[styles.bar, fills.ink]}>
+      <View style={[styles.place, { bottom }]}>
+        <View role="status" style={[styles.bar, fills.ink]}>
           <Text variant="label" tone="onInk" numberOfLines={4} style={styles.message}>
             {message}
           </Text>
@@ -64,8 +66,8 @@ function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
               </Text>
             </Touchable>
           )}
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Overlay>
   );
 }

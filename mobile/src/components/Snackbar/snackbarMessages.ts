@@ -1,22 +1,20 @@
-import { announce } from '../Announcer/announce';
-import { createSlot } from '../Overlay/slot';
+import { announce } from '@/platform/announce';
+
+import { createGlobalState } from '../globalState';
 
 export interface SnackbarMessage {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }
 
-export const snackbarSlot = createSlot<SnackbarMessage>();
-
-/** Held by the screen in front while it has no bottom actions for the snackbar to keep clear of. */
-export const freeBottomSlot = createSlot<true>();
+export const currentSnackbar = createGlobalState<SnackbarMessage>();
 
 export function showSnackbar(snack: SnackbarMessage): void {
-  snackbarSlot.set(snack);
+  currentSnackbar.set(snack);
   announce(snack.message);
 }
 
-export const dismissSnackbar = (): void => snackbarSlot.set(null);
+export const dismissSnackbar = (): void => currentSnackbar.set(null);
 
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);

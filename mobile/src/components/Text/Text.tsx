@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
+import { scaled, textScale } from '@/platform/textScale';
 import { textSize, themed } from '@/theme';
-
-import { Words } from '../Elements/elements';
-import type { WordsProps } from '../Elements/props';
-import { scaled, textScale } from './scaled';
 
 export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
 
-interface Props extends WordsProps {
+interface Props extends TextProps {
+  /** For browsers: a heading below the screen's title. */
+  'aria-level'?: 2;
+  maxFontSizeMultiplier?: number;
   variant?: keyof typeof textSize;
   tone?: Tone;
   strong?: boolean;
@@ -44,13 +44,13 @@ export function Text({
   const color = useTones()[tone];
   const look = [variants[variant], strong && styles.strong, center && styles.center];
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={scaled([look, color, style], maxFontSizeMultiplier)}
       {...rest}
     >
       {withWholeSteps(children)}
-    </Words>
+    </NativeText>
   );
 }
 

@@ -1,22 +1,26 @@
 import { type ReactNode, useRef } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
-import { Target } from '../Elements/elements';
-import type { TargetProps } from '../Elements/props';
 import { messageOf, showSnackbar } from '../Snackbar/snackbarMessages';
 
 /** While a returned promise is open, further taps are ignored. Its failure is shown. */
-export interface Press {
-  (): unknown;
-  /** Gets ready for the tap while the finger is still down, and changes nothing. */
-  prepare?(): void;
-}
+export type Press = () => unknown;
 
-interface Props extends TargetProps {
+interface Props extends Omit<PressableProps, 'style'> {
   onPress: Press;
+  style?: StyleProp<ViewStyle>;
+  /** Its background while it is pressed. Without one it dims. */
+  pressedColor?: string;
 }
 
 /** What every control is made of. */
-export function Touchable({ onPress, ...rest }: Props): ReactNode {
+export function Touchable({ onPress, style, pressedColor, ...rest }: Props): ReactNode {
   const running = useRef(false);
   const press = async (): Promise<void> => {
     if (running.current) return;
@@ -29,5 +33,15 @@ export function Touchable({ onPress, ...rest }: Props): ReactNode {
       running.current = false;
     }
   };
-  return <Target onPress={press} onFingerDown={onPress.prepare} {...rest} />;
+  const pressedStyle = pressedColor ? { backgroundColor: pressedColor } : styles.dimmed;
+  return (
+    <Pressable
+      role="button"
+      onPress={press}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...rest}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

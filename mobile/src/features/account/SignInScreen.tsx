@@ -3,7 +3,7 @@ import { serverAddressField } from '@mbi/sync';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FormField, Group, Icon, Row, Screen, Text, useAttempt, useZodForm } from '@/components';
+import { FormField, Group, Icon, Row, Screen, Text, useSubmit, useZodForm } from '@/components';
 import { countOfChanges } from '@/features/sync/wording';
 import { useDevice } from '@/hooks';
 import { useGoBack } from '@/navigation';
@@ -87,7 +87,7 @@ export function SignInAgainScreen(): ReactNode {
   const needsSignIn = useDevice(state => state.needsSignIn);
   const waitingCount = useDevice(state => state.view?.waiting.length ?? 0);
   const [sent, send] = useSentCode();
-  const { attempt, busy, failure } = useAttempt();
+  const { run, busy, failure } = useSubmit();
   const goBack = useGoBack();
   useEffect(() => {
     if (!needsSignIn) goBack();
@@ -104,7 +104,7 @@ export function SignInAgainScreen(): ReactNode {
           label: 'Continue',
           primary: true,
           disabled: busy,
-          onPress: () => attempt(() => send(email, server)),
+          onPress: () => run(() => send(email, server)),
         },
       ]}
     >

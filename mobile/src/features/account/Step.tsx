@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { type Action, Screen, SubmitContext, useAttempt } from '@/components';
+import { type Action, Screen, SubmitContext, useSubmit } from '@/components';
 
 interface Props<Typed extends FieldValues, Parsed> {
   title: string;
@@ -17,8 +17,8 @@ interface Props<Typed extends FieldValues, Parsed> {
 /** One step of signing in. */
 export function Step<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
   const { form, onContinue, otherwise, children, ...titles } = props;
-  const { attempt, busy, failure } = useAttempt();
-  const submit = (): Promise<void> => attempt(form.handleSubmit(onContinue));
+  const { run, busy, failure } = useSubmit();
+  const submit = (): Promise<void> => run(form.handleSubmit(onContinue));
   const next = { label: 'Continue', primary: true, disabled: busy, onPress: submit };
   return (
     <SubmitContext value={submit}>

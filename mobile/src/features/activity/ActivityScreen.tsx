@@ -1,8 +1,8 @@
 import type { ActivityFilter } from '@mbi/domain';
 import type { ShownEntry } from '@mbi/sync';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
-import { EmptyState, Row, Screen, section } from '@/components';
+import { EmptyState, Row, Screen, section, useKeptState } from '@/components';
 import { type ScreenProps, useOpenDetail } from '@/navigation';
 
 import { isAt, isLogged, keyOfEntry } from './entries';
@@ -22,7 +22,7 @@ export function ItemActivityScreen({ route }: ScreenProps<'ItemActivity'>): Reac
 }
 
 function Log({ start }: { start: ActivityFilter }): ReactNode {
-  const [filter, setFilter] = useState(start);
+  const [filter, setFilter] = useKeptState('filter', start);
   const activity = useActivity(filter, PAGE_SIZE);
   const { entries, hasOlder, failure, loadOlder } = activity;
   const opened = useOpenDetail('Movement');

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { type Press, Row, useTimeAgo } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { dotted } from '../records/wording';
 import { addressOf, isLogged, isMovement, wordsOf } from './entries';
@@ -20,31 +20,30 @@ const stacked = (...lines: string[]): string => lines.filter(Boolean).join('\n')
 
 /** A movement opens its detail, and another entry the record that it changed. */
 function useOpener(entry: ShownEntry): Press | undefined {
-  const link = useLink();
+  const navigate = useNavigate();
   if (isMovement(entry)) {
-    const open = link('Movement', addressOf(entry));
-    const holding = (next?: () => unknown) => (): void => {
+    return () => {
       holdForDetail(entry);
-      next?.();
+      navigate('Movement', addressOf(entry));
     };
-    return Object.assign(holding(open), { prepare: holding(open.prepare) });
   }
   if (entry.type === 'member_changed') return undefined;
-  if (entry.type === 'branch_changed') return link('Branch', { branchId: entry.entityId });
-  if (entry.type === 'zone_changed') return link('Zone', { zoneId: entry.entityId });
-  return link('Item', { itemId: entry.entityId });
+  if (entry.type === 'branch_changed')
+    return () => navigate('Branch', { branchId: entry.entityId });
+  if (entry.type === 'zone_changed') return () => navigate('Zone', { zoneId: entry.entityId });
+  return () => navigate('Item', { itemId: entry.entityId });
 }
 
 /** A line of the log, under the heading of its day. */
 export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
-  const { title, deed, particulars, amount, author } = useCompany(
+  const { title, action, details, amount, author } = useCompany(
     view => wordsOf(view, entry),
     shallowEqual,
   );
   return (
     <Row
       title={title}
-      detail={stacked(dotted(deed, clockTime(entry.at), author), particulars)}
+      detail={stacked(dotted(action, clockTime(entry.at), author), details)}
       quantity={amount}
       pending={!isLogged(entry)}
       selected={selected}
@@ -55,7 +54,7 @@ export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
 
 /** A line on its item's own screen, which need not name the item. */
 export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
-  const { deed, particulars, amount, author } = useCompany(
+  const { action, details, amount, author } = useCompany(
     view => wordsOf(view, entry),
     shallowEqual,
   );
@@ -63,8 +62,8 @@ export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
   const when = useTimeAgo(entry.at);
   return (
     <Row
-      title={deed}
-      detail={stacked(particulars, dotted(when, author))}
+      title={action}
+      detail={stacked(details, dotted(when, author))}
       quantity={amount}
       pending={!isLogged(entry)}
       onPress={isMovement(entry) ? open : undefined}

@@ -1,11 +1,11 @@
 import type { ActivityFilter } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, Chip, type Press } from '@/components';
+import { Chip, type Press } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 import { space } from '@/theme';
 
 import { type FilterField, FILTERS } from './filters';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function FilterChips({ filter, onChange }: Props): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const labels = useCompany(
     view =>
       FIELDS.map(field => {
@@ -30,11 +30,11 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
   );
   const pickerOf = (field: FilterField): Press => {
     const apply = (value: string): void => onChange({ ...filter, [field]: value || undefined });
-    if (field === 'itemId') return link('ItemPicker', { purpose: 'filter' }, apply);
-    return link('FilterPicker', { field, value: filter[field] }, apply);
+    if (field === 'itemId') return () => navigate('ItemPicker', { purpose: 'filter' }, apply);
+    return () => navigate('FilterPicker', { field, value: filter[field] }, apply);
   };
   return (
-    <Box role="toolbar" aria-label="Filters" style={styles.chips}>
+    <View role="toolbar" aria-label="Filters" style={styles.chips}>
       {FIELDS.map((field, index) => (
         <Chip
           key={field}
@@ -46,7 +46,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
       {FIELDS.some(field => filter[field]) && (
         <Chip label="Clear" icon="close" onPress={() => onChange({})} />
       )}
-    </Box>
+    </View>
   );
 }
 

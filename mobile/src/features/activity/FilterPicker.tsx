@@ -10,7 +10,7 @@ import { FILTER_LISTS, FILTERS } from './filters';
 export function FilterPicker({ route }: ScreenProps<'FilterPicker'>): ReactNode {
   const { value: chosen = '' } = route.params;
   const field = Object.hasOwn(FILTER_LISTS, route.params.field) ? route.params.field : 'type';
-  const answer = useReturnResult('FilterPicker');
+  const returnResult = useReturnResult('FilterPicker');
   const { all, valuesOf } = FILTER_LISTS[field];
   const { label, nameOf } = FILTERS[field];
   const names = useCompany(
@@ -29,7 +29,7 @@ export function FilterPicker({ route }: ScreenProps<'FilterPicker'>): ReactNode 
             <Row
               title={names[value] ?? all}
               checked={value === chosen}
-              onPress={() => answer(value)}
+              onPress={() => returnResult(value)}
             />
           ),
         }),

@@ -1,10 +1,10 @@
 import { formatDelta, formatQuantity, zonePath } from '@mbi/domain';
 import { undoOf } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
+import { confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
@@ -70,7 +70,7 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const navigate = useNavigate();
   const ends = endsOf(entry);
   const paths = useCompany(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
-  const { title, deed, amount, unit, author, isUndone } = useCompany(
+  const { title, action, amount, unit, author, isUndone } = useCompany(
     view => ({
       ...wordsOf(view, entry),
       unit: view.item(itemId)?.unit,
@@ -82,7 +82,7 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
 
   return (
     <Screen
-      title={deed}
+      title={action}
       subtitle={isUndone ? `${title} · Reversed` : title}
       bottomActions={[
         canReverse && {
@@ -92,9 +92,9 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
         },
       ]}
     >
-      <Box accessible style={styles.amount}>
+      <View accessible style={styles.amount}>
         <Quantity large value={amount ?? ''} unit={unit} pending={!isLogged(entry)} />
-      </Box>
+      </View>
       <Group header="Before and after">
         {ends.map(({ role, zoneId, was, is }, index) => (
           <Row

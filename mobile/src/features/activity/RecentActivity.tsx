@@ -1,6 +1,6 @@
-import { type ReactNode, useContext, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
-import { EarlyContext, Group, Row } from '@/components';
+import { Group, Row } from '@/components';
 import { useNavigate } from '@/navigation';
 
 import { keyOfEntry } from './entries';
@@ -12,8 +12,7 @@ const ENTRIES_SHOWN = 5;
 export function RecentActivity({ itemId }: { itemId: string }): ReactNode {
   const navigate = useNavigate();
   const filter = useMemo(() => ({ itemId }), [itemId]);
-  const isOpen = !useContext(EarlyContext);
-  const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN, isOpen);
+  const { hasOlder, failure, ...latest } = useActivity(filter, ENTRIES_SHOWN);
   // After a save, the new quantity is painted first.
   const entries = useDeferredValue(latest.entries);
   const shown = entries.slice(0, ENTRIES_SHOWN);

@@ -1,17 +1,14 @@
 import { type ActivityEntry, describeEntry } from '@mbi/domain';
 import type { CompanyView, MovementEntry, ShownEntry } from '@mbi/sync';
 
+import type { RouteParams } from '@/navigation';
+
 import { dotted } from '../records/wording';
 
 export type ShownMovement = ShownEntry & MovementEntry;
 
 /** Finds a movement whether it is still waiting, on the device, or only on the server. */
-export interface EntryAddress {
-  operationId: string;
-  /** One operation also logs a correction for each count that it explains. */
-  corrects?: string;
-  position?: string;
-}
+export type EntryAddress = RouteParams['Movement'];
 
 export const isMovement = (entry: ShownEntry): entry is ShownMovement =>
   entry.type === 'adjustment' || entry.type === 'transfer';
@@ -37,16 +34,16 @@ interface EntryWords {
   /** What it was about: "Bolt M6". */
   title: string;
   /** "Received" */
-  deed: string;
+  action: string;
   /** Where, or which fields: "Depot › A". */
-  particulars: string;
+  details: string;
   amount: string | null;
   author: string;
 }
 
 export function wordsOf(view: CompanyView, entry: ShownEntry): EntryWords {
   const { title, detail, amount } = describeEntry(view, entry);
-  const [deed = '', ...rest] = detail.split(' · ');
+  const [action = '', ...rest] = detail.split(' · ');
   const author = view.personName(entry.userId) ?? 'A member';
-  return { title, deed, particulars: dotted(...rest), amount, author };
+  return { title, action, details: dotted(...rest), amount, author };
 }

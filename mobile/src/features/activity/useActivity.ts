@@ -34,9 +34,9 @@ function joined(recent: readonly ShownEntry[], paged: Paged | undefined): readon
 
 /**
  * The device's entries at once, and older ones from the server on request, or by itself while
- * there are fewer than `pageSize` and it `mayFetch`. `filter` has to keep its identity.
+ * there are fewer than `pageSize`. `filter` has to keep its identity.
  */
-export function useActivity(filter: ActivityFilter, pageSize: number, mayFetch = true): Activity {
+export function useActivity(filter: ActivityFilter, pageSize: number): Activity {
   const store = useStore<DeviceState>();
   const recent = useCompany(view => view.activity(filter), shallowEqual);
   const isWhole = useCompany(view => view.activitySpan().isWhole);
@@ -70,10 +70,9 @@ export function useActivity(filter: ActivityFilter, pageSize: number, mayFetch =
   const error = failed?.filter === filter ? failed.error : undefined;
   const isShort = hasOlder && entries.length < pageSize;
   const catchUp = useEffectEvent(() => {
-    if (!mayFetch) return;
     if (isShort || (isOnline && error)) void loadOlder();
   });
-  useEffect(() => catchUp(), [filter, isShort, isOnline, mayFetch]);
+  useEffect(() => catchUp(), [filter, isShort, isOnline]);
 
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
   return {

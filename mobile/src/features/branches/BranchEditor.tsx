@@ -10,7 +10,7 @@ import { RecordEditor } from '../records/RecordEditor';
 
 export function BranchEditor({ route }: ScreenProps<'BranchEditor'>): ReactNode {
   const { branchId } = route.params;
-  const answer = useReturnResult('BranchEditor');
+  const returnResult = useReturnResult('BranchEditor');
   const branch = useCompany(view => (branchId ? view.branch(branchId) : undefined));
   const form = useZodForm(branchFieldsSchema, {
     name: branch?.name ?? '',
@@ -18,7 +18,13 @@ export function BranchEditor({ route }: ScreenProps<'BranchEditor'>): ReactNode 
   });
   const { field: kind } = useController({ control: form.control, name: 'kind' });
   return (
-    <RecordEditor noun="branch" recordId={branchId} record={branch} form={form} onDone={answer}>
+    <RecordEditor
+      noun="branch"
+      recordId={branchId}
+      record={branch}
+      form={form}
+      onDone={returnResult}
+    >
       <Group>
         <FormField
           control={form.control}

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
-  const link = useLink();
+  const navigate = useNavigate();
   const { zoneCount, ...stock } = useCompany(
     view => ({
       zoneCount: view.zoneCount(branch.id),
@@ -28,7 +28,7 @@ export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
       title={branch.name}
       detail={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(zoneCount, 'zone'))}
       selected={selected}
-      onPress={link('Branch', { branchId: branch.id })}
+      onPress={() => navigate('Branch', { branchId: branch.id })}
       {...stock}
     />
   );

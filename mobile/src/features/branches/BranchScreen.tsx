@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { type ScreenProps, useGoBack, useLink } from '@/navigation';
+import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { Gone } from '../records/Gone';
@@ -14,7 +14,7 @@ import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
 
 export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const { branchId } = route.params;
-  const link = useLink();
+  const navigate = useNavigate();
   const goBack = useGoBack();
   const canEdit = useCan('editBranches');
   const canEditZones = useCan('editZones');
@@ -25,9 +25,10 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const sections = useZoneTreeSections(zones, query);
 
   if (!branch || branch.deletedAt) return <Gone noun="branch" record={branch} />;
-  const edit = link('BranchEditor', { branchId }, ({ deleted }) => deleted && goBack());
+  const edit = (): void =>
+    navigate('BranchEditor', { branchId }, ({ deleted }) => deleted && goBack());
   const add = canEditZones &&
-    !branch.archived && { label: 'Add zone', onPress: link('ZoneEditor', { branchId }) };
+    !branch.archived && { label: 'Add zone', onPress: () => navigate('ZoneEditor', { branchId }) };
   const isSearchable = zones.length >= SEARCHABLE_FROM || query !== '';
   return (
     <Screen

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen, section } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { useLink, useOpenDetail } from '@/navigation';
+import { useNavigate, useOpenDetail } from '@/navigation';
 
 import { CompanySwitch } from '../companies/CompanySwitch';
 import { useRecentItemIds } from '../items/itemLists';
@@ -12,13 +12,13 @@ import { ItemRow } from '../items/ItemRow';
 import { BranchRow } from './BranchRow';
 
 export function HomeScreen(): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const canEdit = useCan('editBranches');
   const branches = useCompany(view => view.branches(), shallowEqual);
   const recentItemIds = useRecentItemIds();
   const openBranchId = useOpenDetail('Branch')?.branchId;
   const openItemId = useOpenDetail('Item')?.itemId;
-  const add = canEdit && { label: 'Add branch', onPress: link('BranchEditor', {}) };
+  const add = canEdit && { label: 'Add branch', onPress: () => navigate('BranchEditor', {}) };
   const rows = {
     keyOf: (branch: Branch) => branch.id,
     renderRow: (branch: Branch) => (

@@ -1,8 +1,8 @@
 import { ROLE_LABELS } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box, Icon, Text, Touchable } from '@/components';
+import { Icon, Text, Touchable } from '@/components';
 import { useCompany, useRole } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { size, space } from '@/theme';
@@ -21,12 +21,12 @@ export function CompanySwitch(): ReactNode {
       <Text variant="label" strong numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Box style={styles.role}>
+      <View style={styles.role}>
         <Text variant="label" tone="muted">
           {role}
         </Text>
         <Icon name="chevron-down" size={16} />
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -3,9 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import { Group, Row, useZodForm } from '@/components';
 import { useCompany } from '@/hooks';
-import { type ScreenProps, useNavigate, useReturnResult } from '@/navigation';
+import { type EditorResult, type ScreenProps, useNavigate, useReturnResult } from '@/navigation';
 
-import type { EditorOutcome } from '../records/kinds';
 import { RecordEditor } from '../records/RecordEditor';
 import { ItemFields } from './ItemFields';
 
@@ -18,7 +17,7 @@ const FIELD_OF_REFUSAL: Partial<Record<string, 'barcode' | 'sku'>> = {
 export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
   const { itemId, name, barcode, next } = route.params;
   const navigate = useNavigate();
-  const answer = useReturnResult('ItemEditor');
+  const returnResult = useReturnResult('ItemEditor');
   const item = useCompany(view => (itemId ? view.item(itemId) : undefined));
   const form = useZodForm(itemFieldsSchema, {
     name: item?.name ?? name ?? '',
@@ -41,10 +40,10 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
     form.setFocus(field, { shouldSelect: true });
     return true;
   };
-  const finish = (outcome: EditorOutcome): void => {
-    answer(outcome);
-    if (next) navigate('Item', { itemId: outcome.id });
-    if (next === 'receive') navigate('Adjust', { itemId: outcome.id, reason: 'received' });
+  const finish = (result: EditorResult): void => {
+    returnResult(result);
+    if (next) navigate('Item', { itemId: result.id });
+    if (next === 'receive') navigate('Adjust', { itemId: result.id, reason: 'received' });
   };
 
   return (

@@ -12,16 +12,20 @@ import { useItemSearch } from './useItemSearch';
 export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
   const { zoneId, purpose } = route.params;
   const isFilter = purpose === 'filter';
-  const answer = useReturnResult('ItemPicker');
+  const returnResult = useReturnResult('ItemPicker');
   const navigate = useNavigate();
   const canCreate = useCan('editItems') && !isFilter;
   const recentIds = useRecentItemIds();
-  const { query, itemIds, findMore, field } = useItemSearch(isFilter ? 'all' : 'active', answer);
+  const { query, itemIds, findMore, field } = useItemSearch(
+    isFilter ? 'all' : 'active',
+    returnResult,
+  );
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
-  const create = (start: object): void => navigate('ItemEditor', start, ({ id }) => answer(id));
+  const create = (start: object): void =>
+    navigate('ItemEditor', start, ({ id }) => returnResult(id));
   const rows = {
     keyOf: (id: string) => id,
-    renderRow: (id: string) => <ItemRow itemId={id} zoneId={zoneId} onChoose={answer} />,
+    renderRow: (id: string) => <ItemRow itemId={id} zoneId={zoneId} onChoose={returnResult} />,
   };
 
   return (
@@ -40,7 +44,7 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
     >
       {isFilter && !query && (
         <Group>
-          <Row title="All items" chevron={false} onPress={() => answer('')} />
+          <Row title="All items" chevron={false} onPress={() => returnResult('')} />
         </Group>
       )}
       {itemIds.length === 0 && <NoItems query={query} onCreate={canCreate ? create : undefined} />}

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Row } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { dotted } from '../records/wording';
 
@@ -23,7 +23,7 @@ interface Props {
 /** Reads its own item, so that a change to one item renders one row. */
 export const ItemRow = memo((props: Props): ReactNode => {
   const { itemId, zoneId, selected, onChoose, renderControls } = props;
-  const link = useLink();
+  const navigate = useNavigate();
   const { item, quantity, pending } = useCompany(
     view => ({
       item: view.item(itemId),
@@ -49,7 +49,7 @@ export const ItemRow = memo((props: Props): ReactNode => {
       pending={pending}
       selected={selected}
       chevron={!onChoose && !renderControls}
-      onPress={onChoose ? () => onChoose(itemId) : link('Item', { itemId, zoneId })}
+      onPress={onChoose ? () => onChoose(itemId) : () => navigate('Item', { itemId, zoneId })}
       trailing={renderControls?.(item)}
     />
   );

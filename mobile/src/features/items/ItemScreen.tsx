@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, OnceOpen, Quantity, Screen } from '@/components';
+import { Quantity, Screen } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { type ScreenProps, useGoBack, useLink } from '@/navigation';
+import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
@@ -15,26 +15,33 @@ import { dotted } from '../records/wording';
 import { ItemStock } from './ItemStock';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
+  const { itemId } = route.params;
+  useEffect(() => device.company.noteViewedItem(itemId), [itemId]);
+  return <ItemDetail route={route} />;
+}
+
+/** The screen without its note in the recent items, for a pane that the user did not open. */
+export function ItemDetail({ route }: ScreenProps<'Item'>): ReactNode {
   const { itemId, zoneId } = route.params;
-  const link = useLink();
+  const navigate = useNavigate();
   const goBack = useGoBack();
   const canEdit = useCan('editItems');
   const canMove = useCan('moveStock');
   const item = useCompany(view => view.item(itemId));
 
   if (!item || item.deletedAt) return <Gone noun="item" record={item} />;
-  const edit = link('ItemEditor', { itemId }, ({ deleted }) => deleted && goBack());
+  const edit = (): void => navigate('ItemEditor', { itemId }, ({ deleted }) => deleted && goBack());
   return (
     <Screen
       title={item.name}
       subtitle={dotted(item.sku, item.barcode)}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
       bottomActions={[
-        canMove && { label: 'Transfer', onPress: link('Transfer', { itemId, zoneId }) },
+        canMove && { label: 'Transfer', onPress: () => navigate('Transfer', { itemId, zoneId }) },
         canMove && {
           label: 'Adjust',
           primary: true,
-          onPress: link('Adjust', { itemId, zoneId }),
+          onPress: () => navigate('Adjust', { itemId, zoneId }),
         },
       ]}
     >
@@ -42,7 +49,6 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
       <ArchivedNotice noun="item" record={item} />
       <ItemStock itemId={itemId} />
       <RecentActivity itemId={itemId} />
-      <OnceOpen key={itemId} effect={() => device.company.noteViewedItem(itemId)} />
     </Screen>
   );
 }
@@ -53,9 +59,9 @@ function Total({ itemId, unit }: { itemId: string; unit: string }): ReactNode {
     shallowEqual,
   );
   return (
-    <Box accessible testID="total" style={styles.total}>
+    <View accessible testID="total" style={styles.total}>
       <Quantity large unit={`${unit} in all`} {...total} />
-    </Box>
+    </View>
   );
 }
 

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Group, Row, Screen, section } from '@/components';
 import { useCompany } from '@/hooks';
-import { type ScreenProps, useLink } from '@/navigation';
+import { type ScreenProps, useNavigate } from '@/navigation';
 
 import { countOf, dotted } from '../records/wording';
 
@@ -43,7 +43,7 @@ function useZonesByBranch(itemId: string): { key: string; header?: string; data:
 
 /** Where an item is: a group for each branch, a row for each zone. */
 export function ItemStock({ itemId }: { itemId: string }): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const groups = useZonesByBranch(itemId);
   if (groups.length === 0) return <Group placeholder="Not in stock in any zone." />;
   const zoneCount = groups.reduce((sum, { data }) => sum + data.length, 0);
@@ -56,7 +56,7 @@ export function ItemStock({ itemId }: { itemId: string }): ReactNode {
       {data.length > perBranch && (
         <Row
           title={`All ${countOf(data.length, 'zone')}`}
-          onPress={link('ItemStock', { itemId, branchId: key })}
+          onPress={() => navigate('ItemStock', { itemId, branchId: key })}
         />
       )}
     </Group>
@@ -86,7 +86,7 @@ export function ItemStockScreen({ route }: ScreenProps<'ItemStock'>): ReactNode 
 
 const LevelRow = memo((props: { itemId: string; zone: Zone }): ReactNode => {
   const { itemId, zone } = props;
-  const link = useLink();
+  const navigate = useNavigate();
   const level = useCompany(
     view => ({
       quantity: view.quantity(itemId, zone.id),
@@ -94,5 +94,11 @@ const LevelRow = memo((props: { itemId: string; zone: Zone }): ReactNode => {
     }),
     shallowEqual,
   );
-  return <Row title={placeLabel(zone)} {...level} onPress={link('Zone', { zoneId: zone.id })} />;
+  return (
+    <Row
+      title={placeLabel(zone)}
+      {...level}
+      onPress={() => navigate('Zone', { zoneId: zone.id })}
+    />
+  );
 });

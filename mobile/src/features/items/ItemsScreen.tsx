@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Box, Screen, section, Segmented } from '@/components';
+import { Screen, section, Segmented, useKeptState } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { useNavigate, useOpenDetail } from '@/navigation';
 import { space } from '@/theme';
@@ -21,7 +21,7 @@ export function ItemsScreen(): ReactNode {
   const openId = useOpenDetail('Item')?.itemId;
   const open = (itemId: string): void => navigate('Item', { itemId });
   const hasArchived = useCompany(view => view.searchItemIds('', 'archived', 1).length > 0);
-  const [chosenScope, setScope] = useState<'active' | 'archived'>('active');
+  const [chosenScope, setScope] = useKeptState<'active' | 'archived'>('scope', 'active');
   const scope = hasArchived ? chosenScope : 'active';
   const { query, itemIds, findMore, field } = useItemSearch(scope, open);
   // A search that finds nothing in use may still be for something archived.
@@ -50,9 +50,9 @@ export function ItemsScreen(): ReactNode {
       ]}
     >
       {hasArchived && (
-        <Box style={styles.scopes}>
+        <View style={styles.scopes}>
           <Segmented label="Show" options={SCOPES} value={scope} onChange={setScope} />
-        </Box>
+        </View>
       )}
       {shownIds.length === 0 && <NoItems query={query} onCreate={create} />}
     </Screen>

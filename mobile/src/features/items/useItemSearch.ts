@@ -1,8 +1,8 @@
 import type { DeviceState, ItemScope } from '@mbi/sync';
-import { type ComponentProps, useState } from 'react';
+import type { ComponentProps } from 'react';
 import { useStore } from 'react-redux';
 
-import type { SearchField } from '@/components';
+import { type SearchField, useKeptState } from '@/components';
 import { useCompany } from '@/hooks';
 
 import { ITEM_SEARCH_HINT, itemIdMeantBy } from './itemLists';
@@ -21,9 +21,9 @@ interface ItemSearch {
 /** Filters as the user types. Enter, as a hardware scanner sends it, chooses the item. */
 export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => void): ItemSearch {
   const store = useStore<DeviceState>();
-  const [value, setValue] = useState('');
+  const [value, setValue] = useKeptState('search', '');
   const query = value.trim();
-  const [wanted, setWanted] = useState({ query, limit: FIRST_MATCHES });
+  const [wanted, setWanted] = useKeptState('matchesWanted', { query, limit: FIRST_MATCHES });
   const limit = wanted.query === query ? wanted.limit : FIRST_MATCHES;
   const itemIds = useCompany(view => view.searchItemIds(query, scope, limit));
   const findMore = (): void => {

@@ -1,7 +1,8 @@
 import { canManageRole, type Role, ROLE_LABELS, ROLES } from '@mbi/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Box, Group, Row } from '@/components';
+import { Group, Row } from '@/components';
 import { useRole } from '@/hooks';
 
 const DUTIES: Record<Role, string> = {
@@ -17,7 +18,7 @@ export function RoleChoice(props: { value: Role; onChange(role: Role): void }): 
   const own = useRole();
   return (
     <Group header="Role">
-      <Box role="radiogroup" aria-label="Role">
+      <View role="radiogroup" aria-label="Role">
         {ROLES.filter(role => canManageRole(own, role)).map(role => (
           <Row
             key={role}
@@ -28,7 +29,7 @@ export function RoleChoice(props: { value: Role; onChange(role: Role): void }): 
             onPress={() => props.onChange(role)}
           />
         ))}
-      </Box>
+      </View>
     </Group>
   );
 }

@@ -1,7 +1,7 @@
 import type { CatalogueRecord } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
-import { Group, Row, useAttempt } from '@/components';
+import { Group, Row, useSubmit } from '@/components';
 
 import type { RecordNoun } from './kinds';
 import { askToArchive, askToDelete, restoreRecord } from './lifecycle';
@@ -15,9 +15,9 @@ interface Props {
 
 /** Archive, restore and delete, at the foot of an editor. */
 export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): ReactNode {
-  const { attempt, failure } = useAttempt();
+  const { run, failure } = useSubmit();
   const retire = (ask: typeof askToDelete): Promise<void> =>
-    attempt(async () => {
+    run(async () => {
       const step = await ask(noun, record);
       if (step === 'archive') onArchived();
       if (step === 'delete') onDeleted();
@@ -29,7 +29,7 @@ export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): R
           icon="archive-arrow-up-outline"
           title={`Restore ${noun}`}
           chevron={false}
-          onPress={() => attempt(() => restoreRecord(noun, record))}
+          onPress={() => run(() => restoreRecord(noun, record))}
         />
       ) : (
         <Row

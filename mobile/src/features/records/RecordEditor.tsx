@@ -4,13 +4,14 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { announce, Editor } from '@/components';
+import type { EditorResult } from '@/navigation';
 import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
 import { Allowed } from '../members/Allowed';
 import { editedFields } from './editedFields';
 import { Gone } from './Gone';
-import { type EditorOutcome, RECORD_KINDS, type RecordNoun } from './kinds';
+import { RECORD_KINDS, type RecordNoun } from './kinds';
 import { LifecycleRows } from './LifecycleRows';
 
 interface Props<Typed extends FieldValues, Parsed> {
@@ -24,7 +25,7 @@ interface Props<Typed extends FieldValues, Parsed> {
   parent?: { branchId: string };
   /** Returns true if it has shown the refusal beside a field. */
   onRefused?(rejection: Rejection): boolean;
-  onDone(outcome: EditorOutcome): void;
+  onDone(result: EditorResult): void;
   children: ReactNode;
 }
 

@@ -2,12 +2,6 @@ import type { Permission } from '@mbi/domain';
 
 export type RecordNoun = 'branch' | 'zone' | 'item';
 
-/** What an editor tells the screen that opened it. */
-export interface EditorOutcome {
-  id: string;
-  deleted: boolean;
-}
-
 interface RecordKind {
   permission: Permission;
   whenArchived: string;

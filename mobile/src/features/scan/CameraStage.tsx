@@ -1,20 +1,11 @@
 import { INVALID_BARCODE } from '@mbi/domain';
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Box,
-  FrameContext,
-  Group,
-  IconButton,
-  isTextLarge,
-  Row,
-  Scroller,
-  Text,
-} from '@/components';
+import { FrameContext, Group, IconButton, isTextLarge, Row, Text } from '@/components';
 import { HardwareScanner, type Scanner } from '@/platform/camera';
-import { size, space, usePalette } from '@/theme';
+import { ForcedDark, size, space, usePalette } from '@/theme';
 
 import { CameraTrouble } from './CameraTrouble';
 import type { CodeInput } from './useCodeInput';
@@ -35,23 +26,37 @@ function hintFor({ status, isHolding }: Scanner): string {
   return isHolding ? 'Move it away to scan it again' : 'Point at a barcode';
 }
 
-/** The frame of every screen that scans. */
-export function CameraStage({ title, subtitle, input, results, children }: Props): ReactNode {
+/** Only the on-screen keyboard: the unseen field of a hardware scanner has to keep the focus. */
+function closeKeyboard(): void {
+  if (Keyboard.isVisible()) Keyboard.dismiss();
+}
+
+/** The frame of every screen that scans. It is dark in either scheme. */
+export function CameraStage(props: Props): ReactNode {
+  return (
+    <ForcedDark>
+      {props.input.inFront && <StatusBar barStyle="light-content" />}
+      <Stage {...props} />
+    </ForcedDark>
+  );
+}
+
+function Stage({ title, subtitle, input, results, children }: Props): ReactNode {
   const { scanner, cameraProblem, inFront, readCount, refusal, enter } = input;
   const backgroundColor = usePalette().ground;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <Box style={[styles.fill, { backgroundColor, paddingBottom: bottom }]}>
-      <Box style={styles.picture}>
+    <View style={[styles.fill, { backgroundColor, paddingBottom: bottom }]}>
+      <View testID="picture" onTouchEnd={closeKeyboard} style={styles.picture}>
         {scanner.preview}
         {!cameraProblem && (
           <Viewfinder readCount={readCount} hint={inFront ? hintFor(scanner) : ''} />
         )}
-        <Box style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
+        <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
           <Bar title={title} subtitle={subtitle} scanner={scanner} />
           {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
-          <Scroller
+          <ScrollView
             tabIndex={isTextLarge() ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             style={[styles.column, styles.results, isTextLarge() && styles.belowFrame]}
@@ -62,12 +67,12 @@ export function CameraStage({ title, subtitle, input, results, children }: Props
               </Group>
             )}
             {results}
-          </Scroller>
-        </Box>
-      </Box>
-      {children ? <Box style={[styles.column, styles.controls]}>{children}</Box> : null}
+          </ScrollView>
+        </View>
+      </View>
+      {children ? <View style={[styles.column, styles.controls]}>{children}</View> : null}
       {inFront && <HardwareScanner onText={enter} />}
-    </Box>
+    </View>
   );
 }
 
@@ -75,9 +80,9 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
   const { hasTorch, torchOn, toggleTorch } = props.scanner;
   const { exit, badge } = useContext(FrameContext);
   return (
-    <Box style={styles.bar}>
+    <View style={styles.bar}>
       {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
-      <Box style={[styles.fill, !exit && styles.indented]}>
+      <View style={[styles.fill, !exit && styles.indented]}>
         <Text role="heading" strong numberOfLines={1}>
           {props.title}
         </Text>
@@ -86,7 +91,7 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
             {props.subtitle}
           </Text>
         ) : null}
-      </Box>
+      </View>
       {badge}
       {hasTorch && (
         <IconButton
@@ -95,20 +100,15 @@ function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): Rea
           onPress={toggleTorch}
         />
       )}
-    </Box>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  picture: { position: 'relative', flex: 1, overflow: 'hidden' },
+  picture: { flex: 1, overflow: 'hidden' },
   // A tap between the bar and the results reaches the camera, which focuses there.
-  over: {
-    position: 'relative',
-    flex: 1,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  over: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   bar: {
     minHeight: size.target + space.sm,
     flexDirection: 'row',

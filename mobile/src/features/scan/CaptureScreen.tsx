@@ -9,10 +9,10 @@ import { useCodeInput } from './useCodeInput';
 
 /** Hands one code back to a form. */
 export function CaptureScreen(): ReactNode {
-  const answer = useReturnResult('BarcodeCapture');
+  const returnResult = useReturnResult('BarcodeCapture');
   const input = useCodeInput(({ digits }) => {
     announce(`Scanned ${digits}`);
-    answer(digits);
+    returnResult(digits);
   });
   return (
     <CameraStage title="Scan barcode" input={input}>

@@ -1,8 +1,9 @@
 import { MAX_LENGTH } from '@mbi/domain';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
-import { Box, Button, dismissKeyboard, Field, focusAndSelect } from '@/components';
+import { Button, Field } from '@/components';
+import { focusAndSelect } from '@/platform/focus';
 import { radius, usePalette } from '@/theme';
 
 interface Props {
@@ -16,14 +17,14 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
   const field = useRef<TextInput>(null);
   const backgroundColor = usePalette().card;
   const submit = (typed: string): void => {
-    if (typed.trim() === '') return;
-    if (!onEnter(typed)) return focusAndSelect(field.current, typed.length);
+    // An iPhone's number pad has no key that closes it, so an empty submit does.
+    if (typed.trim() !== '' && !onEnter(typed)) return focusAndSelect(field.current, typed.length);
     setText('');
-    dismissKeyboard();
+    Keyboard.dismiss();
   };
   return (
-    <Box style={[styles.card, { backgroundColor }]}>
-      <Box style={styles.withoutLine}>
+    <View style={[styles.card, { backgroundColor }]}>
+      <View style={styles.withoutLine}>
         <Field
           label="Barcode"
           placeholder="Type a code"
@@ -45,8 +46,8 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
             />
           }
         />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

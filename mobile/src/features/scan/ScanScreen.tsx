@@ -2,18 +2,17 @@ import type { Barcode } from '@mbi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { announce, Group, KeyboardRoom, Row } from '@/components';
+import { announce, Group, KeyboardAvoider, Row } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { useNavigate } from '@/navigation';
-import { tabRouteOf } from '@/navigation/tabs';
+import { tabRouteOf, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
-import { UnsavedTallyRow } from '../tally/UnsavedTallyRow';
 import { CameraStage } from './CameraStage';
 import { CodeField } from './CodeField';
 import { useCodeInput } from './useCodeInput';
 
-export function ScanScreen(): ReactNode {
+/** Looks a code up. `whileIdle` lies over the picture until one has been read. */
+export function ScanScreen({ whileIdle }: { whileIdle?: ReactNode }): ReactNode {
   const navigate = useNavigate();
   const navigation = useNavigation();
   const [last, setLast] = useState<Barcode | null>(null);
@@ -36,13 +35,13 @@ export function ScanScreen(): ReactNode {
   }, visit);
 
   const results =
-    input.inFront && !input.refusal && (last ? <LastCode barcode={last} /> : <UnsavedTallyRow />);
+    input.inFront && !input.refusal && (last ? <LastCode barcode={last} /> : whileIdle);
   return (
-    <KeyboardRoom>
+    <KeyboardAvoider>
       <CameraStage title="Scan" input={input} results={results}>
         <CodeField onEnter={input.enter} />
       </CameraStage>
-    </KeyboardRoom>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 
-import { Box, Text } from '@/components';
+import { Text } from '@/components';
 import { space, useFills, usePalette } from '@/theme';
 
 interface Props {
@@ -29,24 +29,24 @@ export function Viewfinder({ readCount, hint }: Props): ReactNode {
   }, [opacity, readCount]);
 
   return (
-    <Box style={[StyleSheet.absoluteFill, styles.whole]}>
-      <Box style={dimmed}>
+    <View style={[StyleSheet.absoluteFill, styles.whole]}>
+      <View style={dimmed}>
         <Text variant="label" center maxFontSizeMultiplier={1.3} style={styles.hint}>
           {hint}
         </Text>
-      </Box>
-      <Box style={styles.band}>
-        <Box style={dimmed} />
-        <Box style={styles.frame}>
+      </View>
+      <View style={styles.band}>
+        <View style={dimmed} />
+        <View style={styles.frame}>
           <Animated.View style={[styles.flash, { opacity, backgroundColor: ink }]} />
           {CORNERS.map((corner, index) => (
-            <Box key={index} style={[styles.corner, corner, { borderColor: ink }]} />
+            <View key={index} style={[styles.corner, corner, { borderColor: ink }]} />
           ))}
-        </Box>
-        <Box style={dimmed} />
-      </Box>
-      <Box style={dimmed} />
-    </Box>
+        </View>
+        <View style={dimmed} />
+      </View>
+      <View style={dimmed} />
+    </View>
   );
 }
 
@@ -57,12 +57,11 @@ const RIGHT = { right: CORNER_OFFSET, borderRightWidth: CORNER_WEIGHT };
 const CORNERS = [TOP, BOTTOM].flatMap(end => [LEFT, RIGHT].map(side => ({ ...end, ...side })));
 
 const styles = StyleSheet.create({
-  // Without a zIndex here, a browser lifts the frame over the results too.
-  whole: { pointerEvents: 'none', zIndex: 0 },
+  whole: { pointerEvents: 'none' },
   surround: { flex: 1, justifyContent: 'flex-end' },
   hint: { marginHorizontal: space.md, marginBottom: space.lg },
-  band: { position: 'relative', height: '28%', flexDirection: 'row', zIndex: 1 },
-  frame: { position: 'relative', width: '76%', maxWidth: 480, zIndex: 1 },
+  band: { height: '28%', flexDirection: 'row', zIndex: 1 },
+  frame: { width: '76%', maxWidth: 480, zIndex: 1 },
   flash: { flex: 1, margin: CORNER_OFFSET },
   corner: { position: 'absolute', width: CORNER_SIDE, height: CORNER_SIDE },
 });

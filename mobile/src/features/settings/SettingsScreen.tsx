@@ -7,13 +7,13 @@ import { InsecureAddressNotice } from '@/features/account/InsecureAddressNotice'
 import { signOut, signOutOthers } from '@/features/account/signOut';
 import { SyncGroups } from '@/features/sync/SyncGroups';
 import { useCan, useCompany, useDevice, useRole } from '@/hooks';
-import { useLink, useNavigate, useOpenDetail } from '@/navigation';
+import { useNavigate, useOpenDetail } from '@/navigation';
 
 export function SettingsScreen(): ReactNode {
   const user = useDevice(state => state.user);
   const serverUrl = useDevice(state => state.serverUrl);
   const mayDelete = useCan('deleteCompany');
-  const link = useLink();
+  const navigate = useNavigate();
   return (
     <Screen title="Settings">
       <Group>
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactNode {
           icon="account-outline"
           title={user?.name ?? ''}
           detail={[user?.email, user?.phone].filter(Boolean).join(' · ')}
-          onPress={link('Profile')}
+          onPress={() => navigate('Profile')}
         />
       </Group>
       <SyncGroups />
@@ -38,7 +38,11 @@ export function SettingsScreen(): ReactNode {
       </Group>
       <Group>
         {mayDelete && (
-          <Row icon="trash-can-outline" title="Delete company" onPress={link('DeleteCompany')} />
+          <Row
+            icon="trash-can-outline"
+            title="Delete company"
+            onPress={() => navigate('DeleteCompany')}
+          />
         )}
       </Group>
     </Screen>

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Chip, Chips } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { likelyZoneIds, zoneChoices, type ZoneQuestion, zonesInUse } from '../zones/zoneSearch';
 
@@ -26,7 +26,7 @@ function suggestedIds(view: CompanyView, question: ZoneQuestion): string[] {
 }
 
 export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const question = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
   const [pickedId, setPickedId] = useState(value);
   const suggested = useCompany(view => suggestedIds(view, question), shallowEqual);
@@ -34,10 +34,11 @@ export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props)
     (id): id is string => Boolean(id) && id !== fromZoneId,
   );
   const paths = useCompany(view => ids.map(id => zonePath(view, id)), shallowEqual);
-  const pick = link('ZonePicker', question, zoneId => {
-    setPickedId(zoneId);
-    onChange(zoneId);
-  });
+  const pick = (): void =>
+    navigate('ZonePicker', question, zoneId => {
+      setPickedId(zoneId);
+      onChange(zoneId);
+    });
   return (
     <Chips
       label="To"

@@ -1,14 +1,14 @@
 import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box, Problem, Text } from '@/components';
+import { Problem, Text } from '@/components';
 import { space } from '@/theme';
 
 /** What Save would do, or why it cannot. Its height holds, so that no control moves under a thumb. */
 export function Effect(props: { problem?: string; children: ReactNode }): ReactNode {
   return (
-    <Box style={styles.effect}>
+    <View style={styles.effect}>
       {props.problem ? (
         <Problem message={props.problem} />
       ) : (
@@ -16,7 +16,7 @@ export function Effect(props: { problem?: string; children: ReactNode }): ReactN
           {props.children}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
 

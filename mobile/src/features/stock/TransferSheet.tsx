@@ -1,9 +1,10 @@
 import { formatQuantity, readTypedQuantity, zonePath } from '@mbi/domain';
 import { type Change, type CompanyView, usualZoneId } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, QuantityStepper, Sheet, Text } from '@/components';
+import { QuantityStepper, Sheet, Text } from '@/components';
 import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
@@ -90,7 +91,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
         value={fromZoneId}
         onChange={setFrom}
       />
-      <Box>
+      <View>
         <Text aria-hidden variant="caption" tone="muted">
           To
         </Text>
@@ -100,7 +101,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
           value={toZoneId}
           onChange={setTo}
         />
-      </Box>
+      </View>
       <NoteField value={note} onChange={setNote} />
     </Sheet>
   );

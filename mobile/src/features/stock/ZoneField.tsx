@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 import { radius, size, space, usePalette } from '@/theme';
 
 import type { ZoneQuestion } from '../zones/zoneSearch';
@@ -19,13 +19,13 @@ interface Props {
 
 /** The movement as a sentence that ends in its zone. A tap changes the zone. */
 export function ZoneField({ lead, question, value, onChange }: Props): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const colors = usePalette();
   const path = useCompany(view => (value ? zonePath(view, value) : 'Choose a zone'));
   return (
     <Touchable
       accessibilityHint="Changes the zone"
-      onPress={link('ZonePicker', question, onChange)}
+      onPress={() => navigate('ZonePicker', question, onChange)}
       style={[styles.field, { borderColor: value ? colors.line : colors.ink }]}
     >
       <Text variant="label" tone="muted" style={styles.sentence}>

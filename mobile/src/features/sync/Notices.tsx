@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Banner, Box, SafeEdges } from '@/components';
+import { Banner, ConsumedInset } from '@/components';
 import { useCompany, useDevice } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
@@ -94,10 +94,10 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
     (rejectionBanner ?? otherCompanyBanner)
   );
   return (
-    <Box style={styles.fill}>
+    <View style={styles.fill}>
       {banner}
-      <SafeEdges without={banner !== null && 'top'}>{children}</SafeEdges>
-    </Box>
+      <ConsumedInset edge={banner !== null && 'top'}>{children}</ConsumedInset>
+    </View>
   );
 }
 

@@ -1,11 +1,11 @@
 import { type Badge, badgeOf } from '@mbi/sync';
 import { type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, Icon, type IconName, Text, Touchable } from '@/components';
+import { Icon, type IconName, Text, Touchable } from '@/components';
 import { useDevice } from '@/hooks';
-import { useCovered, useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 import { radius, size, space, useShapes } from '@/theme';
 
 const ICONS: Record<Badge['state'], IconName> = {
@@ -22,10 +22,9 @@ const ICONS: Record<Badge['state'], IconName> = {
 export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
   // After a save, the new quantity is painted first.
   const { state, label } = useDeferredValue(useDevice(badgeOf, shallowEqual));
-  const covered = useCovered();
   const shapes = useShapes();
-  const link = useLink();
-  if (covered || (quiet && (state === 'synced' || state === 'syncing'))) return null;
+  const navigate = useNavigate();
+  if (quiet && (state === 'synced' || state === 'syncing')) return null;
 
   const needsUser = state === 'rejected' || state === 'signIn';
   const tone = needsUser ? 'onInk' : 'ink';
@@ -33,15 +32,15 @@ export function SyncBadge({ quiet }: { quiet?: boolean }): ReactNode {
   return (
     <Touchable
       accessibilityHint="Opens the pending changes"
-      onPress={link('Pending')}
+      onPress={() => navigate('Pending')}
       style={styles.target}
     >
-      <Box style={[styles.pill, shape]}>
+      <View style={[styles.pill, shape]}>
         <Icon name={ICONS[state]} size={15} tone={tone} />
         <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Group, Row } from '@/components';
 import { useCompany, useDevice } from '@/hooks';
-import { useLink, useOpenDetail } from '@/navigation';
+import { useNavigate, useOpenDetail } from '@/navigation';
 
 import { RejectedRows } from './RejectedRows';
 import { syncNow } from './syncNow';
@@ -16,7 +16,7 @@ export function SyncGroups(): ReactNode {
   const count = useCompany(view => view.waiting.length + view.rejected.length);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const listOpen = useOpenDetail('Pending') !== undefined;
-  const link = useLink();
+  const navigate = useNavigate();
   return (
     <>
       {groups.slice(0, listOpen ? 0 : REJECTED_SHOWN).map((group, index) => (
@@ -29,14 +29,14 @@ export function SyncGroups(): ReactNode {
           icon="sync"
           title="Sync now"
           chevron={false}
-          onPress={needsSignIn ? link('SignInAgain') : syncNow}
+          onPress={needsSignIn ? () => navigate('SignInAgain') : syncNow}
         />
         <Row
           icon="clock-outline"
           title="Pending changes"
           value={count > 0 ? formatQuantity(count) : 'None'}
           selected={listOpen}
-          onPress={link('Pending')}
+          onPress={() => navigate('Pending')}
         />
       </Group>
     </>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Row } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 interface Props {
   itemId: string;
@@ -14,7 +14,7 @@ interface Props {
 
 /** An item in a tally. A tap takes its number. */
 export function LineRow({ itemId, quantity, detail, problem }: Props): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const item = useCompany(view => view.item(itemId));
   const amount = problem
     ? { value: formatQuantity(quantity ?? 0) }
@@ -25,7 +25,7 @@ export function LineRow({ itemId, quantity, detail, problem }: Props): ReactNode
       detail={detail}
       problem={problem}
       {...amount}
-      onPress={link('TallyLine', { itemId })}
+      onPress={() => navigate('TallyLine', { itemId })}
     />
   );
 }

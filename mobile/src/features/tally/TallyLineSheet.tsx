@@ -1,9 +1,9 @@
 import { formatQuantity, readTypedQuantity } from '@mbi/domain';
 import { withoutLine } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box, Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
+import { Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
 import { useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
@@ -60,9 +60,9 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
           focusKey={line?.quantity}
         />
       ) : (
-        <Box style={!isTextLarge() && styles.cases}>
+        <View style={!isTextLarge() && styles.cases}>
           {CASE_FIELDS.map(([name, label]) => (
-            <Box key={name} style={!isTextLarge() && styles.field}>
+            <View key={name} style={!isTextLarge() && styles.field}>
               <Field
                 label={label}
                 placeholder="0"
@@ -72,9 +72,9 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
                 value={packs[name]}
                 onChangeText={typed => setPacks({ ...packs, [name]: typed })}
               />
-            </Box>
+            </View>
           ))}
-        </Box>
+        </View>
       )}
       <Effect problem={isFilledIn && !total.valid ? total.cause : undefined}>
         {dotted(

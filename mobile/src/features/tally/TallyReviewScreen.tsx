@@ -1,9 +1,9 @@
 import { zonePath } from '@mbi/domain';
 import type { Tally } from '@mbi/sync';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Box, Chips, EmptyState, Group, Screen, Segmented, Text, useAttempt } from '@/components';
+import { Chips, EmptyState, Group, Screen, Segmented, Text, useSubmit } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
@@ -47,7 +47,7 @@ function TallyReview({ tally }: { tally: Tally }): ReactNode {
   const navigate = useNavigate();
   const review = useReview(tally);
   const { choices, purpose, problemCount, canSave } = review;
-  const { attempt, failure } = useAttempt({ once: true });
+  const { run, failure } = useSubmit({ once: true });
   const place = useCompany(view => zonePath(view, zoneId));
   const target = useCompany(view =>
     'toZoneId' in purpose ? zonePath(view, purpose.toZoneId) : place,
@@ -69,7 +69,7 @@ function TallyReview({ tally }: { tally: Tally }): ReactNode {
       sections={useReviewSections(tally, review)}
       error={problemCount > 0 ? problems : failure}
       bottomActions={[
-        { label: 'Save', primary: true, disabled: !canSave, onPress: () => attempt(save) },
+        { label: 'Save', primary: true, disabled: !canSave, onPress: () => run(save) },
       ]}
     >
       <Choices zoneId={zoneId} review={review} />
@@ -81,7 +81,7 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
   const { choose, choices } = review;
   return (
     <>
-      <Box style={styles.choices}>
+      <View style={styles.choices}>
         <Chips
           label="Save as"
           options={KIND_OPTIONS}
@@ -97,7 +97,7 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
           />
         )}
         {choices.kind === 'transfer' && (
-          <Box>
+          <View>
             <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
               To
             </Text>
@@ -106,9 +106,9 @@ function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactN
               value={choices.toZoneId}
               onChange={toZoneId => choose({ toZoneId })}
             />
-          </Box>
+          </View>
         )}
-      </Box>
+      </View>
       <Group>
         <NoteField value={choices.note} onChange={note => choose({ note })} />
       </Group>

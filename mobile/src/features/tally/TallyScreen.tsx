@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar, Group, messageOf, Row, Screen, showSnackbar, Text } from '@/components';
 import { useCompany } from '@/hooks';
-import { type ScreenProps, useLink } from '@/navigation';
+import { type ScreenProps, useNavigate } from '@/navigation';
 import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
 
@@ -59,17 +59,16 @@ function showUncounted(error: unknown): void {
 
 function TallyCamera({ tally }: { tally: Tally }): ReactNode {
   const { zoneId, lines } = tally;
-  const link = useLink();
+  const navigate = useNavigate();
   const place = useCompany(view => zonePath(view, zoneId));
   const input = useCodeInput(barcode => addScan(zoneId, barcode).catch(showUncounted));
-  const findItem = link('ItemPicker', { zoneId }, itemId =>
-    addOne(zoneId, itemId).catch(showUncounted),
-  );
+  const findItem = (): void =>
+    navigate('ItemPicker', { zoneId }, itemId => addOne(zoneId, itemId).catch(showUncounted));
   const review = {
     label: lines.length > 0 ? `Review ${formatQuantity(lines.length)}` : 'Review',
     primary: true,
     disabled: !hasContents(tally),
-    onPress: link('TallyReview'),
+    onPress: () => navigate('TallyReview'),
   };
   return (
     <CameraStage
@@ -85,7 +84,7 @@ function TallyCamera({ tally }: { tally: Tally }): ReactNode {
 }
 
 function LatestLines({ tally }: { tally: Tally }): ReactNode {
-  const link = useLink();
+  const navigate = useNavigate();
   const { lines, unknownCodes } = tally;
   const room =
     (useWindowDimensions().height < TALL_WINDOW ? 2 : 3) - Math.sign(unknownCodes.length);
@@ -110,7 +109,7 @@ function LatestLines({ tally }: { tally: Tally }): ReactNode {
         <Row
           icon="barcode-off"
           title={`${countOf(unknownCodes.length, 'unknown code')} set aside`}
-          onPress={link('TallyReview')}
+          onPress={() => navigate('TallyReview')}
         />
       )}
     </Group>

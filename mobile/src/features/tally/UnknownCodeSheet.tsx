@@ -2,9 +2,9 @@ import { barcodeKeyOf } from '@mbi/domain';
 import { withoutUnknownCode } from '@mbi/sync';
 import { type ReactNode, useEffect } from 'react';
 
-import { Button, Sheet, useAttempt } from '@/components';
+import { Button, Sheet, useSubmit } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { type ScreenProps, useGoBack, useLink } from '@/navigation';
+import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
 import { countOf, dotted } from '../records/wording';
@@ -13,10 +13,10 @@ import { editTally } from './tallyActions';
 /** Gives a code's scans to an item, or drops them. */
 export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNode {
   const { barcode } = route.params;
-  const link = useLink();
+  const navigate = useNavigate();
   const goBack = useGoBack();
   const canCreate = useCan('editItems');
-  const { attempt, failure } = useAttempt();
+  const { run, failure } = useSubmit();
   const code = useCompany(view =>
     view.tally?.unknownCodes.find(other => other.barcode === barcode),
   );
@@ -27,10 +27,10 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
   }, [code, goBack]);
 
   const countAs = (itemId: string): Promise<void> =>
-    attempt(() => device.company.tally.resolveUnknownCode(barcode, itemId));
-  const create = link('ItemEditor', { barcode }, ({ id }) => countAs(id));
+    run(() => device.company.tally.resolveUnknownCode(barcode, itemId));
+  const create = (): void => navigate('ItemEditor', { barcode }, ({ id }) => countAs(id));
   const remove = (): Promise<void> =>
-    attempt(() => editTally(tally => withoutUnknownCode(tally, barcode)));
+    run(() => editTally(tally => withoutUnknownCode(tally, barcode)));
   return (
     <Sheet
       title="Unknown code"
@@ -41,7 +41,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
       {!item && canCreate && (
         <Button primary label="Create item with this barcode" onPress={create} />
       )}
-      <Button label="Count as another item" onPress={link('ItemPicker', {}, countAs)} />
+      <Button label="Count as another item" onPress={() => navigate('ItemPicker', {}, countAs)} />
       <Button plain label="Remove from tally" onPress={remove} />
     </Sheet>
   );

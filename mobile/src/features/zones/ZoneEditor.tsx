@@ -9,7 +9,7 @@ import { RecordEditor } from '../records/RecordEditor';
 
 export function ZoneEditor({ route }: ScreenProps<'ZoneEditor'>): ReactNode {
   const { branchId, zoneId } = route.params;
-  const answer = useReturnResult('ZoneEditor');
+  const returnResult = useReturnResult('ZoneEditor');
   const branchName = useCompany(view => view.branch(branchId)?.name);
   const zone = useCompany(view => (zoneId ? view.zone(zoneId) : undefined));
   const form = useZodForm(zoneFieldsSchema, {
@@ -26,7 +26,7 @@ export function ZoneEditor({ route }: ScreenProps<'ZoneEditor'>): ReactNode {
       subtitle={branchName && `In ${branchName}`}
       form={form}
       parent={{ branchId }}
-      onDone={answer}
+      onDone={returnResult}
     >
       <Group footer="Aisle and shelf are optional. Zones with the same name are grouped together.">
         <FormField name="name" label="Name" autoFocus={!zoneId} {...shared} />

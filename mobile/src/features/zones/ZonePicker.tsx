@@ -1,9 +1,9 @@
 import { placeLabel, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Box, Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
+import { Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
 import { useCompany } from '@/hooks';
 import { type ScreenProps, useReturnResult } from '@/navigation';
 import { space } from '@/theme';
@@ -21,7 +21,7 @@ const LIKELY_ZONES_SHOWN = 6;
 const EVERY_BRANCH = { value: '', label: 'All branches' };
 
 export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): ReactNode {
-  const answer = useReturnResult('ZonePicker');
+  const returnResult = useReturnResult('ZonePicker');
   const [query, setQuery] = useState('');
   const [branchId, setBranchId] = useState(EVERY_BRANCH.value);
   const zones = useCompany(view => zoneChoices(view, params), shallowEqual);
@@ -40,7 +40,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
     .map(branch => ({ ...branch, zones: zonesMatching(branch.zones, query, branch.name) }));
   const matches = shown.flatMap(branch => branch.zones);
   const isLong = zones.length >= SEARCHABLE_FROM;
-  const chooseOnlyMatch = (): unknown => matches.length === 1 && answer(matches[0]!.id);
+  const chooseOnlyMatch = (): unknown => matches.length === 1 && returnResult(matches[0]!.id);
   const group = (key: string, header: string, data: Zone[], namesBranch = false): Section =>
     section({
       key,
@@ -48,7 +48,12 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
       data,
       keyOf: zone => zone.id,
       renderRow: zone => (
-        <Choice zone={zone} itemId={params.itemId} namesBranch={namesBranch} onPress={answer} />
+        <Choice
+          zone={zone}
+          itemId={params.itemId}
+          namesBranch={namesBranch}
+          onPress={returnResult}
+        />
       ),
     });
 
@@ -67,7 +72,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
       ]}
     >
       {isLong && branches.length > 1 && (
-        <Box style={styles.branches}>
+        <View style={styles.branches}>
           <Chips
             label="Branch"
             options={[
@@ -77,7 +82,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
             value={branchId}
             onChange={setBranchId}
           />
-        </Box>
+        </View>
       )}
       {matches.length === 0 && (
         <EmptyState

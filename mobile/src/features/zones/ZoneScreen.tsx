@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState, IconButton, Screen, section } from '@/components';
 import { useCan, useCompany } from '@/hooks';
-import { type ScreenProps, useGoBack, useLink, useNavigate } from '@/navigation';
+import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
 import { ITEM_SEARCH_HINT } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
@@ -16,7 +16,6 @@ import { SEARCHABLE_FROM } from './zoneSearch';
 export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const { zoneId } = route.params;
   const navigate = useNavigate();
-  const link = useLink();
   const goBack = useGoBack();
   const canEdit = useCan('editZones');
   const canMove = useCan('moveStock');
@@ -31,14 +30,16 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   );
 
   if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
-  const edit = link(
-    'ZoneEditor',
-    { branchId: zone.branchId, zoneId },
-    ({ deleted }) => deleted && goBack(),
-  );
-  const addItem = link('ItemPicker', { zoneId }, itemId =>
-    navigate('Adjust', { itemId, zoneId, reason: 'received' }),
-  );
+  const edit = (): void =>
+    navigate(
+      'ZoneEditor',
+      { branchId: zone.branchId, zoneId },
+      ({ deleted }) => deleted && goBack(),
+    );
+  const addItem = (): void =>
+    navigate('ItemPicker', { zoneId }, itemId =>
+      navigate('Adjust', { itemId, zoneId, reason: 'received' }),
+    );
   const takesStock = canMove && !zone.archived && !branch?.archived;
   const isSearchable = itemCount >= SEARCHABLE_FROM || query !== '';
   return (
@@ -87,19 +88,19 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
 
 function RowControls(props: { item: { id: string; name: string }; zoneId: string }): ReactNode {
   const { item, zoneId } = props;
-  const link = useLink();
+  const navigate = useNavigate();
   const params = { itemId: item.id, zoneId };
   return (
     <>
       <IconButton
         icon="swap-horizontal"
         label={`Transfer ${item.name}`}
-        onPress={link('Transfer', params)}
+        onPress={() => navigate('Transfer', params)}
       />
       <IconButton
         icon="plus-minus-variant"
         label={`Adjust ${item.name}`}
-        onPress={link('Adjust', params)}
+        onPress={() => navigate('Adjust', params)}
       />
     </>
   );

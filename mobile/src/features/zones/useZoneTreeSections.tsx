@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Row, type Section, section } from '@/components';
 import { useCompany } from '@/hooks';
-import { useLink } from '@/navigation';
+import { useNavigate } from '@/navigation';
 
 import { countOf } from '../records/wording';
 import { zonesMatching } from './zoneSearch';
@@ -58,7 +58,7 @@ interface RowProps {
 
 const ZoneTreeRow = memo(({ row, onToggle }: RowProps): ReactNode => {
   const { title, depth, zones, expanded } = row;
-  const link = useLink();
+  const navigate = useNavigate();
   const isHeading = expanded !== undefined;
   const stock = useCompany(
     view => ({
@@ -74,7 +74,7 @@ const ZoneTreeRow = memo(({ row, onToggle }: RowProps): ReactNode => {
       indent={depth}
       strong={isHeading}
       expanded={expanded}
-      onPress={isHeading ? () => onToggle(row) : link('Zone', { zoneId: row.key })}
+      onPress={isHeading ? () => onToggle(row) : () => navigate('Zone', { zoneId: row.key })}
       {...stock}
     />
   );

@@ -1,17 +1,14 @@
 import { fold, hasEveryWord, placeLabel, searchWords, type Zone } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
+import type { RouteParams } from '@/navigation';
+
 export const ZONE_SEARCH_HINT = 'Zone, aisle or shelf';
 
 /** A shorter list is quicker to read than to search. */
 export const SEARCHABLE_FROM = 10;
 
-export interface ZoneQuestion {
-  purpose?: 'source' | 'destination';
-  /** Shows how much of this item each zone holds. */
-  itemId?: string;
-  exceptZoneId?: string;
-}
+export type ZoneQuestion = RouteParams['ZonePicker'];
 
 const foldedLabels = new WeakMap<Zone, string>();
 
