@@ -108,7 +108,7 @@ export function readScannedBarcode(text: string): Barcode | null {
 
 /** All the codes of an item, the main one first. */
 export function barcodesOf({ barcode, otherBarcodes }: Coded): readonly ItemBarcode[] {
-  return barcode ? [{ barcode, units: 1 }, ...otherBarcodes] : otherBarcodes;
+  return barcode ? [{ barcode, units: 1 }].concat(otherBarcodes) : otherBarcodes;
 }
 
 export function barcodeKeysOf(item: Coded): string[] {

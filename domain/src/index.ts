@@ -11,6 +11,7 @@ export * from './operations';
 export * from './outcomes';
 export * from './ownShelf';
 export * from './packing';
+export * from './places';
 export * from './quantity';
 export * from './reasons';
 export * from './records';

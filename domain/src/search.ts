@@ -19,45 +19,61 @@ export interface Search {
 
 /** Before and after each name, SKU and barcode in a search text. */
 export const SEARCH_FIELD_EDGE = '\t';
-// Within a number, as in 1.5 or 1/2, a mark carries meaning. So does the percent sign.
-const PUNCTUATION = /(\d)([.,/])(?=\d)|(?!%)[\p{P}\p{Cf}`ʼ]/gu;
-const NEEDS_TIDYING = /[^a-z\d ]|^ | $| {2}/;
+const PUNCTUATION = /(?!%)[\p{P}\p{Cf}`ʼ]/gu;
+// Within a number, as in 1.5 or 1/2, a mark carries meaning.
+const NUMBER_MARK = /\d[.,/]\d/;
+const NUMBER_MARK_OR_PUNCTUATION = /(\d)([.,/])(?=\d)|(?!%)[\p{P}\p{Cf}`ʼ]/gu;
+const UNTIDY = /[^a-z\d ]|^ | $| {2}/;
 
-/** Folded text with `gap` in place of its punctuation. */
-function spelled(folded: string, gap: '' | ' '): string {
-  if (!NEEDS_TIDYING.test(folded)) return folded;
-  return folded
-    .replace(PUNCTUATION, (_, digit?: string, mark?: string) =>
-      digit ? digit + (mark === '/' ? '/' : '.') : gap,
-    )
-    .replace(/\s+/g, ' ')
-    .trim();
+/** Folded text with `gap` in place of its punctuation. A percent sign stays. */
+export function withoutPunctuation(folded: string, gap: '' | ' '): string {
+  if (!UNTIDY.test(folded)) return folded;
+  const plain = NUMBER_MARK.test(folded)
+    ? folded.replace(NUMBER_MARK_OR_PUNCTUATION, (_, digit?: string, mark?: string) =>
+        digit ? digit + (mark === '/' ? '/' : '.') : gap,
+      )
+    : folded.replace(PUNCTUATION, gap);
+  return plain.replace(/\s+/g, ' ').trim();
 }
-
-const hasNumberMark = (text: string): boolean => /[./]/.test(text);
 
 const distinct = (texts: readonly string[]): string[] => [...new Set(texts)].filter(Boolean);
 
 /** "coca-cola" is "cocacola" or "coca cola". */
-const spellingsOf = (folded: string): string[] => [spelled(folded, ''), spelled(folded, ' ')];
+const spellingsOf = (folded: string): string[] => [
+  withoutPunctuation(folded, ''),
+  withoutPunctuation(folded, ' '),
+];
 
-/** The text in which searches look for a record that goes by these names. */
-export function searchTextOf(names: readonly (string | null)[]): string {
-  const fields = names.flatMap(name => (name ? spelled(fold(name), '') : []));
+/**
+ * The text in which searches look for a record that goes by these names and codes. A first sync
+ * makes one for every item, which is why it keeps to plain loops.
+ */
+export function searchTextOf(names: readonly string[], codes: readonly string[] = []): string {
+  const fields = [''];
   // So that 12345 finds 12.345. With no edge after them, they never make an exact match.
-  const marked = fields.filter(hasNumberMark).flatMap(field => field.split(' '));
-  const bareNumbers = marked.filter(hasNumberMark).join(' ').replace(/[./]/g, '');
-  return ['', ...fields, bareNumbers].join(SEARCH_FIELD_EDGE);
+  let bareNumbers = '';
+  for (const name of names) {
+    const field = withoutPunctuation(fold(name), '');
+    fields.push(field);
+    if (!NUMBER_MARK.test(field)) continue;
+    for (const word of field.split(' ')) {
+      if (NUMBER_MARK.test(word)) bareNumbers += ` ${word.replace(/[./]/g, '')}`;
+    }
+  }
+  return fields.concat(codes, bareNumbers).join(SEARCH_FIELD_EDGE);
 }
 
 export function itemSearchTextOf(
   item: Pick<Item, 'name' | 'sku' | 'barcode' | 'otherBarcodes'>,
 ): string {
-  const codes = barcodesOf(item).flatMap(({ barcode }) => {
+  const codes: string[] = [];
+  for (const { barcode } of barcodesOf(item)) {
     const key = barcodeKeyOf(barcode);
-    return key.endsWith(barcode) ? key : [key, barcode];
-  });
-  return searchTextOf([item.name, item.sku, ...codes]);
+    codes.push(key);
+    // Only a UPC-E is not the end of its key.
+    if (!key.endsWith(barcode)) codes.push(barcode);
+  }
+  return searchTextOf(item.sku ? [item.name, item.sku] : [item.name], codes);
 }
 
 export function readSearch(query: string): Search {
@@ -66,7 +82,7 @@ export function readSearch(query: string): Search {
   const barcode = readBarcode(typed);
   const wholes = distinct([
     ...spellingsOf(folded),
-    spelled(folded, '').replaceAll(' ', ''),
+    withoutPunctuation(folded, '').replaceAll(' ', ''),
     barcode.valid ? barcode.key : '',
   ]);
   const words = barcode.valid ? [wholes] : folded.split(/\s+/).map(spellingsOf).map(distinct);

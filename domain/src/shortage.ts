@@ -26,20 +26,23 @@ export function shortageOf(stock: BranchStock): Shortage | null {
   return quantity <= (minimum ?? reorderPoint ?? 0) ? 'low' : null;
 }
 
+/** What one zone adds to its branch's stock of an item. */
+export type BranchShare = Pick<BranchStock, 'quantity' | 'isCarried'> & { branchId: string };
+
 /** An item's stock by branch id, for the branches where it has a level or a minimum. */
 export function stockByBranch(
   minimums: Item['minimums'],
-  levels: Iterable<StockLevel>,
+  shares: readonly BranchShare[],
 ): Map<string, BranchStock> {
   const stocks = new Map<string, BranchStock>();
-  for (const [branchId, minimum] of Object.entries(minimums)) {
-    stocks.set(branchId, { quantity: 0, minimum, isCarried: false });
+  for (const branchId in minimums) {
+    stocks.set(branchId, { quantity: 0, minimum: minimums[branchId], isCarried: false });
   }
-  for (const level of levels) {
-    const stock = stocks.get(level.branchId) ?? { quantity: 0, minimum: null, isCarried: false };
-    stock.quantity += level.quantity;
-    stock.isCarried ||= hasCarried(level);
-    stocks.set(level.branchId, stock);
+  for (const { branchId, quantity, isCarried } of shares) {
+    const stock = stocks.get(branchId) ?? { quantity: 0, minimum: null, isCarried: false };
+    stock.quantity += quantity;
+    stock.isCarried ||= isCarried;
+    stocks.set(branchId, stock);
   }
   return stocks;
 }

@@ -80,8 +80,11 @@ test('Running low follows stock, minimums and archiving, offline and once confir
   const minimum = (branchId, value) => change('item.setMinimum', { id, branchId, minimum: value });
   const shortages = () =>
     [depot, store].map(branchId => {
-      const { out, low } = ann.view.runningLow(branchId);
-      expect(ann.view.shortageCounts(branchId)).toEqual({ out: out.length, low: low.length });
+      const { out, low } = ann.view.byBranch.runningLow(branchId);
+      expect(ann.view.byBranch.shortageCounts(branchId)).toEqual({
+        out: out.length,
+        low: low.length,
+      });
       return [...out.map(() => 'out'), ...low.map(() => 'low')].join();
     });
   const steps = [
@@ -105,5 +108,41 @@ test('Running low follows stock, minimums and archiving, offline and once confir
     await shop.reconnect(ann);
     expect([step, ann.view.waiting, shortages()]).toEqual([step, [], expected]);
   }
-  expect(ann.view.stockByBranch(id).get(store)).toMatchObject({ quantity: 50, minimum: 50 });
+  expect(ann.view.byBranch.stockOf(id).get(store)).toMatchObject({ quantity: 50, minimum: 50 });
+});
+
+test('items narrowed to a branch are those it holds or is short of, and the choice is kept', async () => {
+  const shop = await openShop();
+  const { bolt, change, depot, store } = shop;
+  const ann = await shop.phoneOf(ANN);
+  const nut = shop.newId();
+  const listed = (query = '') => [depot, store].map(id => ann.view.byBranch.itemIdsIn(id, query));
+  await shop.save(ann, change('item.create', { id: nut, name: 'Nut' }));
+  await shop.sync(ann);
+  expect(listed()).toEqual([[bolt], []]);
+
+  ann.setOnline(false);
+  const minimum = change('item.setMinimum', { id: nut, branchId: store, minimum: 1 });
+  await shop.save(ann, shop.transfer(50), minimum);
+  expect(listed()).toEqual([[bolt], [bolt, nut]]);
+  await shop.reconnect(ann);
+  expect([listed(), listed('nut')]).toEqual([
+    [[bolt], [bolt, nut]],
+    [[], [nut]],
+  ]);
+
+  await shop.finish(ann.device.company.narrowItemsTo(store));
+  await shop.finish(ann.launch());
+  expect(ann.view.itemsBranchId).toBe(store);
+  await shop.save(ann, change('branch.archive', { id: store }));
+  expect(ann.view.itemsBranchId).toBeUndefined();
+});
+
+test('a search can tell that its matches are archived, or in use', async () => {
+  const shop = await openShop();
+  const ann = await shop.phoneOf(ANN);
+  const elsewhere = () => ['active', 'archived'].map(scope => ann.view.itemIdsBeyond('m6', scope));
+  expect(elsewhere()).toEqual([[], [shop.bolt]]);
+  await shop.save(ann, shop.change('item.archive', { id: shop.bolt }));
+  expect(elsewhere()).toEqual([[shop.bolt], []]);
 });

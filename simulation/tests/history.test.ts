@@ -153,12 +153,12 @@ describe('an item’s own shelf', () => {
       await undo(operations as never[]);
       const shown = [shop.zoneA, shop.zoneB].map(id => ann.view.level(shop.bolt, id));
       expect([own(), last(shop.store)]).toEqual([shop.zoneA, undefined]);
-      expect(ann.view.runningLow(shop.store).out).toEqual([]);
+      expect(ann.view.byBranch.runningLow(shop.store).out).toEqual([]);
       await shop.reconnect(ann);
       expect([shop.zoneA, shop.zoneB].map(id => ann.view.level(shop.bolt, id))).toMatchObject(
         shown.map(level => ({ quantity: level!.quantity, emptiedAt: level!.emptiedAt })),
       );
-      expect([own(), ann.view.runningLow(shop.store).out]).toEqual([shop.zoneA, []]);
+      expect([own(), ann.view.byBranch.runningLow(shop.store).out]).toEqual([shop.zoneA, []]);
     },
   );
 });

@@ -35,6 +35,14 @@ const itemViewed = defineAction('recents/itemViewed', (state: CompanyState, item
   return recents === state.recents ? state : { ...state, recents };
 });
 
+const itemsNarrowed = defineAction(
+  'recents/itemsNarrowed',
+  (state: CompanyState, itemsBranchId: string | undefined) => ({
+    ...state,
+    recents: { ...state.recents, itemsBranchId },
+  }),
+);
+
 /** What a user can do in one company. All of it works offline, but for the calls of `server`. */
 export class CompanyActions {
   readonly tally: TallyActions;
@@ -116,6 +124,11 @@ export class CompanyActions {
 
   dismissBanner(kind: Banner['kind']): Promise<void> {
     return this.replica.store.commit(bannerDismissed(kind));
+  }
+
+  /** Without a branch, the list of items is the whole company's again. */
+  narrowItemsTo(branchId?: string): Promise<void> {
+    return this.replica.store.commit(itemsNarrowed(branchId));
   }
 
   /** A convenience only, so a failure to store it is not reported. */

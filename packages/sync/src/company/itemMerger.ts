@@ -1,4 +1,6 @@
 import {
+  type BranchShare,
+  hasCarried,
   type PackedItem,
   type PackedLevel,
   shortageOf,
@@ -35,18 +37,28 @@ const zonesById = weakMapMemoize(
   (zones: Shards<Zone>) => new Map(allOf(zones).map(zone => [zone.id, zone])),
 );
 
-function shortagesOf(row: ItemRow, zones: Shards<Zone>): RowShortage[] {
-  const { 0: itemId, 5: archived, 7: deletedAtMs, 10: minimums } = itemIn(row);
+function shortagesOf(
+  { 0: itemId, 5: archived, 7: deletedAtMs, 10: minimums }: PackedItem,
+  levels: readonly PackedLevel[],
+  zones: ReadonlyMap<string, Zone>,
+): RowShortage[] {
   if (archived || deletedAtMs !== null) return [];
-  const levels = levelsIn(row).flatMap(level => {
-    const zone = zonesById(zones).get(level[0]);
-    if (!zone) return [];
-    return unpackLevel({ companyId: zone.companyId, itemId, branchId: zone.branchId }, level);
+  const shares: BranchShare[] = [];
+  levels.forEach(level => {
+    const zone = zones.get(level[0]);
+    if (!zone) return;
+    const { companyId, branchId } = zone;
+    const quantity = level[1];
+    const isCarried =
+      quantity > 0 || hasCarried(unpackLevel({ companyId, itemId, branchId }, level));
+    shares.push({ branchId, quantity, isCarried });
   });
-  return [...stockByBranch(minimums ?? {}, levels)].flatMap(([branchId, stock]): RowShortage[] => {
+  const shortages: RowShortage[] = [];
+  stockByBranch(minimums ?? {}, shares).forEach((stock, branchId) => {
     const shortage = shortageOf(stock);
-    return shortage ? [[branchId, shortage]] : [];
+    if (shortage) shortages.push([branchId, shortage]);
   });
+  return shortages;
 }
 
 /** Takes in items and levels in any order, and keeps what follows from them in step. */
@@ -56,8 +68,8 @@ export class ItemMerger {
   private readonly zoneDeltas = new Map<string, number>();
   /** An item that was edited arrives later than its stock. */
   private readonly earlyLevels = new Map<string, PackedLevel[]>();
-  /** The items whose shortages may have changed. */
-  private readonly unjudged = new Set<string>();
+  /** The items whose shortages may have changed, each as it came if it did. */
+  private readonly unjudged = new Map<string, PackedItem | undefined>();
 
   constructor(private readonly held: ItemRecords) {
     this.rows = new ShardEditor(held.items, positionOfRow);
@@ -70,7 +82,7 @@ export class ItemMerger {
       this.lines.set(id, { before, after: lineOf(item) });
       // This spares most items of a first sync.
       const isAmple = !row && !item[10] && levels.every(level => level[1] > 0);
-      if (!isAmple) this.unjudged.add(id);
+      if (!isAmple) this.unjudged.set(id, item);
       let next = withItem(row, item);
       if (!row) this.earlyLevels.get(id)?.forEach(level => (next = this.withLevels(next, [level])));
       return this.withLevels(next, levels);
@@ -78,7 +90,7 @@ export class ItemMerger {
   }
 
   addLevel(itemId: string, level: PackedLevel): void {
-    this.unjudged.add(itemId);
+    this.unjudged.set(itemId, this.unjudged.get(itemId));
     this.rows.edit(itemShardOf(itemId), itemId, row => {
       if (row) return this.withLevels(row, [level]);
       if (!this.earlyLevels.get(itemId)?.push(level)) this.earlyLevels.set(itemId, [level]);
@@ -88,13 +100,12 @@ export class ItemMerger {
 
   /** Nothing may be added afterwards. `zones` are all of the company's. */
   result(zones: Shards<Zone>): ItemRecords {
-    for (const id of this.unjudged) {
-      this.rows.edit(
-        itemShardOf(id),
-        id,
-        row => row && withShortages(row, shortagesOf(row, zones)),
-      );
-    }
+    const byId = zonesById(zones);
+    this.unjudged.forEach((item, id) => {
+      const judged = (row: ItemRow): ItemRow =>
+        withShortages(row, shortagesOf(item ?? itemIn(row), levelsIn(row), byId));
+      this.rows.edit(itemShardOf(id), id, row => row && judged(row));
+    });
     const [removed, added]: [NameLine[], NameLine[]] = [[], []];
     this.lines.forEach(({ before, after }) => {
       if (before === after) return;

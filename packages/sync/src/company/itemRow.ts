@@ -7,17 +7,16 @@ import {
 } from '@mbi/domain';
 
 /**
- * An item with its stock levels, as one line of text: the packed item, its barcode keys and its SKU
- * key, each before a tab; each branch that is short of it after a unit separator; and each packed
- * level after a record separator. A start reads rows without parsing them. No name or SKU can hold
- * a control character.
+ * An item with its stock levels, as one line of text: the packed item, its barcode keys, its SKU key,
+ * the branches that are short of it, and its packed levels. Control characters part them, since no
+ * name or SKU can hold one. A start reads rows without parsing them.
  */
 export type ItemRow = string;
 
 export const ID_LENGTH = 36;
 const ID_START = '["'.length;
 const FIELD_END = '\t';
-const KEY_GAP = ' ';
+const BARCODE_START = '\x1d';
 const SHORTAGE_START = '\x1f';
 const LEVEL_START = '\x1e';
 
@@ -55,8 +54,7 @@ const fieldAfter = (row: ItemRow, end: number): string =>
 
 /** A deleted item has no keys. */
 export function barcodeKeysIn(row: ItemRow): string[] {
-  const keys = fieldAfter(row, row.indexOf(FIELD_END));
-  return keys ? keys.split(KEY_GAP) : [];
+  return fieldAfter(row, row.indexOf(FIELD_END)).split(BARCODE_START).slice(1);
 }
 
 export function skuKeysIn(row: ItemRow): string[] {
@@ -64,11 +62,14 @@ export function skuKeysIn(row: ItemRow): string[] {
   return key ? [key] : [];
 }
 
-/** Text that a row contains if it has that SKU key. A barcode key is its own clue. */
+/** Text that a row contains if it has that key. Its rare first character makes a scan quick. */
+export const clueToBarcode = (key: string): string => BARCODE_START + key;
 export const clueToSku = (key: string): string => FIELD_END + key + FIELD_END;
 
 /** Text that a row contains if any branch is short of the item. */
 export const CLUE_TO_SHORTAGE = SHORTAGE_START;
+
+export const CLUE_TO_ANY_LEVEL = LEVEL_START;
 
 /** Text that a row contains if it has a level in that zone. */
 export const clueToZone = (zoneId: string): string => `${LEVEL_START}["${zoneId}"`;
@@ -85,6 +86,17 @@ export function levelIn(row: ItemRow, zoneId: string): PackedLevel | undefined {
 
 export function levelsIn(row: ItemRow): PackedLevel[] {
   return JSON.parse(`[${row.slice(levelEnd(row, 0) + 1).replaceAll(LEVEL_START, ',')}]`);
+}
+
+/** The zones that hold some of the item. It reads only the start of each level. */
+export function stockedZoneIdsIn(row: ItemRow): string[] {
+  const zoneIds: string[] = [];
+  for (let at = row.indexOf(LEVEL_START); at >= 0; at = row.indexOf(LEVEL_START, at + 1)) {
+    const start = at + LEVEL_START.length + ID_START;
+    const end = row.indexOf('"', start);
+    if (!row.startsWith('",0,', end)) zoneIds.push(row.slice(start, end));
+  }
+  return zoneIds;
 }
 
 export type RowShortage = readonly [branchId: string, shortage: Shortage];
@@ -112,7 +124,7 @@ export function withItem(row: ItemRow | undefined, item: PackedItem): ItemRow {
   const isLive = deletedAtMs === null;
   return [
     JSON.stringify(item),
-    isLive ? keys.join(KEY_GAP) : '',
+    isLive ? keys.map(clueToBarcode).join('') : '',
     isLive && sku ? skuKeyOf(sku) : '',
     row ? row.slice(levelEnd(row, 0)) : '',
   ].join(FIELD_END);

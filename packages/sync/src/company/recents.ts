@@ -10,6 +10,8 @@ export interface Recents {
   recentDestinationIds: readonly string[];
   lastReason: AdjustReason;
   lastBranchId: string | null;
+  /** The branch that the list of items is narrowed to. */
+  itemsBranchId?: string;
 }
 
 export const NO_RECENTS: Recents = {

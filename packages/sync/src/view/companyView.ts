@@ -1,7 +1,6 @@
 import {
   type ActivityEntry,
   type Branch,
-  type BranchStock,
   can,
   type Draft,
   type EntryFilter,
@@ -10,7 +9,6 @@ import {
   placeLabel,
   RECENT_ACTIVITY_ENTRIES,
   type Role,
-  type Shortage,
   sortNaturally,
   type StockLevel,
   stockLevelIdOf,
@@ -32,11 +30,11 @@ import type { Recents } from '../company/recents';
 import type { Tally } from '../company/tally';
 import { type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
+import { BranchStockView } from './branchStockView';
 import type { ItemSearch } from './itemSearch';
 import type { ItemScope } from './nameTable';
 import type { Replay } from './replay';
 import { resolveCode, type ResolvedCode } from './resolveCode';
-import { BranchShortages } from './shortages';
 
 /** An entry of the log, or one that a waiting change will write. Only the former has an `id`. */
 export type ShownEntry = ActivityEntry | (Unlogged & { id?: undefined });
@@ -138,6 +136,18 @@ export class CompanyView {
     return this.search.find(query, scope, limit);
   }
 
+  /** The matches that a scope leaves out: those in use under Archived, and the reverse. */
+  itemIdsBeyond(query: string, scope: ItemScope, limit?: number): readonly string[] {
+    if (scope === 'all') return [];
+    return this.search.find(query, scope === 'active' ? 'archived' : 'active', limit);
+  }
+
+  /** The branch that the list of items is narrowed to, for as long as it is in use. */
+  get itemsBranchId(): string | undefined {
+    const branch = this.branch(this.recents.itemsBranchId ?? '');
+    return branch?.archived || branch?.deletedAt ? undefined : branch?.id;
+  }
+
   /** What Enter in a search opens: the item with that code, the one exact match, or the only one. */
   itemIdMeantBy(query: string, scope: ItemScope = 'active'): string | undefined {
     const resolved = this.resolveCode(query);
@@ -168,27 +178,9 @@ export class CompanyView {
     });
   }
 
-  /** By branch id, for the branches where the item has a level or a minimum. See `shortageOf`. */
-  stockByBranch(itemId: string): ReadonlyMap<string, BranchStock> {
-    return this.listed(`stock ${itemId}`, () => this.shortages.stockOf(itemId));
-  }
-
-  shortageCounts(branchId: string): Record<Shortage, number> {
-    return this.listed(`shortage counts ${branchId}`, () => {
-      const counts = { out: 0, low: 0 };
-      this.shortagesIn(branchId).forEach(shortage => counts[shortage]++);
-      return counts;
-    });
-  }
-
-  /** The items that the branch is out of, and those at or below their minimum, each by name. */
-  runningLow(branchId: string, query = ''): Record<Shortage, readonly string[]> {
-    return this.listed(`running low ${branchId} ${query}`, () => {
-      const shortages = this.shortagesIn(branchId);
-      const lists: Record<Shortage, string[]> = { out: [], low: [] };
-      for (const id of this.search.findAmong(shortages, query)) lists[shortages.get(id)!].push(id);
-      return lists;
-    });
+  /** Stock branch by branch: an item's, a branch's items, and Running low. */
+  get byBranch(): BranchStockView {
+    return this.listed('by branch', () => new BranchStockView(this.replay, this.search));
   }
 
   level(itemId: string, zoneId: string): StockLevel | undefined {
@@ -283,14 +275,6 @@ export class CompanyView {
       if (this.isRemoved) return this.tally ? allOf(this.state.removedTallyLines) : [];
       return can(this.role, 'moveStock') ? [] : unsentLinesOfTally(this, this.tally);
     });
-  }
-
-  private get shortages(): BranchShortages {
-    return this.listed('shortages', () => new BranchShortages(this.replay));
-  }
-
-  private shortagesIn(branchId: string): ReadonlyMap<string, Shortage> {
-    return this.listed(`shortages ${branchId}`, () => this.shortages.in(branchId));
   }
 
   private listed<T>(key: string, list: () => T): T {

@@ -27,7 +27,9 @@ import {
 } from '../company/companyState';
 import {
   barcodeKeysIn,
+  CLUE_TO_ANY_LEVEL,
   CLUE_TO_SHORTAGE,
+  clueToBarcode,
   clueToSku,
   clueToZone,
   idOfRow,
@@ -142,7 +144,7 @@ export class ConfirmedBooks implements Books {
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
-    return this.itemByKey(this.barcodes, barcodeKey, barcodeKey);
+    return this.itemByKey(this.barcodes, barcodeKey, clueToBarcode(barcodeKey));
   }
 
   itemBySku(skuKey: string): Item | undefined {
@@ -190,6 +192,17 @@ export class ConfirmedBooks implements Books {
 
   get ledger(): RecentLedger {
     return this.recentLedger(this.records.activity, this.records.items);
+  }
+
+  /** A new set of the items that any of the branch's zones holds. */
+  itemIdsInBranch(branchId: string): Set<string> {
+    const { items } = this.records;
+    const { addresses } = this.contents.covering(items, CLUE_TO_ANY_LEVEL);
+    const itemIds = new Set<string>();
+    for (const { id } of this.zonesOf(branchId)) {
+      addresses.get(id)?.forEach(address => itemIds.add(idOfRow(rowAt(items, address))));
+    }
+    return itemIds;
   }
 
   /** A new map, by item id. */

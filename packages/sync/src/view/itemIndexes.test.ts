@@ -51,13 +51,14 @@ function openBooks() {
   return { books: replay.confirmed, search, show };
 }
 
-describe('search', () => {
+describe.each(['before', 'after'])('search %s the warm-up', moment => {
   const { books, search, show } = openBooks();
   const rows = SEARCHED_ITEMS.map(({ name, barcode, sku, otherBarcodes }, number): Row => {
     const codes = otherBarcodes?.map(code => [code.barcode, code.units]);
     return [[...rowOf(number, name, barcode, sku)[0], codes], []];
   });
   show(withRows(NOTHING_CONFIRMED, rows));
+  while (moment === 'after' && books.warmUp());
   const nameOf = id => books.item(id)?.name;
 
   test.each(SEARCHES)('for “%s” finds %j', (query, names) => {

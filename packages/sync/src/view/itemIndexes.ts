@@ -1,6 +1,6 @@
 import type { Shortage } from '@mbi/domain';
 
-import { type ItemRow, levelsIn, shortagesIn } from '../company/itemRow';
+import { type ItemRow, shortagesIn, stockedZoneIdsIn } from '../company/itemRow';
 import type { RowAddress, RowIndex } from './rowIndex';
 
 // These hold only small numbers for a row. A text for each would lengthen every full pause of the
@@ -12,11 +12,11 @@ export class ZoneContents implements RowIndex {
 
   update(address: RowAddress, before: ItemRow | undefined, after: ItemRow): void {
     // After a restore, a level may be gone altogether.
-    if (before) levelsIn(before).forEach(level => this.addresses.get(level[0])?.delete(address));
-    levelsIn(after).forEach(level => {
-      let held = this.addresses.get(level[0]);
-      if (!held) this.addresses.set(level[0], (held = new Set()));
-      if (level[1] > 0) held.add(address);
+    if (before) stockedZoneIdsIn(before).forEach(id => this.addresses.get(id)?.delete(address));
+    stockedZoneIdsIn(after).forEach(zoneId => {
+      let held = this.addresses.get(zoneId);
+      if (!held) this.addresses.set(zoneId, (held = new Set()));
+      held.add(address);
     });
   }
 }

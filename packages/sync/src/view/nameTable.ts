@@ -15,6 +15,8 @@ export type ItemScope = 'active' | 'archived' | 'all';
 /** Places in a table, in order. Undefined stands for all of them. */
 export type Places = readonly number[] | undefined;
 
+const inOrder = (places: number[]): number[] => [...new Set(places)].sort((a, b) => a - b);
+
 /** Tells most texts apart without reading them: by the length, and the last three characters. */
 function fingerprintOf(text: string, start: number, end: number): number {
   let fingerprint = end - start;
@@ -52,36 +54,24 @@ export class NameTable {
 
   /** Those of `among` whose text contains the word, in any of its spellings. */
   containing(word: Spellings, among: Places): readonly number[] {
-    const { lines, textStarts } = this;
-    const count = (among ?? lines).length;
-    const found: number[] = [];
-    for (let step = 0; step < count; step++) {
-      const place = among ? among[step]! : step;
-      let spelling = word.length - 1;
-      while (spelling >= 0 && !lines[place]!.includes(word[spelling]!, textStarts[place])) {
-        spelling--;
-      }
-      if (spelling >= 0) found.push(place);
-    }
-    return found;
+    const found = word.map(spelling => this.containingText(spelling, among));
+    return found.length === 1 ? found[0]! : inOrder(found.flat());
   }
 
   /** As `containing` among all, for a search's `whole`. A scan would double a keystroke's time. */
   matchingExactly(whole: Spellings): readonly number[] {
-    const { fingerprints, places } = this.prepareFields();
-    const likely = new Set<number>();
+    if (!this.fields) return this.containing(whole, undefined);
+    const { fingerprints, places } = this.fields;
+    const likely: number[] = [];
     for (const spelling of whole) {
       const wanted = fingerprintOf(spelling, 1, spelling.length - 1);
-      for (let at = -1; (at = fingerprints.indexOf(wanted, at + 1)) >= 0;) likely.add(places[at]!);
+      for (let at = -1; (at = fingerprints.indexOf(wanted, at + 1)) >= 0;) likely.push(places[at]!);
     }
-    return this.containing(
-      whole,
-      [...likely].sort((a, b) => a - b),
-    );
+    return likely.length > 0 ? this.containing(whole, inOrder(likely)) : likely;
   }
 
-  prepareFields(): Fields {
-    if (this.fields) return this.fields;
+  /** Takes as long as several scans, so it is left for idle time. */
+  prepareFields(): void {
     const { lines, textStarts } = this;
     const [fingerprints, places]: [number[], number[]] = [[], []];
     for (let place = 0; place < lines.length; place++) {
@@ -93,11 +83,21 @@ export class NameTable {
       }
     }
     this.fields = { fingerprints: new Int32Array(fingerprints), places: new Int32Array(places) };
-    return this.fields;
   }
 
   get isPrepared(): boolean {
     return this.fields !== undefined;
+  }
+
+  private containingText(text: string, among: Places): number[] {
+    const { lines, textStarts } = this;
+    const count = (among ?? lines).length;
+    const found: number[] = [];
+    for (let step = 0; step < count; step++) {
+      const place = among ? among[step]! : step;
+      if (lines[place]!.includes(text, textStarts[place])) found.push(place);
+    }
+    return found;
   }
 
   idsAt(places: Places, scope: ItemScope): readonly string[] {

@@ -1,0 +1,95 @@
+import {
+  type BranchStock,
+  hasCarried,
+  type Shortage,
+  shortageOf,
+  stockByBranch,
+  type StockLevel,
+} from '@mbi/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { ItemSearch } from './itemSearch';
+import type { ItemScope } from './nameTable';
+import type { Replay } from './replay';
+
+/**
+ * What branches have of items, and what they are short of, with the waiting changes. It lasts as
+ * long as its CompanyView, and gives the same object each time that it is asked the same.
+ */
+export class BranchStockView {
+  /** Each item that a waiting change touches, with the levels that it changed. */
+  private readonly pending = new Map<string, StockLevel[]>();
+
+  constructor(
+    private readonly replay: Replay,
+    private readonly search: ItemSearch,
+  ) {
+    const { items, levels } = replay.draft;
+    for (const itemId of items.keys()) this.pending.set(itemId, []);
+    for (const level of levels.values()) {
+      if (!this.pending.get(level.itemId)?.push(level)) this.pending.set(level.itemId, [level]);
+    }
+  }
+
+  /** By branch id, for the branches where the item has a level or a minimum. See `shortageOf`. */
+  readonly stockOf = weakMapMemoize((itemId: string): ReadonlyMap<string, BranchStock> => {
+    const { confirmed, draft } = this.replay;
+    const zoneIds = new Set([
+      ...confirmed.levelsOf(itemId).map(([zoneId]) => zoneId),
+      ...(this.pending.get(itemId) ?? []).map(level => level.zoneId),
+    ]);
+    const levels = [...zoneIds].flatMap(zoneId => draft.level(itemId, zoneId) ?? []);
+    const shares = levels.map(level => ({ ...level, isCarried: hasCarried(level) }));
+    return stockByBranch(draft.item(itemId)?.minimums ?? {}, shares);
+  });
+
+  readonly shortageCounts = weakMapMemoize((branchId: string): Record<Shortage, number> => {
+    const counts = { out: 0, low: 0 };
+    this.shortagesIn(branchId).forEach(shortage => counts[shortage]++);
+    return counts;
+  });
+
+  /** The items that the branch is out of, and those at or below their minimum, each by name. */
+  readonly runningLow = weakMapMemoize(
+    (branchId: string, query: string = ''): Record<Shortage, readonly string[]> => {
+      const shortages = this.shortagesIn(branchId);
+      const lists: Record<Shortage, string[]> = { out: [], low: [] };
+      for (const id of this.search.findAmong(shortages, query)) lists[shortages.get(id)!].push(id);
+      return lists;
+    },
+  );
+
+  /** The matches that the branch holds, is short of, or has a waiting movement of. */
+  readonly itemIdsIn = weakMapMemoize(
+    (branchId: string, query: string = '', scope: ItemScope = 'active'): readonly string[] => {
+      const itemIds = this.dealtIn(branchId);
+      return this.search.find(query, scope).filter(id => itemIds.has(id));
+    },
+  );
+
+  private readonly dealtIn = weakMapMemoize((branchId: string): ReadonlySet<string> => {
+    const itemIds = this.replay.confirmed.itemIdsInBranch(branchId);
+    for (const itemId of this.shortagesIn(branchId).keys()) itemIds.add(itemId);
+    for (const [itemId, levels] of this.pending) {
+      if (levels.some(level => level.branchId === branchId)) itemIds.add(itemId);
+    }
+    return itemIds;
+  });
+
+  /** By item id. An archived item or branch needs no restocking. */
+  private readonly shortagesIn = weakMapMemoize((branchId: string): Map<string, Shortage> => {
+    const { confirmed, draft } = this.replay;
+    const branch = draft.branch(branchId);
+    if (!branch || branch.archived || branch.deletedAt) return new Map();
+    const shortages = confirmed.shortagesIn(branchId);
+    for (const [itemId, levels] of this.pending) {
+      if (!draft.items.has(itemId) && levels.every(level => level.branchId !== branchId)) continue;
+      const item = draft.item(itemId);
+      const stock = item && !item.archived && !item.deletedAt && this.stockOf(itemId).get(branchId);
+      const shortage = stock && shortageOf(stock);
+      if (shortage) shortages.set(itemId, shortage);
+      else shortages.delete(itemId);
+    }
+    return shortages;
+  });
+}
