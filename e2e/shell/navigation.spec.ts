@@ -54,6 +54,26 @@ test('the browser’s Back retraces sheets, screens and tabs', async ({ page }) 
   await expect(heading(page, 'Items')).toBeVisible();
 });
 
+test('a screen that a modal opened stays closed once it is left', async ({ page }) => {
+  await openTab(page, 'Items');
+  await button(page, 'Add item').click();
+  await field(page, 'Name').fill('Washer');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Washer')).toBeVisible();
+  await expect(page).toHaveURL(/\/items\/item\/[\w-]+$/);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/items');
+
+  await openTab(page, 'Settings');
+  await openTab(page, 'Items');
+  await expect(heading(page, 'Items')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Items')).toBeVisible();
+  await expect(page).toHaveURL('/items');
+});
+
 test('an editor asks before dropping typed text, on every way out', async ({ page }) => {
   await openSetting(page, /ann@example.com/);
   await field(page, 'Name').fill('Anna');

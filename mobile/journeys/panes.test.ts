@@ -84,6 +84,16 @@ test('a tablet’s list replaces all that it had opened', async () => {
   expect(controls('Back').length).toBe(0);
 });
 
+test('a filter that is chosen after a turn still reaches its list', async () => {
+  const phone = await phoneOf((await northGoods()).owner, { screen: ON_ITS_SIDE });
+  await openTab('Activity');
+  await tap('Branch');
+  await see('All branches');
+  phone.turn();
+  await tap('Shop');
+  await see('Branch: Shop');
+});
+
 test('turning a tablet keeps the open item and the search', async () => {
   const phone = await phoneOf((await northGoods()).owner, { screen: ON_ITS_SIDE });
   await openItem('Bolt M6');

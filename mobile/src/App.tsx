@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { ConfirmHost, SnackbarHost } from '@/components';
-import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/TroubleScreens';
+import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/ErrorScreens';
 import { useDevice } from '@/hooks';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { device } from '@/platform/device';

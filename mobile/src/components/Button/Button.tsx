@@ -17,7 +17,7 @@ export interface Action {
 
 /** A list that may have gaps, as `[allowed && entry]` leaves them. */
 export type Sparse<T> = readonly (T | false | null | undefined | '')[];
-export const present = <T,>(list: Sparse<T> = []): T[] => list.filter(Boolean) as T[];
+export const compact = <T,>(list: Sparse<T> = []): T[] => list.filter(Boolean) as T[];
 
 interface Props extends Action {
   /** Text alone, without a shape. */
@@ -69,7 +69,7 @@ export function IconButton({
 export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
   return (
     <View style={styles.bar}>
-      {present(actions).map((action, index) => (
+      {compact(actions).map((action, index) => (
         <Button key={index} {...action} style={styles.share} />
       ))}
     </View>

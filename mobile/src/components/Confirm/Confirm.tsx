@@ -5,10 +5,10 @@ import { Overlay } from '@/platform/Overlay';
 import { radius, space, usePalette } from '@/theme';
 
 import { ActionBar } from '../Button/Button';
-import { createGlobalState } from '../globalState';
 import { Inert } from '../Modal/Inert';
 import { ModalView } from '../Modal/ModalView';
 import { useDismissKey } from '../Modal/useDismissKey';
+import { createObservable } from '../observable';
 import { Text } from '../Text/Text';
 
 interface Question {
@@ -20,7 +20,7 @@ interface Question {
 }
 
 type OpenQuestion = Question & { answer(confirmed: boolean): void };
-const openQuestion = createGlobalState<OpenQuestion>();
+const openQuestion = createObservable<OpenQuestion | null>(null);
 
 export function confirm(question: Question): Promise<boolean> {
   openQuestion.get()?.answer(false);

@@ -1,28 +1,26 @@
-import { createContext, type RefObject, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
+
+import { createObservable, type Observable } from '../observable';
 
 /**
  * Holds state for a screen that is mounted anew when the window turns: a tab's first screen, which
  * moves between the stack and the list pane. Other screens have none, and keep state as usual.
  */
-export const KeptStateContext = createContext<Map<string, RefObject<unknown>> | null>(null);
+export const KeptStateContext = createContext<Map<string, unknown> | null>(null);
 
-/** `useRef`, kept under `name` when the window turns. */
-export function useKeptRef<T>(name: string, initial: T): RefObject<T> {
+/** A value that is kept under `name` when the window turns. Setting it renders nothing. */
+export function useKeptValue<T>(name: string, initial: T): Observable<T> {
   const kept = useContext(KeptStateContext);
-  const [ref] = useState(() => {
-    const found = kept?.get(name) ?? { current: initial };
+  const [value] = useState(() => {
+    const found = kept?.get(name) ?? createObservable(initial);
     kept?.set(name, found);
-    return found as RefObject<T>;
+    return found as Observable<T>;
   });
-  return ref;
+  return value;
 }
 
-/** `useState`, kept under `name` when the window turns. */
+/** `useState`, kept under `name` when the window turns. A setter from before the turn still works. */
 export function useKeptState<T>(name: string, initial: T): [T, (value: T) => void] {
-  const kept = useKeptRef(name, initial);
-  const [value, setValue] = useState(kept.current);
-  useEffect(() => {
-    kept.current = value;
-  }, [kept, value]);
-  return [value, setValue];
+  const { useValue, set } = useKeptValue(name, initial);
+  return [useValue(), set];
 }

@@ -1,8 +1,8 @@
 import { Keyboard, type KeyboardEvent } from 'react-native';
 
-import { createGlobalState } from '../globalState';
+import { createObservable } from '../observable';
 
-const keyboardTop = createGlobalState<number>();
+const keyboardTop = createObservable<number | null>(null);
 
 // With "Prefer Cross-Fade Transitions", iOS reports 0 for a keyboard that is not there.
 const shown = ({ endCoordinates }: KeyboardEvent): void =>

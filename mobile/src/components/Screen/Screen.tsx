@@ -9,7 +9,7 @@ import {
 
 import { size, space, useFills, usePalette } from '@/theme';
 
-import { type Action, ActionBar, present, type Sparse } from '../Button/Button';
+import { type Action, ActionBar, compact, type Sparse } from '../Button/Button';
 import { FrameContext } from '../Frame/FrameContext';
 import { FormScrollView } from '../Keyboard/FormScrollView';
 import { Problem } from '../Problem/Problem';
@@ -59,8 +59,8 @@ function usePullToSync(): React.ReactElement<RefreshControlProps> | undefined {
 /** The frame of every screen: a top bar, a large title, content, and actions under the thumb. */
 export function Screen(props: Props): ReactNode {
   const { title, subtitle, leading, search, error, sections, onEndReached, children } = props;
-  const actions = present(props.actions);
-  const bottomActions = present(props.bottomActions);
+  const actions = compact(props.actions);
+  const bottomActions = compact(props.bottomActions);
   const { inTabStack } = useContext(FrameContext);
   const safe = useSafePadding();
   const { ground } = useFills();

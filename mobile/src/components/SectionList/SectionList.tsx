@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 
-import { present, type Sparse } from '../Button/Button';
+import { compact, type Sparse } from '../Button/Button';
 import { Group, GroupSlice, type GroupTexts } from '../Group/Group';
-import { useKeptRef } from '../KeptState/KeptState';
+import { useKeptValue } from '../KeptState/KeptState';
 import type { ListHandle, ListProps } from './listProps';
 import { VirtualList } from './VirtualList';
 
@@ -39,7 +39,7 @@ const FIRST_CELLS = 100;
 
 function firstCells(sections: Sparse<Section>, limit: number): Cell[] {
   const cells: Cell[] = [];
-  for (const of of present(sections)) {
+  for (const of of compact(sections)) {
     const count = of.count || (of.placeholder ? 1 : 0);
     for (let index = 0; index < count && cells.length < limit; index++) cells.push({ of, index });
   }
@@ -74,10 +74,10 @@ interface Props extends Omit<
 export function SectionList(props: Props): ReactNode {
   const { sections, scrollResetKey, onEndReached, onScroll, ...rest } = props;
   const list = useRef<ListHandle>(null);
-  const topIndex = useKeptRef('topIndex', 0);
-  const [limit, setLimit] = useState(topIndex.current + FIRST_CELLS);
+  const topIndex = useKeptValue('topIndex', 0);
+  const [limit, setLimit] = useState(topIndex.get() + FIRST_CELLS);
   const cells = useMemo(() => firstCells(sections, limit), [sections, limit]);
-  const [initialIndex] = useState(topIndex.current < cells.length ? topIndex.current : 0);
+  const [initialIndex] = useState(topIndex.get() < cells.length ? topIndex.get() : 0);
 
   const lastResetKey = useRef(scrollResetKey);
   useEffect(() => {
@@ -95,7 +95,7 @@ export function SectionList(props: Props): ReactNode {
       renderCell={renderCell}
       initialIndex={initialIndex}
       onScroll={event => {
-        topIndex.current = list.current?.topIndex() ?? 0;
+        topIndex.set(list.current?.topIndex() ?? 0);
         onScroll?.(event);
       }}
       onEndReached={() => {

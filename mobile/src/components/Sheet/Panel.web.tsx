@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Handle, type PanelProps, SLIDE_MS, usePanelStyles } from './panelParts';
 
-/** A drag counts as far as it would get in this time more, so that a flick is enough. */
+/** A drag is judged as if it went on at its speed for this long, so that a flick is enough. */
 const COAST_MS = 200;
 
 /** The browser slides it. The phone's sheet takes eight frames here to measure itself first. */

@@ -39,7 +39,7 @@ interface Props {
 
 /** With less room than this above the keyboard, the heading scrolls away to show the number. */
 const CRAMPED_HEIGHT = 320;
-// A browser scrolls what is merely hidden towards a focused field, and would leave the sheet
+// A browser scrolls an `overflow: hidden` box towards a focused field, which would leave the sheet
 // hanging above the bottom edge.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 

@@ -6,8 +6,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Overlay } from '@/platform/Overlay';
 import { radius, size, space, useFills, useIsWide } from '@/theme';
 
-import { createGlobalState } from '../globalState';
 import { useKeyboardTop } from '../Keyboard/useKeyboardTop';
+import { createObservable } from '../observable';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { currentSnackbar, dismissSnackbar, type SnackbarMessage } from './snackbarMessages';
@@ -22,14 +22,14 @@ export function SnackbarHost(): ReactNode {
   return snack && <Snackbar snack={snack} />;
 }
 
-const bottomIsFree = createGlobalState<true>();
+const bottomIsFree = createObservable(false);
 
 /** For a screen with no bottom actions: while it is in front, the snackbar leaves no room for any. */
 export function LowerSnackbar(): null {
   useFocusEffect(
     useCallback(() => {
       bottomIsFree.set(true);
-      return () => bottomIsFree.set(null);
+      return () => bottomIsFree.set(false);
     }, []),
   );
   return null;

@@ -1,13 +1,13 @@
 import { announce } from '@/platform/announce';
 
-import { createGlobalState } from '../globalState';
+import { createObservable } from '../observable';
 
 export interface SnackbarMessage {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }
 
-export const currentSnackbar = createGlobalState<SnackbarMessage>();
+export const currentSnackbar = createObservable<SnackbarMessage | null>(null);
 
 export function showSnackbar(snack: SnackbarMessage): void {
   currentSnackbar.set(snack);

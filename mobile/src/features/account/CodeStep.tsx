@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { FormField, Group, Row, showSnackbar, useZodForm } from '@/components';
 import { device } from '@/platform/device';
 
-import { Step } from './Step';
+import { SignInStep } from './SignInStep';
 
 export interface SentCode {
   email: string;
@@ -24,7 +24,7 @@ export function CodeStep(props: SentCode & { onChangeEmail?: () => void }): Reac
     showSnackbar({ message: `A new code is on its way to ${email}` });
   };
   return (
-    <Step
+    <SignInStep
       title="Enter your code"
       subtitle={`A six-digit code was sent to ${email}.`}
       form={form}
@@ -45,6 +45,6 @@ export function CodeStep(props: SentCode & { onChangeEmail?: () => void }): Reac
         <Row title="Send a new code" chevron={false} onPress={resend} />
         {onChangeEmail && <Row title="Use another email" chevron={false} onPress={onChangeEmail} />}
       </Group>
-    </Step>
+    </SignInStep>
   );
 }

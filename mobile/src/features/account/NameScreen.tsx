@@ -5,14 +5,14 @@ import { Group, useZodForm } from '@/components';
 import { device } from '@/platform/device';
 
 import { PersonNameField } from './PersonNameField';
-import { Step } from './Step';
+import { SignInStep } from './SignInStep';
 
 const nameSchema = requests.editProfile.pick({ name: true }).required();
 
 export function NameScreen(): ReactNode {
   const form = useZodForm(nameSchema, { name: '' });
   return (
-    <Step
+    <SignInStep
       title="Welcome"
       subtitle="What should your colleagues call you?"
       form={form}
@@ -22,6 +22,6 @@ export function NameScreen(): ReactNode {
       <Group footer="It is shown beside your changes in Activity.">
         <PersonNameField control={form.control} name="name" autoFocus />
       </Group>
-    </Step>
+    </SignInStep>
   );
 }

@@ -13,7 +13,7 @@ import { space } from '@/theme';
 
 import { CodeStep, type SentCode } from './CodeStep';
 import { InsecureAddressNotice } from './InsecureAddressNotice';
-import { Step } from './Step';
+import { SignInStep } from './SignInStep';
 
 const signInSchema = requests.startSignIn.extend({ server: serverAddressField });
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -41,7 +41,7 @@ export function SignInScreen(): ReactNode {
   const [sent, send, startOver] = useSentCode();
   if (sent) return <CodeStep {...sent} onChangeEmail={startOver} />;
   return (
-    <Step
+    <SignInStep
       title="Sign in"
       subtitle="Stock at every branch, with or without a signal."
       leading={<Wordmark />}
@@ -76,7 +76,7 @@ export function SignInScreen(): ReactNode {
         ))}
       </Group>
       <InsecureAddressNotice />
-    </Step>
+    </SignInStep>
   );
 }
 

@@ -8,7 +8,7 @@ import { type ScreenProps, useOpenDetail } from '@/navigation';
 import { isAt, isLogged, keyOfEntry } from './entries';
 import { EntryRow } from './EntryRow';
 import { FilterChips } from './FilterChips';
-import { runsByDay } from './times';
+import { groupByDay } from './times';
 import { type Activity, useActivity } from './useActivity';
 
 const PAGE_SIZE = 50;
@@ -29,7 +29,7 @@ function Log({ start }: { start: ActivityFilter }): ReactNode {
   const groups = useMemo(
     () => [
       { label: 'Pending', entries: entries.filter(entry => !isLogged(entry)) },
-      ...runsByDay(entries.filter(isLogged)),
+      ...groupByDay(entries.filter(isLogged)),
     ],
     [entries],
   );

@@ -6,10 +6,10 @@ import { type Press, Row, useTimeAgo } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { dotted } from '../records/wording';
-import { addressOf, isLogged, isMovement, wordsOf } from './entries';
+import { joinDetails } from '../records/wording';
+import { addressOf, entryTextsOf, isLogged, isMovement } from './entries';
 import { clockTime } from './times';
-import { holdForDetail } from './useMovementEntry';
+import { cacheOpenedEntry } from './useMovementEntry';
 
 interface Props {
   entry: ShownEntry;
@@ -19,11 +19,11 @@ interface Props {
 const stacked = (...lines: string[]): string => lines.filter(Boolean).join('\n');
 
 /** A movement opens its detail, and another entry the record that it changed. */
-function useOpener(entry: ShownEntry): Press | undefined {
+function useOpenEntry(entry: ShownEntry): Press | undefined {
   const navigate = useNavigate();
   if (isMovement(entry)) {
     return () => {
-      holdForDetail(entry);
+      cacheOpenedEntry(entry);
       navigate('Movement', addressOf(entry));
     };
   }
@@ -37,17 +37,17 @@ function useOpener(entry: ShownEntry): Press | undefined {
 /** A line of the log, under the heading of its day. */
 export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
   const { title, action, details, amount, author } = useCompany(
-    view => wordsOf(view, entry),
+    view => entryTextsOf(view, entry),
     shallowEqual,
   );
   return (
     <Row
       title={title}
-      detail={stacked(dotted(action, clockTime(entry.at), author), details)}
+      detail={stacked(joinDetails(action, clockTime(entry.at), author), details)}
       quantity={amount}
       pending={!isLogged(entry)}
       selected={selected}
-      onPress={useOpener(entry)}
+      onPress={useOpenEntry(entry)}
     />
   );
 });
@@ -55,15 +55,15 @@ export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
 /** A line on its item's own screen, which need not name the item. */
 export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
   const { action, details, amount, author } = useCompany(
-    view => wordsOf(view, entry),
+    view => entryTextsOf(view, entry),
     shallowEqual,
   );
-  const open = useOpener(entry);
+  const open = useOpenEntry(entry);
   const when = useTimeAgo(entry.at);
   return (
     <Row
       title={action}
-      detail={stacked(details, dotted(when, author))}
+      detail={stacked(details, joinDetails(when, author))}
       quantity={amount}
       pending={!isLogged(entry)}
       onPress={isMovement(entry) ? open : undefined}

@@ -12,8 +12,8 @@ import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
 
 import { savedOrThrow } from '../records/saving';
-import { dotted } from '../records/wording';
-import { correctedCountOf, isLogged, type ShownMovement, wordsOf } from './entries';
+import { joinDetails } from '../records/wording';
+import { correctedCountOf, entryTextsOf, isLogged, type ShownMovement } from './entries';
 import { dateAndTime } from './times';
 import { useMovementEntry } from './useMovementEntry';
 
@@ -72,7 +72,7 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const paths = useCompany(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
   const { title, action, amount, unit, author, isUndone } = useCompany(
     view => ({
-      ...wordsOf(view, entry),
+      ...entryTextsOf(view, entry),
       unit: view.item(itemId)?.unit,
       isUndone: view.isUndone(entry.entityId),
     }),
@@ -100,7 +100,7 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
           <Row
             key={zoneId}
             title={paths[index] ?? ''}
-            detail={dotted(role, `${formatQuantity(was)} → ${formatQuantity(is)}`)}
+            detail={joinDetails(role, `${formatQuantity(was)} → ${formatQuantity(is)}`)}
             quantity={formatDelta(is - was)}
             onPress={() => navigate('Zone', { zoneId })}
           />

@@ -3,7 +3,7 @@ import type { CompanyView, MovementEntry, ShownEntry } from '@mbi/sync';
 
 import type { RouteParams } from '@/navigation';
 
-import { dotted } from '../records/wording';
+import { joinDetails } from '../records/wording';
 
 export type ShownMovement = ShownEntry & MovementEntry;
 
@@ -30,7 +30,7 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
 export const keyOfEntry = (entry: ShownEntry): string =>
   entry.id ?? `${entry.entityId} ${entry.at} ${correctedCountOf(entry)}`;
 
-interface EntryWords {
+interface EntryTexts {
   /** What it was about: "Bolt M6". */
   title: string;
   /** "Received" */
@@ -41,9 +41,9 @@ interface EntryWords {
   author: string;
 }
 
-export function wordsOf(view: CompanyView, entry: ShownEntry): EntryWords {
+export function entryTextsOf(view: CompanyView, entry: ShownEntry): EntryTexts {
   const { title, detail, amount } = describeEntry(view, entry);
   const [action = '', ...rest] = detail.split(' · ');
   const author = view.personName(entry.userId) ?? 'A member';
-  return { title, action, details: dotted(...rest), amount, author };
+  return { title, action, details: joinDetails(...rest), amount, author };
 }

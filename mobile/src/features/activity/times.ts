@@ -24,8 +24,8 @@ function dayLabel(time: string): string {
   return day === midnightBefore(today - 1) ? 'Yesterday' : weekdayAndDate(time);
 }
 
-/** Neighbours of the same local day. A change made offline is logged later, so a day may recur. */
-export function runsByDay<T extends { at: string }>(
+/** Groups consecutive entries by local day. An offline change is logged later, so a day may recur. */
+export function groupByDay<T extends { at: string }>(
   entries: readonly T[],
 ): { label: string; entries: T[] }[] {
   const runs: { day: number; label: string; entries: T[] }[] = [];

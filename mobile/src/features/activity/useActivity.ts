@@ -9,7 +9,7 @@ import { device } from '@/platform/device';
 
 import { isLogged } from './entries';
 
-/** The log as far as it was read from the server, down from the device's newest entry then. */
+/** The log as read so far. `head` is the position of the device's newest entry at that time. */
 interface Paged {
   filter: ActivityFilter;
   head: number;

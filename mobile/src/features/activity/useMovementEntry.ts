@@ -9,8 +9,8 @@ import { type EntryAddress, isAt, isLogged, isMovement, type ShownMovement } fro
 
 let lastOpened: ShownMovement | undefined;
 
-/** An entry that a list read from the server then opens without being asked for again. */
-export function holdForDetail(entry: ShownMovement): void {
+/** Lets the detail show an entry that its list read from the server, without a second request. */
+export function cacheOpenedEntry(entry: ShownMovement): void {
   lastOpened = isLogged(entry) ? entry : undefined;
 }
 

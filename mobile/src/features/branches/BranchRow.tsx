@@ -6,7 +6,7 @@ import { Row } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { countOf, dotted } from '../records/wording';
+import { countOf, joinDetails } from '../records/wording';
 
 interface Props {
   branch: Branch;
@@ -26,7 +26,7 @@ export const BranchRow = memo(({ branch, selected }: Props): ReactNode => {
   return (
     <Row
       title={branch.name}
-      detail={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(zoneCount, 'zone'))}
+      detail={joinDetails(BRANCH_KIND_LABELS[branch.kind], countOf(zoneCount, 'zone'))}
       selected={selected}
       onPress={() => navigate('Branch', { branchId: branch.id })}
       {...stock}

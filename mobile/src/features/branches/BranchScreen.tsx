@@ -7,8 +7,8 @@ import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
 import { ArchivedNotice } from '../records/ArchivedNotice';
-import { Gone } from '../records/Gone';
-import { countOf, dotted } from '../records/wording';
+import { MissingRecord } from '../records/MissingRecord';
+import { countOf, joinDetails } from '../records/wording';
 import { useZoneTreeSections } from '../zones/useZoneTreeSections';
 import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
 
@@ -24,7 +24,7 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const [query, setQuery] = useState('');
   const sections = useZoneTreeSections(zones, query);
 
-  if (!branch || branch.deletedAt) return <Gone noun="branch" record={branch} />;
+  if (!branch || branch.deletedAt) return <MissingRecord noun="branch" record={branch} />;
   const edit = (): void =>
     navigate('BranchEditor', { branchId }, ({ deleted }) => deleted && goBack());
   const add = canEditZones &&
@@ -33,7 +33,7 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   return (
     <Screen
       title={branch.name}
-      subtitle={dotted(BRANCH_KIND_LABELS[branch.kind], countOf(units, 'unit'))}
+      subtitle={joinDetails(BRANCH_KIND_LABELS[branch.kind], countOf(units, 'unit'))}
       actions={[
         canEdit && { label: 'Edit', onPress: edit },
         add && zones.length > 0 && { ...add, icon: 'plus' },

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import * as z from 'zod';
 
 import { Editor, FormField, Group, useZodForm } from '@/components';
-import { Allowed } from '@/features/members/Allowed';
+import { RequirePermission } from '@/features/members/RequirePermission';
 import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
@@ -50,14 +50,14 @@ export function RenameCompanyEditor(): ReactNode {
     await device.workspace.syncNow();
   };
   return (
-    <Allowed to="editCompany" title="Rename company">
+    <RequirePermission to="editCompany" title="Rename company">
       <NameEditor
         title="Rename company"
         name={current}
         footer="Every member sees the new name."
         onSave={rename}
       />
-    </Allowed>
+    </RequirePermission>
   );
 }
 
@@ -66,7 +66,7 @@ export function DeleteCompanyEditor(): ReactNode {
   const companyId = useCompany(view => view.companyId);
   const typedName = fields.companyName.refine(typed => typed === name, `Type “${name}” to confirm`);
   return (
-    <Allowed to="deleteCompany" title="Delete company">
+    <RequirePermission to="deleteCompany" title="Delete company">
       <NameEditor
         title="Delete company"
         subtitle={`Every member loses ${name}, with its stock and history. This cannot be undone.`}
@@ -75,6 +75,6 @@ export function DeleteCompanyEditor(): ReactNode {
         saveLabel="Delete for good"
         onSave={() => device.workspace.deleteCompany(companyId)}
       />
-    </Allowed>
+    </RequirePermission>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { dotted } from '../records/wording';
+import { joinDetails } from '../records/wording';
 
 const SHORT_UNIT_LENGTH = 6;
 
@@ -39,7 +39,7 @@ export const ItemRow = memo((props: Props): ReactNode => {
   return (
     <Row
       title={item.name}
-      detail={dotted(
+      detail={joinDetails(
         item.archived && 'Archived',
         code,
         isTight && item.unit !== DEFAULT_UNIT && item.unit,

@@ -10,8 +10,8 @@ import { space } from '@/theme';
 
 import { RecentActivity } from '../activity/RecentActivity';
 import { ArchivedNotice } from '../records/ArchivedNotice';
-import { Gone } from '../records/Gone';
-import { dotted } from '../records/wording';
+import { MissingRecord } from '../records/MissingRecord';
+import { joinDetails } from '../records/wording';
 import { ItemStock } from './ItemStock';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
@@ -20,7 +20,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   return <ItemDetail route={route} />;
 }
 
-/** The screen without its note in the recent items, for a pane that the user did not open. */
+/** Does not add the item to the recent items, so a tablet can show it unasked. */
 export function ItemDetail({ route }: ScreenProps<'Item'>): ReactNode {
   const { itemId, zoneId } = route.params;
   const navigate = useNavigate();
@@ -29,12 +29,12 @@ export function ItemDetail({ route }: ScreenProps<'Item'>): ReactNode {
   const canMove = useCan('moveStock');
   const item = useCompany(view => view.item(itemId));
 
-  if (!item || item.deletedAt) return <Gone noun="item" record={item} />;
+  if (!item || item.deletedAt) return <MissingRecord noun="item" record={item} />;
   const edit = (): void => navigate('ItemEditor', { itemId }, ({ deleted }) => deleted && goBack());
   return (
     <Screen
       title={item.name}
-      subtitle={dotted(item.sku, item.barcode)}
+      subtitle={joinDetails(item.sku, item.barcode)}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
       bottomActions={[
         canMove && { label: 'Transfer', onPress: () => navigate('Transfer', { itemId, zoneId }) },

@@ -7,7 +7,7 @@ import { Group, Row, Screen, section } from '@/components';
 import { useCompany } from '@/hooks';
 import { type ScreenProps, useNavigate } from '@/navigation';
 
-import { countOf, dotted } from '../records/wording';
+import { countOf, joinDetails } from '../records/wording';
 
 /** Item detail is a plain page, which opens faster than a list. More zones get a screen. */
 const ZONES_SHOWN = 20;
@@ -23,7 +23,7 @@ function zonesHolding(view: CompanyView, itemId: string): Zone[] {
 function headerOf(view: CompanyView, itemId: string, zones: readonly Zone[]): string {
   const branch = view.branch(zones[0]!.branchId);
   const units = zones.reduce((sum, zone) => sum + view.quantity(itemId, zone.id), 0);
-  return dotted(
+  return joinDetails(
     branch?.name,
     branch?.archived && 'Archived',
     zones.length > 1 && `${formatQuantity(units)} in ${countOf(zones.length, 'zone')}`,

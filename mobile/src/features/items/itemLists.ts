@@ -22,7 +22,7 @@ export function useRecentItemIds(): readonly string[] {
 }
 
 /** What Enter in a search means: the item with that barcode, or else the only match. */
-export function itemIdMeantBy(
+export function itemIdForEnter(
   view: CompanyView,
   query: string,
   scope: ItemScope,

@@ -17,8 +17,8 @@ import { useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
 
-import { Allowed } from './Allowed';
 import { MembersMissing } from './MembersScreen';
+import { RequirePermission } from './RequirePermission';
 import { RoleChoice } from './RoleChoice';
 import { refreshMembers, useMembers } from './useMembers';
 
@@ -36,7 +36,7 @@ export function InviteEditor(): ReactNode {
     );
   };
   return (
-    <Allowed to="manageMembers" title="Invite">
+    <RequirePermission to="manageMembers" title="Invite">
       <Editor
         title="Invite"
         saveLabel="Send invite"
@@ -59,7 +59,7 @@ export function InviteEditor(): ReactNode {
         </Group>
         <RoleChoice value={role.value} onChange={role.onChange} />
       </Editor>
-    </Allowed>
+    </RequirePermission>
   );
 }
 
@@ -72,9 +72,9 @@ export function MemberEditor({ route }: ScreenProps<'Member'>): ReactNode {
     <MembersMissing query={query} />
   );
   return (
-    <Allowed to="manageMembers" title="Member">
+    <RequirePermission to="manageMembers" title="Member">
       {member ? <MemberForm member={member} /> : <Screen title="Member">{missing}</Screen>}
-    </Allowed>
+    </RequirePermission>
   );
 }
 

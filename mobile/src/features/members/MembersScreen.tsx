@@ -6,7 +6,7 @@ import { EmptyState, Group, Row, Screen, section } from '@/components';
 import { useDevice, useRole } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { Allowed } from './Allowed';
+import { RequirePermission } from './RequirePermission';
 import { useMembers } from './useMembers';
 
 export function MembersScreen(): ReactNode {
@@ -20,7 +20,7 @@ export function MembersScreen(): ReactNode {
     renderRow: member => <MemberRow member={member} />,
   });
   return (
-    <Allowed to="manageMembers" title="Members">
+    <RequirePermission to="manageMembers" title="Members">
       <Screen
         title="Members"
         sections={[members]}
@@ -30,7 +30,7 @@ export function MembersScreen(): ReactNode {
       >
         {!query.data && <MembersMissing query={query} />}
       </Screen>
-    </Allowed>
+    </RequirePermission>
   );
 }
 

@@ -16,7 +16,7 @@ interface Props {
 /** Archive, restore and delete, at the foot of an editor. */
 export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): ReactNode {
   const { run, failure } = useSubmit();
-  const retire = (ask: typeof askToDelete): Promise<void> =>
+  const remove = (ask: typeof askToDelete): Promise<void> =>
     run(async () => {
       const step = await ask(noun, record);
       if (step === 'archive') onArchived();
@@ -36,14 +36,14 @@ export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): R
           icon="archive-outline"
           title={`Archive ${noun}`}
           chevron={false}
-          onPress={() => retire(askToArchive)}
+          onPress={() => remove(askToArchive)}
         />
       )}
       <Row
         icon="trash-can-outline"
         title={`Delete ${noun}`}
         chevron={false}
-        onPress={() => retire(askToDelete)}
+        onPress={() => remove(askToDelete)}
       />
       {failure && <Row problem title={failure} />}
     </Group>

@@ -8,11 +8,11 @@ import type { EditorResult } from '@/navigation';
 import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
-import { Allowed } from '../members/Allowed';
+import { RequirePermission } from '../members/RequirePermission';
 import { editedFields } from './editedFields';
-import { Gone } from './Gone';
 import { RECORD_KINDS, type RecordNoun } from './kinds';
 import { LifecycleRows } from './LifecycleRows';
+import { MissingRecord } from './MissingRecord';
 
 interface Props<Typed extends FieldValues, Parsed> {
   noun: RecordNoun;
@@ -63,9 +63,10 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
   };
 
   if (wasDeletedHere) return null;
-  if (recordId && (!opened || opened.deletedAt)) return <Gone noun={noun} record={opened} />;
+  if (recordId && (!opened || opened.deletedAt))
+    return <MissingRecord noun={noun} record={opened} />;
   return (
-    <Allowed to={RECORD_KINDS[noun].permission} title={title}>
+    <RequirePermission to={RECORD_KINDS[noun].permission} title={title}>
       <Editor title={title} subtitle={subtitle} form={form} onSave={save} afterSave={finish}>
         {children}
         {record && (
@@ -77,6 +78,6 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
           />
         )}
       </Editor>
-    </Allowed>
+    </RequirePermission>
   );
 }

@@ -11,7 +11,7 @@ const DONE = { archive: 'Archived', restore: 'Restored', delete: 'Deleted' } as 
 type Step = keyof typeof DONE;
 
 /** What became of the record; null if the user kept it as it was. */
-type Retirement = 'archive' | 'delete' | null;
+type RemovalResult = 'archive' | 'delete' | null;
 
 function changeOf(noun: RecordNoun, step: Step, { id }: CatalogueRecord): Change {
   return { id: device.newId(), kind: `${noun}.${step}`, payload: { id } };
@@ -21,20 +21,23 @@ function refusalOf(noun: RecordNoun, step: Step, record: CatalogueRecord): Rejec
   return device.company.check([changeOf(noun, step, record)])[0] ?? null;
 }
 
-async function take<Taken extends Step>(
+async function saveStep<Saved extends Step>(
   noun: RecordNoun,
-  step: Taken,
+  step: Saved,
   record: CatalogueRecord,
-): Promise<Taken> {
+): Promise<Saved> {
   await savedOrThrow(device.company.save([changeOf(noun, step, record)]));
   showSnackbar({ message: `${DONE[step]} ${record.name}` });
   return step;
 }
 
 export const restoreRecord = (noun: RecordNoun, record: CatalogueRecord): Promise<unknown> =>
-  take(noun, 'restore', record);
+  saveStep(noun, 'restore', record);
 
-export async function askToArchive(noun: RecordNoun, record: CatalogueRecord): Promise<Retirement> {
+export async function askToArchive(
+  noun: RecordNoun,
+  record: CatalogueRecord,
+): Promise<RemovalResult> {
   const refusal = refusalOf(noun, 'archive', record);
   if (refusal) throw new Error(refusal.reason);
   const confirmed = await confirm({
@@ -42,14 +45,14 @@ export async function askToArchive(noun: RecordNoun, record: CatalogueRecord): P
     message: `${RECORD_KINDS[noun].whenArchived} You can restore it at any time.`,
     confirmLabel: `Archive ${noun}`,
   });
-  return confirmed ? take(noun, 'archive', record) : null;
+  return confirmed ? saveStep(noun, 'archive', record) : null;
 }
 
 async function offerToArchive(
   noun: RecordNoun,
   record: CatalogueRecord,
   { code, reason }: Rejection,
-): Promise<Retirement> {
+): Promise<RemovalResult> {
   if (code !== 'holds_stock') throw new Error(reason);
   if (record.archived || refusalOf(noun, 'archive', record)) {
     throw new Error(`${reason}. Move the stock out first.`);
@@ -59,10 +62,13 @@ async function offerToArchive(
     message: `${reason}. Archiving keeps the stock, and can be taken back.`,
     confirmLabel: `Archive ${noun}`,
   });
-  return confirmed ? take(noun, 'archive', record) : null;
+  return confirmed ? saveStep(noun, 'archive', record) : null;
 }
 
-export async function askToDelete(noun: RecordNoun, record: CatalogueRecord): Promise<Retirement> {
+export async function askToDelete(
+  noun: RecordNoun,
+  record: CatalogueRecord,
+): Promise<RemovalResult> {
   const refusal = refusalOf(noun, 'delete', record);
   if (refusal) return offerToArchive(noun, record, refusal);
   const confirmed = await confirm({
@@ -70,5 +76,5 @@ export async function askToDelete(noun: RecordNoun, record: CatalogueRecord): Pr
     message: `${RECORD_KINDS[noun].whenDeleted} Its history stays in Activity. This cannot be undone.`,
     confirmLabel: `Delete ${noun}`,
   });
-  return confirmed ? take(noun, 'delete', record) : null;
+  return confirmed ? saveStep(noun, 'delete', record) : null;
 }

@@ -5,5 +5,5 @@ export const countOf = (count: number, noun: string): string =>
   `${formatQuantity(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "Warehouse · 24 zones", without the parts that are missing. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

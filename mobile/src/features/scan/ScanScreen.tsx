@@ -17,7 +17,7 @@ export function ScanScreen({ whileIdle }: { whileIdle?: ReactNode }): ReactNode 
   const navigation = useNavigation();
   const [last, setLast] = useState<Barcode | null>(null);
   const [visit, setVisit] = useState(0);
-  // Coming back from an item continues a visit. Coming from another tab starts afresh.
+  // Back from an item, its code is not read again while in view. After another tab, it is.
   useEffect(() => {
     const tabs = navigation.getParent();
     return tabs?.addListener('state', ({ data: { state } }) => {

@@ -17,12 +17,12 @@ import {
   wordsFor,
 } from './adjustDraft';
 import { DIRECTION_OPTIONS, REASON_OPTIONS } from './choices';
-import { BeforeAndAfter, Effect } from './Effect';
 import { NoteField } from './NoteField';
 import { obstacleToAdjusting } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
+import { BeforeAndAfter, SavePreview } from './SavePreview';
 import { refusalOf, useMovement } from './useMovement';
-import { useOpeningValue } from './useOpeningValue';
+import { useStateFromCompany } from './useStateFromCompany';
 import { ZoneField } from './ZoneField';
 
 const MODES = [
@@ -42,13 +42,15 @@ export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
 
 function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = params;
-  const { id, useBooks, save } = useMovement();
-  const [zoneId, setZoneId] = useOpeningValue(view => params.zoneId ?? usualZoneId(view, itemId));
-  const [draft, setDraft] = useOpeningValue<AdjustDraft>(view => ({
+  const { id, useCompanyUntilSaved, save } = useMovement();
+  const [zoneId, setZoneId] = useStateFromCompany(
+    view => params.zoneId ?? usualZoneId(view, itemId),
+  );
+  const [draft, setDraft] = useStateFromCompany<AdjustDraft>(view => ({
     usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.recents.lastReason,
   }));
   const [note, setNote] = useState('');
-  const { item, book, place } = useBooks(view => ({
+  const { item, book, place } = useCompanyUntilSaved(view => ({
     item: view.item(itemId),
     book: zoneId ? view.quantity(itemId, zoneId) : 0,
     place: zoneId ? zonePath(view, zoneId) : '',
@@ -62,7 +64,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
     zoneId && adjustment && (adjustment.delta !== 0 || adjustment.count)
       ? { id, kind: 'stock.adjust', payload: { itemId, zoneId, note, ...adjustment } }
       : undefined;
-  const refusal = useBooks(() => refusalOf(change));
+  const refusal = useCompanyUntilSaved(() => refusalOf(change));
   const problem = typed.valid || text === '' ? refusal : typed.cause;
   const words = wordsFor(form, adjustment);
 
@@ -89,7 +91,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         onChange={entered => setDraft(withText(draft, form, entered))}
         onStep={step => setDraft(withStep(draft, form, step))}
       />
-      <Effect problem={problem}>
+      <SavePreview problem={problem}>
         {change && adjustment ? (
           <>
             <BeforeAndAfter before={book} delta={adjustment.delta} /> {item?.unit}
@@ -97,8 +99,8 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         ) : (
           zoneId && `${formatQuantity(book)} ${item?.unit} here now`
         )}
-      </Effect>
-      <ZoneField lead={words.intent} question={{ itemId }} value={zoneId} onChange={setZoneId} />
+      </SavePreview>
+      <ZoneField lead={words.intent} filter={{ itemId }} value={zoneId} onChange={setZoneId} />
       <Chips
         label="Reason"
         options={REASON_OPTIONS}

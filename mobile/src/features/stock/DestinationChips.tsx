@@ -7,7 +7,7 @@ import { Chip, Chips } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { likelyZoneIds, zoneChoices, type ZoneQuestion, zonesInUse } from '../zones/zoneSearch';
+import { likelyZoneIds, zoneChoices, type ZoneFilter, zonesInUse } from '../zones/zoneSearch';
 
 const CHIP_COUNT = 3;
 
@@ -19,23 +19,23 @@ interface Props {
 }
 
 /** Recent destinations first. A company with only a few zones is offered them all. */
-function suggestedIds(view: CompanyView, question: ZoneQuestion): string[] {
+function suggestedIds(view: CompanyView, filter: ZoneFilter): string[] {
   const few =
-    zonesInUse(view) <= CHIP_COUNT + 1 ? zoneChoices(view, question).map(({ id }) => id) : [];
-  return [...new Set([...likelyZoneIds(view, question), ...few])].slice(0, CHIP_COUNT);
+    zonesInUse(view) <= CHIP_COUNT + 1 ? zoneChoices(view, filter).map(({ id }) => id) : [];
+  return [...new Set([...likelyZoneIds(view, filter), ...few])].slice(0, CHIP_COUNT);
 }
 
 export function DestinationChips({ fromZoneId, itemId, value, onChange }: Props): ReactNode {
   const navigate = useNavigate();
-  const question = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
+  const filter = { purpose: 'destination', itemId, exceptZoneId: fromZoneId } as const;
   const [pickedId, setPickedId] = useState(value);
-  const suggested = useCompany(view => suggestedIds(view, question), shallowEqual);
+  const suggested = useCompany(view => suggestedIds(view, filter), shallowEqual);
   const ids = [...new Set([...suggested, pickedId, value])].filter(
     (id): id is string => Boolean(id) && id !== fromZoneId,
   );
   const paths = useCompany(view => ids.map(id => zonePath(view, id)), shallowEqual);
   const pick = (): void =>
-    navigate('ZonePicker', question, zoneId => {
+    navigate('ZonePicker', filter, zoneId => {
       setPickedId(zoneId);
       onChange(zoneId);
     });

@@ -9,12 +9,12 @@ import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
 import { DestinationChips } from './DestinationChips';
-import { BeforeAndAfter, Effect } from './Effect';
 import { NoteField } from './NoteField';
 import { obstacleToTransferring } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
+import { BeforeAndAfter, SavePreview } from './SavePreview';
 import { available, refusalOf, useMovement } from './useMovement';
-import { useOpeningValue } from './useOpeningValue';
+import { useStateFromCompany } from './useStateFromCompany';
 import { ZoneField } from './ZoneField';
 
 export function TransferSheet({ route }: ScreenProps<'Transfer'>): ReactNode {
@@ -32,15 +32,15 @@ function usualSourceId(view: CompanyView, itemId: string): string | undefined {
 
 function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = params;
-  const { id, useBooks, save } = useMovement();
-  const [fromZoneId, setFrom] = useOpeningValue(
+  const { id, useCompanyUntilSaved, save } = useMovement();
+  const [fromZoneId, setFrom] = useStateFromCompany(
     view => params.zoneId ?? usualSourceId(view, itemId),
   );
   const [chosenZoneId, setTo] = useState<string>();
   const toZoneId = chosenZoneId === fromZoneId ? undefined : chosenZoneId;
   const [text, setText] = useState('');
   const [note, setNote] = useState('');
-  const { item, atSource, atDestination, destination } = useBooks(view => ({
+  const { item, atSource, atDestination, destination } = useCompanyUntilSaved(view => ({
     item: view.item(itemId),
     atSource: fromZoneId ? view.quantity(itemId, fromZoneId) : 0,
     atDestination: toZoneId ? view.quantity(itemId, toZoneId) : 0,
@@ -53,7 +53,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
     fromZoneId && toZoneId && quantity > 0
       ? { id, kind: 'stock.transfer', payload: { itemId, fromZoneId, toZoneId, quantity, note } }
       : undefined;
-  const refusal = useBooks(() => refusalOf(change));
+  const refusal = useCompanyUntilSaved(() => refusalOf(change));
   // Too much is said at once, also before a destination is chosen.
   const shortage = fromZoneId && quantity > atSource ? available(atSource) : undefined;
   const problem = typed.valid || text === '' ? (shortage ?? refusal) : typed.cause;
@@ -74,7 +74,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
         value={text}
         onChange={setText}
       />
-      <Effect problem={problem}>
+      <SavePreview problem={problem}>
         {change ? (
           <>
             <BeforeAndAfter before={atSource} delta={-quantity} />
@@ -84,10 +84,10 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
         ) : (
           fromZoneId && available(atSource)
         )}
-      </Effect>
+      </SavePreview>
       <ZoneField
         lead={quantity > 0 ? `Move ${units} from` : 'Move from'}
-        question={{ purpose: 'source', itemId }}
+        filter={{ purpose: 'source', itemId }}
         value={fromZoneId}
         onChange={setFrom}
       />

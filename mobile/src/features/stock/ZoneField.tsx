@@ -7,25 +7,25 @@ import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { radius, size, space, usePalette } from '@/theme';
 
-import type { ZoneQuestion } from '../zones/zoneSearch';
+import type { ZoneFilter } from '../zones/zoneSearch';
 
 interface Props {
   /** The words before the zone's name, such as "Sell 5 from". */
   lead: string;
-  question: ZoneQuestion;
+  filter: ZoneFilter;
   value: string | undefined;
   onChange(zoneId: string): void;
 }
 
 /** The movement as a sentence that ends in its zone. A tap changes the zone. */
-export function ZoneField({ lead, question, value, onChange }: Props): ReactNode {
+export function ZoneField({ lead, filter, value, onChange }: Props): ReactNode {
   const navigate = useNavigate();
   const colors = usePalette();
   const path = useCompany(view => (value ? zonePath(view, value) : 'Choose a zone'));
   return (
     <Touchable
       accessibilityHint="Changes the zone"
-      onPress={() => navigate('ZonePicker', question, onChange)}
+      onPress={() => navigate('ZonePicker', filter, onChange)}
       style={[styles.field, { borderColor: value ? colors.line : colors.ink }]}
     >
       <Text variant="label" tone="muted" style={styles.sentence}>

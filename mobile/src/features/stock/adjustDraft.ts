@@ -25,7 +25,7 @@ interface AdjustForm {
   text: string;
 }
 
-/** "Counted" and "New quantity" bring each other along, unless the user has said otherwise. */
+/** Choosing "Counted" also chooses "New quantity", and the reverse, unless the user set both. */
 export function formOf(draft: AdjustDraft, book: number): AdjustForm {
   const mode = draft.mode ?? ((draft.reason ?? draft.usualReason) === 'counted' ? 'set' : 'change');
   const reason = draft.reason ?? (mode === 'set' ? 'counted' : draft.usualReason);

@@ -6,7 +6,7 @@ import { haptics } from '@/platform/haptics';
 
 import { savedOrThrow } from '../records/saving';
 
-/** Confirms saved movements to the hand, the eye and the ear, and offers to take them back. */
+/** Confirms saved movements with haptics and a snackbar, which offers to undo them. */
 export function offerUndo(message: string, operations: readonly Operation[]): void {
   const { company } = device;
   const undo = async (): Promise<void> => {

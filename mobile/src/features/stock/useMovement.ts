@@ -13,8 +13,8 @@ import { offerUndo } from './offerUndo';
 interface Movement {
   /** Fixed when the sheet opens, so that however often it is saved, it is applied once. */
   id: string;
-  /** Like `useCompany`, but still while saving: the sheet must not judge its own change again. */
-  useBooks<T>(select: (view: CompanyView) => T): T;
+  /** Like `useCompany`, but frozen from Save on, so that the sheet does not check its change twice. */
+  useCompanyUntilSaved<T>(select: (view: CompanyView) => T): T;
   save(change: Change, confirmation: string): Promise<void>;
 }
 
@@ -32,7 +32,8 @@ export function useMovement(): Movement {
   const isSaving = useRef(false);
   return {
     id,
-    useBooks: select => useCompany(select, (a, b) => isSaving.current || shallowEqual(a, b)),
+    useCompanyUntilSaved: select =>
+      useCompany(select, (a, b) => isSaving.current || shallowEqual(a, b)),
     async save(change, confirmation) {
       isSaving.current = true;
       try {

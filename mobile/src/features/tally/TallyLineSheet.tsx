@@ -9,8 +9,8 @@ import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { dotted } from '../records/wording';
-import { Effect } from '../stock/Effect';
+import { joinDetails } from '../records/wording';
+import { SavePreview } from '../stock/SavePreview';
 import { casesTimesSize } from './casesTimesSize';
 import { editTally } from './tallyActions';
 
@@ -76,12 +76,12 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
           ))}
         </View>
       )}
-      <Effect problem={isFilledIn && !total.valid ? total.cause : undefined}>
-        {dotted(
+      <SavePreview problem={isFilledIn && !total.valid ? total.cause : undefined}>
+        {joinDetails(
           total.valid && `${formatQuantity(total.quantity)} ${item?.unit ?? ''}`,
           book !== null && `Book ${formatQuantity(book)}`,
         )}
-      </Effect>
+      </SavePreview>
       {line && <Button plain label="Remove from tally" onPress={remove} />}
     </Sheet>
   );

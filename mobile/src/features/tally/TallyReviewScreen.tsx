@@ -9,7 +9,7 @@ import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { Allowed } from '../members/Allowed';
+import { RequirePermission } from '../members/RequirePermission';
 import { savedOrThrow } from '../records/saving';
 import { countOf } from '../records/wording';
 import { DIRECTION_OPTIONS, REASON_OPTIONS } from '../stock/choices';
@@ -26,7 +26,7 @@ const KIND_OPTIONS = [...REASON_OPTIONS, { value: 'transfer', label: 'Transfer' 
 export function TallyReviewScreen(): ReactNode {
   const tally = useCompany(view => view.tally);
   return (
-    <Allowed to="moveStock" title="Review">
+    <RequirePermission to="moveStock" title="Review">
       {hasContents(tally) ? (
         <TallyReview tally={tally} />
       ) : (
@@ -38,7 +38,7 @@ export function TallyReviewScreen(): ReactNode {
           />
         </Screen>
       )}
-    </Allowed>
+    </RequirePermission>
   );
 }
 

@@ -9,8 +9,8 @@ import { type ScreenProps, useNavigate } from '@/navigation';
 import { haptics } from '@/platform/haptics';
 import { space } from '@/theme';
 
-import { Allowed } from '../members/Allowed';
-import { Gone } from '../records/Gone';
+import { RequirePermission } from '../members/RequirePermission';
+import { MissingRecord } from '../records/MissingRecord';
 import { countOf } from '../records/wording';
 import { CameraStage } from '../scan/CameraStage';
 import { CodeField } from '../scan/CodeField';
@@ -24,9 +24,9 @@ const TALL_WINDOW = 700;
 
 export function TallyScreen({ route }: ScreenProps<'Tally'>): ReactNode {
   return (
-    <Allowed to="moveStock" title="Tally">
+    <RequirePermission to="moveStock" title="Tally">
       <ZoneTally zoneId={route.params.zoneId} />
-    </Allowed>
+    </RequirePermission>
   );
 }
 
@@ -36,7 +36,7 @@ function ZoneTally({ zoneId }: { zoneId: string }): ReactNode {
   if (hasContents(tally)) {
     return tally.zoneId === zoneId ? <TallyCamera tally={tally} /> : <OtherTally tally={tally} />;
   }
-  if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
+  if (!zone || zone.deletedAt) return <MissingRecord noun="zone" record={zone} />;
   return <TallyCamera tally={emptyTally(zoneId)} />;
 }
 

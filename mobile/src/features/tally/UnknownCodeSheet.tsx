@@ -7,7 +7,7 @@ import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
-import { countOf, dotted } from '../records/wording';
+import { countOf, joinDetails } from '../records/wording';
 import { editTally } from './tallyActions';
 
 /** Gives a code's scans to an item, or drops them. */
@@ -34,7 +34,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
   return (
     <Sheet
       title="Unknown code"
-      subtitle={dotted(barcode, code && countOf(code.scans, 'scan'))}
+      subtitle={joinDetails(barcode, code && countOf(code.scans, 'scan'))}
       error={failure}
     >
       {item && <Button primary label={`Count as ${item.name}`} onPress={() => countAs(item.id)} />}

@@ -5,7 +5,7 @@ import { Group, Row } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { dotted } from '../records/wording';
+import { joinDetails } from '../records/wording';
 import { hasContents } from './tallyActions';
 import { describeContents } from './wording';
 
@@ -21,7 +21,7 @@ export function UnsavedTallyRow(): ReactNode {
       <Row
         icon="clipboard-list-outline"
         title="Unsaved tally"
-        detail={dotted(place, describeContents(tally))}
+        detail={joinDetails(place, describeContents(tally))}
         onPress={() => navigate('Tally', { zoneId: tally.zoneId })}
       />
     </Group>

@@ -5,7 +5,7 @@ import { Row, type Section, section } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { countOf, dotted } from '../records/wording';
+import { countOf, joinDetails } from '../records/wording';
 import { LineRow } from './LineRow';
 import type { Review } from './useReview';
 import { describeLine } from './wording';
@@ -26,7 +26,7 @@ export function useReviewSections(tally: Tally, { lines, purpose, choices }: Rev
         <LineRow
           itemId={line.itemId}
           quantity={line.quantity}
-          detail={dotted(
+          detail={joinDetails(
             describeLine(line, view.quantity(line.itemId, zoneId), purpose),
             problem?.reason,
           )}

@@ -1,7 +1,7 @@
 import { formatDelta, formatQuantity, REASONS } from '@mbi/domain';
 import type { Tally, TallyLine, TallyPurpose } from '@mbi/sync';
 
-import { countOf, dotted } from '../records/wording';
+import { countOf, joinDetails } from '../records/wording';
 
 /** "3 items and 1 unknown code" */
 export function describeContents({ lines, unknownCodes }: Tally): string {
@@ -16,7 +16,7 @@ export function describeContents({ lines, unknownCodes }: Tally): string {
 function describeCount({ quantity, book }: TallyLine, bookNow: number): string {
   const difference = formatQuantity(Math.abs(quantity - book));
   const finding = `${difference} ${quantity < book ? 'missing' : 'extra'}`;
-  return dotted(
+  return joinDetails(
     `Book ${formatQuantity(book)}`,
     quantity === book ? 'matches' : finding,
     bookNow !== book && `${formatDelta(bookNow - book)} since the scan`,

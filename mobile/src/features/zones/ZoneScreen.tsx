@@ -9,8 +9,8 @@ import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { ITEM_SEARCH_HINT } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
 import { ArchivedNotice } from '../records/ArchivedNotice';
-import { Gone } from '../records/Gone';
-import { countOf, dotted } from '../records/wording';
+import { MissingRecord } from '../records/MissingRecord';
+import { countOf, joinDetails } from '../records/wording';
 import { SEARCHABLE_FROM } from './zoneSearch';
 
 export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
@@ -29,7 +29,7 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
     [zoneId],
   );
 
-  if (!zone || zone.deletedAt) return <Gone noun="zone" record={zone} />;
+  if (!zone || zone.deletedAt) return <MissingRecord noun="zone" record={zone} />;
   const edit = (): void =>
     navigate(
       'ZoneEditor',
@@ -45,7 +45,7 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   return (
     <Screen
       title={placeLabel(zone)}
-      subtitle={dotted(branch?.name, countOf(itemCount, 'item'))}
+      subtitle={joinDetails(branch?.name, countOf(itemCount, 'item'))}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
       search={isSearchable && { value: query, onChange: setQuery, placeholder: ITEM_SEARCH_HINT }}
       sections={[

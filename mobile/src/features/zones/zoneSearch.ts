@@ -8,7 +8,7 @@ export const ZONE_SEARCH_HINT = 'Zone, aisle or shelf';
 /** A shorter list is quicker to read than to search. */
 export const SEARCHABLE_FROM = 10;
 
-export type ZoneQuestion = RouteParams['ZonePicker'];
+export type ZoneFilter = RouteParams['ZonePicker'];
 
 const foldedLabels = new WeakMap<Zone, string>();
 
@@ -29,8 +29,8 @@ export const zonesInUse = (view: CompanyView): number =>
   view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);
 
 /** Stock can leave a zone that holds some, and enter one that is in use. */
-function isChoice(view: CompanyView, zoneId: string, question: ZoneQuestion): boolean {
-  const { purpose, itemId, exceptZoneId } = question;
+function isChoice(view: CompanyView, zoneId: string, filter: ZoneFilter): boolean {
+  const { purpose, itemId, exceptZoneId } = filter;
   const zone = view.zone(zoneId);
   if (!zone || zone.deletedAt || zone.archived || zoneId === exceptZoneId) return false;
   const holdsSome = (): boolean =>
@@ -39,19 +39,19 @@ function isChoice(view: CompanyView, zoneId: string, question: ZoneQuestion): bo
   return !view.branch(zone.branchId)?.archived || (purpose !== 'destination' && holdsSome());
 }
 
-export function zoneChoices(view: CompanyView, question: ZoneQuestion): Zone[] {
+export function zoneChoices(view: CompanyView, filter: ZoneFilter): Zone[] {
   return view
     .branches()
     .flatMap(branch => view.zonesOf(branch.id))
-    .filter(zone => isChoice(view, zone.id, question));
+    .filter(zone => isChoice(view, zone.id, filter));
 }
 
 /** The zones used lately, newest first, and then those that hold the item. */
-export function likelyZoneIds(view: CompanyView, question: ZoneQuestion): string[] {
+export function likelyZoneIds(view: CompanyView, filter: ZoneFilter): string[] {
   const { recentDestinationIds, recentZoneIds } = view.recents;
-  const recentIds = question.purpose === 'destination' ? recentDestinationIds : recentZoneIds;
-  const holdingIds = (question.itemId ? view.levelsOfItem(question.itemId) : [])
+  const recentIds = filter.purpose === 'destination' ? recentDestinationIds : recentZoneIds;
+  const holdingIds = (filter.itemId ? view.levelsOfItem(filter.itemId) : [])
     .filter(level => level.quantity > 0)
     .map(level => level.zoneId);
-  return [...new Set([...recentIds, ...holdingIds])].filter(id => isChoice(view, id, question));
+  return [...new Set([...recentIds, ...holdingIds])].filter(id => isChoice(view, id, filter));
 }

@@ -5,7 +5,11 @@ import { EmptyState, Screen } from '@/components';
 import { useRole } from '@/hooks';
 
 /** For a screen that was reached by its URL, or is open when the user's role changes. */
-export function Allowed(props: { to: Permission; title: string; children: ReactNode }): ReactNode {
+export function RequirePermission(props: {
+  to: Permission;
+  title: string;
+  children: ReactNode;
+}): ReactNode {
   const role = useRole();
   if (can(role, props.to)) return props.children;
   return (

@@ -6,7 +6,13 @@ import { EmptyState, Screen } from '@/components';
 import type { RecordNoun } from './kinds';
 
 /** Stands in for the screen of a record that was deleted, or that this company never had. */
-export function Gone({ noun, record }: { noun: RecordNoun; record?: CatalogueRecord }): ReactNode {
+export function MissingRecord({
+  noun,
+  record,
+}: {
+  noun: RecordNoun;
+  record?: CatalogueRecord;
+}): ReactNode {
   return (
     <Screen title={record?.name ?? 'Not found'}>
       <EmptyState

@@ -1,21 +1,19 @@
 import { useSyncExternalStore } from 'react';
 
-interface GlobalState<T> {
-  get(): T | null;
-  set(value: T | null): void;
-  useValue(): T | null;
+export interface Observable<T> {
+  get(): T;
+  set(value: T): void;
+  useValue(): T;
 }
 
-/** A value that code outside React may set, and that components follow. */
-export function createGlobalState<T>(): GlobalState<T> {
-  let current: T | null = null;
+/** A value that lives outside any component, and that components follow. */
+export function createObservable<T>(initial: T): Observable<T> {
+  let current = initial;
   const listeners = new Set<() => void>();
-  const get = (): T | null => current;
+  const get = (): T => current;
   const subscribe = (listener: () => void): (() => void) => {
     listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
+    return () => listeners.delete(listener);
   };
   return {
     get,

@@ -6,7 +6,7 @@ import { Problem, Text } from '@/components';
 import { space } from '@/theme';
 
 /** What Save would do, or why it cannot. Its height holds, so that no control moves under a thumb. */
-export function Effect(props: { problem?: string; children: ReactNode }): ReactNode {
+export function SavePreview(props: { problem?: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.effect}>
       {props.problem ? (

@@ -15,7 +15,9 @@ interface Props<Typed extends FieldValues, Parsed> {
 }
 
 /** One step of signing in. */
-export function Step<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
+export function SignInStep<Typed extends FieldValues, Parsed>(
+  props: Props<Typed, Parsed>,
+): ReactNode {
   const { form, onContinue, otherwise, children, ...titles } = props;
   const { run, busy, failure } = useSubmit();
   const submit = (): Promise<void> => run(form.handleSubmit(onContinue));
