@@ -1,4 +1,4 @@
-import { ApiUser, expect, OWNER, test } from '../support';
+import { expect, OWNER, test } from '../support';
 import { alert, answer, button, field, heading, openSetting, openTab, text } from './controls';
 import { sell } from './moves';
 
@@ -125,7 +125,7 @@ test('an admin who is demoted loses the member list while looking at it', async 
   await openSetting(page, 'Members');
   await expect(text(page, OWNER)).toBeVisible();
 
-  await company.user.call('PATCH', await memberPath(company.user, company.id, 'admin'), {
+  await company.user.call('PATCH', await company.memberPath('admin@example.com'), {
     role: 'staff',
   });
 
@@ -145,7 +145,7 @@ test('a removed member is told so, and sees what was not sent', async ({
   await device.enter('staff@example.com', 'North Goods');
   await device.goOffline();
   await sell(page, 5);
-  await company.user.call('DELETE', await memberPath(company.user, company.id, 'staff'));
+  await company.user.call('DELETE', await company.memberPath('staff@example.com'));
   await device.goOnline();
 
   await expect(heading(page, 'Changes that were not sent')).toBeVisible();
@@ -171,12 +171,6 @@ test('members need a connection, and load when it returns', async ({
   await expect(button(page, /\(you\)/)).toBeVisible();
 });
 
-async function memberPath(owner: ApiUser, companyId: string, role: string) {
-  const path = `/companies/${companyId}/members`;
-  const { members } = await owner.call<{ members: { id: string; role: string }[] }>('GET', path);
-  return `${path}/${members.find(member => member.role === role)?.id}`;
-}
-
 test('the editor of an owner who steps down closes, even if the new role arrives before the reply', async ({
   device,
   page,
@@ -193,5 +187,6 @@ test('the editor of an owner who steps down closes, even if the new role arrives
   await button(page, /\(you\)/).click();
   await page.getByRole('radio', { name: /^Staff/ }).click();
   await button(page, 'Save').click();
+  await answer(page, 'Step down');
   await expect(page).toHaveURL('/settings/members');
 });

@@ -61,6 +61,16 @@ describe('with two companies', () => {
     expect(phone.view.name).toBe('Nordic');
   });
 
+  test('leaving one sends its waiting changes first, and does not happen until they are in', async () => {
+    const leave = () => shop.finish(phone.device.workspace.leaveCompany(shop.companyId));
+    phone.link.fate = ({ url }) => (url === '/ops/batch' ? 'lost request' : 'ok');
+    await shop.save(phone, shop.adjust(-1));
+    await expect(leave()).rejects.toThrow('have not been sent yet');
+    phone.link.fate = () => 'ok';
+    await leave();
+    expect(await shop.booked()).toEqual([49, 0]);
+  });
+
   test('one that the user leaves is erased, and is not listed as a removal', async () => {
     await shop.finish(phone.device.workspace.leaveCompany(shop.companyId));
     await shop.pass(1_000);

@@ -1,26 +1,29 @@
 import { requests } from '@mbi/domain';
 import type { Challenge } from '@mbi/sync';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { FormField, Group, Row, showSnackbar, useZodForm } from '@/components';
 import { device } from '@/platform/device';
 
 import { SignInStep } from './SignInStep';
 
-export interface SentCode {
-  email: string;
+interface Props {
   challenge: Challenge;
+  mayChangeEmail?: boolean;
 }
 
 const codeSchema = requests.verifySignIn.pick({ code: true });
 
-export function CodeStep(props: SentCode & { onChangeEmail?: () => void }): ReactNode {
-  const { email, onChangeEmail } = props;
-  const [challenge, setChallenge] = useState(props.challenge);
+/** A new code starts the step afresh, without what was typed or went wrong before. */
+export function CodeStep(props: Props): ReactNode {
+  return <CodeForm key={props.challenge.challengeId} {...props} />;
+}
+
+function CodeForm({ challenge, mayChangeEmail }: Props): ReactNode {
+  const { email, serverUrl } = challenge;
   const form = useZodForm(codeSchema, { code: '' });
   const resend = async (): Promise<void> => {
-    setChallenge((await device.signIn(email, challenge.serverUrl)) ?? challenge);
-    form.reset();
+    await device.signIn(email, serverUrl);
     showSnackbar({ message: `A new code is on its way to ${email}` });
   };
   return (
@@ -43,7 +46,9 @@ export function CodeStep(props: SentCode & { onChangeEmail?: () => void }): Reac
       </Group>
       <Group>
         <Row title="Send a new code" chevron={false} onPress={resend} />
-        {onChangeEmail && <Row title="Use another email" chevron={false} onPress={onChangeEmail} />}
+        {mayChangeEmail && (
+          <Row title="Use another email" chevron={false} onPress={() => device.dropChallenge()} />
+        )}
       </Group>
     </SignInStep>
   );

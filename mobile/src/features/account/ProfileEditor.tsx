@@ -1,5 +1,5 @@
-import { requests } from '@mbi/domain';
-import type { ReactNode } from 'react';
+import { editedFields, requests } from '@mbi/domain';
+import { type ReactNode, useState } from 'react';
 
 import { Editor, FormField, Group, useZodForm } from '@/components';
 import { useDevice } from '@/hooks';
@@ -8,14 +8,14 @@ import { device } from '@/platform/device';
 import { PersonNameField } from './PersonNameField';
 
 export function ProfileEditor(): ReactNode {
-  const user = useDevice(state => state.user);
+  const [user] = useState(useDevice(state => state.user));
   const form = useZodForm(requests.editProfile, { name: user?.name, phone: user?.phone ?? '' });
   return (
     <Editor
       title="Profile"
       subtitle={user?.email}
       form={form}
-      onSave={values => device.workspace.editUser(values)}
+      onSave={values => device.workspace.editUser(editedFields(values, user ?? {}))}
     >
       <Group footer="Colleagues see your name. Saving needs a connection.">
         <PersonNameField control={form.control} name="name" />

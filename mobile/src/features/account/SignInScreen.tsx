@@ -1,7 +1,8 @@
 import { requests } from '@mbi/domain';
-import { serverAddressField } from '@mbi/sync';
-import { type ReactNode, useEffect, useState } from 'react';
+import { ApiError } from '@mbi/sync';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 
 import { FormField, Group, Icon, Row, Screen, Text, useSubmit, useZodForm } from '@/components';
 import { countOfChanges } from '@/features/sync/wording';
@@ -11,42 +12,38 @@ import { defaultServerUrl } from '@/platform/address';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { CodeStep, type SentCode } from './CodeStep';
+import { CodeStep } from './CodeStep';
 import { InsecureAddressNotice } from './InsecureAddressNotice';
 import { SignInStep } from './SignInStep';
 
-const signInSchema = requests.startSignIn.extend({ server: serverAddressField });
+// The device checks the address, since it knows where it still has work to deliver.
+const signInSchema = requests.startSignIn.extend({ server: z.string() });
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
-
-function useSentCode(): [
-  SentCode | null,
-  (email: string, server?: string) => Promise<void>,
-  () => void,
-] {
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const send = async (email: string, server?: string): Promise<void> => {
-    const challenge = await device.signIn(email, server);
-    if (challenge) setSent({ email, challenge });
-  };
-  return [sent, send, () => setSent(null)];
-}
 
 export function SignInScreen(): ReactNode {
   const lastServer = useDevice(state => state.serverUrl);
   const unsentWork = useDevice(state => state.unsentWork);
+  const challenge = useDevice(state => state.challenge);
   const form = useZodForm(signInSchema, {
     email: '',
-    server: defaultServerUrl ?? lastServer ?? '',
+    server: defaultServerUrl ?? challenge?.serverUrl ?? lastServer ?? '',
   });
-  const [sent, send, startOver] = useSentCode();
-  if (sent) return <CodeStep {...sent} onChangeEmail={startOver} />;
+  const send = async ({ email, server }: z.output<typeof signInSchema>): Promise<void> => {
+    try {
+      await device.signIn(email, server);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code !== 'server_address') throw error;
+      form.setError('server', { message: error.message }, { shouldFocus: true });
+    }
+  };
+  if (challenge) return <CodeStep challenge={challenge} mayChangeEmail />;
   return (
     <SignInStep
       title="Sign in"
       subtitle="Stock at every branch, with or without a signal."
       leading={<Wordmark />}
       form={form}
-      onContinue={({ email, server }) => send(email, server)}
+      onContinue={send}
     >
       <Group footer="There is no password. New here? The same steps create your account.">
         <FormField
@@ -86,13 +83,13 @@ export function SignInAgainScreen(): ReactNode {
   const server = useDevice(state => state.serverUrl ?? undefined);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const waitingCount = useDevice(state => state.view?.waiting.length ?? 0);
-  const [sent, send] = useSentCode();
+  const challenge = useDevice(state => state.challenge);
   const { run, busy, failure } = useSubmit();
   const goBack = useGoBack();
   useEffect(() => {
     if (!needsSignIn) goBack();
   }, [needsSignIn, goBack]);
-  if (sent) return <CodeStep {...sent} />;
+  if (challenge?.email === email) return <CodeStep challenge={challenge} />;
   return (
     <Screen
       title="Sign in again"
@@ -104,7 +101,7 @@ export function SignInAgainScreen(): ReactNode {
           label: 'Continue',
           primary: true,
           disabled: busy,
-          onPress: () => run(() => send(email, server)),
+          onPress: () => run(() => device.signIn(email, server)),
         },
       ]}
     >

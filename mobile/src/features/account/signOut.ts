@@ -11,9 +11,8 @@ export async function signOut(): Promise<void> {
       ? `This device holds ${countOfChanges(unsentCount)} not yet applied. What cannot be sent now is kept for your next sign-in.`
       : 'Signing in again needs a connection.';
   if (!(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) return;
-  showSnackbar({ message: 'Signing out…' });
-  await device.signOut();
   dismissSnackbar();
+  await device.signOut();
 }
 
 export async function signOutOthers(): Promise<void> {

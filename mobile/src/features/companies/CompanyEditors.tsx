@@ -44,16 +44,16 @@ export function NewCompanyEditor(): ReactNode {
 }
 
 export function RenameCompanyEditor(): ReactNode {
-  const current = useCompany(view => view.name);
+  const [opened] = useState(useCompany(view => view.name));
   const rename = async (name: string): Promise<void> => {
-    await device.company.server.rename(name);
+    if (name !== opened) await device.company.server.rename(name);
     await device.workspace.syncNow();
   };
   return (
     <RequirePermission to="editCompany" title="Rename company">
       <NameEditor
         title="Rename company"
-        name={current}
+        name={opened}
         footer="Every member sees the new name."
         onSave={rename}
       />

@@ -1,4 +1,4 @@
-import { formatQuantity, ROLE_LABELS, sortNaturally } from '@mbi/domain';
+import { describeSender, formatQuantity, ROLE_LABELS, sortNaturally } from '@mbi/domain';
 import type { DeviceState } from '@mbi/sync';
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 
@@ -78,10 +78,15 @@ export function CompanyPicker(): ReactNode {
     const { workspace } = device;
     return status === 'invited' ? workspace.acceptInvitation(id) : workspace.openCompany(id);
   };
-  const listOf = (status: Company['status'], header?: string): ReturnType<typeof section> =>
+  const listOf = (
+    status: Company['status'],
+    header?: string,
+    footer?: string,
+  ): ReturnType<typeof section> =>
     section({
       key: status,
       header,
+      footer,
       data: companies.filter(company => company.status === status),
       keyOf: ({ id }) => id,
       renderRow: company => (
@@ -89,13 +94,13 @@ export function CompanyPicker(): ReactNode {
           title={company.name}
           strong={company.id === openId}
           detail={[
-            status === 'invited' && 'Tap to accept',
+            company.invitedBy && describeSender(company.invitedBy),
             company.id === openId && 'Open now',
             unsentLabel(company),
           ]
             .filter(Boolean)
             .join(' · ')}
-          value={status === 'removed' ? undefined : ROLE_LABELS[company.role]}
+          value={['invited', 'active'].includes(status) ? ROLE_LABELS[company.role] : undefined}
           onPress={() => open(company)}
           trailing={status === 'invited' && <DeclineButton company={company} />}
         />
@@ -116,9 +121,10 @@ export function CompanyPicker(): ReactNode {
         },
       ]}
       sections={[
-        listOf('invited', 'Invitations'),
+        listOf('invited', 'Invitations', 'Tap one to accept it.'),
         listOf('active', companies.some(c => c.status === 'invited') ? 'Yours' : undefined),
         listOf('removed', 'No longer a member'),
+        listOf('unknown', 'Not known to this server'),
       ]}
     >
       {needsSignIn && (

@@ -1,4 +1,4 @@
-import { type Membership, requests, type Role } from '@mbi/domain';
+import { type Membership, requests, type Role, ROLE_LABELS } from '@mbi/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -13,7 +13,8 @@ import {
   showSnackbar,
   useZodForm,
 } from '@/components';
-import { useCompany } from '@/hooks';
+import { leaveCompany } from '@/features/companies/leaveCompany';
+import { useCompany, useDevice } from '@/hooks';
 import { type ScreenProps, useGoBack } from '@/navigation';
 import { device } from '@/platform/device';
 
@@ -66,6 +67,9 @@ export function InviteEditor(): ReactNode {
 export function MemberEditor({ route }: ScreenProps<'Member'>): ReactNode {
   const query = useMembers();
   const member = query.data?.find(({ id }) => id === route.params.memberId);
+  const isOwner = ({ role, status }: Membership): boolean =>
+    role === 'owner' && status === 'active';
+  const isOnlyOwner = query.data?.every(each => isOwner(each) === (each === member));
   const missing = query.data ? (
     <EmptyState icon="account-off-outline" title="No longer a member" />
   ) : (
@@ -73,21 +77,45 @@ export function MemberEditor({ route }: ScreenProps<'Member'>): ReactNode {
   );
   return (
     <RequirePermission to="manageMembers" title="Member">
-      {member ? <MemberForm member={member} /> : <Screen title="Member">{missing}</Screen>}
+      {member ? (
+        <MemberForm member={member} isOnlyOwner={isOnlyOwner} />
+      ) : (
+        <Screen title="Member">{missing}</Screen>
+      )}
     </RequirePermission>
   );
 }
 
-function MemberForm({ member }: { member: Membership }): ReactNode {
+function confirmStepDown(from: Role, to: Role): Promise<boolean> {
+  return confirm({
+    title: `Step down as ${ROLE_LABELS[from].toLowerCase()}?`,
+    message: `Your role becomes ${ROLE_LABELS[to]}, and you cannot change it back yourself.`,
+    confirmLabel: 'Step down',
+  });
+}
+
+function MemberForm({
+  member,
+  isOnlyOwner,
+}: {
+  member: Membership;
+  isOnlyOwner?: boolean;
+}): ReactNode {
   const { id, email, status } = member;
   const name = member.name || email;
   const company = useCompany(view => view.name);
+  const isSelf = useDevice(state => state.user?.id === member.userId);
   const form = useZodForm(requests.changeRole, { role: member.role });
   const { field } = useController({ control: form.control, name: 'role' });
   const goBack = useGoBack();
 
-  const save = async ({ role }: { role: Role }): Promise<void> => {
-    if (role !== member.role) await device.company.server.changeRole(id, role);
+  const save = async ({ role }: { role: Role }): Promise<boolean> => {
+    // Against the role as the form opened, so that a colleague's change since then is not undone.
+    if (role === form.formState.defaultValues?.role) return true;
+    // The server refuses the only owner, so there is nothing to ask them.
+    if (isSelf && !isOnlyOwner && !(await confirmStepDown(member.role, role))) return false;
+    await device.company.server.changeRole(id, role);
+    return true;
   };
   const remove = async (): Promise<void> => {
     const confirmed = await confirm({
@@ -114,9 +142,9 @@ function MemberForm({ member }: { member: Membership }): ReactNode {
       <Group>
         <Row
           icon="account-remove-outline"
-          title="Remove from company"
+          title={isSelf ? 'Leave company' : 'Remove from company'}
           chevron={false}
-          onPress={remove}
+          onPress={isSelf ? leaveCompany : remove}
         />
       </Group>
     </Editor>

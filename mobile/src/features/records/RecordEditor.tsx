@@ -1,4 +1,4 @@
-import { type CatalogueRecord, type Rejection } from '@mbi/domain';
+import { type CatalogueRecord, editedFields, type Rejection } from '@mbi/domain';
 import type { Change } from '@mbi/sync';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
@@ -9,7 +9,6 @@ import { device } from '@/platform/device';
 import { haptics } from '@/platform/haptics';
 
 import { RequirePermission } from '../members/RequirePermission';
-import { editedFields } from './editedFields';
 import { RECORD_KINDS, type RecordNoun } from './kinds';
 import { LifecycleRows } from './LifecycleRows';
 import { MissingRecord } from './MissingRecord';

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { Group, Row, Screen } from '@/components';
 import { InsecureAddressNotice } from '@/features/account/InsecureAddressNotice';
 import { signOut, signOutOthers } from '@/features/account/signOut';
+import { leaveCompany } from '@/features/companies/leaveCompany';
 import { SyncGroups } from '@/features/sync/SyncGroups';
 import { useCan, useCompany, useDevice, useRole } from '@/hooks';
 import { useNavigate, useOpenDetail } from '@/navigation';
@@ -37,6 +38,12 @@ export function SettingsScreen(): ReactNode {
         />
       </Group>
       <Group>
+        <Row
+          icon="account-arrow-left-outline"
+          title="Leave company"
+          chevron={false}
+          onPress={leaveCompany}
+        />
         {mayDelete && (
           <Row
             icon="trash-can-outline"

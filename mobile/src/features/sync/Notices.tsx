@@ -78,11 +78,32 @@ function useOtherCompanyBanner(): ReactNode {
   );
 }
 
+/** Without this, a company that is not open would just be missing from the list. */
+function useRemovalBanner(): ReactNode {
+  const [seenIds, setSeenIds] = useState<readonly string[]>([]);
+  const company = useDevice(({ companies }) =>
+    companies.find(({ id, status }) => status === 'removed' && !seenIds.includes(id)),
+  );
+  if (!company) return null;
+  const dismiss = (): Promise<void> => {
+    setSeenIds([...seenIds, company.id]);
+    return device.workspace.dismissRemoval(company.id);
+  };
+  return (
+    <Banner
+      title={`No longer a member of ${company.name}`}
+      message="You were removed, or the company was deleted."
+      onDismiss={dismiss}
+    />
+  );
+}
+
 /** What sync has to tell the user, above whichever tab is open. */
 export function Notices({ children }: { children: ReactNode }): ReactNode {
   useSignInPrompt();
   const rejectionBanner = useRejectionBanner();
   const otherCompanyBanner = useOtherCompanyBanner();
+  const removalBanner = useRemovalBanner();
   const news = useCompany(view => view.banners()[0]);
   const banner = news ? (
     <Banner
@@ -91,7 +112,7 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
       onDismiss={news.isDismissible ? () => device.company.dismissBanner(news.kind) : undefined}
     />
   ) : (
-    (rejectionBanner ?? otherCompanyBanner)
+    (rejectionBanner ?? otherCompanyBanner ?? removalBanner)
   );
   return (
     <View style={styles.fill}>

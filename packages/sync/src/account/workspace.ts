@@ -116,6 +116,11 @@ export class Workspace {
     });
   }
 
+  /** The user has read of a closed company's removal. It stays listed while it has unsent work. */
+  dismissRemoval(companyId: string): Promise<void> {
+    return this.tasks.run(() => this.forget(companyId, isSpent));
+  }
+
   /** Erases this device's copy, with all its unsent work. Ask the user first. */
   async eraseCompany(companyId: string): Promise<void> {
     if (companyId === this.profile.openCompanyId) await this.openCompany(null);
@@ -164,7 +169,13 @@ export class Workspace {
     await this.refreshCompanies();
   }
 
+  /** Whatever waits is sent first, since afterwards it would be rejected. */
   async leaveCompany(companyId: string): Promise<void> {
+    const replica = this.replicas.open.get(companyId)?.replica;
+    await replica?.loop.restart();
+    if (replica?.view.waiting.length) {
+      throw new Error('Some changes have not been sent yet. Leave once they have synced.');
+    }
     await new CompanyApi(this.session, companyId).leave();
     await this.partFrom(companyId);
   }
@@ -219,7 +230,7 @@ export class Workspace {
   /** The user chose to, so there is no removal to tell them of. Unsent work stays listed. */
   private async partFrom(companyId: string): Promise<void> {
     await this.openCompany(null);
-    await this.tasks.run(() => this.forget(companyId, isSpent));
+    await this.dismissRemoval(companyId);
     await this.refreshCompanies();
   }
 
@@ -227,13 +238,16 @@ export class Workspace {
     return this.tasks.run(() => (this.isClosed ? undefined : this.replicas.loadToSync(company)));
   }
 
-  /** Keeps the name and role that a pull brought in the list, for when the company is not loaded. */
-  private listAsPulled({ companyId, name, role }: CompanyView): void {
-    const isBehind = (company: KnownCompany): boolean =>
-      company.id === companyId && (company.name !== name || company.role !== role);
-    if (!this.profile.companies.some(isBehind)) return;
+  /** Keeps what a pull has shown in the list, for when the company is not loaded. */
+  private listAsPulled({ companyId, isLoaded, name, role, membership }: CompanyView): void {
+    const listed = this.profile.companies.find(({ id }) => id === companyId);
+    // Someone who was removed may have been invited again, which only the list knows.
+    if (!listed || listed.status === 'invited') return;
+    const status = membership === 'active' || membership === 'removed' ? membership : listed.status;
+    const pulled = { ...listed, status, ...(isLoaded && { name, role }) };
+    if (JSON.stringify(pulled) === JSON.stringify(listed)) return;
     this.editProfile(({ companies }) => ({
-      companies: companies.map(each => (isBehind(each) ? { ...each, name, role } : each)),
+      companies: companies.map(each => (each.id === companyId ? pulled : each)),
     })).catch(() => {}); // The next round tries again.
   }
 
@@ -253,7 +267,7 @@ export class Workspace {
       this.socket.follow(replica.view.companyId);
     if (isInStep && !this.isClosed) this.checker.checkAll(this.profile);
     for (const { loop, view } of this.replicas.all) {
-      if (loop.status.connection === 'online' && view.isLoaded) this.listAsPulled(view);
+      if (loop.status.connection === 'online') this.listAsPulled(view);
     }
     this.settings.onChange();
     if (this.replicas.open.size > (replica ? 1 : 0)) this.tasks.run(() => this.unloadIdle());
