@@ -42,6 +42,12 @@ const adjustSchema = z
     note: fields.note.optional(),
     count: countSchema.nullish(),
     undoes: id.nullish(),
+    belongs: z
+      .boolean()
+      .optional()
+      .describe(
+        'Allows a delta of 0, which says that the item belongs in the zone, and is no count',
+      ),
     tallyId,
   })
   .refine(({ count, reason, undoes }) => !count || (reason === 'counted' && !undoes), {

@@ -36,9 +36,9 @@ function zonesCounted(zoneId: string, { books, at, userId }: RuleContext): Zone[
     : [];
 }
 
-function refuseWrongSign({ delta, reason }: Adjustment): void {
+function refuseWrongSign({ delta, reason, belongs }: Adjustment): void {
   const { label, sign } = REASONS[reason];
-  if (delta === 0) refuse('wrong_sign', 'The quantity would not change');
+  if (delta === 0 && !belongs) refuse('wrong_sign', 'The quantity would not change');
   if (sign * delta < 0) {
     refuse('wrong_sign', `“${label}” can only ${sign > 0 ? 'add' : 'take away'} stock`);
   }

@@ -54,7 +54,8 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
     } catch (error) {
       const { name: kind, status, code, message } = error as ApiError;
       if (status) throw new ApiError(status, code, message);
-      throw kind === 'TimeoutError' || kind === 'TerminateError' ? this.limits.overrun : error;
+      const isOverrun = kind === 'TimeoutError' || error instanceof workerpool.TerminateError;
+      throw isOverrun ? this.limits.overrun : error;
     } finally {
       if (--this.running === 0) this.idleTimer = setTimeout(() => this.close(), IDLE_MS).unref();
     }

@@ -1,69 +1,67 @@
 import {
-  canRepeat,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ImportColumn,
-  type ImportMapping,
+  type ImportField,
   type ImportTarget,
 } from '@mbi/domain/src/imports';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../components/Button';
 import { SelectField } from '../components/Field';
+import { isInUse, remapped, targetOf } from './mapping';
 import { PlaceOptions } from './PlaceOptions';
+import type { OpenImport } from './useImport';
 import { counted } from './words';
 
 /** In a wider file, the columns that are not imported start out of sight. */
 const ALL_SHOWN_UP_TO = 10;
+const STOCK_ONLY: ImportField[] = ['unit', 'minimum', 'caseBarcode', 'caseUnits'];
+const NEW_BRANCH = 'newBranch:';
 
-interface Props {
-  columns: ImportColumn[];
-  mapping: ImportMapping;
-  onChange(mapping: ImportMapping): void;
-}
-
-export function ColumnMapping({ columns, mapping, onChange }: Props): ReactElement {
+export function ColumnMapping(props: { columns: ImportColumn[]; open: OpenImport }): ReactElement {
+  const { columns, open } = props;
+  const { mapping = {}, as } = open.query;
   const [showsAll, setShowsAll] = useState(columns.length <= ALL_SHOWN_UP_TO);
-  const targetOf = ({ heading, target }: ImportColumn): ImportTarget =>
-    Object.hasOwn(mapping, heading) ? mapping[heading]! : target;
-  const used = columns.filter(
-    column => column.target !== 'ignore' || Object.hasOwn(mapping, column.heading),
+  const used = columns.filter(column => isInUse(column, mapping) || column.unreadUnits !== null);
+  const shown = showsAll || !columns.some(column => isInUse(column, mapping)) ? columns : used;
+  const fields = IMPORT_FIELDS.filter(field =>
+    as === 'stock' ? field !== 'date' : !STOCK_ONLY.includes(field),
   );
-  const shown = showsAll || used.length === 0 ? columns : used;
 
-  const choose = (heading: string, target: ImportTarget): void => {
-    // The columns in use are all stated, so that changing one does not move the others.
-    const others = columns.flatMap((column): [string, ImportTarget][] => {
-      const isDisplaced = targetOf(column) === target && !canRepeat(target);
-      return used.includes(column)
-        ? [[column.heading, isDisplaced ? 'ignore' : targetOf(column)]]
-        : [];
-    });
-    onChange({ ...Object.fromEntries(others), [heading]: target });
+  const fieldFor = (column: ImportColumn): ReactElement => {
+    const { heading, example } = column;
+    const current = targetOf(column, mapping);
+    const newBranch = current.startsWith(NEW_BRANCH) ? current : NEW_BRANCH + heading;
+    const choose = (target: string): void =>
+      open.change({ mapping: remapped(columns, mapping, heading, target as ImportTarget) });
+    return (
+      <SelectField
+        key={heading}
+        label={heading}
+        hint={example ?? 'Empty'}
+        value={current}
+        data-ignored={current === 'ignore'}
+        onChange={({ target }) => choose(target.value)}
+      >
+        <option value="ignore">Not imported</option>
+        {IMPORT_FIELDS.filter(field => fields.includes(field) || field === current).map(field => (
+          <option key={field} value={field}>
+            {IMPORT_FIELD_LABELS[field]}
+          </option>
+        ))}
+        {(as === 'stock' || newBranch === current) && (
+          <option value={newBranch}>New branch: {newBranch.slice(NEW_BRANCH.length)}</option>
+        )}
+        <PlaceOptions prefix="Quantity in " />
+      </SelectField>
+    );
   };
 
   return (
-    <>
-      <div className="import-fields">
-        {shown.map(column => (
-          <SelectField
-            key={column.heading}
-            label={column.heading}
-            hint={column.example ?? 'Empty'}
-            value={targetOf(column)}
-            data-ignored={targetOf(column) === 'ignore'}
-            onChange={({ target }) => choose(column.heading, target.value as ImportTarget)}
-          >
-            <option value="ignore">Not imported</option>
-            {IMPORT_FIELDS.map(field => (
-              <option key={field} value={field}>
-                {IMPORT_FIELD_LABELS[field]}
-              </option>
-            ))}
-            <PlaceOptions prefix="Quantity in " />
-          </SelectField>
-        ))}
-      </div>
+    <section className="card padded stack" aria-label="Columns">
+      <h2>Columns</h2>
+      <div className="import-fields">{shown.map(fieldFor)}</div>
       {shown.length < columns.length && (
         <div className="actions">
           <Button onClick={() => setShowsAll(true)}>
@@ -71,6 +69,6 @@ export function ColumnMapping({ columns, mapping, onChange }: Props): ReactEleme
           </Button>
         </div>
       )}
-    </>
+    </section>
   );
 }

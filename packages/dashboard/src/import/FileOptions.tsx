@@ -1,87 +1,134 @@
-import { IMPORT_ENCODINGS, type ImportQuery, type ImportResult } from '@mbi/domain/src/imports';
-import type { ReactElement } from 'react';
+import {
+  IMPORT_ENCODINGS,
+  type ImportQuery,
+  type ImportQuestion,
+  type ImportResult,
+} from '@mbi/domain/src/imports';
+import { type ReactElement, useState } from 'react';
 
-import { SelectField } from '../components/Field';
-import { ColumnMapping } from './ColumnMapping';
+import { useCompany } from '../company/useCompany';
+import { Button } from '../components/Button';
+import { SelectField, TextField } from '../components/Field';
 import { PlaceOptions } from './PlaceOptions';
+import type { OpenImport } from './useImport';
 
-interface Props {
-  preview: ImportResult;
-  query: ImportQuery;
-  onChange(changes: ImportQuery): void;
-}
+const QUESTIONS: Record<ImportQuestion, string> = {
+  zoneId: 'Where do these rows go?',
+  at: 'When did these goods move?',
+  encoding: 'Some letters cannot be read. Excel on Windows mostly saves Western European.',
+  decimal: 'Is 1.200 twelve hundred, or a little over one?',
+  dateOrder: 'Is 01/02 the first of February, or January the second?',
+  countDay: 'Some rows have no time, and their item was counted that day.',
+};
 
-export function FileOptions({ preview, query, onChange }: Props): ReactElement {
-  const { zoneId, branchId, sheet, decimal, encoding, mapping = {} } = query;
+const CHOICES = {
+  encoding: { label: 'Encoding', options: { '': 'As the file shows', ...IMPORT_ENCODINGS } },
+  decimal: {
+    label: 'Decimal mark',
+    options: { '': 'As the file shows', point: 'Point: 1,200.00', comma: 'Comma: 1.200,00' },
+  },
+  dateOrder: {
+    label: 'Dates',
+    options: { '': 'As the file shows', dmy: 'Day first: 31/01', mdy: 'Month first: 01/31' },
+  },
+  countDay: {
+    label: 'On the day of a count, goods moved',
+    options: { '': 'Choose', before: 'Before the count', after: 'After the count' },
+  },
+};
+type Choice = keyof typeof CHOICES;
+
+/** What the file does not say. A choice about how it is written shows once it is needed. */
+export function FileOptions(props: { open: OpenImport; result?: ImportResult }): ReactElement {
+  const { open, result } = props;
+  const { query, change } = open;
+  const { zoneId, branchId, sheet, as } = query;
+  const { company, today } = useCompany();
+  const [showsAll, setShowsAll] = useState(false);
+  const isStock = as === 'stock';
+  const questionOf = (name: ImportQuestion): string | undefined =>
+    result?.questions.includes(name) ? QUESTIONS[name] : undefined;
+  const applies = {
+    encoding: !result?.sheet,
+    decimal: true,
+    dateOrder: !isStock,
+    countDay: !isStock,
+  };
+  const isOffered = (name: Choice): boolean =>
+    applies[name] && Boolean(query[name] ?? questionOf(name) ?? (showsAll && name !== 'countDay'));
+
   const choosePlace = (location: string): void => {
     const [kind, id] = location.split(':');
-    onChange({
+    change({
       zoneId: kind === 'zone' ? id : undefined,
       branchId: kind === 'branch' ? id : undefined,
     });
   };
+  const choose = (name: Choice | 'sheet', value: string): void => {
+    const changesHeadings = name === 'encoding' || name === 'sheet';
+    change({
+      [name]: value || undefined,
+      ...(changesHeadings && { mapping: undefined }),
+    } as ImportQuery);
+  };
+
   return (
-    <section className="card padded stack" aria-label="Columns">
-      <h2>Columns</h2>
-      <ColumnMapping
-        key={preview.sheet}
-        columns={preview.columns}
-        mapping={mapping}
-        onChange={changed => onChange({ mapping: changed })}
+    <section className="card padded import-fields import-options" aria-label="About the file">
+      <SelectField
+        label={`${isStock ? 'Zone' : 'Branch'} for rows that name none`}
+        hint={isStock ? undefined : 'Each item’s own shelf there is used'}
+        error={questionOf('zoneId')}
+        value={zoneId ? `zone:${zoneId}` : branchId ? `branch:${branchId}` : ''}
+        onChange={({ target }) => choosePlace(target.value)}
+      >
+        <option value="">None</option>
+        <PlaceOptions />
+      </SelectField>
+      <TextField
+        label={isStock ? 'Counted at' : 'Time for rows without a date'}
+        hint={`${isStock ? 'Now, if left empty. ' : ''}Times are in ${company.timeZone}`}
+        error={questionOf('at')}
+        type="datetime-local"
+        min="1970-01-02T00:00"
+        max={`${today}T23:59`}
+        defaultValue={query.at}
+        onChange={({ target }) =>
+          target.validity.rangeUnderflow || change({ at: target.value || undefined })
+        }
       />
-      <div className="import-fields import-options">
+      {result && result.sheets.length > 1 && (
         <SelectField
-          label="Zone for rows that name none"
-          value={zoneId ? `zone:${zoneId}` : branchId ? `branch:${branchId}` : ''}
-          onChange={({ target }) => choosePlace(target.value)}
+          label="Sheet"
+          value={sheet ?? result.sheet ?? ''}
+          onChange={({ target }) => choose('sheet', target.value)}
         >
-          <option value="">None</option>
-          <PlaceOptions />
+          {result.sheets.map(name => (
+            <option key={name} value={name}>
+              {name}
+            </option>
+          ))}
         </SelectField>
+      )}
+      {(Object.keys(CHOICES) as Choice[]).filter(isOffered).map(name => (
         <SelectField
-          label="Decimal mark"
-          value={decimal ?? ''}
-          onChange={({ target }) =>
-            onChange({ decimal: (target.value || undefined) as ImportQuery['decimal'] })
-          }
+          key={name}
+          label={CHOICES[name].label}
+          error={questionOf(name)}
+          value={query[name] ?? ''}
+          onChange={({ target }) => choose(name, target.value)}
         >
-          <option value="">As the file shows</option>
-          <option value="point">Point: 1,200.00</option>
-          <option value="comma">Comma: 1.200,00</option>
+          {Object.entries(CHOICES[name].options).map(([value, label]) => (
+            <option key={value} value={value}>
+              {label}
+            </option>
+          ))}
         </SelectField>
-        {preview.sheet === null && (
-          <SelectField
-            label="Encoding"
-            value={encoding ?? ''}
-            onChange={({ target }) =>
-              onChange({
-                encoding: (target.value || undefined) as ImportQuery['encoding'],
-                mapping: undefined,
-              })
-            }
-          >
-            <option value="">As the file shows</option>
-            {Object.entries(IMPORT_ENCODINGS).map(([name, label]) => (
-              <option key={name} value={name}>
-                {label}
-              </option>
-            ))}
-          </SelectField>
-        )}
-        {preview.sheets.length > 1 && (
-          <SelectField
-            label="Sheet"
-            value={sheet ?? preview.sheet ?? ''}
-            onChange={({ target }) => onChange({ sheet: target.value, mapping: undefined })}
-          >
-            {preview.sheets.map(name => (
-              <option key={name} value={name}>
-                {name}
-              </option>
-            ))}
-          </SelectField>
-        )}
-      </div>
+      ))}
+      {!showsAll && (
+        <Button variant="quiet" onClick={() => setShowsAll(true)}>
+          More options
+        </Button>
+      )}
     </section>
   );
 }

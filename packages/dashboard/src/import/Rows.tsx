@@ -1,6 +1,6 @@
 import { formatQuantity } from '@mbi/domain';
 import {
-  IMPORT_ACTIONS,
+  type ImportKind,
   type ImportProblem,
   type ImportResult,
   type ImportRow,
@@ -10,7 +10,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { DataTable } from '../components/DataTable';
 import { Pager } from '../components/Pager';
 import { Segmented } from '../components/Segmented';
-import { type ActionLabels, rowColumns } from './rowColumns';
+import { outcomeOf, rowColumns } from './rowColumns';
 
 const PAGE_SIZE = 25;
 
@@ -25,48 +25,57 @@ function groupByLine(problems: ImportProblem[]): Map<number, ImportProblem[]> {
   return byLine;
 }
 
-/** Each line of the file with what happens to it. Refused lines, if any, are shown first. */
-export function Rows(props: { result: ImportResult; labels: ActionLabels }): ReactElement {
-  const { result, labels } = props;
-  const [chosen, setChosen] = useState({ value: 'skip', offset: 0 });
+/** Each line of the file with what happens to it. Those that need a look are shown first. */
+export function Rows(props: {
+  result: ImportResult;
+  kind: ImportKind;
+  isDone: boolean;
+}): ReactElement {
+  const { result, kind, isDone } = props;
+  const [chosen, setChosen] = useState({ value: '', offset: 0 });
   const problemsByLine = useMemo(() => groupByLine(result.problems), [result]);
   const views = useMemo(() => {
     const { rows } = result;
+    const hasProblem = (row: ImportRow): boolean =>
+      row.action !== 'skip' && problemsByLine.has(row.line);
     return [
-      { value: 'all', name: 'All', rows },
-      ...IMPORT_ACTIONS.map(action => ({
-        value: action,
-        name: labels[action],
-        rows: rows.filter(row => row.action === action),
-      })),
-      { value: 'differs', name: 'Quantity differs', rows: rows.filter(differs) },
+      { name: 'Refused', rows: rows.filter(row => row.action === 'skip') },
+      { name: 'Partly left out', rows: rows.filter(hasProblem) },
+      { name: 'To check', rows: rows.filter(row => row.warnings.length > 0) },
+      { name: 'All', rows },
+      { name: 'New', rows: rows.filter(row => row.action === 'create') },
+      {
+        name: 'Changed',
+        rows: kind === 'stock' ? rows.filter(row => row.action === 'update') : [],
+      },
+      { name: 'Quantity differs', rows: rows.filter(differs) },
     ].filter(view => view.rows.length > 0);
-  }, [result, labels]);
+  }, [result, kind, problemsByLine]);
 
-  const view = views.find(({ value }) => value === chosen.value) ?? views[0];
+  const view = views.find(({ name }) => name === chosen.value) ?? views[0];
   if (!view) return <p className="card empty muted">The file has no rows below its headings.</p>;
   const offset = chosen.offset < view.rows.length ? chosen.offset : 0;
   return (
     <div className="results import-rows">
       <Segmented
         label="Rows"
-        options={views.map(({ value, name, rows }) => ({
-          value,
+        options={views.map(({ name, rows }) => ({
+          value: name,
           label: `${name} ${formatQuantity(rows.length)}`,
         }))}
-        value={view.value}
+        value={view.name}
         onChange={value => setChosen({ value, offset: 0 })}
       />
       <DataTable
         label="Rows of the file"
-        columns={rowColumns(labels, problemsByLine)}
+        columns={rowColumns(row => outcomeOf(row, kind, isDone), problemsByLine)}
         rows={view.rows.slice(offset, offset + PAGE_SIZE)}
       />
       <Pager
         offset={offset}
         pageSize={PAGE_SIZE}
         count={view.rows.length}
-        onChange={next => setChosen({ value: view.value, offset: next })}
+        onChange={next => setChosen({ value: view.name, offset: next })}
       />
     </div>
   );

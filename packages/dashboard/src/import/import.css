@@ -39,7 +39,7 @@
   grid-template-columns: repeat(auto-fill, minmax(12rem, 1fr));
   gap: var(--space-md);
 }
-.import-fields :is(label, small) {
+.import-fields:not(.import-options) :is(label, small) {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -48,8 +48,40 @@
   color: var(--muted);
 }
 .import-options {
-  padding-top: var(--space-md);
-  border-top: 1px solid var(--line);
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 15rem), 1fr));
+}
+.import-options .button {
+  place-self: start;
+  margin-top: var(--space-lg);
+}
+.import-sums {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 24rem), 1fr));
+  align-items: start;
+  gap: var(--space-md) var(--space-xl);
+}
+.import-parts h3 {
+  color: var(--muted);
+  font-size: var(--text-caption);
+  font-weight: 400;
+}
+.import-parts div {
+  display: flex;
+  justify-content: space-between;
+  gap: var(--space-md);
+  padding: var(--space-sm) 0;
+  border-bottom: 1px solid var(--line);
+}
+.import-parts dd {
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+}
+.import-remarks p + p {
+  margin-top: var(--space-xs);
+}
+.import-sums:empty,
+.import-remarks:empty {
+  display: none;
 }
 .import-choice {
   display: flex;
@@ -79,6 +111,9 @@
   width: 100%;
 }
 @media (max-width: 40rem) {
+  .import-options .button {
+    margin-top: 0;
+  }
   .results.import-rows thead {
     display: none;
   }

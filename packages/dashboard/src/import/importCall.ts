@@ -6,6 +6,7 @@ import {
   type ImportQuery,
   type ImportResult,
   MEGABYTE,
+  PREVIEW_HEADER,
 } from '@mbi/domain/src/imports';
 
 import { request } from '../api/client';
@@ -39,13 +40,23 @@ function post(
   return request(`/companies/${companyId}/imports?${search}`, init);
 }
 
+export interface Preview {
+  result: ImportResult;
+  /** Makes an import change only what this preview showed. */
+  previewed?: string;
+}
+
 export async function previewImport(
   companyId: string,
   file: ChosenFile,
   query: ImportQuery,
   signal: AbortSignal,
-): Promise<ImportResult> {
-  return (await post(companyId, file, { ...query, preview: true }, signal)).json();
+): Promise<Preview> {
+  const response = await post(companyId, file, { ...query, preview: true }, signal);
+  return {
+    result: await response.json(),
+    previewed: response.headers.get(PREVIEW_HEADER) ?? undefined,
+  };
 }
 
 async function* eventsOf({ body }: Response): AsyncGenerator<ImportEvent> {

@@ -1,7 +1,7 @@
 import { formatQuantity } from '@mbi/domain';
 import {
   IMPORT_FIELD_LABELS,
-  type ImportAction,
+  type ImportKind,
   type ImportProblem,
   type ImportRow,
   type ImportStock,
@@ -10,7 +10,20 @@ import type { ReactElement } from 'react';
 
 import type { TableColumn } from '../components/DataTable';
 
-export type ActionLabels = Record<ImportAction, string>;
+export function outcomeOf({ action, stock }: ImportRow, kind: ImportKind, isDone: boolean): string {
+  if (action === 'skip') return 'Refused';
+  if (action === 'create') return isDone ? 'Created' : 'Create';
+  if (action === 'update' && kind === 'stock') return isDone ? 'Updated' : 'Update';
+  if (action === 'update') return isDone ? 'Booked' : 'Book';
+  if (stock.some(({ effect }) => effect === 'keep')) return 'Not applied';
+  return kind === 'stock' || stock.length === 0 ? 'Unchanged' : 'Already in';
+}
+
+function describeTotal({ total }: ImportRow): string | null {
+  if (!total) return null;
+  const [before, after] = [total.before, total.after].map(formatQuantity);
+  return before === after ? `${after}` : `${before} → ${after}`;
+}
 
 function describeStock({ place, quantity, before, effect }: ImportStock): string {
   const [stated, held] = [formatQuantity(quantity), formatQuantity(before ?? 0)];
@@ -21,13 +34,18 @@ function describeStock({ place, quantity, before, effect }: ImportStock): string
 function Details({ row, problems }: { row: ImportRow; problems: ImportProblem[] }): ReactElement {
   return (
     <>
-      {problems.map(({ column, message }) => (
-        <p key={column}>
+      {problems.map(({ column, message }, index) => (
+        <p key={index}>
           <strong>{column}:</strong> {message}
         </p>
       ))}
-      {row.edits.map(({ field, from, to }) => (
-        <p key={field}>
+      {row.warnings.map((warning, index) => (
+        <p key={index}>
+          <strong>Check:</strong> {warning}
+        </p>
+      ))}
+      {row.edits.map(({ field, from, to }, index) => (
+        <p key={index}>
           {IMPORT_FIELD_LABELS[field]}: {from ?? 'none'} → {to}
         </p>
       ))}
@@ -41,7 +59,7 @@ function Details({ row, problems }: { row: ImportRow; problems: ImportProblem[] 
 }
 
 export function rowColumns(
-  labels: ActionLabels,
+  labelOf: (row: ImportRow) => string,
   problemsByLine: Map<number, ImportProblem[]>,
 ): TableColumn<ImportRow>[] {
   return [
@@ -49,18 +67,18 @@ export function rowColumns(
     {
       id: 'name',
       header: 'Item',
-      cell: ({ name, sku, barcode, branch, zone }) => (
+      cell: ({ name, sku, barcode, branch, zone, date }) => (
         <>
           {name ?? (sku || barcode ? null : [branch, zone].filter(Boolean).join(' › '))}
-          <small>{[sku, barcode].filter(Boolean).join(' · ')}</small>
+          <small>{[sku, barcode, date].filter(Boolean).join(' · ')}</small>
         </>
       ),
     },
     {
       id: 'outcome',
       header: 'Action',
-      cell: ({ action }) => (
-        <span className={action === 'skip' ? 'badge inverted' : 'badge'}>{labels[action]}</span>
+      cell: row => (
+        <span className={row.action === 'skip' ? 'badge inverted' : 'badge'}>{labelOf(row)}</span>
       ),
     },
     {
@@ -68,5 +86,6 @@ export function rowColumns(
       header: 'Details',
       cell: row => <Details row={row} problems={problemsByLine.get(row.line) ?? []} />,
     },
+    { id: 'total', header: 'Item’s total', numeric: true, cell: describeTotal },
   ];
 }

@@ -1,4 +1,9 @@
-import type { ImportProgress, ImportQuery, ImportResult } from '@mbi/domain/src/imports';
+import type {
+  ImportKind,
+  ImportProgress,
+  ImportQuery,
+  ImportResult,
+} from '@mbi/domain/src/imports';
 import {
   keepPreviousData,
   useMutation,
@@ -9,26 +14,30 @@ import {
 import { useRef, useState } from 'react';
 
 import { useCompany, useRefreshCompany } from '../company/useCompany';
-import { type ChosenFile, previewImport, runImport } from './importCall';
+import { type ChosenFile, type Preview, previewImport, runImport } from './importCall';
 
 export interface OpenImport {
-  query: ImportQuery;
+  query: ImportQuery & { as: ImportKind };
   change(changes: ImportQuery): void;
-  preview: UseQueryResult<ImportResult>;
+  preview: UseQueryResult<Preview>;
   start(): void;
-  run: UseMutationResult<ImportResult, Error, void>;
+  run: UseMutationResult<ImportResult, Error, string | undefined>;
   progress?: ImportProgress;
 }
 
-export function useImport(file: ChosenFile): OpenImport {
+export const runKeyOf = (file?: ChosenFile): unknown[] => ['import', file?.key ?? null];
+
+export function useImport(file: ChosenFile, kind: ImportKind): OpenImport {
   const { company } = useCompany();
   const refreshCompany = useRefreshCompany();
-  const [query, setQuery] = useState<ImportQuery>({});
+  const [query, setQuery] = useState<OpenImport['query']>({ as: kind });
   const [progress, setProgress] = useState<ImportProgress>();
   // A double click's second half comes before the button is gone.
   const isRunning = useRef(false);
   const run = useMutation({
-    mutationFn: () => runImport(company.id, file, query, setProgress),
+    mutationKey: runKeyOf(file),
+    mutationFn: (previewed?: string) =>
+      runImport(company.id, file, { ...query, previewed }, setProgress),
     onMutate: () => setProgress(undefined),
     // Not awaited, so that the result shows at once.
     onSettled: () => {
@@ -43,14 +52,15 @@ export function useImport(file: ChosenFile): OpenImport {
     placeholderData: keepPreviousData,
     // A preview is an upload and may have 100,000 rows: it is not repeated, compared or kept.
     refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
     structuralSharing: false,
     gcTime: 0,
   });
   // Consent to replace quantities holds for the figures that were seen, not for another mapping's.
   const change = (changes: ImportQuery): void =>
-    setQuery({ ...query, overwrite: undefined, ...changes });
+    setQuery({ ...query, overwrite: undefined, zeroMissing: undefined, ...changes, as: kind });
   const start = (): void => {
-    if (!isRunning.current) run.mutate();
+    if (!isRunning.current) run.mutate(preview.data?.previewed);
     isRunning.current = true;
   };
   return { query, change, preview, start, run, progress };

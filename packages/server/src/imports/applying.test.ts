@@ -1,9 +1,20 @@
+import { join } from 'node:path';
+
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 
-import { ENGINES, openBeside, startTestServer, TestUser } from '../testing';
-import { actionsOf, csv, importing, searchOf, workbook } from './testing/importing';
+import { backup } from '../backup/backup';
+import { restore } from '../backup/restore';
+import {
+  ENGINES,
+  openBeside,
+  startTestServer,
+  temporaryFolder,
+  TestCompany,
+  TestUser,
+} from '../testing';
+import { actionsOf, csv, importing, workbook } from './testing/importing';
 
 const LINES = 1200;
 const longFile = csv(
@@ -94,14 +105,7 @@ describe.each(ENGINES)('on %s', engine => {
   });
 
   test('an import goes on when its caller hangs up', async () => {
-    const response = await fetch(
-      `${server.url}${goods.company.path}/imports?${searchOf({ progress: true })}`,
-      {
-        method: 'POST',
-        headers: { authorization: `Bearer ${goods.owner.session.token}` },
-        body: longFile,
-      },
-    );
+    const response = await goods.start(longFile);
     await response.body.cancel();
     while ((await goods.items()).length <= LINES);
     expect(await goods.holdings()).toEqual(longHoldings);
@@ -143,6 +147,8 @@ describe.each(ENGINES)('on %s', engine => {
       { name: 'Tabbed', sku: '1.5E+1' },
       { name: 'Quoted', sku: '="7"' },
       { name: 'Bolt M6' },
+      { name: 'Twin' },
+      { name: 'Twin' },
     ];
     for (const fields of odd) {
       const itemId = await company.create('item', fields);
@@ -206,6 +212,30 @@ test('an import stops if the data is restored under it', async () => {
     begin delete from commits; end`.execute(db);
   const { status, body } = await goods.send(longFile);
   expect([status, body.error.code]).toEqual([409, 'restored']);
+});
+
+test('after a restore, importing the file again at its time lets later changes fit again', async () => {
+  const server = await startTestServer('sqlite');
+  const goods = await importing(server);
+  const saved = join(temporaryFolder(), 'inventory.backup');
+  await backup(saved, server.storage);
+  const file = csv('Name,Branch,Zone,Qty', 'Nut,Yard,C,9');
+  await goods.apply(file, { filename: 'yard.csv' });
+  const { itemId, zoneId } = (await goods.company.page()).stockLevels.at(-1);
+  const sale = goods.adjust(-2, 'sold', { itemId, zoneId }, server.now() + 1);
+  await goods.company.apply([sale]);
+  await server.close();
+
+  const { lostImports } = await restore(saved, server.storage);
+  expect(lostImports).toMatchObject([{ filename: 'yard.csv' }]);
+  const owner = await TestUser.signIn(
+    await startTestServer('sqlite', server.storage),
+    goods.owner.email,
+  );
+  await goods.apply(file, { at: lostImports[0].at }, owner);
+  const company = new TestCompany(goods.company.id, owner);
+  await company.apply([{ ...sale, resent: true }]);
+  expect(await company.quantity(itemId, zoneId)).toBe(7);
 });
 
 test('any file without problems changes nothing the second time', async () => {

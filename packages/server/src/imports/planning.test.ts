@@ -50,6 +50,24 @@ describe('matching', () => {
     ]);
   });
 
+  test('two items of one name and no codes are told apart by what they hold', async () => {
+    const { company, adjust } = goods;
+    for (const delta of [5, 7]) {
+      await company.apply([
+        adjust(delta, 'received', { itemId: await company.create('item', { name: 'Mug' }) }),
+      ]);
+    }
+    const importOf = (...quantities) =>
+      goods.apply(csv('Name,Zone,Qty', ...quantities.map(quantity => `Mug,A,${quantity}`)), {
+        overwrite: true,
+      });
+    expect(actionsOf(await importOf(7, 5))).toEqual(['unchanged', 'unchanged']);
+    expect((await importOf(6, 8)).problems).toEqual(
+      [2, 3].map(line => problem(line, 'Name', 'Several')),
+    );
+    expect((await importOf(7, 4)).rows[1].stock).toMatchObject([{ before: 5, effect: 'replace' }]);
+  });
+
   test('a name in another case and spacing finds the item and leaves it alone', async () => {
     expect(actionsOf(await goods.apply(csv('Name', 'BOLT\u00a0 m6')))).toEqual(['unchanged']);
   });
@@ -61,7 +79,7 @@ test('each bad value is named by line and column, and the rest is imported', asy
       'Name,Barcode,Qty',
       'A,,-3',
       'B,,2.5',
-      'C,,not stocked',
+      'C,,n/a',
       'D,050000463916,4',
       'E,0050000463916,5',
       'F,12345,x',
@@ -79,7 +97,7 @@ test('each bad value is named by line and column, and the rest is imported', asy
     problem(7, 'Qty', 'not a number'),
     problem(9, 'Name', 'Line 8 has the same item and zone'),
   ]);
-  expect(result.counts).toEqual({ create: 2, update: 0, unchanged: 0, skip: 6 });
+  expect(result.counts).toEqual({ create: 6, update: 0, unchanged: 0, skip: 2 });
   expect(await goods.holdings()).toEqual({ ...BOLTS, 'D in Shop/B': 4, 'G in Shop/B': 7 });
 });
 

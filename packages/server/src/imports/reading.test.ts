@@ -106,6 +106,8 @@ test('each line’s barcode is in whichever column it fills, and two must agree'
     '030955168463',
     '5901234123457',
     '050000463916',
+    '049000000443',
+    '012300000451',
     null,
   ]);
   expect(result.problems).toEqual([

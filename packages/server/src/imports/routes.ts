@@ -1,4 +1,6 @@
 import { PassThrough, Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 
 import {
   IMPORT_LIMITS,
@@ -7,46 +9,95 @@ import {
   type ImportResult,
   importResultSchema,
   MEGABYTE,
+  PREVIEW_HEADER,
 } from '@mbi/domain/src/imports';
-import type { FastifyRequest } from 'fastify';
+import { Semaphore, withTimeout } from 'async-mutex';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { companyParams, requireMember } from '../companies/access';
 import type { App, Context } from '../context';
+import { ApiError } from '../errors';
 import { failureOf } from '../http/failures';
-import { type Job, prepareJob } from './job';
-import { unreadable } from './reading/refusals';
-import { jsonOf } from './result';
-import { applyJob, previewJob } from './run';
+import { Importer, type Upload } from './importer';
 
-async function* resultLineOf(result: ImportResult): AsyncGenerator<string> {
-  yield '{"result":';
-  yield* jsonOf(result);
-  yield '}\n';
+const FILES_AT_ONCE = 3;
+const MAX_WAIT_MS = 30_000;
+/** A caller that neither sends nor reads for this long must not keep its place. */
+const STALLED_MS = 60_000;
+const ROWS_PER_PIECE = 500;
+const BUSY = new ApiError(429, 'busy', 'The server is reading other files. Try again shortly.', 10);
+
+/** In pieces, since one text of 100,000 rows would hold up other requests. */
+async function* jsonOf(result: ImportResult, start = '', end = ''): AsyncGenerator<string> {
+  const { rows, problems, ...rest } = result;
+  yield start + JSON.stringify(rest).slice(0, -1);
+  for (const [name, list] of Object.entries({ problems, rows })) {
+    yield `,"${name}":[`;
+    for (let first = 0; first < list.length; first += ROWS_PER_PIECE) {
+      const piece = JSON.stringify(list.slice(first, first + ROWS_PER_PIECE)).slice(1, -1);
+      yield setImmediate(first === 0 ? piece : `,${piece}`);
+    }
+    yield ']';
+  }
+  yield `}${end}`;
 }
 
-/** Lines of JSON. The import goes on to its end even if nobody is left to read them. */
-function applyWithProgress(context: Context, request: FastifyRequest, job: Job): PassThrough {
+/** Lines of JSON, from when the file has been read. The import goes on if nobody reads them. */
+async function applyWithProgress(
+  importer: Importer,
+  upload: Upload,
+  reply: FastifyReply,
+): Promise<void> {
   const lines = new PassThrough();
-  const send = (event: ImportEvent): boolean => lines.write(`${JSON.stringify(event)}\n`);
-  applyJob(context, request.caller, job, progress => send({ progress }))
-    .then(result => Readable.from(resultLineOf(result)).pipe(lines))
-    .catch((error: unknown) => {
-      const { status, code, message } = failureOf(error);
-      if (status >= 500) request.log.error({ err: error }, message);
-      send({ error: { code, message } });
-      lines.end();
-    });
-  return lines;
+  let hasBegun = false;
+  const send = (event: ImportEvent): void => {
+    if (!hasBegun) reply.type('application/x-ndjson').header('x-accel-buffering', 'no').send(lines);
+    hasBegun = true;
+    lines.write(`${JSON.stringify(event)}\n`);
+  };
+  try {
+    const result = await importer.apply(upload, progress => send({ progress }));
+    Readable.from(jsonOf(result, '{"result":', '}\n')).pipe(lines);
+  } catch (error) {
+    if (!hasBegun) throw error;
+    const { status, code, message } = failureOf(error);
+    if (status >= 500) reply.log.error({ err: error }, message);
+    send({ error: { code, message } });
+    lines.end();
+  }
+}
+
+async function answer(importer: Importer, upload: Upload, reply: FastifyReply): Promise<void> {
+  const { preview, progress } = upload.query;
+  const json = 'application/json; charset=utf-8';
+  if (preview) {
+    const previewed = await importer.preview(upload);
+    reply.type(json).header(PREVIEW_HEADER, previewed.previewed).send(previewed.json);
+  } else if (progress) await applyWithProgress(importer, upload, reply);
+  else reply.type(json).send(Readable.from(jsonOf(await importer.apply(upload))));
 }
 
 export async function importRoutes(app: App, context: Context): Promise<void> {
+  const importer = new Importer(context);
+  const places = withTimeout(new Semaphore(FILES_AT_ONCE), MAX_WAIT_MS, BUSY);
+  const work = new WeakMap<FastifyRequest, Promise<unknown>>();
+  app.addHook('onClose', () => importer.close());
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
   );
 
-  const requireImporter = ({ caller, params }: FastifyRequest): ReturnType<typeof requireMember> =>
-    requireMember(context.db, caller, companyParams.parse(params).id, 'importFiles');
+  /** Before the body is read, so that only a few files are in memory, and no outsider's. */
+  async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const { caller, params } = request;
+    await requireMember(context.db, caller, companyParams.parse(params).id, 'importFiles');
+    const [, release] = await places.acquire();
+    reply.raw.setTimeout(STALLED_MS, () => work.has(request) || reply.raw.destroy());
+    // A caller that hangs up keeps its place until its file has been dealt with.
+    Promise.allSettled([finished(reply.raw)])
+      .then(() => Promise.allSettled([work.get(request)]))
+      .then(release);
+  }
 
   app.post(
     '/companies/:id/imports',
@@ -58,21 +109,15 @@ export async function importRoutes(app: App, context: Context): Promise<void> {
         response: { 200: importResultSchema },
       },
       bodyLimit: IMPORT_LIMITS.megabytes * MEGABYTE,
-      // Also before the upload, so that an outsider's file is never held in memory.
-      onRequest: requireImporter,
+      onRequest: admit,
     },
     async (request, reply) => {
-      const { caller, query, body } = request;
+      const { caller, params, query, body } = request;
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
-      const job = await prepareJob(context.db, await requireImporter(request), bytes, query);
-      if (job.obstacle && !query.preview) throw unreadable(job.obstacle.message);
-      if (query.progress && !query.preview) {
-        reply.type('application/x-ndjson').header('x-accel-buffering', 'no');
-        return reply.send(applyWithProgress(context, request, job) as never);
-      }
-      const result = await (query.preview ? previewJob : applyJob)(context, caller, job);
-      reply.type('application/json; charset=utf-8');
-      return reply.send(Readable.from(jsonOf(result)) as never);
+      const answering = answer(importer, { caller, companyId: params.id, bytes, query }, reply);
+      work.set(request, answering);
+      await answering.finally(() => work.delete(request));
+      return reply;
     },
   );
 }

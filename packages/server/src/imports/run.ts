@@ -1,111 +1,105 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { type Role, toIso } from '@mbi/domain';
-import type { ImportProgress, ImportResult } from '@mbi/domain/src/imports';
+import type { Rejection } from '@mbi/domain';
+import type { ImportProgress, ImportQuery, ImportResult } from '@mbi/domain/src/imports';
 
 import type { Caller } from '../auth/sessions';
-import { requireMember } from '../companies/access';
-import type { Context } from '../context';
+import { type Access, requireMember } from '../companies/access';
+import type { ImportRecordRow } from '../database/tables';
 import { ApiError } from '../errors';
-import { giveWay } from '../slices';
 import { readCursor, writeCursor } from '../snapshot/cursor';
+import { applyOperations } from '../writing/apply';
 import type { Commit } from '../writing/commit';
-import type { Job } from './job';
-import { loadChanges } from './loading';
-import type { Decided } from './planning/attempt';
-import { skipped } from './planning/planner';
-import { addToResult, emptyResult } from './result';
-import { saveDecided } from './saving';
+import type { Commits } from '../writing/commits';
+import { findKnown } from './planning/loading';
+import { dropped, type LinePlan, ResultBuilder } from './result';
+import type { PackedPlan } from './worker';
 
-/** A slice holds the company's lock and the event loop, so it is kept to some milliseconds. */
-const PARTS_PER_SLICE = 5;
-const PART_LINES = 100;
-const PART_OPERATIONS = 100;
-
-interface Turn {
+export interface PlannedImport {
   caller: Caller;
-  role: Role;
-  nowMs: number;
+  /** As it was before the file was planned. */
+  company: Access;
+  query: ImportQuery;
+  plan: PackedPlan;
 }
 
-/** Plans the next whole lines, and gives their operations. */
-function planPart(job: Job, result: ImportResult, { caller, role, nowMs }: Turn): Decided[] {
-  const author = { companyId: job.company.id, userId: caller.id, role, now: toIso(nowMs) };
-  const decided: Decided[] = [];
-  const start = result.rows.length;
-  for (const entry of job.entries.slice(start, start + PART_LINES)) {
-    const plan = job.obstacle ? skipped(entry, []) : job.planner.plan(entry, author);
-    addToResult(result, plan);
-    if (decided.push(...plan.decided) >= PART_OPERATIONS) break;
-  }
-  return decided;
+type ImportRecord = Omit<ImportRecordRow, 'stamp' | 'importedAt'>;
+
+/** Takes a commit back, since the books have changed under some of its lines. */
+class Outdated {
+  constructor(readonly lines: LinePlan[]) {}
 }
 
-export async function previewJob(
-  { now }: Context,
-  caller: Caller,
-  job: Job,
-): Promise<ImportResult> {
-  const result = emptyResult(job);
-  if (job.obstacle) result.problems.push(job.obstacle);
-  while (result.rows.length < job.entries.length) {
-    await giveWay();
-    planPart(job, result, { caller, role: job.company.role, nowMs: now() });
-  }
-  return result;
-}
-
-async function refuseIfRestored({ tx, company }: Commit, job: Job): Promise<void> {
-  if (await readCursor(tx, company, writeCursor(job.company))) return;
+async function refuseIfRestored({ tx, company }: Commit, planned: Access): Promise<void> {
+  if (await readCursor(tx, company, writeCursor(planned))) return;
   const message = 'The import stopped: the data was restored from a backup. Import the file again.';
   throw new ApiError(409, 'restored', message);
 }
 
-/** PostgreSQL writes each part while the next is planned. Answers whether anything was written. */
-async function applySlice(
+async function applyLines(
   commit: Commit,
-  job: Job,
-  result: ImportResult,
-  turn: Turn,
-): Promise<boolean> {
-  let writing: Promise<unknown> | undefined;
-  for (let part = 0; part < PARTS_PER_SLICE; part++) {
-    const decided = planPart(job, result, turn);
-    if (decided.length === 0) continue;
-    saveDecided(commit, turn.caller, decided);
-    writing = Promise.all([writing, commit.saveNow()]);
-    await Promise.race([writing, setImmediate()]);
+  { caller, company }: PlannedImport,
+  planned: LinePlan[],
+  record: ImportRecord,
+): Promise<LinePlan[]> {
+  await requireMember(commit.tx, caller, company.id, 'importFiles');
+  await refuseIfRestored(commit, company);
+  // Another server may have imported the same lines meanwhile, for this user or for another.
+  const ids = planned.flatMap(({ operations }) => operations.map(({ id }) => id));
+  const knownIds = await findKnown(commit, ids);
+  const lines = planned.map(line =>
+    line.operations.some(({ id }) => knownIds.has(id)) ? dropped(line) : line,
+  );
+  const operations = lines.flatMap(line => line.operations);
+  if (operations.length === 0) return lines;
+
+  const rejections = new Map<string | null, Rejection>();
+  for (const outcome of await applyOperations(commit, caller, operations)) {
+    if (outcome.status === 'rejected') rejections.set(outcome.id, outcome);
   }
-  await writing;
-  return writing !== undefined;
+  if (rejections.size > 0) {
+    const withoutRejected = (line: LinePlan): LinePlan => {
+      const rejection = line.operations.map(({ id }) => rejections.get(id)).find(Boolean);
+      return rejection ? dropped(line, rejection) : line;
+    };
+    throw new Outdated(lines.map(withoutRejected));
+  }
+  const row = { ...record, stamp: commit.nextStamp(), importedAt: commit.nowMs };
+  commit.saveAtEnd({ table: 'imports', rows: [row], replaceBy: ['companyId', 'id'] });
+  return lines;
 }
 
-/**
- * Each slice is planned inside the company's lock, on its latest records. So whatever happens
- * meanwhile, another import of the same file included, is seen before anything is written.
- */
-export async function applyJob(
-  { commits }: Context,
-  caller: Caller,
-  job: Job,
+/** Commits the plan a batch at a time, as /ops would. A line is applied whole or not at all. */
+export async function runImport(
+  commits: Commits,
+  planned: PlannedImport,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
-  const result = emptyResult(job);
-  const { id } = job.company;
-  let knownStamp = job.company.stamp;
-  while (result.rows.length < job.entries.length) {
+  const { caller, company, query, plan } = planned;
+  const record: ImportRecord = {
+    companyId: company.id,
+    id: randomUUID(),
+    userId: caller.id,
+    filename: query.filename ?? '',
+    fileHash: plan.fileHash,
+    kind: query.as ?? 'stock',
+    at: plan.atMs,
+  };
+  const apply = async (lines: LinePlan[]): Promise<LinePlan[]> => {
+    // Other requests get their turn between two batches.
     await setImmediate();
-    knownStamp = await commits.run(id, async commit => {
-      const { role, stamp } = await requireMember(commit.tx, caller, id, 'importFiles');
-      await refuseIfRestored(commit, job);
-      if (stamp > knownStamp)
-        await loadChanges(commit.tx, job.catalogue, { id, stamp: knownStamp });
-      const turn = { caller, role, nowMs: commit.nowMs };
-      if (!(await applySlice(commit, job, result, turn))) return stamp;
-      // The catalogue already has what was just written, so it need not read that back.
-      return commit.nextStamp();
-    });
-    onProgress?.({ done: result.rows.length, total: job.entries.length });
+    if (lines.every(({ operations }) => operations.length === 0)) return lines;
+    return commits
+      .run(company.id, commit => applyLines(commit, planned, lines, record))
+      .catch(error => (error instanceof Outdated ? apply(error.lines) : Promise.reject(error)));
+  };
+  const builder = new ResultBuilder(plan.outline);
+  let done = 0;
+  for (const batch of plan.batches) {
+    const lines = await apply(JSON.parse(batch.toString()));
+    for (const line of lines) builder.add(line);
+    onProgress?.({ done: (done += lines.length), total: plan.lineCount });
   }
-  return result;
+  return builder.finish();
 }

@@ -1,11 +1,10 @@
 import {
-  barcodeKeyOf,
   barcodeKeysOf,
   type Books,
   type Branch,
   fold,
   type Item,
-  NO_HISTORY,
+  MemoryLedger,
   placeKeyOf,
   skuKeyOf,
   type StockLevel,
@@ -30,48 +29,57 @@ interface Codes {
 /** More namesakes than this are too many to tell apart anyway. */
 const MAX_NAMESAKES = 100;
 
-const nameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
-  `${Number(hasSku)}${Number(hasBarcode)}${name.toLowerCase().replace(/\s+/g, ' ')}`;
+export const nameKeyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, ' ');
+const codedNameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
+  `${Number(hasSku)}${Number(hasBarcode)}${nameKeyOf(name)}`;
 const branchKeyOf = (name: string): string => fold(name).replace(/\.$/, '');
 
-export function codeKeyOf(
-  code: 'sku' | 'barcode',
-  of: Pick<Item, 'sku' | 'barcode'>,
-): string | null {
-  const value = of[code];
-  return value && (code === 'sku' ? skuKeyOf(value) : barcodeKeyOf(value));
-}
+export const unitsIn = (levels: StockLevel[]): number =>
+  levels.reduce((sum, level) => sum + level.quantity, 0);
 
 /** One company's records in memory, with the look-ups by name that only an import needs. */
 export class Catalogue implements Books {
-  /** An import's operations are dated now, and undo nothing. */
-  readonly ledger = NO_HISTORY;
+  /** Holds only the lines from the import's earliest time on, which is all that its rules ask for. */
+  readonly ledger = new MemoryLedger();
+  readonly levels = new Map<string, StockLevel>();
   private readonly branches = new Map<string, Branch>();
   private readonly zones = new Map<string, Zone>();
   private readonly items = new Map<string, Item>();
-  private readonly levels = new Map<string, StockLevel>();
 
   private readonly branchesByName = new Groups<Branch>(branch => branchKeyOf(branch.name));
   private readonly zonesByBranch = new Groups<Zone>(zone => zone.branchId);
+  private readonly zonesByName = new Groups<Zone>(zone => zone.name.toLowerCase());
   private readonly zonesByPlace = new Groups<Zone>(placeKeyOf);
-  private readonly itemsByBarcode = new Map<string, Item>();
-  private readonly itemsBySku = new Map<string, Item>();
+  private readonly itemIdsByBarcode = new Map<string, string>();
+  private readonly itemIdsBySku = new Map<string, string>();
   private readonly itemsByName = new Groups<Item>(({ name, sku, barcode }) =>
-    nameKeyOf(name, { hasSku: !!sku, hasBarcode: !!barcode }),
+    codedNameKeyOf(name, { hasSku: !!sku, hasBarcode: !!barcode }),
   );
+  private readonly levelsByItem = new Groups<StockLevel>(level => level.itemId);
 
+  /** An import only ever adds codes, so no code has to be forgotten. */
   absorb({ branches = [], zones = [], items = [], levels = [] }: Records): void {
     for (const branch of branches) {
-      this.branchesByName.file(branch, this.branch(branch.id));
+      this.branchesByName.file(branch);
       this.branches.set(branch.id, branch);
     }
     for (const zone of zones) {
-      this.zonesByBranch.file(zone, this.zone(zone.id));
-      this.zonesByPlace.file(zone, this.zone(zone.id));
+      for (const groups of [this.zonesByBranch, this.zonesByName, this.zonesByPlace]) {
+        groups.file(zone);
+      }
       this.zones.set(zone.id, zone);
     }
-    for (const item of items) this.absorbItem(item);
-    for (const level of levels) this.levels.set(level.id, level);
+    for (const item of items) {
+      this.itemsByName.file(item, this.item(item.id));
+      this.items.set(item.id, item);
+      if (item.deletedAt) continue;
+      if (item.sku) this.itemIdsBySku.set(skuKeyOf(item.sku), item.id);
+      for (const key of barcodeKeysOf(item)) this.itemIdsByBarcode.set(key, item.id);
+    }
+    for (const level of levels) {
+      this.levelsByItem.file(level);
+      this.levels.set(level.id, level);
+    }
   }
 
   openBranches(): Branch[] {
@@ -82,13 +90,22 @@ export class Catalogue implements Books {
     return this.branchesByName.under(branchKeyOf(name));
   }
 
+  /** In any branch, with any aisle and shelf. */
+  zonesNamed(name: string): Zone[] {
+    return this.zonesByName.under(name.toLowerCase());
+  }
+
   /** In any branch. */
   zonesAt(placeKey: string): Zone[] {
     return this.zonesByPlace.under(placeKey);
   }
 
   itemsNamed(name: string, codes: Codes): Item[] {
-    return this.itemsByName.under(nameKeyOf(name, codes), MAX_NAMESAKES);
+    return this.itemsByName.under(codedNameKeyOf(name, codes), MAX_NAMESAKES);
+  }
+
+  levelsOf(itemId: string): StockLevel[] {
+    return this.levelsByItem.under(itemId);
   }
 
   branch(id: string): Branch | undefined {
@@ -108,11 +125,11 @@ export class Catalogue implements Books {
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {
-    return this.itemsByBarcode.get(barcodeKey);
+    return this.item(this.itemIdsByBarcode.get(barcodeKey) ?? '');
   }
 
   itemBySku(skuKey: string): Item | undefined {
-    return this.itemsBySku.get(skuKey);
+    return this.item(this.itemIdsBySku.get(skuKey) ?? '');
   }
 
   zoneByPlace(branchId: string, placeKey: string): Zone | undefined {
@@ -124,29 +141,10 @@ export class Catalogue implements Books {
   }
 
   unitsOfItem(itemId: string): number {
-    return this.unitsWhere(level => level.itemId === itemId);
+    return unitsIn(this.levelsOf(itemId));
   }
 
   unitsInZone(zoneId: string): number {
-    return this.unitsWhere(level => level.zoneId === zoneId);
-  }
-
-  private absorbItem(item: Item): void {
-    const before = this.items.get(item.id);
-    const refile = (keysOf: (of: Item) => string[], holders: Map<string, Item>): void => {
-      // Another item may have taken an old code already.
-      for (const key of before ? keysOf(before) : []) {
-        if (holders.get(key) === before) holders.delete(key);
-      }
-      for (const key of item.deletedAt ? [] : keysOf(item)) holders.set(key, item);
-    };
-    refile(({ sku }) => (sku ? [skuKeyOf(sku)] : []), this.itemsBySku);
-    refile(barcodeKeysOf, this.itemsByBarcode);
-    this.items.set(item.id, item);
-    this.itemsByName.file(item, before);
-  }
-
-  private unitsWhere(matches: (level: StockLevel) => boolean): number {
-    return [...this.levels.values()].filter(matches).reduce((sum, at) => sum + at.quantity, 0);
+    return unitsIn([...this.levels.values()].filter(level => level.zoneId === zoneId));
   }
 }

@@ -1,10 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
-const COUNTER_DIGITS = 12;
-const prefix = randomUUID().slice(0, -COUNTER_DIGITS);
-let counter = 0;
+export const hashOf = (data: string | Uint8Array): string =>
+  createHash('sha256').update(data).digest('hex');
 
-/** UUIDs that rise. Random ones would make each commit rewrite pages all over every index. */
-export function nextId(): string {
-  return prefix + (++counter).toString(16).padStart(COUNTER_DIGITS, '0');
+/**
+ * A UUID that the same facts always give. Ids sort by `order`, which must be below 2^48: random
+ * ones would make each commit rewrite pages all over every index.
+ */
+export function idOf(order: number, ...facts: unknown[]): string {
+  const start = order.toString(16).padStart(12, '0');
+  const hash = hashOf(JSON.stringify(facts));
+  return `${start.slice(0, 8)}-${start.slice(8)}-8${hash.slice(0, 3)}-8${hash.slice(3, 6)}-${hash.slice(6, 18)}`;
+}
+
+/** The ids of one line of one company's file. `seed` is a hash of both. */
+export function lineIdOf(seed: string, line: number, ...facts: unknown[]): string {
+  return idOf(parseInt(seed.slice(0, 6), 16) * 2 ** 24 + line, seed, ...facts);
 }

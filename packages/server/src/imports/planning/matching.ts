@@ -1,52 +1,66 @@
-import { barcodeKeyOf, type Item, placeKeyOf, skuKeyOf } from '@mbi/domain';
+import { barcodeKeyOf, findBarcode, type Item, placeKeyOf, skuKeyOf } from '@mbi/domain';
 
 import { quote, type TextField } from '../reading/cells';
-import type { Entry } from '../reading/entries';
+import type { Values } from '../reading/entries';
 import type { Attempt } from './attempt';
 import type { Catalogue } from './catalogue';
 import { narrow } from './narrow';
 
-type MatchField = 'barcode' | 'sku' | 'name';
-
 export interface Match {
   item: Item;
-  by: MatchField;
+  by: 'barcode' | 'sku' | 'name';
+  /** Set if the line's barcode is one of the item's further codes: what one scan of it stands for. */
+  unitsPerScan?: number;
 }
 
-type Values = Entry['values'];
+/** How the rest of a line tells items of one name apart. */
+export interface Hints {
+  preferences: ((item: Item) => boolean)[];
+  /** Whether the line would change nothing in the item. Then it is as good as any other such item. */
+  agrees?: (item: Item) => boolean;
+}
 
 export const severalCalled = (name: string): string =>
   `Several items are called ${quote(name)}. Add this one’s SKU or barcode.`;
 
-function matchByCode(
-  catalogue: Catalogue,
-  attempt: Attempt,
-  { barcode, sku }: Values,
-): Match | undefined {
-  const scanned = barcode ? catalogue.itemByBarcode(barcodeKeyOf(barcode)) : undefined;
+function matchByCode(attempt: Attempt, { barcode, sku }: Values): Match | undefined {
+  const { catalogue } = attempt.setting;
+  const key = barcodeKeyOf(barcode ?? '');
+  const scanned = catalogue.itemByBarcode(key);
   if (scanned?.sku && sku && skuKeyOf(scanned.sku) !== skuKeyOf(sku)) {
     attempt.fail('barcode', `Used by ${scanned.name}, whose SKU is ${quote(scanned.sku)}.`);
   }
-  if (scanned) return { item: scanned, by: 'barcode' };
-  if (!sku) return undefined;
-  const item = catalogue.itemBySku(skuKeyOf(sku));
+  if (scanned) {
+    const unitsPerScan = findBarcode(scanned.otherBarcodes, key)?.units;
+    return { item: scanned, by: 'barcode', unitsPerScan };
+  }
+  const item = sku ? catalogue.itemBySku(skuKeyOf(sku)) : undefined;
   if (item?.barcode && barcode) {
     attempt.fail('sku', `SKU used by ${item.name}, whose barcode is ${item.barcode}.`);
   }
   return item && { item, by: 'sku' };
 }
 
-/** The line's codes belong to no item, so only a namesake without such codes can be its item. */
-function namesakesOf(catalogue: Catalogue, name: string, { sku, barcode }: Values): Item[] {
-  const uncoded = catalogue.itemsNamed(name, { hasSku: false, hasBarcode: false });
-  if (uncoded.length > 0) return uncoded;
-  return [
-    { hasSku: true, hasBarcode: false },
-    { hasSku: false, hasBarcode: true },
-    { hasSku: true, hasBarcode: true },
-  ]
-    .filter(({ hasSku, hasBarcode }) => !(hasSku && sku) && !(hasBarcode && barcode))
-    .flatMap(codes => catalogue.itemsNamed(name, codes));
+/** The items of that name that lack the given codes, those with no code at all first. */
+export function namesakesOf(
+  catalogue: Catalogue,
+  name: string,
+  { sku, barcode }: Partial<Values> = {},
+): Item[] {
+  return [false, true].flatMap(hasBarcode =>
+    [false, true]
+      .filter(hasSku => !(hasSku && sku) && !(hasBarcode && barcode))
+      .flatMap(hasSku => catalogue.itemsNamed(name, { hasSku, hasBarcode })),
+  );
+}
+
+/** Every item that a line could mean, however its cells disagree. */
+export function suspectsOf(catalogue: Catalogue, { name, sku, barcode }: Values): Item[] {
+  const coded = [
+    catalogue.itemByBarcode(barcodeKeyOf(barcode ?? '')),
+    catalogue.itemBySku(skuKeyOf(sku ?? '')),
+  ];
+  return [...coded.filter(item => item !== undefined), ...namesakesOf(catalogue, name ?? '')];
 }
 
 /** Whether the company has this very text, in the item or the place that the line names. */
@@ -68,20 +82,31 @@ export function isStored(catalogue: Catalogue, field: TextField, written: Values
 
 /** By barcode, then SKU, then name, but never an item whose barcode or SKU differs. */
 export function matchItem(
-  catalogue: Catalogue,
   attempt: Attempt,
   values: Values,
-  zoneIds: string[],
+  { preferences, agrees = () => false }: Hints,
 ): Match | undefined {
   const { name } = values;
-  const match = matchByCode(catalogue, attempt, values);
+  const match = matchByCode(attempt, values);
   if (match || !name) return match;
   const [item, twin] = narrow(
-    namesakesOf(catalogue, name, values),
+    namesakesOf(attempt.setting.catalogue, name, values),
+    candidate => !candidate.sku && !candidate.barcode,
     candidate => candidate.name === name,
-    candidate => zoneIds.some(zoneId => catalogue.level(candidate.id, zoneId)),
+    ...preferences,
+    agrees,
     candidate => !candidate.archived,
   );
-  if (twin) attempt.fail('name', severalCalled(name));
+  if (twin && !agrees(twin)) attempt.fail('name', severalCalled(name));
   return item && { item, by: 'name' };
+}
+
+/** A quantity beside a case's barcode is a number of cases. */
+export function unitsOf(attempt: Attempt, quantity: number, match?: Match): number {
+  const { unitsPerScan = 1 } = match ?? {};
+  if (unitsPerScan > 1) {
+    const warning = `This barcode is a case of ${unitsPerScan}, so ${quantity} is read as ${quantity * unitsPerScan}.`;
+    attempt.row.warnings.push(warning);
+  }
+  return quantity * unitsPerScan;
 }

@@ -1,13 +1,21 @@
-import type { Item } from '@mbi/domain';
+import { barcodeKeyOf, type Item, skuKeyOf } from '@mbi/domain';
 
 import { quote } from '../reading/cells';
-import type { Entry } from '../reading/entries';
+import type { Entry, Values } from '../reading/entries';
 import type { Attempt } from './attempt';
-import { codeKeyOf } from './catalogue';
 import { severalCalled } from './matching';
 
 const CODES = ['barcode', 'sku'] as const;
 const SEVERAL = Symbol('several codes');
+
+function codeKeyOf(code: 'sku' | 'barcode', of: Pick<Item, 'sku' | 'barcode'>): string | null {
+  const value = of[code];
+  return value && (code === 'sku' ? skuKeyOf(value) : barcodeKeyOf(value));
+}
+
+function note(keys: Map<string, string | typeof SEVERAL>, name: string, key: string): void {
+  keys.set(name, (keys.get(name) ?? key) === key ? key : SEVERAL);
+}
 
 /**
  * How a whole file pairs names with codes, whether or not each line can be imported.
@@ -22,15 +30,17 @@ export class NamesByCode {
     barcode: new Map<string, string | typeof SEVERAL>(),
     sku: new Map<string, string | typeof SEVERAL>(),
   };
+  private readonly codesByName = new Map<string, string | typeof SEVERAL>();
 
   add(entry: Entry): void {
     const name = entry.values.name?.toLowerCase();
+    const written = entry.values.sku ?? entry.values.barcode ?? entry.unreadCode;
+    if (name && written) note(this.codesByName, name, written);
     for (const code of CODES) {
       const key = codeKeyOf(code, entry.values);
       if (!name || !key) continue;
       if (!this.firstEntries[code].has(key)) this.firstEntries[code].set(key, entry);
-      const keys = this.keysByName[code];
-      keys.set(name, (keys.get(name) ?? key) === key ? key : SEVERAL);
+      note(this.keysByName[code], name, key);
     }
   }
 
@@ -46,16 +56,27 @@ export class NamesByCode {
   }
 
   /** A line with only a code takes its name from another line, even a later one. */
-  nameFor(attempt: Attempt, entry: Entry): string | null {
-    let { name } = entry.values;
+  nameFor(attempt: Attempt, values: Values): string | null {
+    let { name } = values;
+    const hasOnlyName = !values.sku && !values.barcode;
+    if (
+      attempt.entry.unreadCode &&
+      hasOnlyName &&
+      this.codesByName.get(`${name?.toLowerCase()}`) === SEVERAL
+    ) {
+      attempt.fail(
+        'name',
+        'Other lines have this name too, and only its code could tell it apart.',
+      );
+    }
     for (const code of CODES) {
-      const first = this.firstEntries[code].get(codeKeyOf(code, entry.values));
+      const first = this.firstEntries[code].get(codeKeyOf(code, values));
       if (!first?.values.name) continue;
       if (name && name.toLowerCase() !== first.values.name.toLowerCase()) {
         const label = code === 'sku' ? 'SKU' : code;
         attempt.fail(code, `Line ${first.line} has this ${label} for ${quote(first.values.name)}.`);
       }
-      if (first.problems.length === 0) name = first.values.name;
+      if (!first.skip) name = first.values.name;
     }
     return name;
   }

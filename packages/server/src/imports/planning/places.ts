@@ -1,112 +1,224 @@
-import { can, fold, type Place, placeKeyOf } from '@mbi/domain';
-import type { ImportLocation, ImportQuery } from '@mbi/domain/src/imports';
+import {
+  type Books,
+  can,
+  fields,
+  fold,
+  ownShelf,
+  type Place,
+  placeKeyOf,
+  placeLabel,
+  type StockLevel,
+  type Zone,
+} from '@mbi/domain';
+import { partsOf } from '@mbi/domain/src/imports';
 
 import { quote } from '../reading/cells';
-import type { Entry } from '../reading/entries';
-import type { Attempt } from './attempt';
-import type { Catalogue } from './catalogue';
-import { nextId } from './ids';
+import type { Amount, Entry, Values } from '../reading/entries';
+import { type Attempt, Obstacle, type Setting } from './attempt';
 import { narrow } from './narrow';
 
 /** Where stock goes in a branch that has no zones, and where a bare aisle or shelf is. */
 const MAIN_ZONE: Place = { name: 'Main', aisle: null, shelf: null };
 
-type Values = Entry['values'];
+/** What a line says of a quantity's place: one zone, a few that fit, or a whole branch. */
+export interface Area {
+  branchId: string;
+  /** The item's levels there. */
+  levelsOf(itemId: string): StockLevel[];
+  /** The zone for an item that has no shelf there. It may be created, or be asked for. */
+  zoneId(): string;
+}
 
 export const namesZone = ({ zone, aisle, shelf }: Values): boolean => !!(zone ?? aisle ?? shelf);
 
-/** Finds the zone that a line means, and creates the zones and branches that are missing. */
+export function labelOf(books: Books, zoneId: string): string {
+  const zone = books.zone(zoneId)!;
+  return placeLabel(zone, books.branch(zone.branchId)?.name);
+}
+
+/** Of an item's levels in one area. Where it has never had stock, an imported 0 says where it belongs. */
+export function shelfAmong(books: Books, levels: StockLevel[]): StockLevel | undefined {
+  const own = ownShelf(books, levels, levels[0]?.branchId ?? '');
+  return own ?? levels.find(level => level.carriedSince && !level.emptiedAt);
+}
+
+/** Finds the places that a line means. An import of stock creates those that are missing. */
 export class Places {
+  private readonly chosenZone: Zone | undefined;
   private readonly defaultBranchId: string | undefined;
   /** Taken before the import adds any, so that a line's place does not depend on earlier lines. */
   private readonly soleBranchId: string | undefined;
-  private fileNamesBranches = false;
+  private readonly isStock: boolean;
+  private readonly fileNamesBranches: boolean;
   /** The branches for which the file names zones; the empty name stands for lines without one. */
   private readonly zonedBranchNames = new Set<string>();
+  private readonly namedPlaceKeys = new Set<string>();
+  private readonly fittingZones = new Map<string, Zone[]>();
 
   constructor(
-    private readonly catalogue: Catalogue,
-    private readonly chosen: Pick<ImportQuery, 'zoneId' | 'branchId'>,
+    private readonly setting: Setting,
+    entries: Entry[],
   ) {
+    const { catalogue, query } = setting;
     const branches = catalogue.openBranches();
-    this.defaultBranchId = chosen.branchId ?? catalogue.zone(chosen.zoneId ?? '')?.branchId;
-    this.soleBranchId = branches.length === 1 ? branches[0]?.id : undefined;
+    this.isStock = (query.as ?? 'stock') === 'stock';
+    this.chosenZone = catalogue.zone(query.zoneId ?? '');
+    this.defaultBranchId = query.branchId ?? this.chosenZone?.branchId;
+    this.fileNamesBranches = entries.some(({ values, skip }) => values.branch && skip !== 'stray');
+    // Among lines that do name their branch, an empty cell is more likely a gap than a default.
+    this.soleBranchId =
+      branches.length === 1 && !this.fileNamesBranches ? branches[0]?.id : undefined;
+    for (const { values } of entries.filter(entry => namesZone(entry.values))) {
+      this.zonedBranchNames.add(fold(values.branch ?? ''));
+      this.namedPlaceKeys.add(placeKeyOf(this.placeIn(values)));
+    }
   }
 
-  add(values: Values): void {
-    if (values.branch) this.fileNamesBranches = true;
-    if (namesZone(values)) this.zonedBranchNames.add(fold(values.branch ?? ''));
-  }
-
-  /** The zone of a quantity. Undefined if neither the line nor the user names a place. */
-  zoneIdFor(attempt: Attempt, values: Values, location: ImportLocation | null): string | undefined {
-    const [kind, id] = location?.split(':') ?? [];
-    if (kind === 'zone') return id;
-    const branchId = id ?? this.namedBranchId(attempt, values) ?? this.defaultBranchId;
-    if (!namesZone(values)) return branchId && this.usualZoneId(attempt, branchId);
+  /** Undefined if neither the line nor the user names a place. */
+  areaOf(attempt: Attempt, amount?: Amount): Area | undefined {
+    const { values } = attempt.entry;
+    const [kind, id] = amount?.location ? partsOf(amount.location) : [];
+    if (kind === 'zone') return this.areaOfZones([attempt.draft.zone(id!)!]);
+    const branchId =
+      this.branchIdOf(attempt, amount) ?? (this.isStock ? undefined : this.soleBranchId);
+    if (!namesZone(values)) return branchId ? this.areaOfBranch(attempt, branchId) : undefined;
     const place = this.placeIn(values);
-    return this.zoneIdAt(attempt, branchId ?? this.branchIdWith(attempt, place), place);
+    return this.areaOfPlace(attempt, branchId ?? this.branchIdWith(attempt, place), place);
   }
 
-  namedBranchId(attempt: Attempt, values: Values): string | undefined {
-    const name = values.branch;
-    if (!name) return undefined;
-    const placeKey = placeKeyOf(this.placeIn(values));
+  branchIdForMinimum(attempt: Attempt, minimum: Amount): string {
+    const message = 'A minimum is for one branch. Choose a place for rows that name none.';
+    return (
+      this.areaOf(attempt, minimum)?.branchId ??
+      this.soleBranchId ??
+      attempt.fail('minimum', message, 'zoneId')
+    );
+  }
+
+  private branchIdOf(attempt: Attempt, amount?: Amount): string | undefined {
+    const { values, headingOf } = attempt.entry;
+    if (amount?.location) {
+      const [kind, named] = partsOf(amount.location);
+      return kind === 'branch' ? named : this.branchIdNamed(attempt, named, amount.column);
+    }
+    if (!values.branch) return this.defaultBranchId;
+    return this.branchIdNamed(attempt, values.branch, headingOf('branch'));
+  }
+
+  private branchIdNamed(attempt: Attempt, written: string, column: string): string {
+    const { catalogue, author } = this.setting;
+    const fail = (message: string): never => {
+      throw new Obstacle(column, message, 'place');
+    };
+    const placeKey = placeKeyOf(this.placeIn(attempt.entry.values));
+    const added = [...attempt.draft.branches.values()].filter(
+      ({ name }) => name === written.trim(),
+    );
     const [branch, twin] = narrow(
-      this.catalogue.branchesNamed(name),
-      candidate => candidate.name === name,
-      candidate => !!this.catalogue.zoneByPlace(candidate.id, placeKey),
+      [...catalogue.branchesNamed(written.trim()), ...added],
+      candidate => candidate.name === written,
+      candidate => !!catalogue.zoneByPlace(candidate.id, placeKey),
       candidate => !candidate.archived,
     );
-    if (twin) attempt.fail('branch', `Several branches are called ${quote(name)}. Rename one.`);
+    if (twin) fail(`Several branches are called ${quote(written)}. Rename one.`);
     if (branch) return branch.id;
-    if (!can(attempt.author.role, 'editBranches')) {
-      attempt.fail('branch', `There is no branch ${quote(name)}, and adding one needs an admin.`);
+    if (!this.isStock) fail(`There is no branch ${quote(written)}.`);
+    if (!can(author.role, 'editBranches')) {
+      fail(`There is no branch ${quote(written)}, and adding one needs an admin.`);
     }
-    const id = nextId();
-    attempt.apply(attempt.headingOf('branch'), 'branch.create', { id, name, kind: 'other' });
+    const { data: name = '', error } = fields.placeName.safeParse(written);
+    if (error) fail(`${error.issues[0]?.message}.`);
+    const id = attempt.newId('branch', name);
+    attempt.apply(column, 'branch.create', { id, name, kind: 'other' });
     return id;
   }
 
   private placeIn({ zone, aisle, shelf }: Values): Place {
-    const chosenName = this.catalogue.zone(this.chosen.zoneId ?? '')?.name;
-    return { name: zone ?? chosenName ?? MAIN_ZONE.name, aisle, shelf };
+    return { name: zone ?? this.chosenZone?.name ?? MAIN_ZONE.name, aisle, shelf };
   }
 
   private branchIdWith(attempt: Attempt, place: Place): string {
-    const [zone, twin] = this.catalogue.zonesAt(placeKeyOf(place));
-    const likelyId = (twin ? undefined : zone?.branchId) ?? this.soleBranchId;
-    // Among lines that do name their branch, an empty cell is more likely a gap than a default.
+    const exact = this.setting.catalogue.zonesAt(placeKeyOf(place));
+    const zones = exact.length > 0 ? exact : this.zonesFitting(place);
+    const [branchId, other] = new Set(zones.map(zone => zone.branchId));
+    const message = `The line does not say which branch ${quote(place.name)} is in. Choose a place for rows that name none, or name its branch.`;
     return (
-      (this.fileNamesBranches ? undefined : likelyId) ??
-      attempt.fail(
-        'zone',
-        `The line does not say which branch ${quote(place.name)} is in. Choose a place for rows that name none, or name its branch.`,
-      )
+      (other || this.fileNamesBranches ? undefined : branchId) ??
+      this.soleBranchId ??
+      attempt.fail('zone', message, 'zoneId')
     );
+  }
+
+  /** Zones of that name that have gained an aisle or a shelf, and that no other line names. */
+  private zonesFitting(place: Place): Zone[] {
+    const key = placeKeyOf(place);
+    const fits = (zone: Zone): boolean =>
+      !zone.archived &&
+      !this.namedPlaceKeys.has(placeKeyOf(zone)) &&
+      key ===
+        placeKeyOf({ ...zone, aisle: place.aisle && zone.aisle, shelf: place.shelf && zone.shelf });
+    if (!this.fittingZones.has(key)) {
+      this.fittingZones.set(key, this.setting.catalogue.zonesNamed(place.name).filter(fits));
+    }
+    return this.fittingZones.get(key)!;
+  }
+
+  private areaWhere(branchId: string, covers: (zone: Zone) => boolean, zoneId: () => string): Area {
+    const { catalogue } = this.setting;
+    const levelsOf = (itemId: string): StockLevel[] =>
+      catalogue.levelsOf(itemId).filter(level => {
+        const zone = catalogue.zone(level.zoneId)!;
+        return zone.branchId === branchId && !zone.deletedAt && covers(zone);
+      });
+    return { branchId, levelsOf, zoneId };
+  }
+
+  private areaOfZones(zones: Zone[], zoneId = (): string => zones[0]!.id): Area {
+    return this.areaWhere(zones[0]!.branchId, zone => zones.includes(zone), zoneId);
+  }
+
+  private areaOfPlace(attempt: Attempt, branchId: string, place: Place): Area {
+    const exact = attempt.draft.zoneByPlace(branchId, placeKeyOf(place));
+    const zones = exact ? [exact] : this.zonesFitting(place).filter(at => at.branchId === branchId);
+    const add = (): string => this.zoneIdAt(attempt, branchId, place);
+    if (zones.length > 0) return this.areaOfZones(zones, zones.length > 1 ? add : undefined);
+    return this.areaWhere(branchId, () => false, add);
+  }
+
+  private areaOfBranch(attempt: Attempt, branchId: string): Area {
+    const { draft } = attempt;
+    const chosen = this.chosenZone?.branchId === branchId ? this.chosenZone : undefined;
+    if (chosen && this.isStock) return this.areaOfZones([chosen]);
+    const name = draft.branch(branchId)?.name ?? '';
+    const isZonedByFile =
+      this.isStock &&
+      (this.zonedBranchNames.has(fold(name)) ||
+        (this.zonedBranchNames.has('') && branchId === this.defaultBranchId));
+    const found = draft.zoneByPlace(branchId, placeKeyOf(MAIN_ZONE));
+    const usual = chosen ?? (found?.archived ? undefined : found);
+    const usualZoneId = (): string => {
+      if (usual) return usual.id;
+      const zones = draft.zonesOf(branchId).filter(zone => !zone.archived);
+      if (isZonedByFile || zones.length > 1) {
+        const message = `The line names none of the zones of ${name}. Choose one, or name it.`;
+        attempt.fail('zone', message, 'zoneId');
+      }
+      return zones[0]?.id ?? this.zoneIdAt(attempt, branchId, MAIN_ZONE);
+    };
+    const covers = (zone: Zone): boolean =>
+      isZonedByFile ? zone.id === usual?.id : !zone.archived;
+    return this.areaWhere(branchId, covers, usualZoneId);
   }
 
   private zoneIdAt(attempt: Attempt, branchId: string, place: Place): string {
     const zone = attempt.draft.zoneByPlace(branchId, placeKeyOf(place));
     if (zone) return zone.id;
-    const id = nextId();
-    attempt.apply(attempt.headingOf('zone'), 'zone.create', { id, branchId, ...place });
-    return id;
-  }
-
-  private usualZoneId(attempt: Attempt, branchId: string): string {
-    const chosen = this.catalogue.zone(this.chosen.zoneId ?? '');
-    if (chosen?.branchId === branchId) return chosen.id;
-    const main = attempt.draft.zoneByPlace(branchId, placeKeyOf(MAIN_ZONE));
-    if (main && !main.archived) return main.id;
-    const zones = this.catalogue.zonesOf(branchId).filter(zone => !zone.archived);
-    const name = attempt.draft.branch(branchId)?.name ?? '';
-    const isZonedByFile =
-      this.zonedBranchNames.has(fold(name)) ||
-      (this.zonedBranchNames.has('') && branchId === this.defaultBranchId);
-    if (isZonedByFile || zones.length > 1) {
-      attempt.fail('zone', `The line names none of the zones of ${name}. Choose one, or name it.`);
+    if (!this.isStock) {
+      const branch = attempt.draft.branch(branchId)?.name;
+      attempt.fail('zone', `${branch} has no zone ${quote(placeLabel(place))}. Add it first.`);
     }
-    return zones[0]?.id ?? this.zoneIdAt(attempt, branchId, MAIN_ZONE);
+    const id = attempt.newId('zone', branchId);
+    attempt.apply(attempt.entry.headingOf('zone'), 'zone.create', { id, branchId, ...place });
+    return id;
   }
 }

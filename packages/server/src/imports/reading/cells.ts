@@ -1,9 +1,16 @@
-import { fields, INVALID_BARCODE, readBarcode } from '@mbi/domain';
+import { barcodeKeyOf, fields, INVALID_BARCODE, readBarcode } from '@mbi/domain';
+import type { ImportQuestion } from '@mbi/domain/src/imports';
 import { SPREADSHEET_ERROR } from '@mbi/domain/src/reports';
 
-import type { Cell } from './sheet';
+import { type Cell, UNSAVED_FORMULA } from './sheet';
 
-export type Reading<T> = { value: T; problem?: undefined } | { value?: undefined; problem: string };
+interface Flaw {
+  value?: undefined;
+  problem: string;
+  /** The option that would settle it. */
+  question?: ImportQuestion;
+}
+export type Reading<T> = { value: T; problem?: undefined; question?: undefined } | Flaw;
 
 const RULES = {
   name: fields.itemName,
@@ -23,7 +30,11 @@ const SCIENTIFIC = /^(\d)[.,](\d+)e\+(\d+)$/i;
 const KEPT_AS_TEXT = /^'(?=\d)|^="(.*)"$/;
 /** Line breaks, tabs and no-break spaces, which would make a twin of a name that looks the same. */
 const OTHER_SPACING = /[\t\r\n\u00a0\u202f]+/g;
+/** How data tools save a column of whole numbers that has gaps. */
+const WITH_POINT_ZERO = /^(\d+)\.0$/;
 const QUOTED_LENGTH = 40;
+/** What a byte becomes when it is read in the wrong encoding. */
+export const LOST_CHARACTER = '\uFFFD';
 
 export function quote(cell: Cell): string {
   const text = String(cell);
@@ -49,53 +60,42 @@ function readCode(text: string): Reading<string> {
   };
 }
 
-/** A spreadsheet drops a leading zero, and a GTIN-14 adds one. The check digit confirms either. */
-function restoreZeros(digits: string): string {
-  if (/^(\d{7}|\d{11})$/.test(digits)) return `0${digits}`;
-  return /^0\d{13}$/.test(digits) ? digits.slice(1) : digits;
-}
-
 function readBarcodeText(text: string): Reading<string> {
   const written = text.normalize('NFKC').replace(/[.,]0{1,2}$/, '');
-  const restored = readBarcode(restoreZeros(written));
+  // A spreadsheet drops a leading zero. The check digit confirms that it did.
+  const restored = readBarcode(written.replace(/^(\d{7}|\d{11})$/, '0$1'));
   const reading = restored.valid ? restored : readBarcode(written);
   return reading.valid
     ? { value: reading.digits }
     : { problem: `${INVALID_BARCODE} ${quote(text)}. ${reading.cause}` };
 }
 
-export function readText(field: TextField, text: string): Reading<string> {
-  if (SPREADSHEET_ERROR.test(text)) return { problem: `${text} is a spreadsheet’s error.` };
-  if (text.includes('\uFFFD')) {
-    return { problem: `${quote(text)} has a lost character. Save the file as CSV in UTF-8.` };
+export function errorIn(text: string): Flaw | undefined {
+  if (text === UNSAVED_FORMULA) {
+    return { problem: 'This formula has no saved value. Open the workbook, and save it again.' };
   }
+  return SPREADSHEET_ERROR.test(text)
+    ? { problem: `${text} is a spreadsheet’s error.` }
+    : undefined;
+}
+
+export function readText(field: TextField, text: string): Reading<string> {
+  const error = errorIn(text);
+  if (error) return error;
+  if (text.includes(LOST_CHARACTER)) {
+    return { problem: `${quote(text)} has a lost character.`, question: 'encoding' };
+  }
+  const whole = WITH_POINT_ZERO.exec(text)?.[1];
+  if (whole && ['sku', 'aisle', 'shelf'].includes(field)) return readText(field, whole);
   const reading = field === 'sku' || field === 'barcode' ? readCode(text) : { value: text };
   if (reading.value === undefined) return reading;
   if (field === 'barcode') return readBarcodeText(reading.value);
-  const { data, error } = RULES[field].safeParse(reading.value.replace(OTHER_SPACING, ' '));
-  return error ? { problem: `${error.issues[0]?.message}.` } : { value: data ?? '' };
+  const { data, error: fault } = RULES[field].safeParse(reading.value.replace(OTHER_SPACING, ' '));
+  return fault ? { problem: `${fault.issues[0]?.message}.` } : { value: data ?? '' };
 }
 
 /** What is wrong with a line's second barcode. A UPC and its EAN, with one more zero, are the same. */
-export function conflictOf(
-  text: string,
-  first: string | null,
-  firstColumn: string,
-): string | undefined {
-  const { value = text, problem } = readText('barcode', text);
-  const [own, other] = [readBarcode(value), readBarcode(first ?? '')];
-  if (!own.valid || !other.valid || own.key === other.key) return problem;
-  return `${own.digits} differs from ${other.digits} under ${quote(firstColumn)}. An item has one barcode: clear one, or leave its column out.`;
-}
-
-/** `readText` for one file, in which the same few units and places come on every line. */
-export function rememberingReader(): typeof readText {
-  const fieldsToRemember: TextField[] = ['unit', 'branch', 'zone', 'aisle', 'shelf'];
-  const known = new Map(fieldsToRemember.map(field => [field, new Map<string, Reading<string>>()]));
-  return (field, text) => {
-    const readings = known.get(field);
-    const reading = readings?.get(text) ?? readText(field, text);
-    readings?.set(text, reading);
-    return reading;
-  };
+export function conflictOf(code: string, first: string, firstColumn: string): string | undefined {
+  if (barcodeKeyOf(code) === barcodeKeyOf(first)) return undefined;
+  return `${code} differs from ${first} under ${quote(firstColumn)}. To keep both, map this column as a further barcode.`;
 }

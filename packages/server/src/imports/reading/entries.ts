@@ -1,133 +1,200 @@
-import { sortNaturally } from '@mbi/domain';
+import { fields } from '@mbi/domain';
 import {
   IMPORT_FIELD_LABELS,
   type ImportField,
   type ImportLocation,
   type ImportProblem,
+  type ImportQuery,
+  type ImportQuestion,
   type ImportTarget,
+  isLocation,
+  type LeftOutReason,
 } from '@mbi/domain/src/imports';
 import { unguardCell } from '@mbi/domain/src/reports';
 
-import { codeTextOf, conflictOf, rememberingReader, TEXT_FIELDS, type TextField } from './cells';
-import { isLocation } from './columns';
-import { headingKeyOf } from './headings';
-import { type NumberStyle, numberStyleOf, readQuantity } from './quantities';
+import {
+  codeTextOf,
+  conflictOf,
+  quote,
+  type Reading,
+  readText,
+  TEXT_FIELDS,
+  type TextField,
+} from './cells';
+import type { Column } from './columns';
+import { DateReader, type When } from './dates';
+import { type NumberStyle, numberStyleOf, readQuantity, statesQuantity } from './quantities';
 import { isFilled, type Line, refuseAbove } from './sheet';
+import { whyNotARow } from './strayLines';
 import type { Table } from './table';
 
+export interface Problem extends ImportProblem {
+  question?: ImportQuestion;
+}
+
+/** A quantity or a minimum. */
 export interface Amount {
   column: string;
-  /** Null in a plain quantity column, where the line says the place. */
-  location: ImportLocation | null;
+  /** Missing in a plain column, where the line says the place. */
+  location?: ImportLocation;
   quantity: number;
 }
 
-/** What one line of the file says. */
+export type Values = Record<TextField, string | null>;
+
+/** What one line of the file says. A cell with a problem is left out of it. */
 export interface Entry {
   line: number;
-  values: Record<TextField, string | null>;
+  values: Values;
   amounts: Amount[];
-  problems: ImportProblem[];
+  /** The units in each cell that is no quantity, as far as they can be read. */
+  unread: number[];
+  /** Whether a quantity's cell is empty or has a problem. */
+  hasGap: boolean;
+  /** A SKU or barcode as it was written, if it cannot be read. */
+  unreadCode?: string;
+  minimums: Amount[];
+  otherBarcodes: { barcode: string; units: number }[];
+  when?: When;
+  problems: Problem[];
+  /** Why the line is skipped whole. A stray line is none of the table's rows, and has no units. */
+  skip?: LeftOutReason | 'stray';
   /** The column that a field was read from, or the field's own name where the file has none. */
   headingOf: (field: ImportField) => string;
 }
 
-/** Made apart from the reader, so that entries do not keep the whole table in memory. */
-function headingFinder(
-  headings: string[],
-  targets: ImportTarget[],
-  barcodeColumn: number,
-): Entry['headingOf'] {
-  return field =>
-    headings[field === 'barcode' ? barcodeColumn : targets.indexOf(field)] ??
-    IMPORT_FIELD_LABELS[field];
-}
+/** A problem with one of these leaves the line's item or place in doubt. */
+export const DOUBTS: Partial<Record<ImportField, LeftOutReason>> = {
+  name: 'item',
+  branch: 'place',
+  zone: 'place',
+  aisle: 'place',
+  shelf: 'place',
+  date: 'date',
+};
 
-const NO_COLUMN = -1;
-const TOTAL =
-  /^((grand|sub)?totals?|totale|totaal|sum|summe|gesamt(summe)?|zwischensumme|totalgeneral|razem)$/;
+const NO_VALUES = Object.fromEntries(TEXT_FIELDS.map(field => [field, null])) as Values;
+
+export const emptyEntry = (line: number): Entry => ({
+  line,
+  values: NO_VALUES,
+  amounts: [],
+  unread: [],
+  hasGap: false,
+  minimums: [],
+  otherBarcodes: [],
+  problems: [],
+  headingOf: field => IMPORT_FIELD_LABELS[field],
+});
+
 /** Shopify's and Square's option for a product that has no variants. */
 const NO_OPTION = /^(default title|regular)?$/i;
+const CANCELLED = /^(cancell?ed|void(ed)?)$/i;
+const RETURNED = /^(refund|return)(ed)?$/i;
+
+/** A workbook has the guards too, if it was saved from a CSV export. */
+const textAt = ({ cells }: Line, column?: Column): string =>
+  column ? unguardCell(String(cells[column.index] ?? '')) : '';
+
+function codeAt(line: Line, column?: Column): string {
+  const cell = column && line.cells[column.index];
+  return typeof cell === 'number' ? codeTextOf(cell) : textAt(line, column);
+}
+
+const listIn = (text: string): string[] => text.split(/\s*[;|]\s*/).filter(Boolean);
+
+/** Adds the reading's problem to the entry, if it has one. */
+function valueOf<T>(entry: Entry, column: string, reading: Reading<T>): T | undefined {
+  const { value, problem: message, question } = reading;
+  if (message !== undefined) entry.problems.push({ line: entry.line, column, message, question });
+  return value;
+}
 
 /** Reads a table's lines, which must be given in order: a variant takes its product's title. */
 export class EntryReader {
-  private readonly quantityColumns: number[];
-  private readonly optionColumns: number[];
-  private readonly barcodeColumns: number[];
-  /** By the line's barcode column. */
-  private readonly headingFinders = new Map<number, Entry['headingOf']>();
   readonly numberStyle: NumberStyle;
+  private readonly dates: DateReader;
+  private readonly byTarget = new Map<ImportTarget, Column[]>();
   private readonly titleByHandle = new Map<string, string>();
-  private readonly readText = rememberingReader();
+  private readonly isMovement: boolean;
 
   constructor(
     private readonly table: Table,
-    private readonly targets: ImportTarget[],
-    decimal: NumberStyle['chosen'],
+    columns: Column[],
+    { as = 'stock', decimal, dateOrder, timeZone }: ImportQuery & { timeZone: string },
     /** What the company already has is read as it is written, however odd it looks. */
-    private readonly isStored: (field: TextField, written: Entry['values']) => boolean,
+    private readonly isStored: (field: TextField, written: Values) => boolean,
   ) {
-    const columnsOf = (wanted: (target: ImportTarget) => boolean): number[] =>
-      targets.flatMap((target, index) => (wanted(target) ? index : []));
-    this.optionColumns = sortNaturally(
-      columnsOf(target => target === 'option'),
-      index => table.headings[index]!,
-    );
-    this.barcodeColumns = columnsOf(target => target === 'barcode');
-    for (const column of [NO_COLUMN, ...this.barcodeColumns]) {
-      this.headingFinders.set(column, headingFinder(table.headings, targets, column));
+    this.isMovement = as !== 'stock';
+    for (const column of columns) {
+      const target = isLocation(column.target) ? 'quantity' : column.target;
+      this.byTarget.set(target, [...this.columnsOf(target), column]);
     }
-    this.quantityColumns = columnsOf(target => target === 'quantity' || isLocation(target));
-    const quantities = table.lines.flatMap(({ cells }) =>
-      this.quantityColumns.map(index => cells[index] ?? '').filter(isFilled),
-    );
-    refuseAbove('quantities', quantities.length);
-    this.numberStyle = numberStyleOf(quantities, table.separator, decimal);
+    for (const target of ['option', 'date'] as const) {
+      const order = ({ meaning, rank }: Column): number => (meaning === 'time' ? Infinity : rank);
+      this.columnsOf(target).sort((a, b) => order(a) - order(b) || 0);
+    }
+    const cellsOf = (target: ImportField): Line['cells'] =>
+      table.lines.flatMap(({ cells }) =>
+        this.columnsOf(target)
+          .map(({ index }) => cells[index])
+          .filter(statesQuantity),
+      );
+    const numbers = cellsOf('quantity').concat(cellsOf('minimum'));
+    refuseAbove('quantities', numbers.length);
+    this.numberStyle = numberStyleOf(numbers, table.separator, decimal);
+    const dates = table.lines.map(line => this.dateIn(line));
+    this.dates = new DateReader(timeZone, dates, dateOrder);
   }
 
   read(line: Line): Entry {
-    const [barcodeColumn = this.barcodeColumns[0] ?? NO_COLUMN, ...otherBarcodes] =
-      this.barcodeColumns.filter(index => isFilled(line.cells[index]));
-    const headingOf = this.headingFinders.get(barcodeColumn)!;
+    const barcodeColumns = this.columnsOf('barcode');
+    const [barcodeColumn = barcodeColumns[0], ...laterBarcodes] = barcodeColumns.filter(
+      ({ index }) => isFilled(line.cells[index]),
+    );
     const written = this.textsIn(line, barcodeColumn);
-    const values = { ...written };
-    const problems: ImportProblem[] = [];
-    const note = (column: string, message: string): void => {
-      problems.push({ line: line.number, column, message });
+    const entry: Entry = {
+      ...emptyEntry(line.number),
+      values: { ...written },
+      headingOf: field =>
+        (field === 'barcode' ? barcodeColumn : this.columnsOf(field)[0])?.heading ??
+        IMPORT_FIELD_LABELS[field],
     };
-    for (const field of TEXT_FIELDS) {
-      const text = written[field];
-      if (text === null) continue;
-      const { value = text, problem } = this.readText(field, text);
-      if ((value !== text || problem) && this.isStored(field, written)) continue;
-      values[field] = value || null;
-      if (problem) note(headingOf(field), problem);
+    const isOfProduct = this.titleByHandle.has(this.textIn(line, 'handle'));
+    const stray = whyNotARow(this.table, line, written, this.columnsOf('ignore'), isOfProduct);
+    if (stray) {
+      valueOf(entry, this.table.headings[0] ?? '', { problem: stray });
+      return { ...entry, skip: 'stray' };
     }
-    for (const index of otherBarcodes) {
-      const problem = conflictOf(this.codeAt(line, index), values.barcode, headingOf('barcode'));
-      if (problem) note(this.table.headings[index] ?? '', problem);
-    }
-    const amounts = this.quantityColumns.flatMap((index): Amount | [] => {
-      const cell = line.cells[index] ?? '';
-      if (cell === '') return [];
-      const [column = '', target = 'quantity'] = [this.table.headings[index], this.targets[index]];
-      const { value, problem } = readQuantity(cell, this.numberStyle);
-      if (problem !== undefined) note(column, problem);
-      const location = isLocation(target) ? target : null;
-      return value === undefined ? [] : { column, location, quantity: value };
-    });
-    const message = this.whyNotARow(line, values);
-    const column = this.table.headings[0] ?? '';
-    const flaws = message ? [{ line: line.number, column, message }] : problems;
-    return { line: line.number, values, amounts, problems: flaws, headingOf };
+    this.readTexts(entry, written);
+    for (const column of laterBarcodes) this.readLaterBarcode(entry, line, column);
+    this.readQuantities(entry, line);
+    if (this.isMovement) this.readMovement(entry, line);
+    else this.readItemDetails(entry, line);
+    return entry;
   }
 
-  private textsIn(line: Line, barcodeColumn: number): Entry['values'] {
+  private columnsOf(target: ImportTarget): Column[] {
+    return this.byTarget.get(target) ?? [];
+  }
+
+  private textIn(line: Line, field: ImportField): string {
+    return textAt(line, this.columnsOf(field)[0]);
+  }
+
+  private dateIn(line: Line): string {
+    return this.columnsOf('date')
+      .map(column => textAt(line, column))
+      .join(' ')
+      .trim();
+  }
+
+  private textsIn(line: Line, barcodeColumn?: Column): Values {
     const text = (field: TextField): string | null => this.textIn(line, field) || null;
     return {
       name: this.nameIn(line) || null,
-      sku: this.codeAt(line, this.targets.indexOf('sku')) || null,
-      barcode: this.codeAt(line, barcodeColumn) || null,
+      sku: codeAt(line, this.columnsOf('sku')[0]) || null,
+      barcode: codeAt(line, barcodeColumn) || null,
       unit: text('unit'),
       branch: text('branch'),
       zone: text('zone'),
@@ -136,68 +203,91 @@ export class EntryReader {
     };
   }
 
-  /** A workbook has the guards too, if it was saved from a CSV export. */
-  private textAt({ cells }: Line, index: number): string {
-    return index === NO_COLUMN ? '' : unguardCell(String(cells[index] ?? ''));
-  }
-
-  private codeAt(line: Line, index: number): string {
-    const cell = line.cells[index];
-    return typeof cell === 'number' ? codeTextOf(cell) : this.textAt(line, index);
-  }
-
-  private textIn(line: Line, field: ImportField): string {
-    return this.textAt(line, this.targets.indexOf(field));
-  }
-
   /** "T-shirt - Red / M", from the product's title and the variant's options. */
   private nameIn(line: Line): string {
     const handle = this.textIn(line, 'handle');
     const ownTitle = this.textIn(line, 'name');
     if (handle && ownTitle) this.titleByHandle.set(handle, ownTitle);
-    const options = this.optionColumns.map(index => this.textAt(line, index));
+    const options = this.columnsOf('option').map(column => textAt(line, column));
     const isVariant = options.some(Boolean) || this.textIn(line, 'sku') !== '';
     const title = ownTitle || (isVariant && this.titleByHandle.get(handle)) || '';
     const distinctive = options.filter(option => option !== title && !NO_OPTION.test(option));
     return title && distinctive.length > 0 ? `${title} - ${distinctive.join(' / ')}` : title;
   }
 
-  /** Why the line as a whole is no row of the table, if it is none. */
-  private whyNotARow(line: Line, values: Entry['values']): string | undefined {
-    const { headings, separator } = this.table;
-    const { cells } = line;
-    const texts = Object.values(values).filter(text => text !== null);
-    if (cells.findLastIndex(isFilled) >= headings.length) {
-      return `This line has more cells than there are headings. Put quotes around text that contains “${separator}”.`;
+  private readTexts(entry: Entry, written: Values): void {
+    for (const field of TEXT_FIELDS) {
+      const text = written[field];
+      if (text === null) continue;
+      const reading = readText(field, text);
+      if (reading.value === text || this.isStored(field, written)) continue;
+      const value = valueOf(entry, entry.headingOf(field), reading);
+      if (value !== undefined) entry.values[field] = value || null;
+      else if (field === 'name' && this.isMovement) entry.values.name = null;
+      else if (DOUBTS[field]) entry.skip ??= DOUBTS[field];
+      else {
+        entry.values[field] = null;
+        if (field !== 'unit') entry.unreadCode = text;
+      }
     }
-    if (separator && texts.length > 0 && this.swallowsLines(line, separator)) {
-      return 'A quote (") is not closed, so the next lines were read as a part of this one.';
-    }
-    if (headings.length > 1 && headings.slice(0, 2).every((text, at) => text === cells[at])) {
-      return 'This line repeats the headings.';
-    }
-    const label = texts[0] ?? String(cells.find(isFilled));
-    // A sum of every column of numbers has one for the aisles and shelves too.
-    const sums = [values.aisle, values.shelf].filter(text => /^\d+$/.test(text ?? ''));
-    if (texts.length - sums.length <= 1 && TOTAL.test(headingKeyOf(label))) {
-      return 'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
-    }
-    if (separator && cells.length === 1 && (headings.length > 2 || !headingKeyOf(label))) {
-      return `This looks like a note: it has no “${separator}” between columns.`;
-    }
-    if (texts.length === 0 && this.titleByHandle.has(this.textIn(line, 'handle'))) {
-      return 'This line is no variant: it only adds a picture to its product.';
-    }
-    return undefined;
   }
 
-  private swallowsLines({ cells }: Line, separator: string): boolean {
-    return cells.some(
-      (cell, index) =>
-        this.targets[index] !== 'ignore' &&
-        typeof cell === 'string' &&
-        cell.includes('\n') &&
-        cell.split(separator).length >= this.table.headings.length,
-    );
+  private readLaterBarcode(entry: Entry, line: Line, column: Column): void {
+    const code = valueOf(entry, column.heading, readText('barcode', codeAt(line, column)));
+    if (!code) return;
+    const first = (entry.values.barcode ??= code);
+    const problem = conflictOf(code, first, entry.headingOf('barcode'));
+    if (problem) valueOf(entry, column.heading, { problem });
+  }
+
+  private readQuantities(entry: Entry, { cells, merged }: Line): void {
+    for (const { index, heading, target } of this.columnsOf('quantity')) {
+      const cell = cells[index];
+      if (!statesQuantity(cell)) continue;
+      const reading: ReturnType<typeof readQuantity> = merged?.includes(index)
+        ? { problem: 'This quantity is merged with the one above, and is only read there.' }
+        : readQuantity(cell, this.numberStyle, this.isMovement);
+      const quantity = valueOf(entry, heading, reading);
+      const location = isLocation(target) ? target : undefined;
+      if (quantity === undefined) entry.unread.push(reading.units ?? 0);
+      else entry.amounts.push({ column: heading, location, quantity });
+    }
+    entry.hasGap = entry.amounts.length < this.columnsOf('quantity').length;
+  }
+
+  private readMovement(entry: Entry, line: Line): void {
+    const reading = this.dates.read(this.dateIn(line));
+    entry.when = reading && valueOf(entry, entry.headingOf('date'), reading);
+    if (reading && !entry.when) entry.skip ??= 'date';
+    const isOutflow = entry.amounts.some(({ quantity }) => quantity > 0);
+    for (const { index, heading } of this.columnsOf('ignore')) {
+      const mark = String(line.cells[index]);
+      if (!CANCELLED.test(mark) && !(isOutflow && RETURNED.test(mark))) continue;
+      const advice = RETURNED.test(mark) ? ' A return needs a quantity below zero.' : '';
+      valueOf(entry, heading, { problem: `The line is marked ${quote(mark)}.${advice}` });
+      entry.skip ??= 'other';
+    }
+  }
+
+  private readItemDetails(entry: Entry, line: Line): void {
+    for (const { index, heading: column, location } of this.columnsOf('minimum')) {
+      const cell = line.cells[index];
+      if (!statesQuantity(cell)) continue;
+      const quantity = valueOf(entry, column, readQuantity(cell, this.numberStyle));
+      if (quantity === undefined) continue;
+      const places = location || entry.amounts.length === 0 ? [{ location }] : entry.amounts;
+      for (const place of places)
+        entry.minimums.push({ column, location: place.location, quantity });
+    }
+    const allUnits = listIn(this.textIn(line, 'caseUnits'));
+    listIn(codeAt(line, this.columnsOf('caseBarcode')[0])).forEach((code, position) => {
+      const barcode = valueOf(entry, entry.headingOf('caseBarcode'), readText('barcode', code));
+      if (!barcode) return;
+      const stated = readQuantity(allUnits[position] ?? '', this.numberStyle).value;
+      const units = fields.unitsPerScan.safeParse(stated).data;
+      const problem = `Say how many units one scan of ${barcode} stands for: 1 or more.`;
+      if (units) entry.otherBarcodes.push({ barcode, units });
+      else valueOf(entry, entry.headingOf('caseUnits'), { problem });
+    });
   }
 }

@@ -1,7 +1,7 @@
 import { formatQuantity, MAX_QUANTITY } from '@mbi/domain';
 import type { ImportQuery } from '@mbi/domain/src/imports';
 
-import { quote, type Reading } from './cells';
+import { errorIn, quote, type Reading } from './cells';
 import type { Cell } from './sheet';
 
 type DecimalMark = ImportQuery['decimal'];
@@ -13,6 +13,13 @@ const NUMBER = /^(\d[\d.,\s'’]*?)(?:([.,])(\d*))?(e[+-]?\d+)?$/i;
 const INTEGER = /^\d+$|^[1-9]\d{0,2}(\D)(\d{2,3}\1)*\d{3}$/;
 const PLAIN = /^\d{1,15}$/;
 const MAX_NUMBER_LENGTH = 32;
+/** Three decimals that cannot be thousands, as in 0.000 and 1200.000. */
+const THREE_DECIMALS = /^-?(0|\d{4,}|\d+,\d{3}(?=\.)|\d+\.\d{3}(?=,))[.,]\d{3}$/;
+const NO_QUANTITY = /^([-–—]*|not stocked|not tracked)$/i;
+
+/** False for an empty cell, and for what programs and people write in place of one. */
+export const statesQuantity = (cell: Cell | undefined): cell is Cell =>
+  typeof cell === 'number' || !NO_QUANTITY.test(cell ?? '');
 
 const markOf = (sign: string): DecimalMark => (sign === ',' ? 'comma' : 'point');
 
@@ -41,6 +48,8 @@ function unsignedNumberOf(text: string): number {
 export interface NumberStyle {
   chosen: DecimalMark;
   shown: DecimalMark;
+  /** Whether the file writes whole numbers with three decimals. */
+  hasThreeDecimals: boolean;
   /** Says what was assumed, if any quantity depends on it. */
   notice?: string;
 }
@@ -51,7 +60,8 @@ export function numberStyleOf(
   chosen: DecimalMark,
 ): NumberStyle {
   const texts = quantities.filter(cell => typeof cell === 'string');
-  const style = { chosen, shown: decimalMarkOf(texts, separator) };
+  const hasThreeDecimals = texts.some(text => THREE_DECIMALS.test(text));
+  const style = { chosen, shown: decimalMarkOf(texts, separator), hasThreeDecimals };
   const example = texts.find(text => AMBIGUOUS.test(text));
   const value = example && !chosen && readNumber(example, style).value;
   if (!value) return style;
@@ -61,9 +71,12 @@ export function numberStyleOf(
   };
 }
 
-function readNumber(cell: string, { chosen, shown }: NumberStyle): Reading<number> {
+function readNumber(cell: string, style: NumberStyle): Reading<number> {
+  const { chosen, shown, hasThreeDecimals } = style;
   if (PLAIN.test(cell)) return { value: Number(cell) };
-  const [, sign, text = ''] = /^'?([+−-]?)(.*)$/s.exec(cell.normalize('NFKC')) ?? [];
+  // Accounting programs write -5 as (5) or 5-.
+  const signFirst = cell.normalize('NFKC').replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
+  const [, sign, text = ''] = /^'?([+−-]?)(.*)$/s.exec(signFirst) ?? [];
   const signed = (value: number): Reading<number> => ({
     value: sign && sign !== '+' ? 0 - value : value,
   });
@@ -73,26 +86,37 @@ function readNumber(cell: string, { chosen, shown }: NumberStyle): Reading<numbe
   const mark = markOf(text.charAt(text.length - 4));
   const thousands = Number(text.replace(/\D/, ''));
   if (chosen) return signed(chosen === mark ? thousands / 1000 : thousands);
-  // A stray 2.5 is too little proof that 1.000 means one, so only thousands are inferred.
+  // A stray 2.5 is too little proof that 1.000 means one, but a 0.000 is enough.
+  if (shown === mark && hasThreeDecimals) return signed(thousands / 1000);
   if (shown && shown !== mark) return signed(thousands);
   return {
     problem: `“${text}” could be ${thousands} or ${thousands / 1000}. Choose the decimal mark, or write it without the ${mark}.`,
+    question: 'decimal',
   };
 }
 
-function flawOf(value: number): string | undefined {
+function flawOf(value: number, isSigned: boolean): string | undefined {
   if (Number.isNaN(value)) return 'is not a number';
-  if (value < 0) return 'is below zero, and stock cannot be';
-  if (value > MAX_QUANTITY) return `is above the limit of ${formatQuantity(MAX_QUANTITY)}`;
+  if (value < 0 && !isSigned) return 'is below zero, and stock cannot be';
+  if (Math.abs(value) > MAX_QUANTITY)
+    return `is above the limit of ${formatQuantity(MAX_QUANTITY)}`;
   return Number.isInteger(value) ? undefined : 'is not a whole number';
 }
 
-export function readQuantity(cell: Cell, style: NumberStyle): Reading<number> {
+/** A number that cannot be a quantity still comes as `units`, since a spreadsheet would sum it. */
+export function readQuantity(
+  cell: Cell,
+  style: NumberStyle,
+  isSigned = false,
+): Reading<number> & { units?: number } {
   // A formula's result can be a hair off a whole number, beyond the 15 digits that Excel shows.
   const reading: Reading<number> =
-    typeof cell === 'number' ? { value: Number(cell.toPrecision(15)) } : readNumber(cell, style);
+    typeof cell === 'number'
+      ? { value: Number(cell.toPrecision(15)) }
+      : (errorIn(cell) ?? readNumber(cell, style));
   const { value } = reading;
   if (value === undefined) return reading;
-  const flaw = flawOf(value);
-  return flaw ? { problem: `${quote(cell)} ${flaw}.` } : { value };
+  const flaw = flawOf(value, isSigned);
+  if (!flaw) return { value };
+  return { problem: `${quote(cell)} ${flaw}.`, units: Number.isFinite(value) ? value : 0 };
 }

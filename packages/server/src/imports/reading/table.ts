@@ -1,11 +1,13 @@
-import { IMPORT_LIMITS, type ImportQuery } from '@mbi/domain/src/imports';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { IMPORT_ENCODINGS, IMPORT_LIMITS, type ImportQuery } from '@mbi/domain/src/imports';
+import iconv from 'iconv-lite';
 
+import { quote } from './cells';
 import { readDelimited } from './delimited';
-import { decode } from './encoding';
 import { headingKeyOf, recognise } from './headings';
 import { unreadable } from './refusals';
 import { type Cell, HEADING_SEARCH_LINES, isFilled, refuseAbove, type Sheet } from './sheet';
-import { isWorkbook, openWorkbook } from './xlsx/workbook';
+import { isWorkbook, readWorkbook } from './workbook';
 
 /** A sheet whose `lines` are those below the headings. */
 export interface Table extends Sheet {
@@ -15,8 +17,6 @@ export interface Table extends Sheet {
   sheets: string[];
   sheet: string | null;
   notices: string[];
-  /** Why the text may have been misread. */
-  doubt?: string;
 }
 
 type Rater = (cells: Cell[]) => number;
@@ -25,6 +25,7 @@ const SHEETS_SEARCHED = 5;
 /** Two known headings on one line are no accident. */
 const CONVINCING_RATING = 2;
 const MAX_HEADING_LENGTH = 100;
+const OPENING_LENGTH = 64;
 
 const headingOf = (cell: Cell): string =>
   String(cell).slice(0, MAX_HEADING_LENGTH).replace(/\s+/g, ' ').trim();
@@ -79,24 +80,30 @@ function tableOf(sheet: Sheet, rate: Rater): Omit<Table, 'sheets' | 'sheet'> {
 
 /** Reads the sheet that was asked for, or else the first that has headings. */
 async function readWorkbookTable(bytes: Buffer, rate: Rater, asked?: string): Promise<Table> {
-  const { sheets, read } = await openWorkbook(bytes);
-  if (asked !== undefined && !sheets.includes(asked)) {
-    throw unreadable(`The workbook has no sheet “${asked}”. It has: ${sheets.join(', ')}.`);
+  const { sheets, found } = await readWorkbook(bytes, asked ?? 0);
+  if (!found) {
+    const lack = asked ? `“${asked}”. It has: ${sheets.join(', ')}` : 'that is visible';
+    throw unreadable(`The workbook has no sheet ${lack}.`);
   }
-  let best: { name: string; sheet: Sheet; rating: number } | undefined;
-  for (const name of asked === undefined ? sheets.slice(0, SHEETS_SEARCHED) : [asked]) {
-    const sheet = await read(name);
-    const rating = Math.max(0, ...ratingsOf(sheet, rate));
-    if (!best || rating > best.rating) best = { name, sheet, rating };
-    if (rating >= CONVINCING_RATING) break;
+  const ratingOf = (sheet: Sheet): number => Math.max(0, ...ratingsOf(sheet, rate));
+  let best = found;
+  for (const name of asked ? [] : sheets.slice(1, SHEETS_SEARCHED)) {
+    if (ratingOf(best) >= CONVINCING_RATING) break;
+    const next = (await readWorkbook(bytes, name)).found!;
+    if (ratingOf(next) > ratingOf(best)) best = next;
   }
-  if (!best) throw unreadable('The workbook has no visible sheet.');
-  const { name } = best;
-  const table = tableOf(best.sheet, rate);
+  const table = tableOf(best, rate);
   const unread = sheets
-    .filter(other => other !== name)
+    .filter(other => other !== best.name)
     .map(other => `The sheet “${other}” was not read. Each sheet is imported by itself.`);
-  return { ...table, sheets, sheet: name, notices: [...unread, ...table.notices] };
+  return { ...table, sheets, sheet: best.name, notices: [...unread, ...table.notices] };
+}
+
+/** The first word that depends on the encoding. */
+export function wordToCheck(text: string): string | undefined {
+  const at = text.search(/[^\p{ASCII}]/u);
+  const around = text.slice(Math.max(0, at - 20), at + 20);
+  return /\p{L}*[^\p{ASCII}][\p{L}\p{M}]*/u.exec(around)?.[0];
 }
 
 /** The bytes say what kind of file it is: its name and content type are often wrong. */
@@ -104,11 +111,19 @@ export async function readTable(
   bytes: Buffer,
   { mapping, sheet, encoding }: ImportQuery,
 ): Promise<Table> {
-  if (bytes.length === 0) throw unreadable('The file is empty.');
   const rate = raterFor(mapping);
   if (isWorkbook(bytes)) return readWorkbookTable(bytes, rate, sheet);
-  const { text, notice, doubt } = decode(bytes, encoding);
-  const table = tableOf(await readDelimited(text, rate), rate);
-  if (notice) table.notices.unshift(notice);
-  return { ...table, sheets: [], sheet: null, doubt };
+  const text = encoding ? iconv.decode(bytes, encoding) : legacyHookDecode(bytes);
+  if (text.slice(0, OPENING_LENGTH).includes('\0\0') || text[1] === '\0') {
+    throw unreadable(
+      'This is neither an XLSX workbook nor plain text in UTF-8. Save it as XLSX or as CSV in UTF-8.',
+    );
+  }
+  const table = tableOf(readDelimited(text, rate), rate);
+  const word = encoding && wordToCheck(text);
+  if (word) {
+    const notice = `The file was read as ${IMPORT_ENCODINGS[encoding]}. If ${quote(word)} is wrong, choose another encoding.`;
+    table.notices.unshift(notice);
+  }
+  return { ...table, sheets: [], sheet: null };
 }

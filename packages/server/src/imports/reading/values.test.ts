@@ -32,6 +32,8 @@ describe('a quantity', () => {
   test.each([
     ['-3', 'below zero'],
     ['−3', 'below zero'],
+    ['(3)', 'below zero'],
+    ['3-', 'below zero'],
     ['2.5', 'not a whole number'],
     ['0,500', 'not a whole number'],
     [1.2, 'not a whole number'],
@@ -86,6 +88,12 @@ describe('a barcode', () => {
   ])('%p is refused: %s', (text, cause) => {
     expect(readText('barcode', text).problem).toContain(cause);
   });
+});
+
+test('a whole number that was saved with .0 is the same aisle or SKU', () => {
+  expect(readText('aisle', '3.0').value).toBe('3');
+  expect(readText('sku', '10132.0').value).toBe('10132');
+  expect(readText('shelf', '3.10').value).toBe('3.10');
 });
 
 test('a SKU that a spreadsheet rounded is refused, and one that looks like a number is kept', () => {

@@ -8,10 +8,12 @@ type Query = Record<string, string | boolean | object>;
 
 export const csv = (...lines: string[]) => `${lines.join('\n')}\n`;
 
-export const workbook = (sheets: Record<string, unknown[][]>) =>
-  writeXlsx({ sheets: Object.entries(sheets).map(([name, rows]) => ({ name, rows })) as never });
+export const workbook = (sheets: Record<string, unknown[][]>, details = {}) =>
+  writeXlsx({
+    sheets: Object.entries(sheets).map(([name, rows]) => ({ name, rows, ...details })) as never,
+  });
 
-export const searchOf = (query: Query) =>
+const searchOf = (query: Query) =>
   new URLSearchParams(
     Object.entries(query).map(([key, value]): [string, string] => [
       key,
@@ -32,6 +34,13 @@ export async function importing(server: Endpoint) {
   };
   const preview = (file: File, query: Query = {}, user = owner) =>
     apply(file, { ...query, preview: true }, user);
+  /** Answers as soon as the file is planned, while its lines are still being committed. */
+  const start = (file: string, query: Query = {}) =>
+    fetch(`${server.url}${company.path}/imports?${searchOf({ ...query, progress: true })}`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${owner.session.token}` },
+      body: file,
+    });
   const refusal = async (file: File, query: Query = {}) => {
     const { status, body } = await send(file, { preview: true, ...query });
     return `${status} ${body.error?.message}`;
@@ -52,7 +61,7 @@ export async function importing(server: Endpoint) {
     );
   };
   const cursor = async () => (await company.pages()).at(-1)!.cursor;
-  return { ...goods, send, apply, preview, refusal, items, holdings, cursor };
+  return { ...goods, send, start, apply, preview, refusal, items, holdings, cursor };
 }
 
 export const actionsOf = ({ rows }: { rows: { action: string }[] }) => rows.map(row => row.action);

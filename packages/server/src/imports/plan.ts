@@ -1,0 +1,214 @@
+import { formatQuantity, type Role, toIso } from '@mbi/domain';
+import { type ImportMissing, type ImportQuery, isLocation, partsOf } from '@mbi/domain/src/imports';
+
+import { Attempt, type Setting } from './planning/attempt';
+import { type Catalogue, unitsIn } from './planning/catalogue';
+import { hashOf } from './planning/ids';
+import { type CompanyLoader, findKnown } from './planning/loading';
+import { isStored } from './planning/matching';
+import { CLOCK_SLACK_MS, MovementPlanner } from './planning/movementLines';
+import { StockPlanner } from './planning/stockLines';
+import { Stocktake } from './planning/stocktake';
+import { LOST_CHARACTER } from './reading/cells';
+import { type Column, mapColumns } from './reading/columns';
+import { DateReader, type When } from './reading/dates';
+import { type Entry, EntryReader, type Problem } from './reading/entries';
+import { badOption, unreadable } from './reading/refusals';
+import { readTable, type Table, wordToCheck } from './reading/table';
+import { describeColumns } from './reading/unread';
+import type { LinePlan, Outline } from './result';
+
+/** Who imports what, and the company as it was when they asked. */
+export interface Job {
+  bytes: Buffer;
+  query: ImportQuery;
+  company: { id: string; stamp: number; timeZone: string; role: Role };
+  userId: string;
+  nowMs: number;
+}
+
+export interface Plan {
+  outline: Outline;
+  /** In the order in which they are to be applied. */
+  lines: LinePlan[];
+  fileHash: string;
+  /** The time of the counts, or of the lines without a date. */
+  atMs: number;
+}
+
+function requirePlaces(catalogue: Catalogue, query: ImportQuery, columns: Column[]): void {
+  const named = columns
+    .map(({ target }) => target)
+    .filter(isLocation)
+    .map(partsOf);
+  for (const [kind, id] of [
+    ...named,
+    ['zone', query.zoneId],
+    ['branch', query.branchId],
+  ] as const) {
+    if (kind === 'newBranch' || id === undefined) continue;
+    const place = catalogue[kind](id);
+    if (!place || place.deletedAt)
+      throw badOption(`This company has no ${kind} with the id ${id}.`);
+  }
+}
+
+function givenTimeOf({ query: { at, as = 'stock' }, company, nowMs }: Job): When | undefined {
+  if (!at) return undefined;
+  const when = new DateReader(company.timeZone).readExactly(at);
+  if (!when || (when.day?.startMs ?? when.ms) > nowMs + CLOCK_SLACK_MS) {
+    throw badOption(`The time ${at} must lie between 1970 and now.`);
+  }
+  if (when.day && as === 'stock') throw badOption('A count needs its time of day too.');
+  return when;
+}
+
+/** Why no line at all can be imported. */
+function obstacleIn(
+  table: Table,
+  columns: Column[],
+  entries: Entry[],
+  { as = 'stock', at, encoding }: ImportQuery,
+): Pick<Problem, 'message' | 'question'> | undefined {
+  const has = (...targets: string[]): boolean =>
+    columns.some(({ target }) => targets.includes(target));
+  const lost = entries
+    .flatMap(({ problems }) => problems)
+    .filter(found => found.question === 'encoding');
+  const garbled = [...table.headings, ...lost.map(({ message }) => message.slice(1))].find(text =>
+    text.includes(LOST_CHARACTER),
+  );
+  if (garbled && table.separator && !encoding) {
+    const message = `The file is not in UTF-8, so a word reads as “${wordToCheck(garbled)}”. Choose its encoding, or save it as XLSX or as CSV in UTF-8.`;
+    return { message, question: 'encoding' };
+  }
+  if (!has('name', 'sku', 'barcode', ...(as === 'stock' ? ['zone'] : []))) {
+    return {
+      message:
+        'No heading is known as a name, SKU or barcode. Map the columns, or give the file headings such as Name and Quantity.',
+    };
+  }
+  if (as === 'stock') return undefined;
+  if (!has('quantity') && !columns.some(({ target }) => isLocation(target))) {
+    return { message: `No heading is known as the quantity ${as}. Map the columns.` };
+  }
+  if (!has('date') && !at) {
+    return { message: 'The file has no dates. Say when its goods moved.', question: 'at' };
+  }
+  return undefined;
+}
+
+async function planStock(
+  loader: CompanyLoader,
+  setting: Setting,
+  entries: Entry[],
+  { atMs, stamp, headingLine }: Record<'atMs' | 'stamp' | 'headingLine', number>,
+): Promise<{ lines: LinePlan[]; missing: ImportMissing[] }> {
+  await loader.addHistory(setting.catalogue, atMs, 'all');
+  const stocktake = new Stocktake(setting, toIso(atMs), await loader.lateDeltas(stamp, atMs));
+  const planner = new StockPlanner(setting, stocktake, entries);
+  const lines = entries.map(entry => planner.plan(entry));
+  const { missing, plans } = stocktake.missing(headingLine);
+  return { lines: lines.concat(plans), missing };
+}
+
+async function planMovements(
+  loader: CompanyLoader,
+  setting: Setting,
+  entries: Entry[],
+  given?: When,
+): Promise<LinePlan[]> {
+  const earliestMs = entries.reduce(
+    (earliest, { when = given }) => Math.min(earliest, when?.day?.startMs ?? when?.ms ?? earliest),
+    Date.parse(setting.author.now),
+  );
+  await loader.addHistory(setting.catalogue, earliestMs, 'counts');
+  return new MovementPlanner(setting, entries, given).plan(ids => findKnown(loader, ids));
+}
+
+/** Gives each row its item's total, and warns where a file may add stock that is there already. */
+function addTotals(lines: LinePlan[], catalogue: Catalogue): void {
+  const changes = new Map<string | undefined, number>();
+  for (const { itemId, change } of lines) changes.set(itemId, (changes.get(itemId) ?? 0) + change);
+  for (const { itemId, row } of lines) {
+    if (!itemId || !row) continue;
+    const after = catalogue.unitsOfItem(itemId);
+    row.total = { before: after - changes.get(itemId)!, after };
+    const [{ effect, quantity } = {}, otherStock] = row.stock;
+    if (
+      effect === 'fill' &&
+      !otherStock &&
+      quantity === row.total.before &&
+      after === 2 * quantity
+    ) {
+      row.warnings.push(
+        `The item already has ${formatQuantity(quantity)} in other zones. They stay, so its total doubles.`,
+      );
+    }
+  }
+}
+
+/** Reads a file, and works out what importing it would do. It changes nothing. */
+export async function planImport(
+  job: Job,
+  withLoader: <T>(use: (loader: CompanyLoader) => Promise<T>) => Promise<T>,
+): Promise<Plan> {
+  const { bytes, query, company, userId, nowMs } = job;
+  const kind = query.as ?? 'stock';
+  const given = givenTimeOf(job);
+  const [stamp = company.stamp, seenMs = nowMs] = query.previewed?.split('.').map(Number) ?? [];
+  const atMs = Math.min(given?.ms ?? seenMs, nowMs);
+  const table = await readTable(bytes, query);
+  const fileHash = hashOf(bytes);
+  return withLoader(async loader => {
+    const catalogue = await loader.catalogue();
+    const { columns, notices } = mapColumns(table, query, catalogue);
+    requirePlaces(catalogue, query, columns);
+    const reader = new EntryReader(table, columns, { ...query, ...company }, (field, written) =>
+      isStored(catalogue, field, written),
+    );
+    const entries = table.lines.map(line => reader.read(line));
+    const obstacle = obstacleIn(table, columns, entries, query);
+    if (obstacle && !query.preview) throw unreadable(obstacle.message);
+
+    const setting: Setting = {
+      catalogue,
+      query,
+      author: { companyId: company.id, userId, role: company.role, now: toIso(nowMs) },
+      seenAt: toIso(Math.min(seenMs, nowMs)),
+      seed: hashOf(company.id + fileHash + table.sheet),
+      note: query.filename ? `Imported from ${query.filename}` : 'Imported',
+    };
+    const before = unitsIn([...catalogue.levels.values()]);
+    const { headingLine, headings, sheets, sheet } = table;
+    let [lines, missing]: [LinePlan[], ImportMissing[]] = [[], []];
+    if (obstacle) {
+      lines = entries.map(entry =>
+        new Attempt(setting, { ...entry, problems: [] }).skipped('other'),
+      );
+    } else if (kind === 'stock') {
+      ({ lines, missing } = await planStock(loader, setting, entries, {
+        atMs,
+        stamp,
+        headingLine,
+      }));
+    } else lines = await planMovements(loader, setting, entries, given);
+    addTotals(lines, catalogue);
+
+    const rows = table.lines.filter((_, index) => entries[index]!.skip !== 'stray');
+    const units = lines
+      .flatMap(({ shares }) => shares)
+      .reduce((sum, share) => sum + share.units, 0);
+    const unread = describeColumns(columns, rows, { kind, style: reader.numberStyle, units });
+    const outline = {
+      before,
+      missing,
+      problems: obstacle ? [{ line: headingLine, column: headings[0] ?? '', ...obstacle }] : [],
+      columns: unread.described,
+      sheets,
+      sheet,
+      notices: table.notices.concat(notices, unread.notices, reader.numberStyle.notice ?? []),
+    };
+    return { outline, lines, fileHash, atMs };
+  });
+}

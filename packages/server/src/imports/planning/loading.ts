@@ -1,0 +1,65 @@
+import { stockLevelIdOf } from '@mbi/domain';
+
+import { branchOf, itemOf, levelOf, movementOf, zoneOf } from '../../database/rows';
+import type { Tables } from '../../database/tables';
+import { CompanyReader, keysOf } from '../../writing/reader';
+import { Catalogue } from './catalogue';
+
+/** What planning reads of one company. */
+export class CompanyLoader extends CompanyReader {
+  async catalogue(): Promise<Catalogue> {
+    const { tx, companyId } = this;
+    const catalogue = new Catalogue();
+    const all = <Table extends 'branches' | 'zones' | 'items' | 'stockLevels'>(
+      table: Table,
+    ): Promise<Tables[Table][]> =>
+      tx
+        .selectFrom(table as 'items')
+        .selectAll()
+        .where('companyId', '=', companyId)
+        .where('stamp', '>', 0)
+        .orderBy('stamp')
+        .execute() as never;
+    catalogue.absorb({
+      branches: (await all('branches')).map(branchOf),
+      zones: (await all('zones')).map(zoneOf),
+      items: (await all('items')).map(itemOf),
+      levels: (await all('stockLevels')).map(levelOf),
+    });
+    return catalogue;
+  }
+
+  /** Gives the catalogue's ledger the lines from a time on: all, or only counts and their undos. */
+  async addHistory({ ledger }: Catalogue, fromMs: number, which: 'all' | 'counts'): Promise<void> {
+    const rows = await this.tx
+      .selectFrom('movements')
+      .selectAll()
+      .where('companyId', '=', this.companyId)
+      .where('madeAt', '>=', fromMs)
+      .$if(which === 'counts', lines =>
+        lines.where(is => is.or([is('counted', 'is not', null), is('undoes', 'is not', null)])),
+      )
+      .execute();
+    rows.sort((a, b) => a.position - b.position);
+    for (const row of rows) ledger.add(movementOf(row));
+  }
+
+  /** By level: the net of the lines that were made by a time, but written after a stamp. */
+  async lateDeltas(stamp: number, upToMs: number): Promise<Map<string, number>> {
+    const rows = await this.tx
+      .selectFrom('movements')
+      .select(line => ['itemId', 'zoneId', line.fn.sum<number>('delta').as('delta')])
+      .where('companyId', '=', this.companyId)
+      .where('position', '>', stamp)
+      .where('madeAt', '<=', upToMs)
+      .groupBy(['itemId', 'zoneId'])
+      .execute();
+    return new Map(rows.map(row => [stockLevelIdOf(row.itemId, row.zoneId), row.delta]));
+  }
+}
+
+/** Which of these operations have an outcome, whoever sent them. */
+export async function findKnown(reader: CompanyReader, ids: string[]): Promise<Set<string>> {
+  const outcomes = await reader.findRows('outcomes', ['operationId'], keysOf(ids));
+  return new Set(outcomes.map(outcome => outcome.operationId));
+}

@@ -1,0 +1,56 @@
+import { formatQuantity } from '@mbi/domain';
+import type { ImportColumn, ImportKind } from '@mbi/domain/src/imports';
+
+import { quote } from './cells';
+import type { Column } from './columns';
+import { isTotal, mayBeStock } from './headings';
+import { type NumberStyle, readQuantity, statesQuantity } from './quantities';
+import { isFilled, type Line } from './sheet';
+
+const EXAMPLE_LENGTH = 60;
+const QUANTITY_MEANINGS = [undefined, 'quantity', 'sold', 'received', 'branch', 'location'];
+
+/** The sum of a column that is not read, if its numbers could be quantities. */
+function unreadUnitsIn(column: Column, rows: Line[], style: NumberStyle): number | null {
+  const { target, holds, meaning, heading, index } = column;
+  if (target !== 'ignore' || holds !== 'numbers') return null;
+  if (!QUANTITY_MEANINGS.includes(meaning) || !(meaning || mayBeStock(heading))) return null;
+  const cells = rows.map(row => row.cells[index]).filter(statesQuantity);
+  const either = { ...style, chosen: style.chosen ?? style.shown ?? 'point' };
+  const readings = cells.map(cell => readQuantity(cell, either, true));
+  const quantities = readings.flatMap(({ value }) => value ?? []);
+  // Mostly fractions or very long numbers are prices or codes.
+  const otherNumbers = readings.filter(({ units }) => units);
+  if (quantities.length < otherNumbers.length || !quantities.some(Boolean)) return null;
+  return quantities.reduce((sum, quantity) => sum + quantity, 0);
+}
+
+/** The columns as the answer has them, and notices of what the file may hold but is not read. */
+export function describeColumns(
+  columns: Column[],
+  rows: Line[],
+  read: { kind: ImportKind; style: NumberStyle; units: number },
+): { described: ImportColumn[]; notices: string[] } {
+  const hasShops = columns.some(({ target }) => target.includes(':'));
+  const described = columns.map(column => {
+    const { heading, target, meaning, index } = column;
+    const cell = rows.find(({ cells }) => isFilled(cells[index]))?.cells[index];
+    const units = unreadUnitsIn(column, rows, read.style);
+    const isTheirSum =
+      hasShops && units === read.units && (meaning === 'quantity' || isTotal(heading));
+    const example = cell === undefined ? null : String(cell).slice(0, EXAMPLE_LENGTH);
+    return { heading, target, example, unreadUnits: isTheirSum ? null : units };
+  });
+  const notices = described.flatMap(({ heading, unreadUnits }) =>
+    unreadUnits === null
+      ? []
+      : `The column ${quote(heading)} was not read, and its numbers add up to ${formatQuantity(unreadUnits)}. If they are units, map it as the quantity or as a branch.`,
+  );
+  const dated = columns.find(({ meaning, holds }) => meaning === 'date' && holds !== 'nothing');
+  if (read.kind === 'stock' && dated) {
+    notices.push(
+      `The dates under ${quote(dated.heading)} were not read. If the lines are sales or deliveries, import them as such.`,
+    );
+  }
+  return { described, notices };
+}
