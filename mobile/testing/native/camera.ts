@@ -8,12 +8,15 @@ const SUBSCRIPTION = { remove() {} };
 
 export interface CodeInView {
   text?: string;
+  /** Otherwise the one that its text would be printed in. */
+  symbology?: keyof typeof APPLE_TYPES;
   /** From 0 to 1, on an upright phone's image. */
   across?: number;
   down?: number;
 }
 
-function symbologyOf(text = ''): string {
+function symbologyOf({ text = '', symbology }: CodeInView): string {
+  if (symbology) return symbology;
   if (!/^\d+$/.test(text)) return 'qr';
   if (text.length === 8) return text.startsWith('0') ? 'upce' : 'ean8';
   return { 12: 'upca', 13: 'ean13', 14: 'itf14' }[text.length] ?? 'itf';
@@ -41,20 +44,36 @@ const ML_KIT_FORMATS = {
   qr: 'qr-code',
 };
 
+const offCentre = ({ across = 0.5, down = 0.5 }: CodeInView) =>
+  Math.hypot((across - 0.5) * SENSOR.height, (down - 0.5) * SENSOR.width);
+
 function createObjectOutput({ enabledObjectTypes }) {
   const callbacks = [];
+  let frames = 0;
   return {
-    currentResolution: SENSOR,
+    // The port of an output that carries no picture has no dimensions.
+    currentResolution: { width: 0, height: 0 },
     callbacks,
     setOnObjectsScannedCallback: callback => callbacks.push(callback),
     see(codes: CodeInView[]) {
-      const objects = codes
-        .map(({ text, across = 0.5, down = 0.5 }) => ({
-          type: APPLE_TYPES[symbologyOf(text)],
-          value: symbologyOf(text) === 'upca' ? `0${text}` : text,
-          boundingBox: { x: down - 0.01, y: 1 - across - 0.1, width: 0.02, height: 0.2 },
-        }))
-        .filter(({ type }) => enabledObjectTypes.includes(type));
+      const typeOf = code => APPLE_TYPES[symbologyOf(code)];
+      const wanted = codes.filter(code => enabledObjectTypes.includes(typeOf(code)));
+      // Of barcodes, Apple reports only the one nearest the centre (TN2325). Equals take turns.
+      const allBars = wanted.filter(code => typeOf(code) !== 'qr');
+      const bars = allBars.filter(code =>
+        allBars.every(other => offCentre(other) >= offCentre(code)),
+      );
+      const chosen = bars[frames++ % bars.length];
+      const objects = wanted
+        .filter(code => code === chosen || typeOf(code) === 'qr')
+        .map(code => {
+          const { text, across = 0.5, down = 0.5 } = code;
+          return {
+            type: typeOf(code),
+            value: symbologyOf(code) === 'upca' ? `0${text}` : text,
+            boundingBox: { x: down - 0.01, y: 1 - across - 0.1, width: 0.02, height: 0.2 },
+          };
+        });
       if (objects.length > 0) callbacks.at(-1)?.(objects);
     },
   };
@@ -63,10 +82,11 @@ function createObjectOutput({ enabledObjectTypes }) {
 const createBarcodeScannerOutput = ({ barcodeFormats, onBarcodeScanned }) => ({
   currentResolution: SENSOR,
   see(codes: CodeInView[]) {
-    const barcodes = codes.map(({ text, across = 0.5, down = 0.5 }) => {
+    const barcodes = codes.map(code => {
+      const { text, across = 0.5, down = 0.5 } = code;
       const [x, y] = [across * SENSOR.height, down * SENSOR.width];
       const boundingBox = { left: x - 70, right: x + 70, top: y - 9, bottom: y + 9 };
-      return { format: ML_KIT_FORMATS[symbologyOf(text)], rawValue: text, boundingBox };
+      return { format: ML_KIT_FORMATS[symbologyOf(code)], rawValue: text, boundingBox };
     });
     onBarcodeScanned(barcodes.filter(({ format }) => barcodeFormats.includes(format)));
   },
@@ -150,6 +170,10 @@ class Session {
   }
 }
 
+const deviceListeners = [];
+
+export const announceCameras = () => deviceListeners.forEach(tell => tell(hardware.cameras));
+
 export const cameraFactory = {
   get cameraPermissionStatus() {
     return hardware.cameraPermission;
@@ -164,7 +188,7 @@ export const cameraFactory = {
       return hardware.cameras;
     },
     getDefaultCamera: position => hardware.cameras.find(camera => camera.position === position),
-    addOnCameraDevicesChangedListener: () => SUBSCRIPTION,
+    addOnCameraDevicesChangedListener: listener => deviceListeners.push(listener),
   }),
   createCameraSession: async () => new Session(),
   createPreviewOutput: () => ({}),

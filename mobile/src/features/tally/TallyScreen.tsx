@@ -61,7 +61,9 @@ function TallyCamera({ tally }: { tally: Tally }): ReactNode {
   const { zoneId, lines } = tally;
   const navigate = useNavigate();
   const place = useCompany(view => zonePath(view, zoneId));
-  const input = useCodeInput(barcode => addScan(zoneId, barcode).catch(showUncounted));
+  const input = useCodeInput((barcode, insteadOf) =>
+    addScan(zoneId, barcode, insteadOf).catch(showUncounted),
+  );
   const findItem = (): void =>
     navigate('ItemPicker', { zoneId }, itemId => addOne(zoneId, itemId).catch(showUncounted));
   const review = {

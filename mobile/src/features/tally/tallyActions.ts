@@ -1,5 +1,5 @@
 import { type Barcode, formatQuantity } from '@mbi/domain';
-import { emptyTally, type Tally } from '@mbi/sync';
+import { emptyTally, type Tally, withoutLine } from '@mbi/sync';
 
 import { announce, confirm } from '@/components';
 import { device } from '@/platform/device';
@@ -31,7 +31,27 @@ export async function addOne(zoneId: string, itemId: string): Promise<void> {
   announce(`${view?.item(itemId)?.name}, ${formatQuantity(quantity)}`);
 }
 
-export async function addScan(zoneId: string, { key, digits }: Barcode): Promise<void> {
+function withoutOneScan(tally: Tally, { key, digits }: Barcode): Tally {
+  const itemId = device.store.getState().view?.itemByBarcode(key)?.id;
+  const line = tally.lines.find(each => each.itemId === itemId);
+  if (line && line.quantity <= 1) return withoutLine(tally, line.itemId);
+  return {
+    ...tally,
+    lines: tally.lines.map(each =>
+      each === line ? { ...each, quantity: each.quantity - 1 } : each,
+    ),
+    unknownCodes: tally.unknownCodes
+      .map(code => (code.barcode === digits ? { ...code, scans: code.scans - 1 } : code))
+      .filter(code => code.scans > 0),
+  };
+}
+
+export async function addScan(
+  zoneId: string,
+  { key, digits }: Barcode,
+  insteadOf?: Barcode,
+): Promise<void> {
+  if (insteadOf) await editTally(tally => withoutOneScan(tally, insteadOf));
   const item = device.store.getState().view?.itemByBarcode(key);
   if (item) return addOne(zoneId, item.id);
   haptics.warning();

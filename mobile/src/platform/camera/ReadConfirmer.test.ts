@@ -1,6 +1,6 @@
 import { ReadConfirmer } from './ReadConfirmer';
 
-const CODES = { A: '4006381333931', B: '9780201310054', X: '4006381333932' };
+const CODES = { A: '4006381333931', B: '9780201310054', C: '14006381333938', X: '4006381333932' };
 const NAMES = Object.fromEntries(Object.entries(CODES).map(([name, text]) => [text, name]));
 
 /** Frames are words: the codes in view from the centre outwards, "." for none, "|" for a pause. */
@@ -13,7 +13,8 @@ function readsOf(film, { frameMs = 100 } = {}) {
     const sightings = [...frame].flatMap((name, offCentre) =>
       name in CODES ? { text: CODES[name], offCentre } : [],
     );
-    return NAMES[confirmer.see(sightings.reverse(), nowMs)?.digits] ?? [];
+    const { barcode, insteadOf } = confirmer.see(sightings.reverse(), nowMs) ?? {};
+    return [insteadOf && `-${NAMES[insteadOf.digits]}`, NAMES[barcode?.digits]].filter(Boolean);
   });
 }
 
@@ -51,7 +52,7 @@ test('a slow device does not take its own slowness for a code leaving', () => {
 test('the forms in which decoders report a UPC-A agree, and it is read as printed', () => {
   const confirmer = new ReadConfirmer();
   confirmer.see([{ text: '0050000463916', offCentre: 0 }], 0);
-  expect(confirmer.see([{ text: '050000463916', offCentre: 0 }], 30)).toEqual({
+  expect(confirmer.see([{ text: '050000463916', offCentre: 0 }], 30).barcode).toEqual({
     digits: '050000463916',
     type: 'upca',
     key: '00050000463916',
@@ -66,7 +67,23 @@ test.each(['14006381333938', '05012345678900'])(
     const both = [unit, { text, offCentre: 90 }];
     // The case's code drops out of a frame, and at last leaves the view before the unit's does.
     const frames = [both, [unit], [unit], both, both, ...Array(60).fill([unit])];
-    const read = frames.flatMap((frame, number) => confirmer.see(frame, number * 33)?.key ?? []);
+    const read = frames.flatMap(
+      (frame, number) => confirmer.see(frame, number * 33)?.barcode.key ?? [],
+    );
     expect(read).toEqual([text]);
   },
 );
+
+test.each([
+  ['the two take turns, as on an iPhone', 'A C A C A A C A', 'C'],
+  ['the camera moves from the case’s code to the unit’s', 'C C . A A A', 'C'],
+  ['the unit’s code comes into view first', 'A A AC AC', 'A-AC'],
+  ['the same, on an iPhone', 'A A . C C', 'A-AC'],
+  ['another maker’s loose item stands beside it', 'B B BC BC', 'BC'],
+  ['a loose one is put down before it is picked up', 'A A . . . C C', 'AC'],
+  ['a loose one follows it', 'C C . . . A A', 'CA'],
+  ['the camera stops and starts again', 'AC AC | A A AC', 'C'],
+  ['its code was a single misread', `C ${'A '.repeat(10)}A`, 'A'],
+])('a carton: %s', (_, film, reads) => {
+  expect(readsOf(film).join('')).toBe(reads);
+});

@@ -1,4 +1,4 @@
-import { type Barcode, readScannedBarcode } from '@mbi/domain';
+import { type Barcode, type Label, readLabel, readScannedBarcode } from '@mbi/domain';
 
 import { isCaseCode, type Sighting } from './sighting';
 
@@ -7,18 +7,39 @@ const AGREEING_FRAMES = 2;
 const GONE_AFTER = { frames: 3, ms: 700 };
 /** A camera that starts again needs time to expose and focus before a missing code means anything. */
 const WARM_UP_MS = 1500;
-/** A missing code still outranks its neighbours for this long, so that none slips in. */
-const OUTRANKS_FOR_MS = 300;
+/** Codes seen within this long are in view together. An iPhone reports one barcode a frame. */
+const TOGETHER_MS = 300;
+
+export type Read =
+  | { label: Label }
+  | {
+      barcode: Barcode;
+      /** For a case: the unit's code on the same carton, if that came into view and was read first. */
+      insteadOf?: Barcode;
+    };
 
 interface Track {
-  barcode: Barcode;
+  read: Read;
   isCase: boolean;
   offCentre: number;
+  seenAtMs: number;
   missing: { sinceMs: number; frames: number } | null;
   reported: boolean;
-  /** The code that ranked first when both were last in view. */
+  /** The code that was nearer the centre when both were last in view. */
   outrankedBy?: Track;
+  /** The case's code that this unit's was seen beside. */
+  carton?: Track;
 }
+
+function identify(text: string): [key: string, read: Read] | null {
+  const label = readLabel(text);
+  if (label) return [label.id, { label }];
+  const barcode = readScannedBarcode(text);
+  return barcode && [barcode.key, { barcode }];
+}
+
+/** The digits after a key's first are the maker's number, of six digits at least. */
+const makerOf = ({ key }: Barcode): string => key.slice(1, 7);
 
 /** Turns what a camera sees, frame by frame, into one read for each time a code is shown to it. */
 export class ReadConfirmer {
@@ -28,26 +49,27 @@ export class ReadConfirmer {
 
   /** Whether a code that was read has yet to leave the view. */
   get isHolding(): boolean {
-    return [...this.tracks.values()].some(track => track.reported);
+    return this.all.some(track => track.reported || track.carton?.reported);
   }
 
-  /** The barcode that this frame confirms, if any. */
-  see(sightings: readonly Sighting[], nowMs: number): Barcode | null {
+  /** What this frame confirms, if anything. */
+  see(sightings: readonly Sighting[], nowMs: number): Read | null {
     this.warmAtMs ??= nowMs + WARM_UP_MS;
-    const seen = this.follow(sightings);
+    const seen = this.follow(sightings, nowMs);
     if (seen.size > 0) this.warmAtMs = 0;
     if (nowMs >= this.warmAtMs) this.age(seen, nowMs);
+    this.findCartons(nowMs);
 
-    const track = this.firstOf(seen, nowMs);
+    const track = this.nearest(
+      [...seen].filter(one => !this.isOnCarton(one)),
+      nowMs,
+    );
     if (!track) return null;
     const frames = this.leader?.track === track ? this.leader.frames + 1 : 1;
     this.leader = { track, frames };
-    if (frames < AGREEING_FRAMES && !track.reported) return null;
-    // A carton counts once, as the case, even if its unit's code stays in view for longer.
-    if (track.isCase) seen.forEach(beside => (beside.reported ||= !beside.isCase));
-    if (track.reported) return null;
+    if (frames < AGREEING_FRAMES || track.reported) return null;
     track.reported = true;
-    return track.barcode;
+    return this.readOf(track);
   }
 
   /** The camera has stopped. A code that is still in view when it starts again is not read anew. */
@@ -55,7 +77,7 @@ export class ReadConfirmer {
     this.leader = null;
     this.warmAtMs = null;
     for (const [key, track] of this.tracks) {
-      if (track.reported) track.missing = null;
+      if (track.reported || track.carton?.reported) track.missing = null;
       else this.tracks.delete(key);
     }
   }
@@ -64,22 +86,29 @@ export class ReadConfirmer {
     this.tracks.clear();
   }
 
-  private follow(sightings: readonly Sighting[]): Set<Track> {
+  private get all(): Track[] {
+    return [...this.tracks.values()];
+  }
+
+  private follow(sightings: readonly Sighting[], nowMs: number): Set<Track> {
     const seen = new Set<Track>();
     for (const { text, offCentre } of sightings) {
-      const barcode = readScannedBarcode(text);
-      if (!barcode) continue;
-      const track = this.tracks.get(barcode.key) ?? {
-        barcode,
+      const [key, read] = identify(text) ?? [];
+      if (!key || !read) continue;
+      const fresh = {
+        read,
         isCase: false,
         offCentre,
+        seenAtMs: nowMs,
         missing: null,
         reported: false,
       };
+      const track: Track = this.tracks.get(key) ?? fresh;
       track.offCentre = seen.has(track) ? Math.min(track.offCentre, offCentre) : offCentre;
       track.isCase ||= isCaseCode(text);
+      track.seenAtMs = nowMs;
       track.missing = null;
-      this.tracks.set(barcode.key, track);
+      this.tracks.set(key, track);
       seen.add(track);
     }
     return seen;
@@ -96,13 +125,36 @@ export class ReadConfirmer {
     }
   }
 
-  /** A case's code, or else the one nearest the centre. */
-  private firstOf(seen: Set<Track>, nowMs: number): Track | undefined {
-    const [first, ...others] = [...seen].sort(
-      (a, b) => Number(b.isCase) - Number(a.isCase) || a.offCentre - b.offCentre,
-    );
-    for (const other of others) other.outrankedBy = first;
-    const missing = first?.outrankedBy?.missing;
-    return missing && nowMs - missing.sinceMs < OUTRANKS_FOR_MS ? undefined : first;
+  private findCartons(nowMs: number): void {
+    const together = this.all.filter(track => nowMs - track.seenAtMs < TOGETHER_MS);
+    const carton = together.find(track => track.isCase);
+    for (const track of together) {
+      if (!track.isCase && 'barcode' in track.read && !this.isOnCarton(track))
+        track.carton = carton;
+    }
+  }
+
+  /** A carton counts once, as the case, even if its unit's code stays in view for longer. */
+  private isOnCarton({ carton, isCase }: Track): boolean {
+    return !isCase && carton !== undefined && (carton.reported || this.all.includes(carton));
+  }
+
+  private nearest(tracks: Track[], nowMs: number): Track | undefined {
+    const [nearest, ...others] = tracks.sort((a, b) => a.offCentre - b.offCentre);
+    for (const other of others) other.outrankedBy = nearest;
+    const missing = nearest?.outrankedBy?.missing;
+    // A missing code outranks its neighbours a little longer, so that none slips in.
+    return missing && nowMs - missing.sinceMs < TOGETHER_MS ? undefined : nearest;
+  }
+
+  private readOf(track: Track): Read {
+    const { read } = track;
+    if ('label' in read) return read;
+    // Another maker's code is a neighbour on the shelf, and its read stands.
+    const insteadOf = this.all
+      .filter(unit => unit.carton === track && unit.reported && !unit.isCase)
+      .flatMap(unit => ('barcode' in unit.read ? unit.read.barcode : []))
+      .find(unit => makerOf(unit) === makerOf(read.barcode));
+    return insteadOf ? { ...read, insteadOf } : read;
   }
 }

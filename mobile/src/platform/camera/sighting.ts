@@ -1,3 +1,5 @@
+import { readLabel } from '@mbi/domain';
+
 export interface Size {
   width: number;
   height: number;
@@ -23,6 +25,9 @@ export interface Found {
 
 /** Only an ITF-14 is reported with 14 digits, also where the first is 0. */
 export const isCaseCode = (text: string): boolean => /^\d{14}$/.test(text);
+
+/** A QR code can hold anything, even a barcode's digits. Only our own labels count. */
+export const isLabel = (text: string): boolean => readLabel(text) !== null;
 
 /** The middle part of an image that shows when it covers a view. */
 export function visiblePart(image: Size, view: Size): Size {

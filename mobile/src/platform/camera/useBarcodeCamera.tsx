@@ -1,27 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import {
-  type CameraDevice,
-  getDefaultCameraDevice,
-  useCameraPermission,
-} from 'react-native-vision-camera';
+import { useCameraPermission } from 'react-native-vision-camera';
 
 import type { BarcodeCamera, CameraOptions, CameraProblem, CameraStatus } from './camera';
 import { NativePreview } from './native/NativePreview';
-
-/** Undefined while it is being looked for, and null if there is none. */
-function useBestDevice(attempt: number): CameraDevice | null | undefined {
-  const [device, setDevice] = useState<CameraDevice | null>();
-  useEffect(() => {
-    getDefaultCameraDevice('back')
-      .then(back => back ?? getDefaultCameraDevice('front'))
-      .then(
-        found => setDevice(found ?? null),
-        () => setDevice(null),
-      );
-  }, [attempt]);
-  return device;
-}
+import { useBestDevice } from './native/useBestDevice';
 
 /** Asks once by itself. The library reads the permission again on return from the settings. */
 function usePermission(needed: boolean): {
@@ -44,11 +27,13 @@ function usePermission(needed: boolean): {
   return { status: request === 'answered' ? 'denied' : 'starting', ask };
 }
 
-export function useBarcodeCamera(options: CameraOptions): BarcodeCamera {
+export function useBarcodeCamera({ active, ...options }: CameraOptions): BarcodeCamera {
   const [attempt, setAttempt] = useState(0);
   const [session, setSession] = useState<CameraStatus>('starting');
+  // Work that is cut short by stopping reports errors that mean nothing.
+  if (!active && session !== 'starting') setSession('starting');
   const device = useBestDevice(attempt);
-  const permission = usePermission(options.active && Boolean(device));
+  const permission = usePermission(active && Boolean(device));
   const isAllowed = permission.status === 'granted';
   const allowedStatus = permission.status === 'granted' ? session : permission.status;
   const status = device === null ? 'no-camera' : allowedStatus;
@@ -56,7 +41,7 @@ export function useBarcodeCamera(options: CameraOptions): BarcodeCamera {
     status,
     hasTorch: status === 'live' && Boolean(device?.hasTorch),
     preview:
-      device && isAllowed ? (
+      active && device && isAllowed ? (
         <NativePreview
           key={attempt}
           {...options}

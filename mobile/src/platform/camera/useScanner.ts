@@ -1,4 +1,4 @@
-import type { Barcode } from '@mbi/domain';
+import type { Barcode, Label } from '@mbi/domain';
 import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -18,7 +18,13 @@ interface Options {
   inFront: boolean;
   /** When this changes, a code that never left the view is read again. */
   visit?: number;
-  onRead(barcode: Barcode): void;
+  /**
+   * `insteadOf` is the unit's code on the same carton, if that was read a moment before the case's.
+   * A screen that counts takes that one scan back.
+   */
+  onRead(barcode: Barcode, insteadOf?: Barcode): void;
+  /** One of our own QR codes. Any other is passed over. */
+  onLabel?(label: Label): void;
 }
 
 function onAppStateChange(listener: () => void): () => void {
@@ -28,10 +34,10 @@ function onAppStateChange(listener: () => void): () => void {
 
 const isAppActive = (): boolean => AppState.currentState === 'active';
 
-export function useScanner({ inFront, visit, onRead }: Options): Scanner {
-  // Starting and stopping a camera is slow, and the change of screen is painted first.
-  const wasInFront = useDeferredValue(inFront, false);
-  const active = useSyncExternalStore(onAppStateChange, isAppActive) && wasInFront;
+export function useScanner({ inFront, visit, onRead, onLabel }: Options): Scanner {
+  // Starting a camera is slow, so its screen is painted first. It stops before the next one starts.
+  const isSettled = useDeferredValue(inFront, false) && inFront;
+  const active = useSyncExternalStore(onAppStateChange, isAppActive) && isSettled;
   const [confirmer] = useState(() => new ReadConfirmer());
   const [torchOn, setTorchOn] = useState(false);
   const [isHolding, setHolding] = useState(false);
@@ -45,9 +51,10 @@ export function useScanner({ inFront, visit, onRead }: Options): Scanner {
     torchOn,
     onFrame(sightings) {
       if (!inFront) return;
-      const barcode = confirmer.see(sightings, Date.now());
+      const read = confirmer.see(sightings, Date.now());
       setHolding(confirmer.isHolding);
-      if (barcode) onRead(barcode);
+      if (read && 'label' in read) onLabel?.(read.label);
+      else if (read) onRead(read.barcode, read.insteadOf);
     },
   });
   return { ...camera, isHolding, torchOn, toggleTorch: () => setTorchOn(!torchOn) };

@@ -1,7 +1,14 @@
-import { readBarcode, readLabel } from '@mbi/domain';
+import { readBarcode } from '@mbi/domain';
 import { readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 
-import { type Found, isCaseCode, type Point, type Sighting, sightingsInView } from '../sighting';
+import {
+  type Found,
+  isCaseCode,
+  isLabel,
+  type Point,
+  type Sighting,
+  sightingsInView,
+} from '../sighting';
 import { barsOf, redraw, REDRAW_SCALE, type Span, type Treatment } from './bars';
 import { matchDigits, symbolSpans } from './matchDigits';
 import { angleAcrossBars, LINE_COUNT, type Scanlines, scanlinesOf, toGrey } from './scanlines';
@@ -56,7 +63,7 @@ const isQrCode = ({ symbology }: ReadResult): boolean => symbology === 'QRCode';
 function isOurs({ symbology, text }: ReadResult): boolean {
   // ITF has no fixed length, so part of a code can read as a shorter one.
   if (symbology === 'ITF') return isCaseCode(text) && readBarcode(text).valid;
-  return symbology !== 'QRCode' || readLabel(text) !== null;
+  return symbology !== 'QRCode' || isLabel(text);
 }
 
 async function readAsSeen(frame: ImageData): Promise<{ votes: Vote[]; qrCodes: Found[] }> {

@@ -7,29 +7,33 @@ import { sightingsInView, type Size } from '../sighting';
 import type { UprightImage } from './codeOutput';
 import { useCodeOutput } from './useCodeOutput';
 
-interface Props extends CameraOptions {
+interface Props extends Omit<CameraOptions, 'active'> {
   device: CameraDevice;
   status: CameraStatus;
   onStatus: Dispatch<SetStateAction<CameraStatus>>;
 }
 
-/** Before the session has chosen one. */
+/** Until the session has chosen one. On iOS an output that carries no picture may say 0 by 0. */
 const USUAL_RESOLUTION = { width: 1280, height: 720 };
 
 /** A sensor's long side lies along the screen's long side. */
-function uprightImage({ width, height }: Size = USUAL_RESOLUTION): UprightImage {
+function uprightImage(resolution: Size | undefined): UprightImage {
+  const { width, height } = resolution?.width ? resolution : USUAL_RESOLUTION;
   const screen = Dimensions.get('screen');
   const isTurned = screen.height > screen.width !== height > width;
   return isTurned ? { width: height, height: width, isTurned } : { width, height, isTurned };
 }
 
+/**
+ * Runs for as long as it is mounted. Only one may be: on Android each new session takes the camera
+ * from all others, and they never get it back.
+ */
 export function NativePreview(props: Props): ReactNode {
-  const { device, active, torchOn, status, onFrame, onStatus } = props;
+  const { device, torchOn, status, onFrame, onStatus } = props;
   const camera = useRef<CameraRef>(null);
   const view = useRef<Size | null>(null);
-  const isLive = active && status === 'live';
-  // Work that is cut short by stopping reports errors that mean nothing.
-  const onError = (): void => (active ? onStatus('failed') : undefined);
+  const isLive = status === 'live';
+  const onError = (): void => onStatus('failed');
 
   const output = useCodeOutput({
     isLive,
@@ -49,12 +53,18 @@ export function NativePreview(props: Props): ReactNode {
     camera.current?.controller?.setTorchMode(torchOn ? 'on' : 'off').catch(() => {});
   }, [isLive, device, torchOn]);
 
+  // Several lenses start at their widest. The `zoom` prop cannot be used beside the pinch gesture.
+  useEffect(() => {
+    const [mainLensZoom] = device.zoomLensSwitchFactors;
+    if (isLive && mainLensZoom) camera.current?.controller?.setZoom(mainLensZoom).catch(() => {});
+  }, [isLive, device]);
+
   return (
     <Camera
       ref={camera}
       style={StyleSheet.absoluteFill}
       device={device}
-      isActive={active}
+      isActive
       outputs={[output]}
       orientationSource="interface"
       // Android's default surface ignores the clipping and movement of the screens around it.
