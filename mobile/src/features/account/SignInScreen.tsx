@@ -10,6 +10,7 @@ import { useDevice } from '@/hooks';
 import { useGoBack } from '@/navigation';
 import { defaultServerUrl } from '@/platform/address';
 import { device } from '@/platform/device';
+import { withLocalNetworkPrompt } from '@/platform/localNetwork';
 import { space } from '@/theme';
 
 import { CodeStep } from './CodeStep';
@@ -43,7 +44,7 @@ export function SignInScreen(): ReactNode {
       subtitle="Stock at every branch, with or without a signal."
       leading={<Wordmark />}
       form={form}
-      onContinue={send}
+      onContinue={values => withLocalNetworkPrompt(values.server, () => send(values))}
     >
       <Group footer="There is no password. New here? The same steps create your account.">
         <FormField
