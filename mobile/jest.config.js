@@ -30,7 +30,10 @@ const project = (platform, testMatch) => ({
     // Metro follows Socket.IO's "browser" field away from Node's transports, and Jest does not.
     '^(\\..*)\\.node\\.js$': '$1.js',
   },
-  transform: { '\\.[jt]sx?$': '<rootDir>/testing/transformer.js' },
+  transform: {
+    '\\.[jt]sx?$': '<rootDir>/testing/transformer.js',
+    '\\.wav$': '<rootDir>/testing/assetTransformer.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
 });
 

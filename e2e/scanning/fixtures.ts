@@ -4,6 +4,8 @@ import { openTab, text } from '../shell/controls';
 import { expect, quickChromiumOptions, test as base } from '../support';
 import { FakeCamera } from './fakeCamera';
 
+export { typeAsScanner } from './hardwareScanner';
+
 export const TAPE_BARCODE = '050000463916';
 export const UNKNOWN_BARCODE = '036000291452';
 
@@ -36,9 +38,6 @@ export async function pass(page: Page, camera: FakeCamera, code: string) {
   camera.show();
   await expectReady(page);
 }
-
-/** As a hardware scanner does it: keys and Enter, wherever the focus is. */
-export const typeAsScanner = (page: Page, code: string) => page.keyboard.type(`${code}\n`);
 
 export const cameraState = (page: Page) =>
   page

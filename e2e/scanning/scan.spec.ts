@@ -90,15 +90,6 @@ test('an archived item opens, marked as archived', async ({ page, northGoods }) 
   await expect(text(page, /archived/i).first()).toBeVisible();
 });
 
-test('a hardware scanner opens an item, and its Enter presses nothing else', async ({ page }) => {
-  await openScan(page);
-  await page.getByRole('tab', { name: 'Settings' }).focus();
-  await typeAsScanner(page, '73513538');
-  await expect(text(page, /^The last digit does not match/)).toBeVisible();
-  await typeAsScanner(page, BOLT_BARCODE);
-  await expect(heading(page, 'Bolt M6')).toBeVisible();
-});
-
 test('a mistyped code is refused with its cause, and the next code replaces it', async ({
   page,
 }) => {

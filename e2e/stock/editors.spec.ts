@@ -1,3 +1,4 @@
+import { typeAsScanner } from '../scanning/hardwareScanner';
 import { alert, answer, button, field, heading, openTab, text } from '../shell/controls';
 import { BOLT_BARCODE, expect, OWNER, test } from '../support';
 import {
@@ -65,11 +66,12 @@ for (const focused of ['Name', 'Barcode']) {
     await openTab(page, 'Items');
     await button(page, 'Add item').click();
     await field(page, focused).click();
-    await page.keyboard.type(`${TAPE_BARCODE}\n`);
+    await typeAsScanner(page, TAPE_BARCODE);
     await expect(field(page, 'Barcode')).toHaveValue(TAPE_BARCODE);
     await expect(field(page, 'Name')).toBeFocused();
 
-    await page.keyboard.type('Packing tape\n');
+    await page.keyboard.insertText('Packing tape');
+    await button(page, 'Save').click();
     await expect(heading(page, 'Packing tape')).toBeVisible();
     await expect(text(page, TAPE_BARCODE)).toBeVisible();
   });

@@ -9,6 +9,7 @@ import { CrashScreen, UnreadableStorageScreen } from '@/features/sync/ErrorScree
 import { useDevice } from '@/hooks';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { device } from '@/platform/device';
+import { HardwareScannerHost } from '@/platform/hardwareScanner';
 import { GestureRoot } from '@/platform/motion';
 import { ThemeProvider, useIsDark, usePalette } from '@/theme';
 
@@ -38,6 +39,7 @@ function Window(): ReactNode {
           {phase === 'unreadable' && <UnreadableStorageScreen />}
           {(phase === 'signedIn' || phase === 'signedOut') && <RootNavigator />}
           <SnackbarHost />
+          <HardwareScannerHost />
         </ConfirmHost>
       </ErrorBoundary>
     </GestureRoot>

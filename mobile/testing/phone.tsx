@@ -17,7 +17,7 @@ import {
   switchTo,
 } from './native/hardware';
 import { setOnline, SHOP_ADDRESS } from './native/network';
-import { focus } from './native/textField';
+import { eventsOfKeys, focus } from './native/textField';
 import { eventually, fill, see, sleep, tap } from './screen';
 
 const FRAMES_FOR_A_READ = 3;
@@ -108,14 +108,10 @@ export class Phone {
     for (const { text } of inView) this.lastShownMs.set(text!, Date.now());
   }
 
-  /** Keys from a hardware scanner or keyboard. "\n" is Enter, and "\t" is Tab. */
-  async pressKeys(keys: string) {
-    await eventually(() => expect(focus.field).not.toBeNull());
-    for (const key of keys) {
-      const { field } = focus;
-      if (key === '\t') field?.commands.blur();
-      else act(() => (key === '\n' ? field?.pressEnter() : field?.insert(key))?.());
-    }
+  /** One read of a hardware scanner, with its ending: "\n" is Enter, and "\t" is Tab. */
+  async pressKeys(keys: string, gapMs?: number) {
+    await eventually(() => expect(focus.field !== null).toBe(true));
+    for (const deliver of eventsOfKeys(keys, gapMs)) act(deliver);
     await sleep(0);
   }
 }

@@ -1,6 +1,8 @@
 // What a person does with the screen. Everything is found by role, label or text, and waited for.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { PERSON_GAP_MS } from './native/textField';
+
 type Words = string | RegExp;
 
 const WAIT = { timeout: 10_000, interval: 20 };
@@ -82,12 +84,15 @@ export async function fill(values: Record<string, string | number>) {
     const native = (await eventually(() => field(label))).props.field;
     act(() => native.focus());
     native.selection = [0, native.text.length];
-    act(() => native.insert(String(value))());
+    // In two goes, since text that arrives all at once may be a scanner's.
+    for (const keys of [String(value).slice(0, 1), String(value).slice(1)]) {
+      act(native.insert(keys, PERSON_GAP_MS));
+    }
   }
 }
 
 /** The keyboard's return key, in that field. */
-export const submit = (label: Words) => act(() => field(label).props.field.pressEnter()());
+export const submit = (label: Words) => act(field(label).props.field.pressEnter(PERSON_GAP_MS));
 
 /** Waits for each text, or a field with that label. */
 export async function see(...texts: Words[]) {

@@ -2,13 +2,10 @@ const { createTransformer } = require('babel-jest');
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
-const babel = createTransformer({
-  configFile: require.resolve('../babel.config.js'),
-  caller: { unstable_transformProfile: 'hermes-stable' },
-});
+const babel = createTransformer({ configFile: require.resolve('../babel.config.js') });
 
 const keyOf = (source, file, options) =>
-  babel.getCacheKey(source, file, { ...options, configString: 'hermes-stable' });
+  babel.getCacheKey(source, file, { ...options, configString: '' });
 
 /** Babel with one cache for iOS and Android. Jest would compile all of React Native for each. */
 module.exports = {

@@ -1,4 +1,5 @@
 import { ApiError } from '@mbi/client';
+import { serverAddressField } from '@mbi/sync';
 import { AppState, Platform } from 'react-native';
 
 /** The refusal can arrive just before the prompt does. */
@@ -15,7 +16,7 @@ const isUnreachable = (error: unknown): boolean =>
  * refuse the call while it asks (TN3179). Its prompt shows only as the app becoming inactive.
  */
 export async function withLocalNetworkPrompt<Answer>(
-  serverUrl: string,
+  address: string,
   call: () => Promise<Answer>,
 ): Promise<Answer> {
   if (Platform.OS !== 'ios') return call();
@@ -36,7 +37,7 @@ export async function withLocalNetworkPrompt<Answer>(
     });
   } catch (error) {
     // Only local addresses may use plain http.
-    const isLocal = serverUrl.startsWith('http:');
+    const isLocal = serverAddressField.safeParse(address).data?.startsWith('http:');
     throw isLocal && isUnreachable(error) ? new ApiError('unreachable', NOT_ALLOWED) : error;
   } finally {
     subscription.remove();

@@ -39,6 +39,7 @@ export const newHardware = (overrides = {}) => ({
   torch: 'off',
   torchFails: false,
   haptics: [] as string[],
+  sounds: [] as string[],
   /** Android's Back was pressed with nothing left to close. */
   hasLeftApp: false,
   ...overrides,

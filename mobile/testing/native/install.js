@@ -8,6 +8,7 @@ jest.unmock('react-native/Libraries/Components/ScrollView/ScrollView');
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
 jest.unmock('react-native/Libraries/Components/View/View');
 jest.unmock('react-native/Libraries/Components/View/ViewNativeComponent');
+jest.unmock('react-native/Libraries/Image/Image');
 jest.unmock('react-native/Libraries/Text/Text');
 
 jest.mock('react-native/Libraries/NativeComponent/NativeComponentRegistry', () => {

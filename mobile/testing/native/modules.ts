@@ -36,7 +36,21 @@ const keychain = {
   resetGenericPasswordForOptions: async ({ service }) => delete hardware.keychain[service],
 };
 
+const soundFiles = new Map<number, string>();
+
+const sound = {
+  ...EMITTER,
+  getDirectories: () => ({}),
+  setCategory() {},
+  prepare(file, key, _options, onLoaded) {
+    soundFiles.set(key, file);
+    setImmediate(onLoaded, null, { duration: 0.1 });
+  },
+  play: key => hardware.sounds.push(/(\w+)\.wav/.exec(soundFiles.get(key)!)![1]!),
+};
+
 export const modules = {
+  RNSound: sound,
   RNAsyncStorage: onDisk('asyncStorage'),
   RNKeychainManager: keychain,
   RNHapticFeedback: { trigger: type => hardware.haptics.push(type) },

@@ -5,14 +5,20 @@ import { emit, hardware } from './hardware';
 import { NativeView } from './views';
 
 const KEYBOARD_HEIGHT = 300;
+export const PERSON_GAP_MS = 300;
 
 export const focus = { field: null as TextField | null, isKeyboardUp: false };
 
-function moveFocus(field: TextField | null) {
+let keyMs = 0;
+
+/** Keys carry their own times, so a test need not wait between them, nor a slow machine stretch them. */
+const timeAfter = (gapMs: number) => (keyMs += gapMs);
+
+function moveFocus(field: TextField | null, gapMs = PERSON_GAP_MS) {
   const previous = focus.field;
   if (field === previous) return;
   focus.field = field;
-  previous?.send('onBlur');
+  previous?.send('onBlur', { timeStamp: timeAfter(gapMs) });
   field?.send('onFocus');
 
   const isUp = field !== null && field.props.showSoftInputOnFocus !== false;
@@ -43,42 +49,47 @@ export class TextField extends NativeView {
     blur: () => focus.field === this && moveFocus(null),
     setTextAndSelection: (eventCount, text, start, end) => {
       if (eventCount !== this.eventCount) return;
-      if (typeof text === 'string' && text !== this.text) this.show(text, text.length);
+      if (typeof text === 'string' && text !== this.text) this.hold(text, text.length);
       if (start >= 0) this.selection = [start, end];
+      this.forceUpdate();
     },
   };
 
   /** Types over the selection. Returns the event, for the caller to deliver now or late. */
-  insert(keys: string) {
+  insert(keys: string, gapMs: number) {
     const [start, end] = this.selection;
     const room = (this.props.maxLength ?? Infinity) - this.text.length + end - start;
     const taken = keys.slice(0, room);
-    if (taken === '' && start === end) return () => {};
-    this.show(this.text.slice(0, start) + taken + this.text.slice(end), start + taken.length);
-    const event = { text: this.text, eventCount: ++this.eventCount, timeStamp: Date.now() };
-    return () => this.send('onChange', event);
+    const before = this.text;
+    this.hold(this.text.slice(0, start) + taken + this.text.slice(end), start + taken.length);
+    if (this.text === before) return () => {};
+    const event = { text: this.text, eventCount: ++this.eventCount, timeStamp: timeAfter(gapMs) };
+    return () => {
+      this.send('onChange', event);
+      this.forceUpdate();
+    };
   }
 
-  pressEnter() {
-    const event = { text: this.text, timeStamp: Date.now() };
+  pressEnter(gapMs: number) {
+    const event = { text: this.text, timeStamp: timeAfter(gapMs) };
     const { submitBehavior } = this.props;
-    if (submitBehavior === 'newline') return this.insert('\n');
+    if (submitBehavior === 'newline') return this.insert('\n', gapMs);
     return () => {
       this.send('onSubmitEditing', event);
       if (submitBehavior === 'blurAndSubmit') this.commands.blur();
     };
   }
 
-  private show(text: string, caret: number) {
+  private hold(text: string, caret: number) {
     this.text = text;
     this.selection = [caret, caret];
-    this.forceUpdate();
   }
 
   componentDidMount() {
     super.componentDidMount();
     this.selection = [this.text.length, this.text.length];
-    if (this.props.autoFocus) this.commands.focus();
+    // It takes the focus when it reaches the window, after React has finished.
+    if (this.props.autoFocus) setTimeout(() => this.isAttached && this.commands.focus());
   }
 
   componentWillUnmount() {
@@ -96,5 +107,17 @@ export class TextField extends NativeView {
 
   render() {
     return createElement('TextInput', { ...this.props, value: this.text, field: this });
+  }
+}
+
+/** Returns the events that the keys cause, each to be called when JavaScript is to hear of it. */
+export function* eventsOfKeys(keys: string, gapMs = 10) {
+  timeAfter(1000);
+  for (const key of keys) {
+    const { field } = focus;
+    // Android would hand it to whichever button has the focus.
+    if (!field) throw new Error(`No field has the focus, so “${key}” could press a button`);
+    if (key === '\t') yield () => moveFocus(null, gapMs);
+    else yield key === '\n' ? field.pressEnter(gapMs) : field.insert(key, gapMs);
   }
 }

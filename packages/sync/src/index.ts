@@ -1,4 +1,5 @@
 export type { KnownCompany } from './account/accountState';
+export { serverAddressField } from './api/serverAddress';
 export { type Badge, badgeOf } from './badge';
 export type { Banner } from './company/banners';
 export { type Change, type MovementEntry, undoOf } from './company/changes';

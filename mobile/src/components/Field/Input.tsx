@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 
 import { selectOnFocus } from '@/platform/focus';
+import { ScanProofInput } from '@/platform/hardwareScanner';
 import { scaled } from '@/platform/textScale';
 import { usePalette } from '@/theme';
 
@@ -24,7 +25,7 @@ export function Input({
 }: InputProps): ReactNode {
   const { ink, muted } = usePalette();
   return (
-    <TextInput
+    <ScanProofInput
       placeholderTextColor={muted}
       cursorColor={ink}
       selectionColor={muted + SELECTION_ALPHA}

@@ -10,6 +10,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareScanner } from '@/platform/hardwareScanner';
+import { useScanSounds } from '@/platform/sounds';
 import { size, space, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
@@ -39,6 +41,7 @@ interface Props {
 
 /** With less room than this above the keyboard, the heading scrolls away to show the number. */
 const CRAMPED_HEIGHT = 320;
+const SCAN_REFUSED = 'That scan was not used. Save or close this first.';
 // A browser scrolls an `overflow: hidden` box towards a focused field, which would leave the sheet
 // hanging above the bottom edge.
 const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
@@ -54,10 +57,17 @@ export function Sheet(props: Props): ReactNode {
   const { close, closeAsSaved } = useLeaveGuard(dirty, () => panel.current?.expand());
   const { run, failure } = useSubmit({ once: true });
   useEffect(dismissSnackbar, []);
+  const playSound = useScanSounds();
+  const [hasRefusedScan, setRefusedScan] = useState(false);
+  // Otherwise a scanner would type its code as the quantity, and save it with its Enter.
+  useHardwareScanner(() => {
+    playSound('bad');
+    setRefusedScan(true);
+  }, isFocused);
 
   const save = (): Promise<void> =>
     run(async () => canSave && (await onSave?.()) !== false && closeAsSaved());
-  const error = failure ?? props.error;
+  const error = failure ?? props.error ?? (hasRefusedScan ? SCAN_REFUSED : undefined);
   const heading = <Heading title={title} subtitle={subtitle} onClose={close} />;
   const isCramped = room < CRAMPED_HEIGHT * (isTextLarge() ? 1.5 : 1);
   const fit = {

@@ -1,9 +1,11 @@
-import { DEFAULT_UNIT, type itemFieldsSchema, readBarcode } from '@mbi/domain';
-import { type ReactNode, useContext } from 'react';
+import { DEFAULT_UNIT, type itemFieldsSchema } from '@mbi/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { FormField, Group, SubmitContext } from '@/components';
+import { FormField, Group } from '@/components';
+import { useHardwareScanner } from '@/platform/hardwareScanner';
 
 import { ScanBarcodeButton } from '../scan/ScanBarcodeButton';
 
@@ -18,33 +20,21 @@ interface Props {
 
 const VERBATIM = { autoCorrect: false, autoComplete: 'off' } as const;
 
-/** The barcode comes last, because a hardware scanner ends it with Enter, which saves. */
 export function ItemFields({ form, isNew, hint }: Props): ReactNode {
   const { control } = form;
-  const submit = useContext(SubmitContext);
   const setBarcode = (digits: string): void =>
     form.setValue('barcode', digits, { shouldDirty: true, shouldValidate: true });
 
-  const leaveName = (): unknown => {
-    const scanned = readBarcode(form.getValues('name'));
-    if (!scanned.valid || form.getValues('barcode')) return submit?.();
-    // A scanner types into whichever field has the focus, and at first that is the name.
-    form.resetField('name');
-    return setBarcode(scanned.digits);
-  };
-  const leaveBarcode = (): unknown =>
-    form.getValues('name').trim() ? submit?.() : form.setFocus('name');
+  // Whichever field has the focus. A code with letters, as on a shop's own label, is a SKU.
+  useHardwareScanner(text => {
+    if (/\D/.test(text)) form.setValue('sku', text, { shouldDirty: true, shouldValidate: true });
+    else setBarcode(text);
+    if (!form.getValues('name').trim()) form.setFocus('name');
+  }, useIsFocused());
 
   return (
     <Group footer={hint ?? 'Only the name is needed. Barcodes are EAN-13, UPC-A or UPC-E.'}>
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        autoFocus={isNew}
-        autoComplete="off"
-        onSubmitEditing={leaveName}
-      />
+      <FormField control={control} name="name" label="Name" autoFocus={isNew} autoComplete="off" />
       <FormField
         control={control}
         name="sku"
@@ -67,7 +57,6 @@ export function ItemFields({ form, isNew, hint }: Props): ReactNode {
         label="Barcode"
         inputMode="numeric"
         selectTextOnFocus
-        onSubmitEditing={leaveBarcode}
         trailing={<ScanBarcodeButton onScanned={setBarcode} />}
         {...VERBATIM}
       />

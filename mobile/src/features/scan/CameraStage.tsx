@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FrameContext, Group, IconButton, isTextLarge, Row, Text } from '@/components';
-import { HardwareScanner, type Scanner } from '@/platform/camera';
+import type { Scanner } from '@/platform/camera';
 import { ForcedDark, size, space, usePalette } from '@/theme';
 
 import { CameraTrouble } from './CameraTrouble';
@@ -42,7 +42,7 @@ export function CameraStage(props: Props): ReactNode {
 }
 
 function Stage({ title, subtitle, input, results, children }: Props): ReactNode {
-  const { scanner, cameraProblem, inFront, readCount, refusal, enter } = input;
+  const { scanner, cameraProblem, inFront, readCount, refusal } = input;
   const backgroundColor = usePalette().ground;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
@@ -71,7 +71,6 @@ function Stage({ title, subtitle, input, results, children }: Props): ReactNode 
         </View>
       </View>
       {children ? <View style={[styles.column, styles.controls]}>{children}</View> : null}
-      {inFront && <HardwareScanner onText={enter} />}
     </View>
   );
 }

@@ -17,22 +17,27 @@ export function ScanScreen({ whileIdle }: { whileIdle?: ReactNode }): ReactNode 
   const navigation = useNavigation();
   const [last, setLast] = useState<Barcode | null>(null);
   const [visit, setVisit] = useState(0);
+  const [isTabOpen, setTabOpen] = useState(true);
   // Back from an item, its code is not read again while in view. After another tab, it is.
   useEffect(() => {
     const tabs = navigation.getParent();
     return tabs?.addListener('state', ({ data: { state } }) => {
-      if (state.routes[state.index]?.name === tabRouteOf('Scan')) return;
+      const isOpen = state.routes[state.index]?.name === tabRouteOf('Scan');
+      setTabOpen(isOpen);
+      if (isOpen) return;
       setVisit(count => count + 1);
       setLast(null);
     });
   }, [navigation]);
 
-  const input = useCodeInput(barcode => {
+  const lookUp = (barcode: Barcode): void => {
     const item = device.store.getState().view?.itemByBarcode(barcode.key);
     setLast(barcode);
     announce(item ? `Scanned ${item.name}` : `Not found: ${barcode.digits}`);
     if (item) navigate('Item', { itemId: item.id });
-  }, visit);
+    else if (!navigation.isFocused()) navigate('Scan');
+  };
+  const input = useCodeInput(lookUp, { visit, listening: isTabOpen });
 
   const results =
     input.inFront && !input.refusal && (last ? <LastCode barcode={last} /> : whileIdle);

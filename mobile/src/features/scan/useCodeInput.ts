@@ -2,9 +2,11 @@ import { type Barcode, INVALID_BARCODE, readBarcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { announce } from '@/components';
+import { announce, showSnackbar } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
 import { haptics } from '@/platform/haptics';
+import { useHardwareScanner } from '@/platform/hardwareScanner';
+import { useScanSounds } from '@/platform/sounds';
 
 export interface CodeInput {
   scanner: Scanner;
@@ -18,28 +20,43 @@ export interface CodeInput {
   enter(text: string): boolean;
 }
 
+interface Options {
+  visit?: number;
+  /** A hardware scanner also works while other screens lie over this one, unless this is false. */
+  listening?: boolean;
+}
+
 /** The camera, a hardware scanner and typing all end in `onCode`. */
-export function useCodeInput(onCode: (barcode: Barcode) => void, visit?: number): CodeInput {
+export function useCodeInput(
+  onCode: (barcode: Barcode, insteadOf?: Barcode) => void,
+  { visit, listening }: Options = {},
+): CodeInput {
+  const playSound = useScanSounds();
   const inFront = useIsFocused();
   const [readCount, setReadCount] = useState(0);
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  const accept = (barcode: Barcode): void => {
+  const accept = (barcode: Barcode, insteadOf?: Barcode): void => {
     haptics.tick();
+    playSound('good');
     setReadCount(count => count + 1);
     setRefusal(null);
-    onCode(barcode);
+    onCode(barcode, insteadOf);
   };
   const enter = (text: string): boolean => {
     const reading = readBarcode(text);
     if (reading.valid) accept(reading);
     else {
       haptics.warning();
-      announce(`${INVALID_BARCODE}. ${reading.cause}`);
+      playSound('bad');
+      const message = `${INVALID_BARCODE}. ${reading.cause}`;
+      if (inFront) announce(message);
+      else showSnackbar({ message });
       setRefusal(reading.cause);
     }
     return reading.valid;
   };
+  useHardwareScanner(enter, listening);
   const scanner = useScanner({ inFront, visit, onRead: accept });
   if (refusal && !inFront) setRefusal(null);
   const { status } = scanner;

@@ -9,6 +9,7 @@ import { leaveCompany } from '@/features/companies/leaveCompany';
 import { SyncGroups } from '@/features/sync/SyncGroups';
 import { useCan, useCompany, useDevice, useRole } from '@/hooks';
 import { useNavigate, useOpenDetail } from '@/navigation';
+import { useScanSoundsMuted } from '@/platform/sounds';
 
 export function SettingsScreen(): ReactNode {
   const user = useDevice(state => state.user);
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
       </Group>
       <SyncGroups />
       <CompanyGroup />
+      <ScanSoundsGroup />
       <InsecureAddressNotice />
       <Group header="Account" footer={`Signed in to ${serverUrl}`}>
         <Row icon="logout" title="Sign out" chevron={false} onPress={signOut} />
@@ -53,6 +55,21 @@ export function SettingsScreen(): ReactNode {
         )}
       </Group>
     </Screen>
+  );
+}
+
+function ScanSoundsGroup(): ReactNode {
+  const [isMuted, setMuted] = useScanSoundsMuted();
+  return (
+    <Group>
+      <Row
+        icon={isMuted ? 'volume-off' : 'volume-high'}
+        title="Scan sounds"
+        value={isMuted ? 'Off' : 'On'}
+        chevron={false}
+        onPress={() => setMuted(!isMuted)}
+      />
+    </Group>
   );
 }
 

@@ -31,9 +31,3 @@ export interface BarcodeCamera {
   /** Null in a browser, where a page cannot open the settings. */
   openSettings: (() => void) | null;
 }
-
-/** `HardwareScanner` listens for as long as it is mounted. */
-export interface HardwareScannerProps {
-  /** What was typed before Enter. */
-  onText(text: string): void;
-}

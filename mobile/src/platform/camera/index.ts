@@ -1,3 +1,2 @@
 export type { CameraProblem } from './camera';
-export { HardwareScanner } from './HardwareScanner';
 export { type Scanner, useScanner } from './useScanner';

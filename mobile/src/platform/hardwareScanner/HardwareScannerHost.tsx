@@ -1,39 +1,34 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import type { HardwareScannerProps } from './camera';
+import { useIsListening } from './listeners';
+import { ScanProofInput } from './ScanProofInput';
 
-const REFOCUS_EVERY_MS = 250;
+/** Shorter than the time between two pulls of a trigger. */
+const REFOCUS_EVERY_MS = 100;
 
-/** Phones send keys only to a focused field, so an unseen one waits for a scanner's. */
-export function HardwareScanner({ onText }: HardwareScannerProps): ReactNode {
+/** Mounted once, beside the navigator. An unseen field takes a scanner's keys when no other does. */
+export function HardwareScannerHost(): ReactNode {
+  const isListening = useIsListening();
   const input = useRef<TextInput>(null);
-  // Not `clear()`: the native field ignores it when keys have arrived since the last render.
-  const [typed, setTyped] = useState('');
   useEffect(() => {
+    if (!isListening) return undefined;
     // No event tells that the last field has lost the focus while a hardware keyboard is attached.
     const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
     }, REFOCUS_EVERY_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [isListening]);
+  if (!isListening) return null;
   return (
-    <TextInput
+    <ScanProofInput
       ref={input}
-      testID="hardware-scanner"
       aria-hidden
-      autoFocus
       showSoftInputOnFocus={false}
       caretHidden
       autoCorrect={false}
       autoCapitalize="none"
-      value={typed}
-      onChangeText={setTyped}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent: { text } }) => {
-        setTyped('');
-        if (text !== '') onText(text);
-      }}
       style={styles.unseen}
     />
   );

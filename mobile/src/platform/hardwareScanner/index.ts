@@ -1,0 +1,3 @@
+export { HardwareScannerHost } from './HardwareScannerHost';
+export { useHardwareScanner } from './listeners';
+export { ScanProofInput } from './ScanProofInput';
