@@ -1,4 +1,7 @@
+import * as z from 'zod';
+
 import { withoutScannerPrefix } from './barcode';
+import { fields } from './fields';
 
 /** What a printed QR code stands for. */
 export interface Label {
@@ -21,3 +24,26 @@ export function readLabel(text: string): Label | null {
   const [, zonePath, id] = LINK.exec(withoutScannerPrefix(text).toLowerCase()) ?? [];
   return id ? { kind: zonePath ? 'zone' : 'item', id } : null;
 }
+
+/** Labels in one print: whole sheets of either size. */
+export const LABELS_PER_PRINT = 420;
+
+export const labelsQuerySchema = z.object({
+  branchId: fields.id.optional().describe('For its zones. Without it: the items with no barcode'),
+  search: z.string().max(255).default(''),
+  offset: z.coerce.number().int().min(0).max(1e9).default(0),
+});
+
+export const labelPageSchema = z.object({
+  count: z.int().describe('On all pages'),
+  labels: z.array(
+    z.object({
+      kind: z.enum(['zone', 'item']),
+      id: z.string(),
+      name: z.string(),
+      place: z.string().describe('A zone’s aisle and shelf'),
+      caption: z.string().describe('A zone’s branch, or an item’s SKU'),
+    }),
+  ),
+});
+export type LabelPage = z.infer<typeof labelPageSchema>;

@@ -1,6 +1,11 @@
 import type { Branch, Zone } from './records';
 import { searchAmong, searchTextOf, withoutPunctuation } from './search';
-import { fold, naturalKey, type Place, placeLabel, shortPlace } from './text';
+import { fold, naturalKey, type Place, placeLabel, shortPlace, sortNaturally } from './text';
+
+export function inWalkingOrder<T extends Place>(zones: readonly T[]): T[] {
+  // A tab sorts before any letter, which keeps "A" and all its aisles ahead of "A B".
+  return sortNaturally(zones, zone => placeLabel(zone).replaceAll(' › ', '\t'));
+}
 
 const searchTexts = new WeakMap<Place, string>();
 

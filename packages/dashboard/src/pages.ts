@@ -7,6 +7,7 @@ import {
   mdiCubeOutline,
   mdiFileUploadOutline,
   mdiFunctionVariant,
+  mdiQrcode,
   mdiScaleBalance,
   mdiSwapHorizontal,
   mdiTrayAlert,
@@ -15,6 +16,7 @@ import {
 import type { ComponentType } from 'react';
 
 import { ImportPage } from './import/ImportPage';
+import { LabelsPage } from './labels/LabelsPage';
 import {
   BalancesPage,
   MovementsPage,
@@ -61,6 +63,7 @@ export const PAGE_GROUPS: Record<string, PageEntry[]> = {
       permission: 'importFiles',
       Component: ImportPage,
     },
+    { path: 'labels', title: 'Labels', icon: mdiQrcode, Component: LabelsPage },
     {
       path: 'settings',
       title: 'Settings',

@@ -20,6 +20,7 @@ import { speakJson } from './http/json';
 import { serveOpenApi } from './http/openapi';
 import { type PageFolders, servePages } from './http/pages';
 import { importRoutes } from './imports/routes';
+import { labelRoutes } from './labels/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
 import { Sealer } from './reports/chunks/sealer';
@@ -44,6 +45,7 @@ const SIGNED_IN_ROUTES = [
   activityRoutes,
   reportRoutes,
   importRoutes,
+  labelRoutes,
 ];
 
 export interface ServerOptions extends Storage, PageFolders {

@@ -4,9 +4,9 @@ import {
   can,
   type Draft,
   type EntryFilter,
+  inWalkingOrder,
   type Item,
   matchesFilter,
-  placeLabel,
   RECENT_ACTIVITY_ENTRIES,
   type Role,
   sortNaturally,
@@ -40,10 +40,7 @@ import { resolveCode, type ResolvedCode } from './resolveCode';
 export type ShownEntry = ActivityEntry | (Unlogged & { id?: undefined });
 
 // The confirmed zones of a branch are the same list from one view to the next.
-const sortedZones = weakMapMemoize((zones: readonly Zone[]) =>
-  // A tab sorts before any letter, which keeps "A" and all its aisles ahead of "A B".
-  sortNaturally(zones, zone => placeLabel(zone).replaceAll(' › ', '\t')),
-);
+const sortedZones = weakMapMemoize(inWalkingOrder<Zone>);
 
 const listedOnce = weakMapMemoize(allOf<Notice>);
 
