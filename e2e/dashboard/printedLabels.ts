@@ -9,6 +9,12 @@ import { decodeFrame } from '../../mobile/src/platform/camera/browser/decodeFram
 const DPI = 200;
 const pixels = (mm: number) => Math.round((mm / 25.4) * DPI);
 
+function inkIn(rgba: Uint8Array) {
+  let dots = 0;
+  for (let at = 0; at < rgba.length; at += 4) if (rgba[at]! < 250) dots++;
+  return dots;
+}
+
 /** Where the maker of a sheet cuts its labels, in millimetres from the top left corner. */
 export interface Template {
   left: number;
@@ -28,7 +34,6 @@ export async function readPrintedLabels(pdf: Buffer, template: Template) {
   for (const page of (await library.loadDocument(pdf)).pages()) {
     const { data, width, height } = await page.render({ scale: DPI / 72, render: 'bitmap' });
     const picture = sharp(data, { raw: { width, height, channels: 4 } });
-    const inkIn = (rgba: Uint8Array) => rgba.reduce((dots, light) => dots + Number(light < 250), 0);
     let strayInk = inkIn(data);
     const reads: string[] = [];
     for (let place = 0; place < 3 * template.rows; place++) {

@@ -1,5 +1,11 @@
 import type { DeviceState } from '@mbi/sync';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
@@ -37,6 +43,7 @@ import { useIsDark, useIsWide, usePalette } from '@/theme';
 import { entryLayout, fullScreenLayout, modalLayout, sheetLayout, tabsLayout } from './layouts';
 import { linkingFor } from './linking';
 import { TabNavigator } from './TabNavigator';
+import { useOpeningLabel } from './useOpeningLabel';
 import { useScreenAnimation } from './useScreenAnimation';
 
 type FirstScreenName = EntryName | 'Tabs';
@@ -159,6 +166,8 @@ export function RootNavigator(): ReactNode {
   const first = useDevice(firstScreenOf);
   const companyId = useDevice(state => state.view?.companyId);
   const linking = useMemo(() => linkingFor(first), [first]);
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  useOpeningLabel(navigation, first === 'Tabs');
   // An Undo must not outlive the company that it belongs to, or the user's place in it.
   useEffect(() => dismissSnackbar, [companyId, first]);
 
@@ -171,6 +180,7 @@ export function RootNavigator(): ReactNode {
   } as const;
   return (
     <NavigationContainer
+      ref={navigation}
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={DOCUMENT_TITLE}

@@ -36,7 +36,7 @@ function fillPath(pattern: string, params: object = {}): string {
 }
 
 /** A modal that is opened by its URL gets the screen that it belongs to beneath it. */
-function stateWithScreensBeneath(path: string): ReturnType<typeof getStateFromPath> {
+export function stateWithScreensBeneath(path: string): ReturnType<typeof getStateFromPath> {
   const state = getStateFromPath(path, COMPANY_CONFIG);
   const top = state?.routes.at(-1);
   const over = top && MODAL_PATHS[top.name as keyof ModalParams]?.over;

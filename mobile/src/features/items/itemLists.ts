@@ -1,5 +1,4 @@
 import { readBarcode } from '@mbi/domain';
-import type { CompanyView, ItemScope } from '@mbi/sync';
 import { shallowEqual } from 'react-redux';
 
 import { useCompany } from '@/hooks';
@@ -19,19 +18,6 @@ export function useRecentItemIds(): readonly string[] {
         .slice(0, RECENT_ITEMS_SHOWN),
     shallowEqual,
   );
-}
-
-/** What Enter in a search means: the item with that barcode, or else the only match. */
-export function itemIdForEnter(
-  view: CompanyView,
-  query: string,
-  scope: ItemScope,
-): string | undefined {
-  const barcode = readBarcode(query);
-  const scanned = barcode.valid ? view.itemByBarcode(barcode.key) : undefined;
-  if (scanned) return scanned.id;
-  const matches = query.trim() ? view.searchItemIds(query, scope) : [];
-  return matches.length === 1 ? matches[0] : undefined;
 }
 
 /** A search that found nothing, as the start of a new item. */

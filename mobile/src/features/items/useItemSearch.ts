@@ -5,7 +5,7 @@ import { useStore } from 'react-redux';
 import { type SearchField, useKeptState } from '@/components';
 import { useCompany } from '@/hooks';
 
-import { ITEM_SEARCH_HINT, itemIdForEnter } from './itemLists';
+import { ITEM_SEARCH_HINT } from './itemLists';
 
 /** A first letter matches most items, and only those near the screen are worth finding. */
 const FIRST_MATCHES = 200;
@@ -31,7 +31,7 @@ export function useItemSearch(scope: ItemScope, onChoose: (itemId: string) => vo
   };
   const onSubmit = (text: string): void => {
     const { view } = store.getState();
-    const itemId = view && itemIdForEnter(view, text, scope);
+    const itemId = view?.itemIdForEnter(text, scope);
     if (!itemId) return;
     setValue('');
     onChoose(itemId);

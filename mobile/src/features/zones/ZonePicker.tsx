@@ -1,4 +1,4 @@
-import { placeLabel, type Zone } from '@mbi/domain';
+import { placeLabel, searchZones, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -8,13 +8,7 @@ import { useCompany } from '@/hooks';
 import { type ScreenProps, useReturnResult } from '@/navigation';
 import { space } from '@/theme';
 
-import {
-  likelyZoneIds,
-  SEARCHABLE_FROM,
-  ZONE_SEARCH_HINT,
-  zoneChoices,
-  zonesMatching,
-} from './zoneSearch';
+import { likelyZoneIds, SEARCHABLE_FROM, ZONE_SEARCH_HINT, zoneChoices } from './zoneSearch';
 
 const TITLES = { source: 'Transfer from', destination: 'Transfer to' };
 const LIKELY_ZONES_SHOWN = 6;
@@ -37,7 +31,7 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
     .filter(branch => branch.zones.length > 0);
   const shown = branches
     .filter(({ id }) => !branchId || id === branchId)
-    .map(branch => ({ ...branch, zones: zonesMatching(branch.zones, query, branch.name) }));
+    .map(branch => ({ ...branch, zones: searchZones(branch.zones, query, branch.name) }));
   const matches = shown.flatMap(branch => branch.zones);
   const isLong = zones.length >= SEARCHABLE_FROM;
   const chooseOnlyMatch = (): unknown => matches.length === 1 && returnResult(matches[0]!.id);

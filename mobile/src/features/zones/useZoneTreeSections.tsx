@@ -1,4 +1,4 @@
-import { placeLabel, type Zone } from '@mbi/domain';
+import { placeLabel, searchZones, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -7,7 +7,6 @@ import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
 import { countOf } from '../records/wording';
-import { zonesMatching } from './zoneSearch';
 import { type TreeRow, treeRows } from './zoneTree';
 
 /** A larger branch opens with its headings folded, so that its outline fits a screen. */
@@ -30,7 +29,7 @@ export function useZoneTreeSections(zones: readonly Zone[], query: string): Sect
   );
   const isSearching = query.trim() !== '';
   const { inUse, archived } = useMemo(() => {
-    const found = zonesMatching(zones, query);
+    const found = searchZones(zones, query);
     const live = found.filter(zone => !zone.archived);
     const isExpanded = (key: string): boolean =>
       Object.hasOwn(toggled, key) ? toggled[key]! : startsUnfolded;

@@ -1,4 +1,4 @@
-import { fold, hasEveryWord, placeLabel, searchWords, type Zone } from '@mbi/domain';
+import type { Zone } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
 import type { RouteParams } from '@/navigation';
@@ -9,21 +9,6 @@ export const ZONE_SEARCH_HINT = 'Zone, aisle or shelf';
 export const SEARCHABLE_FROM = 10;
 
 export type ZoneFilter = RouteParams['ZonePicker'];
-
-const foldedLabels = new WeakMap<Zone, string>();
-
-function foldedLabelOf(zone: Zone): string {
-  let label = foldedLabels.get(zone);
-  if (label === undefined) foldedLabels.set(zone, (label = fold(placeLabel(zone))));
-  return label;
-}
-
-export function zonesMatching(zones: readonly Zone[], query: string, branchName = ''): Zone[] {
-  const words = searchWords(query);
-  if (words.length === 0) return [...zones];
-  const branch = fold(branchName);
-  return zones.filter(zone => hasEveryWord(`${branch} ${foldedLabelOf(zone)}`, words));
-}
 
 export const zonesInUse = (view: CompanyView): number =>
   view.branches().reduce((sum, { id }) => sum + view.zoneCount(id), 0);

@@ -1,6 +1,6 @@
 import { labelLinkOf, type LabelPage } from '@mbi/domain';
 import { QRCodeSVG } from 'qrcode.react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { labelsPerSheet, type Sheet } from './sheets';
 
@@ -23,6 +23,9 @@ function cssOf({ paper, label, columns, rows, gap }: Sheet): string {
     }`;
 }
 
+// Working out a code takes a millisecond or two, and a page holds hundreds.
+const QrCode = memo(QRCodeSVG);
+
 /** The sheets at their true size, which are all that the page prints. */
 export function LabelSheets({ labels, sheet, used }: Props): ReactElement {
   const places = [...Array<null>(used).fill(null), ...labels];
@@ -38,7 +41,7 @@ export function LabelSheets({ labels, sheet, used }: Props): ReactElement {
           {onSheet.map((label, place) =>
             label ? (
               <div key={label.id} className={`label ${label.kind}`}>
-                <QRCodeSVG value={labelLinkOf(location.origin, label)} level="M" aria-hidden />
+                <QrCode value={labelLinkOf(location.origin, label)} level="M" aria-hidden />
                 <div>
                   <strong className="label-name" dir="auto">
                     {label.name}

@@ -1,5 +1,5 @@
-.label-choices .field:not(:last-child) {
-  flex-basis: 17rem;
+.label-choices .field:nth-child(odd) {
+  flex-basis: 15rem;
   max-width: 20rem;
 }
 .label-sheets {
@@ -35,6 +35,12 @@
   overflow: hidden;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
+}
+.label-name {
+  text-align: left;
+}
+.label.zone .label-name {
+  font-weight: 400;
 }
 .label.item .label-name {
   -webkit-line-clamp: 4;

@@ -13,7 +13,7 @@ const INCH = 25.4;
 
 export const SHEETS = {
   a4: {
-    title: 'A4, 21 labels (Avery L7160)',
+    title: 'A4 (Avery L7160)',
     paper: { width: 210, height: 297 },
     label: { width: 63.5, height: 38.1 },
     columns: 3,
@@ -21,7 +21,7 @@ export const SHEETS = {
     gap: 2.54,
   },
   letter: {
-    title: 'US Letter, 30 labels (Avery 5160)',
+    title: 'US Letter (Avery 5160)',
     paper: { width: 8.5 * INCH, height: 11 * INCH },
     label: { width: 2.625 * INCH, height: INCH },
     columns: 3,

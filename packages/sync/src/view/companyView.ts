@@ -134,7 +134,7 @@ export class CompanyView {
   }
 
   /** The matches that a scope leaves out: those in use under Archived, and the reverse. */
-  itemIdsBeyond(query: string, scope: ItemScope, limit?: number): readonly string[] {
+  itemIdsOutOfScope(query: string, scope: ItemScope, limit?: number): readonly string[] {
     if (scope === 'all') return [];
     return this.search.find(query, scope === 'active' ? 'archived' : 'active', limit);
   }
@@ -146,7 +146,7 @@ export class CompanyView {
   }
 
   /** What Enter in a search opens: the item with that code, the one exact match, or the only one. */
-  itemIdMeantBy(query: string, scope: ItemScope = 'active'): string | undefined {
+  itemIdForEnter(query: string, scope: ItemScope = 'active'): string | undefined {
     const resolved = this.resolveCode(query);
     return resolved.kind === 'item' ? resolved.item.id : this.search.onlyMatch(query, scope);
   }

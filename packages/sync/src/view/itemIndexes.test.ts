@@ -3,6 +3,7 @@ import {
   checkDigitOf,
   type PackedItem,
   type PackedLevel,
+  shortageOf,
   sortNaturally,
 } from '@mbi/domain';
 import { SEARCHED_ITEMS, SEARCHES } from '@mbi/domain/src/testing/searchCases';
@@ -19,6 +20,8 @@ type Row = [PackedItem, PackedLevel[]];
 const ZONE_IDS = ['0000-000a', '0000-000b'];
 const idOf = (number: number) =>
   `000${number % 3}0000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+const BRANCH_ID = idOf(999);
+const ZONES = { 0: ZONE_IDS.map(id => ({ id, branchId: BRANCH_ID })) };
 const barcodeOf = (number: number) => `40063813339${number}${checkDigitOf(`40063813339${number}`)}`;
 
 function rowOf(
@@ -36,7 +39,7 @@ function withRows(held: ItemRecords, rows: readonly Row[]) {
     levels.slice(0, 1).forEach(level => merger.addLevel(item[0], level));
     merger.addItem(item, levels.slice(1));
   }
-  return merger.result({});
+  return merger.result(ZONES);
 }
 
 function openBooks() {
@@ -215,12 +218,26 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
       number: fc.nat(7),
       name: fc.constantFrom('Nut 2', 'Nut 10', 'Écrou', 'bolt'),
       barcode: fc.option(fc.nat(3).map(barcodeOf)),
+      other: fc.option(fc.nat(3).map(barcodeOf)),
+      minimum: fc.option(fc.nat(2)),
       archived: fc.constantFrom(0 as const, 1 as const),
       deletedAtMs: fc.constantFrom(null, null, 1),
       levels: fc.dictionary(fc.constantFrom(...ZONE_IDS), fc.nat(2)),
     })
-    .map(({ number, name, barcode, archived, deletedAtMs, levels }): Row => [
-      [idOf(number), name, null, barcode, 'pcs', archived, 0, deletedAtMs, null],
+    .map(({ number, name, barcode, other, minimum, archived, deletedAtMs, levels }): Row => [
+      [
+        idOf(number),
+        name,
+        null,
+        barcode,
+        'pcs',
+        archived,
+        0,
+        deletedAtMs,
+        null,
+        other && [[other, 6]],
+        minimum === null ? null : { [BRANCH_ID]: minimum },
+      ],
       Object.entries(levels).map(([zoneId, units]): PackedLevel => [zoneId, units, 1, 0, null]),
     ]);
   const pull = fc.record({
@@ -228,7 +245,13 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
     isRestore: fc.constantFrom(false, false, false, true),
     then: fc.constantFrom('read', 'read', 'warm up', 'nothing'),
   });
-  const keyOf = (item: PackedItem) => (item[7] === null && item[3] ? barcodeKeyOf(item[3]) : null);
+  const keysOf = (item: PackedItem) =>
+    item[7] === null ? [item[3], item[9]?.[0][0]].filter(Boolean).map(barcodeKeyOf) : [];
+  const shortageIn = ([{ 0: id, 5: archived, 7: deleted, 10: minimums }, levels]: Row) => {
+    const quantity = levels.reduce((sum, level) => sum + level[1], 0);
+    const stock = { quantity, minimum: minimums?.[BRANCH_ID], isCarried: levels.length > 0 };
+    return archived || deleted || !shortageOf(stock) ? [] : [[id, shortageOf(stock)]];
+  };
 
   const plainlyMerged = (rows: Row[], [item, levels]: Row): Row[] => {
     const held = rows.find(([[id]]) => id === item[0]);
@@ -242,7 +265,7 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
     let all: Row[] = [];
     for (const { rows, isRestore, then } of pulls) {
       const next = rows.reduce(plainlyMerged, isRestore ? [] : all);
-      const keys = next.flatMap(([item]) => keyOf(item) ?? []);
+      const keys = next.flatMap(([item]) => keysOf(item));
       // The server never lets two items share a barcode.
       if (new Set(keys).size < keys.length) continue;
       all = next;
@@ -261,9 +284,10 @@ test('the indexes agree with a plain scan after any pulls, restores and warm-ups
       );
       for (const key of [0, 1, 2, 3].map(barcodeOf).map(barcodeKeyOf)) {
         expect(books.itemByBarcode(key)?.id).toBe(
-          all.find(([item]) => keyOf(item) === key)?.[0][0],
+          all.find(([item]) => keysOf(item).includes(key))?.[0][0],
         );
       }
+      expect(books.shortagesIn(BRANCH_ID)).toEqual(new Map(all.flatMap(shortageIn)));
       for (const zoneId of ZONE_IDS) {
         const unitsOf = ([, levels]: Row) => levels.find(([id]) => id === zoneId)?.[1] ?? 0;
         const heldIds = all.filter(unitsOf).map(([item]) => item[0]);
