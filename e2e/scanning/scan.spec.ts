@@ -11,13 +11,17 @@ import {
   UNKNOWN_BARCODE,
 } from './fixtures';
 
+const CASE = '10049000000440';
+
 test.beforeEach(async ({ device, northGoods: { company } }) => {
   await company.addItem('Packing tape', { barcode: `0${TAPE_BARCODE}` });
-  await company.addItem('Cola', { barcode: '049000000443' });
+  const id = await company.addItem('Cola', { barcode: '049000000443' });
+  await company.apply(company.operation('item.addBarcode', { id, barcode: CASE, units: 24 }));
+  await company.addItem('Gum', { barcode: '73513537' });
   await device.enter(OWNER, 'North Goods');
 });
 
-test('EAN-13, UPC-A and UPC-E are read, offline after a reload, without having scanned before', async ({
+test('each kind of barcode is read, offline after a reload, without having scanned before', async ({
   device,
   page,
   camera,
@@ -29,6 +33,8 @@ test('EAN-13, UPC-A and UPC-E are read, offline after a reload, without having s
     [BOLT_BARCODE, 'Bolt M6'],
     [TAPE_BARCODE, 'Packing tape'],
     ['04904403', 'Cola'],
+    ['73513537', 'Gum'],
+    [CASE, 'Cola'],
   ]) {
     camera.show(code);
     await openScan(page);

@@ -141,7 +141,8 @@ test('items narrowed to a branch are those it holds or is short of, and the choi
 test('a search can tell that its matches are archived, or in use', async () => {
   const shop = await openShop();
   const ann = await shop.phoneOf(ANN);
-  const elsewhere = () => ['active', 'archived'].map(scope => ann.view.itemIdsOutOfScope('m6', scope));
+  const elsewhere = () =>
+    ['active', 'archived'].map(scope => ann.view.itemIdsOutOfScope('m6', scope));
   expect(elsewhere()).toEqual([[], [shop.bolt]]);
   await shop.save(ann, shop.change('item.archive', { id: shop.bolt }));
   expect(elsewhere()).toEqual([[shop.bolt], []]);
