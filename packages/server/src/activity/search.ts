@@ -18,7 +18,7 @@ const when = (isWanted: unknown, condition: Condition): Condition => (isWanted ?
 /** Leaves of each tally only its last line in the branch, if one is named. */
 const lastOfTally = (branchId?: string): Condition => sql`not exists (
   select 1 from movements own
-  where "companyId" = activity."companyId" and position = activity.position
+  where "companyId" = activity."companyId" and position = activity.position and line = 0
     and "tallyId" is not null and (not ${IS_OWN_LINE} or exists (
       select 1 from movements
       where "companyId" = own."companyId" and "tallyId" = own."tallyId" and position > own.position

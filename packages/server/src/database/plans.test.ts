@@ -7,17 +7,21 @@ import { northGoods, startTestServer } from '../testing';
 const GROWING =
   'zones|items|itemBarcodes|stockLevels|movements|activity|outcomes|commits|tokens|found';
 const READS_EVERYTHING = new RegExp(
-  `^SCAN (${GROWING})\\b|^SEARCH (${GROWING}) .*\\(companyId=\\?\\)`,
+  `^SCAN (${GROWING})\\b|^SEARCH (${GROWING}) .*\\(companyId=\\?( AND tallyId>\\?)?\\)`,
 );
 
 test('no write, pull or activity page reads a whole table, or all of a companyâ€™s rows', async () => {
-  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
   const server = await startTestServer('sqlite', { pageRecords: 3 });
+  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
   const { owner, company, depot, shop, zoneA, zoneB, bolt, adjust } = await northGoods(server);
   const { cursor } = (await company.pages()).at(-1)!;
   const sale = adjust(-1, 'sold');
-  await company.apply([sale]);
+  const tallyId = randomUUID();
+  const count = adjust(0, 'counted', { count: { quantity: 40 }, tallyId });
+  await company.apply([sale, count]);
+  await company.apply([adjust(-1, 'sold', {}, server.now() - 60_000)]);
   await owner.batch([
+    adjust(0, 'counted', { undoes: count.id }),
     adjust(1, 'sold', { undoes: sale.id }),
     adjust(-1, 'counted', { count: { quantity: 49 } }, server.now() - 60_000),
     company.op('item.create', { id: randomUUID(), name: 'Nut', sku: 'N' }),
@@ -28,14 +32,14 @@ test('no write, pull or activity page reads a whole table, or all of a companyâ€
   ]);
   await company.pages(cursor);
   await owner.call('GET', `${company.path}/snapshot?format=packed`);
-  for (const filter of ['', `itemId=${bolt}`, `userId=${owner.id}`]) {
-    for (const more of ['', `branchId=${depot}`, 'type=transfer'])
+  for (const filter of ['', `itemId=${bolt}`, `userId=${owner.id}`, `tallyId=${tallyId}`]) {
+    for (const more of ['', `branchId=${depot}`, 'type=transfer', 'collapse=tallies'])
       await company.activity(`${filter}&${more}`);
   }
 
   const queries = prepare.mock.calls
     .map(([text]) => text)
-    .filter(text => /^(select|update|delete).*\?/s.test(text));
+    .filter(text => /^\s*(select|with|update|delete).*\?/s.test(text));
   prepare.mockRestore();
   const handle = new Sqlite(server.storage.databaseFile);
   const wasteful = queries.filter(text => {

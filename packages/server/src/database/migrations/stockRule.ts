@@ -16,7 +16,7 @@ export function stockRule(engine: Engine): string[] {
       and original."operationId" = undo.undoes and original.corrects is null`,
     `delete from "reportChunks"`,
     `create index movements_by_level
-      on movements ("companyId", "itemId", "zoneId", coalesce("redatedAt", "madeAt"))`,
+      on movements ("companyId", "itemId", "zoneId", coalesce("redatedAt", "madeAt"), position)`,
     `create index counts_by_level on movements ("companyId", "itemId", "zoneId", "madeAt")
       where counted is not null and "redatedAt" is null`,
     // An undone count no longer gives a level its time.
