@@ -174,3 +174,32 @@ test.describe('a log longer than the device keeps', () => {
     await expect(button(page, 'Reverse')).toHaveCount(0);
   });
 });
+
+test('a transfer whose reversal the device no longer holds is marked as reversed', async ({
+  device,
+  page,
+  northGoods: { company, bolt, zoneA, zoneB },
+}) => {
+  const move = (fromZoneId: string, toZoneId: string, undoes?: string) =>
+    company.operation('stock.transfer', {
+      itemId: bolt,
+      fromZoneId,
+      toZoneId,
+      quantity: 20,
+      undoes,
+    });
+  const transfer = move(zoneA, zoneB);
+  const receipt = {
+    itemId: await company.addItem('Nut'),
+    zoneId: zoneA,
+    delta: 1,
+    reason: 'received',
+  } as const;
+  const later = Array.from({ length: 500 }, () => company.operation('stock.adjust', receipt));
+  await company.apply(transfer, move(zoneB, zoneA, transfer.id), later);
+  await device.enter(OWNER, company.name);
+  await openItem(page, 'Bolt M6');
+  await button(page, /^Transfer.+20/).click();
+  await expect(text(page, 'Bolt M6 · Reversed')).toBeVisible();
+  await expect(button(page, 'Reverse')).toHaveCount(0);
+});
