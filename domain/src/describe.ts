@@ -74,7 +74,11 @@ export function describeOperation(directory: Directory, operation: Operation): D
   if (kind === 'stock.adjust') {
     const { delta, reason, count, undoes } = payload;
     const verb = undoes ? `Undo “${REASONS[reason].label}” of` : REASONS[reason].verb;
-    const units = formatQuantity(count?.quantity ?? Math.abs(delta));
+    // Where the reason goes either way, only the sign tells which.
+    const isSigned = !count && !undoes && REASONS[reason].sign === 0;
+    const units = isSigned
+      ? formatDelta(delta)
+      : formatQuantity(count?.quantity ?? Math.abs(delta));
     return {
       title: `${verb} ${units} ${nameOf(directory, 'item', payload.itemId)}`,
       detail: zonePath(directory, payload.zoneId),

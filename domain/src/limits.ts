@@ -5,6 +5,8 @@ export const MAX_OTHER_BARCODES = 20;
 export const MAX_BATCH_OPERATIONS = 500;
 /** Activity entries that a device keeps for offline reading, and that one pull carries. */
 export const RECENT_ACTIVITY_ENTRIES = 500;
+/** How far the clocks of a server's processes may differ, or one be set back, with no effect. */
+export const CLOCK_TOLERANCE_MS = 5_000;
 export const MAX_ACTIVITY_PAGE = 500;
 /** For this long, whoever counts an item again is told of a colleague's count. */
 export const RECENT_COUNT_MS = 12 * 3_600_000;

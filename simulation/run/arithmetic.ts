@@ -4,7 +4,7 @@ import type { Operation, Unlogged } from '@mbi/domain';
 
 /** Units by item id followed by zone id. */
 export type Quantities = Map<string, number>;
-export type Line = readonly [spot: string, delta: number];
+export type Line = readonly [levelId: string, delta: number];
 
 export function linesOf({ payload }: Pick<Operation, 'payload'>): Line[] {
   if ('delta' in payload) return [[payload.itemId + payload.zoneId, payload.delta]];
@@ -21,8 +21,10 @@ export function linesOfEntry(entry: Unlogged): Line[] {
   return isMovement ? linesOf({ payload: entry.after }) : [];
 }
 
-export function add(quantities: Quantities, lines: readonly Line[]): Quantities {
-  for (const [spot, delta] of lines) quantities.set(spot, (quantities.get(spot) ?? 0) + delta);
+export function add(quantities: Quantities, lines: readonly Line[], sign = 1): Quantities {
+  for (const [levelId, delta] of lines) {
+    quantities.set(levelId, (quantities.get(levelId) ?? 0) + sign * delta);
+  }
   return quantities;
 }
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ActivityEntry } from '@mbi/domain';
+import { type ActivityEntry, CLOCK_TOLERANCE_MS } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
 import type { Records } from '../world/office';
@@ -8,7 +8,7 @@ import { add, linesOf, linesOfEntry, ownEntries, type Quantities } from './arith
 import type { Journal } from './journal';
 
 /** One company as the server's public calls give it. */
-export interface Truth extends Records {
+export interface ServerState extends Records {
   companyId: string;
   log: ActivityEntry[];
 }
@@ -17,58 +17,52 @@ export interface Truth extends Records {
 export class FinalOracle {
   constructor(
     private readonly journal: Journal,
-    private readonly truths: readonly Truth[],
+    private readonly states: readonly ServerState[],
   ) {}
 
   checkServer(): void {
-    for (const truth of this.truths) {
-      this.checkLedger(truth);
-      this.checkAppliedOnce(truth);
-      this.checkLastWrites(truth);
+    for (const state of this.states) {
+      this.checkLedger(state);
+      this.checkAppliedOnce(state);
+      this.checkLastWrites(state);
     }
   }
 
   checkView(who: string, view: CompanyView, isMember: boolean): void {
     this.requireSame(`whether ${who} was removed`, view.isRemoved, !isMember);
-    const truth = this.truths.find(({ companyId }) => companyId === view.companyId);
-    if (!truth || !isMember) return;
+    const state = this.states.find(({ companyId }) => companyId === view.companyId);
+    if (!state || !isMember) return;
     const same = (what: string, shown: unknown, held: unknown): void =>
       this.requireSame(`${what} on ${who}`, shown, held);
     const liveIds = (records: readonly { id: string; deletedAt: string | null }[]): string[] =>
       records.flatMap(({ id, deletedAt }) => (deletedAt ? [] : id)).sort();
-    for (const branch of truth.branches) same('a branch', view.branch(branch.id), branch);
-    for (const zone of truth.zones) same('a zone', view.zone(zone.id), zone);
-    for (const item of truth.items) same('an item', view.item(item.id), item);
-    for (const { itemId, zoneId, quantity } of truth.stockLevels) {
+    for (const branch of state.branches) same('a branch', view.branch(branch.id), branch);
+    for (const zone of state.zones) same('a zone', view.zone(zone.id), zone);
+    for (const item of state.items) same('an item', view.item(item.id), item);
+    for (const { itemId, zoneId, quantity } of state.stockLevels) {
       same('a quantity', view.quantity(itemId, zoneId), quantity);
     }
     const zones = view.branches().flatMap(({ id }) => view.zonesOf(id));
-    same('the zones', liveIds(zones), liveIds(truth.zones));
-    same('the items', [...view.searchItemIds('', 'all')].sort(), liveIds(truth.items));
+    same('the zones', liveIds(zones), liveIds(state.zones));
+    same('the items', [...view.searchItemIds('', 'all')].sort(), liveIds(state.items));
     const idOf = ({ id }: { id?: string }): string | undefined => id;
-    same('the log', view.activity().map(idOf), truth.log.map(idOf));
+    same('the log', view.activity().map(idOf), state.log.map(idOf));
   }
 
-  /** `listedIds` are the changes that their authors can see as rejected. */
+  /** `listedIds` are the changes that their authors can see as rejected, or as lines of a tally. */
   checkPromise(listedIds: ReadonlySet<string>): void {
     const { journal } = this;
-    for (const [id, { isWithdrawn }] of journal.saved) {
-      const isApplied = journal.verdicts.get(id)?.outcome.status === 'applied';
-      const isRefused = isWithdrawn || listedIds.has(id);
+    for (const [id, { isWithdrawn, isErased }] of journal.saved) {
+      const outcome = journal.outcomes.get(id)?.outcome;
+      const isApplied = outcome?.status === 'applied';
+      const isRefused = listedIds.has(id) || (isWithdrawn && !journal.resentIds.has(id));
       journal.require(!isApplied || !isRefused, `${id} was applied, but shown as rejected`);
-      journal.require(isApplied || isRefused || journal.mayBeLost(id), `${id} was lost`);
+      journal.require(isApplied || isRefused || isWithdrawn || isErased, `${id} was lost`);
+      const isTold = !isApplied || !outcome.notice || journal.shownNoticeIds.has(id);
+      journal.require(isTold, `the notice about ${id} was never shown`);
     }
-  }
-
-  checkShelf(shelf: Quantities): void {
-    const levels = this.truths.flatMap(truth => truth.stockLevels);
-    const book = new Map(levels.map(level => [level.itemId + level.zoneId, level.quantity]));
-    for (const spot of new Set([...book.keys(), ...shelf.keys()])) {
-      this.requireSame(
-        `the book against the shelf ${spot}`,
-        book.get(spot) ?? 0,
-        shelf.get(spot) ?? 0,
-      );
+    for (const id of journal.scanned.keys()) {
+      journal.require(journal.saved.has(id) || listedIds.has(id), `the scans of ${id} were lost`);
     }
   }
 
@@ -78,7 +72,7 @@ export class FinalOracle {
     this.journal.require(false, `${what} is ${values}`);
   }
 
-  private checkLedger({ log, stockLevels }: Truth): void {
+  private checkLedger({ log, stockLevels }: ServerState): void {
     const sums: Quantities = new Map();
     for (const entry of log.toReversed()) {
       const lowest = Math.min(...add(sums, linesOfEntry(entry)).values());
@@ -88,13 +82,13 @@ export class FinalOracle {
     this.requireSame('stock against its movements', [...levels].sort(), [...sums].sort());
   }
 
-  private checkAppliedOnce({ companyId, log }: Truth): void {
+  private checkAppliedOnce({ companyId, log }: ServerState): void {
     const entries = ownEntries(log);
-    const applied = [...this.journal.verdicts.values()]
+    const applied = [...this.journal.outcomes.values()]
       .filter(({ outcome }) => outcome.status === 'applied')
       .map(({ operation }) => operation)
       .filter(operation => operation.companyId === companyId && linesOf(operation).length > 0);
-    // The owner's opening stock is the oldest part of the log.
+    // The owner, who uses no phone, made the oldest entry.
     const ownerId = log.at(-1)?.userId;
     const loggedIds = entries.filter(e => e.userId !== ownerId).map(entry => entry.entityId);
     const appliedIds = applied.map(({ id }) => id);
@@ -108,9 +102,9 @@ export class FinalOracle {
     }
   }
 
-  private checkLastWrites({ items }: Truth): void {
+  private checkLastWrites({ items }: ServerState): void {
     const winners = new Map<string, { atMs: number; value: unknown }>();
-    for (const { operation, outcome, arrivedAtMs } of this.journal.verdicts.values()) {
+    for (const { operation, outcome, arrivedAtMs } of this.journal.outcomes.values()) {
       const { kind, payload, clientCreatedAt } = operation;
       if (outcome.status !== 'applied' || (kind !== 'item.create' && kind !== 'item.update'))
         continue;
@@ -118,7 +112,9 @@ export class FinalOracle {
       const fields = kind === 'item.create' ? { unit: 'pcs', ...payload } : payload.changes;
       for (const [field, value] of Object.entries(fields)) {
         const key = `${field} of ${payload.id}`;
-        if (atMs >= (winners.get(key)?.atMs ?? 0)) winners.set(key, { atMs, value });
+        const heldMs = winners.get(key)?.atMs ?? 0;
+        if (atMs >= heldMs || heldMs > arrivedAtMs + CLOCK_TOLERANCE_MS)
+          winners.set(key, { atMs, value });
       }
     }
     for (const item of items) {

@@ -13,9 +13,11 @@ export interface Saved {
   /** The user discarded it, or retried it under a new id. */
   isWithdrawn: boolean;
   withdrawalsUnderWay: number;
+  /** Its phone has rightly forgotten it, and so cannot send it again after a restore. */
+  isErased: boolean;
 }
 
-export interface Verdict {
+export interface Answered {
   operation: Operation;
   outcome: Outcome;
   arrivedAtMs: number;
@@ -24,13 +26,22 @@ export interface Verdict {
 /** What users were told and what crossed the wire, taken down from outside the code under test. */
 export class Journal {
   readonly saved = new Map<string, Saved>();
-  /** The server's first answer to each operation, in order. A restore winds it back. */
-  verdicts = new Map<string, Verdict>();
+  /** The server's stored answer to each operation, in order. A restore winds it back. */
+  outcomes = new Map<string, Answered>();
+  /** The tally lines that users saw, by their operations' ids. */
+  readonly scanned = new Map<
+    string,
+    { phone: Phone; email: string; companyId: string; itemId: string }
+  >();
+  readonly shownNoticeIds = new Set<string>();
+  /** The levels that a user was told to count again. */
+  readonly toldToCount = new Set<string>();
+  /** Those sent again after a restore. One of them may be applied even as it is discarded. */
+  readonly resentIds = new Set<string>();
   readonly violations: string[] = [];
 
   private readonly emailsByToken = new Map<string | undefined, string>();
-  private readonly confirmedIds = new Set<string>();
-  private readonly woundBackIds = new Set<string>();
+  private readonly lostAtMs = new Map<string, number>();
 
   constructor(private readonly world: World) {
     const { handle } = world.host;
@@ -49,7 +60,14 @@ export class Journal {
 
   add(phone: Phone, email: string, operations: readonly Operation[]): void {
     for (const operation of operations.filter(({ id }) => !this.saved.has(id))) {
-      const saved = { operation, email, phone, isWithdrawn: false, withdrawalsUnderWay: 0 };
+      const saved = {
+        operation,
+        email,
+        phone,
+        isWithdrawn: false,
+        withdrawalsUnderWay: 0,
+        isErased: false,
+      };
       this.saved.set(operation.id, saved);
       this.world.note('saved', `${phone.name} ${email} ${JSON.stringify(operation)}`);
     }
@@ -64,26 +82,23 @@ export class Journal {
     );
   }
 
-  windBack(backedUp: ReadonlyMap<string, Verdict>): void {
-    for (const id of this.verdicts.keys()) if (!backedUp.has(id)) this.woundBackIds.add(id);
-    this.verdicts = new Map(backedUp);
+  windBack(backedUp: ReadonlyMap<string, Answered>): void {
+    const nowMs = this.world.scheduler.now();
+    for (const id of this.outcomes.keys()) if (!backedUp.has(id)) this.lostAtMs.set(id, nowMs);
+    this.outcomes = new Map(backedUp);
   }
 
-  /** A restore may lose only what the device had been told was applied, after the backup. */
-  mayBeLost(id: string): boolean {
-    return this.woundBackIds.has(id) && this.confirmedIds.has(id);
-  }
-
-  witnessDelivery(phone: Phone, { url }: Request, { status, body }: Answer): void {
-    if (status !== 200 || !/^\/ops|snapshot/.test(url) || !body.startsWith('{')) return;
-    const { outcomes, reset, company } = JSON.parse(body);
-    for (const outcome of outcomes as Outcome[]) {
-      const isOwn = this.saved.get(outcome.id ?? '')?.phone === phone;
-      if (outcome.status === 'applied' && isOwn) this.confirmedIds.add(outcome.id);
-    }
-    // What a device still holds when it hears of the restore, it has to send again.
-    for (const { operation } of reset ? phone.disk.queued() : []) {
-      if (operation.companyId === company.id) this.confirmedIds.delete(operation.id);
+  /**
+   * At a sign-out or a removal, a phone may forget what it had confirmed, but only if the server
+   * still had that when the phone last checked. Nothing else excuses a change that a restore loses.
+   */
+  witnessErasure(phone: Phone, companyId: string): void {
+    const check = phone.link.sent.findLast(({ url }) => url.includes(`${companyId}/check`));
+    for (const [id, saved] of this.saved) {
+      if (saved.phone !== phone || saved.operation.companyId !== companyId) continue;
+      const isApplied = this.outcomes.get(id)?.outcome.status === 'applied';
+      const wasHeld = isApplied || (this.lostAtMs.get(id) ?? -1) >= (check?.atMs ?? Infinity);
+      saved.isErased ||= wasHeld && !phone.disk.remembers(id);
     }
   }
 
@@ -103,9 +118,10 @@ export class Journal {
         this.saved.get(id)?.email === sender,
         `${sender} sent ${id} but did not save it`,
       );
-      if (this.verdicts.has(id) || (operation.resent && outcome.status === 'rejected')) return;
-      this.verdicts.set(id, { operation, outcome, arrivedAtMs: this.world.scheduler.now() });
-      this.world.note(outcome.status, JSON.stringify(outcome));
+      if (operation.resent) this.resentIds.add(id);
+      if (this.outcomes.has(id) || (operation.resent && outcome.status === 'rejected')) return;
+      this.outcomes.set(id, { operation, outcome, arrivedAtMs: this.world.host.now() });
+      this.world.note(outcome.status, `${JSON.stringify(outcome)} ${operation.clientCreatedAt}`);
     });
   }
 }

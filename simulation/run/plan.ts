@@ -1,28 +1,35 @@
 import { NETWORK_FAULTS } from '../world/link';
 import type { Random } from '../world/random';
 
-/** Faults that the book must survive to the unit, so that it still equals the shelf. */
-const HARMLESS_FAULTS = [
-  ...NETWORK_FAULTS,
-  'lost notice',
-  'slow storage',
-  'failed storage',
-  'offline',
-  'kill',
-  'expired token',
-  'ended session',
-  'server restart',
-] as const;
-const FAULTS = [...HARMLESS_FAULTS, 'role change', 'removal', 'skewed clock', 'restore'] as const;
-export type Fault = (typeof FAULTS)[number];
-const SLOW_FAULTS: readonly Fault[] = ['server restart', 'restore', 'ended session'];
+/** The share of runs in which each fault can happen. */
+const FAULT_SHARES = {
+  ...(Object.fromEntries(NETWORK_FAULTS.map(fault => [fault, 0.5])) as Record<
+    (typeof NETWORK_FAULTS)[number],
+    number
+  >),
+  'lost change event': 0.5,
+  'slow storage': 0.5,
+  'failed storage': 0.5,
+  offline: 0.8,
+  kill: 0.5,
+  'power cut': 0.4,
+  sleep: 0.5,
+  'clock jump': 0.3,
+  'ended session': 0.2,
+  'role change': 0.3,
+  removal: 0.3,
+  'server clock jump': 0.05,
+  'server power cut': 0.15,
+  restore: 0.3,
+};
+export type Fault = keyof typeof FAULT_SHARES;
 
 export interface Plan {
-  /** Clocks are true, and users record exactly what they do to a physical shelf. */
-  isTruthful: boolean;
   faults: ReadonlySet<Fault>;
   /** How likely a fault is at each request or storage call. */
   faultRate: number;
+  /** Whether users also create, archive and delete records, and discard or alter rejected changes. */
+  isUnruly: boolean;
   phoneCount: number;
   stepCount: number;
   pageRecords: number;
@@ -30,16 +37,16 @@ export interface Plan {
 
 /** Each run takes some of the faults only: all at once, they would hide each other's bugs. */
 export function planOf(random: Random): Plan {
-  const isTruthful = random.chance(0.35);
-  const possible: readonly Fault[] = isTruthful ? HARMLESS_FAULTS : FAULTS;
+  const faults = Object.entries(FAULT_SHARES).filter(([, share]) => random.chance(share));
   return {
-    isTruthful,
-    faults: new Set(
-      possible.filter(fault => random.chance(SLOW_FAULTS.includes(fault) ? 0.3 : 0.5)),
-    ),
+    faults: new Set(faults.map(([fault]) => fault as Fault)),
     faultRate: random.between(3, 30) / 100,
+    isUnruly: random.chance(0.4),
     phoneCount: random.between(2, 3),
-    stepCount: random.between(20, 50),
-    pageRecords: random.chance(0.4) ? random.between(3, 12) : 4000,
+    stepCount: random.between(25, 60),
+    pageRecords: random.chance(0.3) ? random.between(3, 12) : 4000,
   };
 }
+
+export const hasWrongClocks = ({ faults }: Plan): boolean =>
+  faults.has('clock jump') || faults.has('server clock jump');

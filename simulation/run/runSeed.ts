@@ -1,12 +1,15 @@
 import { Random } from '../world/random';
 import { World } from '../world/world';
 import { Ending } from './ending';
+import { Faults } from './faults';
 import { Journal } from './journal';
-import { Mishaps } from './mishaps';
-import { type Plan, planOf } from './plan';
+import { hasWrongClocks, type Plan, planOf } from './plan';
+import { EMAILS, type Run, setUpRun } from './run';
 import { ScreenOracle } from './screenOracle';
-import { EMAILS, setStage, type Stage } from './stage';
 import { User } from './user';
+
+/** A corrected clock may be 2 s out, so with wrong clocks no two actions are closer than this. */
+const SHORTEST_PAUSE_MS = 2_500;
 
 export interface Report {
   seed: number;
@@ -18,7 +21,7 @@ export interface Report {
 /** Breaks the product from the outside, to show that the oracles notice. */
 export type Sabotage = (world: World) => void;
 
-async function handOutPhones({ world, journal, companyIds }: Stage): Promise<void> {
+async function handOutPhones({ world, plan, journal, companyIds }: Run): Promise<void> {
   const { scheduler, random } = world;
   for (const [index, phone] of world.phones.entries()) {
     const oracle = new ScreenOracle(phone, journal);
@@ -29,29 +32,42 @@ async function handOutPhones({ world, journal, companyIds }: Stage): Promise<voi
         journal.require(false, `${phone.name} could not be read: ${(error as Error).stack}`);
       }
     };
-    phone.link.onDelivery = (request, answer) => journal.witnessDelivery(phone, request, answer);
+    phone.disk.onErasure = companyId => journal.witnessErasure(phone, companyId);
     await scheduler.finish(phone.launch());
     await scheduler.finish(phone.signIn(EMAILS[index % EMAILS.length] as string));
     const companyId = companyIds[random.chance(0.8) ? 0 : companyIds.length - 1] as string;
     await scheduler.finish(phone.device.workspace.openCompany(companyId));
+    if (!plan.faults.has('offline') || random.chance(0.6)) continue;
+    await scheduler.finish(phone.device.workspace.syncNow());
+    phone.setOnline(false);
   }
+}
+
+/** Units go missing or turn up, and nobody enters it. */
+function stealOrMisplace({ world, shelf }: Run): void {
+  const levelId = world.random.pick([...shelf.quantities.keys()]) as string;
+  const delta = Math.max(world.random.between(-6, 4), -shelf.holds(levelId));
+  shelf.happen({ moved: [[levelId, delta]] });
+  world.note(delta < 0 ? 'theft' : 'surplus', `${delta} at ${levelId}`);
 }
 
 async function play(world: World, plan: Plan, journal: Journal): Promise<void> {
   const { random, scheduler } = world;
-  const stage = await setStage(world, plan, journal);
-  await handOutPhones(stage);
-  const users = world.phones.map(phone => new User(stage, phone));
-  const mishaps = new Mishaps(stage);
+  const run = await setUpRun(world, plan, journal);
+  await handOutPhones(run);
+  const users = world.phones.map(phone => new User(run, phone));
+  const faults = new Faults(run);
   for (let step = 0; step < plan.stepCount && journal.violations.length === 0; step++) {
-    if (random.chance(0.3)) await mishaps.strike();
+    if (random.chance(0.3)) await faults.strike();
+    if (random.chance(0.15)) stealOrMisplace(run);
     random.pick(users)?.act();
-    await scheduler.runFor(random.between(10, random.pick([20, 200, 200, 2_000, 8_000]) ?? 0));
+    const pauseMs = random.between(10, random.pick([20, 200, 200, 2_000, 8_000]) ?? 0);
+    await scheduler.runFor(pauseMs + (hasWrongClocks(plan) ? SHORTEST_PAUSE_MS : 0));
   }
-  mishaps.end();
+  faults.end();
   if (journal.violations.length > 0) return;
   await scheduler.runUntil(() => users.every(user => user.isIdle), 'every tap has its answer');
-  await new Ending(stage).play();
+  await new Ending(run).play();
 }
 
 export async function runSeed(
@@ -61,7 +77,7 @@ export async function runSeed(
 ): Promise<Report> {
   const random = new Random(seed);
   const plan = { ...planOf(random), ...fixed };
-  const onDisk = plan.faults.has('restore') || plan.faults.has('server restart');
+  const onDisk = plan.faults.has('restore') || plan.faults.has('server power cut');
   const world = new World(random, { onDisk, pageRecords: plan.pageRecords });
   world.note('run', JSON.stringify({ ...plan, faults: [...plan.faults] }));
   while (world.phones.length < plan.phoneCount) world.addPhone();

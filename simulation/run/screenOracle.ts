@@ -1,3 +1,4 @@
+import type { Role } from '@mbi/domain';
 import type { CompanyView, DeviceState } from '@mbi/sync';
 
 import type { Phone } from '../world/phone';
@@ -7,8 +8,8 @@ import type { Journal } from './journal';
 /** Checks every state that one device publishes. A run is short, so its whole log is on show. */
 export class ScreenOracle {
   private lastView: CompanyView | null = null;
-  /** The newest confirmed entry shown of each company, while the device has held it unbroken. */
-  private readonly newestEntryIds = new Map<string, string | undefined>();
+  /** What was last shown of each company, while the device has held it unbroken. */
+  private readonly lastShown = new Map<string, { newestEntryId?: string; role: Role }>();
 
   constructor(
     private readonly phone: Phone,
@@ -16,13 +17,14 @@ export class ScreenOracle {
   ) {}
 
   check({ view, user, phase }: DeviceState): void {
-    if (phase === 'signedOut') this.newestEntryIds.clear();
+    if (phase === 'signedOut') this.lastShown.clear();
     if (!view || view === this.lastView) return;
     this.lastView = view;
     this.checkOwnership(view, user?.email);
-    this.checkRestoreNotice(view);
-    if (view.isRemoved) this.require(view.branches().length === 0, 'data after a removal');
-    if (!view.isLoaded) return;
+    this.noteNotices(view);
+    if (view.isRemoved) this.checkRemoval(view);
+    if (!view.isLoaded) return void this.lastShown.delete(view.companyId);
+    this.checkBanners(view);
     this.checkChanges(view, user?.email);
     this.checkQuantities(view);
   }
@@ -40,15 +42,26 @@ export class ScreenOracle {
     this.require(!showsEmail || ['owner', 'admin'].includes(view.role), 'emails below admin');
   }
 
-  private checkRestoreNotice(view: CompanyView): void {
+  private noteNotices(view: CompanyView): void {
+    for (const { id, kind } of view.notices()) {
+      this.journal[kind === 'countAgain' ? 'toldToCount' : 'shownNoticeIds'].add(id);
+    }
+  }
+
+  private checkRemoval(view: CompanyView): void {
+    this.require(view.branches().length === 0, 'data after a removal');
+    const listed = view.strandedTallyLines().length;
+    this.require(listed === (view.tally?.lines.length ?? 0), 'a tally’s lines nowhere');
+  }
+
+  private checkBanners(view: CompanyView): void {
+    const kinds = view.banners().map(({ kind }) => kind);
     const entryIds = view.activity().flatMap(entry => entry.id ?? []);
-    const newest = this.newestEntryIds.get(view.companyId);
-    const isWoundBack = view.isLoaded && newest && !entryIds.includes(newest);
-    this.require(
-      !isWoundBack || view.banners().some(({ kind }) => kind === 'restore'),
-      'an older history with no word of a restore',
-    );
-    this.newestEntryIds.set(view.companyId, entryIds[0]);
+    const { newestEntryId, role = view.role } = this.lastShown.get(view.companyId) ?? {};
+    const isWoundBack = newestEntryId && !entryIds.includes(newestEntryId);
+    this.require(!isWoundBack || kinds.includes('restore'), 'an older history with no word');
+    this.require(role === view.role || kinds.includes('role'), 'another role with no word');
+    this.lastShown.set(view.companyId, { newestEntryId: entryIds[0], role: view.role });
   }
 
   /** Each change is in exactly one place: waiting, rejected, or in the confirmed log. */
@@ -62,7 +75,8 @@ export class ScreenOracle {
     for (const saved of this.journal.savedOn(this.phone, email, view.companyId)) {
       const { operation, isWithdrawn, withdrawalsUnderWay } = saved;
       if (shown.has(operation.id) || linesOf(operation).length === 0) continue;
-      const mayBeGone = isWithdrawn || withdrawalsUnderWay || this.journal.mayBeLost(operation.id);
+      const isInStagedPage = view.pullProgress && this.journal.resentIds.has(operation.id);
+      const mayBeGone = isWithdrawn || withdrawalsUnderWay || saved.isErased || isInStagedPage;
       this.require(mayBeGone, `no trace of ${operation.id}`);
     }
   }

@@ -1,13 +1,15 @@
 import { ApiError, StorageError } from '@mbi/sync';
 
 import type { Phone } from '../world/phone';
-import * as catalogue from './catalogueDeeds';
-import { type Deed, Sitting } from './sitting';
-import { EMAILS, type Stage } from './stage';
-import * as stock from './stockDeeds';
+import * as catalogue from './catalogueActions';
+import * as rejections from './rejectionActions';
+import { EMAILS, type Run } from './run';
+import { type Action, Screen } from './screen';
+import { count, readNotice, receive, reverse, sell, transfer } from './stockActions';
+import * as tally from './tallyActions';
 
-const switchCompany = async (stage: Stage, { device, state }: Phone): Promise<void> => {
-  const { random } = stage.world;
+const switchCompany = async (run: Run, { device, state }: Phone): Promise<void> => {
+  const { random } = run.world;
   const { workspace } = device;
   const refreshing =
     state.companies.length === 0 || random.chance(0.3) ? workspace.refreshCompanies() : null;
@@ -15,61 +17,69 @@ const switchCompany = async (stage: Stage, { device, state }: Phone): Promise<vo
   await Promise.all([refreshing, workspace.openCompany(company?.id ?? null)]);
 };
 
-const DEEDS = {
-  ...stock,
+const ACTIONS = {
+  ...{ receive, sell, transfer, count, reverse, readNotice },
+  ...tally,
+  ...rejections,
   ...catalogue,
-  switchCompany: ({ stage, phone }) => switchCompany(stage, phone),
+  switchCompany: ({ run, phone }) => switchCompany(run, phone),
   signOut: ({ phone }) => phone.device.signOut(),
   syncNow: async ({ phone }) => void phone.device.workspace.syncNow(),
   returnToApp: async ({ phone }) => phone.comeToForeground(),
-  dismissNotice: ({ company }) => company.dismissBanner('restore'),
-} satisfies Record<string, Deed>;
-type Weights = Partial<Record<keyof typeof DEEDS, number>>;
+  dismissBanner: ({ company, view }) => company.dismissBanner(view.banners()[0]!.kind),
+} satisfies Record<string, Action>;
+type Weights = Partial<Record<keyof typeof ACTIONS, number>>;
 
-const ANY_TIME: Weights = { switchCompany: 2, signOut: 1, syncNow: 1, returnToApp: 1 };
-const TRUTHFUL: Weights = {
-  receive: 5,
-  sell: 6,
+const ANY_TIME: Weights = { switchCompany: 1, signOut: 1, syncNow: 1, returnToApp: 1 };
+const STOCK_WORK: Weights = {
+  receive: 6,
+  sell: 7,
   transfer: 8,
-  count: 6,
-  undo: 2,
-  scanIntoTally: 3,
+  count: 8,
+  reverse: 3,
+  scanIntoTally: 4,
   editItem: 1,
 };
-const CARELESS: Weights = { ...TRUTHFUL, createItem: 3, editItem: 3, createZone: 1, retire: 3 };
+const CATALOGUE_WORK: Weights = {
+  createItem: 6,
+  editItem: 3,
+  addBarcode: 1,
+  createZone: 2,
+  retire: 4,
+};
 
 /** Whoever is holding one phone. */
 export class User {
-  private deedsUnderWay = 0;
+  private actionsUnderWay = 0;
 
   constructor(
-    private readonly stage: Stage,
+    private readonly run: Run,
     readonly phone: Phone,
   ) {}
 
   get isIdle(): boolean {
-    return this.deedsUnderWay === 0;
+    return this.actionsUnderWay === 0;
   }
 
   /** Starts on something, sometimes before the last thing has finished. */
   act(): void {
-    const { phone, stage } = this;
-    if (!this.isIdle && stage.world.random.chance(0.5)) return;
-    this.deedsUnderWay++;
-    Promise.race([this.nextDeed(), phone.life.ended])
+    const { phone, run } = this;
+    if (!this.isIdle && run.world.random.chance(0.5)) return;
+    this.actionsUnderWay++;
+    Promise.race([this.nextAction(), phone.app.ended])
       .catch((error: Error) => {
         const isExplained = error instanceof ApiError || error instanceof StorageError;
-        stage.journal.require(isExplained, `${phone.name} threw ${error.stack}`);
+        run.journal.require(isExplained, `${phone.name} threw ${error.stack}`);
       })
-      .finally(() => this.deedsUnderWay--);
+      .finally(() => this.actionsUnderWay--);
   }
 
-  private async nextDeed(): Promise<unknown> {
-    const { phone, stage } = this;
-    const { random } = stage.world;
+  private async nextAction(): Promise<unknown> {
+    const { phone, run } = this;
+    const { random } = run.world;
     const { phase, needsSignIn, user, view } = phone.state;
-    const start = (deed: string): void => stage.world.note(deed, phone.name);
-    if (phone.life.isOver || phase === 'unreadable') {
+    const start = (action: string): void => run.world.note(action, phone.name);
+    if (phone.app.isOver || phase === 'unreadable') {
       start('launch');
       return phone.launch();
     }
@@ -77,24 +87,25 @@ export class User {
     if (phase === 'signedOut' || (needsSignIn && random.chance(0.4))) {
       start('signIn');
       await phone.signIn((user && random.chance(0.8) ? user.email : random.pick(EMAILS)) ?? '');
-      return phone.state.user && !phone.state.view && switchCompany(stage, phone);
+      return phone.state.user && !phone.state.view && switchCompany(run, phone);
     }
     const name = random.weighted(view ? this.weights() : { switchCompany: 1 }) ?? 'switchCompany';
     start(name);
-    return view ? DEEDS[name](new Sitting(stage, phone)) : switchCompany(stage, phone);
+    return view ? ACTIONS[name](new Screen(run, phone)) : switchCompany(run, phone);
   }
 
   private weights(): Weights {
-    const { isLoaded, tally, rejected } = this.phone.view;
-    const wasRestored = this.phone.view.banners().length > 0;
-    const { isTruthful } = this.stage.plan;
-    if (!isLoaded) return { ...ANY_TIME, syncNow: 6 };
+    const { view } = this.phone;
+    const { isUnruly } = this.run.plan;
+    if (!view.isLoaded) return { ...ANY_TIME, syncNow: 6 };
     return {
       ...ANY_TIME,
-      ...(isTruthful ? TRUTHFUL : CARELESS),
-      ...(tally && { saveTally: 6 }),
-      ...(rejected.length > 0 && { retry: 8, discard: isTruthful ? 0 : 3 }),
-      ...(wasRestored && { dismissNotice: 10 }),
+      ...STOCK_WORK,
+      ...(isUnruly && CATALOGUE_WORK),
+      ...(view.tally && { scanIntoTally: 8, saveTally: 6 }),
+      ...(view.rejected.length > 0 && { retry: 5, retryAll: 3, discard: isUnruly ? 3 : 0 }),
+      ...(view.notices().length > 0 && { readNotice: 4 }),
+      ...(view.banners().length > 0 && { dismissBanner: 10 }),
     };
   }
 }

@@ -27,13 +27,13 @@ describe('with two companies', () => {
     await shop.save(phone, shop.adjust(-1));
     await shop.finish(phone.device.workspace.openCompany(southId));
     phone.setOnline(true, false);
-    phone.link.fate = ({ method }) => (method === 'POST' ? 'lost request' : 'ok');
+    phone.link.behaviour = ({ method }) => (method === 'POST' ? 'lost request' : 'ok');
     await shop.sync(phone);
     await shop.save(phone, shop.adjust(-2));
     await shop.finish(phone.launch());
     expect(phone.state.companies.map(company => company.waitingCount)).toEqual([1, 1]);
 
-    phone.link.fate = () => 'ok';
+    phone.link.behaviour = () => 'ok';
     await shop.pass(3_000);
     expect([await shop.booked(), await shop.booked(southId)]).toEqual([
       [49, 0],
@@ -63,10 +63,10 @@ describe('with two companies', () => {
 
   test('leaving one sends its waiting changes first, and does not happen until they are in', async () => {
     const leave = () => shop.finish(phone.device.workspace.leaveCompany(shop.companyId));
-    phone.link.fate = ({ url }) => (url === '/ops/batch' ? 'lost request' : 'ok');
+    phone.link.behaviour = ({ url }) => (url === '/ops/batch' ? 'lost request' : 'ok');
     await shop.save(phone, shop.adjust(-1));
     await expect(leave()).rejects.toThrow('have not been sent yet');
-    phone.link.fate = () => 'ok';
+    phone.link.behaviour = () => 'ok';
     await leave();
     expect(await shop.booked()).toEqual([49, 0]);
   });
@@ -79,8 +79,8 @@ describe('with two companies', () => {
   });
 
   test('a change still being written when the user switches company is sent', async () => {
-    const fates = ['slow' as const];
-    phone.disk.fate = () => fates.pop() ?? 'ok';
+    const behaviours = ['slow' as const];
+    phone.disk.behaviour = () => behaviours.pop() ?? 'ok';
     phone.device.company.save([shop.adjust(-1)]);
     await shop.pass(1);
     await shop.finish(phone.device.workspace.openCompany(southId));
@@ -91,10 +91,10 @@ describe('with two companies', () => {
 
 describe('signing out', () => {
   test('syncs first, and leaves nothing on the device', async () => {
-    phone.link.fate = () => 'lost request';
+    phone.link.behaviour = () => 'lost request';
     await shop.save(phone, shop.adjust(-1));
     await shop.pass(1_000);
-    phone.link.fate = () => 'ok';
+    phone.link.behaviour = () => 'ok';
     await shop.finish(phone.device.signOut());
     expect(await shop.booked()).toEqual([49, 0]);
     expect(phone.state).toMatchObject({ phase: 'signedOut', unsentWork: [] });
@@ -126,14 +126,14 @@ describe('signing out', () => {
     await shop.pass(100);
     const signingOut = phone.device.signOut();
     await shop.pass(1);
-    phone.disk.fate = () => 'slow';
+    phone.disk.behaviour = () => 'slow';
     phone.device.company.save([shop.adjust(-1)]);
     await shop.finish(signingOut);
     expect(phone.state.unsentWork).toEqual([{ email: ANN, count: 1 }]);
   });
 
   test('holds when the app is closed before the server has answered', async () => {
-    phone.link.fate = ({ url }) => (url === '/auth/sign-out' ? 'hang' : 'ok');
+    phone.link.behaviour = ({ url }) => (url === '/auth/sign-out' ? 'hang' : 'ok');
     phone.device.signOut();
     await shop.pass(1_000);
     await shop.finish(phone.launch());
@@ -144,7 +144,7 @@ describe('signing out', () => {
   test.each([20, 500, 3_000])(
     'holds when every request hangs and the app is closed after %d ms',
     async ms => {
-      phone.link.fate = () => 'hang';
+      phone.link.behaviour = () => 'hang';
       await shop.save(phone, shop.adjust(-1));
       phone.device.signOut();
       await shop.pass(ms);
@@ -170,12 +170,12 @@ describe('signing out', () => {
     await shop.save(phone, shop.adjust(-1));
     await shop.finish(phone.device.signOut());
     phone.setOnline(true);
-    phone.disk.fate = access => (access === 'read' ? 'failed' : 'ok');
+    phone.disk.behaviour = access => (access === 'read' ? 'failed' : 'ok');
     await expect(shop.finish(phone.signIn(ANN))).rejects.toThrow('could not be read');
   });
 
   test('does not wait long on a network that hangs', async () => {
-    phone.link.fate = () => 'hang';
+    phone.link.behaviour = () => 'hang';
     await shop.save(phone, shop.adjust(-1));
     await shop.pass(300_000);
     phone.device.signOut();
@@ -215,7 +215,7 @@ describe('a removal', () => {
 
   test('leaves no records behind when their first erasure fails', async () => {
     let writes = 0;
-    phone.disk.fate = access => (access === 'write' && ++writes === 2 ? 'failed' : 'ok');
+    phone.disk.behaviour = access => (access === 'write' && ++writes === 2 ? 'failed' : 'ok');
     await shop.office.setRole(shop.companyId, ANN, null);
     await shop.sync(phone);
     expect(stored()).toContain('Bolt M6');
@@ -225,11 +225,11 @@ describe('a removal', () => {
   });
 
   test('does not turn an applied transfer, whose answer was lost, into a rejection', async () => {
-    phone.link.fate = () => 'lost answer';
+    phone.link.behaviour = () => 'lost answer';
     await shop.save(phone, shop.transfer(20));
     await shop.pass(1_000);
     await shop.office.setRole(shop.companyId, ANN, null);
-    phone.link.fate = () => 'ok';
+    phone.link.behaviour = () => 'ok';
     await shop.sync(phone);
     expect(phone.view).toMatchObject({ isRemoved: true, waiting: [], rejected: [] });
     expect(await shop.booked()).toEqual([30, 20]);

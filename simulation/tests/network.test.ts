@@ -1,4 +1,4 @@
-import type { Fate } from '../world/link';
+import type { LinkBehaviour } from '../world/link';
 import type { Phone } from '../world/phone';
 import { ANN, badge, idsIn, openShop, pushesOf, type Shop, watch } from './testing/shop';
 
@@ -16,7 +16,7 @@ const refusal = (status: number, code: string) => ({
 });
 const refreshes = () => ann.link.sent.filter(({ url }) => url === '/auth/refresh');
 
-test.each<[string, Fate, string]>([
+test.each<[string, LinkBehaviour, string]>([
   ['a network error', 'lost request', 'Offline · 1 pending'],
   ['a 503', { status: 503, body: '' }, 'Sync error · 1 pending'],
   ['a 429', refusal(429, 'rate_limited'), 'Sync error · 1 pending'],
@@ -25,8 +25,8 @@ test.each<[string, Fate, string]>([
   ['a stranger’s JSON', { status: 200, body: '{"outcomes":[]}' }, 'Offline · 1 pending'],
   ['a proxy’s 401', { status: 401, body: 'Log in' }, 'Offline · 1 pending'],
   ['a proxy’s 403', { status: 403, body: '{"message":"No"}' }, 'Offline · 1 pending'],
-])('%s is retried after 2, 4, 8 … 60 s, under the same id', async (_name, fate, label) => {
-  ann.link.fate = () => fate;
+])('%s is retried after 2, 4, 8 … 60 s, under the same id', async (_name, behaviour, label) => {
+  ann.link.behaviour = () => behaviour;
   ann.link.sent.length = 0;
   const [sale] = await shop.save(ann, shop.adjust(-1));
   await shop.until(() => ann.link.sent.length === 8);
@@ -35,7 +35,7 @@ test.each<[string, Fate, string]>([
   expect(waits).toEqual([2, 4, 8, 16, 32, 60, 60]);
   expect(badge(ann)).toBe(label);
 
-  ann.link.fate = () => 'ok';
+  ann.link.behaviour = () => 'ok';
   await shop.until(() => badge(ann) === 'Synced');
   expect(pushesOf(ann).flatMap(idsIn)).toEqual([sale!.id, sale!.id]);
   expect(await shop.booked()).toEqual([49, 0]);
@@ -46,24 +46,24 @@ test.each<[string, (phone: Phone) => unknown]>([
   ['coming to the foreground', phone => phone.comeToForeground()],
   ['Sync now', phone => phone.device.workspace.syncNow()],
 ])('%s retries at once', async (_name, wake) => {
-  ann.link.fate = () => 'lost request';
+  ann.link.behaviour = () => 'lost request';
   await shop.save(ann, shop.adjust(-1));
   await shop.pass(70_000);
-  ann.link.fate = () => 'ok';
+  ann.link.behaviour = () => 'ok';
   wake(ann);
   await shop.pass(500);
   expect(badge(ann)).toBe('Synced');
 });
 
 test('while requests hang the app stays usable, and applies each change once', async () => {
-  ann.link.fate = () => 'hang';
+  ann.link.behaviour = () => 'hang';
   await shop.save(ann, shop.transfer(20));
   await shop.pass(8_100);
   expect(badge(ann)).toBe('Offline · 1 pending');
   await shop.save(ann, shop.adjust(-1));
   expect(shop.shown(ann)).toEqual([29, 20]);
   await shop.pass(60_000);
-  ann.link.fate = () => 'ok';
+  ann.link.behaviour = () => 'ok';
   await shop.until(() => badge(ann) === 'Synced');
   await shop.pass(60_000);
   expect(await shop.booked()).toEqual([29, 20]);
@@ -71,7 +71,7 @@ test('while requests hang the app stays usable, and applies each change once', a
 
 test('a quantity neither flickers nor counts twice when the answer is lost', async () => {
   const shown = watch(ann, shop.shown);
-  ann.link.fate = ({ method }) =>
+  ann.link.behaviour = ({ method }) =>
     method === 'POST' && pushesOf(ann).length === 1 ? 'lost answer' : 'ok';
   await shop.save(ann, shop.transfer(20));
   await shop.until(() => badge(ann) === 'Synced');
@@ -85,7 +85,7 @@ test('a quantity neither flickers nor counts twice when the answer is lost', asy
 test('a batch refused as a whole is split, so one bad change blocks nothing', async () => {
   const changes = Array.from({ length: 9 }, () => shop.adjust(-1));
   const bad = changes[4]!;
-  ann.link.fate = ({ body }) => (body?.includes(bad.id) ? refusal(413, 'too_large') : 'ok');
+  ann.link.behaviour = ({ body }) => (body?.includes(bad.id) ? refusal(413, 'too_large') : 'ok');
   await shop.save(ann, ...changes);
   await shop.pass(3_000);
   expect(await shop.booked()).toEqual([42, 0]);
@@ -121,11 +121,11 @@ test('an ended session gets one refresh, then the queue pauses until a sign-in',
 
 test('a refresh that cannot get through does not end the session', async () => {
   shop.world.scheduler.skip(2 * 3_600_000);
-  ann.link.fate = ({ url }) => (url === '/auth/refresh' ? 'lost answer' : 'ok');
+  ann.link.behaviour = ({ url }) => (url === '/auth/refresh' ? 'lost answer' : 'ok');
   await shop.save(ann, shop.adjust(-1));
   await shop.pass(10_000);
   expect(badge(ann)).toBe('Offline · 1 pending');
-  ann.link.fate = () => 'ok';
+  ann.link.behaviour = () => 'ok';
   await shop.until(() => badge(ann) === 'Synced');
 });
 
@@ -134,7 +134,7 @@ test('a change event brings a pull at once, and a lost one is made up for by the
   await shop.pass(500);
   expect(shop.shown(ann)).toEqual([49, 0]);
 
-  shop.world.isNoticeLost = () => true;
+  shop.world.isChangeEventLost = () => true;
   await shop.office.apply(shop.companyId, [shop.adjust(-1)]);
   await shop.pass(50_000);
   expect(shop.shown(ann)).toEqual([49, 0]);

@@ -61,7 +61,7 @@ const LOST_CHANGE = /no trace of|was lost|the log on/;
 
 test.each<[string, Sabotage, Fault, RegExp]>([
   ['idempotency', forgetOutcomes, 'lost answer', /the list of movements/],
-  ['the cursor, which skips pages', skipPages, 'offline', WRONG_FIGURE],
+  ['the cursor, which skips pages', skipPages, 'offline', /on phone .* is undefined/],
   ['the cursor, which misses a restore', hideReset, 'restore', /showed/],
   ['paging, which shows each page alone', hideMore, 'offline', WRONG_FIGURE],
   ['the write order: “saved” before the disk', storeLater, 'failed storage', LOST_CHANGE],
@@ -69,7 +69,14 @@ test.each<[string, Sabotage, Fault, RegExp]>([
 ])(
   'the simulation catches a break of %s',
   async (_name, sabotage, fault, symptom) => {
-    const plan = { faults: new Set([fault]), faultRate: 0.3, isTruthful: false, pageRecords: 4 };
+    const plan = {
+      faults: new Set([fault]),
+      faultRate: 0.3,
+      isUnruly: false,
+      phoneCount: 2,
+      stepCount: 30,
+      pageRecords: 4,
+    };
     const violations: string[] = [];
     let seed = 0;
     while (seed < MOST_SEEDS && !violations.some(text => symptom.test(text))) {

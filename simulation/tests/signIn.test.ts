@@ -45,7 +45,7 @@ test('nothing is sent to a plain http address on the internet', async () => {
 test('a sign-out that the keychain cannot store is not undone by a restart', async () => {
   await shop.enter(phone, ANN);
   const fates = Array<'failed'>(2).fill('failed');
-  phone.disk.fate = access => (access === 'write' && fates.pop()) || 'ok';
+  phone.disk.behaviour = access => (access === 'write' && fates.pop()) || 'ok';
   await shop.finish(phone.device.signOut());
   expect(phone.disk.secret).toContain(ANN);
   await shop.finish(phone.launch());
@@ -56,9 +56,9 @@ test('a company whose creation lost its answer takes the name of the second atte
   await shop.finish(phone.signIn(ANN));
   const id = shop.newId();
   const create = (name: string) => shop.finish(phone.device.workspace.createCompany({ id, name }));
-  phone.link.fate = () => 'lost answer';
+  phone.link.behaviour = () => 'lost answer';
   await expect(create('Suoth Goods')).rejects.toThrow('cannot be reached');
-  phone.link.fate = () => 'ok';
+  phone.link.behaviour = () => 'ok';
   await create('South Goods');
   await shop.pass(1_000);
   expect(phone.view.name).toBe('South Goods');

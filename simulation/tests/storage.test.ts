@@ -15,7 +15,7 @@ const companyStorage = () =>
   Object.entries(ann.disk.storages).find(([name]) => name.endsWith(shop.companyId))![1];
 
 test('a change is on disk before it is shown or sent', async () => {
-  ann.disk.fate = () => 'slow';
+  ann.disk.behaviour = () => 'slow';
   ann.device.company.save([shop.transfer(20)]);
   await shop.pass(150);
   expect(shop.shown(ann)).toEqual([50, 0]);
@@ -25,12 +25,12 @@ test('a change is on disk before it is shown or sent', async () => {
 
 test('a failed write is taken back and says why, and the same sheet can be saved again', async () => {
   const changes = [shop.transfer(20)];
-  ann.disk.fate = () => 'failed';
+  ann.disk.behaviour = () => 'failed';
   expect(await shop.finish(ann.device.company.save(changes))).toMatchObject({
     saved: false,
     rejection: { reason: expect.stringContaining('Free some storage') },
   });
-  ann.disk.fate = () => 'ok';
+  ann.disk.behaviour = () => 'ok';
   await shop.sync(ann);
   expect(shop.shown(ann)).toEqual([50, 0]);
   expect(pushesOf(ann)).toEqual([]);
@@ -42,11 +42,11 @@ test('a failed write is taken back and says why, and the same sheet can be saved
 
 test('a full disk during a sync shows an error, and loses nothing', async () => {
   await shop.save(ann, shop.transfer(20));
-  ann.disk.fate = () => 'failed';
+  ann.disk.behaviour = () => 'failed';
   await shop.pass(10_000);
   expect(badge(ann)).toBe('Sync error · 1 pending');
   expect(ann.state.sync.problem).toContain('Free some storage');
-  ann.disk.fate = () => 'ok';
+  ann.disk.behaviour = () => 'ok';
   await shop.until(() => badge(ann) === 'Synced');
   expect(shop.shown(ann)).toEqual([30, 20]);
 });
@@ -62,9 +62,9 @@ test.each([
     await shop.finish(company.tally.edit(() => emptyTally(shop.zoneA)));
     await shop.finish(company.tally.count(shop.bolt, () => 5));
     await shop.pass(100);
-    ann.life.callsLeft = call;
+    ann.app.callsLeft = call;
     company.tally.save({ reason: 'received', sign: 1 });
-    await shop.finish(ann.life.ended);
+    await shop.finish(ann.app.ended);
     await shop.finish(ann.launch());
     const { tally, waiting } = ann.view;
     expect({ lines: tally?.lines.length ?? 0, waiting: waiting.length }).toEqual(left);
@@ -79,7 +79,8 @@ test.each([1, 2, 3, 4])('read %d failing at the start overwrites nothing', async
   // The third read is of the tokens, whose loss only costs a sign-in.
   const skipped = failing >= 3 ? 1 : 0;
   let reads = 0;
-  ann.disk.fate = access => (access === 'read' && ++reads === failing + skipped ? 'failed' : 'ok');
+  ann.disk.behaviour = access =>
+    access === 'read' && ++reads === failing + skipped ? 'failed' : 'ok';
   await shop.finish(ann.launch());
   expect(ann.state).toMatchObject({ phase: 'unreadable', storageProblem: expect.any(String) });
   expect(JSON.stringify(companyStorage())).toBe(stored);

@@ -1,16 +1,20 @@
-import type { KeyValueStorage, PendingOp, SecretStorage } from '@mbi/sync';
+import type { KeyValueStorage, PendingOp, SecretStorage, Tally } from '@mbi/sync';
 
-import type { Life } from './life';
+import type { AppProcess } from './appProcess';
 import type { World } from './world';
 
-export type DiskFate = 'ok' | 'slow' | 'failed';
+export type DiskBehaviour = 'ok' | 'slow' | 'failed';
 type Entries = Record<string, string>;
 
-/** A device's storage, which outlasts its process. */
+const ID_LENGTH = 36;
+
+/** A device's storage, which outlasts the app's process. */
 export class Disk {
   storages: Record<string, Entries> = {};
   secret: string | null = null;
-  fate: (access: 'read' | 'write') => DiskFate = () => 'ok';
+  behaviour: (access: 'read' | 'write') => DiskBehaviour = () => 'ok';
+  /** A company's records have left the disk. */
+  onErasure: (companyId: string) => void = () => {};
 
   constructor(private readonly world: World) {}
 
@@ -23,36 +27,67 @@ export class Disk {
     );
   }
 
-  open(name: string, life: Life): KeyValueStorage {
+  /** Whether a queue or a history holds the operation. */
+  remembers(operationId: string): boolean {
+    return Object.values(this.storages).some(entries =>
+      ['queue', 'history'].some(field =>
+        (JSON.parse(entries[field] ?? '[]') as string[]).some(shard =>
+          entries[`${field}/${shard}`]?.includes(`{"id":"${operationId}"`),
+        ),
+      ),
+    );
+  }
+
+  tallyOf(email: string, companyId: string): Tally | null {
+    const profiles: { id: string; user: { email: string } }[] = JSON.parse(
+      this.storages.account?.profiles ?? '[]',
+    );
+    const profile = profiles.find(({ user }) => user.email === email);
+    return JSON.parse(this.storages[`${profile?.id}-${companyId}`]?.tally ?? 'null');
+  }
+
+  open(name: string, app: AppProcess): KeyValueStorage {
     const entries = (): Entries => (this.storages[name] ??= {});
+    const companyId = name.slice(-ID_LENGTH);
     return {
-      getAllKeys: () => this.access(life, 'read', () => Object.keys(entries())),
+      getAllKeys: () => this.access(app, 'read', () => Object.keys(entries())),
       getMany: keys =>
-        this.access(life, 'read', () =>
+        this.access(app, 'read', () =>
           Object.fromEntries(keys.map(key => [key, entries()[key] ?? null])),
         ),
-      setMany: written => this.access(life, 'write', () => void Object.assign(entries(), written)),
+      setMany: written =>
+        this.access(app, 'write', () => {
+          Object.assign(entries(), written);
+          if (written.membership === '"removed"') this.onErasure(companyId);
+        }),
       removeMany: keys =>
-        this.access(life, 'write', () => keys.forEach(key => delete entries()[key])),
-      clear: () => this.access(life, 'write', () => void delete this.storages[name]),
+        this.access(app, 'write', () => keys.forEach(key => delete entries()[key])),
+      clear: () =>
+        this.access(app, 'write', () => {
+          delete this.storages[name];
+          this.onErasure(companyId);
+        }),
     };
   }
 
-  secrets(life: Life): SecretStorage {
+  secrets(app: AppProcess): SecretStorage {
     return {
-      read: () => this.access(life, 'read', () => this.secret),
-      write: secret => this.access(life, 'write', () => void (this.secret = secret)),
-      clear: () => this.access(life, 'write', () => void (this.secret = null)),
+      read: () => this.access(app, 'read', () => this.secret),
+      write: secret => this.access(app, 'write', () => void (this.secret = secret)),
+      clear: () => this.access(app, 'write', () => void (this.secret = null)),
     };
   }
 
-  private access<T>(life: Life, access: 'read' | 'write', effect: () => T): Promise<T> {
+  private access<T>(app: AppProcess, access: 'read' | 'write', effect: () => T): Promise<T> {
     const { random } = this.world;
-    const fate = this.fate(access);
-    if (fate !== 'ok') this.world.note(`${fate} ${access}`);
-    return life.call(fate === 'slow' ? random.between(200, 5_000) : random.between(1, 5), () => {
-      if (fate === 'failed') throw new Error('The disk is full or failing');
-      return effect();
-    });
+    const behaviour = this.behaviour(access);
+    if (behaviour !== 'ok') this.world.note(`${behaviour} ${access}`);
+    return app.call(
+      behaviour === 'slow' ? random.between(200, 5_000) : random.between(1, 5),
+      () => {
+        if (behaviour === 'failed') throw new Error('The disk is full or failing');
+        return effect();
+      },
+    );
   }
 }

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -31,16 +31,19 @@ export class Host {
   readonly codes = new Map<string, string>();
   /** Rises at each start. A connection does not outlast it. */
   starts = 0;
+  clockErrorMs = 0;
 
   private app: App | undefined;
   private readonly folder: string | undefined;
 
   constructor(
-    private readonly now: () => number,
+    private readonly trueNow: () => number,
     private readonly settings: HostSettings,
   ) {
     if (settings.onDisk) this.folder = mkdtempSync(join(tmpdir(), 'mbi-simulation-'));
   }
+
+  readonly now = (): number => this.trueNow() + this.clockErrorMs;
 
   /** Replace it to watch the server, or to break it, from the outside. */
   handle: Handler = async ({ method, url, token, body }) => {
@@ -50,11 +53,12 @@ export class Host {
     return { status: answer.statusCode, body: answer.body };
   };
 
-  async start(): Promise<void> {
+  /** Another name starts it on a folder with no data. */
+  async start(database = 'database'): Promise<void> {
     this.starts++;
     this.app = await buildServer({
       now: this.now,
-      databaseFile: this.folder && this.file('database'),
+      databaseFile: this.folder && this.file(database),
       pageRecords: this.settings.pageRecords,
       mailer: {
         sendCode: async (email, code) => void this.codes.set(email, code),
@@ -63,10 +67,19 @@ export class Host {
     });
   }
 
-  async restart(whileStopped?: () => unknown): Promise<void> {
+  async restart(whileStopped?: () => unknown, database?: string): Promise<void> {
     await this.app?.close();
     await whileStopped?.();
-    await this.start();
+    await this.start(database);
+  }
+
+  /** Starts again from the files as they are now, with the write-ahead log unfinished. */
+  cutPower(): Promise<void> {
+    const files = ['database', 'database-wal'].map(name => this.file(name));
+    const contents = files.map(file => readFileSync(file));
+    return this.restart(() =>
+      files.forEach((file, index) => writeFileSync(file, contents[index]!)),
+    );
   }
 
   backUp(method: BackupMethod): Promise<void> {
@@ -78,7 +91,9 @@ export class Host {
   restore(method: BackupMethod): Promise<void> {
     const [databaseFile, copy] = [this.file('database'), this.file(method)];
     return this.restart(() =>
-      method === 'command' ? restore(copy, { databaseFile }) : copyFileSync(copy, databaseFile),
+      method === 'command'
+        ? restore(copy, { databaseFile }, this.now)
+        : copyFileSync(copy, databaseFile),
     );
   }
 

@@ -1,7 +1,9 @@
+import { gzipSync } from 'node:zlib';
+
 import type { Ports } from '@mbi/sync';
 
+import type { AppProcess } from './appProcess';
 import type { Answer, Request } from './host';
-import type { Life } from './life';
 import type { World } from './world';
 
 export const SERVER_URL = 'https://stock.example.com';
@@ -16,7 +18,7 @@ export const NETWORK_FAULTS = [
   'captive portal',
 ] as const;
 /** An Answer is given in the server's place. */
-export type Fate = 'ok' | 'offline' | (typeof NETWORK_FAULTS)[number] | Answer;
+export type LinkBehaviour = 'ok' | 'offline' | (typeof NETWORK_FAULTS)[number] | Answer;
 
 const SERVER_ERRORS: Answer[] = [
   { status: 502, body: '<h1>Bad Gateway</h1>' },
@@ -45,24 +47,28 @@ function requestOf({ method, url = '', params, data, headers }: Parameters<Adapt
 /** The network between one device and the server. */
 export class Link {
   isUp = true;
+  behaviour: (request: Request) => LinkBehaviour = () => 'ok';
   /** Added to the time that each answer takes. */
   slownessMs = 0;
-  fate: (request: Request) => Fate = () => 'ok';
-  onDelivery: (request: Request, answer: Answer) => void = () => {};
+  /** Each way. Answers count as compressed, as the server sends them. */
+  bitsPerSecond = Infinity;
+  /** When the request was sent whose answer last gave the server's time. */
+  lastTimeHeardMs = -Infinity;
   readonly sent: (Request & { atMs: number })[] = [];
 
   constructor(private readonly world: World) {}
 
-  adapter(life: Life): Adapter {
+  adapter(app: AppProcess): Adapter {
     return config =>
       new Promise((resolve, reject) => {
         const request = requestOf(config);
+        const atMs = this.world.scheduler.now();
         let isAwaited = true;
         const deliver = (answer?: Answer): void => {
-          if (!isAwaited || !life.survivesCall()) return;
+          if (!isAwaited || !app.survivesCall()) return;
           isAwaited = false;
           if (!answer) return reject(new Error('Network error'));
-          this.onDelivery(request, answer);
+          if (answer.body.includes('"serverTime"')) this.lastTimeHeardMs = atMs;
           resolve({
             status: answer.status,
             statusText: '',
@@ -72,21 +78,22 @@ export class Link {
           });
         };
         config.signal?.addEventListener?.('abort', () => deliver());
-        this.sent.push({ ...request, atMs: this.world.scheduler.now() });
-        if (life.survivesCall()) this.carry(request, deliver);
+        this.sent.push({ ...request, atMs });
+        if (app.survivesCall()) this.carry(request, deliver);
       });
   }
 
   private carry(request: Request, deliver: (answer?: Answer) => void): void {
     const { random, scheduler } = this.world;
     const reply = (answer?: Answer): void =>
-      void scheduler.after(random.between(5, 80) + this.slownessMs, () =>
-        deliver(this.isUp ? answer : undefined),
+      void scheduler.after(
+        random.between(5, 80) + this.slownessMs + this.travelMs(answer?.body, gzipSync),
+        () => deliver(this.isUp ? answer : undefined),
       );
-    const fate = this.isUp ? this.fate(request) : 'offline';
-    if (typeof fate === 'object') return reply(fate);
-    if (fate !== 'ok' && fate !== 'offline') this.world.note(fate);
-    switch (fate) {
+    const behaviour = this.isUp ? this.behaviour(request) : 'offline';
+    if (typeof behaviour === 'object') return reply(behaviour);
+    if (behaviour !== 'ok' && behaviour !== 'offline') this.world.note(behaviour);
+    switch (behaviour) {
       case 'offline':
       case 'lost request':
         return reply();
@@ -108,13 +115,21 @@ export class Link {
     }
   }
 
+  private travelMs(body = '', encode: (text: string) => Buffer): number {
+    if (this.bitsPerSecond === Infinity) return 0;
+    return Math.round((encode(body).length * 8_000) / this.bitsPerSecond);
+  }
+
   /** A request that is on its way arrives whatever becomes of its sender. */
   private land(request: Request, withinMs: number, reply?: (answer?: Answer) => void): void {
     const { host, random, scheduler } = this.world;
     const { starts } = host;
-    scheduler.after(random.between(5, withinMs), async () => {
-      const answer = host.starts === starts ? await this.world.serve(request) : undefined;
-      reply?.(answer);
-    });
+    scheduler.after(
+      random.between(5, withinMs) + this.travelMs(request.body, Buffer.from),
+      async () => {
+        const answer = host.starts === starts ? await this.world.serve(request) : undefined;
+        reply?.(answer);
+      },
+    );
   }
 }

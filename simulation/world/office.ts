@@ -11,7 +11,7 @@ import {
 } from '@mbi/domain';
 import type { Change } from '@mbi/sync';
 
-import type { Request } from './host';
+import type { Answer, Request } from './host';
 import type { World } from './world';
 
 export const OWNER = 'owner@example.com';
@@ -27,14 +27,16 @@ export class Office {
   constructor(private readonly world: World) {}
 
   async call<T>(email: string, method: Request['method'], url: string, body?: object): Promise<T> {
-    const request = { method, url, body: JSON.stringify(body) };
-    const { token } = this.sessions.get(email) ?? (await this.signIn(email));
-    let answer = await this.world.serve({ ...request, token });
-    if (answer.status === 401) {
-      answer = await this.world.serve({ ...request, token: (await this.signIn(email)).token });
-    }
+    const answer = await this.request(email, { method, url, body: JSON.stringify(body) });
     if (answer.status >= 300) throw new Error(`${method} ${url} answered ${answer.body}`);
     return JSON.parse(answer.body || 'null');
+  }
+
+  async request(email: string, request: Request): Promise<Answer> {
+    const { token } = this.sessions.get(email) ?? (await this.signIn(email));
+    const answer = await this.world.serve({ ...request, token });
+    if (answer.status !== 401) return answer;
+    return this.world.serve({ ...request, token: (await this.signIn(email)).token });
   }
 
   async createCompany(name: string, id = this.world.random.id()): Promise<string> {
@@ -63,8 +65,16 @@ export class Office {
 
   /** The owner makes changes that must all be applied. */
   async apply(companyId: string, changes: readonly Omit<Change, 'id'>[]): Promise<void> {
-    const { random, scheduler } = this.world;
-    const time = toIso(scheduler.now());
+    const refused = (await this.send(companyId, changes)).find(
+      ({ status }) => status === 'rejected',
+    );
+    if (refused) throw new Error(`The owner’s change was refused: ${JSON.stringify(refused)}`);
+  }
+
+  async send(companyId: string, changes: readonly Omit<Change, 'id'>[]): Promise<Outcome[]> {
+    const { random, host } = this.world;
+    const time = toIso(host.now());
+    const outcomes: Outcome[] = [];
     for (let sent = 0; sent < changes.length; sent += MAX_BATCH_OPERATIONS) {
       const ops = changes.slice(sent, sent + MAX_BATCH_OPERATIONS).map(({ kind, payload }) => ({
         id: random.id(),
@@ -74,9 +84,9 @@ export class Office {
         clientCreatedAt: time,
       }));
       const answer = await this.call<{ outcomes: Outcome[] }>(OWNER, 'POST', '/ops/batch', { ops });
-      const refused = answer.outcomes.find(({ status }) => status === 'rejected');
-      if (refused) throw new Error(`The owner’s change was refused: ${JSON.stringify(refused)}`);
+      outcomes.push(...answer.outcomes);
     }
+    return outcomes;
   }
 
   async records(companyId: string): Promise<Records> {
@@ -104,7 +114,7 @@ export class Office {
     return pages.flatMap(page => page.entries);
   }
 
-  private async signIn(email: string): Promise<Session> {
+  async signIn(email: string): Promise<Session> {
     const { host } = this.world;
     const post = async <T>(url: string, body: object): Promise<T> =>
       JSON.parse((await host.handle({ method: 'POST', url, body: JSON.stringify(body) })).body);

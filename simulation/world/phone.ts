@@ -9,8 +9,8 @@ import {
   type Ports,
 } from '@mbi/sync';
 
+import { AppProcess } from './appProcess';
 import { Disk } from './disk';
-import { Life } from './life';
 import { Link, SERVER_URL } from './link';
 import type { World } from './world';
 
@@ -18,13 +18,16 @@ import type { World } from './world';
 export class Phone {
   readonly disk: Disk;
   readonly link: Link;
-  life: Life;
+  app: AppProcess;
   device: Device;
   clockErrorMs = 0;
+  mayKeepStorage = true;
+  /** The app that the next launch starts. Another release's can be put here. */
+  createDevice = createDevice;
   onState: (state: DeviceState) => void = () => {};
   wrapStorage: (storage: KeyValueStorage) => KeyValueStorage = storage => storage;
 
-  private line: { listener: ChangeListener; companyIds: Set<string> } | undefined;
+  private socket: { listener: ChangeListener; companyIds: Set<string> } | undefined;
   private watchers: { connection?(isOnline: boolean): void; foreground?(): void } = {};
 
   constructor(
@@ -33,7 +36,7 @@ export class Phone {
   ) {
     this.disk = new Disk(world);
     this.link = new Link(world);
-    this.life = new Life(world);
+    this.app = new AppProcess(world);
     this.device = this.newDevice();
   }
 
@@ -48,9 +51,9 @@ export class Phone {
 
   /** Kills the app, if it is running, and starts it again from its disk. */
   launch(): Promise<void> {
-    this.life.end();
-    this.life = new Life(this.world);
-    this.line = undefined;
+    this.app.end();
+    this.app = new AppProcess(this.world);
+    this.socket = undefined;
     this.watchers = {};
     this.device = this.newDevice();
     return this.device.start();
@@ -65,56 +68,57 @@ export class Phone {
   /** With `isNoticed` false, the platform goes on saying what it said. */
   setOnline(isOnline: boolean, isNoticed = true): void {
     this.link.isUp = isOnline;
-    if (!isOnline) this.dropLine();
-    if (isNoticed && !this.life.isOver) this.watchers.connection?.(isOnline);
+    if (!isOnline) this.dropSocket();
+    if (isNoticed && !this.app.isOver) this.watchers.connection?.(isOnline);
   }
 
   comeToForeground(): void {
-    if (!this.life.isOver) this.watchers.foreground?.();
+    if (!this.app.isOver) this.watchers.foreground?.();
   }
 
-  dropLine(): void {
-    const { line } = this;
-    if (!line?.companyIds.size || this.life.isOver) return;
-    line.companyIds.clear();
-    line.listener.onConnectionChange(false);
+  dropSocket(): void {
+    const { socket } = this;
+    if (!socket?.companyIds.size || this.app.isOver) return;
+    socket.companyIds.clear();
+    socket.listener.onConnectionChange(false);
   }
 
   hear(companyId: string): void {
-    if (!this.line?.companyIds.has(companyId) || this.life.isOver) return;
-    this.line.listener.onChange({ companyId, entityType: 'company', entityId: companyId });
+    if (!this.socket?.companyIds.has(companyId) || this.app.isOver) return;
+    this.socket.listener.onChange({ companyId, entityType: 'company', entityId: companyId });
   }
 
   private newDevice(): Device {
-    const device = createDevice(this.ports(this.life));
+    const device = this.createDevice(this.ports(this.app));
     device.store.subscribe(() => this.onState(device.store.getState()));
     return device;
   }
 
-  private ports(life: Life): Ports {
+  private ports(app: AppProcess): Ports {
     const { random, scheduler } = this.world;
     const after = (delayMs: number, task: () => void): Cancel =>
-      scheduler.after(delayMs, () => void (life.isOver || task()));
+      scheduler.after(delayMs, () => void (app.isOver || task()));
     const watch = (watchers: Phone['watchers']): Cancel => {
       const watching = Object.assign(this.watchers, watchers);
       return () => Object.keys(watchers).forEach(name => Reflect.deleteProperty(watching, name));
     };
     return {
-      openStorage: name => this.wrapStorage(this.disk.open(name, life)),
-      secrets: this.disk.secrets(life),
+      openStorage: name => this.wrapStorage(this.disk.open(name, app)),
+      secrets: this.disk.secrets(app),
       newId: () => random.id(),
       defaultServerUrl: SERVER_URL,
       watchConnection: (_url, connection) => watch({ connection }),
       watchForeground: foreground => watch({ foreground }),
+      keepStorage: async () => this.mayKeepStorage,
       clock: {
         now: () => scheduler.now() + this.clockErrorMs,
         uptimeMs: scheduler.uptimeMs,
         after,
       },
-      httpAdapter: this.link.adapter(life),
+      httpAdapter: this.link.adapter(app),
       openChangeSocket: (_url, listener) => {
         const companyIds = new Set<string>();
-        this.line = { listener, companyIds };
+        this.socket = { listener, companyIds };
         return {
           follow: companyId => {
             if (companyIds.has(companyId) || !this.link.isUp) return;

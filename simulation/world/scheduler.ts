@@ -1,7 +1,7 @@
 import type { Cancel } from '@mbi/sync';
 
 const START_MS = Date.UTC(2030, 0, 7, 9);
-const PATIENCE_MS = 15 * 60_000;
+const WAIT_LIMIT_MS = 15 * 60_000;
 
 const afterPromises = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
@@ -42,7 +42,7 @@ export class Scheduler {
     await this.runUntil(() => isOver, 'time passes', durationMs);
   }
 
-  async runUntil(isDone: () => boolean, goal: string, limitMs = PATIENCE_MS): Promise<void> {
+  async runUntil(isDone: () => boolean, goal: string, limitMs = WAIT_LIMIT_MS): Promise<void> {
     const deadlineMs = this.elapsedMs + limitMs;
     await afterPromises();
     while (!isDone()) {

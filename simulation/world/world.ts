@@ -15,7 +15,7 @@ export class World {
   /** What happened, in order, and how often. */
   readonly trace: string[] = [];
   readonly counts: Record<string, number> = {};
-  isNoticeLost: () => boolean = () => false;
+  isChangeEventLost: () => boolean = () => false;
 
   constructor(
     readonly random: Random,
@@ -41,7 +41,7 @@ export class World {
     if (request.method === 'GET' || answer.status >= 300) return answer;
     const companyId = (COMPANY_ID.exec(request.url) ?? COMPANY_ID.exec(request.body ?? ''))?.[1];
     for (const phone of this.phones) {
-      if (!companyId || this.isNoticeLost()) continue;
+      if (!companyId || this.isChangeEventLost()) continue;
       this.scheduler.after(this.random.between(5, 80), () => phone.hear(companyId));
     }
     return answer;

@@ -71,7 +71,7 @@ export function decide(books: Books, operation: Operation, { userId, role, now }
   const { id: operationId, companyId, payload } = operation;
   try {
     if (!can(role, permission)) refuse('forbidden', explainForbidden(role, permission));
-    const effects = rule(payload, { books, companyId, operationId, userId, at });
+    const effects = rule(payload, { books, companyId, operationId, userId, at, now });
     // That later work has replaced a change which is only sent again is no news to its author.
     return { effects: operation.resent ? { ...effects, notice: undefined } : effects };
   } catch (thrown) {

@@ -4,7 +4,7 @@ import { formatQuantity } from '../quantity';
 import type { Item } from '../records';
 import type { Effects } from './books';
 import { itemRules, items, refuseIfBarcodeTaken, validBarcode } from './items';
-import { effectsOf, fieldTimesOf } from './lifecycle';
+import { effectsOf, fieldTimesOf, isLastWrite } from './lifecycle';
 import { existing, refuse, type Rule, type RuleContext } from './rule';
 
 // An item's further codes and its minimums. Each code and each branch's minimum is a field of its
@@ -42,7 +42,7 @@ function editPart(item: Item, edit: PartEdit, context: RuleContext): Effects {
   const { at } = context;
   const { field, before, after, branchId } = edit;
   const isSame = Object.keys(after).every(name => after[name] === before[name]);
-  if (at < (item.fieldTimes?.[field] ?? '')) {
+  if (!isLastWrite(item.fieldTimes?.[field], context)) {
     const notice = `${item.name} ${edit.kept}, because of an edit made after yours`;
     return { entries: [], notice: isSame ? undefined : notice };
   }

@@ -1,5 +1,6 @@
 import type { CatalogueEntry, Unlogged } from '../activity';
 import { fieldLabel } from '../describe';
+import { CLOCK_TOLERANCE_MS } from '../limits';
 import { formatQuantity } from '../quantity';
 import type { CatalogueRecord } from '../records';
 import { laterOf } from '../time';
@@ -82,7 +83,16 @@ export function fieldTimesOf<T extends CatalogueRecord>(
   return Object.assign(Object.fromEntries(times), record.fieldTimes);
 }
 
-/** The last write wins for each field, and a tie goes to the later arrival. */
+/**
+ * A tie goes to the later arrival. A field dated in the server's future was written while its clock
+ * was ahead, and would otherwise beat every edit until then.
+ */
+export function isLastWrite(writtenAt: string | undefined, { at, now }: RuleContext): boolean {
+  if (!writtenAt || at >= writtenAt) return true;
+  return now !== undefined && Date.parse(writtenAt) > Date.parse(now) + CLOCK_TOLERANCE_MS;
+}
+
+/** The last write wins for each field. */
 export function editRecord<T extends CatalogueRecord>(
   kind: CatalogueKind<T>,
   { id, changes, action = 'update' }: { id: string; changes: Partial<T>; action?: Action },
@@ -93,7 +103,7 @@ export function editRecord<T extends CatalogueRecord>(
   const names: (keyof T & string)[] = [...kind.editableFields, 'archived'];
   const times = fieldTimesOf(kind, before);
   const edited = names.filter(name => changes[name] !== undefined);
-  const won = edited.filter(name => at >= times[name]!);
+  const won = edited.filter(name => isLastWrite(times[name], context));
   const lost = edited.filter(name => !won.includes(name) && changes[name] !== before[name]);
   const notice = lost.length > 0 ? describeLostEdit(before, lost) : undefined;
   if (won.length === 0) return { entries: [], notice };

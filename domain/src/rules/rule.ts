@@ -10,6 +10,8 @@ export interface RuleContext {
   userId: string;
   /** When the user acted, cut to the server's time if that is in the future. */
   at: string;
+  /** The server's clock, which a device leaves out. */
+  now?: string;
 }
 
 export type Rule<Kind extends OperationKind> = (

@@ -1,11 +1,8 @@
-import { earlierOf, lastCountOf, type StockLevel, toIso } from '@mbi/domain';
+import { CLOCK_TOLERANCE_MS, earlierOf, lastCountOf, type StockLevel, toIso } from '@mbi/domain';
 
 import { levelRowOf } from '../database/rows';
 import type { Commit } from './commit';
 import { findCounts, RULE_TIME } from './ledgerQueries';
-
-/** How far the clocks of a server's processes may differ, or one be set back, with no effect. */
-const CLOCK_TOLERANCE_MS = 5_000;
 
 async function redateLevel(commit: Commit, level: StockLevel, horizonMs: number): Promise<void> {
   const { tx, companyId, company, nowMs } = commit;

@@ -19,7 +19,7 @@ import type { Notice } from './notices';
 import type { PendingOp } from './queue';
 import type { Recents } from './recents';
 import type { Tally } from './tally';
-import type { UnsentLine } from './unsentLines';
+import type { TallyNames } from './unsentLines';
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
 // versions write at most 999 entries at once; at 500,000 items a shard is about 250 KB.
@@ -65,8 +65,8 @@ export interface CompanyState extends Confirmed {
   notices: Shards<Notice>;
   banners: readonly Banner[];
   tally: Tally | null;
-  /** The tally in words, written at a removal, when the names leave the device. */
-  removedTallyLines: Shards<UnsentLine>;
+  /** Kept at a removal, so that the tally can still be listed. */
+  tallyNames: TallyNames;
   recents: Recents;
   membership: Membership;
   /** The database that the records came from. Null until the first check. */

@@ -10,7 +10,7 @@ import { mergePages, prepareMerge } from './mergePages';
 import { outcomeNoticesOf, withNotices } from './notices';
 import { listsOf, type PendingOp, without, withOutcomes } from './queue';
 import { NO_RECENTS } from './recents';
-import { unsentLinesOfTally } from './unsentLines';
+import { namesInTally } from './unsentLines';
 
 /** The operations that the pages pulled so far are known to contain, and the time to note for them. */
 export interface Covered {
@@ -134,10 +134,7 @@ function afterRemoval(held: CompanyState, covered: Covered, directory: Directory
     banners: [],
     recents: NO_RECENTS,
     membership: 'removed',
-    removedTallyLines:
-      state.cursor === null
-        ? state.removedTallyLines
-        : appended({}, unsentLinesOfTally(directory, state.tally)),
+    tallyNames: state.cursor === null ? state.tallyNames : namesInTally(directory, state.tally),
   };
 }
 

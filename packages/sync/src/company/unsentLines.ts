@@ -16,18 +16,29 @@ export function unsentLineOf({ operation, description }: PendingOp): UnsentLine 
   return { ...description, id, note: ('note' in payload && payload.note) || null, at };
 }
 
-function placeAndPurpose(directory: Directory, { zoneId, choices }: Tally): string {
-  const place = zonePath(directory, zoneId);
+/** By id: the name of each item in a tally, and the path of each zone. */
+export type TallyNames = Readonly<Record<string, string>>;
+
+export function namesInTally(directory: Directory, tally: Tally | null): TallyNames {
+  const zoneIds = [tally?.zoneId, tally?.choices?.toZoneId].flatMap(id => id || []);
+  return Object.fromEntries([
+    ...zoneIds.map(id => [id, zonePath(directory, id)]),
+    ...(tally?.lines ?? []).map(({ itemId }) => [itemId, directory.item(itemId)?.name]),
+  ]);
+}
+
+function placeAndPurpose(names: TallyNames, { zoneId, choices }: Tally): string {
+  const place = names[zoneId] ?? 'Unknown zone';
   if (!choices) return place;
   const { kind, sign, toZoneId } = choices;
-  if (kind === 'transfer') return toZoneId ? `${place} → ${zonePath(directory, toZoneId)}` : place;
+  if (kind === 'transfer') return names[toZoneId] ? `${place} → ${names[toZoneId]}` : place;
   const direction = kind === 'other' ? `, ${sign > 0 ? 'added' : 'removed'}` : '';
   return `${REASONS[kind].label}${direction} · ${place}`;
 }
 
-export function unsentLinesOfTally(directory: Directory, tally: Tally | null): UnsentLine[] {
+export function unsentLinesOfTally(names: TallyNames, tally: Tally | null): UnsentLine[] {
   if (!tally) return [];
-  const common = { detail: placeAndPurpose(directory, tally), note: tally.choices?.note || null };
+  const common = { detail: placeAndPurpose(names, tally), note: tally.choices?.note || null };
   const lineOf = (
     id: string,
     units: number,
@@ -39,7 +50,7 @@ export function unsentLinesOfTally(directory: Directory, tally: Tally | null): U
   };
   return [
     ...tally.lines.map(({ operationId, itemId, quantity, scanned }) =>
-      lineOf(operationId, quantity, directory.item(itemId)?.name ?? 'Unknown item', scanned.at),
+      lineOf(operationId, quantity, names[itemId] ?? 'Unknown item', scanned.at),
     ),
     ...tally.unknownCodes.map(({ barcode, scans, scanned }) =>
       lineOf(barcode, scans, `of the unknown code ${barcode}`, scanned?.at),

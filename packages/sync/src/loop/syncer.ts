@@ -114,7 +114,7 @@ export class Syncer {
     const { contact } = serverClock;
     const membership = membershipOf(this.state, check);
     await store.commit(checkAnswered(check, serverClock));
-    this.checkedIn = membership === 'active' ? contact : null;
+    this.checkedIn = membership === 'active' && !check.reset ? contact : null;
     return { membership, reset: check.reset };
   }
 

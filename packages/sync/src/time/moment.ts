@@ -57,7 +57,7 @@ function estimate(
   const candidates = jumpedAfter ? [atMs, atMs + shiftMs] : [atMs + shiftMs, atMs];
   const possible = candidates.find(ms => ms > earliestMs - NOISE_MS && ms < latestMs + NOISE_MS);
   const likelyMs = clamp(possible ?? atMs + shiftMs, earliestMs, latestMs);
-  const radiusMs = errorMs < DRIFT_MS ? errorMs : Infinity;
+  const radiusMs = errorMs < DRIFT_MS ? errorMs + NOISE_MS : Infinity;
   return {
     atMs: likelyMs,
     span: [Math.max(earliestMs, likelyMs - radiusMs), Math.min(latestMs, likelyMs + radiusMs)],
@@ -85,7 +85,7 @@ export function redate(
     );
     previous = { localMs, atMs };
     const doubt = likely.span && {
-      from: toIso(likely.span[0] - NOISE_MS),
+      from: toIso(likely.span[0]),
       to: toIso(Math.max(likely.span[1], atMs) + NOISE_MS),
     };
     redated.set(moment, { at: toIso(atMs), doubt });

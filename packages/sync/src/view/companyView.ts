@@ -28,7 +28,7 @@ import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
 import type { Recents } from '../company/recents';
 import type { Tally } from '../company/tally';
-import { type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
+import { namesInTally, type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
 import { BranchStockView } from './branchStockView';
 import type { ItemSearch } from './itemSearch';
@@ -269,8 +269,10 @@ export class CompanyView {
   /** The scans of a tally that this user may no longer save, to list with the unsent changes. */
   strandedTallyLines(): readonly UnsentLine[] {
     return this.listed('stranded', () => {
-      if (this.isRemoved) return this.tally ? allOf(this.state.removedTallyLines) : [];
-      return can(this.role, 'moveStock') ? [] : unsentLinesOfTally(this, this.tally);
+      if (this.isRemoved) return unsentLinesOfTally(this.state.tallyNames, this.tally);
+      return can(this.role, 'moveStock')
+        ? []
+        : unsentLinesOfTally(namesInTally(this, this.tally), this.tally);
     });
   }
 

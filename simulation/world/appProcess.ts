@@ -1,7 +1,7 @@
 import type { World } from './world';
 
 /** One run of the app's process. Once it is over, nothing that the app is waiting for returns. */
-export class Life {
+export class AppProcess {
   isOver = false;
   readonly ended: Promise<void>;
   /** The process dies at the port call that brings this to zero. */

@@ -1,32 +1,37 @@
-import type { Deed } from './sitting';
+import type { Action } from './screen';
 
 // Few, so that offline devices pick the same one. The first two are one code in two forms.
 const BARCODES = ['050000463916', '0050000463916', '4006381333931', null];
 
-export const createItem: Deed = ({ random, save }) => {
+export const createItem: Action = ({ random, save }) => {
   const id = random.id();
   return save({ kind: 'item.create', payload: { id, name: id, barcode: random.pick(BARCODES) } });
 };
 
-export const editItem: Deed = async sitting => {
-  const { random, save } = sitting;
+export const editItem: Action = async screen => {
+  const { random, save } = screen;
   const text = random.id().slice(0, 8);
   const changes = random.pick([{ name: text }, { unit: text }, { barcode: random.pick(BARCODES) }]);
-  const id = sitting.anyItemId();
+  const id = screen.anyItemId();
   if (id && changes) await save({ kind: 'item.update', payload: { id, changes } });
 };
 
-export const createZone: Deed = async ({ random, view, save }) => {
+export const addBarcode: Action = async screen => {
+  const [id, barcode] = [screen.anyItemId(), screen.random.pick(BARCODES)];
+  if (id && barcode) await screen.save({ kind: 'item.addBarcode', payload: { id, barcode } });
+};
+
+export const createZone: Action = async ({ random, view, save }) => {
   const branchId = random.pick(view.branches())?.id;
   const payload = { id: random.id(), branchId, name: `Zone ${random.between(1, 2)}` };
   if (branchId) await save({ kind: 'zone.create', payload });
 };
 
-export const retire: Deed = async sitting => {
-  const { random, view, save } = sitting;
+export const retire: Action = async screen => {
+  const { random, view, save } = screen;
   const ids = {
-    item: sitting.anyItemId(),
-    zone: sitting.anyZoneId(),
+    item: screen.anyItemId(),
+    zone: screen.anyZoneId(),
     branch: random.pick(view.branches())?.id,
   };
   const noun = random.weighted({ item: 3, zone: 2, branch: 1 }) ?? 'item';

@@ -1,3 +1,0 @@
-import { testSeeds } from './testing/seeds';
-
-testSeeds(1, 100);

@@ -1,3 +1,0 @@
-import { testSeeds } from './testing/seeds';
-
-testSeeds(101, 200);
