@@ -25,7 +25,7 @@ export const NO_HISTORY: Ledger = {
 
 export const levelIdOf = ({ itemId, zoneId }: LevelKey): string => stockLevelIdOf(itemId, zoneId);
 
-export function append(index: Map<string, Movement[]>, key: string, line: Movement): void {
+export function groupLine(index: Map<string, Movement[]>, key: string, line: Movement): void {
   if (!index.get(key)?.push(line)) index.set(key, [line]);
 }
 
@@ -39,10 +39,10 @@ export class MemoryLedger implements Ledger {
   constructor(private readonly base: { readonly ledger: Ledger } = { ledger: NO_HISTORY }) {}
 
   add(line: Movement): void {
-    if (isFlow(line)) append(this.flows, levelIdOf(line), line);
-    if (line.counted !== null) append(this.counts, levelIdOf(line), line);
+    if (isFlow(line)) groupLine(this.flows, levelIdOf(line), line);
+    if (line.counted !== null) groupLine(this.counts, levelIdOf(line), line);
     for (const id of new Set([line.operationId, line.undoes, line.corrects])) {
-      if (id !== null) append(this.byOperation, id, line);
+      if (id !== null) groupLine(this.byOperation, id, line);
     }
     this.undoneIds.add(line.undoes);
   }

@@ -3,7 +3,7 @@ import type { Zone } from '../records';
 import type { Books } from './books';
 import type { Draft } from './draft';
 import { reviewHolding } from './holding';
-import { append, levelIdOf, type LevelKey } from './ledger';
+import { groupLine, levelIdOf, type LevelKey } from './ledger';
 
 // The rules carry forward when a zone began to hold an item, and when it was last counted by tally.
 // A late arrival or an undo can change those, so they are reviewed once a run of operations is done.
@@ -39,8 +39,8 @@ export function reviewDraft(draft: Draft, base: Books, past: Past): void {
   const byLevel = new Map<string, Movement[]>();
   const byZone = new Map<string, Movement[]>();
   for (const line of draft.entries.flatMap(movementsOf)) {
-    append(byLevel, levelIdOf(line), line);
-    append(byZone, line.zoneId, line);
+    groupLine(byLevel, levelIdOf(line), line);
+    groupLine(byZone, line.zoneId, line);
   }
 
   for (const id of new Set(late.map(levelIdOf))) {

@@ -221,6 +221,6 @@ test('a rule that reads what its operation did not list throws', async () => {
     () => books.ledger.flowBetween(level, null, null),
     () => books.ledger.linesAbout(bolt),
   ]) {
-    expect(read).toThrow('which needs.ts does not list');
+    expect(read).toThrow('which readSet.ts does not list');
   }
 });

@@ -11,8 +11,8 @@ import {
 
 import { branchOf, itemOf, levelOf, zoneOf } from '../database/rows';
 import { LoadedLedger } from './ledger';
-import { Needs, notLoaded } from './needs';
 import { type CompanyReader, keysOf } from './reader';
+import { notLoaded, ReadSet } from './readSet';
 
 /** What was found for the keys that were looked up. Any other key is a fault. */
 class Lookups<Value> {
@@ -51,13 +51,13 @@ export class LoadedBooks implements Books {
 
   private constructor(
     private readonly reader: CompanyReader,
-    private readonly needs: Needs,
+    private readonly readSet: ReadSet,
   ) {
-    this.ledger = new LoadedLedger(needs, key => this.level(key.itemId, key.zoneId));
+    this.ledger = new LoadedLedger(readSet, key => this.level(key.itemId, key.zoneId));
   }
 
   static async load(reader: CompanyReader, operations: readonly Operation[]): Promise<LoadedBooks> {
-    const books = new LoadedBooks(reader, new Needs(operations));
+    const books = new LoadedBooks(reader, new ReadSet(operations));
     await Promise.all([books.loadZones(), books.loadItems(), books.loadLevels()]);
     await Promise.all([books.loadBranches(), books.loadNeighbours()]);
     await books.loadUnits();
@@ -87,18 +87,18 @@ export class LoadedBooks implements Books {
   }
 
   private async loadZones(): Promise<void> {
-    const { reader, needs, zones } = this;
-    for (const row of await reader.findRows('zones', ['id'], zones.ask(needs.zoneIds))) {
+    const { reader, readSet, zones } = this;
+    for (const row of await reader.findRows('zones', ['id'], zones.ask(readSet.zoneIds))) {
       zones.found.set(row.id, zoneOf(row));
     }
   }
 
   private async loadItems(): Promise<void> {
-    const { reader, needs, items, itemsByBarcode, itemsBySku } = this;
+    const { reader, readSet, items, itemsByBarcode, itemsBySku } = this;
     const [byId, codes, bySku] = await Promise.all([
-      reader.findRows('items', ['id'], items.ask(needs.itemIds)),
-      reader.findRows('itemBarcodes', ['barcodeKey'], itemsByBarcode.ask(needs.barcodeKeys)),
-      reader.findRows('items', ['skuKey'], itemsBySku.ask(needs.skuKeys)),
+      reader.findRows('items', ['id'], items.ask(readSet.itemIds)),
+      reader.findRows('itemBarcodes', ['barcodeKey'], itemsByBarcode.ask(readSet.barcodeKeys)),
+      reader.findRows('items', ['skuKey'], itemsBySku.ask(readSet.skuKeys)),
     ]);
     const holders = await reader.findRows('items', ['id'], items.ask(codes.map(row => row.itemId)));
     for (const row of [...byId, ...holders]) items.found.set(row.id, itemOf(row));
@@ -107,9 +107,9 @@ export class LoadedBooks implements Books {
   }
 
   private async loadLevels(): Promise<void> {
-    const { reader, needs, levels } = this;
-    levels.ask(needs.levels.keys());
-    const pairs = Array.from(needs.levels.values(), ({ itemId, zoneId }) => [itemId, zoneId]);
+    const { reader, readSet, levels } = this;
+    levels.ask(readSet.levels.keys());
+    const pairs = Array.from(readSet.levels.values(), ({ itemId, zoneId }) => [itemId, zoneId]);
     for (const row of await reader.findRows('stockLevels', ['itemId', 'zoneId'], pairs)) {
       const level = levelOf(row);
       levels.found.set(level.id, level);
@@ -117,8 +117,12 @@ export class LoadedBooks implements Books {
   }
 
   private async loadBranches(): Promise<void> {
-    const { reader, needs, branches } = this;
-    const ids = [...needs.branchIds, ...needs.parentBranchIds, ...this.branchIdsOf(needs.zoneIds)];
+    const { reader, readSet, branches } = this;
+    const ids = [
+      ...readSet.branchIds,
+      ...readSet.parentBranchIds,
+      ...this.branchIdsOf(readSet.zoneIds),
+    ];
     for (const row of await reader.findRows('branches', ['id'], branches.ask(ids))) {
       branches.found.set(row.id, branchOf(row));
     }
@@ -126,9 +130,13 @@ export class LoadedBooks implements Books {
 
   /** All the zones of the branches that need them. */
   private async loadNeighbours(): Promise<void> {
-    const { reader, needs, zonesByPlace } = this;
-    const ofEdited = this.branchIdsOf(needs.editedZoneIds);
-    const ids = zonesByPlace.ask([...needs.parentBranchIds, ...needs.emptyBranchIds, ...ofEdited]);
+    const { reader, readSet, zonesByPlace } = this;
+    const ofEdited = this.branchIdsOf(readSet.editedZoneIds);
+    const ids = zonesByPlace.ask([
+      ...readSet.parentBranchIds,
+      ...readSet.emptyBranchIds,
+      ...ofEdited,
+    ]);
     const rows = await reader.findRows('zones', ['branchId'], ids);
     for (const zone of rows.filter(row => row.deletedAt === null).map(zoneOf)) {
       const places = zonesByPlace.found.get(zone.branchId) ?? new Map<string, Zone>();
@@ -137,7 +145,7 @@ export class LoadedBooks implements Books {
   }
 
   private async loadUnits(): Promise<void> {
-    const { emptyItemIds, emptyZoneIds, emptyBranchIds, editedZoneIds } = this.needs;
+    const { emptyItemIds, emptyZoneIds, emptyBranchIds, editedZoneIds } = this.readSet;
     const inBranches = [...emptyBranchIds].flatMap(this.zonesOf).map(zone => zone.id);
     // A branch that has to be empty may first have gained one of these.
     const newZoneIds = [...editedZoneIds].filter(id => !this.zone(id));

@@ -52,11 +52,6 @@ export class Commit extends CompanyReader {
     this.lastBatches.push(...batches);
   }
 
-  /** Sends the rows that wait for the end, so that the database works while more are made. */
-  saveNow(): Promise<void> {
-    return this.saveRows(...this.lastBatches.splice(0));
-  }
-
   editCompany(changes: Partial<CompanyRow>): void {
     Object.assign(this.head, changes, { stamp: this.nextStamp() });
     this.announce('company', this.company.id);

@@ -14,8 +14,8 @@ import {
 
 import type { OutcomeRow } from '../database/tables';
 import { findCounts, inOrderOfArrival, type Stretch, sumFlows } from './ledgerQueries';
-import { type Needs, notLoaded } from './needs';
 import { type CompanyReader, keysOf } from './reader';
+import { notLoaded, type ReadSet } from './readSet';
 
 /** Where a batch falls in one level's past, and what was loaded for it. */
 interface History {
@@ -90,16 +90,16 @@ export class LoadedLedger implements Ledger {
   private readonly histories = new Map<string, History>();
 
   constructor(
-    private readonly needs: Needs,
+    private readonly readSet: ReadSet,
     private readonly levelOf: (key: LevelKey) => StockLevel | undefined,
   ) {}
 
   async load(reader: CompanyReader): Promise<void> {
     await this.loadUndone(reader);
     const now = toIso(reader.nowMs);
-    for (const [id, need] of this.needs.levels) {
-      const level = this.levelOf(need);
-      const history = level && historyFor(level, need.operations, this.undone, now);
+    for (const [id, read] of this.readSet.levels) {
+      const level = this.levelOf(read);
+      const history = level && historyFor(level, read.operations, this.undone, now);
       if (history) this.histories.set(id, history);
     }
     await this.loadCounts(reader);
@@ -123,12 +123,12 @@ export class LoadedLedger implements Ledger {
   }
 
   linesAbout(operationId: string): readonly Movement[] {
-    if (!this.needs.undoneIds.has(operationId)) notLoaded('lines', operationId);
+    if (!this.readSet.undoneIds.has(operationId)) notLoaded('lines', operationId);
     return this.undone.linesAbout(operationId);
   }
 
   private async loadUndone(reader: CompanyReader): Promise<void> {
-    const ids = keysOf(this.needs.undoneIds);
+    const ids = keysOf(this.readSet.undoneIds);
     const outcomes = await reader.findRows('outcomes', ['operationId'], ids);
     const found = await Promise.all([
       reader.findRows('movements', ['position'], outcomes.flatMap(positionsOf)),

@@ -1,6 +1,6 @@
 import {
-  append,
   type Draft,
+  groupLine,
   isOwnLine,
   isTransferOut,
   levelIdOf,
@@ -23,7 +23,7 @@ const isRemoval = (line: Movement): boolean =>
 async function levelsToReview(reader: CompanyReader, draft: Draft): Promise<Movement[]> {
   const lateByLevel = new Map<string, Movement[]>();
   for (const line of draft.lateLines) {
-    if (isOwnLine(line)) append(lateByLevel, levelIdOf(line), line);
+    if (isOwnLine(line)) groupLine(lateByLevel, levelIdOf(line), line);
   }
   const movedOut = new Set(draft.entries.flatMap(movementsOf).filter(isTransferOut).map(levelIdOf));
   const [certain, doubtful]: [Movement[], Movement[]] = [[], []];
@@ -43,7 +43,7 @@ export async function loadPast(reader: CompanyReader, draft: Draft): Promise<Pas
     byLevel.get(levelIdOf(line))?.push(line);
 
   const undosByZone = new Map<string, Movement[]>();
-  for (const line of draft.lateLines.filter(undoesCount)) append(undosByZone, line.zoneId, line);
+  for (const line of draft.lateLines.filter(undoesCount)) groupLine(undosByZone, line.zoneId, line);
   const byZone = new Map<string, Movement[]>();
   for (const [zoneId, undos] of undosByZone) {
     byZone.set(zoneId, await findTallyCounts(reader, zoneId, undos.length + 1));

@@ -1,6 +1,6 @@
 import {
   type ActivityEntry,
-  append,
+  groupLine,
   isFlow,
   type Ledger,
   levelIdOf,
@@ -92,8 +92,8 @@ export class RecentLedger implements Ledger, Past {
 
   private add(line: Movement): void {
     this.held.add(line);
-    append(this.linesByLevel, levelIdOf(line), line);
-    append(this.linesByZone, line.zoneId, line);
+    groupLine(this.linesByLevel, levelIdOf(line), line);
+    groupLine(this.linesByZone, line.zoneId, line);
     this.byLevel.delete(levelIdOf(line));
   }
 

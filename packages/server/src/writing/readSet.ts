@@ -8,7 +8,7 @@ import {
   zoneIdsOf,
 } from '@mbi/domain';
 
-export interface LevelNeed {
+export interface LevelRead {
   itemId: string;
   zoneId: string;
   operations: StockOperation[];
@@ -16,17 +16,17 @@ export interface LevelNeed {
 
 /** A rule must never take a record that was not loaded for one that does not exist. */
 export function notLoaded(what: string, key: string): never {
-  throw new Error(`A rule read the ${what} of ${key}, which needs.ts does not list`);
+  throw new Error(`A rule read the ${what} of ${key}, which readSet.ts does not list`);
 }
 
 /** What the rules may read while deciding some operations. A new operation adds its reads here. */
-export class Needs {
+export class ReadSet {
   readonly branchIds = new Set<string>();
   readonly zoneIds = new Set<string>();
   readonly itemIds = new Set<string>();
   readonly barcodeKeys = new Set<string>();
   readonly skuKeys = new Set<string>();
-  readonly levels = new Map<string, LevelNeed>();
+  readonly levels = new Map<string, LevelRead>();
   readonly undoneIds = new Set<string>();
   /** Zones that must differ from the others of their branch, and branches that gain a zone. */
   readonly editedZoneIds = new Set<string>();
@@ -50,9 +50,9 @@ export class Needs {
     for (const zoneId of zoneIdsOf(operation)) {
       this.zoneIds.add(zoneId);
       const id = stockLevelIdOf(itemId, zoneId);
-      const need = this.levels.get(id) ?? { itemId, zoneId, operations: [] };
-      need.operations.push(operation);
-      this.levels.set(id, need);
+      const read = this.levels.get(id) ?? { itemId, zoneId, operations: [] };
+      read.operations.push(operation);
+      this.levels.set(id, read);
     }
   }
 
