@@ -174,6 +174,9 @@ test('a tablet shows list and detail side by side, and rotation keeps the place'
   expect(rail!.x + rail!.width).toBeLessThan(list!.x);
   expect(list!.x + list!.width).toBeLessThan(detail!.x);
 
+  await page.setViewportSize({ width: 844, height: 300 });
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeInViewport({ ratio: 1 });
+
   await page.setViewportSize({ width: 744, height: 1024 });
   await expect(heading(page, 'Items')).toHaveCount(0);
   await expect(heading(page, 'Washer')).toBeVisible();

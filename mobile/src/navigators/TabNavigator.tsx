@@ -78,5 +78,6 @@ export function TabNavigator(): ReactNode {
 
 const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14 },
-  railItem: { minWidth: 72, marginHorizontal: -4 },
+  // The items share the height of a phone on its side.
+  railItem: { flex: 1, maxHeight: 76, minWidth: 72, marginVertical: 0, marginHorizontal: -4 },
 });
