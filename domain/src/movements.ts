@@ -12,6 +12,7 @@ export interface Movement {
   reason: AdjustReason | 'transfer';
   /** An undo has its original's time. */
   madeAt: string;
+  note: string | null;
   /** What was on the shelf, if this is a count. */
   counted: number | null;
   /** The operation that this reverses. */
@@ -36,6 +37,7 @@ export function movementsOf(entry: Unlogged): Movement[] {
     delta,
     reason: adjustment?.reason ?? 'transfer',
     madeAt: original?.at ?? entry.at,
+    note: entry.after.note,
     counted: adjustment?.counted ?? null,
     undoes,
     corrects: undoesCount ? undoes : (adjustment?.corrects ?? null),

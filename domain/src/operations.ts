@@ -60,6 +60,7 @@ const transferSchema = z.object({
   fromZoneId: id,
   toZoneId: id,
   quantity: fields.transferQuantity,
+  ifAvailable: z.int().optional().describe('Rejects it unless the source holds exactly this many'),
   note: fields.note.optional(),
   undoes: id.nullish(),
   tallyId,

@@ -15,6 +15,7 @@ export type RejectionCode =
   | 'wrong_sign'
   | 'same_zone'
   | 'insufficient_stock'
+  | 'stock_changed'
   | 'over_limit'
   | 'cannot_undo';
 

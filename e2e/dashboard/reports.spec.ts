@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
 import { REPORTS } from '@mbi/domain/src/reports';
 
-import { BOLT_BARCODE, expect, SCREENS, test } from '../support';
+import { accessibilityViolations, BOLT_BARCODE, expect, SCREENS, test } from '../support';
 import { openDashboard, rowsOf, sellInShop } from './support';
 
 test.use({ viewport: SCREENS.desktop });
@@ -53,6 +52,30 @@ test('a long report is searched, sorted and paged, and exported whole', async ({
   await expect(rowsOf(page).first()).toContainText('Bolt M6');
   await page.getByRole('searchbox').pressSequentially('etagere 60');
   await expect(rowsOf(page)).toHaveText([/Étagère 60/]);
+});
+
+test('a period stays from one report to the next, and names its export with the branch', async ({
+  page,
+  northGoods,
+}) => {
+  await sellInShop(northGoods);
+  const [from, to] = [7, 1].map(days =>
+    new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10),
+  );
+  await openDashboard(page, northGoods.company.id, `movements?from=${from}&to=${to}`);
+  await page.getByRole('link', { name: 'Stock', exact: true }).click();
+  await page.getByRole('combobox', { name: 'Branch' }).selectOption('Shop');
+  await page.getByRole('link', { name: 'Low stock' }).click();
+  await expect(page.getByText('need 14 days')).toBeVisible();
+  await expect(page.getByText('Nothing is low')).toBeHidden();
+
+  await page.getByRole('link', { name: 'Movements' }).click();
+  await expect(page.getByLabel('Period from')).toHaveValue(from!);
+  await page.getByRole('button', { name: 'Each movement' }).click();
+  await expect(rowsOf(page).first()).toContainText(/Bolt M6.*ShopB.*Sold.2/);
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  expect((await downloading).suggestedFilename()).toBe(`movements-Shop-${from}-to-${to}.csv`);
 });
 
 test('a figure’s formula is one click away, and follows the settings', async ({
@@ -111,12 +134,12 @@ for (const [colorScheme, viewport] of [
     const { page } = await openDevice({ colorScheme, viewport });
     await openDashboard(page, company.id, 'stock');
     await expect(rowsOf(page)).toHaveCount(2);
-    for (const path of [...Object.keys(REPORTS), 'settings']) {
+    for (const path of [...Object.keys(REPORTS), 'movements?by=movement', 'settings']) {
       await page.goto(`/dashboard/${company.id}/${path}`);
       await expect(
         page.locator(path === 'movements' ? '.chart svg' : 'tbody tr, form').first(),
       ).toBeVisible();
-      expect((await new AxeBuilder({ page }).analyze()).violations, path).toEqual([]);
+      expect(await accessibilityViolations(page), path).toEqual([]);
       expect(await page.evaluate(() => document.documentElement.scrollWidth), path).toBe(
         viewport.width,
       );

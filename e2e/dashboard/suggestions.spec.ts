@@ -60,6 +60,22 @@ test('a transfer whose stock has gone meanwhile is shown as rejected', async ({
   await expect(rowsOf(page)).toHaveText([/Transfer 24 Bolt M6.*Only 5 available/]);
 });
 
+test('the second person to confirm a suggestion is told, and nothing moves twice', async ({
+  page,
+  openDevice,
+  northGoods,
+}) => {
+  const { company, bolt, zoneA } = northGoods;
+  const { page: colleague } = await openDevice({ viewport: SCREENS.desktop });
+  await openDashboard(colleague, company.id, 'suggestions');
+  await colleague.getByRole('button', { name: 'Review Bolt M6' }).click();
+  await colleague.getByRole('button', { name: 'Transfer', exact: true }).click();
+  await expect(colleague.getByRole('status')).toContainText('Transferred 24');
+  await page.getByRole('button', { name: 'Transfer', exact: true }).click();
+  await expect(page.getByRole('alert')).toContainText('Someone may have made this transfer');
+  expect(await company.quantity(bolt, zoneA)).toBe(26);
+});
+
 test('a browser whose clock is wrong dates the transfer by the server’s', async ({ page }) => {
   await page.clock.setFixedTime('2020-01-01');
   await page.reload();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { REASONS } from '../reasons';
+import { ADJUST_REASONS, type AdjustReason, REASONS } from '../reasons';
 
 const CELL_SCHEMAS = {
   text: z.string().nullable(),
@@ -12,6 +12,8 @@ const CELL_SCHEMAS = {
   change: z.number(),
   /** A whole number that has no total. */
   level: z.number(),
+  /** The same, where a row may have none. */
+  optionalLevel: z.number().nullable(),
   /** Null when it cannot be calculated. */
   figure: z.number().nullable(),
 };
@@ -22,14 +24,12 @@ const column = <Kind extends CellKind>(
   kind: Kind,
 ): { label: string; kind: Kind } => ({ label, kind });
 
-export const MOVEMENT_REASON_LABELS = {
-  received: REASONS.received.label,
-  sold: REASONS.sold.label,
-  damaged: REASONS.damaged.label,
-  counted: REASONS.counted.label,
-  other: REASONS.other.label,
-  transfer: 'Transfer',
-};
+const forEachReason = <T>(valueOf: (label: string) => T): Record<AdjustReason, T> =>
+  Object.fromEntries(
+    ADJUST_REASONS.map(reason => [reason, valueOf(REASONS[reason].label)]),
+  ) as Record<AdjustReason, T>;
+
+export const MOVEMENT_REASON_LABELS = { ...forEachReason(label => label), transfer: 'Transfer' };
 
 export const SHORTAGE_LABELS = { out: 'Out of stock', low: 'Low' };
 
@@ -39,12 +39,15 @@ export const COLUMNS = {
   sku: column('SKU', 'text'),
   barcode: column('Barcode', 'text'),
   unit: column('Unit', 'text'),
+  otherBarcodes: column('Other barcodes', 'text'),
+  unitsPerScan: column('Units per scan', 'text'),
   branch: column('Branch', 'text'),
   zone: column('Zone', 'text'),
   aisle: column('Aisle', 'text'),
   shelf: column('Shelf', 'text'),
   from: column('From', 'text'),
   to: column('To', 'text'),
+  otherPlace: column('From or to', 'text'),
   user: column('User', 'text'),
   reason: column('Reason', 'text'),
   day: column('Day', 'text'),
@@ -61,12 +64,10 @@ export const COLUMNS = {
   unitsIn: column('In', 'units'),
   unitsOut: column('Out', 'units'),
   net: column('Net', 'change'),
+  delta: column('Change', 'change'),
+  found: column('Count', 'optionalLevel'),
   opening: column('Opening', 'units'),
-  received: column(MOVEMENT_REASON_LABELS.received, 'change'),
-  sold: column(MOVEMENT_REASON_LABELS.sold, 'change'),
-  damaged: column(MOVEMENT_REASON_LABELS.damaged, 'change'),
-  counted: column(MOVEMENT_REASON_LABELS.counted, 'change'),
-  other: column(MOVEMENT_REASON_LABELS.other, 'change'),
+  ...forEachReason(label => column(label, 'change')),
   transfer: column('Transferred', 'change'),
   closing: column('Closing', 'units'),
   unitsSold: column('Units sold', 'units'),
@@ -76,6 +77,7 @@ export const COLUMNS = {
   daysOfCover: column('Days of cover', 'figure'),
   safetyStock: column('Safety stock', 'figure'),
   reorderPoint: column('Reorder point', 'figure'),
+  minimum: column('Minimum', 'optionalLevel'),
   available: column('At source', 'level'),
   held: column('At destination', 'level'),
   target: column('Target', 'level'),
@@ -88,6 +90,7 @@ export const ID_KEYS = [
   'zoneId',
   'userId',
   'fromZoneId',
+  'toBranchId',
   'toZoneId',
 ] as const;
 

@@ -8,8 +8,11 @@ import { type Permission, ROLES } from '../roles';
 import { type ColumnKey, type ReportRow, rowSchemaOf } from './columns';
 
 const MAX_REPORT_PAGE = 1000;
+/** About what a spreadsheet can open. */
+export const MAX_EXPORT_ROWS = 1_000_000;
 export const REPORT_DAYS = { min: '1970-01-01', max: '2999-12-31' };
 export const MOVEMENT_REASONS = [...ADJUST_REASONS, 'transfer'] as const;
+export type MovementReason = (typeof MOVEMENT_REASONS)[number];
 export const EXPORT_FORMATS = ['csv', 'xlsx'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
@@ -29,7 +32,13 @@ const filtersSchema = z
     userId: fields.id,
     reason: z.enum(MOVEMENT_REASONS),
     status: z.enum(['low', 'out']),
-    search: z.string().max(255).describe('Words in the item’s name, SKU or barcode'),
+    search: z
+      .string()
+      .max(255)
+      // PostgreSQL refuses this character.
+      .overwrite(text => text.replaceAll('\0', ' '))
+      .describe('Words in the item’s name, SKU or barcodes, or in a single movement’s note'),
+    soldOut: z.stringbool().describe('Also list the shelves that an item has run out on'),
   })
   .partial();
 export type ReportFilters = z.infer<typeof filtersSchema>;
@@ -43,6 +52,7 @@ interface ReportDefinition {
 }
 
 const ITEM = ['name', 'sku', 'barcode', 'unit'] as const;
+const CODES = ['otherBarcodes', 'unitsPerScan'] as const;
 const PLACE = ['branch', 'zone', 'aisle', 'shelf'] as const;
 const FLOW = ['movements', 'unitsIn', 'unitsOut', 'net'] as const;
 const BALANCE = ['opening', ...MOVEMENT_REASONS, 'closing'] as const;
@@ -53,10 +63,10 @@ const PERIOD = ['from', 'to', 'branchId', 'search'] as const;
 const DEFINITIONS = {
   stock: {
     title: 'Stock',
-    filters: ['asOf', 'branchId', 'zoneId', 'search'],
+    filters: ['asOf', 'branchId', 'zoneId', 'search', 'soldOut'],
     views: {
-      line: [...ITEM, ...PLACE, 'quantity'],
-      item: [...ITEM, 'quantity'],
+      line: [...ITEM, ...PLACE, 'quantity', ...CODES, 'minimum'],
+      item: [...ITEM, 'quantity', ...CODES],
       zone: [...PLACE, 'items', 'quantity'],
       branch: ['branch', 'items', 'quantity'],
     },
@@ -70,6 +80,17 @@ const DEFINITIONS = {
       user: ['user', ...FLOW],
       item: [...ITEM, ...FLOW],
       day: ['day', ...FLOW],
+      movement: [
+        'madeAt',
+        ...ITEM,
+        ...PLACE,
+        'user',
+        'reason',
+        'found',
+        'otherPlace',
+        'note',
+        'delta',
+      ],
     },
   },
   balances: {
@@ -90,16 +111,16 @@ const DEFINITIONS = {
     title: 'Low stock',
     filters: [...PERIOD, 'status'],
     views: {
-      branch: [...ITEM, 'branch', 'status', ...FIGURES, 'note'],
-      item: [...ITEM, 'status', ...FIGURES, 'note'],
+      branch: [...ITEM, 'branch', 'status', ...FIGURES, 'note', 'minimum'],
+      item: [...ITEM, 'status', ...FIGURES, 'note', 'minimum'],
     },
   },
   calculations: {
     title: 'Calculations',
     filters: PERIOD,
     views: {
-      item: [...ITEM, ...FIGURES, 'abc', 'note'],
-      branch: [...ITEM, 'branch', ...FIGURES, 'abc', 'note'],
+      item: [...ITEM, ...FIGURES, 'abc', 'note', 'minimum'],
+      branch: [...ITEM, 'branch', ...FIGURES, 'abc', 'note', 'minimum'],
     },
   },
   suggestions: {
@@ -162,6 +183,7 @@ const notesSchema = z
       points: z.array(z.object({ day: z.string(), unitsIn: z.number(), unitsOut: z.number() })),
     }),
     policy: z.object({ z: z.number(), leadTimeDays: z.number(), serviceLevel: z.number() }),
+    notice: z.string().describe('A sentence that explains surprising or missing figures'),
   })
   .partial();
 /** What a report says beside its rows. */

@@ -1,6 +1,6 @@
 import { mean, sampleStandardDeviation } from 'simple-statistics';
 
-import { abcClassifier, demandOf, policyOf, shortageOf, stockFigures } from './formulas';
+import { abcClassifier, demandOf, policyOf, shortageIn, stockFigures } from './formulas';
 
 const historyOf = (daily: number[]) => ({
   days: daily.length,
@@ -42,13 +42,17 @@ test('thirteen days are too little history, and fourteen are enough', () => {
 test('stock that never sells has no days of cover and is not low', () => {
   const figures = stockFigures(1, { mean: 0, deviation: 0 }, { z: 1.6, leadTimeDays: 7 });
   expect(figures).toMatchObject({ daysOfCover: null, reorderPoint: 0 });
-  expect(shortageOf(1, figures)).toBeNull();
+  expect(shortageIn({ quantity: 1, figures })).toBeNull();
 });
 
 test('stock is low at the reorder point itself, and out at zero without any history', () => {
   const figures = stockFigures(1, { mean: 1 / 49, deviation: 0 }, { z: 0, leadTimeDays: 49 });
-  expect([0, 1, 2].map(quantity => shortageOf(quantity, figures))).toEqual(['out', 'low', null]);
-  expect([0, 1].map(quantity => shortageOf(quantity, null))).toEqual(['out', null]);
+  expect([0, 1, 2].map(quantity => shortageIn({ quantity, figures }))).toEqual([
+    'out',
+    'low',
+    null,
+  ]);
+  expect([0, 1].map(quantity => shortageIn({ quantity, figures: null }))).toEqual(['out', null]);
 });
 
 test.each([

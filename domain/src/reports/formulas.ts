@@ -1,5 +1,7 @@
 import { probit } from 'simple-statistics';
 
+import { type Shortage, shortageOf } from '../shortage';
+
 /** With fewer days than this, a mean and a deviation say more about chance than about demand. */
 export const MIN_HISTORY_DAYS = 14;
 export const ABC_SHARES = { A: 0.8, B: 0.95 } as const;
@@ -62,9 +64,16 @@ export function stockFigures(
   };
 }
 
-export function shortageOf(quantity: number, figures: StockFigures | null): 'out' | 'low' | null {
-  if (quantity <= 0) return 'out';
-  return figures && quantity <= figures.reorderPoint ? 'low' : null;
+/** An item in a branch that carries it, or in the whole company. */
+export interface Stock {
+  quantity: number;
+  /** Null with too little history. */
+  figures: StockFigures | null;
+  minimum?: number;
+}
+
+export function shortageIn({ quantity, minimum, figures }: Stock): Shortage | null {
+  return shortageOf({ quantity, minimum, reorderPoint: figures?.reorderPoint, isCarried: true });
 }
 
 /**

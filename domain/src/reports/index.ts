@@ -3,4 +3,5 @@ export * from './cellText';
 export * from './columns';
 export * from './definitions';
 export * from './formulas';
+export * from './notices';
 export * from './rebalancing';

@@ -46,6 +46,13 @@ test('with too little history, only a branch that just stores the item gives it 
   expect(plan(shop, branch('Depot', 50, null, { onlyStores: true }))).toEqual(['10 Depot>Shop']);
 });
 
+test('a minimum sets the target, and a source stays above its own', () => {
+  const shop = branch('Shop', 3, 9, { minimum: 5 });
+  expect(plan(shop, branch('Mall', 50, null, { minimum: 10 }))).toEqual(['7 Mall>Shop']);
+  expect(plan(shop, branch('Mall', 14, null, { minimum: 10 }))).toEqual(['3 Mall>Shop']);
+  expect(plan(shop, branch('Mall', 4, 9, { minimum: 0 }))).toEqual(['4 Mall>Shop']);
+});
+
 test('no source falls below its target and no destination passes its own', () => {
   const branches = fc.array(fc.tuple(fc.nat(200), fc.nat(12)), { maxLength: 6 });
   const property = fc.property(branches, pairs => {

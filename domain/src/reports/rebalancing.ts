@@ -1,9 +1,7 @@
-import { shortageOf, type StockFigures } from './formulas';
+import { shortageIn, type Stock, type StockFigures } from './formulas';
 
 /** One item in one branch. */
-export interface Holding {
-  quantity: number;
-  figures: StockFigures | null;
+export interface Holding extends Stock {
   /** It only stores the item, so it can spare it without a history that shows no demand. */
   onlyStores: boolean;
   canReceive: boolean;
@@ -20,7 +18,18 @@ export function targetStock(figures: StockFigures, leadTimeDays: number): number
   return Math.ceil(figures.reorderPoint + figures.dailyDemand * leadTimeDays);
 }
 
-function surplusOf({ quantity, figures, onlyStores }: Holding, leadTimeDays: number): number {
+/** What a short branch is filled to. With a minimum it is twice that, as in the app's Refill. */
+export function targetOf({ minimum, figures }: Stock, leadTimeDays: number): number {
+  if (minimum !== undefined) return 2 * minimum;
+  return figures ? targetStock(figures, leadTimeDays) : 0;
+}
+
+function surplusOf(
+  { quantity, minimum, figures, onlyStores }: Holding,
+  leadTimeDays: number,
+): number {
+  // At its minimum the source would be low itself, and would ask for the same units back.
+  if (minimum !== undefined) return quantity - (minimum > 0 ? minimum + 1 : 0);
   if (figures) return quantity - targetStock(figures, leadTimeDays);
   return onlyStores ? quantity : 0;
 }
@@ -32,11 +41,11 @@ export function rebalance<H extends Holding>(
 ): Rebalancing<H>[] {
   const donors = holdings.map(from => ({ from, spare: surplusOf(from, leadTimeDays) }));
   const short = holdings
-    .filter(({ quantity, figures, canReceive }) => canReceive && shortageOf(quantity, figures))
+    .filter(holding => holding.canReceive && shortageIn(holding))
     .sort((a, b) => (a.figures?.daysOfCover ?? 0) - (b.figures?.daysOfCover ?? 0));
   const transfers: Rebalancing<H>[] = [];
   for (const to of short) {
-    let needed = to.figures ? targetStock(to.figures, leadTimeDays) - to.quantity : 0;
+    let needed = targetOf(to, leadTimeDays) - to.quantity;
     for (const donor of donors.sort((a, b) => b.spare - a.spare)) {
       const quantity = Math.min(needed, donor.spare);
       if (quantity <= 0) break;

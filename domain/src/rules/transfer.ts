@@ -1,6 +1,7 @@
 import type { TransferEntry, Unlogged } from '../activity';
 import { byTime, type Movement } from '../movements';
 import type { OperationOf } from '../operations';
+import { formatQuantity } from '../quantity';
 import type { Effects } from './books';
 import { bookBeforeCount, planFlow } from './counts';
 import { openLevel, post, refuseShortage } from './posting';
@@ -14,6 +15,7 @@ function postTransfer(
 ): Effects {
   const { itemId, fromZoneId, toZoneId, quantity, note = null, undoes = null, tallyId } = payload;
   const source = openLevel(itemId, fromZoneId, context);
+  const { ifAvailable = source.quantity } = payload;
   const destination = openLevel(itemId, toZoneId, context);
   const outflow = planFlow(source, -quantity, undone?.from.madeAt ?? context.at, context);
   const inflow = planFlow(destination, quantity, undone?.to.madeAt ?? context.at, context);
@@ -23,6 +25,13 @@ function postTransfer(
     if (held < quantity) refuseShortage(held, 'That is what was left when the zone was counted');
   }
   const from = post(outflow, payload, context);
+  if (ifAvailable !== source.quantity) {
+    const [was, is] = [ifAvailable, source.quantity].map(formatQuantity);
+    refuse(
+      'stock_changed',
+      `Someone may have made this transfer already: the source went from ${was} to ${is}`,
+    );
+  }
   const to = post(inflow, payload, context);
   const entry: Unlogged<TransferEntry> = {
     type: 'transfer',

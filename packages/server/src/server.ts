@@ -23,7 +23,6 @@ import { importRoutes } from './imports/routes';
 import { labelRoutes } from './labels/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
-import { Sealer } from './reports/chunks/sealer';
 import { reportRoutes } from './reports/routes';
 import { PAGE_RECORDS } from './snapshot/page';
 import { snapshotRoutes } from './snapshot/routes';
@@ -80,12 +79,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
   const { db } = database;
   const sessions = new Sessions(db, now, standIn);
   const realtime = new Realtime(app, db, sessions);
-  const sealer = new Sealer(database, err => app.log.error({ err }, 'Cannot prepare reports'));
-  app.addHook('onReady', () => sealer.start()).addHook('onClose', () => sealer.stop());
-  const commits = new Commits(database, now, notice => {
-    realtime.announce(notice);
-    sealer.notice(notice.companyId);
-  });
+  const commits = new Commits(database, now, notice => realtime.announce(notice));
   return {
     database,
     db,

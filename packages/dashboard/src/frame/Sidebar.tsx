@@ -8,11 +8,13 @@ import { useCompany } from '../company/useCompany';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { PAGE_GROUPS } from '../pages';
+import { useSharedQuery } from '../reports/useReport';
 
 /** A column on wide windows, and a bar with a menu on narrow ones. */
 export function Sidebar(): ReactElement {
   const { company, role } = useCompany();
   const [menuOpen, setMenuOpen] = useState(false);
+  const search = String(useSharedQuery());
   const groups = Object.entries(PAGE_GROUPS)
     .map(([heading, pages]) => ({
       heading,
@@ -38,7 +40,11 @@ export function Sidebar(): ReactElement {
           <div key={heading} role="group" aria-label={heading}>
             <small aria-hidden>{heading}</small>
             {pages.map(({ path, title, icon }) => (
-              <NavLink key={path} to={`/${company.id}/${path}`} onClick={() => setMenuOpen(false)}>
+              <NavLink
+                key={path}
+                to={{ pathname: `/${company.id}/${path}`, search }}
+                onClick={() => setMenuOpen(false)}
+              >
                 <Icon path={icon} />
                 {title}
               </NavLink>

@@ -12,12 +12,16 @@ import type { OpenReport } from './useReport';
 
 export function ExportButtons(props: { name: ReportName; report: OpenReport }): ReactElement {
   const { name, report } = props;
-  const { today } = useCompany();
-  const day = report.params.asOf ?? report.query.data?.period?.to ?? today;
+  const { today, branches } = useCompany();
+  const { asOf = today, branchId } = report.params;
+  const period = report.query.data?.period;
+  const branch = branches.find(({ id }) => id === branchId)?.name;
+  const days = period ? `${period.from}-to-${period.to}` : asOf;
+  const fileName = [name, branch, days].filter(Boolean).join('-');
   const download = useMutation({
     async mutationFn(format: ExportFormat) {
       const response = await request(report.url(`.${format}`, { offset: '' }));
-      saveFile(await response.blob(), `${name}-${day}.${format}`);
+      saveFile(await response.blob(), `${fileName}.${format}`);
     },
   });
   return (
@@ -28,7 +32,7 @@ export function ExportButtons(props: { name: ReportName; report: OpenReport }): 
           key={format}
           icon={mdiTrayArrowDown}
           aria-label={`Export ${format.toUpperCase()}`}
-          disabled={download.isPending}
+          disabled={download.isPending || !report.query.data || report.query.isPlaceholderData}
           onClick={() => download.mutate(format)}
         >
           {download.isPending && download.variables === format

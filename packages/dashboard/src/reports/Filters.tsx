@@ -75,7 +75,9 @@ export function Filters({ filters, report, periodLabel = 'Period' }: Props): Rea
       key={key}
       label={label}
       value={params[key] ?? ''}
-      onChange={({ target }) => change({ zoneId: '', [key]: target.value })}
+      onChange={({ target }) =>
+        change({ ...(key === 'branchId' && { zoneId: '' }), [key]: target.value })
+      }
     >
       <option value="">{all}</option>
       {options.map(({ id, name }) => (
@@ -87,13 +89,17 @@ export function Filters({ filters, report, periodLabel = 'Period' }: Props): Rea
   );
 
   const zonesHere = zones.filter(zone => zone.branchId === params.branchId);
+  const placeholder = params.by === 'movement' ? 'Item or note' : 'Name, SKU or barcode';
+  const listsItems = params.by !== 'zone' && params.by !== 'branch';
   const controls: Record<keyof ReportFilters, ReactElement | false> = {
-    search: typed('search', 'Search', { type: 'search', placeholder: 'Name, SKU or barcode' }),
+    search: typed('search', 'Search', { type: 'search', placeholder }),
     asOf: day('asOf', 'As of', today),
     from: day('from', `${periodLabel} from`, period?.from),
     to: day('to', 'To', period?.to),
     branchId: choice('branchId', 'Branch', 'All branches', branches),
     zoneId: zonesHere.length > 0 && choice('zoneId', 'Zone', 'All zones', zonesHere),
+    soldOut:
+      listsItems && choice('soldOut', 'Sold out', 'Left out', choicesOf({ true: 'Included' })),
     userId: choice('userId', 'User', 'Everyone', people),
     reason: choice('reason', 'Reason', 'All reasons', choicesOf(MOVEMENT_REASON_LABELS)),
     status: choice('status', 'Status', 'Low and out', choicesOf(SHORTAGE_LABELS)),

@@ -24,11 +24,7 @@ function formulasOf({ row, page: { policy } }: Props): [ColumnKey, string, strin
   const n = (figure: number | null = null): string => formatPrecisely(figure ?? 0);
   const leadTime = n(policy?.leadTimeDays);
   return [
-    [
-      'dailyDemand',
-      'units sold, net of undo ÷ days of history',
-      `${n(row.unitsSold)} ÷ ${n(row.historyDays)}`,
-    ],
+    ['dailyDemand', 'units sold ÷ days of history', `${n(row.unitsSold)} ÷ ${n(row.historyDays)}`],
     [
       'deviation',
       'σ, the sample standard deviation of daily sales. Days without sales count as 0.',
@@ -39,11 +35,13 @@ function formulasOf({ row, page: { policy } }: Props): [ColumnKey, string, strin
       `z × σ × √lead time, with z for a service level of ${n((policy?.serviceLevel ?? 0) * 100)}%`,
       `${n(policy?.z)} × ${n(row.deviation)} × √${leadTime}`,
     ],
-    [
-      'reorderPoint',
-      'daily demand × lead time + safety stock',
-      `${n(row.dailyDemand)} × ${leadTime} + ${n(row.safetyStock)}`,
-    ],
+    typeof row.minimum === 'number'
+      ? ['reorderPoint', 'The minimum that a manager set in the app stands in for the calculation.']
+      : [
+          'reorderPoint',
+          'daily demand × lead time + safety stock',
+          `${n(row.dailyDemand)} × ${leadTime} + ${n(row.safetyStock)}`,
+        ],
     [
       'abc',
       `The best sellers are A up to ${n(ABC_SHARES.A * 100)}% of all units sold, ` +

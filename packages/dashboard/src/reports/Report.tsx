@@ -12,7 +12,11 @@ import { Filters } from './Filters';
 import { type ReportColumn, tableColumns } from './tableColumns';
 import { type OpenReport, PAGE_SIZE, useReport } from './useReport';
 
-const VIEW_LABELS: Partial<Record<string, string>> = { line: 'Detail', transfer: 'Each transfer' };
+const VIEW_LABELS: Partial<Record<string, string>> = {
+  line: 'Detail',
+  transfer: 'Each transfer',
+  movement: 'Each movement',
+};
 
 interface Props {
   name: ReportName;
@@ -29,6 +33,8 @@ function Results(props: Props & { report: OpenReport; page: ReportPage }): React
   const { name, empty, summary, adaptColumns, report, page } = props;
   const { params, change, query } = report;
   const { company } = useCompany();
+  if (page.count === 0 && page.notice)
+    return <Empty title="Too little history">{page.notice}</Empty>;
   if (page.count === 0 && params.search) {
     return <Empty title={`Nothing for “${params.search}”`}>Try other words or filters.</Empty>;
   }
@@ -37,6 +43,11 @@ function Results(props: Props & { report: OpenReport; page: ReportPage }): React
   return (
     <div className="results" aria-busy={query.isPlaceholderData}>
       {summary?.(page)}
+      {page.notice && (
+        <p role="note" className="card padded">
+          {page.notice}
+        </p>
+      )}
       <DataTable
         label={REPORTS[name].title}
         columns={adaptColumns?.(columns, page) ?? columns}

@@ -29,7 +29,7 @@ export function SuggestionsPage(): ReactElement {
     <Report
       name="suggestions"
       periodLabel="Sales"
-      lead="From a branch above its target to one that is low. Target = reorder point + daily demand × lead time."
+      lead="From a branch that can spare an item to one that is low. Target = reorder point + daily demand × lead time, or twice a typed minimum."
       empty={{
         title: 'No transfers to suggest',
         advice: 'They appear when one branch is low on an item that another can spare.',

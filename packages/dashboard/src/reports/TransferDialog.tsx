@@ -2,9 +2,10 @@ import { formatQuantity, readTypedQuantity } from '@mbi/domain';
 import type { ReportRow } from '@mbi/domain/src/reports';
 import { type ReactElement, type SubmitEvent, useState } from 'react';
 
+import { useCompany } from '../company/useCompany';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
-import { TextField } from '../components/Field';
+import { SelectField, TextField } from '../components/Field';
 import { Problem } from '../components/States';
 import { useTransfer } from './useTransfer';
 
@@ -40,21 +41,33 @@ function Effect(props: {
 }
 
 export function TransferDialog({ suggestion, onDone, onClose }: Props): ReactElement {
-  const { name, unit, from, to, available = 0, held = 0 } = suggestion;
+  const { name, unit, from, available = 0, held = 0 } = suggestion;
   const [text, setText] = useState(String(suggestion.quantity));
   const { quantity, error } = readQuantity(text, available);
+  const { zones } = useCompany();
+  const [toZoneId, setToZoneId] = useState(suggestion.toZoneId ?? '');
+  // Without a shelf of the item's own there, the suggestion names only the branch.
+  const choices = suggestion.toZoneId
+    ? []
+    : zones.filter(zone => zone.branchId === suggestion.toBranchId && !zone.archived);
+  const to = [suggestion.to, choices.find(({ id }) => id === toZoneId)?.name]
+    .filter(Boolean)
+    .join(' › ');
   const transfer = useTransfer(suggestion);
   const rejection = transfer.data?.status === 'rejected' ? transfer.data.reason : null;
 
   function submit(event: SubmitEvent, close: () => void): void {
     event.preventDefault();
-    transfer.mutate(quantity, {
-      onSuccess({ status }) {
-        if (status !== 'applied') return;
-        onDone(`Transferred ${formatQuantity(quantity)} ${name} from ${from} to ${to}.`);
-        close();
+    transfer.mutate(
+      { quantity, toZoneId },
+      {
+        onSuccess({ status }) {
+          if (status !== 'applied') return;
+          onDone(`Transferred ${formatQuantity(quantity)} ${name} from ${from} to ${to}.`);
+          close();
+        },
       },
-    });
+    );
   }
 
   return (
@@ -70,6 +83,21 @@ export function TransferDialog({ suggestion, onDone, onClose }: Props): ReactEle
             readOnly={!transfer.isIdle}
             onChange={({ target }) => setText(target.value)}
           />
+          {!suggestion.toZoneId && (
+            <SelectField
+              label={`Zone in ${suggestion.to}`}
+              value={toZoneId}
+              disabled={!transfer.isIdle}
+              onChange={({ target }) => setToZoneId(target.value)}
+            >
+              <option value="">Choose a zone</option>
+              {choices.map(({ id, name: place }) => (
+                <option key={id} value={id}>
+                  {place}
+                </option>
+              ))}
+            </SelectField>
+          )}
           <dl className="formulas">
             <Effect place={`From ${from}`} within="zone" before={available} delta={-quantity} />
             <Effect place={`To ${to}`} within="branch" before={held} delta={quantity} />
@@ -86,7 +114,7 @@ export function TransferDialog({ suggestion, onDone, onClose }: Props): ReactEle
               <Button
                 type="submit"
                 variant="primary"
-                disabled={Boolean(error) || transfer.isPending}
+                disabled={Boolean(error) || !toZoneId || transfer.isPending}
               >
                 {transfer.error ? 'Send again' : 'Transfer'}
               </Button>

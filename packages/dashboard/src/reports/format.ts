@@ -18,5 +18,5 @@ export const formatDay = (day: string): string => dayFormat.format(new Date(day)
 export const formatPeriod = ({ from, to }: Period): string =>
   dayFormat.formatRange(new Date(from), new Date(to));
 
-export const formatTime = (time: string, timeZone: string): string =>
-  new Date(time).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short', timeZone });
+export const formatTime = (time: string, format: Intl.DateTimeFormatOptions): string =>
+  new Date(time).toLocaleString(undefined, format);

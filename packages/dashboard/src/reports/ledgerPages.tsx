@@ -1,4 +1,4 @@
-import { formatDelta } from '@mbi/domain';
+import { formatDelta, formatQuantity } from '@mbi/domain';
 import type { ReportPage } from '@mbi/domain/src/reports';
 import { lazy, type ReactElement, Suspense } from 'react';
 
@@ -29,26 +29,34 @@ export function StockPage(): ReactElement {
   );
 }
 
-const movementsSummary = ({ totals, series }: ReportPage): ReactElement => (
-  <>
-    <Headline
-      figures={{
-        'Units in': formatCell(totals, 'unitsIn'),
-        'Units out': formatCell(totals, 'unitsOut'),
-        Net: formatCell(totals, 'net'),
-      }}
-    />
-    <Suspense fallback={<div className="card chart" />}>
-      {series && <MovementsChart {...series} />}
-    </Suspense>
-  </>
-);
+function movementsSummary({ series, columns }: ReportPage): ReactElement | undefined {
+  if (!series) return undefined;
+  const unitsIn = series.points.reduce((sum, point) => sum + point.unitsIn, 0);
+  const unitsOut = series.points.reduce((sum, point) => sum + point.unitsOut, 0);
+  return (
+    <>
+      <Headline
+        figures={{
+          'Units in': formatQuantity(unitsIn),
+          'Units out': formatQuantity(unitsOut),
+          Net: formatDelta(unitsIn - unitsOut),
+        }}
+      />
+      {/* Single movements are there to be read, so they get the chart's room. */}
+      {!columns.includes('madeAt') && (
+        <Suspense fallback={<div className="card chart" />}>
+          <MovementsChart {...series} />
+        </Suspense>
+      )}
+    </>
+  );
+}
 
 export function MovementsPage(): ReactElement {
   return (
     <Report
       name="movements"
-      lead="What came into a zone or left it, on the day when it was recorded on the device."
+      lead="What came into a zone or left it, on the day when it happened. What was undone is left out."
       empty={{ title: 'No movements in this period', advice: LONGER_PERIOD }}
       summary={movementsSummary}
     />
@@ -84,7 +92,7 @@ export function TransfersPage(): ReactElement {
   return (
     <Report
       name="transfers"
-      lead="Stock that went from one branch to another. An undo is taken off its route."
+      lead="Stock that went from one branch to another. What was undone does not count."
       empty={{ title: 'No transfers between branches in this period', advice: LONGER_PERIOD }}
       summary={transfersSummary}
     />

@@ -6,10 +6,10 @@ import { formatPrecisely } from './format';
 import { FormulaDialog } from './FormulaDialog';
 import { Headline } from './Headline';
 import { Report } from './Report';
-import type { ReportColumn } from './tableColumns';
+import { formatCell, type ReportColumn } from './tableColumns';
 
 // These are shown with the formulas.
-const WORKINGS = ['historyDays', 'deviation', 'note'];
+const WORKINGS = ['historyDays', 'deviation', 'note', 'minimum'];
 const CALCULATED = ['dailyDemand', 'daysOfCover', 'safetyStock', 'reorderPoint', 'abc'] as const;
 type Calculated = (typeof CALCULATED)[number];
 
@@ -23,6 +23,8 @@ function explainedCell(
   explain: () => void,
 ): ReactElement {
   const missing = row[key] === null;
+  const isTyped = key === 'reorderPoint' && typeof row.minimum === 'number';
+  const figure = isTyped ? `Minimum ${formatCell(row, 'minimum')}` : column.cell(row);
   if (missing && key !== CALCULATED.find(other => row[other] === null)) {
     return <span className="muted">–</span>;
   }
@@ -33,7 +35,7 @@ function explainedCell(
       title="Show the formula"
       onClick={explain}
     >
-      {missing ? row.note : column.cell(row)}
+      {missing ? row.note : figure}
     </button>
   );
 }
@@ -87,7 +89,7 @@ export function LowStockPage(): ReactElement {
   return (
     <PlanningReport
       name="low-stock"
-      lead="Out of stock, or at or below the reorder point that the chosen days’ sales give."
+      lead="Out of stock, or at or below its minimum. With no minimum, the chosen days’ sales give a reorder point."
       empty={{ title: 'Nothing is low', advice: 'Items appear here when it is time to reorder.' }}
       summary={shortageSummary}
     />

@@ -1,4 +1,4 @@
-import { formatDelta, formatQuantity, placeLabel } from '@mbi/domain';
+import { formatDelta, formatQuantity, placeLabel, shortPlace } from '@mbi/domain';
 import {
   type ColumnKey,
   COLUMNS,
@@ -15,7 +15,17 @@ import { formatDay, formatFigure, formatTime } from './format';
 export type ReportColumn = TableColumn<ReportRow>;
 
 // An export has a column for each of these. On screen they are part of another cell.
-const FOLDED: ColumnKey[] = ['sku', 'barcode', 'unit', 'aisle', 'shelf'];
+const FOLDED: ColumnKey[] = [
+  'sku',
+  'barcode',
+  'unit',
+  'aisle',
+  'shelf',
+  'otherBarcodes',
+  'unitsPerScan',
+  'found',
+  'otherPlace',
+];
 
 const PATH_SEPARATOR = ' › ';
 
@@ -24,6 +34,12 @@ export function formatCell(row: ReportRow, key: ColumnKey): string {
   if (typeof value !== 'number') return value ?? '';
   if (COLUMNS[key].kind === 'figure') return formatFigure(value);
   return COLUMNS[key].kind === 'change' ? formatDelta(value) : formatQuantity(value);
+}
+
+/** What a single count found, or the other end of a single transfer. */
+function detailOf({ found, otherPlace, delta = 0 }: ReportRow): string | undefined {
+  if (otherPlace) return `${delta > 0 ? 'from' : 'to'} ${otherPlace}`;
+  return typeof found === 'number' ? `as ${formatQuantity(found)}` : undefined;
 }
 
 function cellOf(row: ReportRow, key: ColumnKey, timeZone: string): ReactNode {
@@ -36,8 +52,17 @@ function cellOf(row: ReportRow, key: ColumnKey, timeZone: string): ReactNode {
           <small>{[row.sku, row.barcode].filter(Boolean).join(' · ')}</small>
         </>
       );
-    case 'zone':
-      return placeLabel({ name: text, aisle: row.aisle ?? null, shelf: row.shelf ?? null });
+    case 'reason':
+      return (
+        <>
+          {text}
+          <small>{detailOf(row)}</small>
+        </>
+      );
+    case 'zone': {
+      const place = { name: text, aisle: row.aisle ?? null, shelf: row.shelf ?? null };
+      return row.madeAt ? shortPlace(place) : placeLabel(place);
+    }
     case 'from':
     case 'to': {
       const [branch, ...zone] = text.split(PATH_SEPARATOR);
@@ -61,7 +86,12 @@ function cellOf(row: ReportRow, key: ColumnKey, timeZone: string): ReactNode {
     case 'day':
       return formatDay(text);
     case 'madeAt':
-      return formatTime(text, timeZone);
+      return (
+        <>
+          {formatTime(text, { dateStyle: 'medium', timeZone })}
+          <small>{formatTime(text, { timeStyle: 'short', timeZone })}</small>
+        </>
+      );
     default:
       return row[key] === 0 ? <span className="muted">{text}</span> : text;
   }

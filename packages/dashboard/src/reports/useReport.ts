@@ -6,6 +6,7 @@ import { call } from '../api/client';
 import { useCompany } from '../company/useCompany';
 
 export const PAGE_SIZE = 50;
+const SHARED_FILTERS = ['from', 'to', 'branchId'];
 
 type ReportParams = Partial<Record<string, string>>;
 
@@ -21,10 +22,17 @@ export interface OpenReport {
 const queryOf = (params: ReportParams): URLSearchParams =>
   new URLSearchParams(Object.entries(params).filter((pair): pair is [string, string] => !!pair[1]));
 
+/** The query that goes along from one page to the next: the period and the branch. */
+export function useSharedQuery(): URLSearchParams {
+  const [search] = useSearchParams();
+  return new URLSearchParams([...search].filter(([key]) => SHARED_FILTERS.includes(key)));
+}
+
 /** A report whose view, filters, order and page are the address bar's query. */
 export function useReport(name: ReportName): OpenReport {
   const { company } = useCompany();
   const [search, setSearch] = useSearchParams();
+  const shared = Object.fromEntries(useSharedQuery());
   const known = [...REPORTS[name].filters, 'by', 'sort', 'order', 'offset'];
   const params = Object.fromEntries([...search].filter(([key]) => known.includes(key)));
   const url: OpenReport['url'] = (suffix, extra) =>
@@ -35,6 +43,8 @@ export function useReport(name: ReportName): OpenReport {
     placeholderData: keepPreviousData,
   });
   const change: OpenReport['change'] = changes =>
-    setSearch(queryOf({ ...params, offset: '', ...changes }), { replace: 'search' in changes });
+    setSearch(queryOf({ ...shared, ...params, offset: '', ...changes }), {
+      replace: 'search' in changes,
+    });
   return { params, change, url, query };
 }

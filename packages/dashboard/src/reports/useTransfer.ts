@@ -7,19 +7,27 @@ import { v4 as uuid } from 'uuid';
 import { call } from '../api/client';
 import { useCompany, useRefreshCompany } from '../company/useCompany';
 
-/** Sends one transfer. Its id is fixed, so however often it is sent, it is applied once. */
-export function useTransfer(suggestion: ReportRow): UseMutationResult<Outcome, Error, number> {
+interface Choice {
+  quantity: number;
+  toZoneId: string;
+}
+
+/**
+ * Sends one transfer. Its id is fixed, so however often it is sent, it is applied once. It is
+ * rejected if the source has changed, as it has once a colleague confirms the same suggestion.
+ */
+export function useTransfer(suggestion: ReportRow): UseMutationResult<Outcome, Error, Choice> {
   const { company, clockOffsetMs } = useCompany();
   const refresh = useRefreshCompany();
   const [id] = useState(() => uuid());
-  const { itemId = '', fromZoneId = '', toZoneId = '' } = suggestion;
+  const { itemId = '', fromZoneId = '', available: ifAvailable } = suggestion;
   return useMutation({
-    mutationFn: (quantity: number) =>
+    mutationFn: (choice: Choice) =>
       call<Outcome>('POST', '/ops', {
         id,
         companyId: company.id,
         kind: 'stock.transfer',
-        payload: { itemId, fromZoneId, toZoneId, quantity, note: 'Suggested transfer' },
+        payload: { itemId, fromZoneId, ...choice, ifAvailable, note: 'Suggested transfer' },
         clientCreatedAt: toIso(Date.now() + clockOffsetMs),
       } satisfies OperationOf<'stock.transfer'>),
     // Also after a lost answer: if it was applied, its suggestion must not stay on offer.

@@ -64,10 +64,15 @@ td.column-name {
 td:is(.column-from, .column-to) {
   min-width: 10rem;
 }
+td.column-note {
+  min-width: 8rem;
+  max-width: 16rem;
+  overflow-wrap: anywhere;
+}
 td:is(.column-madeAt, .column-day) {
   white-space: nowrap;
 }
-td:is(.column-quantity, .column-closing, .column-net) {
+td:is(.column-quantity, .column-closing, .column-net, .column-delta) {
   font-weight: 600;
 }
 .unit {
@@ -165,7 +170,15 @@ table:has(.unit) tfoot .column-quantity::after {
     white-space: normal;
     overflow-wrap: anywhere;
   }
-  .results td:is(:first-child, .column-name, .column-change, .column-detail, .column-reason) {
+  .results
+    td:is(
+      :first-child,
+      .column-name,
+      .column-change,
+      .column-detail,
+      .column-reason,
+      .column-note
+    ) {
     grid-column: 1 / -1;
     max-width: none;
   }
@@ -177,6 +190,9 @@ table:has(.unit) tfoot .column-quantity::after {
   }
   .results .column-action .button {
     width: 100%;
+  }
+  .results .badge {
+    white-space: normal;
   }
   .results td:empty {
     display: none;

@@ -17,17 +17,13 @@ import { type BackupLine, FORMAT } from './format';
 
 const CHUNK_ROWS = 2000;
 
-/**
- * Each table's primary key, or null if it is left out: sessions and cursors end with a restore, and
- * the reports' chunks are made again.
- */
+/** Each table's primary key, or null if it is left out: sessions and cursors end with a restore. */
 export const BACKUP_KEYS: { [Table in TableName]: ColumnOf<Table>[] | null } = {
   schemaVersion: null,
   tokens: null,
   challenges: null,
   rateLimits: null,
   commits: null,
-  reportChunks: null,
   restores: null,
   databaseId: ['id'],
   itemBarcodes: null,

@@ -1,4 +1,4 @@
-import { readSearch, type Spellings } from '@mbi/domain';
+import { fold, type Item, naturalKey, readSearch, type Spellings } from '@mbi/domain';
 import { type RawBuilder, sql } from 'kysely';
 
 // The app's search, as SQL over the stored search text. Both sides are in small letters already, so
@@ -24,3 +24,7 @@ export function searchRank(query = '', table = 'items'): RawBuilder<number> {
   return sql`case when ${sql.ref(`${table}.skuKey`)} = ${skuKey} then 0
     when ${has(table, whole)} then 1 else 2 end`;
 }
+
+/** Stored with each item, since no database sorts names as the app does. Namesakes go by SKU. */
+export const itemSortKeyOf = ({ name, sku }: Pick<Item, 'name' | 'sku'>): string =>
+  naturalKey(fold(`${name}\t${sku ?? ''}`));

@@ -7,6 +7,7 @@ import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { itemCodes } from './migrations/itemCodes';
 import { reportChunks } from './migrations/reportChunks';
+import { reportsInSql } from './migrations/reportsInSql';
 import { restores } from './migrations/restores';
 import { shelves } from './migrations/shelves';
 import { stockRule } from './migrations/stockRule';
@@ -26,6 +27,7 @@ const MIGRATIONS: readonly Migration[] = [
   itemCodes,
   activityFilters,
   shelves,
+  reportsInSql,
 ];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -15,6 +15,7 @@ import {
   type Zone,
 } from '@mbi/domain';
 
+import { itemSortKeyOf } from './itemSearch';
 import type {
   BranchRow,
   CatalogueRow,
@@ -114,6 +115,7 @@ export function itemRowOf(item: Item, stamp: number): ItemRow {
     otherBarcodes: jsonUnlessEmpty(item.otherBarcodes.map(code => [code.barcode, code.units])),
     minimums: jsonUnlessEmpty(item.minimums),
     searchText: itemSearchTextOf(item),
+    sortKey: itemSortKeyOf(item),
     skuKey: sku && !deletedAt ? skuKeyOf(sku) : null,
     barcodeKeys: deletedAt ? null : jsonUnlessEmpty(barcodeKeysOf(item)),
   });

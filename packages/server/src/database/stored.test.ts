@@ -12,7 +12,7 @@ import {
   TestCompany,
   TestUser,
 } from '../testing';
-import { matchesSearch } from './itemSearch';
+import { itemSortKeyOf, matchesSearch } from './itemSearch';
 import { SCHEMA_VERSION } from './migrate';
 import type { Storage } from './open';
 
@@ -47,6 +47,14 @@ describe.each(readdirSync(STORED))('data of schema version %s', version => {
       .select('name')
       .where(matchesSearch(`${name} ${barcode}`));
     expect(await found.execute()).toEqual([{ name }]);
+    const noted = await owner.call(
+      'GET',
+      `${company.path}/reports/movements?by=movement&search=window`,
+    );
+    expect(noted.body.rows).toMatchObject(Array(2).fill({ note: 'For the window' }));
+    for (const item of await db.selectFrom('items').selectAll().execute()) {
+      expect(item.sortKey).toBe(itemSortKeyOf(item));
+    }
     expect(await owner.batch(operations)).toMatchObject(outcomes);
     const [{ id, payload }] = operations;
     const back = { fromZoneId: payload.toZoneId, toZoneId: payload.fromZoneId, undoes: id };

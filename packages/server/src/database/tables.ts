@@ -92,6 +92,7 @@ export interface ItemRow extends CatalogueRow {
   otherBarcodes: string | null;
   minimums: string | null;
   searchText: string;
+  sortKey: string;
   /** The unique keys, which are null once the item is deleted. `barcodeKeys` is a JSON list. */
   skuKey: string | null;
   barcodeKeys: string | null;
@@ -155,21 +156,6 @@ export interface OutcomeRow extends Stamped {
   lastPosition: number | null;
 }
 
-/** Derived from the stamps since the chunk before. See reports/chunks. */
-export interface ReportChunkRow {
-  companyId: string;
-  upTo: number;
-  lineCount: number;
-  /** JSON lists of the ids and the levels that it is the first to name. */
-  zoneIds: string;
-  userIds: string;
-  levels: string;
-  itemIds: string;
-  /** JSON of the items that had these stamps when it was made. */
-  items: string;
-  lines: Buffer;
-}
-
 /** An import that wrote something. Each of its commits writes the row again, with a new stamp. */
 export interface ImportRecordRow extends Stamped {
   id: string;
@@ -207,7 +193,6 @@ export interface Tables {
   activity: ActivityRow;
   outcomes: OutcomeRow;
   imports: ImportRecordRow;
-  reportChunks: ReportChunkRow;
 }
 
 export type TableName = keyof Tables;

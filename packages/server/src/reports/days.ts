@@ -1,10 +1,9 @@
 import { toIso } from '@mbi/domain';
 import type { Period, ReportFilters } from '@mbi/domain/src/reports';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { DateTime, IANAZone } from 'luxon';
 
 import { ApiError } from '../errors';
-import { giveWay } from '../slices';
-import { firstIndexWhere } from './bisect';
 
 const MAX_PERIOD_YEARS = 50;
 const MINUTE_MS = 60_000;
@@ -15,13 +14,17 @@ export type Step = 'day' | 'week' | 'month';
 const calendarDay = (day: string): DateTime => DateTime.fromISO(day, { zone: 'utc' });
 
 export const addDays = (day: string, days: number): string =>
-  calendarDay(day).plus({ days }).toISODate()!;
+  toIso(Date.parse(day) + days * DAY_MS).slice(0, day.length);
 
 export const dayAt = (epochMs: number, zone: string): string =>
   DateTime.fromMillis(epochMs, { zone }).toISODate()!;
 
 export const countDays = ({ from, to }: Period): number =>
-  calendarDay(to).diff(calendarDay(from), 'days').days + 1;
+  (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+
+/** The first day of the week or month that a day is in. */
+export const firstDayOf = (step: Step, day: string): string =>
+  calendarDay(day).startOf(step).toISODate()!;
 
 /** Where clocks go back over midnight, the day starts at the first of the two. */
 function startOf(day: string, zone: string): number {
@@ -56,47 +59,41 @@ export function periodOf(asked: ReportFilters, lastDay: string, days: number): P
   return { from, to };
 }
 
-/** A period cut into days, weeks or months of the company's time zone. */
-export interface Buckets {
-  firstDays: string[];
-  /** A moment before the period is in the first bucket, and one after it in the last. */
-  indexOf(epochMs: number): number;
-}
-
-function firstDaysOf({ from, to }: Period, step: Step): string[] {
-  const first = calendarDay(from).startOf(step);
-  const length = Math.floor(calendarDay(to).diff(first, step).get(step)) + 1;
-  const dayOf = (index: number): string =>
-    step === 'day'
-      ? toIso(first.toMillis() + index * DAY_MS).slice(0, from.length)
-      : first.plus({ [step]: index }).toISODate()!;
-  return Array.from({ length }, (_, index) => (index === 0 ? from : dayOf(index)));
-}
-
-export async function bucketsOf(period: Period, step: Step, zone: string): Promise<Buckets> {
-  const firstDays = firstDaysOf(period, step);
+/** When each of the period's days starts, and then when the last one ends. */
+function dayStartsOf(period: Period, zone: string): number[] {
   const clock = IANAZone.create(zone);
-  const starts: number[] = [];
-  let offsetMinutes = NaN;
-  for (const day of firstDays) {
+  let offsetMinutes = 0;
+  return Array.from({ length: countDays(period) + 1 }, (_, index) => {
     // Asking the time zone is slow, and once is enough unless the clocks have changed.
-    let startMs = Date.parse(day) - offsetMinutes * MINUTE_MS;
-    if (clock.offset(startMs) !== offsetMinutes) {
-      startMs = startOf(day, zone);
-      offsetMinutes = clock.offset(startMs);
-    }
-    starts.push(startMs);
-    await giveWay();
+    const day = addDays(period.from, index);
+    const guessMs = Date.parse(day) - offsetMinutes * MINUTE_MS;
+    if (index > 0 && clock.offset(guessMs) === offsetMinutes) return guessMs;
+    const startMs = startOf(day, zone);
+    offsetMinutes = clock.offset(startMs);
+    return startMs;
+  });
+}
+
+/**
+ * The number of the period's days that have ended by a time. SQLite knows no time zones, so this is
+ * a division, which starts again after each day that does not have 24 hours.
+ */
+export function dayIndexOf(
+  time: Expression<number | null>,
+  period: Period,
+  zone: string,
+): RawBuilder<number> {
+  const starts = dayStartsOf(period, zone);
+  const days = starts.length - 1;
+  const startOfDay = (day: number): RawBuilder<number> => sql.lit(starts[day]!);
+  const cases = [sql`when ${time} < ${startOfDay(0)} then 0`];
+  for (let first = 0, day = 0; day < days; day++) {
+    if (starts[day + 1]! - starts[day]! === DAY_MS && day < days - 1) continue;
+    cases.push(sql`
+      when ${time} < ${startOfDay(day)}
+        then ${sql.lit(first)} + (${time} - ${startOfDay(first)}) / ${sql.lit(DAY_MS)}
+      when ${time} < ${startOfDay(day + 1)} then ${sql.lit(day)}`);
+    first = day + 1;
   }
-  starts[0] = -Infinity;
-  starts.push(Infinity);
-  let last = 0;
-  const search = (epochMs: number): number =>
-    firstIndexWhere(firstDays.length, index => starts[index + 1]! > epochMs);
-  return {
-    firstDays,
-    // Most movements are in the bucket of the one before.
-    indexOf: epochMs =>
-      epochMs >= starts[last]! && epochMs < starts[last + 1]! ? last : (last = search(epochMs)),
-  };
+  return sql`case ${sql.join(cases, sql` `)} else ${sql.lit(days)} end`;
 }

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { ReadableStream } from 'node:stream/web';
 
 import {
@@ -9,52 +9,60 @@ import {
   guardWorkbookCell,
 } from '@mbi/domain/src/reports';
 import { writeXlsxStream } from 'hucre/xlsx';
-import { DateTime } from 'luxon';
+import { IANAZone } from 'luxon';
 import Papa from 'papaparse';
 
-import { giveWay } from '../slices';
-import type { Table } from './table';
+import { cellOf } from './cells';
+import type { Sheet } from './table';
 
-const ROWS_PER_CHUNK = 100;
 const BYTE_ORDER_MARK = '\ufeff';
+const ROWS_PER_PART = 1000;
+const MINUTE_MS = 60_000;
 const NUMBER_FORMATS: Partial<Record<string, string>> = { text: '@', time: 'yyyy-mm-dd hh:mm:ss' };
-const WIDE_COLUMNS: ColumnKey[] = ['name', 'from', 'to', 'change', 'detail', 'reason'];
+const WIDE_COLUMNS: ColumnKey[] = [
+  'name',
+  'from',
+  'to',
+  'otherPlace',
+  'change',
+  'detail',
+  'reason',
+];
 
-export interface Sheet {
-  title: string;
-  columns: readonly ColumnKey[];
-  table: Table;
-  /** In the order that was asked for. */
-  rows: Int32Array;
-  timeZone: string;
-}
+type Export = Sheet & { title: string; timeZone: string };
 
 /** A spreadsheet's times have no zone, so a Date here holds the company's clock time as UTC. */
 type Cell = string | number | Date | null;
 
-async function* chunksOf({ columns, table, rows, timeZone }: Sheet): AsyncGenerator<Cell[][]> {
-  const cell = (row: number, key: ColumnKey): Cell => {
-    const value = table.cells[key]!(row);
-    if (COLUMNS[key].kind !== 'time') return value;
-    const time = DateTime.fromMillis(Date.parse(String(value)), { zone: timeZone });
-    return time.toUTC(0, { keepLocalTime: true }).toJSDate();
-  };
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
-    await giveWay();
-    yield Array.from(rows.subarray(start, start + ROWS_PER_CHUNK), row =>
-      columns.map(key => cell(row, key)),
+function* linesOf(
+  { columns, names, rows, timeZone }: Export,
+  written: (cell: Cell, key: ColumnKey) => Cell,
+): Generator<Cell[]> {
+  const clock = IANAZone.create(timeZone);
+  const clockTime = (epochMs: number): Date =>
+    new Date(epochMs + clock.offset(epochMs) * MINUTE_MS);
+  for (const row of rows) {
+    yield columns.map(key =>
+      written(key === 'madeAt' ? clockTime(row.madeAt!) : cellOf(names, row, key), key),
     );
   }
 }
 
-async function* csvOf(sheet: Sheet): AsyncGenerator<string> {
-  const lines = (rows: unknown[][]): string => `${Papa.unparse(rows)}\r\n`;
-  const written = (cell: Cell, index: number): Cell => {
-    if (cell instanceof Date) return cell.toISOString().slice(0, 19).replace('T', ' ');
-    return typeof cell === 'string' && sheet.columns[index] !== 'day' ? guardCell(cell) : cell;
-  };
-  yield BYTE_ORDER_MARK + lines([sheet.columns.map(key => COLUMNS[key].label)]);
-  for await (const rows of chunksOf(sheet)) yield lines(rows.map(row => row.map(written)));
+function csvCell(cell: Cell, key: ColumnKey): Cell {
+  if (cell instanceof Date) return cell.toISOString().slice(0, 19).replace('T', ' ');
+  return typeof cell === 'string' && key !== 'day' ? guardCell(cell) : cell;
+}
+
+async function csvOf(sheet: Export): Promise<Buffer> {
+  const { columns, rows } = sheet;
+  const bytesOf = (lines: Cell[][]): Buffer => Buffer.from(`${Papa.unparse(lines)}\r\n`);
+  const parts = [Buffer.from(BYTE_ORDER_MARK), bytesOf([columns.map(key => COLUMNS[key].label)])];
+  for (let start = 0; start < rows.length; start += ROWS_PER_PART) {
+    parts.push(
+      bytesOf([...linesOf({ ...sheet, rows: rows.slice(start, start + ROWS_PER_PART) }, csvCell)]),
+    );
+  }
+  return Buffer.concat(parts);
 }
 
 /** In a workbook `_x0041_` means A. So such an underscore is escaped, and what XML cannot hold. */
@@ -65,23 +73,17 @@ const escapeOf = (character: string): string =>
 const keptLiteral = (cell: Cell): Cell =>
   typeof cell === 'string' ? guardWorkbookCell(cell).replace(NEEDS_ESCAPE, escapeOf) : cell;
 
-function xlsxOf(sheet: Sheet): Readable {
-  async function* rows(): AsyncGenerator<Cell[]> {
-    for await (const chunk of chunksOf(sheet)) yield* chunk.map(row => row.map(keptLiteral));
-  }
+function xlsxOf(sheet: Export): Promise<Buffer> {
   const columns = sheet.columns.map(key => ({
     header: COLUMNS[key].label,
     numFmt: NUMBER_FORMATS[COLUMNS[key].kind],
     width: WIDE_COLUMNS.includes(key) ? 36 : 19,
   }));
   const options = { name: sheet.title, columns, freezePane: { rows: 1 } };
-  return Readable.fromWeb(writeXlsxStream(rows(), options) as ReadableStream);
+  return buffer(writeXlsxStream(linesOf(sheet, keptLiteral), options) as ReadableStream);
 }
 
-export const WRITERS: Record<ExportFormat, { type: string; write(sheet: Sheet): Readable }> = {
-  csv: { type: 'text/csv; charset=utf-8', write: sheet => Readable.from(csvOf(sheet)) },
-  xlsx: {
-    type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    write: xlsxOf,
-  },
+export const WRITERS: Record<ExportFormat, (sheet: Export) => Promise<Buffer>> = {
+  csv: csvOf,
+  xlsx: xlsxOf,
 };

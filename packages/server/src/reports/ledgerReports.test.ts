@@ -227,7 +227,7 @@ describe.each(ENGINES)('reports on %s', engine => {
     expect(await lines('stock', 'by=item', 'name')).toEqual(['Nut M6']);
   });
 
-  test('thousands of movements, read in parts and asked for at once, are each counted once', async () => {
+  test('thousands of movements, asked for at once, are each counted once', async () => {
     const { report, company, adjust, transfer, a, b } = await scene(server);
     const transfers = (count: number) =>
       Array.from({ length: count }, () => transfer('2030-07-03', a, b, 1));

@@ -61,6 +61,18 @@ describe.each(ENGINES)('planning on %s', engine => {
     expect(await bolt('from=2030-07-01&to=2030-12-31')).toEqual(['21 null']);
   });
 
+  test.each(['low-stock', 'suggestions'] as const)(
+    '%s says that 7 days of sales are too few',
+    async name => {
+      const { report } = await selling();
+      expect(await report(name, 'from=2030-07-24')).toMatchObject({
+        count: 0,
+        notice: expect.stringContaining('need 14 days'),
+      });
+      expect(await report(name, 'from=2030-07-17')).not.toHaveProperty('notice');
+    },
+  );
+
   test('each branch has its own figures and classes, which a search does not change', async () => {
     const { lines, company, adjust, a, b, nut, depot } = await selling();
     await company.apply(
@@ -106,6 +118,82 @@ describe.each(ENGINES)('planning on %s', engine => {
       rows.map(row => transfer(july(31), row.fromZoneId!, row.toZoneId!, row.quantity!)),
     );
     expect((await report('suggestions')).rows).toEqual([]);
+  });
+
+  test('a branch whose only delivery was undone is not out of stock, but one that sent all away is', async () => {
+    const { lines, company, adjust, transfer, a, b } = await scene(server);
+    const mistake = transfer(july(3), a, b, 5);
+    await company.apply([
+      adjust(july(2), a, 40, 'received'),
+      mistake,
+      transfer(july(4), b, a, 5, { undoes: mistake.id }),
+    ]);
+    expect(await lines('low-stock', '', 'branch status')).toEqual([]);
+    expect(await lines('calculations', 'by=branch', 'branch')).toEqual(['Depot']);
+    await company.apply([transfer(july(21), a, b, 40)]);
+    expect(await lines('low-stock', '', 'branch status')).toEqual(['Depot Out of stock']);
+    expect(await lines('calculations', 'by=branch', 'historyDays')).toEqual(['29', '10']);
+  });
+
+  test('a typed minimum stands in for the reorder point, with or without history', async () => {
+    const { lines, setMinimum, bolt, nut, shop, depot } = await selling();
+    const low = (query = '') => lines('low-stock', query, 'name status reorderPoint minimum');
+    await setMinimum(bolt, shop, 19);
+    expect(await low()).toEqual([]);
+    await setMinimum(bolt, shop, 20);
+    await setMinimum(nut, depot, 3);
+    const both = ['Bolt M6 Low 20 20', 'Nut M6 Out of stock 3 3'];
+    expect(await low()).toEqual(both);
+    expect(await low('by=item')).toEqual(both);
+    expect(await low(`by=item&branchId=${depot}`)).toEqual([both[1]]);
+    await setMinimum(nut, depot, 0);
+    expect(await low()).toEqual([both[0]]);
+    await setMinimum(bolt, depot, 5);
+    expect(await low('by=item')).toEqual(['Bolt M6 Low 25 25']);
+  });
+
+  test('a suggestion fills to twice the minimum, and never asks for the same units back', async () => {
+    const { lines, company, adjust, transfer, setMinimum, bolt, a, b, shop, depot } =
+      await scene(server);
+    await company.apply([adjust(july(30), a, 50, 'received')]);
+    await setMinimum(bolt, shop, 10);
+    expect(await lines('suggestions', '', 'to held target quantity')).toEqual(['Shop › B 0 20 20']);
+    await setMinimum(bolt, depot, 35);
+    expect(await lines('suggestions', '', 'quantity')).toEqual(['14']);
+    await company.apply([transfer(july(31), a, b, 14)]);
+    expect(await lines('suggestions', '', 'quantity')).toEqual([]);
+  });
+
+  test('a suggestion goes to the item’s own shelf, and with none it leaves the zone open', async () => {
+    const { report, company, adjust, transfer, setMinimum, bolt, nut, a, b, shop } =
+      await selling();
+    const goodsIn = await company.create('zone', { branchId: shop, name: 'A goods-in' });
+    await company.apply([
+      adjust(july(29), a, 99, 'received'),
+      adjust(july(29), a, 99, 'received', { itemId: nut }),
+      transfer(july(30), a, goodsIn, 2),
+    ]);
+    await setMinimum(nut, shop, 5);
+    const { rows } = await report('suggestions');
+    expect(rows).toMatchObject([
+      { itemId: bolt, toZoneId: b, to: 'Shop › B' },
+      { itemId: nut, toBranchId: shop, to: 'Shop' },
+    ]);
+    expect(rows[1]).not.toHaveProperty('toZoneId');
+  });
+
+  test('two people who confirm one suggestion move it once, and the second is told', async () => {
+    const { report, owner, company, adjust, transfer, bolt, a, b } = await selling();
+    await company.apply([adjust(july(30), a, 99, 'received')]);
+    const [{ quantity, available }] = (await report('suggestions')).rows;
+    const confirm = () => [transfer(july(31), a, b, quantity!, { ifAvailable: available })];
+    const outcomes = await Promise.all(
+      [owner, await company.addMember('staff')].map(user => user.batch(confirm())),
+    );
+    expect(outcomes.flat().filter(({ status }) => status === 'rejected')).toMatchObject([
+      { code: 'stock_changed', reason: expect.stringContaining('from 99 to 73') },
+    ]);
+    expect(await company.quantity(bolt, a)).toBe(73);
   });
 
   test('nothing is suggested into an archived branch', async () => {

@@ -86,6 +86,50 @@ describe.each(ENGINES)('report calls on %s', engine => {
     expect((await report('rejections', `userId=${owner.id}`)).count).toBe(451);
   });
 
+  test.each([
+    ['0050000463916', ['Cocoa']],
+    ['04904403', ['Cola']],
+    ['049000000443', ['Cola']],
+    ['04006381333931', ['T-shirt']],
+    ['15012345678907', ['Cocoa']],
+    ['tshirt', ['T-shirt']],
+    ['wsh6', ['Washer 1/2"']],
+    ['1/2”', ['Washer 1/2"']],
+    ['ارز', ['أرز']],
+    ['SK-12', ['Tea', 'Green tea']],
+    ['gr\0te', ['Green tea']],
+    ['tea', ['Tea', 'Green tea']],
+  ])('a search for %j finds what the app’s does, exact match first', async (search, names) => {
+    const { lines } = await (catalogue ??= searchedItems());
+    for (const report of ['stock', 'movements', 'balances', 'calculations'] as const) {
+      expect(await lines(report, `by=item&search=${encodeURIComponent(search)}`, 'name')).toEqual(
+        names,
+      );
+    }
+  });
+
+  let catalogue: ReturnType<typeof searchedItems> | undefined;
+  async function searchedItems() {
+    const s = await scene(server);
+    const ids = [];
+    for (const item of [
+      { name: 'Cocoa', barcode: '050000463916' },
+      { name: 'Cola', barcode: '049000000443' },
+      { name: 'T-shirt', barcode: '4006381333931' },
+      { name: 'Washer 1/2"', sku: 'WSH-6' },
+      { name: 'أرز' },
+      { name: 'Green tea', sku: 'SK-120' },
+      { name: 'Tea', sku: 'SK-12' },
+    ]) {
+      ids.push(await s.company.create('item', item));
+    }
+    await s.company.apply([
+      s.company.op('item.addBarcode', { id: ids[0], barcode: '15012345678907', units: 12 }),
+      ...ids.map(itemId => s.adjust('2030-07-30', s.a, 5, 'received', { itemId })),
+    ]);
+    return s;
+  }
+
   async function awkwardStock() {
     const s = await scene(server, 'Pacific/Auckland');
     const names = ['=1+1', 'Möhre, "extra" <b>&', '_x0041_', "'Tis"];
@@ -137,6 +181,73 @@ describe.each(ENGINES)('report calls on %s', engine => {
     const { sheets } = await readXlsx(await download(s, '/transfers.xlsx?by=transfer'));
     expect(sheets[0]?.rows[1]?.[0]).toEqual(new Date('2030-07-03T09:00Z'));
   });
+
+  /** Bolts come in cases, have sold out in Shop and have two minimums. Nuts have only a minimum. */
+  async function casesAndMinimums() {
+    const s = await scene(server);
+    const { company, adjust, bolt, nut } = s;
+    await company.apply([
+      company.op('item.addBarcode', { id: bolt, barcode: '15012345678907', units: 12 }),
+      company.op('item.addBarcode', { id: bolt, barcode: '73513537' }),
+      adjust('2030-07-02', s.a, 40, 'received'),
+      adjust('2030-07-02', s.b, 5, 'received'),
+      adjust('2030-07-03', s.b, -5, 'sold'),
+    ]);
+    await s.setMinimum(bolt, s.depot, 0);
+    await s.setMinimum(bolt, s.shop, 6);
+    await s.setMinimum(nut, s.shop, 2);
+    return s;
+  }
+
+  test('a stock export has further codes and minimums, and sold-out lines if asked', async () => {
+    const s = await casesAndMinimums();
+    const linesOf = async (path: string) =>
+      String(await download(s, path))
+        .trim()
+        .split('\r\n');
+    const lines = [
+      'Name,SKU,Barcode,Unit,Branch,Zone,Aisle,Shelf,Quantity,Other barcodes,Units per scan,Minimum',
+      "Bolt M6,,'030955168463,pcs,Depot,A,3,'02,40,15012345678907; 73513537,12; 1,0",
+      "Bolt M6,,'030955168463,pcs,Shop,B,,,0,15012345678907; 73513537,12; 1,6",
+      'Nut M6,NUT-6,,pcs,Shop,,,,,,,2',
+    ];
+    expect(await linesOf('/stock.csv')).toEqual(lines.slice(0, 2));
+    expect(await linesOf('/stock.csv?soldOut=true')).toEqual(lines);
+    expect(await s.lines('stock', `by=item&branchId=${s.shop}&soldOut=true`, 'name')).toEqual([
+      'Bolt M6',
+    ]);
+    expect(await s.report('stock', 'soldOut=true')).toMatchObject({
+      count: 3,
+      totals: { quantity: 40 },
+    });
+  });
+
+  const importInto = ({ owner, company }, file: Buffer, query = '') =>
+    owner.call('POST', `${company.path}/imports?${query}`, file, {
+      'content-type': 'application/octet-stream',
+    });
+
+  test('a 0 that is imported beside another branch’s stock is out of stock there', async () => {
+    const s = await scene(server);
+    const file = 'Name,SKU,Branch,Zone,Quantity\nMug,M,Depot,Back,40\nMug,M,Shop,Front,0\n';
+    await importInto(s, Buffer.from(file));
+    expect(await s.lines('low-stock', '', 'name branch status')).toEqual(['Mug Shop Out of stock']);
+    expect(await s.lines('movements', 'by=movement', 'branch delta')).toEqual(['Depot 40']);
+  });
+
+  test.each(EXPORT_FORMATS)(
+    'codes, minimums and sold-out lines in %s reach another company whole',
+    async format => {
+      const s = await casesAndMinimums();
+      const file = await download(s, `/stock.${format}?soldOut=true`);
+      const { body } = await importInto(s, file, 'preview=true&overwrite=true');
+      expect(body).toMatchObject({ problems: [], rows: Array(3).fill({ action: 'unchanged' }) });
+      const copy = { owner: s.owner, company: await s.owner.createCompany('Copy') };
+      await importInto(copy, file);
+      const path = '/stock.csv?soldOut=true';
+      expect(String(await download(copy, path))).toBe(String(await download(s, path)));
+    },
+  );
 
   test.each(EXPORT_FORMATS)('a stock export in %s imports again unchanged', async format => {
     const s = await awkwardStock();

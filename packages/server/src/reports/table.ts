@@ -1,92 +1,120 @@
-import { fold, naturalKey } from '@mbi/domain';
+import { toIso } from '@mbi/domain';
 import {
   type ColumnKey,
-  COLUMNS,
   hasTotal,
   ID_KEYS,
   type ReportNotes,
+  type ReportPage,
   type ReportQuery,
   type ReportRow,
 } from '@mbi/domain/src/reports';
 
-import { ascending, countInSlices, sortInSlices } from '../slices';
-import type { Cells } from './cells';
-import { Groups } from './groups';
+import { cellOf, LOOKUPS, type Names, type Row, sortKeyOf } from './cells';
+import type { Directory } from './directory';
+import { hasOtherBarcodes, readItemOrder, readItems } from './items';
+import { sortedBy } from './order';
+import type { Source } from './source';
 
-const READY_KEYS: { [Key in ColumnKey]?: keyof Cells } = { name: 'itemRank', madeAt: 'madeMs' };
-const LEAST_ROWS_PER_ROUND = 1000;
-
-type Order = Pick<ReportQuery, 'sort' | 'order'>;
-type SortKey = string | number | null;
-
-/** A whole report. A row is a number that its cells understand. */
+/** A report's rows. Names are looked up later, for the few that are sent. */
 export interface Table extends ReportNotes {
-  rows: Int32Array;
-  cells: Cells;
-  /** The default order, if it is not that of `rows`. */
-  usualOrder?: Required<Order>;
+  rows: Row[];
+  /** It comes before the order of names. */
+  usualSort?: [ColumnKey, 'asc' | 'desc'];
+  /** Set when the database has sorted the rows, and cut them to the page. */
+  paged?: Pick<ReportPage, 'count' | 'totals'>;
 }
 
-export function rowOf({ cells }: Table, row: number, columns: readonly ColumnKey[]): ReportRow {
-  return Object.fromEntries([...ID_KEYS, ...columns].map(key => [key, cells[key]?.(row)]));
+/** The rows that were asked for, with all that it takes to write them. */
+export interface Sheet extends Omit<ReportPage, 'rows'> {
+  rows: Row[];
+  names: Names;
 }
 
-export async function totalsOf(
-  { rows, cells }: Table,
-  columns: readonly ColumnKey[],
-): Promise<ReportRow> {
-  const totals: Record<string, number> = {};
-  for (const key of columns.filter(hasTotal)) {
-    const cellOf = cells[key] as (row: number) => number;
-    let total = 0;
-    await countInSlices(rows.length, at => (total += cellOf(rows[at]!)));
-    totals[key] = total;
-  }
-  return totals;
+/** A row is about a zone, a branch, a route between branches or a person. */
+function placeRankOf({ branches, zones, people }: Directory, row: Row): number {
+  const { zoneId, branchId, userId, fromId, toId } = row;
+  if (zoneId) return zones.get(zoneId)!.rank;
+  if (branchId) return branches.get(branchId)!.rank;
+  if (userId) return people.get(userId)?.rank ?? 0;
+  return (branches.get(fromId!)?.rank ?? 0) * branches.size + (branches.get(toId!)?.rank ?? 0);
 }
 
-async function sortKeysOf({ rows, cells }: Table, sort: ColumnKey): Promise<SortKey[]> {
-  const readyKey = READY_KEYS[sort];
-  const cellOf = cells[readyKey ?? sort]!;
-  const isText = !readyKey && COLUMNS[sort].kind === 'text';
-  const textKeys = new Groups((text: string) => naturalKey(fold(text)));
-  const keys = new Array<SortKey>(rows.length);
-  await countInSlices(rows.length, at => {
-    const value = cellOf(rows[at]!);
-    keys[at] = isText && value !== null ? textKeys.of(String(value)) : value;
-  });
-  return keys;
+/** By item and place. Each further sort keeps the order of the one before among its ties. */
+async function sortRows(
+  source: Source,
+  { rows, usualSort }: Table,
+  { sort, order, search }: ReportQuery,
+): Promise<Row[]> {
+  const { directory } = source;
+  const items = await readItemOrder(source, rows, search);
+  const itemRankOf = (row: Row): number => items.get(row.itemId!)?.rank ?? 0;
+  const places = directory.zones.size + directory.people.size + directory.branches.size ** 2;
+  let sorted = sortedBy(rows, row => itemRankOf(row) * places + placeRankOf(directory, row));
+  if (usualSort) sorted = sortedBy(sorted, row => row[usualSort[0]], usualSort[1]);
+  if (search) sorted = sortedBy(sorted, row => items.get(row.itemId!)?.closeness);
+  if (!sort) return sorted;
+  if (sort === 'name') return sortedBy(sorted, itemRankOf, order);
+  const names = {
+    ...directory,
+    items: await readItems(source, LOOKUPS[sort]?.[0] === 'itemId' ? rows : []),
+  };
+  return sortedBy(sorted, row => sortKeyOf(names, row, sort), order);
 }
 
-/** Compares two places in `rows`. Text sorts naturally, and empty cells come last either way. */
-async function comparerOf(table: Table, order?: Order): Promise<(a: number, b: number) => number> {
-  if (!order?.sort) return () => 0;
-  const keys = await sortKeysOf(table, order.sort);
-  const sign = order.order === 'asc' ? 1 : -1;
-  return (a, b) => {
-    const first = keys[a] as SortKey;
-    const second = keys[b] as SortKey;
-    if (first === null || second === null) return Number(first === null) - Number(second === null);
-    return sign * ascending(first, second);
+/** Further codes and minimums have their columns only where they are in use. */
+async function columnsOf(
+  source: Source,
+  view: readonly ColumnKey[],
+  rows: Row[],
+): Promise<ColumnKey[]> {
+  const hasCodes = view.includes('otherBarcodes') && (await hasOtherBarcodes(source));
+  const isUsed: Partial<Record<ColumnKey, boolean>> = {
+    otherBarcodes: hasCodes,
+    unitsPerScan: hasCodes,
+    minimum: rows.some(row => typeof row.minimum === 'number'),
+  };
+  return view.filter(key => isUsed[key] ?? true);
+}
+
+function totalsOf(rows: Row[], columns: readonly ColumnKey[]): ReportRow {
+  const sumOf = (key: ColumnKey): number =>
+    rows.reduce((sum, row) => sum + Number(row[key] ?? 0), 0);
+  return Object.fromEntries(columns.filter(hasTotal).map(key => [key, sumOf(key)]));
+}
+
+export async function sheetOf(
+  source: Source,
+  table: Table,
+  view: readonly ColumnKey[],
+  query: ReportQuery,
+): Promise<Sheet> {
+  const { rows: all, paged, period, series, policy, notice } = table;
+  const { offset, limit } = query;
+  const rows = paged ? all : (await sortRows(source, table, query)).slice(offset, offset + limit);
+  return {
+    columns: await columnsOf(source, view, all),
+    rows,
+    names: { ...source.directory, items: await readItems(source, rows) },
+    ...(paged ?? { count: all.length, totals: totalsOf(all, view) }),
+    period,
+    series,
+    policy,
+    notice,
   };
 }
 
-/** The first `count` rows in the order asked for. Ties keep the default order. */
-export async function firstRows(table: Table, order: Order, count: number): Promise<Int32Array> {
-  const { rows, usualOrder } = table;
-  if (!order.sort && !usualOrder) return rows.subarray(0, count);
-  const asked = await comparerOf(table, order);
-  const usual = await comparerOf(table, usualOrder);
-  const compare = (a: number, b: number): number => asked(a, b) || usual(a, b);
-  // A row that comes after the last of those kept so far is dropped after one comparison.
-  let kept: number[] = [];
-  const step = Math.max(count, LEAST_ROWS_PER_ROUND);
-  for (let start = 0; start < rows.length; start += step) {
-    const last = kept[count - 1];
-    await countInSlices(Math.min(step, rows.length - start), offset => {
-      if (last === undefined || compare(start + offset, last) < 0) kept.push(start + offset);
-    });
-    kept = (await sortInSlices(kept, compare)).slice(0, count);
-  }
-  return new Int32Array(kept.map(at => rows[at]!));
+export function pageOf({ names, rows, ...sheet }: Sheet): ReportPage {
+  const written = (row: Row, key: ColumnKey): unknown => {
+    if (key === 'madeAt') return toIso(row.madeAt!);
+    return hasTotal(key) ? row[key] : cellOf(names, row, key);
+  };
+  return {
+    ...sheet,
+    rows: rows.map(row =>
+      Object.fromEntries([
+        ...ID_KEYS.map(key => [key, row[key]]),
+        ...sheet.columns.map(key => [key, written(row, key)]),
+      ]),
+    ),
+  };
 }

@@ -25,6 +25,7 @@ const BLANK = {
   counted: null,
   undoes: null,
   corrects: null,
+  note: null,
   tallyId: null,
 };
 

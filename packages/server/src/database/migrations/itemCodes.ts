@@ -2,6 +2,7 @@ import { itemSearchTextOf } from '@mbi/domain';
 import { sql } from 'kysely';
 
 import type { Db, Engine } from '../database';
+import { itemSortKeyOf } from '../itemSearch';
 import type { MigrationStep } from '../migrate';
 import { DIALECTS } from './initial';
 
@@ -72,23 +73,26 @@ async function fillSearchTexts(tx: Db, engine: Engine): Promise<void> {
         item.companyId,
         item.id,
         itemSearchTextOf({ ...item, otherBarcodes: [] }),
+        itemSortKeyOf(item),
       ]),
     );
     const rows =
       engine === 'sqlite' ? sql`json_each(${texts})` : sql`json_array_elements(${texts}::json)`;
-    await sql`update items set "searchText" = texts.value ->> 2 from ${rows} as texts
+    await sql`update items set "searchText" = texts.value ->> 2, "sortKey" = texts.value ->> 3
+      from ${rows} as texts
       where "companyId" = texts.value ->> 0 and items.id = texts.value ->> 1`.execute(tx);
     last = items.at(-1)!;
   }
 }
 
-/** Further codes, minimums and the search text. Barcode keys grow from 13 digits to 14. */
+/** Further codes, minimums, and texts to search and sort by. Barcode keys grow from 13 digits to 14. */
 export function itemCodes(engine: Engine): MigrationStep[] {
   const { key, int, clustered } = DIALECTS[engine];
   return [
     `alter table items add column "otherBarcodes" text`,
     `alter table items add column minimums text`,
     `alter table items add column "searchText" ${key} not null default ''`,
+    `alter table items add column "sortKey" ${key} not null default ''`,
     `alter table items add column "barcodeKeys" text`,
     `create table "itemBarcodes" (
       "companyId" ${key} not null, "barcodeKey" ${key} not null, "itemId" ${key} not null,

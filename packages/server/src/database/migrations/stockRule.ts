@@ -14,7 +14,6 @@ export function stockRule(engine: Engine): string[] {
     where undo.undoes is not null
       and outcomes."companyId" = undo."companyId" and outcomes."operationId" = undo.undoes
       and original."operationId" = undo.undoes and original.corrects is null`,
-    `delete from "reportChunks"`,
     `create index movements_by_level
       on movements ("companyId", "itemId", "zoneId", coalesce("redatedAt", "madeAt"), position)`,
     `create index counts_by_level on movements ("companyId", "itemId", "zoneId", "madeAt")

@@ -1,10 +1,13 @@
-import { MOVEMENT_REASONS, type ReportQuery, type ViewOf } from '@mbi/domain/src/reports';
+import {
+  BELOW_ZERO_NOTICE,
+  MOVEMENT_REASONS,
+  type ReportQuery,
+  type ViewOf,
+} from '@mbi/domain/src/reports';
+import { sql } from 'kysely';
 
-import { countInSlices } from '../../slices';
-import { numberCells } from '../cells';
-import { groupLevels, NO_ROW } from '../grouping';
-import { indexesWhere } from '../rows';
-import { askedPeriod, select, type Source } from '../scope';
+import { stockAt } from '../ledger';
+import { askedPeriod, readAll, type Source } from '../source';
 import type { Table } from '../table';
 
 export async function balancesTable(
@@ -12,23 +15,29 @@ export async function balancesTable(
   query: ReportQuery<ViewOf<'balances'>>,
 ): Promise<Table> {
   const { period, startMs, endMs } = askedPeriod(source, query);
-  const { count, rowOfLevel, cells } = await groupLevels(
-    source,
-    await select(source, query),
-    query.by,
+  const key = `${query.by}Id` as const;
+  const moved = MOVEMENT_REASONS.map(reason =>
+    sql<number>`coalesce(-sum(quantity) filter (where reason = ${reason} and "madeAt" < ${endMs}), 0)`.as(
+      reason,
+    ),
   );
-  const opening = new Float64Array(count);
-  const closing = new Float64Array(count);
-  const moved = MOVEMENT_REASONS.map(() => new Float64Array(count));
-  const { level, reason, delta, madeMs, length } = source.ledger.lines;
-  await countInSlices(length, line => {
-    const row = rowOfLevel[level[line]!]!;
-    if (row === NO_ROW || madeMs[line]! >= endMs) return;
-    (madeMs[line]! < startMs ? opening : moved[reason[line]!]!)[row]! += delta[line]!;
-    closing[row]! += delta[line]!;
-  });
-
-  const rows = await indexesWhere(count, row => opening[row] || moved.some(sums => sums[row]));
-  const byReason = Object.fromEntries(MOVEMENT_REASONS.map((name, at) => [name, moved[at]]));
-  return { period, rows, cells: { ...cells, ...numberCells({ opening, ...byReason, closing }) } };
+  const sums = await readAll(
+    source,
+    source.tx
+      .selectFrom(stockAt(source, query, startMs).as('stock'))
+      .select([key, sql<number>`sum(quantity)`.as('opening'), ...moved])
+      .groupBy(key),
+  );
+  const rows = sums
+    .filter(row => row.opening || MOVEMENT_REASONS.some(reason => row[reason]))
+    .map(row =>
+      Object.assign(row, {
+        closing: MOVEMENT_REASONS.reduce((sum, reason) => sum + row[reason], row.opening),
+      }),
+    );
+  return {
+    period,
+    rows,
+    notice: rows.some(row => row.opening < 0 || row.closing < 0) ? BELOW_ZERO_NOTICE : undefined,
+  };
 }

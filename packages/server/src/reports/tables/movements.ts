@@ -1,112 +1,127 @@
+import { searchAmong, searchTextOf } from '@mbi/domain';
 import {
-  MOVEMENT_REASON_LABELS,
   MOVEMENT_REASONS,
+  type MovementReason,
   type Period,
+  type ReportNotes,
   type ReportQuery,
   type ViewOf,
 } from '@mbi/domain/src/reports';
+import { type Expression, sql } from 'kysely';
 
-import { countInSlices } from '../../slices';
-import { type Cells, numberCells, personCells } from '../cells';
-import { bucketsOf, countDays, type Step } from '../days';
-import { groupLevels } from '../grouping';
-import { indexesWhere } from '../rows';
-import { askedPeriod, select, type Selection, type Source } from '../scope';
+import { addDays, countDays, dayIndexOf, firstDayOf, type Step } from '../days';
+import { type Lines, standingLines, trueDelta } from '../ledger';
+import { listTable } from '../list';
+import { sortedBy } from '../order';
+import { askedPeriod, isAmong, isFound, readAll, type Source } from '../source';
 import type { Table } from '../table';
 
 const MAX_CHART_POINTS = 100;
 
 type Query = ReportQuery<ViewOf<'movements'>>;
-type Flows = Record<'movements' | 'unitsIn' | 'unitsOut', Float64Array>;
+type Flow<Key> = Record<'movements' | 'unitsIn' | 'unitsOut' | 'net', number> & { key: Key };
 
-const noFlows = (count: number): Flows => ({
-  movements: new Float64Array(count),
-  unitsIn: new Float64Array(count),
-  unitsOut: new Float64Array(count),
-});
-
-/** An undo is taken off the side that it reverses: an undone sale is less out, not more in. */
-function addTo(flows: Flows, row: number, delta: number, isUndo: boolean): void {
-  flows.movements[row]!++;
-  if (isUndo ? delta < 0 : delta > 0) flows.unitsIn[row]! += delta;
-  else flows.unitsOut[row]! -= delta;
+function readFlows<Key>(source: Source, lines: Lines, key: Expression<Key>): Promise<Flow<Key>[]> {
+  const changes = lines.select([sql<Key>`${key}`.as('key'), trueDelta.as('delta')]);
+  return readAll(
+    source,
+    source.tx
+      .selectFrom(changes.as('changes'))
+      .select([
+        'key',
+        sql<number>`count(*)`.as('movements'),
+        sql<number>`sum(case when delta > 0 then delta else 0 end)`.as('unitsIn'),
+        sql<number>`sum(case when delta < 0 then -delta else 0 end)`.as('unitsOut'),
+        sql<number>`sum(delta)`.as('net'),
+      ])
+      .groupBy('key')
+      .$castTo<Flow<Key>>(),
+  );
 }
 
-/** The rows that a view can have, in order, and which of them a line belongs to. */
-interface LineGrouping {
-  count: number;
-  rowOf(line: number): number;
-  cells: Cells;
-}
-
-async function groupLines(
-  source: Source,
-  selection: Selection,
-  by: Query['by'],
-  period: Period,
-): Promise<LineGrouping> {
-  const { lines, people } = source.ledger;
-  switch (by) {
-    case 'reason':
-      return {
-        count: MOVEMENT_REASONS.length,
-        rowOf: line => lines.reason[line]!,
-        cells: { reason: row => MOVEMENT_REASON_LABELS[MOVEMENT_REASONS[row]!] },
-      };
-    case 'user': {
-      const inOrder = source.catalogue.people;
-      const ranks = people.map(person => inOrder.indexOf(person));
-      const cells = personCells(row => inOrder[row]!);
-      return { count: inOrder.length, rowOf: line => ranks[lines.person[line]!]!, cells };
-    }
-    case 'day': {
-      const { firstDays, indexOf } = await bucketsOf(period, 'day', source.company.timeZone);
-      const cells = { day: (row: number) => firstDays[row]! };
-      return { count: firstDays.length, rowOf: line => indexOf(lines.madeMs[line]!), cells };
-    }
-    default: {
-      const { count, rowOfLevel, cells } = await groupLevels(source, selection, by);
-      return { count, rowOf: line => rowOfLevel[lines.level[line]!]!, cells };
-    }
-  }
-}
-
-function chartStepOf(period: Period): Step {
-  const days = countDays(period);
+function chartStepOf(days: number): Step {
   if (days <= MAX_CHART_POINTS) return 'day';
   return days <= MAX_CHART_POINTS * 7 ? 'week' : 'month';
 }
 
-export async function movementsTable(source: Source, query: Query): Promise<Table> {
-  const { period, startMs, endMs } = askedPeriod(source, query);
-  const selection = await select(source, query);
-  const { count, rowOf, cells } = await groupLines(source, selection, query.by, period);
-  const step = chartStepOf(period);
-  const { firstDays, indexOf } = await bucketsOf(period, step, source.company.timeZone);
-  const overTime = noFlows(firstDays.length);
-  const flows = noFlows(count);
-  const { people, lines } = source.ledger;
-  const { level, person, reason, delta, madeMs, undoneMs } = lines;
-  await countInSlices(lines.length, line => {
-    if (madeMs[line]! < startMs || madeMs[line]! >= endMs || !selection.levels[level[line]!])
-      return;
-    if (query.userId && people[person[line]!]!.userId !== query.userId) return;
-    if (query.reason && MOVEMENT_REASONS[reason[line]!] !== query.reason) return;
-    const isUndo = !Number.isNaN(undoneMs[line]);
-    addTo(flows, rowOf(line), delta[line]!, isUndo);
-    addTo(overTime, indexOf(madeMs[line]!), delta[line]!, isUndo);
-  });
+function seriesOf(period: Period, flows: Flow<number>[]): ReportNotes['series'] {
+  const days = countDays(period);
+  const step = chartStepOf(days);
+  const byDay = new Map(flows.map(flow => [flow.key, flow]));
+  const points: { day: string; unitsIn: number; unitsOut: number }[] = [];
+  for (let index = 0; index < days; index++) {
+    const day = addDays(period.from, index);
+    if (index === 0 || firstDayOf(step, day) === day) points.push({ day, unitsIn: 0, unitsOut: 0 });
+    points.at(-1)!.unitsIn += byDay.get(index)?.unitsIn ?? 0;
+    points.at(-1)!.unitsOut += byDay.get(index)?.unitsOut ?? 0;
+  }
+  return { step, points };
+}
 
-  const points = firstDays.map((day, at) => ({
-    day,
-    unitsIn: overTime.unitsIn[at]!,
-    unitsOut: overTime.unitsOut[at]!,
-  }));
-  const net = (row: number): number => flows.unitsIn[row]! - flows.unitsOut[row]!;
+/** Each word of the search may be in the item or in the note. */
+async function searchWithNotes(source: Source, lines: Lines, search = ''): Promise<Lines> {
+  if (!search) return lines;
+  const noted = await readAll(
+    source,
+    lines.select('note').where('note', 'is not', null).distinct(),
+  );
+  const notes = noted.map(({ note }) => ({ note: note!, text: searchTextOf([note!]) }));
+  const tests = [...new Set(search.split(/\s+/))].map(word => {
+    const found = searchAmong(notes, word, ({ text }) => text).map(({ note }) => note);
+    return sql<boolean>`(${isFound(source, word)} or ${isAmong('note', found)})`;
+  });
+  return lines.where(({ and }) => and(tests));
+}
+
+const otherLeg = sql<string | null>`case when reason = 'transfer' then (
+  select "zoneId" from movements leg where leg."companyId" = movements."companyId"
+    and leg.position = movements.position and leg.line = 1 - movements.line) end`;
+
+export async function movementsTable(source: Source, query: Query): Promise<Table> {
+  const { by, search } = query;
+  const { period, ...span } = askedPeriod(source, query);
+  const lines =
+    by === 'movement'
+      ? await searchWithNotes(source, standingLines(source, { ...query, search: '' }, span), search)
+      : standingLines(source, query, span);
+  const daily = await readFlows(
+    source,
+    lines,
+    dayIndexOf(sql.ref('madeAt'), period, source.company.timeZone),
+  );
+  const notes = { period, series: seriesOf(period, daily) };
+
+  if (by === 'movement') {
+    const list = lines.select([
+      'position',
+      'line',
+      'madeAt',
+      'itemId',
+      'branchId',
+      'zoneId',
+      'userId',
+      'note',
+      'reason as reasonId',
+      'counted as found',
+      otherLeg.as('otherId'),
+      trueDelta.as('delta'),
+    ]);
+    return { ...notes, ...(await listTable(source, list, 'delta', query)) };
+  }
+  if (by === 'day') {
+    const rows = sortedBy(daily, ({ key }) => key).map(flow => ({
+      ...flow,
+      day: addDays(period.from, flow.key),
+    }));
+    return { ...notes, rows };
+  }
+  const flows = await readFlows(source, lines, sql.ref<string>(by === 'reason' ? by : `${by}Id`));
+  const rows = flows.map(flow => Object.assign(flow, { [`${by}Id`]: flow.key }));
   return {
-    period,
-    series: { step, points },
-    rows: await indexesWhere(count, row => flows.movements[row]),
-    cells: { ...cells, ...numberCells(flows), net },
+    ...notes,
+    rows:
+      by === 'reason'
+        ? sortedBy(rows, ({ key }) => MOVEMENT_REASONS.indexOf(key as MovementReason))
+        : rows,
   };
 }

@@ -1,81 +1,107 @@
-import type { ReportQuery, ViewOf } from '@mbi/domain/src/reports';
+import { BELOW_ZERO_NOTICE, type ReportQuery, type ViewOf } from '@mbi/domain/src/reports';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
-import { countInSlices } from '../../slices';
-import { itemCells, numberCells, zoneCells } from '../cells';
+import { matchesSearch } from '../../database/itemSearch';
+import type { Row } from '../cells';
 import { endOf } from '../days';
-import { groupLevels, sortLevels, sumByRow } from '../grouping';
-import { indexesWhere } from '../rows';
-import { select, type Selection, type Source } from '../scope';
+import { isInUse } from '../directory';
+import { IS_IN_USE, itemIs } from '../items';
+import { FOR_EVER, stockAt } from '../ledger';
+import { isChosen, readAll, type Source } from '../source';
 import type { Table } from '../table';
 
 type Query = ReportQuery<ViewOf<'stock'>>;
+type Level = Required<Pick<Row, 'itemId' | 'zoneId' | 'branchId' | 'quantity'>>;
 
-interface Stock extends Selection {
-  /** By level. */
-  quantities: Float64Array;
+const PLACE = ['itemId', 'zoneId', 'branchId'] as const;
+const quantitySum = sql<number>`sum(quantity)`.as('quantity');
+
+/** A shelf stays the item's when it sells out, but not when a transfer empties it. */
+const isItsShelf = (source: Source): Expression<boolean> => sql`
+  ${itemIs(source, IS_IN_USE)}
+  and "zoneId" in (select id from zones where "companyId" = ${source.company.id} and ${IS_IN_USE})
+  and exists (
+    select 1 from "stockLevels" level where "companyId" = ${source.company.id}
+      and level."itemId" = stock."itemId" and level."zoneId" = stock."zoneId"
+      and "carriedSince" is not null and "emptiedAt" is null)`;
+
+/** What each zone holds of each item, now or at the end of `asOf`. */
+function levelsOf(source: Source, query: Query): SelectQueryBuilder<unknown, never, Level> {
+  const { tx, company } = source;
+  const { asOf, soldOut } = query;
+  if (!asOf && !soldOut) {
+    return tx
+      .selectFrom('stockLevels')
+      .select([...PLACE, 'quantity'])
+      .where(isChosen(source, query))
+      .where('quantity', '>', 0);
+  }
+  return tx
+    .selectFrom(stockAt(source, query, asOf ? endOf(asOf, company.timeZone) : FOR_EVER).as('stock'))
+    .select([...PLACE, quantitySum])
+    .groupBy(PLACE)
+    .having(sql<boolean>`sum(quantity) != 0 or ${soldOut ? isItsShelf(source) : sql`false`}`);
 }
 
-async function quantitiesAsOf({ ledger, company }: Source, day?: string): Promise<Float64Array> {
-  if (!day) return new Float64Array(ledger.levels.quantity);
-  const endMs = endOf(day, company.timeZone);
-  const { level, delta, madeMs, length } = ledger.lines;
-  const quantities = new Float64Array(ledger.levels.length);
-  await countInSlices(length, line => {
-    if (madeMs[line]! < endMs) quantities[level[line]!]! += delta[line]!;
-  });
-  return quantities;
-}
-
-async function stockedLevels(source: Source, { levels, quantities }: Stock): Promise<Int32Array> {
-  return sortLevels(
+/** With sold-out lines, a minimum in a branch that has no shelf for the item gets a row too. */
+async function byLine(source: Source, query: Query): Promise<Row[]> {
+  const { branchId, zoneId, search, soldOut } = query;
+  const lines: Row[] = await readAll(source, levelsOf(source, query));
+  const minimums = await readAll(
     source,
-    await indexesWhere(levels.length, level => levels[level] && quantities[level]),
+    source.tx
+      .selectFrom('itemMinimums')
+      .select(['itemId', 'branchId', 'minimum'])
+      .where(isChosen(source, { branchId, search }))
+      .where(itemIs(source, IS_IN_USE)),
+  );
+  if (minimums.length === 0) return lines;
+  const keyOf = (row: Row): string => `${row.itemId}${row.branchId}`;
+  const byKey = new Map(minimums.map(row => [keyOf(row), row.minimum]));
+  for (const line of lines) line.minimum = byKey.get(keyOf(line));
+  if (!soldOut || zoneId) return lines;
+  const shelved = new Set(lines.map(keyOf));
+  return lines.concat(
+    minimums.filter(
+      row => !shelved.has(keyOf(row)) && isInUse(source.directory.branches.get(row.branchId)!),
+    ),
   );
 }
 
-async function byLine(source: Source, stock: Stock): Promise<Table> {
-  const { item, zone } = source.ledger.levels;
-  const { byIndex } = source.catalogue.items;
-  const cells = {
-    ...itemCells(source.catalogue.items, level => byIndex[item[level]!]!),
-    ...zoneCells(level => zone[level]!),
-    ...numberCells({ quantity: stock.quantities }),
-  };
-  return { rows: await stockedLevels(source, stock), cells };
-}
-
 /** For the whole company, an item in use is listed even when there is none of it. */
-async function byItem(source: Source, stock: Stock, query: Query): Promise<Table> {
-  const listsEmpty = !query.branchId && !query.zoneId;
-  const grouping = await groupLevels(source, stock, 'item');
-  const quantity = await sumByRow(grouping, stock.quantities);
-  const rows = await indexesWhere(grouping.count, row => {
-    const { index, state } = source.catalogue.items.inOrder[row]!;
-    return quantity[row] || (listsEmpty && state === 'inUse' && stock.items[index]);
-  });
-  return { rows, cells: { ...grouping.cells, ...numberCells({ quantity }) } };
+function byItem(source: Source, query: Query): Promise<Row[]> {
+  const { tx } = source;
+  const itemsInUse = tx
+    .selectFrom('items')
+    .select(['id as itemId', sql.lit(0).as('quantity')])
+    .where('companyId', '=', source.company.id)
+    .where(matchesSearch(query.search))
+    .where(IS_IN_USE);
+  const stocked = tx
+    .selectFrom(levelsOf(source, query).as('levels'))
+    .select(['itemId', 'quantity']);
+  const all = query.branchId || query.zoneId ? stocked : stocked.unionAll(itemsInUse);
+  return readAll(
+    source,
+    tx.selectFrom(all.as('stock')).select(['itemId', quantitySum]).groupBy('itemId'),
+  );
 }
 
-async function byPlace(source: Source, stock: Stock, by: 'zone' | 'branch'): Promise<Table> {
-  const grouping = await groupLevels(source, stock, by);
-  const { item } = source.ledger.levels;
-  const levels = await stockedLevels(source, stock);
-  const items = new Int32Array(grouping.count);
-  const lastCounted = new Int32Array(grouping.count).fill(-1);
-  await countInSlices(levels.length, at => {
-    const level = levels[at]!;
-    const row = grouping.rowOfLevel[level]!;
-    if (lastCounted[row] !== item[level]) items[row]!++;
-    lastCounted[row] = item[level]!;
-  });
-  const quantity = await sumByRow(grouping, stock.quantities);
-  const rows = await indexesWhere(grouping.count, row => items[row]);
-  return { rows, cells: { ...grouping.cells, ...numberCells({ items, quantity }) } };
+function byPlace(source: Source, query: Query): Promise<Row[]> {
+  const place = query.by === 'zone' ? (['branchId', 'zoneId'] as const) : (['branchId'] as const);
+  const items = sql<number>`count(distinct "itemId") filter (where quantity != 0)`.as('items');
+  return readAll(
+    source,
+    source.tx
+      .selectFrom(levelsOf(source, query).as('levels'))
+      .select([...place, items, quantitySum])
+      .groupBy(place),
+  );
 }
+
+const VIEWS = { line: byLine, item: byItem, zone: byPlace, branch: byPlace };
 
 export async function stockTable(source: Source, query: Query): Promise<Table> {
-  const quantities = await quantitiesAsOf(source, query.asOf);
-  const stock = { ...(await select(source, query)), quantities };
-  if (query.by === 'line') return byLine(source, stock);
-  return query.by === 'item' ? byItem(source, stock, query) : byPlace(source, stock, query.by);
+  const rows = await VIEWS[query.by](source, query);
+  return { rows, notice: rows.some(row => row.quantity! < 0) ? BELOW_ZERO_NOTICE : undefined };
 }

@@ -1,131 +1,118 @@
-import { MAX_QUANTITY } from '@mbi/domain';
+import { MAX_QUANTITY, ownShelf } from '@mbi/domain';
 import {
   type Holding,
   rebalance,
   type Rebalancing,
   type ReportQuery,
-  shortageOf,
-  targetStock,
+  shortageIn,
+  targetOf,
 } from '@mbi/domain/src/reports';
 
-import { countInSlices } from '../../slices';
-import { type Cells, itemCells, pathOf } from '../cells';
-import { groupHoldings, type Holdings } from '../grouping';
-import type { Levels } from '../mirror/levels';
-import type { BranchNode, ZoneNode } from '../mirror/records';
-import { indexesWhere, runStarts } from '../rows';
-import { select, type Source } from '../scope';
+import { levelOf } from '../../database/rows';
+import type { LevelRow } from '../../database/tables';
+import type { Row } from '../cells';
+import { isInUse } from '../directory';
+import { IS_IN_USE } from '../items';
+import { groupBy, sortedBy } from '../order';
+import type { Source } from '../source';
 import type { Table } from '../table';
-import { type Outlook, outlookOf } from './demand';
+import { type Position, readPositions } from './demand';
 
-interface Stocked extends Holding {
-  branch: BranchNode;
-  levels: number[];
-  /** Where new stock would go. */
-  zone: ZoneNode | undefined;
-}
-
-interface Suggestion {
-  /** What it leaves. */
-  level: number;
-  available: number;
-  to: Stocked;
-  quantity: number;
-}
-
-const isOpen = ({ record }: BranchNode | ZoneNode): boolean =>
-  !record.archived && !record.deletedAt;
-
-/** An item's rows are next to each other. */
-function rowsOfItemIn(row: number, { count, itemIn }: Holdings): number[] {
-  let first = row;
-  while (first > 0 && itemIn(first - 1) === itemIn(row)) first--;
-  const rows: number[] = [];
-  for (let next = first; next < count && itemIn(next) === itemIn(row); next++) rows.push(next);
-  return rows;
-}
-
-function stockedIn(row: number, holdings: Holdings, outlook: Outlook, all: Levels): Stocked {
-  const branch = holdings.branchIn(row);
-  const levels = [...holdings.levelsIn(row)];
-  const [usual] = levels
-    .filter(level => isOpen(all.zone[level]!))
-    .sort((a, b) => all.lastMovedMs[b]! - all.lastMovedMs[a]!);
-  const zone = usual === undefined ? branch.zones.find(isOpen) : all.zone[usual];
-  return {
-    branch,
-    levels,
-    zone,
-    quantity: outlook.quantity[row]!,
-    figures: outlook.figuresIn(row),
-    onlyStores: branch.record.kind === 'warehouse' && outlook.unitsSold[row] === 0,
-    canReceive: isOpen(branch) && !!zone,
-  };
-}
+type BranchHolding = Holding & Required<Pick<Position, 'itemId' | 'branchId'>>;
+type Move = Rebalancing<BranchHolding>;
 
 /** A transfer leaves one zone, so what a branch gives is taken from its fullest zones in turn. */
-function transfersOf(
-  { from, to, quantity: wanted }: Rebalancing<Stocked>,
-  taken: Map<number, number>,
-  all: Levels,
-): Suggestion[] {
-  const leftIn = (level: number): number => all.quantity[level]! - (taken.get(level) ?? 0);
-  const suggestions: Suggestion[] = [];
-  let needed = Math.min(wanted, MAX_QUANTITY - to.quantity);
-  for (const level of from.levels.toSorted((a, b) => leftIn(b) - leftIn(a))) {
-    const quantity = Math.min(needed, leftIn(level));
-    if (quantity <= 0) break;
-    suggestions.push({ level, available: all.quantity[level]!, to, quantity });
-    taken.set(level, (taken.get(level) ?? 0) + quantity);
-    needed -= quantity;
+function takeFromZones(
+  { from, to, quantity }: Move,
+  levels: LevelRow[],
+  taken: Map<LevelRow, number>,
+): [from: LevelRow, quantity: number][] {
+  const leftIn = (level: LevelRow): number => level.quantity - (taken.get(level) ?? 0);
+  const inBranch = levels.filter(level => level.branchId === from.branchId);
+  const parts: [LevelRow, number][] = [];
+  let needed = Math.min(quantity, MAX_QUANTITY - to.quantity);
+  for (const level of sortedBy(inBranch, leftIn, 'desc')) {
+    const units = Math.min(needed, leftIn(level));
+    if (units <= 0) break;
+    parts.push([level, units]);
+    taken.set(level, (taken.get(level) ?? 0) + units);
+    needed -= units;
   }
-  return suggestions;
-}
-
-function cellsOf({ catalogue, ledger, company }: Source, suggestions: Suggestion[]): Cells {
-  const { item, zone } = ledger.levels;
-  const at = (row: number): Suggestion => suggestions[row]!;
-  return {
-    ...itemCells(catalogue.items, row => catalogue.items.byIndex[item[at(row).level]!]!),
-    fromZoneId: row => zone[at(row).level]!.record.id,
-    toZoneId: row => at(row).to.zone!.record.id,
-    from: row => pathOf(zone[at(row).level]!),
-    to: row => pathOf(at(row).to.zone!),
-    available: row => at(row).available,
-    held: row => at(row).to.quantity,
-    daysOfCover: row => at(row).to.figures!.daysOfCover,
-    target: row => targetStock(at(row).to.figures!, company.leadTimeDays),
-    quantity: row => at(row).quantity,
-  };
+  return parts;
 }
 
 export async function suggestionsTable(source: Source, query: ReportQuery): Promise<Table> {
-  const { levels } = source.ledger;
-  const holdings = await groupHoldings(source, await select(source, { search: query.search }));
-  const { count, itemIn, branchIn } = holdings;
-  const outlook = await outlookOf(source, query, holdings);
-  const isShort = (row: number): boolean =>
-    !!shortageOf(outlook.quantity[row]!, outlook.figuresIn(row)) && itemIn(row).state === 'inUse';
-  const shortRows = await indexesWhere(count, isShort);
-  const starts = await runStarts(shortRows, (a, b) => itemIn(a) === itemIn(b));
-
-  const isChosen = ({ branch }: Stocked): boolean =>
-    !query.branchId || branch.record.id === query.branchId;
-  const suggestions: Suggestion[] = [];
-  await countInSlices(starts.length - 1, run => {
-    const stocked = rowsOfItemIn(shortRows[starts[run]!]!, holdings)
-      .filter(row => !branchIn(row).record.deletedAt)
-      .map(row => stockedIn(row, holdings, outlook, levels));
-    const taken = new Map<number, number>();
-    for (const move of rebalance(stocked, source.company.leadTimeDays)) {
-      const transfers = transfersOf(move, taken, levels);
-      if (isChosen(move.from) || isChosen(move.to)) suggestions.push(...transfers);
-    }
+  const { database, tx, company, directory } = source;
+  const { branchId: chosenId, ...filters } = query;
+  const { notes, positions } = await readPositions(source, filters, 'branch', { among: IS_IN_USE });
+  const shortIds = new Set(positions.filter(shortageIn).map(({ itemId }) => itemId));
+  const levelRows = await database.findRows(tx, {
+    table: 'stockLevels',
+    companyId: company.id,
+    by: ['itemId'],
+    keys: Array.from(shortIds, id => [id]),
   });
-  return {
-    ...outlook.notes,
-    rows: Int32Array.from(suggestions.keys()),
-    usualOrder: { sort: 'daysOfCover', order: 'asc' },
-    cells: cellsOf(source, suggestions),
+  const levelsByItem = groupBy(
+    sortedBy(levelRows, ({ zoneId }) => directory.zones.get(zoneId)!.rank),
+    level => level.itemId,
+  );
+  const zonesByBranch = groupBy(
+    [...directory.zones.values()].filter(isInUse),
+    zone => zone.branchId,
+  );
+
+  const holdingOf = ({
+    itemId,
+    branchId = '',
+    quantity,
+    minimum,
+    figures,
+    unitsSold,
+  }: Position): BranchHolding => {
+    const branch = directory.branches.get(branchId)!;
+    const onlyStores = branch.kind === 'warehouse' && unitsSold === 0;
+    const canReceive = isInUse(branch) && zonesByBranch.has(branchId);
+    return { itemId, branchId, quantity, minimum, figures, onlyStores, canReceive };
   };
+  /** With no shelf of the item's own and several zones, the person who confirms has to choose. */
+  const shelfIn = (branchId: string, levels: LevelRow[]): string | undefined => {
+    const [first, second] = zonesByBranch.get(branchId)!;
+    return second
+      ? ownShelf(
+          { zone: id => directory.zones.get(id) },
+          levels.filter(level => level.branchId === branchId).map(levelOf),
+          branchId,
+        )?.zoneId
+      : first!.id;
+  };
+  const taken = new Map<LevelRow, number>();
+  const rowsOf = (move: Move): Row[] => {
+    const { itemId, branchId: toBranchId, quantity: held, figures } = move.to;
+    const levels = levelsByItem.get(itemId)!;
+    const toZoneId = shelfIn(toBranchId, levels);
+    const parts = takeFromZones(move, levels, taken);
+    if (chosenId && chosenId !== move.from.branchId && chosenId !== toBranchId) return [];
+    return parts.map(([{ zoneId, quantity: available }, quantity]) => ({
+      itemId,
+      fromZoneId: zoneId,
+      fromId: zoneId,
+      toBranchId,
+      toZoneId,
+      toId: toZoneId ?? toBranchId,
+      available,
+      held,
+      quantity,
+      daysOfCover: figures?.daysOfCover,
+      target: targetOf(move.to, company.leadTimeDays),
+    }));
+  };
+
+  const holdings = sortedBy(
+    positions.filter(({ itemId }) => shortIds.has(itemId)).map(holdingOf),
+    ({ branchId }) => directory.branches.get(branchId)!.rank,
+  );
+  const rows = [...groupBy(holdings, ({ itemId }) => itemId).values()]
+    .flatMap(branches => rebalance(branches, company.leadTimeDays))
+    .flatMap(rowsOf);
+  return { ...notes, rows, usualSort: ['daysOfCover', 'asc'] };
 }

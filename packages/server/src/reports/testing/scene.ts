@@ -33,6 +33,9 @@ export async function scene(server: Endpoint, timeZone = 'UTC') {
       msOf(at),
     );
 
+  const setMinimum = (id: string, branchId: string, minimum: number) =>
+    company.apply([company.op('item.setMinimum', { id, branchId, minimum })]);
+
   const get = (path: string, user = owner) => user.call('GET', `${company.path}/reports${path}`);
   async function report(name: ReportName, query = '') {
     const { status, body } = await get(`/${name}?${query}`);
@@ -49,5 +52,21 @@ export async function scene(server: Endpoint, timeZone = 'UTC') {
         .join(' '),
     );
   }
-  return { owner, company, depot, shop, a, b, c, bolt, nut, adjust, transfer, get, report, lines };
+  return {
+    owner,
+    company,
+    depot,
+    shop,
+    a,
+    b,
+    c,
+    bolt,
+    nut,
+    adjust,
+    transfer,
+    setMinimum,
+    get,
+    report,
+    lines,
+  };
 }
