@@ -99,7 +99,13 @@ const restoreSchema = z.object({
   backedUpAt: z.string(),
   membersKept: z.boolean().describe('False if members and roles went back to the backup’s'),
   lostImports: z
-    .array(z.object({ filename: z.string(), at: z.string().describe('The time it was given') }))
+    .array(
+      z.object({
+        filename: z.string().describe('Empty if it was given none'),
+        kind: z.string().describe('Its "as": stock, sold or received'),
+        at: z.string().describe('The time that it was given'),
+      }),
+    )
     .describe('Empty for roles that cannot import'),
 });
 export type RestoreDetails = z.infer<typeof restoreSchema>;

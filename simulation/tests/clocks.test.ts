@@ -159,6 +159,18 @@ test('work from before a flat battery keeps its times, and later work follows it
   expect([await shop.booked(), messagesOf(ann)]).toEqual([[38, 0], []]);
 });
 
+test('a count in doubt gets its notice although the other change is over 500 entries back', async () => {
+  sleep(2 * HOUR);
+  await shop.save(ann, shop.count(50, 50));
+  const elsewhere = Array.from({ length: 500 }, () => shop.adjust(1, { zoneId: shop.zoneB }));
+  await shop.pass(10_000);
+  await shop.office.apply(shop.companyId, [shop.adjust(-10), ...elsewhere]);
+  sleep(2 * HOUR);
+  ann.clockErrorMs = -HOUR;
+  await shop.reconnect(ann);
+  expect(messagesOf(ann)).toEqual([COUNT_AGAIN]);
+});
+
 test('what may have been sent keeps its time when the offset moves', async () => {
   await shop.reconnect(ann);
   ann.link.behaviour = () => 'lost answer';

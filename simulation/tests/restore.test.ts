@@ -1,4 +1,5 @@
 import type { BackupMethod } from '../world/host';
+import { OWNER } from '../world/office';
 import type { Phone } from '../world/phone';
 import {
   ANN,
@@ -172,6 +173,26 @@ describe('after a backup', () => {
     await comeBack(ann);
     expect(await shop.booked()).toEqual([45, 0]);
   });
+});
+
+test('a banner names a lost import, and running it again heals the work on its items', async () => {
+  await shop.host.backUp('command');
+  const url = `/companies/${shop.companyId}/imports?filename=mugs.csv`;
+  const importMugs = () => shop.office.request(OWNER, { method: 'POST', url, body: 'Name\nMug\n' });
+  await importMugs();
+  await shop.sync(ann);
+  const [mug] = ann.view.searchItemIds('mug');
+  await saveAndSync(ann, shop.adjust(3, { itemId: mug }));
+  await restore();
+  await comeBack(ann);
+  const lostImports = [{ filename: 'mugs.csv', kind: 'stock', at: expect.stringMatching(/^2030/) }];
+  expect(ann.view.banners()).toMatchObject([
+    { message: expect.stringContaining('“mugs.csv”'), lostImports },
+  ]);
+  expect(badge(ann)).toBe('1 rejected');
+  await importMugs();
+  await shop.sync(ann);
+  expect([ann.view.unitsOfItem(mug!), badge(ann)]).toEqual([3, 'Synced']);
 });
 
 describe('a server that starts on an empty folder', () => {

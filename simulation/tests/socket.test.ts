@@ -5,7 +5,7 @@ import { openChangeSocket } from '@mbi/client';
 import { startServer } from '@mbi/server';
 import { createDevice, type Device, type DeviceState, type KeyValueStorage } from '@mbi/sync';
 
-// The one test on real sockets. The devices' timers never fire, so only a notice can bring a pull.
+// The one test on real sockets. The devices' timers never fire, so only an event can bring a pull.
 
 const cleanUps: (() => Promise<void>)[] = [];
 afterEach(async () => {
@@ -28,7 +28,7 @@ function until(device: Device, isDone: (state: DeviceState) => unknown) {
   });
 }
 
-test('notices arrive over Socket.IO, also after the server has refused the token', async () => {
+test('change events arrive over Socket.IO, also after the server has refused the token', async () => {
   let skippedMs = 0;
   let code = '';
   const mailer = {
@@ -85,7 +85,7 @@ test('notices arrive over Socket.IO, also after the server has refused the token
   }
   await expectToHearOf('Bolt M6');
 
-  // The line breaks, and the token expires after the pull which that sets off.
+  // The socket breaks, and the token expires after the pull which that sets off.
   const [, connection] = await upgraded;
   connection.destroy();
   await once(joins, 'down');

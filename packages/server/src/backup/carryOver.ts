@@ -85,7 +85,7 @@ export async function carryOver(
     const { id: companyId } = company;
     const lostImports = imports
       .filter(row => row.companyId === companyId && company.deletedAt === null)
-      .map(row => ({ filename: row.filename, at: toIso(row.at) }));
+      .map(({ filename, kind, at }) => ({ filename, kind, at: toIso(at) }));
     result.lostImports.push(...lostImports.map(lost => ({ ...lost, company: company.name })));
     const details: RestoreDetails = {
       restoredAt: toIso(nowMs),

@@ -95,8 +95,9 @@ export function describeRestore(restored: Restored): string {
       : 'Members and roles are those of the backup. Check Members in each company: ' +
         'anyone who was removed since then has access again.',
     ...lostImports.map(
-      ({ company, filename, at }) =>
-        `Lost an import in ${company}: ${JSON.stringify(filename)}. Import it again with the time ${at}.`,
+      ({ company, filename, kind, at }) =>
+        `Lost an import in ${company}: ${filename ? JSON.stringify(filename) : 'a file with no name'}. ` +
+        `Import it again as ${kind}, with the time ${at}.`,
     ),
     safetyCopy && `The data that it replaced is in ${safetyCopy}`,
   ];

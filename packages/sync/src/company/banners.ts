@@ -35,7 +35,9 @@ export function roleBanner(role: Role): Banner {
 export function restoreBanner(role: Role, details?: RestoreDetails): Banner {
   const checkMembers = can(role, 'manageMembers') && !details?.membersKept;
   const lostImports = details?.lostImports ?? [];
-  const filenames = lostImports.map(({ filename }) => `“${filename}”`).join(', ');
+  const filenames = lostImports
+    .map(({ filename }) => (filename ? `“${filename}”` : 'a file with no name'))
+    .join(', ');
   const sentences = [
     'This device has sent its changes again, and the others will when they sync.',
     checkMembers && 'Check Members: anyone removed since the backup has access again.',
