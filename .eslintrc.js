@@ -1,3 +1,5 @@
+const SERVER_LAYERS = require('./packages/server/layers');
+
 const SERVER = ['@mbi/server', '@mbi/server/*'];
 const CLIENT = ['@mbi/client', '@mbi/client/*'];
 const SYNC = ['@mbi/sync', '@mbi/sync/*'];
@@ -5,11 +7,12 @@ const APPS = ['@mbi/mobile', '@mbi/mobile/*', '@mbi/dashboard', '@mbi/dashboard/
 const REACT_NATIVE = ['react-native*', '@react-native*', '@react-navigation/*'];
 const NODE = ['node:*'];
 const BEYOND_THE_APP = [...SERVER, '@mbi/dashboard', ...NODE];
+const BEYOND_THE_SERVER = [...CLIENT, ...SYNC, ...APPS, ...REACT_NATIVE];
 const TESTS = ['*.test.*', '*.spec.*', '*.stories.*', '**/testing/**'];
 
 /** Imports point one way: mobile → sync → client → domain, dashboard → client, server → domain. */
 const mayNotImport = (folder, group, part = 'src') => ({
-  files: [`${folder}/${part}/**`],
+  files: [`${folder}/${part}/**`, `${folder}/${part}.ts`],
   excludedFiles: TESTS,
   rules: {
     'no-restricted-imports': [
@@ -28,6 +31,13 @@ const mayNotImport = (folder, group, part = 'src') => ({
     ],
   },
 });
+
+/** Keeps a part of the server from importing a later layer, and from importing migrations. */
+const serverLayer = (layer, part = layer, more = ['**/migrations/*']) => {
+  const later = SERVER_LAYERS.slice(SERVER_LAYERS.indexOf(layer) + 1);
+  const paths = ['.', '..', '../..', '../../..'].flatMap(up => later.map(name => `${up}/${name}`));
+  return mayNotImport('packages/server', [...BEYOND_THE_SERVER, ...paths, ...more], `src/${part}`);
+};
 
 module.exports = {
   root: true,
@@ -89,7 +99,8 @@ module.exports = {
       'react',
     ]),
     mayNotImport('packages/sync', [...SERVER, ...APPS, ...REACT_NATIVE, ...NODE, 'react']),
-    mayNotImport('packages/server', [...CLIENT, ...SYNC, ...APPS, ...REACT_NATIVE]),
+    ...SERVER_LAYERS.map(layer => serverLayer(layer)),
+    serverLayer('database', 'database/migrate', []),
     mayNotImport('packages/dashboard', [...SYNC, ...SERVER, '@mbi/mobile', ...REACT_NATIVE]),
     mayNotImport('mobile', BEYOND_THE_APP),
     mayNotImport('mobile', [...BEYOND_THE_APP, '**/navigators/*'], 'src/features'),

@@ -1,27 +1,12 @@
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
-} from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-
-import type { Sessions } from './auth/sessions';
 import type { Database, Db } from './database/database';
 import type { Storage } from './database/open';
 import type { Mailer } from './mail';
 import type { Realtime } from './realtime/realtime';
+import type { Sessions } from './sessions/sessions';
 import type { Commits } from './writing/commits';
 import type { OperationQueue } from './writing/queue';
 
-export type App = FastifyInstance<
-  RawServerDefault,
-  RawRequestDefaultExpression,
-  RawReplyDefaultExpression,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
+export type { App } from './http/app';
 
 /** What the routes share. Each group of routes is a Fastify plugin that takes it as its options. */
 export interface Context {

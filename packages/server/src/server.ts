@@ -5,7 +5,6 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { activityRoutes } from './activity/routes';
 import { emailCodeRoutes, profileRoutes, sessionRoutes } from './auth/routes';
-import { Sessions } from './auth/sessions';
 import { invitationRoutes, memberRoutes } from './companies/memberRoutes';
 import { companyRoutes } from './companies/routes';
 import type { App, Context } from './context';
@@ -24,6 +23,7 @@ import { labelRoutes } from './labels/routes';
 import { type Mailer, terminalMailer } from './mail';
 import { Realtime } from './realtime/realtime';
 import { reportRoutes } from './reports/routes';
+import { Sessions } from './sessions/sessions';
 import { PAGE_RECORDS } from './snapshot/page';
 import { snapshotRoutes } from './snapshot/routes';
 import { standInRoutes } from './standIn/routes';

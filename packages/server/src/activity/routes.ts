@@ -1,14 +1,19 @@
 import { answers, requests } from '@mbi/domain';
 
-import { companyParams as params, requireMember } from '../companies/access';
-import type { App, Context } from '../context';
+import { companyParams as params, requireMember } from '../access';
+import type { Database } from '../database/database';
+import type { App } from '../http/app';
 import { entryOf } from './rows';
 import { searchActivity } from './search';
 import { readTallyTotals } from './tallies';
 
 const DEFAULT_PAGE = 50;
 
-export async function activityRoutes(app: App, { db, database }: Context): Promise<void> {
+export async function activityRoutes(
+  app: App,
+  { database }: { database: Database },
+): Promise<void> {
+  const { db } = database;
   const schema = {
     summary: 'Read the activity log, newest first',
     params,

@@ -4,7 +4,7 @@ import { CODE_LIFE_MINUTES } from '@mbi/domain';
 
 import type { Context } from '../context';
 import { ApiError } from '../errors';
-import { hashOf, newSecret } from './secrets';
+import { hashOf, newSecret } from '../sessions/secrets';
 
 const MAX_TRIES = 5;
 

@@ -9,14 +9,14 @@ import {
 } from '@mbi/domain';
 import type * as z from 'zod';
 
+import { requireMember } from '../access';
 import { requireAdmitted } from '../auth/admission';
-import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
 import { companyOf } from '../database/rows';
 import { ApiError } from '../errors';
 import { spend } from '../rateLimits';
-import { requireMember } from './access';
+import type { Caller } from '../sessions/sessions';
 import { addOwner, findMembership } from './members';
 
 /** Whoever made the invitation as it now stands, which the log knows. */

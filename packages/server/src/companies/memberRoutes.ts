@@ -1,12 +1,12 @@
 import { answers, requests } from '@mbi/domain';
 import * as z from 'zod';
 
+import { companyParams as params, requireMember } from '../access';
 import { readUser } from '../auth/users';
 import type { App, Context } from '../context';
 import { NO_CONTENT } from '../http/openapi';
 import { terminalMailer } from '../mail';
 import { refund, spend } from '../rateLimits';
-import { companyParams as params, requireMember } from './access';
 import { changeMember, decline, invite, join, leave, listMembers } from './members';
 
 const memberParams = params.extend({ memberId: z.string() });

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { LAST_OWNER_MESSAGE, type Membership, type Role, toIso } from '@mbi/domain';
 
-import type { Caller } from '../auth/sessions';
+import { isId, notAMember, requireMember, requirePermission } from '../access';
 import type { Db } from '../database/database';
 import { optionalIso } from '../database/rows';
 import type { MembershipRow } from '../database/tables';
 import { ApiError } from '../errors';
+import type { Caller } from '../sessions/sessions';
 import type { Commit } from '../writing/commit';
-import { isId, notAMember, requireMember, requirePermission } from './access';
 
 // Each change here runs inside the company's lock, and reads the caller's role there.
 

@@ -1,9 +1,9 @@
 import { answers, requests } from '@mbi/domain';
 
+import { companyParams as params, requireMember } from '../access';
 import type { App, Context } from '../context';
 import { companyOf } from '../database/rows';
 import { NO_CONTENT } from '../http/openapi';
-import { companyParams as params, requireMember } from './access';
 import { createCompany, deleteCompany, editCompany, listCompanies } from './companies';
 
 export async function companyRoutes(app: App, context: Context): Promise<void> {

@@ -1,5 +1,5 @@
-import type { Caller, Sessions } from '../auth/sessions';
-import type { App } from '../context';
+import type { Caller, Sessions } from '../sessions/sessions';
+import type { App } from './app';
 import { documentAsSignedIn } from './openapi';
 import { wantsPage } from './pages';
 

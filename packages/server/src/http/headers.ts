@@ -3,7 +3,7 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from 'helmet';
 
-import type { App } from '../context';
+import type { App } from './app';
 
 const COMPRESS_FROM_BYTES = 8192;
 

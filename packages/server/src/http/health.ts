@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
 
-import type { App } from '../context';
 import type { Db } from '../database/database';
 import { withDeadline } from '../deadline';
 import { ApiError } from '../errors';
+import type { App } from './app';
 
 const DEADLINE_MS = 5_000;
 

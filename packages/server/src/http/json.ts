@@ -2,8 +2,8 @@ import { describeIssues } from '@mbi/domain';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
-import type { App } from '../context';
 import { ApiError } from '../errors';
+import type { App } from './app';
 
 /** Several times what the largest batch holds. Parsing a million values would stall every request. */
 const MAX_VALUES = 100_000;

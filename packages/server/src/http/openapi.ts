@@ -5,7 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { version } from '../../package.json';
-import type { App } from '../context';
+import type { App } from './app';
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 

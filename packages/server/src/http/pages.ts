@@ -4,8 +4,8 @@ import { join, relative, resolve, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 
-import type { App } from '../context';
 import { ApiError } from '../errors';
+import type { App } from './app';
 
 const DASHBOARD_PATH = /^\/dashboard($|[/?])/;
 

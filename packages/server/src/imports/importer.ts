@@ -6,11 +6,11 @@ import type { ImportProgress, ImportQuery, ImportResult } from '@mbi/domain/src/
 import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 
-import type { Caller } from '../auth/sessions';
-import { type Access, requireMember } from '../companies/access';
+import { type Access, requireMember } from '../access';
 import type { Context } from '../context';
 import type { Storage } from '../database/open';
 import { isInMemory } from '../database/readStorage';
+import type { Caller } from '../sessions/sessions';
 import { Workers } from '../workers';
 import type { Job } from './plan';
 import { tooLarge } from './reading/refusals';

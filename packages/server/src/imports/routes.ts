@@ -14,7 +14,7 @@ import {
 import { Semaphore, withTimeout } from 'async-mutex';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { companyParams, requireMember } from '../companies/access';
+import { companyParams, requireMember } from '../access';
 import type { App, Context } from '../context';
 import { ApiError } from '../errors';
 import { failureOf } from '../http/failures';

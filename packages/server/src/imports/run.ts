@@ -4,10 +4,10 @@ import { setImmediate } from 'node:timers/promises';
 import type { Rejection } from '@mbi/domain';
 import type { ImportProgress, ImportQuery, ImportResult } from '@mbi/domain/src/imports';
 
-import type { Caller } from '../auth/sessions';
-import { type Access, requireMember } from '../companies/access';
+import { type Access, requireMember } from '../access';
 import type { ImportRecordRow } from '../database/tables';
 import { ApiError } from '../errors';
+import type { Caller } from '../sessions/sessions';
 import { readCursor, writeCursor } from '../snapshot/cursor';
 import { applyOperations } from '../writing/apply';
 import type { Commit } from '../writing/commit';

@@ -8,7 +8,7 @@ import {
   searchZones,
 } from '@mbi/domain';
 
-import { companyParams as params, requireMember } from '../companies/access';
+import { companyParams as params, requireMember } from '../access';
 import type { App, Context } from '../context';
 import type { Db } from '../database/database';
 import { matchesSearch, searchRank } from '../database/itemSearch';

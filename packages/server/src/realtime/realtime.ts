@@ -1,11 +1,11 @@
 import type { ChangeNotice } from '@mbi/domain';
 import { Server, type Socket } from 'socket.io';
 
-import { type Sessions, unauthorized } from '../auth/sessions';
-import { requireMember } from '../companies/access';
-import type { App } from '../context';
+import { requireMember } from '../access';
 import type { Db } from '../database/database';
+import type { App } from '../http/app';
 import { failureOf } from '../http/failures';
+import { type Sessions, unauthorized } from '../sessions/sessions';
 import { Relay } from './relay';
 
 const MAX_MESSAGE_BYTES = 4096;

@@ -12,13 +12,13 @@ import {
 } from '@mbi/domain/src/reports';
 import * as z from 'zod';
 
-import type { Caller } from '../auth/sessions';
-import { companyParams as params, requireMember } from '../companies/access';
+import { companyParams as params, requireMember } from '../access';
 import type { App, Context } from '../context';
 import { readConsistently } from '../database/database';
 import { isInMemory } from '../database/readStorage';
 import { companyOf } from '../database/rows';
 import { ApiError } from '../errors';
+import type { Caller } from '../sessions/sessions';
 import { Workers } from '../workers';
 import { buildReport } from './build';
 import { dayAt } from './days';

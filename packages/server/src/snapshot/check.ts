@@ -1,9 +1,9 @@
 import { type SyncCheck, toIso } from '@mbi/domain';
 
-import type { Caller } from '../auth/sessions';
-import { isId } from '../companies/access';
+import { isId } from '../access';
 import type { Context } from '../context';
 import { type Db, readConsistently } from '../database/database';
+import type { Caller } from '../sessions/sessions';
 import { readCursor } from './cursor';
 
 type Verdict = Pick<SyncCheck, 'membership' | 'reset'>;

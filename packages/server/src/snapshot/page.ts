@@ -7,14 +7,14 @@ import {
   toIso,
 } from '@mbi/domain';
 
+import { type Access, requireMember } from '../access';
 import { entryOf } from '../activity/rows';
 import { readTallyTotals } from '../activity/tallies';
-import type { Caller } from '../auth/sessions';
-import { type Access, requireMember } from '../companies/access';
 import type { Context } from '../context';
 import { type Db, readConsistently } from '../database/database';
 import { branchOf, companyOf, zoneOf } from '../database/rows';
 import type { CompanyRow } from '../database/tables';
+import type { Caller } from '../sessions/sessions';
 import { type Progress, readCursor, writeCursor } from './cursor';
 import type { Format } from './formats';
 import {

@@ -1,7 +1,7 @@
 import { answers, requests } from '@mbi/domain';
 import * as z from 'zod';
 
-import { companyParams as params } from '../companies/access';
+import { companyParams as params } from '../access';
 import type { App, Context } from '../context';
 import { checkSync } from './check';
 import { asObjects, asTuples } from './formats';

@@ -9,8 +9,8 @@ import {
   toIso,
 } from '@mbi/domain';
 
-import type { Caller } from '../auth/sessions';
 import { allowance } from '../rateLimits';
+import type { Caller } from '../sessions/sessions';
 import { LoadedBooks } from './books';
 import type { Commit } from './commit';
 import { redateFutureLines } from './futureLines';

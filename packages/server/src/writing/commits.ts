@@ -1,6 +1,6 @@
 import type { ChangeNotice } from '@mbi/domain';
 
-import { isId, notAMember } from '../companies/access';
+import { isId, notAMember } from '../access';
 import type { Database, Db } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { CompanyRow } from '../database/tables';

@@ -1,7 +1,7 @@
 import type { Outcome } from '@mbi/domain';
 
-import type { Caller } from '../auth/sessions';
 import { codeOf } from '../errors';
+import type { Caller } from '../sessions/sessions';
 import { applyRequests, type Request } from './apply';
 import type { Commits } from './commits';
 import { readSubmission, refusalOf, type Submission } from './submission';

@@ -10,11 +10,13 @@ import {
 } from '@mbi/domain';
 import * as z from 'zod';
 
-import { companyParams, requireMember } from '../companies/access';
-import type { App, Context } from '../context';
+import { companyParams, requireMember } from '../access';
+import type { Database } from '../database/database';
 import { readConsistently } from '../database/database';
+import type { App } from '../http/app';
 import { validatorOf } from '../http/json';
 import { LoadedBooks } from './books';
+import type { OperationQueue } from './queue';
 import { CompanyReader } from './reader';
 
 const MAX_BATCH_BYTES = 4 * 1024 * 1024;
@@ -35,7 +37,11 @@ const batchOf = <Member>(member: z.ZodType<Member>): z.ZodType<{ ops: Member[] }
 // since a malformed operation gets an outcome too.
 export async function operationRoutes(
   app: App,
-  { operations, database, now }: Context,
+  {
+    operations,
+    database,
+    now,
+  }: { operations: OperationQueue; database: Database; now: () => number },
 ): Promise<void> {
   const outcomeOrFailure = z.union([outcomeSchema, answers.failure]);
   app.post(

@@ -1,7 +1,7 @@
 import type { Books, Draft, Outcome } from '@mbi/domain';
 
-import type { Caller } from '../auth/sessions';
 import type { ActivityRow, OutcomeRow } from '../database/tables';
+import type { Caller } from '../sessions/sessions';
 import type { Commit } from './commit';
 import { recordRowsOf } from './recordRows';
 import { requestOf, type Submission } from './submission';

@@ -8,7 +8,7 @@ import {
   type RejectionCode,
 } from '@mbi/domain';
 
-import { isId } from '../companies/access';
+import { isId } from '../access';
 import type { OutcomeRow } from '../database/tables';
 
 const MAX_REASON_LENGTH = 500;

@@ -8,11 +8,11 @@ import {
 } from '@mbi/domain';
 import * as z from 'zod';
 
-import type { Caller } from '../auth/sessions';
-import type { Db } from '../database/database';
-import { prepared } from '../database/prepared';
-import type { CompanyRow } from '../database/tables';
-import { ApiError } from '../errors';
+import type { Db } from './database/database';
+import { prepared } from './database/prepared';
+import type { CompanyRow } from './database/tables';
+import { ApiError } from './errors';
+import type { Caller } from './sessions/sessions';
 
 /** Any text passes, since an id that names no company gets the same 403 as another's company. */
 export const companyParams = z.object({ id: z.string().describe('The company’s id') });
