@@ -3,7 +3,7 @@ import type { Item } from './records';
 import { fold, skuKeyOf } from './text';
 
 // A record has a search text, and a search is only ever "contains" tests on it. So a device and
-// both databases give the same result. The texts are stored: see docs/architecture.md.
+// both databases give the same result. The texts are stored: see docs/catalogue.md.
 
 /** Spellings of one thing that was typed. A text that contains any of them has it. */
 export type Spellings = readonly string[];
@@ -77,7 +77,8 @@ export function itemSearchTextOf(
 }
 
 export function readSearch(query: string): Search {
-  const typed = withoutScannerPrefix(query);
+  // No record holds a control character, and PostgreSQL refuses a query with U+0000.
+  const typed = withoutScannerPrefix(query.replace(/\p{Cc}/gu, ' '));
   const folded = fold(typed);
   const barcode = readBarcode(typed);
   const wholes = distinct([

@@ -36,6 +36,7 @@ export const SEARCHES: [query: string, names: string[]][] = [
   ['_ea', ['Apple tea', 'Black tea', 'Tea']],
   ['ÉTAGÈRE', ['Étagère blanche']],
   ['blanche eta', ['Étagère blanche']],
+  ['blanche\0eta', ['Étagère blanche']],
   ['blanche tea', []],
   ['ارز', ['أرز بسمتي']],
   ['\u200fقهوه', ['قهوة']],
