@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
-import { fold, hasEveryWord, placeLabel, searchWords, shortPlace, sortNaturally } from './text';
+import { searchAmong, searchTextOf } from './search';
+import { placeLabel, shortPlace, sortNaturally } from './text';
 
+const finds = (query, name) => searchAmong([searchTextOf([name])], query, text => text).length > 0;
 const sorted = names => sortNaturally(names, name => name);
 
 test.each([
@@ -13,11 +15,11 @@ test.each([
   ['ЕЛКА', 'ёлка'],
   ["men's", 'Men’s shirt'],
 ])('a search for %s finds %s', (query, name) => {
-  expect(hasEveryWord(fold(name), searchWords(query))).toBe(true);
+  expect(finds(query, name)).toBe(true);
 });
 
 test('a search needs every word', () => {
-  expect(hasEveryWord(fold('Étagère blanche'), searchWords('etagere noire'))).toBe(false);
+  expect(finds('etagere noire', 'Étagère blanche')).toBe(false);
 });
 
 test('sorting is natural', () => {
