@@ -56,15 +56,6 @@ export function sortNaturally<T>(values: Iterable<T>, textOf: (value: T) => stri
     .map(({ value }) => value);
 }
 
-export function searchWords(query: string): string[] {
-  return fold(query).split(/\s+/).filter(Boolean);
-}
-
-export function hasEveryWord(folded: string, words: readonly string[]): boolean {
-  for (const word of words) if (!folded.includes(word)) return false;
-  return true;
-}
-
 export function skuKeyOf(sku: string): string {
   return sku.toLowerCase();
 }

@@ -59,7 +59,7 @@ async function itemLabels(db: Db, { companyId, search, offset }: Wanted): Promis
   const items = await found
     .select(['id', 'name', 'sku'])
     .orderBy(searchRank(search))
-    .orderBy('searchText')
+    .orderBy('sortKey')
     .orderBy('id')
     .limit(LABELS_PER_PRINT)
     .offset(offset)
