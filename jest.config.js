@@ -9,13 +9,11 @@ const nodeProject = (displayName, folder) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/scripts/buildServerForTests.js',
   projects: [
     nodeProject('domain', 'domain'),
     nodeProject('sync', 'packages/sync'),
-    {
-      ...nodeProject('server', 'packages/server'),
-      globalSetup: '<rootDir>/scripts/buildServerForTests.js',
-    },
+    nodeProject('server', 'packages/server'),
     nodeProject('simulation', 'simulation'),
     nodeProject('decoder', 'mobile/src/platform/camera/browser'),
     ...require('./mobile/jest.config').projects,

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import workerpool, { type Pool } from 'workerpool';
 
@@ -19,12 +19,11 @@ interface Limits {
 
 type Task = (...inputs: never[]) => unknown;
 
-/** The build bundles each `FOLDER/worker.ts`. Without a build, it runs from its source. */
-function programOf(folder: string): { file: string; flags: string[] } {
-  const built = join(__dirname, 'workers', `${folder}.js`);
-  return existsSync(built)
-    ? { file: built, flags: [] }
-    : { file: join(__dirname, folder, 'worker.ts'), flags: ['--import', 'tsx'] };
+/** The build bundles each `FOLDER/worker.ts`. Tests run the server's source, and the built workers. */
+function programOf(folder: string): string {
+  const beside = join(__dirname, 'workers', `${folder}.js`);
+  if (existsSync(beside)) return beside;
+  return resolve(__dirname, '../../..', process.env.MBI_DIST ?? 'dist', 'workers', `${folder}.js`);
 }
 
 /**
@@ -70,9 +69,8 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
 
   private start(): Pool {
     const { maxWorkers, heapMegabytes } = this.limits;
-    const { file, flags } = programOf(this.folder);
-    const execArgv = [...flags, `--max-old-space-size=${heapMegabytes}`];
-    return workerpool.pool(file, {
+    const execArgv = [`--max-old-space-size=${heapMegabytes}`];
+    return workerpool.pool(programOf(this.folder), {
       maxWorkers,
       workerType: 'process',
       forkOpts: { execArgv, serialization: 'advanced' },
