@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { PassThrough, type Readable } from 'node:stream';
 
 import workerpool, { type Pool } from 'workerpool';
 
@@ -41,15 +42,43 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
   ) {}
 
   /** Inputs and results are copied as by `structuredClone`. A task may throw an `ApiError`. */
-  async run<Name extends keyof Tasks & string>(
+  run<Name extends keyof Tasks & string>(
     name: Name,
     ...inputs: Parameters<Tasks[Name]>
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+    return this.exec(name, inputs);
+  }
+
+  /** Like `run`, but gives what the task passes to `workerpool.workerEmit`, as it comes. */
+  stream<Name extends keyof Tasks & string>(
+    name: Name,
+    ...inputs: Parameters<Tasks[Name]>
+  ): Readable {
+    const emitted = new PassThrough({ objectMode: true });
+    this.exec(name, inputs, value => emitted.destroyed || emitted.write(value)).then(
+      () => emitted.end(),
+      error => emitted.destroy(error),
+    );
+    return emitted;
+  }
+
+  async close(): Promise<void> {
+    const { pool } = this;
+    this.pool = undefined;
+    clearTimeout(this.idleTimer);
+    await pool?.terminate(true);
+  }
+
+  private async exec<T>(
+    name: string,
+    inputs: unknown[],
+    on?: (value: unknown) => void,
+  ): Promise<T> {
     clearTimeout(this.idleTimer);
     this.running++;
     try {
       this.pool ??= this.start();
-      return await this.pool.exec(name, inputs).timeout(this.limits.timeoutMs);
+      return await this.pool.exec(name, inputs, { on }).timeout(this.limits.timeoutMs);
     } catch (error) {
       const { name: kind, status, code, message } = error as ApiError;
       if (status) throw new ApiError(status, code, message);
@@ -60,16 +89,10 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
     }
   }
 
-  async close(): Promise<void> {
-    const { pool } = this;
-    this.pool = undefined;
-    clearTimeout(this.idleTimer);
-    await pool?.terminate(true);
-  }
-
   private start(): Pool {
     const { maxWorkers, heapMegabytes } = this.limits;
-    const execArgv = [`--max-old-space-size=${heapMegabytes}`];
+    // Tasks make many short-lived objects, and a larger young generation collects them less often.
+    const execArgv = [`--max-old-space-size=${heapMegabytes}`, '--max-semi-space-size=32'];
     return workerpool.pool(programOf(this.folder), {
       maxWorkers,
       workerType: 'process',

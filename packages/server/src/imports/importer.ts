@@ -49,10 +49,11 @@ export class Importer {
   apply(upload: Upload, onProgress?: (progress: ImportProgress) => void): Promise<ImportResult> {
     return this.turn.runExclusive(async () => {
       const job = await this.jobOf(upload);
-      const plan = await this.withStorage(storage => this.workers.run('plan', storage, job));
-      const planned = { caller: upload.caller, company: job.company, query: job.query, plan };
-      onProgress?.({ done: 0, total: plan.lineCount });
-      return runImport(this.context.commits, planned, onProgress);
+      return this.withStorage(storage => {
+        const parts = this.workers.stream('plan', storage, job)[Symbol.asyncIterator]();
+        const planned = { caller: upload.caller, company: job.company, query: job.query, parts };
+        return runImport(this.context.commits, planned, onProgress);
+      });
     });
   }
 

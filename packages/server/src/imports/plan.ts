@@ -1,5 +1,5 @@
-import { formatQuantity, type Role, toIso } from '@mbi/domain';
-import { type ImportMissing, type ImportQuery, isLocation, partsOf } from '@mbi/domain/src/imports';
+import { type Role, toIso } from '@mbi/domain';
+import { type ImportQuery, isLocation, partsOf } from '@mbi/domain/src/imports';
 
 import { Attempt, type Setting } from './planning/attempt';
 import { type Catalogue, unitsIn } from './planning/catalogue';
@@ -27,13 +27,18 @@ export interface Job {
   nowMs: number;
 }
 
-export interface Plan {
+export interface PlanHead {
   outline: Outline;
-  /** In the order in which they are to be applied. */
-  lines: LinePlan[];
+  rowCount: number;
   fileHash: string;
   /** The time of the counts, or of the lines without a date. */
   atMs: number;
+}
+
+export interface Plan {
+  head: PlanHead;
+  /** In the order in which they are to be applied. Each is worked out when it is asked for. */
+  lines: Iterable<LinePlan>;
 }
 
 function requirePlaces(catalogue: Catalogue, query: ImportQuery, columns: Column[]): void {
@@ -103,13 +108,10 @@ async function planStock(
   setting: Setting,
   entries: Entry[],
   { atMs, stamp, headingLine }: Record<'atMs' | 'stamp' | 'headingLine', number>,
-): Promise<{ lines: LinePlan[]; missing: ImportMissing[] }> {
+): Promise<Iterable<LinePlan>> {
   await loader.addHistory(setting.catalogue, atMs, 'all');
   const stocktake = new Stocktake(setting, toIso(atMs), await loader.lateDeltas(stamp, atMs));
-  const planner = new StockPlanner(setting, stocktake, entries);
-  const lines = entries.map(entry => planner.plan(entry));
-  const { missing, plans } = stocktake.missing(headingLine);
-  return { lines: lines.concat(plans), missing };
+  return new StockPlanner(setting, stocktake, entries).plan(headingLine);
 }
 
 async function planMovements(
@@ -117,35 +119,14 @@ async function planMovements(
   setting: Setting,
   entries: Entry[],
   given?: When,
-): Promise<LinePlan[]> {
+): Promise<Iterable<LinePlan>> {
   const earliestMs = entries.reduce(
     (earliest, { when = given }) => Math.min(earliest, when?.day?.startMs ?? when?.ms ?? earliest),
     Date.parse(setting.author.now),
   );
   await loader.addHistory(setting.catalogue, earliestMs, 'counts');
-  return new MovementPlanner(setting, entries, given).plan(ids => findKnown(loader, ids));
-}
-
-/** Gives each row its item's total, and warns where a file may add stock that is there already. */
-function addTotals(lines: LinePlan[], catalogue: Catalogue): void {
-  const changes = new Map<string | undefined, number>();
-  for (const { itemId, change } of lines) changes.set(itemId, (changes.get(itemId) ?? 0) + change);
-  for (const { itemId, row } of lines) {
-    if (!itemId || !row) continue;
-    const after = catalogue.unitsOfItem(itemId);
-    row.total = { before: after - changes.get(itemId)!, after };
-    const [{ effect, quantity } = {}, otherStock] = row.stock;
-    if (
-      effect === 'fill' &&
-      !otherStock &&
-      quantity === row.total.before &&
-      after === 2 * quantity
-    ) {
-      row.warnings.push(
-        `The item already has ${formatQuantity(quantity)} in other zones. They stay, so its total doubles.`,
-      );
-    }
-  }
+  const planner = new MovementPlanner(setting, entries, given);
+  return planner.plan(await findKnown(loader, planner.firstIds()));
 }
 
 /** Reads a file, and works out what importing it would do. It changes nothing. */
@@ -179,36 +160,24 @@ export async function planImport(
       seed: hashOf(company.id + fileHash + table.sheet),
       note: query.filename ? `Imported from ${query.filename}` : 'Imported',
     };
-    const before = unitsIn([...catalogue.levels.values()]);
     const { headingLine, headings, sheets, sheet } = table;
-    let [lines, missing]: [LinePlan[], ImportMissing[]] = [[], []];
-    if (obstacle) {
-      lines = entries.map(entry =>
-        new Attempt(setting, { ...entry, problems: [] }).skipped('other'),
-      );
-    } else if (kind === 'stock') {
-      ({ lines, missing } = await planStock(loader, setting, entries, {
-        atMs,
-        stamp,
-        headingLine,
-      }));
-    } else lines = await planMovements(loader, setting, entries, given);
-    addTotals(lines, catalogue);
-
-    const rows = table.lines.filter((_, index) => entries[index]!.skip !== 'stray');
-    const units = lines
-      .flatMap(({ shares }) => shares)
-      .reduce((sum, share) => sum + share.units, 0);
-    const unread = describeColumns(columns, rows, { kind, style: reader.numberStyle, units });
+    const unread = describeColumns(table, columns, entries, { kind, style: reader.numberStyle });
     const outline = {
-      before,
-      missing,
+      before: unitsIn([...catalogue.levels.values()]),
       problems: obstacle ? [{ line: headingLine, column: headings[0] ?? '', ...obstacle }] : [],
       columns: unread.described,
       sheets,
       sheet,
       notices: table.notices.concat(notices, unread.notices, reader.numberStyle.notice ?? []),
     };
-    return { outline, lines, fileHash, atMs };
+    const head = { outline, rowCount: entries.length, fileHash, atMs };
+    if (obstacle) {
+      const attempts = entries.map(entry => new Attempt(setting, { ...entry, problems: [] }));
+      return { head, lines: attempts.map(attempt => attempt.skipped('other')) };
+    }
+    const lines = await (kind === 'stock'
+      ? planStock(loader, setting, entries, { atMs, stamp, headingLine })
+      : planMovements(loader, setting, entries, given));
+    return { head, lines };
   });
 }

@@ -1,18 +1,25 @@
-import type { Operation, Rejection } from '@mbi/domain';
-import type { ImportResult, ImportRow, LeftOutReason } from '@mbi/domain/src/imports';
+import { formatQuantity, type Operation, type Rejection } from '@mbi/domain';
+import type {
+  ImportMissing,
+  ImportResult,
+  ImportRow,
+  LeftOutReason,
+} from '@mbi/domain/src/imports';
 
 import type { Problem } from './reading/entries';
 
 /** The units of one cell: booked in a branch, or left out for a reason. */
 export type Share = { units: number } & ({ branch: string } | { reason: LeftOutReason });
 
-/** What one line of the file does, or the count that sets one missing quantity to 0. */
+/** What one line of the file does, or what is done about one quantity that the file leaves out. */
 export interface LinePlan {
   line: number;
   /** Where a refusal of its operations is reported. */
   column: string;
   row?: ImportRow;
-  itemId?: string;
+  missing?: ImportMissing;
+  /** Its item, with the units that this had in all zones before the line. */
+  item?: { id: string; units: number };
   problems: Problem[];
   shares: Share[];
   /** Applied all together or not at all. */
@@ -22,7 +29,7 @@ export interface LinePlan {
 }
 
 /** What the answer says of the file as a whole. */
-export type Outline = Pick<ImportResult, 'columns' | 'sheets' | 'sheet' | 'notices' | 'missing'> & {
+export type Outline = Pick<ImportResult, 'columns' | 'sheets' | 'sheet' | 'notices'> & {
   before: number;
   problems: Problem[];
 };
@@ -44,7 +51,7 @@ export function dropped(plan: LinePlan, rejection?: Rejection): LinePlan {
   const action = rejection ? 'skip' : 'unchanged';
   return {
     ...plan,
-    row: row && { ...row, action, stock: [], edits: [], warnings: [], total: null },
+    row: row && { ...row, action, stock: [], edits: [], warnings: [] },
     problems: rejection ? [...problems, { line, column, message }] : problems,
     shares: shares.map(share => ('branch' in share ? { units: share.units, reason } : share)),
     operations: [],
@@ -52,9 +59,19 @@ export function dropped(plan: LinePlan, rejection?: Rejection): LinePlan {
   };
 }
 
+/** As when a file of each item's total is imported into a zone that does not hold the item. */
+function warnIfDoubled({ stock: [stock, other], total, warnings }: ImportRow): void {
+  if (stock?.effect !== 'fill' || other || total?.before !== stock.quantity) return;
+  if (total.after !== 2 * total.before) return;
+  const held = formatQuantity(total.before);
+  warnings.push(`The item already has ${held} in other zones. They stay, so its total doubles.`);
+}
+
 /** Adds lines up to the answer. */
 export class ResultBuilder {
   private readonly result: ImportResult;
+  /** Each is shared by all the rows of its item. */
+  private readonly totals = new Map<string, NonNullable<ImportRow['total']>>();
 
   constructor({ before, problems, ...file }: Outline) {
     this.result = {
@@ -63,6 +80,7 @@ export class ResultBuilder {
       quantities: { fill: 0, replace: 0, keep: 0, none: 0 },
       created: { items: 0, zones: 0, branches: [] },
       questions: [],
+      missing: [],
       ...file,
       problems: [],
       rows: [],
@@ -70,8 +88,15 @@ export class ResultBuilder {
     this.addProblems(problems);
   }
 
-  add({ row, problems, shares, operations, change }: LinePlan): void {
+  add({ row, missing, item, problems, shares, operations, change }: LinePlan): void {
     const { rows, counts, quantities, created, units } = this.result;
+    if (missing) this.result.missing.push(missing);
+    if (item) {
+      const total = this.totals.get(item.id) ?? { before: item.units, after: item.units };
+      total.after += change;
+      this.totals.set(item.id, total);
+      if (row) row.total = total;
+    }
     if (row) {
       rows.push(row);
       counts[row.action]++;
@@ -90,6 +115,7 @@ export class ResultBuilder {
   finish(): ImportResult {
     for (const list of [this.result.rows, this.result.problems])
       list.sort((a, b) => a.line - b.line);
+    this.result.rows.forEach(warnIfDoubled);
     return this.result;
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import type { Rejection } from '@mbi/domain';
+import { isStockOperation, type Rejection } from '@mbi/domain';
 import type { ImportProgress, ImportQuery, ImportResult } from '@mbi/domain/src/imports';
 
 import { type Access, requireMember } from '../access';
@@ -12,16 +12,17 @@ import { readCursor, writeCursor } from '../snapshot/cursor';
 import { applyOperations } from '../writing/apply';
 import type { Commit } from '../writing/commit';
 import type { Commits } from '../writing/commits';
+import type { PlanHead } from './plan';
 import { findKnown } from './planning/loading';
 import { dropped, type LinePlan, ResultBuilder } from './result';
-import type { PackedPlan } from './worker';
 
 export interface PlannedImport {
   caller: Caller;
   /** As it was before the file was planned. */
   company: Access;
   query: ImportQuery;
-  plan: PackedPlan;
+  /** As JSON: the plan's head, and then its batches. */
+  parts: AsyncIterableIterator<Buffer>;
 }
 
 type ImportRecord = Omit<ImportRecordRow, 'stamp' | 'importedAt'>;
@@ -46,7 +47,9 @@ async function applyLines(
   await requireMember(commit.tx, caller, company.id, 'importFiles');
   await refuseIfRestored(commit, company);
   // Another server may have imported the same lines meanwhile, for this user or for another.
-  const ids = planned.flatMap(({ operations }) => operations.map(({ id }) => id));
+  const ids = planned.flatMap(({ operations }) =>
+    operations.filter(isStockOperation).map(({ id }) => id),
+  );
   const knownIds = await findKnown(commit, ids);
   const lines = planned.map(line =>
     line.operations.some(({ id }) => knownIds.has(id)) ? dropped(line) : line,
@@ -61,7 +64,9 @@ async function applyLines(
   if (rejections.size > 0) {
     const withoutRejected = (line: LinePlan): LinePlan => {
       const rejection = line.operations.map(({ id }) => rejections.get(id)).find(Boolean);
-      return rejection ? dropped(line, rejection) : line;
+      return rejection
+        ? dropped(line, rejection.code === 'already_exists' ? undefined : rejection)
+        : line;
     };
     throw new Outdated(lines.map(withoutRejected));
   }
@@ -76,7 +81,8 @@ export async function runImport(
   planned: PlannedImport,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
-  const { caller, company, query, plan } = planned;
+  const { caller, company, query, parts } = planned;
+  const plan: PlanHead = JSON.parse((await parts.next()).value.toString());
   const record: ImportRecord = {
     companyId: company.id,
     id: randomUUID(),
@@ -96,10 +102,12 @@ export async function runImport(
   };
   const builder = new ResultBuilder(plan.outline);
   let done = 0;
-  for (const batch of plan.batches) {
+  onProgress?.({ done, total: plan.rowCount });
+  for await (const batch of parts) {
     const lines = await apply(JSON.parse(batch.toString()));
     for (const line of lines) builder.add(line);
-    onProgress?.({ done: (done += lines.length), total: plan.lineCount });
+    done += lines.filter(line => line.row).length;
+    onProgress?.({ done, total: plan.rowCount });
   }
   return builder.finish();
 }

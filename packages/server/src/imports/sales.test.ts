@@ -1,4 +1,4 @@
-import { ENGINES, startTestServer, TestUser } from '../testing';
+import { ENGINES, startTestServer, TestCompany, TestUser } from '../testing';
 import { actionsOf, csv, importing, problem, workbook } from './testing/importing';
 
 const NOW_MS = Date.parse('2030-03-20T15:00:00Z');
@@ -60,6 +60,20 @@ describe.each(ENGINES)('on %s', engine => {
     expect(await goods.stock()).toEqual([43, 0]);
   });
 
+  test('a sale keeps its id in every release, since that is how it is known again', async () => {
+    const [id, branchId, itemId] = [1, 2, 3].map(n => `00000000-0000-4000-8000-00000000000${n}`);
+    await goods.owner.call('POST', '/companies', { id, name: 'Fixed' });
+    const company = new TestCompany(id, goods.owner);
+    await company.create('branch', { id: branchId, name: 'Shop', kind: 'store' });
+    await company.create('zone', { branchId, name: 'Front' });
+    await company.create('item', { id: itemId, name: 'Mug' });
+    const file = csv(SALES, '2030-03-19 10:00,Mug,Shop,2');
+    await goods.owner.call('POST', `${company.path}/imports?as=received`, file);
+    expect((await company.activity()).entries[0].entityId).toBe(
+      '1276894f-0c60-8627-8975-91ef0a9bf301',
+    );
+  });
+
   test('two users who import the same sales at once, through two servers, book them once', async () => {
     const options = { ...server.storage, now: () => NOW_MS };
     const peer = engine === 'postgres' ? await startTestServer(engine, options) : server;
@@ -94,8 +108,8 @@ describe.each(ENGINES)('on %s', engine => {
   });
 
   test('a sale that no longer fits when its turn comes is listed, and can come in later', async () => {
-    await goods.company.apply([goods.adjust(2950, 'received')]);
-    const file = csv(SALES, ...Array(3000).fill('2030-03-20 14:30,Bolt M6,Depot,1'));
+    await goods.company.apply([goods.adjust(5950, 'received')]);
+    const file = csv(SALES, ...Array(6000).fill('2030-03-20 14:30,Bolt M6,Depot,1'));
     const response = await goods.start(file, sold);
     await goods.company.apply([goods.adjust(-2, 'damaged')]);
     const { result } = JSON.parse((await response.text()).trim().split('\n').at(-1));

@@ -162,6 +162,14 @@ describe.each(ENGINES)('on %s', engine => {
     ]);
   });
 
+  test('a count from when the server’s clock was ahead does not block a stocktake', async () => {
+    server.advanceMinutes(50);
+    await goods.company.apply([goods.adjust(-5, 'counted', { count: { quantity: 45 } })]);
+    server.advanceMinutes(-50);
+    const { units } = await goods.apply(csv(BOLTS, 'Bolt M6,Depot,A,20'), { overwrite: true });
+    expect([units.after, await goods.stock()]).toEqual([20, [20, 0]]);
+  });
+
   test('a deleted item comes in again from the same file', async () => {
     await goods.apply(csv('Name', 'Nut'));
     const [, { id }] = await goods.items();

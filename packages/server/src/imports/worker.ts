@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { MEGABYTE } from '@mbi/domain/src/imports';
 import workerpool from 'workerpool';
 
@@ -10,11 +12,8 @@ import { type LinePlan, ResultBuilder } from './result';
 /** The limit on the heap does not cover buffers, such as those that a workbook unpacks to. */
 const MAX_BUFFER_MEGABYTES = 512;
 const MEMORY_CHECK_MS = 50;
-/** A batch holds the company's lock and the server's thread, so it is kept to some milliseconds. */
-const BATCH_SIZE = 500;
-
-/** As bytes of JSON, which the server takes in without work, and reads one batch at a time. */
-export type PackedPlan = Omit<Plan, 'lines'> & { batches: Buffer[]; lineCount: number };
+/** A batch holds the company's lock and the server's thread, so it is kept to a moment. */
+const BATCH_SIZE = 1000;
 
 const bytesOf = (value: unknown): Buffer => Buffer.from(JSON.stringify(value));
 
@@ -26,27 +25,35 @@ function plan(storage: Storage, job: Job): Promise<Plan> {
   );
 }
 
-function* batchesOf(lines: LinePlan[]): Generator<LinePlan[]> {
-  let [start, size] = [0, 0];
-  for (const [index, { operations }] of lines.entries()) {
-    size += operations.length || 1;
-    if (size < BATCH_SIZE && index + 1 < lines.length) continue;
-    yield lines.slice(start, index + 1);
-    [start, size] = [index + 1, 0];
+function* batchesOf(lines: Iterable<LinePlan>): Generator<LinePlan[]> {
+  const batch: LinePlan[] = [];
+  let size = 0;
+  for (const line of lines) {
+    batch.push(line);
+    if ((size += line.operations.length || 1) < BATCH_SIZE) continue;
+    yield batch.splice(0);
+    size = 0;
   }
+  if (batch.length > 0) yield batch;
 }
 
+// Large results go as bytes of JSON, which the server takes in without work, outside its heap.
 const tasks = {
   async preview(storage: Storage, job: Job): Promise<Buffer> {
-    const { outline, lines } = await plan(storage, job);
-    const builder = new ResultBuilder(outline);
+    const { head, lines } = await plan(storage, job);
+    const builder = new ResultBuilder(head.outline);
     for (const line of lines) builder.add(line);
     return bytesOf(builder.finish());
   },
 
-  async plan(storage: Storage, job: Job): Promise<PackedPlan> {
-    const { lines, ...rest } = await plan(storage, job);
-    return { ...rest, batches: Array.from(batchesOf(lines), bytesOf), lineCount: lines.length };
+  /** Emits the plan's head and then its batches, so that the server commits while it plans. */
+  async plan(storage: Storage, job: Job): Promise<void> {
+    const { head, lines } = await plan(storage, job);
+    workerpool.workerEmit(bytesOf(head));
+    for (const batch of batchesOf(lines)) {
+      workerpool.workerEmit(bytesOf(batch));
+      await setImmediate();
+    }
   },
 };
 export type ImportTasks = typeof tasks;

@@ -22,6 +22,8 @@ import { refusalOf, type Submission, submissionOf } from './submission';
 export interface Request {
   caller: Caller;
   submissions: readonly Submission[];
+  /** The server made them, and nobody can send them again. Only an undo needs their outcomes. */
+  isInternal?: boolean;
 }
 
 /** Keyed by user id followed by operation id. */
@@ -29,8 +31,8 @@ async function loadOutcomes(
   commit: Commit,
   requests: readonly Request[],
 ): Promise<Map<string, Outcome>> {
-  const keys = requests.flatMap(({ caller, submissions }) =>
-    submissions.map(({ id }) => [caller.id, id]),
+  const keys = requests.flatMap(({ caller, submissions, isInternal }) =>
+    isInternal ? [] : submissions.map(({ id }) => [caller.id, id]),
   );
   const rows = await commit.findRows('outcomes', ['userId', 'operationId'], keys);
   return new Map(rows.map(row => [row.userId + row.operationId, JSON.parse(row.outcome)]));
@@ -92,7 +94,7 @@ export async function applyRequests(
   const now = toIso(commit.nowMs);
   const settled: Settled[] = [];
 
-  const settle = (caller: Caller, submission: Submission): Outcome => {
+  const settle = ({ caller, isInternal }: Request, submission: Submission): Outcome => {
     const { id, operation } = submission;
     const role = roleOf(caller);
     const decision = operation && role && draft.apply(operation, { userId: caller.id, role, now });
@@ -100,14 +102,15 @@ export async function applyRequests(
     if (operation && decision?.effects) announce(commit, operation);
     // It may fit once other devices have sent their lost work again, so its id stays free.
     if (operation?.resent && outcome.status === 'rejected') return outcome;
+    if (isInternal && operation && !isStockOperation(operation)) return outcome;
     known.set(caller.id + id, outcome);
     // Outsiders leave no trace in a company.
     if (memberships.has(caller.email)) settled.push({ caller, submission, outcome });
     return outcome;
   };
-  const outcomes = requests.map(({ caller, submissions }) =>
-    submissions.map(
-      submission => known.get(caller.id + submission.id) ?? settle(caller, submission),
+  const outcomes = requests.map(request =>
+    request.submissions.map(
+      submission => known.get(request.caller.id + submission.id) ?? settle(request, submission),
     ),
   );
   if (draft.lateLines.length > 0) reviewDraft(draft, books, await loadPast(commit, draft));
@@ -116,7 +119,7 @@ export async function applyRequests(
 }
 
 /**
- * Decides one user's operations in order, as `/ops` does, and has the commit write what they do.
+ * Decides new operations that the server made for a user, in order and as `/ops` does, and has the commit write what they do.
  * A commit takes one call, since its rows are written at its end.
  */
 export async function applyOperations(
@@ -125,7 +128,7 @@ export async function applyOperations(
   operations: readonly Operation[],
 ): Promise<Outcome[]> {
   const [outcomes] = await applyRequests(commit, [
-    { caller, submissions: operations.map(submissionOf) },
+    { caller, submissions: operations.map(submissionOf), isInternal: true },
   ]);
   return outcomes!;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   Draft,
   type Effects,
@@ -58,10 +60,10 @@ function rowOf({ line, values, amounts, when }: Entry): ImportRow {
 
 /** One line's operations, tried by the real rules. The catalogue sees them only if the line is kept. */
 export class Attempt {
-  readonly draft: Draft;
   readonly row: ImportRow;
   readonly shares: Share[] = [];
   itemId?: string;
+  private ownDraft?: Draft;
   private readonly operations: Operation[] = [];
   private readonly effects: Effects[] = [];
   private readonly problems: Problem[];
@@ -70,9 +72,13 @@ export class Attempt {
     readonly setting: Setting,
     readonly entry: Entry,
   ) {
-    this.draft = new Draft(setting.catalogue);
     this.row = rowOf(entry);
     this.problems = [...entry.problems];
+  }
+
+  /** Made when it is first needed, since all the attempts of a file of sales wait at once. */
+  get draft(): Draft {
+    return (this.ownDraft ??= new Draft(this.setting.catalogue));
   }
 
   /** The same for the same file and line, unless a record has it already, such as a deleted one. */
@@ -88,7 +94,7 @@ export class Attempt {
     column: string,
     kind: Kind,
     payload: OperationOf<Kind>['payload'],
-    { at = this.setting.seenAt, id = this.operationIdFor(kind, payload) } = {},
+    { at = this.setting.seenAt, id = randomUUID() as string } = {},
   ): void {
     const { author } = this.setting;
     const { companyId } = author;
@@ -143,11 +149,13 @@ export class Attempt {
 
   keep(): LinePlan {
     const { row, operations, itemId, draft } = this;
-    for (const effects of this.effects) this.setting.catalogue.absorb(effects);
+    const { catalogue } = this.setting;
+    const item = itemId ? { id: itemId, units: catalogue.unitsOfItem(itemId) } : undefined;
+    for (const effects of this.effects) catalogue.absorb(effects);
     const isNew = itemId ? operations.some(({ kind }) => kind === 'item.create') : true;
     if (operations.length > 0) row.action = isNew ? 'create' : 'update';
     const change = draft.itemDeltas.get(itemId ?? '') ?? 0;
-    return { ...this.planOf(row, this.shares), operations, change, itemId };
+    return { ...this.planOf(row, this.shares), operations, change, item };
   }
 
   private planOf(row: ImportRow, shares: Share[]): LinePlan {
@@ -168,12 +176,5 @@ export class Attempt {
     const { column, message, question } = thrown;
     this.problems.push({ line: this.entry.line, column, message, question });
     return thrown;
-  }
-
-  /** A record is created once. An edit may be made again by a later import of the same file. */
-  private operationIdFor(kind: OperationKind, payload: object): string {
-    const { seed, author } = this.setting;
-    const run = kind.endsWith('.create') ? '' : author.now;
-    return lineIdOf(seed, this.entry.line, kind, run, payload);
   }
 }

@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-export const hashOf = (data: string | Uint8Array): string =>
-  createHash('sha256').update(data).digest('hex');
+export const hashOf = (data: string | Uint8Array): string => hash('sha256', data);
 
 /**
  * A UUID that the same facts always give. Ids sort by `order`, which must be below 2^48: random
@@ -9,8 +8,8 @@ export const hashOf = (data: string | Uint8Array): string =>
  */
 export function idOf(order: number, ...facts: unknown[]): string {
   const start = order.toString(16).padStart(12, '0');
-  const hash = hashOf(JSON.stringify(facts));
-  return `${start.slice(0, 8)}-${start.slice(8)}-8${hash.slice(0, 3)}-8${hash.slice(3, 6)}-${hash.slice(6, 18)}`;
+  const rest = hashOf(facts.join('\n'));
+  return `${start.slice(0, 8)}-${start.slice(8)}-8${rest.slice(0, 3)}-8${rest.slice(3, 6)}-${rest.slice(6, 18)}`;
 }
 
 /** The ids of one line of one company's file. `seed` is a hash of both. */

@@ -5,6 +5,9 @@ import type { Tables } from '../../database/tables';
 import { CompanyReader, keysOf } from '../../writing/reader';
 import { Catalogue } from './catalogue';
 
+/** Lines further ahead were dated by a clock that was wrong. The server takes them for past ones. */
+const FUTURE_MS = 10 * 60_000;
+
 /** What planning reads of one company. */
 export class CompanyLoader extends CompanyReader {
   async catalogue(): Promise<Catalogue> {
@@ -35,7 +38,9 @@ export class CompanyLoader extends CompanyReader {
       .selectFrom('movements')
       .selectAll()
       .where('companyId', '=', this.companyId)
+      .where('line', '>=', 0)
       .where('madeAt', '>=', fromMs)
+      .where('madeAt', '<', this.nowMs + FUTURE_MS)
       .$if(which === 'counts', lines =>
         lines.where(is => is.or([is('counted', 'is not', null), is('undoes', 'is not', null)])),
       )
@@ -48,13 +53,16 @@ export class CompanyLoader extends CompanyReader {
   async lateDeltas(stamp: number, upToMs: number): Promise<Map<string, number>> {
     const rows = await this.tx
       .selectFrom('movements')
-      .select(line => ['itemId', 'zoneId', line.fn.sum<number>('delta').as('delta')])
+      .select(line => [
+        'itemId',
+        'zoneId',
+        line.fn.sum<number | null>('delta').filterWhere('madeAt', '<=', upToMs).as('delta'),
+      ])
       .where('companyId', '=', this.companyId)
       .where('position', '>', stamp)
-      .where('madeAt', '<=', upToMs)
       .groupBy(['itemId', 'zoneId'])
       .execute();
-    return new Map(rows.map(row => [stockLevelIdOf(row.itemId, row.zoneId), row.delta]));
+    return new Map(rows.map(row => [stockLevelIdOf(row.itemId, row.zoneId), row.delta ?? 0]));
   }
 }
 

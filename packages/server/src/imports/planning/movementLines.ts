@@ -22,6 +22,8 @@ interface Move extends Amount {
 /** Plans the lines of a file of sales or deliveries as ordinary adjustments. */
 export class MovementPlanner {
   private readonly places: Places;
+  private readonly lines: { attempt: Attempt; moves: Move[] }[] = [];
+  private readonly skipped: LinePlan[] = [];
   /** How often each sale has come so far, since two true sales can be alike in everything. */
   private readonly occurrences = new Map<string, number>();
   /** What a quantity above zero does to stock. */
@@ -29,36 +31,44 @@ export class MovementPlanner {
 
   constructor(
     private readonly setting: Setting,
-    private readonly entries: Entry[],
+    entries: Entry[],
     /** For lines without a date. */
     private readonly when: When | undefined,
   ) {
     this.places = new Places(setting, entries);
     this.sign = setting.query.as === 'sold' ? -1 : 1;
+    for (const entry of entries) {
+      const attempt = new Attempt(setting, entry);
+      const skipped = attempt.inLine(() =>
+        this.lines.push({ attempt, moves: this.movesOf(attempt) }),
+      );
+      if (skipped) this.skipped.push(skipped);
+    }
   }
 
-  /** `findBooked` says which of some operations were applied before, by anyone. */
-  async plan(findBooked: (ids: string[]) => Promise<Set<string>>): Promise<LinePlan[]> {
-    const plans: LinePlan[] = [];
-    const lines: { attempt: Attempt; moves: Move[] }[] = [];
-    for (const entry of this.entries) {
-      const attempt = new Attempt(this.setting, entry);
-      const skipped = attempt.inLine(() => lines.push({ attempt, moves: this.movesOf(attempt) }));
-      if (skipped) plans.push(skipped);
-    }
-    const booked = await findBooked(lines.flatMap(({ moves }) => moves.map(move => move.idAt(0))));
-    // What adds stock comes first, so that whether a sale fits does not depend on the file's order.
-    const takes = (moves: Move[]): number => Number(moves.some(at => at.quantity * this.sign < 0));
-    const msOf = (moves: Move[]): number => moves[0]?.when.ms ?? 0;
-    lines.sort((a, b) => takes(a.moves) - takes(b.moves) || msOf(a.moves) - msOf(b.moves));
-    for (const { attempt, moves } of lines) {
-      const book = (move: Move): void => this.book(attempt, move, booked.has(move.idAt(0)));
+  /** The ids that the file's sales have if they were booked before. */
+  firstIds(): string[] {
+    return this.lines.flatMap(({ moves }) => moves.map(move => move.idAt(0)));
+  }
+
+  *plan(bookedIds: ReadonlySet<string>): Generator<LinePlan> {
+    yield* this.skipped;
+    // An item's lines go together, which commits fastest. What adds stock comes first, so that
+    // whether a sale fits does not depend on the file's order.
+    const keyed = this.lines.splice(0).map(line => {
+      const takes = line.moves.some(({ quantity }) => quantity * this.sign < 0);
+      return { key: `${line.attempt.itemId}${Number(takes)}${line.attempt.row.date}`, line };
+    });
+    keyed.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key)).reverse();
+    while (keyed.length > 0) {
+      const { attempt, moves } = keyed.pop()!.line;
       const skipped = attempt.inLine(() => {
-        for (const move of moves) attempt.inColumn(move, () => book(move));
+        for (const move of moves) {
+          attempt.inColumn(move, () => this.book(attempt, move, bookedIds.has(move.idAt(0))));
+        }
       });
-      plans.push(skipped ?? attempt.keep());
+      yield skipped ?? attempt.keep();
     }
-    return plans;
   }
 
   private movesOf(attempt: Attempt): Move[] {

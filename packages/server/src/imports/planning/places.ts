@@ -111,11 +111,11 @@ export class Places {
       throw new Obstacle(column, message, 'place');
     };
     const placeKey = placeKeyOf(this.placeIn(attempt.entry.values));
-    const added = [...attempt.draft.branches.values()].filter(
-      ({ name }) => name === written.trim(),
-    );
+    const known = catalogue.branchesNamed(written.trim());
     const [branch, twin] = narrow(
-      [...catalogue.branchesNamed(written.trim()), ...added],
+      known.length > 0
+        ? known
+        : [...attempt.draft.branches.values()].filter(at => at.name === written.trim()),
       candidate => candidate.name === written,
       candidate => !!catalogue.zoneByPlace(candidate.id, placeKey),
       candidate => !candidate.archived,
@@ -186,19 +186,20 @@ export class Places {
   }
 
   private areaOfBranch(attempt: Attempt, branchId: string): Area {
-    const { draft } = attempt;
+    const { catalogue } = this.setting;
+    const books = this.isStock ? attempt.draft : catalogue;
     const chosen = this.chosenZone?.branchId === branchId ? this.chosenZone : undefined;
     if (chosen && this.isStock) return this.areaOfZones([chosen]);
-    const name = draft.branch(branchId)?.name ?? '';
+    const name = books.branch(branchId)?.name ?? '';
     const isZonedByFile =
       this.isStock &&
       (this.zonedBranchNames.has(fold(name)) ||
         (this.zonedBranchNames.has('') && branchId === this.defaultBranchId));
-    const found = draft.zoneByPlace(branchId, placeKeyOf(MAIN_ZONE));
+    const found = books.zoneByPlace(branchId, placeKeyOf(MAIN_ZONE));
     const usual = chosen ?? (found?.archived ? undefined : found);
     const usualZoneId = (): string => {
       if (usual) return usual.id;
-      const zones = draft.zonesOf(branchId).filter(zone => !zone.archived);
+      const zones = books.zonesOf(branchId).filter(zone => !zone.archived);
       if (isZonedByFile || zones.length > 1) {
         const message = `The line names none of the zones of ${name}. Choose one, or name it.`;
         attempt.fail('zone', message, 'zoneId');

@@ -25,13 +25,18 @@ export class StockPlanner {
   constructor(
     private readonly setting: Setting,
     private readonly stocktake: Stocktake,
-    entries: Entry[],
+    private readonly entries: Entry[],
   ) {
     this.places = new Places(setting, entries);
     for (const entry of entries) this.names.add(entry);
   }
 
-  plan(entry: Entry): LinePlan {
+  *plan(headingLine: number): Generator<LinePlan> {
+    for (const entry of this.entries) yield this.planLine(entry);
+    yield* this.stocktake.planMissing(headingLine);
+  }
+
+  private planLine(entry: Entry): LinePlan {
     const attempt = new Attempt(this.setting, entry);
     const { name, sku, barcode } = entry.values;
     const hasItem = name ?? sku ?? barcode;

@@ -1,10 +1,5 @@
 import { type OperationOf, placeLabel, type StockLevel, stockLevelIdOf } from '@mbi/domain';
-import type {
-  ImportField,
-  ImportMissing,
-  ImportStock,
-  LeftOutReason,
-} from '@mbi/domain/src/imports';
+import type { ImportField, ImportStock, LeftOutReason } from '@mbi/domain/src/imports';
 
 import { type Amount, emptyEntry } from '../reading/entries';
 import type { LinePlan } from '../result';
@@ -82,31 +77,29 @@ export class Stocktake {
     return true;
   }
 
-  /** What the file's zones hold and the file leaves out, and the plans that set it to 0 if asked. */
-  missing(headingLine: number): { missing: ImportMissing[]; plans: LinePlan[] } {
+  /** Lists what the file's zones hold and the file leaves out, and sets it to 0 if asked to. */
+  *planMissing(headingLine: number): Generator<LinePlan> {
     const { catalogue, query } = this.setting;
-    const levels = [...catalogue.levels.values()].filter(
-      level =>
-        this.zoneIds.has(level.zoneId) &&
-        !this.hasCounted(level.id) &&
-        !this.sparedItemIds.has(level.itemId) &&
-        !this.isRecounted(level) &&
-        Math.min(this.heldOf(level), this.shownOf(level)) > 0,
-    );
-    const missing = levels.map(level => ({
-      name: catalogue.item(level.itemId)!.name,
-      branch: catalogue.branch(level.branchId)!.name,
-      zone: placeLabel(catalogue.zone(level.zoneId)!),
-      quantity: this.shownOf(level),
-    }));
-    const plans = (query.zeroMissing && query.overwrite ? levels : []).map((level, index) => {
+    for (const level of catalogue.levels.values()) {
+      const { id, itemId, zoneId, branchId } = level;
+      if (!this.zoneIds.has(zoneId) || this.hasCounted(id) || this.sparedItemIds.has(itemId))
+        continue;
+      if (this.isRecounted(level) || Math.min(this.heldOf(level), this.shownOf(level)) <= 0)
+        continue;
+      const { name } = catalogue.item(itemId)!;
+      const missing = {
+        name,
+        branch: catalogue.branch(branchId)!.name,
+        zone: placeLabel(catalogue.zone(zoneId)!),
+        quantity: this.shownOf(level),
+      };
       const attempt = new Attempt(this.setting, emptyEntry(headingLine));
-      const column = missing[index]!.name;
-      attempt.itemId = level.itemId;
-      const plan = attempt.inLine(() => this.logCount(attempt, column, level.zoneId, 0));
-      return { ...(plan ?? attempt.keep()), column, row: undefined };
-    });
-    return { missing, plans };
+      attempt.itemId = itemId;
+      const refused = attempt.inLine(() => {
+        if (query.zeroMissing && query.overwrite) this.logCount(attempt, name, zoneId, 0);
+      });
+      yield { ...(refused ?? attempt.keep()), column: name, row: undefined, missing };
+    }
   }
 
   /** The levels that a quantity is about: those that held stock, or else the item's own shelf. */
@@ -144,8 +137,11 @@ export class Stocktake {
     return overwrite ? { effect: 'replace' } : { effect: 'keep', reason: 'kept' };
   }
 
-  private isRecounted({ countedAt }: StockLevel): boolean {
-    return countedAt !== null && countedAt > this.at;
+  private isRecounted(level: StockLevel): boolean {
+    const counts = level.countedAt
+      ? this.setting.catalogue.ledger.countsAround(level, this.at)
+      : [];
+    return counts.some(count => count.madeAt > this.at);
   }
 
   /** The book at the time of the count. */

@@ -3,12 +3,16 @@ import type { ImportColumn, ImportKind } from '@mbi/domain/src/imports';
 
 import { quote } from './cells';
 import type { Column } from './columns';
+import type { Entry } from './entries';
 import { isTotal, mayBeStock } from './headings';
 import { type NumberStyle, readQuantity, statesQuantity } from './quantities';
 import { isFilled, type Line } from './sheet';
+import type { Table } from './table';
 
 const EXAMPLE_LENGTH = 60;
 const QUANTITY_MEANINGS = [undefined, 'quantity', 'sold', 'received', 'branch', 'location'];
+
+const sumOf = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
 
 /** The sum of a column that is not read, if its numbers could be quantities. */
 function unreadUnitsIn(column: Column, rows: Line[], style: NumberStyle): number | null {
@@ -22,22 +26,25 @@ function unreadUnitsIn(column: Column, rows: Line[], style: NumberStyle): number
   // Mostly fractions or very long numbers are prices or codes.
   const otherNumbers = readings.filter(({ units }) => units);
   if (quantities.length < otherNumbers.length || !quantities.some(Boolean)) return null;
-  return quantities.reduce((sum, quantity) => sum + quantity, 0);
+  return sumOf(quantities);
 }
 
 /** The columns as the answer has them, and notices of what the file may hold but is not read. */
 export function describeColumns(
+  table: Table,
   columns: Column[],
-  rows: Line[],
-  read: { kind: ImportKind; style: NumberStyle; units: number },
+  entries: Entry[],
+  read: { kind: ImportKind; style: NumberStyle },
 ): { described: ImportColumn[]; notices: string[] } {
+  const rows = table.lines.filter((_, index) => entries[index]!.skip !== 'stray');
+  const unitsRead = sumOf(entries.flatMap(({ amounts }) => amounts.map(at => at.quantity)));
   const hasShops = columns.some(({ target }) => target.includes(':'));
   const described = columns.map(column => {
     const { heading, target, meaning, index } = column;
     const cell = rows.find(({ cells }) => isFilled(cells[index]))?.cells[index];
     const units = unreadUnitsIn(column, rows, read.style);
     const isTheirSum =
-      hasShops && units === read.units && (meaning === 'quantity' || isTotal(heading));
+      hasShops && units === unitsRead && (meaning === 'quantity' || isTotal(heading));
     const example = cell === undefined ? null : String(cell).slice(0, EXAMPLE_LENGTH);
     return { heading, target, example, unreadUnits: isTheirSum ? null : units };
   });
