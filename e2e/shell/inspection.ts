@@ -9,6 +9,9 @@ export function findFlaws(): string[] {
   const isScrolledTo = (part: Element | null): boolean =>
     part !== null && (scrolls(part) || isScrolledTo(part.parentElement));
 
+  const slides = (part: Element | null): boolean =>
+    part !== null && (getComputedStyle(part).overflowX === 'auto' || slides(part.parentElement));
+
   function textFlaws(text: Element): Record<string, boolean> {
     const { width, top, bottom } = text.getBoundingClientRect();
     const { fontSize, textAlign, textOverflow, webkitLineClamp } = getComputedStyle(text);
@@ -29,14 +32,19 @@ export function findFlaws(): string[] {
     if (!element.checkVisibility({ visibilityProperty: true, opacityProperty: true })) return [];
     const { color, backgroundColor, borderTopColor, display } = getComputedStyle(element);
     const { left, right, top, bottom, width, height } = element.getBoundingClientRect();
-    const isControl = element.matches('button, [role=button], [role=radio], [role=tab]');
+    const isControl = element.matches(
+      'button, [role=button], [role=radio], [role=checkbox], [role=tab]',
+    );
     const isInFront = !element.closest('[inert]');
     const isText = element.firstChild?.nodeType === Node.TEXT_NODE && display !== 'inline';
     const flaws = {
       coloured: [color, backgroundColor, borderTopColor].some(
         paint => new Set(paint.match(/[\d.]+/g)?.slice(0, 3)).size > 1,
       ),
-      overflows: left < -1 || right > innerWidth + 1,
+      overflows:
+        (left < -1 || right > innerWidth + 1) &&
+        display !== 'inline' &&
+        !slides(element.parentElement),
       'too small': isControl && Math.min(width, height) < TARGET,
       'out of reach':
         isControl && isInFront && !isScrolledTo(element) && (top < -1 || bottom > innerHeight + 1),

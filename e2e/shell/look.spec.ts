@@ -15,6 +15,7 @@ const PATHS = {
     'branches',
     'branches/branch/:branchId',
     'branches/zone/:zoneId',
+    'branches/running-low/:branchId',
     'edit-branch',
     'edit-zone/:branchId',
     'choose-zone',

@@ -121,6 +121,14 @@ test('items, their sheets and Scan', async () => {
   await arriveAt('Point at a barcode');
 });
 
+test('running low', async () => {
+  const goods = await northGoods();
+  await goods.adjust(-50);
+  const phone = await phoneOf(goods.owner);
+  await tap('Depot');
+  await visit(phone, 'Running low', 'Out');
+});
+
 test('activity and settings', async () => {
   const phone = await phoneOf((await northGoods()).owner);
   await openTabHome('Activity');

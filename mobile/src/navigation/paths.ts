@@ -21,6 +21,7 @@ export const TAB_PATHS: Record<TabName, string> = {
 export const STACK_PATHS: Record<keyof StackParams, string> = {
   Branch: 'branch/:branchId',
   Zone: 'zone/:zoneId',
+  RunningLow: 'running-low/:branchId',
   Item: 'item/:itemId',
   ItemStock: 'stock/:itemId/:branchId',
   ItemActivity: 'history/:itemId',

@@ -14,8 +14,9 @@ export type EntryName = 'SignIn' | 'YourName' | 'ChooseCompany' | 'Removed' | 'F
 export type StackParams = {
   Branch: { branchId: string };
   Zone: { zoneId: string };
-  /** `zoneId` is where the user came from, which presets Adjust and Transfer. */
-  Item: { itemId: string; zoneId?: string };
+  RunningLow: { branchId: string };
+  /** `zoneId` or `branchId` is where the user came from, which presets Adjust and Transfer. */
+  Item: { itemId: string; zoneId?: string; branchId?: string };
   ItemStock: { itemId: string; branchId: string };
   ItemActivity: { itemId: string };
   /**

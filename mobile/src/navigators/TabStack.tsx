@@ -6,6 +6,7 @@ import { MovementScreen } from '@/features/activity/MovementScreen';
 import { BranchScreen } from '@/features/branches/BranchScreen';
 import { ItemScreen } from '@/features/items/ItemScreen';
 import { ItemStockScreen } from '@/features/items/ItemStock';
+import { RunningLowScreen } from '@/features/items/RunningLowScreen';
 import { MembersScreen } from '@/features/members/MembersScreen';
 import { PendingScreen } from '@/features/sync/PendingScreen';
 import { ZoneScreen } from '@/features/zones/ZoneScreen';
@@ -32,6 +33,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
       <Screen name={tab.name} component={FirstScreen} options={{ title: tab.name }} />
       <Screen name="Branch" component={BranchScreen} options={{ title: 'Branch' }} />
       <Screen name="Zone" component={ZoneScreen} options={{ title: 'Zone' }} />
+      <Screen name="RunningLow" component={RunningLowScreen} options={{ title: 'Running low' }} />
       <Screen name="Item" component={ItemScreen} options={{ title: 'Item' }} />
       <Screen name="ItemStock" component={ItemStockScreen} options={{ title: 'Item' }} />
       <Screen name="ItemActivity" component={ItemActivityScreen} options={{ title: 'Activity' }} />

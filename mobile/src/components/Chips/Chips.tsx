@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, size, space, useShapes } from '@/theme';
 
@@ -20,10 +20,13 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio';
+  /** Shares the width of its line with the others. */
+  fills?: boolean;
   onPress: Press;
 }
 
-export function Chip({ label, selected, icon, role = 'button', onPress }: ChipProps): ReactNode {
+export function Chip(props: ChipProps): ReactNode {
+  const { label, selected, icon, role = 'button', fills, onPress } = props;
   const shape = useShapes()[selected ? 'solid' : 'outlined'];
   const tone = selected ? 'onInk' : 'ink';
   return (
@@ -31,10 +34,10 @@ export function Chip({ label, selected, icon, role = 'button', onPress }: ChipPr
       role={role}
       aria-checked={role === 'radio' ? Boolean(selected) : undefined}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, fills && styles.filling]}
     >
-      <View style={[styles.pill, shape]}>
-        <Text variant="label" tone={tone} style={styles.label}>
+      <View style={[styles.pill, fills && styles.tight, shape]}>
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -43,33 +46,58 @@ export function Chip({ label, selected, icon, role = 'button', onPress }: ChipPr
   );
 }
 
-/** One choice among a few, all in view. */
-export function Chips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  trailing,
-}: ChoiceProps<Value> & { trailing?: ReactNode }): ReactNode {
+interface LineProps {
+  label: string;
+  role?: 'toolbar' | 'radiogroup';
+  fills?: boolean;
+  children: ReactNode;
+}
+
+/** One line of chips. What does not fit scrolls sideways, out to the edges of the screen. */
+export function ChipLine({ label, role = 'toolbar', fills, children }: LineProps): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.filling}
+    >
+      <View role={role} aria-label={label} style={[styles.line, fills && styles.close]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** One choice among a few. With `fills`, they share the line, so that five fit on a phone. */
+export function Chips<Value extends string>(
+  props: ChoiceProps<Value> & { fills?: boolean; trailing?: ReactNode },
+): ReactNode {
+  const { label, options, value, onChange, fills, trailing } = props;
+  return (
+    <ChipLine role="radiogroup" label={label} fills={fills}>
       {options.map(option => (
         <Chip
           key={option.value}
           role="radio"
           label={option.label}
           selected={option.value === value}
+          fills={fills}
           onPress={() => onChange(option.value)}
         />
       ))}
       {trailing}
-    </View>
+    </ChipLine>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minWidth: size.target, maxWidth: '100%', paddingVertical: space.xs },
+  scroller: { flexGrow: 0, marginHorizontal: -space.md },
+  line: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  close: { gap: space.xs },
+  filling: { flexGrow: 1 },
+  target: { minWidth: size.target, maxWidth: 240, paddingVertical: space.xs, outlineOffset: -2 },
   pill: {
     minHeight: size.target - space.sm,
     flexDirection: 'row',
@@ -78,9 +106,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.xs,
-    // Round for one line, and clear of the text in several.
-    borderRadius: radius.lg,
+    borderRadius: radius.pill,
     borderWidth: 1,
   },
+  tight: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

@@ -11,9 +11,6 @@ import { Input, type InputProps } from './Input';
 /** What Enter does in the fields of an editor or a sheet. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
 
-/** False where fields lie on a sheet and line up with its edge, not with a card's. */
-export const InsetContext = createContext(true);
-
 export interface FieldProps extends InputProps {
   label: string;
   error?: string;
@@ -25,7 +22,6 @@ export interface FieldProps extends InputProps {
 export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: FieldProps): ReactNode {
   const line = useRowLine();
   const submit = useContext(SubmitContext);
-  const margin = useContext(InsetContext) && styles.inset;
   const [focused, setFocused] = useState(Boolean(rest.autoFocus));
   return (
     <View style={line}>
@@ -36,7 +32,7 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
             variant="caption"
             tone={focused ? 'ink' : 'muted'}
             strong={focused}
-            style={[styles.label, margin]}
+            style={styles.label}
           >
             {label}
           </Text>
@@ -53,14 +49,14 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
               setFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, margin]}
+            style={styles.input}
             {...rest}
           />
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {error ? (
-        <View style={[styles.error, margin]}>
+        <View style={styles.error}>
           <Problem message={error} />
         </View>
       ) : null}
@@ -73,17 +69,16 @@ const LABEL_HEIGHT = 28;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   entry: { flex: 1 },
-  inset: { paddingHorizontal: space.md },
-  label: { paddingTop: 10, pointerEvents: 'none' },
+  label: { paddingTop: 10, paddingHorizontal: space.md, pointerEvents: 'none' },
   // The input reaches up under its label, so that the whole row takes a tap.
   input: {
     marginTop: -LABEL_HEIGHT,
     minHeight: size.row + 12,
     paddingTop: LABEL_HEIGHT,
     paddingBottom: space.sm,
-    paddingHorizontal: 0,
+    paddingHorizontal: space.md,
     fontSize: textSize.body,
   },
   trailing: { paddingEnd: space.xs },
-  error: { paddingBottom: 12, alignItems: 'flex-start' },
+  error: { paddingHorizontal: space.md, paddingBottom: 12, alignItems: 'flex-start' },
 });

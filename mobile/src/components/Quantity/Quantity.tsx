@@ -10,13 +10,17 @@ import { isTextLarge, Text } from '../Text/Text';
 interface Props {
   /** A number is grouped by the device's locale; text such as "+5" is shown as it is. */
   value: number | string;
+  /** Shows a change: "48 → 84". */
+  before?: number;
   unit?: string;
   /** Includes a change that the server has not confirmed yet. */
   pending?: boolean;
   large?: boolean;
+  /** Grey, for a part of a total, or for what is only on offer. */
+  quiet?: boolean;
 }
 
-export function Quantity({ value, unit, pending, large }: Props): ReactNode {
+export function Quantity({ value, before, unit, pending, large, quiet }: Props): ReactNode {
   const clock = pending && (
     <Icon
       name="clock-outline"
@@ -29,7 +33,15 @@ export function Quantity({ value, unit, pending, large }: Props): ReactNode {
   return (
     <View style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
       {!large && clock}
-      <Text variant={large ? 'quantity' : 'body'} strong={!large} style={styles.figures}>
+      {before !== undefined && (
+        <Text tone="muted" style={styles.figures}>{`${formatQuantity(before)} →`}</Text>
+      )}
+      <Text
+        variant={large ? 'quantity' : 'body'}
+        strong={!large && !quiet}
+        tone={quiet ? 'muted' : 'ink'}
+        style={styles.figures}
+      >
         {typeof value === 'number' ? formatQuantity(value) : value}
       </Text>
       {unit ? (

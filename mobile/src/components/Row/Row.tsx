@@ -6,13 +6,21 @@ import { size, space, useFills, usePalette } from '@/theme';
 import { useRowLine } from '../Group/Group';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Quantity } from '../Quantity/Quantity';
+import { type Phrase, PhraseText, textOf } from '../Text/PhraseText';
 import { isTextLarge, Text } from '../Text/Text';
+import { TickMark } from '../Tick/Tick';
 import { type Press, Touchable } from '../Touchable/Touchable';
 
 interface Props {
-  title: string;
-  detail?: string | null;
+  /** A grey word before the title, such as "From". The title then takes one line. */
+  lead?: string;
+  title: Phrase | string;
+  detail?: Phrase | string | null;
   quantity?: number | string | null;
+  /** What the quantity is changing from. */
+  before?: number;
+  /** Greys the quantity. */
+  quiet?: boolean;
   unit?: string;
   /** Grey text at the end, such as a role or a setting's value. */
   value?: string;
@@ -23,25 +31,29 @@ interface Props {
   strong?: boolean;
   /** Open in the detail pane. */
   selected?: boolean;
-  /** Makes the row one choice of several. */
+  /** Makes the row one choice of several, with a tick. */
   checked?: boolean;
   /** Makes the row open and close the rows below it. */
   expanded?: boolean;
   problem?: boolean;
-  chevron?: boolean;
+  chevron?: boolean | 'down';
   onPress?: Press;
   /** Controls beside the row, which are targets of their own. */
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 export function Row(props: Props): ReactNode {
-  const { indent = 0, selected, checked, problem, onPress, trailing } = props;
+  const { indent = 0, selected, checked, problem, onPress, leading, trailing } = props;
+  const hasControls = Boolean(leading || trailing);
   const { pressed } = usePalette();
   const fills = useFills();
   const ground = [useRowLine(), selected && fills.pressed, problem && fills.ink];
   const style = [
     styles.body,
-    trailing ? styles.beside : ground,
+    hasControls ? styles.beside : ground,
+    Boolean(leading) && styles.afterControl,
+    Boolean(trailing) && styles.beforeControl,
     indent > 0 && { paddingStart: space.md * (1 + indent) },
   ];
   const body = onPress ? (
@@ -61,22 +73,36 @@ export function Row(props: Props): ReactNode {
       {contentOf(props)}
     </View>
   );
-  if (!trailing) return body;
+  if (!hasControls) return body;
   return (
-    <View style={[styles.withControls, ground]}>
+    <View style={[styles.withControls, Boolean(trailing) && styles.beforeControl, ground]}>
+      {leading}
       {body}
       {trailing}
     </View>
   );
 }
 
-function chevronOf(expanded: boolean | undefined): IconName {
-  if (expanded === undefined) return 'chevron-right';
+function chevronOf({ chevron, expanded }: Props): IconName {
+  if (expanded === undefined && chevron !== 'down') return 'chevron-right';
   return expanded ? 'chevron-up' : 'chevron-down';
 }
 
 function contentOf(props: Props): ReactNode {
-  const { title, detail, quantity, unit, value, pending, strong, checked, problem } = props;
+  const {
+    lead,
+    title,
+    detail,
+    quantity,
+    before,
+    quiet,
+    unit,
+    value,
+    pending,
+    strong,
+    checked,
+    problem,
+  } = props;
   const { icon = problem ? 'alert-outline' : undefined } = props;
   const { chevron = Boolean(props.onPress) && checked === undefined && !props.trailing } = props;
   const [tone, quietTone] = problem
@@ -84,6 +110,8 @@ function contentOf(props: Props): ReactNode {
     : (['ink', 'muted'] as const);
   const hasQuantity = quantity !== undefined && quantity !== null;
   const stacked = isTextLarge();
+  // A place would lose its end, which is what tells it from the next.
+  const mayBeCut = !problem && typeof title === 'string';
   const figures = (
     <>
       {value ? (
@@ -91,20 +119,37 @@ function contentOf(props: Props): ReactNode {
           {value}
         </Text>
       ) : null}
-      {hasQuantity && <Quantity value={quantity} unit={unit} pending={pending} />}
+      {hasQuantity && (
+        <Quantity value={quantity} before={before} quiet={quiet} unit={unit} pending={pending} />
+      )}
     </>
   );
   return (
     <>
+      {checked !== undefined && <TickMark checked={checked} />}
       {icon && <Icon name={icon} size={22} tone={tone} />}
       <View style={styles.texts}>
-        <Text tone={tone} strong={strong} numberOfLines={problem ? undefined : 3}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" tone={quietTone}>
-            {detail}
-          </Text>
+        {lead ? (
+          <View style={!stacked && styles.led}>
+            <Text tone={quietTone}>{lead}</Text>
+            <PhraseText
+              phrase={title}
+              oneLine={!stacked}
+              tone={tone}
+              strong={strong}
+              style={!stacked && styles.place}
+            />
+          </View>
+        ) : (
+          <PhraseText
+            phrase={title}
+            tone={tone}
+            strong={strong}
+            numberOfLines={mayBeCut ? 3 : undefined}
+          />
+        )}
+        {detail && textOf(detail) ? (
+          <PhraseText phrase={detail} variant="caption" tone={quietTone} />
         ) : null}
         {stacked && figures}
       </View>
@@ -112,17 +157,20 @@ function contentOf(props: Props): ReactNode {
       {pending && !hasQuantity && (
         <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />
       )}
-      {checked && <Icon name="check" size={20} tone={tone} />}
       {chevron && (
-        <Icon name={chevronOf(props.expanded)} size={20} tone={quietTone} style={styles.chevron} />
+        <Icon name={chevronOf(props)} size={20} tone={quietTone} style={styles.chevron} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  withControls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
-  beside: { flex: 1, paddingEnd: space.xs },
+  withControls: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1 },
+  afterControl: { paddingStart: 0 },
+  beforeControl: { paddingEnd: space.xs },
+  led: { flexDirection: 'row', gap: 5 },
+  place: { flex: 1 },
   body: {
     minHeight: size.row,
     flexDirection: 'row',

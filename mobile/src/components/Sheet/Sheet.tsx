@@ -15,7 +15,7 @@ import { useScanSounds } from '@/platform/sounds';
 import { size, space, useFills } from '@/theme';
 
 import { Button, IconButton } from '../Button/Button';
-import { InsetContext, SubmitContext } from '../Field/Field';
+import { SubmitContext } from '../Field/Field';
 import { useLeaveGuard } from '../Form/useLeaveGuard';
 import { useSubmit } from '../Form/useSubmit';
 import { FormScrollView } from '../Keyboard/FormScrollView';
@@ -95,9 +95,7 @@ export function Sheet(props: Props): ReactNode {
             <FormScrollView>
               {isCramped && heading}
               <View style={styles.body}>
-                <SubmitContext value={save}>
-                  <InsetContext value={false}>{props.children}</InsetContext>
-                </SubmitContext>
+                <SubmitContext value={save}>{props.children}</SubmitContext>
               </View>
             </FormScrollView>
             <View style={styles.footer}>
@@ -139,6 +137,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
   },
   titles: { flex: 1, gap: 2, paddingTop: 10, paddingBottom: space.md },
-  body: { paddingHorizontal: space.lg, gap: 12 },
-  footer: { paddingHorizontal: space.lg, paddingTop: 12, gap: space.sm },
+  body: { paddingHorizontal: space.md, gap: 12 },
+  footer: { paddingHorizontal: space.md, paddingTop: 12, gap: space.sm },
 });

@@ -9,6 +9,8 @@ export type Tone = 'ink' | 'muted' | 'onInk' | 'onInkMuted';
 interface Props extends TextProps {
   /** For browsers: a heading below the screen's title. */
   'aria-level'?: 2;
+  /** For browsers: the direction of the line. */
+  dir?: 'ltr' | 'rtl';
   maxFontSizeMultiplier?: number;
   variant?: keyof typeof textSize;
   tone?: Tone;

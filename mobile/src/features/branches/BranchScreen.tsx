@@ -2,7 +2,7 @@ import { BRANCH_KIND_LABELS } from '@mbi/domain';
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { EmptyState, Screen } from '@/components';
+import { EmptyState, Group, Row, Screen } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
@@ -21,6 +21,7 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const branch = useCompany(view => view.branch(branchId));
   const zones = useCompany(view => view.zonesOf(branchId), shallowEqual);
   const units = useCompany(view => view.unitsInBranch(branchId));
+  const { out, low } = useCompany(view => view.byBranch.shortageCounts(branchId), shallowEqual);
   const [query, setQuery] = useState('');
   const sections = useZoneTreeSections(zones, query);
 
@@ -42,6 +43,15 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
       sections={sections}
     >
       <ArchivedNotice noun="branch" record={branch} />
+      {out + low > 0 && !query && (
+        <Group>
+          <Row
+            title="Running low"
+            quantity={out + low}
+            onPress={() => navigate('RunningLow', { branchId })}
+          />
+        </Group>
+      )}
       {zones.length === 0 && (
         <EmptyState
           icon="view-grid-outline"

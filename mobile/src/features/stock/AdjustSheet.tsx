@@ -102,6 +102,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
       </SavePreview>
       <ZoneField lead={words.intent} filter={{ itemId }} value={zoneId} onChange={setZoneId} />
       <Chips
+        fills
         label="Reason"
         options={REASON_OPTIONS}
         value={reason}
