@@ -18,6 +18,9 @@ import { isAmong, isChosen, readAll, type Source } from '../source';
 
 const DEFAULT_HISTORY_DAYS = 90;
 
+/** True of every level. It has SQLite read them by item, so that grouping them has little to sort. */
+const IN_ITEM_ORDER = sql`"itemId" > ''`;
+
 type Scope = 'item' | 'branch';
 
 /** An item in one branch, or in the whole company. */
@@ -60,7 +63,8 @@ function holdingsOf(
       select "itemId", "branchId", quantity, "carriedSince" as since, null as minimum,
         case when minimum is null and ${branchExists} then 1 else 0 end as "lacksMinimum"
       from "stockLevels" left join "itemMinimums" using ("companyId", "itemId", "branchId")
-      where ${chosen} and "carriedSince" is not null ${by === 'branch' ? sql`and ${branchExists}` : sql``}
+      where ${chosen} and "carriedSince" is not null and ${IN_ITEM_ORDER}
+        ${by === 'branch' ? sql`and ${branchExists}` : sql``}
       union all select "itemId", "branchId", 0, null, minimum, 0
       from "itemMinimums" where ${chosen} and ${branchExists}
       ${by === 'item' && !filters.branchId ? everyItem : sql``}
