@@ -34,6 +34,7 @@ function programOf(folder: string): string {
 export class Workers<Tasks extends Record<keyof Tasks, Task>> {
   private pool?: Pool;
   private running = 0;
+  private minWorkers = 0;
   private idleTimer?: NodeJS.Timeout;
 
   constructor(
@@ -62,6 +63,12 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
     return emitted;
   }
 
+  /** Starts a process now and keeps it, so that no task has to wait for one to start. */
+  keepOneReady(): void {
+    this.minWorkers = 1;
+    this.pool ??= this.start();
+  }
+
   async close(): Promise<void> {
     const { pool } = this;
     this.pool = undefined;
@@ -85,7 +92,9 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
       const isOverrun = kind === 'TimeoutError' || error instanceof workerpool.TerminateError;
       throw isOverrun ? this.limits.overrun : error;
     } finally {
-      if (--this.running === 0) this.idleTimer = setTimeout(() => this.close(), IDLE_MS).unref();
+      if (--this.running === 0 && this.minWorkers === 0) {
+        this.idleTimer = setTimeout(() => this.close(), IDLE_MS).unref();
+      }
     }
   }
 
@@ -94,6 +103,7 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
     // Tasks make many short-lived objects, and a larger young generation collects them less often.
     const execArgv = [`--max-old-space-size=${heapMegabytes}`, '--max-semi-space-size=32'];
     return workerpool.pool(programOf(this.folder), {
+      minWorkers: this.minWorkers,
       maxWorkers,
       workerType: 'process',
       forkOpts: { execArgv, serialization: 'advanced' },

@@ -1,7 +1,7 @@
-import { type Expression, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import { matchesSearch, searchRank } from '../database/itemSearch';
-import type { ItemRow } from '../database/tables';
+import type { ItemRow, Tables } from '../database/tables';
 import type { Row } from './cells';
 import { isAmong, readAll, type Source } from './source';
 
@@ -22,7 +22,18 @@ export async function readItems(source: Source, rows?: Row[]): Promise<Map<strin
   return new Map((await readAll(source, query)).map(item => [item.id, item]));
 }
 
-export interface ItemOrder {
+const idsByName = (
+  source: Source,
+  rows?: Row[],
+): SelectQueryBuilder<Tables, 'items', { id: string }> =>
+  source.tx
+    .selectFrom('items')
+    .select('id')
+    .where(isNamedBy(source, rows))
+    .orderBy('sortKey')
+    .orderBy('id');
+
+interface ItemOrder {
   /** Its place by name. */
   rank: number;
   /** With a search: less for an exact match. */
@@ -34,27 +45,23 @@ export async function readItemOrder(
   rows: Row[],
   search?: string,
 ): Promise<Map<string, ItemOrder>> {
-  const query = source.tx
-    .selectFrom('items')
-    .select('id')
-    .$if(Boolean(search), items => items.select(searchRank(search).as('closeness')))
-    .where(isNamedBy(source, rows))
-    .orderBy('sortKey')
-    .orderBy('id');
+  const query = idsByName(source, rows).$if(Boolean(search), items =>
+    items.select(searchRank(search).as('closeness')),
+  );
   const order = new Map<string, ItemOrder>();
-  for (const { id, closeness } of await readAll(source, query))
+  for (const { id, closeness } of await readAll(source, query)) {
     order.set(id, { rank: order.size, closeness });
+  }
   return order;
 }
 
-export async function readFoundIds(source: Source, search: string): Promise<Set<string>> {
-  const query = source.tx
-    .selectFrom('items')
-    .select('id')
-    .where(isNamedBy(source))
-    .where(matchesSearch(search));
-  return new Set((await readAll(source, query)).map(({ id }) => id));
-}
+const idsOf = (items: { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
+
+export const readFirstIds = (source: Source, count: number): Promise<Set<string>> =>
+  readAll(source, idsByName(source).limit(count)).then(idsOf);
+
+export const readFoundIds = (source: Source, search: string): Promise<Set<string>> =>
+  readAll(source, idsByName(source).where(matchesSearch(search))).then(idsOf);
 
 export async function hasOtherBarcodes({ tx, company }: Source): Promise<boolean> {
   const query = tx

@@ -79,22 +79,12 @@ async function readPage(
 export async function listTable(
   source: Source,
   list: List,
-  summed: 'quantity' | 'delta',
+  paged: NonNullable<Table['paged']>,
   query: ReportQuery,
 ): Promise<Table> {
-  const { count, total } = await source.tx
-    .selectFrom(list.as('list'))
-    .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
-      fn.sum<number | null>(summed).as('total'),
-    ])
-    .executeTakeFirstOrThrow();
-  if (Math.min(count, query.limit) > MAX_EXPORT_ROWS) {
+  if (Math.min(paged.count, query.limit) > MAX_EXPORT_ROWS) {
     const message = `An export can have at most ${formatQuantity(MAX_EXPORT_ROWS)} rows. Choose a shorter period.`;
     throw new ApiError(400, 'invalid_request', message);
   }
-  return {
-    rows: await readPage(source, list, query),
-    paged: { count, totals: { [summed]: total ?? 0 } },
-  };
+  return { rows: await readPage(source, list, query), paged };
 }

@@ -35,6 +35,9 @@ const LIMITS = {
   ),
 };
 
+/** Past this many writes, a company's reports cannot spare the quarter second that a start takes. */
+const LARGE_COMPANY_STAMP = 300_000;
+
 const FILE_TYPES: Record<ExportFormat, string> = {
   csv: 'text/csv; charset=utf-8',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -54,6 +57,8 @@ export async function reportRoutes(
   const pageWorkers = new Workers<ReportTasks>('reports', { ...LIMITS, maxWorkers: 2 });
   const fileWorkers = new Workers<ReportTasks>('reports', { ...LIMITS, maxWorkers: 1 });
   app.addHook('onClose', () => Promise.all([pageWorkers.close(), fileWorkers.close()]));
+  const large = db.selectFrom('companies').select('id').where('stamp', '>', LARGE_COMPANY_STAMP);
+  if (!isInMemory(storage) && (await large.limit(1).executeTakeFirst())) pageWorkers.keepOneReady();
 
   async function build(
     name: ReportName,

@@ -12,6 +12,7 @@ describe.each(ENGINES)('single movements on %s', engine => {
     const server: TestServer = await startTestServer(engine, { now: () => NOW_MS });
     s = await scene(server);
     const { adjust, transfer, a, b, nut } = s;
+    await s.company.create('item', { name: 'Anvil, never stocked' });
     await s.company.apply([
       adjust('2030-07-02', a, 100, 'received', { note: 'Delivery 10' }),
       adjust('2030-07-03', a, 40, 'received', { itemId: nut, note: 'delivery 9' }),
@@ -70,13 +71,20 @@ describe.each(ENGINES)('single movements on %s', engine => {
     expect((await list(query)).join(' ')).toBe(deltas);
   });
 
-  test('every view of every report sorts by each of its columns, with the same rows', async () => {
+  test('every view of every report sorts by each of its columns, and pages in that order', async () => {
     for (const [name, { views }] of Object.entries(REPORTS)) {
       for (const [by, columns] of Object.entries(views)) {
         const { rows } = await s.report(name, `by=${by}`);
+        for (const offset of rows.keys()) {
+          expect((await s.report(name, `by=${by}&offset=${offset}&limit=1`)).rows).toEqual([
+            rows[offset],
+          ]);
+        }
         for (const sort of columns) {
           const sorted = await s.report(name, `by=${by}&sort=${sort}&order=desc`);
           expect(new Set(sorted.rows)).toEqual(new Set(rows));
+          const page = await s.report(name, `by=${by}&sort=${sort}&order=desc&offset=1&limit=1`);
+          expect(page.rows).toEqual(sorted.rows.slice(1, 2));
         }
       }
     }

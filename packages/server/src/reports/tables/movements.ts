@@ -106,7 +106,10 @@ export async function movementsTable(source: Source, query: Query): Promise<Tabl
       otherLeg.as('otherId'),
       trueDelta.as('delta'),
     ]);
-    return { ...notes, ...(await listTable(source, list, 'delta', query)) };
+    const sumOf = (key: 'movements' | 'net'): number =>
+      daily.reduce((sum, flow) => sum + flow[key], 0);
+    const paged = { count: sumOf('movements'), totals: { delta: sumOf('net') } };
+    return { ...notes, ...(await listTable(source, list, paged, query)) };
   }
   if (by === 'day') {
     const rows = sortedBy(daily, ({ key }) => key).map(flow => ({

@@ -36,7 +36,14 @@ export async function transfersTable(
       sql<number>`case when undoes is null then delta else -delta end`.as('quantity'),
       sql<string | null>`case when undoes is not null then 'Undo' end`.as('note'),
     ]);
-    return { period, ...(await listTable(source, list, 'quantity', query)) };
+    const { count, quantity } = await source.tx
+      .selectFrom(list.as('list'))
+      .select([
+        sql<number>`count(*)`.as('count'),
+        sql<number>`coalesce(sum(quantity), 0)`.as('quantity'),
+      ])
+      .executeTakeFirstOrThrow();
+    return { period, ...(await listTable(source, list, { count, totals: { quantity } }, query)) };
   }
 
   const perItem = query.by === 'item';
