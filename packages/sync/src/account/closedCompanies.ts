@@ -8,9 +8,16 @@ import type { Contact, ServerClock } from '../time/serverClock';
 import type { KnownCompany, Profile } from './accountState';
 import type { Replicas } from './replicas';
 
+/** It holds for as long as the contact lasts and the company stays listed as it was. */
+interface Answer {
+  contact: Contact | null;
+  status: KnownCompany['status'];
+  isInStep: boolean;
+}
+
 /** Asks the server about the companies that are not loaded, and so run no sync loop of their own. */
 export class ClosedCompanies {
-  private readonly answers = new Map<string, { contact: Contact | null; isInStep: boolean }>();
+  private readonly answers = new Map<string, Answer>();
   private readonly tasks = new TaskQueue();
 
   constructor(
@@ -25,7 +32,7 @@ export class ClosedCompanies {
     return this.currentAnswer(companyId)?.isInStep ?? false;
   }
 
-  /** Once in each contact, has every stored company sync that was restored or lost. Never rejects. */
+  /** Syncs each stored company that was restored, or whose membership changed. Never rejects. */
   checkAll({ companies, storedCompanyIds }: Profile): Promise<unknown> {
     const stored = companies.filter(({ id }) => storedCompanyIds.includes(id));
     return this.tasks.run(() => Promise.allSettled(stored.map(company => this.check(company))));
@@ -47,21 +54,20 @@ export class ClosedCompanies {
     return missing;
   }
 
-  private currentAnswer(companyId: string): { isInStep: boolean } | undefined {
+  private currentAnswer(companyId: string): Answer | undefined {
     const answer = this.answers.get(companyId);
     return answer?.contact && answer.contact === this.serverClock.contact ? answer : undefined;
   }
 
   private async check(company: KnownCompany): Promise<void> {
-    const { id } = company;
-    const isAsked = company.status === 'active' && this.currentAnswer(id);
-    if (isAsked || this.replicas.open.has(id)) return;
+    const { id, status } = company;
+    if (this.currentAnswer(id)?.status === status || this.replicas.open.has(id)) return;
     const outline = await this.replicas.outline(id);
     if (outline.cursor === null) return;
     const check = await new CompanyApi(this.session, id).check(outline.cursor);
     const membership = membershipOf(outline, check);
     const isInStep = membership === 'active' && !check.reset;
-    this.answers.set(id, { contact: this.serverClock.contact, isInStep });
+    this.answers.set(id, { contact: this.serverClock.contact, status, isInStep });
     if (check.reset || membership !== outline.membership) await this.loadToSync(company);
   }
 }
