@@ -171,6 +171,20 @@ test('a count in doubt gets its notice although the other change is over 500 ent
   expect(messagesOf(ann)).toEqual([COUNT_AGAIN]);
 });
 
+test('a count in the server’s future does not hide the earlier count that covers a sale', async () => {
+  await shop.save(ann, shop.adjust(-10));
+  await shop.office.apply(shop.companyId, [shop.adjust(-50)]);
+  await shop.reconnect(ann);
+  await shop.office.apply(shop.companyId, [shop.count(0, 0)]);
+  shop.host.clockErrorMs = 30 * MINUTE;
+  await shop.office.apply(shop.companyId, [shop.count(0, 0)]);
+  shop.host.clockErrorMs = 0;
+  await shop.sync(ann);
+  await shop.finish(ann.device.company.rejected.retryAll());
+  await shop.sync(ann);
+  expect([await shop.booked(), ann.view.rejected]).toEqual([[0, 0], []]);
+});
+
 test('what may have been sent keeps its time when the offset moves', async () => {
   await shop.reconnect(ann);
   ann.link.behaviour = () => 'lost answer';

@@ -79,6 +79,7 @@ test.each([
 
     await shop.office.setRole(shop.companyId, ANN, 'staff');
     await shop.sync(ann);
+    expect(ann.view.banners()).toMatchObject([{ title: 'Your role is now Staff' }]);
     await shop.finish(ann.device.company.tally.save({ reason: 'received', sign: 1 }));
     await shop.sync(ann);
     expect(await shop.booked()).toEqual([70, 0]);

@@ -1,3 +1,6 @@
+import type { StockOperation } from '@mbi/domain';
+import { undoOf } from '@mbi/sync';
+
 import type { BackupMethod } from '../world/host';
 import { OWNER } from '../world/office';
 import type { Phone } from '../world/phone';
@@ -76,6 +79,7 @@ describe.each(['command', 'fileCopy'] as const)('a restore by %s', method => {
 
 describe('a lost sale of what a colleague’s lost delivery brought', () => {
   let bob: Phone;
+  let sale: StockOperation;
   let saleId: string;
 
   beforeEach(async () => {
@@ -83,7 +87,9 @@ describe('a lost sale of what a colleague’s lost delivery brought', () => {
     await shop.host.backUp('command');
     await saveAndSync(bob, shop.adjust(100));
     await shop.sync(ann);
-    saleId = (await saveAndSync(ann, shop.adjust(-120)))[0]!.id;
+    [sale] = (await saveAndSync(ann, shop.adjust(-120))) as [StockOperation];
+    saleId = sale.id;
+    await shop.sync(bob);
     await restore();
     await comeBack(ann);
   });
@@ -106,6 +112,18 @@ describe('a lost sale of what a colleague’s lost delivery brought', () => {
     await shop.sync(ann);
     await comeBack(bob);
     expect(await shop.booked()).toEqual([100, 0]);
+  });
+
+  test('does not keep Bob from reversing it, once it is back', async () => {
+    await shop.save(bob, undoOf(sale, shop.newId()));
+    ann.setOnline(false);
+    await comeBack(bob);
+    expect([badge(bob), bob.device.company.rejected.fittingIds()]).toEqual(['1 rejected', []]);
+    await shop.reconnect(ann);
+    await shop.sync(bob);
+    await shop.finish(bob.device.company.rejected.retryAll());
+    await shop.sync(bob);
+    expect(await shop.booked()).toEqual([150, 0]);
   });
 
   test('is not tried again once it is discarded', async () => {

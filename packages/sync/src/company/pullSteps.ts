@@ -127,6 +127,8 @@ function afterRemoval(held: CompanyState, covered: Covered, directory: Directory
   return {
     ...state,
     ...NOTHING_CONFIRMED,
+    // So that coming back in another role gets its banner.
+    role: state.role,
     staged: {},
     history: {},
     doubts: {},

@@ -29,17 +29,17 @@ export class RejectedActions {
 
   /** The ids of those that would be applied now, if retried in order and as they are. */
   fittingIds(): string[] {
-    const { rejected } = this.replica.view;
+    const { view } = this.replica;
+    const { rejected } = view;
     if (rejected.length === 0) return [];
     const { attempt } = this.outbox.beginTrial();
-    // The device cannot judge an undo of what it does not hold, so the server's word stands.
+    // The device cannot judge an undo of what it does not hold, so there the server's word stands.
     const refusedUndoIds = new Set<unknown>(
-      rejected.map(({ operation, rejection }) =>
-        rejection?.code === 'cannot_undo' && 'undoes' in operation.payload
-          ? operation.payload.undoes
-          : null,
+      rejected.map(({ operation: { payload }, rejection }) =>
+        rejection?.code === 'cannot_undo' && 'undoes' in payload ? payload.undoes : null,
       ),
     );
+    for (const { entityId } of view.activity()) refusedUndoIds.delete(entityId);
     const accept = (retry: Change): boolean => {
       const undoes = 'undoes' in retry.payload && retry.payload.undoes;
       return !(undoes && refusedUndoIds.has(undoes)) && !attempt(retry).rejection;

@@ -139,8 +139,9 @@ export class ConfirmedBooks implements Books {
     if (!level || !branchId) return undefined;
     const unpacked = unpackLevel({ companyId: this.companyId, itemId, branchId }, level);
     if (level[3] <= this.horizonMs) return unpacked;
-    // It was written while the server's clock was ahead. The server will put it before any change.
-    return { ...unpacked, ...lastCountOf(undefined), updatedAt: toIso(0) };
+    // It was written while the server's clock was ahead. The server will go back to an earlier count.
+    const count = this.ledger.lastCountUpTo(unpacked, toIso(this.horizonMs));
+    return { ...unpacked, ...lastCountOf(count), updatedAt: count?.madeAt ?? toIso(0) };
   }
 
   itemByBarcode(barcodeKey: string): Item | undefined {

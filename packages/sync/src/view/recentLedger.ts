@@ -75,6 +75,14 @@ export class RecentLedger implements Ledger, Past {
     return this.linesByLevel.get(levelIdOf(key)) ?? [];
   }
 
+  /** Among the held entries. */
+  lastCountUpTo(key: LevelKey, time: string): Movement | undefined {
+    return this.held
+      .countsAround(key, time)
+      .filter(count => count.madeAt <= time)
+      .pop();
+  }
+
   tallyCounts(zoneId: string): readonly Movement[] {
     return this.linesByZone.get(zoneId) ?? [];
   }
