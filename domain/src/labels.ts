@@ -25,6 +25,11 @@ export function readLabel(text: string): Label | null {
   return id ? { kind: zonePath ? 'zone' : 'item', id } : null;
 }
 
+/** A label's, or that of a maker's QR code. It is never an item's own code. */
+export function isLink(text: string): boolean {
+  return /^https?:\/\//i.test(withoutScannerPrefix(text));
+}
+
 /** Labels in one print: whole sheets of either size. */
 export const LABELS_PER_PRINT = 420;
 

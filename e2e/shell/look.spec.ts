@@ -28,6 +28,7 @@ const PATHS = {
     'choose-item',
     'adjust/:itemId',
     'transfer/:itemId',
+    'add-code/:itemId/:barcode',
   ],
   'a tally': [
     'tally/:zoneId',

@@ -119,6 +119,10 @@ test('items, their sheets and Scan', async () => {
   await phone.back();
   await openTabHome('Scan');
   await arriveAt('Point at a barcode');
+  await phone.scan(UNKNOWN_BARCODE);
+  await tap('Add to an existing item');
+  await see('Choose an item');
+  await visit(phone, 'Bolt M6', 'How many in this pack?');
 });
 
 test('running low', async () => {

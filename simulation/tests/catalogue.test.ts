@@ -38,10 +38,11 @@ test('a scanned or typed text is resolved the same while its changes wait, and a
     [link('zone', zoneA).toUpperCase(), { kind: 'zone', zone: { id: zoneA } }],
     ['96385074', { kind: 'unknown', barcode: { digits: '96385074', type: 'ean8' } }],
     ['4006381333932', refused('Invalid barcode', /last digit/)],
-    ['bltm6', refused('Invalid barcode', /digits only/)],
+    ['bltm6', refused('Invalid barcode', /^No item has this SKU.*digits only/)],
+    [']Q1https://example.com/recipes', refused('Not a shelf’s or an item’s label', /other link/)],
     ['', refused('Invalid barcode', /has 0/)],
-    [link('zone', zoneB), refused('Unknown label', /B was deleted/)],
-    [link('item', shop.newId()), refused('Unknown label', /another company/)],
+    [link('zone', zoneB), refused('This label is out of use', /B was deleted/)],
+    [link('item', shop.newId()), refused('This label is not in this company', /another company/)],
   ];
   const resolved = ({ view }) => expected.map(([text]) => [text, view.resolveCode(text)]);
   expect(resolved(ann)).toMatchObject(expected);

@@ -76,11 +76,13 @@ export function useNavigate(): Navigate {
       const params = withoutAbsent(givenParams);
       const root = rootOf(navigation);
       const isModal = name in MODAL_PATHS;
+      // A hardware scanner's read can come to a tab's screen while a modal lies over it.
+      const isAboveTabs = navigation === root || root.getState().index > 0;
       // A list beside its detail keeps the focus, so that a hardware scanner can search again.
       if (isModal || !wide || Keyboard.isVisible()) Keyboard.dismiss();
 
       if (isModal) root.navigate<string>(name, params);
-      else if (navigation === root || name in TAB_PATHS) returnToTabs(root, name, params);
+      else if (isAboveTabs || name in TAB_PATHS) returnToTabs(root, name, params);
       else pushOver(navigation, key, name, params);
     },
     [navigation, key, wide],

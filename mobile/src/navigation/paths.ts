@@ -55,6 +55,7 @@ export const MODAL_PATHS: Record<keyof ModalParams, { path: string; over?: strin
   RetryRecord: { path: 'retry-record/:operationId', over: 'settings/pending' },
 
   BarcodeCapture: { path: 'scan-barcode' },
+  PackSize: { path: 'add-code/:itemId/:barcode', over: 'items/item/:itemId' },
   Tally: { path: 'tally/:zoneId', over: 'branches/zone/:zoneId' },
   TallyReview: { path: 'tally-review' },
   TallyLine: { path: 'tally-line/:itemId', over: 'tally-review' },

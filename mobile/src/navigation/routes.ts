@@ -56,6 +56,8 @@ export type ModalParams = {
   RetryRecord: { operationId: string };
 
   BarcodeCapture: undefined;
+  /** Asks how many units the code stands for, and adds it to the item. */
+  PackSize: { itemId: string; barcode: string };
   Tally: { zoneId: string };
   TallyReview: undefined;
   TallyLine: { itemId: string };
@@ -76,6 +78,7 @@ export interface RouteResults {
   ItemPicker: string;
   FilterPicker: string;
   BarcodeCapture: string;
+  PackSize: number;
 }
 
 export type RouteParams = Record<TabName, undefined> & StackParams & ModalParams;

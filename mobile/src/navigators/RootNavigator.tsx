@@ -25,6 +25,7 @@ import { ItemEditor } from '@/features/items/ItemEditor';
 import { ItemPicker } from '@/features/items/ItemPicker';
 import { InviteEditor, MemberEditor } from '@/features/members/MemberEditors';
 import { CaptureScreen } from '@/features/scan/CaptureScreen';
+import { PackSizeSheet } from '@/features/scan/PackSizeSheet';
 import { AdjustSheet } from '@/features/stock/AdjustSheet';
 import { TransferSheet } from '@/features/stock/TransferSheet';
 import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
@@ -125,6 +126,7 @@ const SHEETS = (
   <>
     <Screen name="Adjust" component={AdjustSheet} options={{ title: 'Adjust' }} />
     <Screen name="Transfer" component={TransferSheet} options={{ title: 'Transfer' }} />
+    <Screen name="PackSize" component={PackSizeSheet} options={{ title: 'Add a code' }} />
     <Screen name="RetryMovement" component={RetryMovementSheet} options={{ title: 'Retry' }} />
     <Screen name="TallyLine" component={TallyLineSheet} options={{ title: 'Tally line' }} />
     <Screen name="UnknownCode" component={UnknownCodeSheet} options={{ title: 'Unknown code' }} />

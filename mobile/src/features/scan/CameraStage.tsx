@@ -1,4 +1,3 @@
-import { INVALID_BARCODE } from '@mbi/domain';
 import { type ReactNode, useContext } from 'react';
 import { Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,11 +13,15 @@ import { Viewfinder } from './Viewfinder';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Stands in the place of the title. */
+  heading?: ReactNode;
   input: CodeInput;
   /** These lie over the picture, so that the frame holds still while they come and go. */
   results?: ReactNode;
   /** The controls under the thumb. */
   children?: ReactNode;
+  /** A strip across the whole width, below the controls. */
+  footer?: ReactNode;
 }
 
 function hintFor({ status, isHolding }: Scanner): string {
@@ -41,7 +44,8 @@ export function CameraStage(props: Props): ReactNode {
   );
 }
 
-function Stage({ title, subtitle, input, results, children }: Props): ReactNode {
+function Stage(props: Props): ReactNode {
+  const { title, subtitle, heading, input, results, children, footer } = props;
   const { scanner, cameraProblem, inFront, readCount, refusal } = input;
   const backgroundColor = usePalette().ground;
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -54,7 +58,7 @@ function Stage({ title, subtitle, input, results, children }: Props): ReactNode 
           <Viewfinder readCount={readCount} hint={inFront ? hintFor(scanner) : ''} />
         )}
         <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
-          <Bar title={title} subtitle={subtitle} scanner={scanner} />
+          <Bar scanner={scanner}>{heading ?? <Titles title={title} subtitle={subtitle} />}</Bar>
           {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
           <ScrollView
             tabIndex={isTextLarge() ? 0 : undefined}
@@ -63,7 +67,7 @@ function Stage({ title, subtitle, input, results, children }: Props): ReactNode 
           >
             {refusal && (
               <Group>
-                <Row problem title={INVALID_BARCODE} detail={refusal} />
+                <Row problem title={refusal.reason} detail={refusal.hint} />
               </Group>
             )}
             {results}
@@ -71,26 +75,33 @@ function Stage({ title, subtitle, input, results, children }: Props): ReactNode 
         </View>
       </View>
       {children ? <View style={[styles.column, styles.controls]}>{children}</View> : null}
+      {footer}
     </View>
   );
 }
 
-function Bar(props: { title: string; subtitle?: string; scanner: Scanner }): ReactNode {
+function Titles({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+  return (
+    <>
+      <Text role="heading" strong numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function Bar(props: { scanner: Scanner; children: ReactNode }): ReactNode {
   const { hasTorch, torchOn, toggleTorch } = props.scanner;
   const { exit, badge } = useContext(FrameContext);
   return (
     <View style={styles.bar}>
       {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
-      <View style={[styles.fill, !exit && styles.indented]}>
-        <Text role="heading" strong numberOfLines={1}>
-          {props.title}
-        </Text>
-        {props.subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
-            {props.subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <View style={[styles.fill, !exit && styles.indented]}>{props.children}</View>
       {badge}
       {hasTorch && (
         <IconButton

@@ -1,3 +1,4 @@
+import { INVALID_BARCODE, isLink, readBarcode } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { announce } from '@/components';
@@ -7,12 +8,18 @@ import { CameraStage } from './CameraStage';
 import { CodeField } from './CodeField';
 import { useCodeInput } from './useCodeInput';
 
-/** Hands one code back to a form. */
+export const NOT_A_BARCODE = { reason: 'That is a QR code', hint: 'Scan the barcode instead.' };
+
+/** Hands one barcode back to a form. */
 export function CaptureScreen(): ReactNode {
   const returnResult = useReturnResult('BarcodeCapture');
-  const input = useCodeInput(({ digits }) => {
-    announce(`Scanned ${digits}`);
-    returnResult(digits);
+  const input = useCodeInput(({ text }) => {
+    if (isLink(text)) return NOT_A_BARCODE;
+    const reading = readBarcode(text);
+    if (!reading.valid) return { reason: INVALID_BARCODE, hint: reading.cause };
+    announce(`Scanned ${reading.digits}`);
+    returnResult(reading.digits);
+    return 'good';
   });
   return (
     <CameraStage title="Scan barcode" input={input}>

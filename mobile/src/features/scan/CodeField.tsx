@@ -2,48 +2,59 @@ import { MAX_LENGTH } from '@mbi/domain';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
-import { Button, Field } from '@/components';
+import { Button, Field, IconButton } from '@/components';
 import { focusAndSelect } from '@/platform/focus';
 import { radius, usePalette } from '@/theme';
 
 interface Props {
-  onEnter(text: string): boolean;
+  /** Resolves to whether the text was taken. */
+  onEnter(text: string): Promise<boolean>;
   submitLabel?: string;
 }
 
 /** Manual entry. A refused code stays in the field, selected, to be mended or scanned over. */
 export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNode {
   const [text, setText] = useState('');
+  const [hasLetters, setHasLetters] = useState(false);
   const field = useRef<TextInput>(null);
   const backgroundColor = usePalette().card;
-  const submit = (typed: string): void => {
+  const submit = async (typed: string): Promise<void> => {
     // An iPhone's number pad has no key that closes it, so an empty submit does.
-    if (typed.trim() !== '' && !onEnter(typed)) return focusAndSelect(field.current, typed.length);
+    if (typed.trim() !== '' && !(await onEnter(typed)))
+      return focusAndSelect(field.current, typed.length);
     setText('');
     Keyboard.dismiss();
+  };
+  const switchKeypad = (): void => {
+    setHasLetters(!hasLetters);
+    field.current?.focus();
   };
   return (
     <View style={[styles.card, { backgroundColor }]}>
       <View style={styles.withoutLine}>
         <Field
           label="Barcode"
-          placeholder="Type a code"
+          placeholder={hasLetters ? 'Type a SKU' : 'Type a code'}
           value={text}
           ref={field}
           onChangeText={setText}
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
-          inputMode="numeric"
+          inputMode={hasLetters ? 'text' : 'numeric'}
+          autoCapitalize="characters"
+          autoCorrect={false}
           autoComplete="off"
           returnKeyType="search"
-          maxLength={MAX_LENGTH.barcode}
+          maxLength={MAX_LENGTH.sku}
           trailing={
-            <Button
-              plain
-              primary
-              label={submitLabel}
-              disabled={text === ''}
-              onPress={() => submit(text)}
-            />
+            text === '' ? (
+              <IconButton
+                icon={hasLetters ? 'numeric' : 'alphabetical-variant'}
+                label={hasLetters ? 'Use the number pad' : 'Use letters, for a SKU'}
+                onPress={switchKeypad}
+              />
+            ) : (
+              <Button plain primary label={submitLabel} onPress={() => submit(text)} />
+            )
           }
         />
       </View>

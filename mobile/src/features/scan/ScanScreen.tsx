@@ -1,85 +1,67 @@
-import type { Barcode } from '@mbi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { announce, Group, KeyboardAvoider, Row } from '@/components';
-import { useCan, useCompany } from '@/hooks';
-import { tabRouteOf, useNavigate } from '@/navigation';
-import { device } from '@/platform/device';
+import { KeyboardAvoider } from '@/components';
+import { tabRouteOf } from '@/navigation';
 
 import { CameraStage } from './CameraStage';
 import { CodeField } from './CodeField';
-import { useCodeInput } from './useCodeInput';
+import { LastCode } from './LastCode';
+import { type CodeInput, type OnScan, useCodeInput } from './useCodeInput';
+import { useLookUp } from './useLookUp';
 
-/** Looks a code up. `whileIdle` lies over the picture until one has been read. */
-export function ScanScreen({ whileIdle }: { whileIdle?: ReactNode }): ReactNode {
-  const navigate = useNavigate();
-  const navigation = useNavigation();
-  const [last, setLast] = useState<Barcode | null>(null);
-  const [visit, setVisit] = useState(0);
-  const [isTabOpen, setTabOpen] = useState(true);
-  // Back from an item, its code is not read again while in view. After another tab, it is.
-  useEffect(() => {
-    const tabs = navigation.getParent();
-    return tabs?.addListener('state', ({ data: { state } }) => {
-      const isOpen = state.routes[state.index]?.name === tabRouteOf('Scan');
-      setTabOpen(isOpen);
-      if (isOpen) return;
-      setVisit(count => count + 1);
-      setLast(null);
-    });
-  }, [navigation]);
-
-  const lookUp = (barcode: Barcode): void => {
-    const item = device.store.getState().view?.itemByBarcode(barcode.key);
-    setLast(barcode);
-    announce(item ? `Scanned ${item.name}` : `Not found: ${barcode.digits}`);
-    if (item) navigate('Item', { itemId: item.id });
-    else if (!navigation.isFocused()) navigate('Scan');
-  };
-  const input = useCodeInput(lookUp, { visit, listening: isTabOpen });
-
-  const results =
-    input.inFront && !input.refusal && (last ? <LastCode barcode={last} /> : whileIdle);
-  return (
-    <KeyboardAvoider>
-      <CameraStage title="Scan" input={input} results={results}>
-        <CodeField onEnter={input.enter} />
-      </CameraStage>
-    </KeyboardAvoider>
-  );
+/** What the Scan tab's camera is doing in place of Look up. */
+export interface ScanJob {
+  heading?: ReactNode;
+  onScan: OnScan;
+  /** These lie over the picture. */
+  results?: ReactNode;
+  controls(input: CodeInput): ReactNode;
 }
 
-function LastCode({ barcode: { key, digits } }: { barcode: Barcode }): ReactNode {
-  const navigate = useNavigate();
-  const canCreate = useCan('editItems');
-  const item = useCompany(view => view.itemByBarcode(key));
-  if (item) {
-    return (
-      <Group>
-        <Row
-          title={item.name}
-          detail="Last scanned"
-          onPress={() => navigate('Item', { itemId: item.id })}
-        />
-      </Group>
-    );
-  }
+interface Props {
+  job?: ScanJob;
+  /** Lies over the picture of Look up until a code has been read. */
+  whileIdle?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** `visit` rises each time that the user leaves for another tab. */
+function useScanTab(): { isOpen: boolean; visit: number } {
+  const navigation = useNavigation();
+  const [tab, setTab] = useState({ isOpen: true, visit: 0 });
+  useEffect(
+    () =>
+      navigation.getParent()?.addListener('state', ({ data: { state } }) => {
+        const isOpen = state.routes[state.index]?.name === tabRouteOf('Scan');
+        setTab(was =>
+          was.isOpen === isOpen ? was : { isOpen, visit: was.visit + Number(!isOpen) },
+        );
+      }),
+    [navigation],
+  );
+  return tab;
+}
+
+/** The Scan tab. Its one camera keeps running while it changes between Look up and a job. */
+export function ScanScreen({ job, whileIdle, footer }: Props): ReactNode {
+  const { isOpen, visit } = useScanTab();
+  const { lookUp, lastCode } = useLookUp(visit);
+  // Back from an item, its code is not read again while in view. After another tab, it is.
+  const input = useCodeInput(job?.onScan ?? lookUp, { visit, listening: isOpen });
+  const lookedUp =
+    input.inFront && !input.refusal && (lastCode ? <LastCode text={lastCode} /> : whileIdle);
   return (
-    <Group>
-      <Row
-        icon="barcode-off"
-        title={canCreate ? 'No item has this barcode' : 'Not found'}
-        detail={canCreate ? digits : `No item has the barcode ${digits}. A manager can add it.`}
-      />
-      {canCreate && (
-        <Row
-          strong
-          icon="plus"
-          title="Create item with this barcode"
-          onPress={() => navigate('ItemEditor', { barcode: digits, next: 'receive' })}
-        />
-      )}
-    </Group>
+    <KeyboardAvoider>
+      <CameraStage
+        title="Scan"
+        heading={job?.heading}
+        input={input}
+        results={job ? job.results : lookedUp}
+        footer={footer}
+      >
+        {job ? job.controls(input) : <CodeField onEnter={input.enter} />}
+      </CameraStage>
+    </KeyboardAvoider>
   );
 }

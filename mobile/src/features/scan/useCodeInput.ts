@@ -1,23 +1,41 @@
-import { type Barcode, INVALID_BARCODE, readBarcode } from '@mbi/domain';
+import type { Barcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { announce, showSnackbar } from '@/components';
+import { announce, messageOf, showSnackbar } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
-import { haptics } from '@/platform/haptics';
+import { device } from '@/platform/device';
 import { useHardwareScanner } from '@/platform/hardwareScanner';
-import { useScanSounds } from '@/platform/sounds';
+
+import { unitOnCarton } from './cartons';
+import { type Refusal, sentenceOf, useScanFeedback } from './useScanFeedback';
+
+export interface Scan {
+  /** A barcode, a label's link, a SKU or anything else. `view.resolveCode` says which. */
+  text: string;
+  source: 'camera' | 'scanner' | 'typed';
+  /**
+   * For a case: the unit's code on the same carton, if the camera read that a moment before.
+   * A screen that counts takes that one scan back.
+   */
+  insteadOf?: Barcode;
+}
+
+/** A bad scan was taken, but needs a look, as an unknown code does. A refused one was not taken. */
+export type Verdict = 'good' | 'bad' | Refusal;
+
+export type OnScan = (scan: Scan) => Verdict | Promise<Verdict>;
 
 export interface CodeInput {
   scanner: Scanner;
   cameraProblem: CameraProblem | null;
   inFront: boolean;
-  /** Rises with each valid code. */
+  /** Rises with each scan that is taken. */
   readCount: number;
-  /** Why the last typed code was refused. */
-  refusal: string | null;
-  /** For text from a hardware scanner or a person. Returns whether it was a valid code. */
-  enter(text: string): boolean;
+  /** Of the last scan. */
+  refusal: Refusal | null;
+  /** For text that a person typed. Resolves to whether it was taken. */
+  enter(text: string): Promise<boolean>;
 }
 
 interface Options {
@@ -26,40 +44,46 @@ interface Options {
   listening?: boolean;
 }
 
-/** The camera, a hardware scanner and typing all end in `onCode`. */
-export function useCodeInput(
-  onCode: (barcode: Barcode, insteadOf?: Barcode) => void,
-  { visit, listening }: Options = {},
-): CodeInput {
-  const playSound = useScanSounds();
+async function verdictOn(scan: Scan, onScan: OnScan): Promise<Verdict> {
+  try {
+    return await onScan(scan);
+  } catch (error) {
+    return { reason: 'That scan was not used', hint: messageOf(error) };
+  }
+}
+
+/** The camera, a hardware scanner and typing all end in `onScan`, whose verdict is heard and shown. */
+export function useCodeInput(onScan: OnScan, { visit, listening }: Options = {}): CodeInput {
+  const giveFeedback = useScanFeedback();
   const inFront = useIsFocused();
   const [readCount, setReadCount] = useState(0);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
 
-  const accept = (barcode: Barcode, insteadOf?: Barcode): void => {
-    haptics.tick();
-    playSound('good');
-    setReadCount(count => count + 1);
-    setRefusal(null);
-    onCode(barcode, insteadOf);
-  };
-  const enter = (text: string): boolean => {
-    const reading = readBarcode(text);
-    if (reading.valid) accept(reading);
-    else {
-      haptics.warning();
-      playSound('bad');
-      const message = `${INVALID_BARCODE}. ${reading.cause}`;
-      if (inFront) announce(message);
-      else showSnackbar({ message });
-      setRefusal(reading.cause);
+  const take = async (scan: Scan): Promise<boolean> => {
+    const verdict = await verdictOn(scan, onScan);
+    giveFeedback(verdict === 'good');
+    if (typeof verdict === 'string') {
+      setReadCount(count => count + 1);
+      setRefusal(null);
+      return true;
     }
-    return reading.valid;
+    if (inFront) announce(sentenceOf(verdict));
+    else showSnackbar({ message: sentenceOf(verdict) });
+    setRefusal(verdict);
+    return false;
   };
-  useHardwareScanner(enter, listening);
-  const scanner = useScanner({ inFront, visit, onRead: accept });
+  useHardwareScanner(text => take({ text, source: 'scanner' }), listening);
+  const scanner = useScanner({
+    inFront,
+    visit,
+    onRead({ text, readBeside }) {
+      const { view } = device.store.getState();
+      if (view) take({ text, source: 'camera', insteadOf: unitOnCarton(view, text, readBeside) });
+    },
+  });
   if (refusal && !inFront) setRefusal(null);
   const { status } = scanner;
   const cameraProblem = status === 'live' || status === 'starting' ? null : status;
+  const enter = (text: string): Promise<boolean> => take({ text, source: 'typed' });
   return { scanner, cameraProblem, inFront, readCount, refusal, enter };
 }

@@ -1,4 +1,4 @@
-import { formatQuantity, zonePath } from '@mbi/domain';
+import { formatQuantity, INVALID_BARCODE, readBarcode, zonePath } from '@mbi/domain';
 import { emptyTally, type Tally } from '@mbi/sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -61,9 +61,11 @@ function TallyCamera({ tally }: { tally: Tally }): ReactNode {
   const { zoneId, lines } = tally;
   const navigate = useNavigate();
   const place = useCompany(view => zonePath(view, zoneId));
-  const input = useCodeInput((barcode, insteadOf) =>
-    addScan(zoneId, barcode, insteadOf).catch(showUncounted),
-  );
+  const input = useCodeInput(({ text, insteadOf }) => {
+    const barcode = readBarcode(text);
+    if (!barcode.valid) return { reason: INVALID_BARCODE, hint: barcode.cause };
+    return addScan(zoneId, barcode, insteadOf).then(() => 'good');
+  });
   const findItem = (): void =>
     navigate('ItemPicker', { zoneId }, itemId => addOne(zoneId, itemId).catch(showUncounted));
   const review = {

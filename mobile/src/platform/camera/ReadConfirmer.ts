@@ -1,4 +1,4 @@
-import { type Barcode, type Label, readLabel, readScannedBarcode } from '@mbi/domain';
+import { type Barcode, readLabel, readScannedBarcode } from '@mbi/domain';
 
 import { isCaseCode, type Sighting } from './sighting';
 
@@ -10,16 +10,21 @@ const WARM_UP_MS = 1500;
 /** Codes seen within this long are in view together. An iPhone reports one barcode a frame. */
 const TOGETHER_MS = 300;
 
-export type Read =
-  | { label: Label }
-  | {
-      barcode: Barcode;
-      /** For a case: the unit's code on the same carton, if that came into view and was read first. */
-      insteadOf?: Barcode;
-    };
+export interface Read {
+  /** A label's link, or a barcode's digits as they are printed. */
+  text: string;
+  /** For a case: the units' codes beside it that came into view first, and were read already. */
+  readBeside: Barcode[];
+}
+
+interface Code {
+  key: string;
+  text: string;
+  barcode?: Barcode;
+}
 
 interface Track {
-  read: Read;
+  code: Code;
   isCase: boolean;
   offCentre: number;
   seenAtMs: number;
@@ -31,15 +36,12 @@ interface Track {
   carton?: Track;
 }
 
-function identify(text: string): [key: string, read: Read] | null {
+function identify(text: string): Code | null {
   const label = readLabel(text);
-  if (label) return [label.id, { label }];
+  if (label) return { key: label.id, text };
   const barcode = readScannedBarcode(text);
-  return barcode && [barcode.key, { barcode }];
+  return barcode && { key: barcode.key, text: barcode.digits, barcode };
 }
-
-/** The digits after a key's first are the maker's number, of six digits at least. */
-const makerOf = ({ key }: Barcode): string => key.slice(1, 7);
 
 /** Turns what a camera sees, frame by frame, into one read for each time a code is shown to it. */
 export class ReadConfirmer {
@@ -93,22 +95,22 @@ export class ReadConfirmer {
   private follow(sightings: readonly Sighting[], nowMs: number): Set<Track> {
     const seen = new Set<Track>();
     for (const { text, offCentre } of sightings) {
-      const [key, read] = identify(text) ?? [];
-      if (!key || !read) continue;
+      const code = identify(text);
+      if (!code) continue;
       const fresh = {
-        read,
+        code,
         isCase: false,
         offCentre,
         seenAtMs: nowMs,
         missing: null,
         reported: false,
       };
-      const track: Track = this.tracks.get(key) ?? fresh;
+      const track: Track = this.tracks.get(code.key) ?? fresh;
       track.offCentre = seen.has(track) ? Math.min(track.offCentre, offCentre) : offCentre;
       track.isCase ||= isCaseCode(text);
       track.seenAtMs = nowMs;
       track.missing = null;
-      this.tracks.set(key, track);
+      this.tracks.set(code.key, track);
       seen.add(track);
     }
     return seen;
@@ -129,8 +131,7 @@ export class ReadConfirmer {
     const together = this.all.filter(track => nowMs - track.seenAtMs < TOGETHER_MS);
     const carton = together.find(track => track.isCase);
     for (const track of together) {
-      if (!track.isCase && 'barcode' in track.read && !this.isOnCarton(track))
-        track.carton = carton;
+      if (!track.isCase && track.code.barcode && !this.isOnCarton(track)) track.carton = carton;
     }
   }
 
@@ -148,13 +149,9 @@ export class ReadConfirmer {
   }
 
   private readOf(track: Track): Read {
-    const { read } = track;
-    if ('label' in read) return read;
-    // Another maker's code is a neighbour on the shelf, and its read stands.
-    const insteadOf = this.all
+    const readBeside = this.all
       .filter(unit => unit.carton === track && unit.reported && !unit.isCase)
-      .flatMap(unit => ('barcode' in unit.read ? unit.read.barcode : []))
-      .find(unit => makerOf(unit) === makerOf(read.barcode));
-    return insteadOf ? { ...read, insteadOf } : read;
+      .flatMap(unit => unit.code.barcode ?? []);
+    return { text: track.code.text, readBeside };
   }
 }

@@ -1,9 +1,8 @@
-import type { Barcode, Label } from '@mbi/domain';
 import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { BarcodeCamera } from './camera';
-import { ReadConfirmer } from './ReadConfirmer';
+import { type Read, ReadConfirmer } from './ReadConfirmer';
 import { useBarcodeCamera } from './useBarcodeCamera';
 
 export interface Scanner extends BarcodeCamera {
@@ -18,13 +17,8 @@ interface Options {
   inFront: boolean;
   /** When this changes, a code that never left the view is read again. */
   visit?: number;
-  /**
-   * `insteadOf` is the unit's code on the same carton, if that was read a moment before the case's.
-   * A screen that counts takes that one scan back.
-   */
-  onRead(barcode: Barcode, insteadOf?: Barcode): void;
-  /** One of our own QR codes. Any other is passed over. */
-  onLabel?(label: Label): void;
+  /** A barcode, or one of our own labels. Any other QR code is passed over. */
+  onRead(read: Read): void;
 }
 
 function onAppStateChange(listener: () => void): () => void {
@@ -34,7 +28,7 @@ function onAppStateChange(listener: () => void): () => void {
 
 const isAppActive = (): boolean => AppState.currentState === 'active';
 
-export function useScanner({ inFront, visit, onRead, onLabel }: Options): Scanner {
+export function useScanner({ inFront, visit, onRead }: Options): Scanner {
   // Starting a camera is slow, so its screen is painted first. It stops before the next one starts.
   const isSettled = useDeferredValue(inFront, false) && inFront;
   const active = useSyncExternalStore(onAppStateChange, isAppActive) && isSettled;
@@ -53,8 +47,7 @@ export function useScanner({ inFront, visit, onRead, onLabel }: Options): Scanne
       if (!inFront) return;
       const read = confirmer.see(sightings, Date.now());
       setHolding(confirmer.isHolding);
-      if (read && 'label' in read) onLabel?.(read.label);
-      else if (read) onRead(read.barcode, read.insteadOf);
+      if (read) onRead(read);
     },
   });
   return { ...camera, isHolding, torchOn, toggleTorch: () => setTorchOn(!torchOn) };

@@ -4,6 +4,7 @@ import {
   type Books,
   findBarcode,
   INVALID_BARCODE,
+  isLink,
   type Item,
   type Label,
   readBarcode,
@@ -22,11 +23,13 @@ export type ResolvedCode =
 
 function resolveLabel(books: Books, { kind, id }: Label): ResolvedCode {
   const record = books[kind](id);
-  if (!record || record.deletedAt) {
-    const hint = record
-      ? `The ${kind} ${record.name} was deleted.`
-      : `Its ${kind} is in another company, or has not synced to this device yet.`;
-    return { kind: 'refused', reason: 'Unknown label', hint };
+  if (!record) {
+    const hint = `Its ${kind} is in another company, or has not synced to this device yet.`;
+    return { kind: 'refused', reason: 'This label is not in this company', hint };
+  }
+  if (record.deletedAt) {
+    const hint = `The ${kind} ${record.name} was deleted.`;
+    return { kind: 'refused', reason: 'This label is out of use', hint };
   }
   return 'branchId' in record
     ? { kind: 'zone', zone: record }
@@ -60,5 +63,10 @@ export function resolveCode(books: Books, text: string): ResolvedCode {
     if (item) return { kind: 'item', item, units: 1 };
   }
   if (reading.valid) return { kind: 'unknown', barcode: reading };
-  return { kind: 'refused', reason: INVALID_BARCODE, hint: reading.cause };
+  if (isLink(text)) {
+    const hint = 'This QR code holds some other link. Scan the barcode instead.';
+    return { kind: 'refused', reason: 'Not a shelf’s or an item’s label', hint };
+  }
+  const skuHint = /\p{L}/u.test(withoutScannerPrefix(text)) ? 'No item has this SKU. ' : '';
+  return { kind: 'refused', reason: INVALID_BARCODE, hint: skuHint + reading.cause };
 }

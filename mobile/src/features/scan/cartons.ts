@@ -1,0 +1,21 @@
+import { type Barcode, barcodeKeyOf } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
+
+/** The digits after a key's first are the maker's number, of six digits at least. */
+const makerOf = (key: string): string => key.slice(1, 7);
+
+/**
+ * Of the codes seen beside a case's, the one that is printed on the same carton. The others are
+ * its neighbours on the shelf. The catalogue decides where it knows both, and otherwise the maker.
+ */
+export function unitOnCarton(
+  view: Pick<CompanyView, 'itemByBarcode'>,
+  caseDigits: string,
+  beside: readonly Barcode[],
+): Barcode | undefined {
+  return beside.find(unit => {
+    const caseKey = barcodeKeyOf(caseDigits);
+    const [cased, loose] = [caseKey, unit.key].map(key => view.itemByBarcode(key)?.id);
+    return cased && loose ? cased === loose : makerOf(caseKey) === makerOf(unit.key);
+  });
+}

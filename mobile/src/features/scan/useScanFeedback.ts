@@ -1,0 +1,20 @@
+import { haptics } from '@/platform/haptics';
+import { useScanSounds } from '@/platform/sounds';
+
+/** Why a code was not used. */
+export interface Refusal {
+  reason: string;
+  hint?: string;
+}
+
+export const sentenceOf = ({ reason, hint = '' }: Refusal): string => `${reason}. ${hint}`.trim();
+
+/** Returns the way to let the user hear and feel how a scan went, without looking. */
+export function useScanFeedback(): (isGood: boolean) => void {
+  const playSound = useScanSounds();
+  return isGood => {
+    if (isGood) haptics.tick();
+    else haptics.warning();
+    playSound(isGood ? 'good' : 'bad');
+  };
+}
