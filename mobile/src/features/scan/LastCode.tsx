@@ -1,10 +1,11 @@
-import { type Barcode, formatQuantity, zonePath } from '@mbi/domain';
+import { type Barcode, formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
 
 import { Group, Row } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
+import { placeOf } from '../records/places';
 import { joinDetails } from '../records/wording';
 import { useAddToItem } from './useAddToItem';
 
@@ -21,7 +22,7 @@ export function LastCode({ text }: { text: string }): ReactNode {
     const open = (): void => navigate('Zone', { zoneId: found.zone.id });
     return (
       <Group>
-        <Row title={zonePath(view, found.zone.id)} detail={LAST_SCANNED} onPress={open} />
+        <Row title={placeOf(view, found.zone.id)} detail={LAST_SCANNED} onPress={open} />
       </Group>
     );
   }
