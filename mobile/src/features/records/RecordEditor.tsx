@@ -13,6 +13,13 @@ import { RECORD_KINDS, type RecordNoun } from './kinds';
 import { LifecycleRows } from './LifecycleRows';
 import { MissingRecord } from './MissingRecord';
 
+/** A form's values as the record's own fields, and the changes to save around theirs. */
+export interface RecordParts {
+  fields: object;
+  before?: Change[];
+  after?: Change[];
+}
+
 interface Props<Typed extends FieldValues, Parsed> {
   noun: RecordNoun;
   /** Both are left out for a new record. */
@@ -22,8 +29,10 @@ interface Props<Typed extends FieldValues, Parsed> {
   form: UseFormReturn<Typed, unknown, Parsed>;
   /** What a new record has besides the form's fields. */
   parent?: { branchId: string };
+  /** For a form that holds more than the record's own fields. All is saved, or nothing. */
+  partsOf?(values: Parsed, id: string): RecordParts;
   /** Returns true if it has shown the refusal beside a field. */
-  onRefused?(rejection: Rejection): boolean;
+  onRefused?(rejection: Rejection, change?: Change): boolean;
   onDone(result: EditorResult): void;
   children: ReactNode;
 }
@@ -44,16 +53,23 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
   const finish = (): void => onDone({ id: ids.record, deleted: false });
   const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
 
-  const save = async (values: Parsed): Promise<boolean> => {
-    const changes = opened && editedFields(values, opened as object);
-    if (changes && Object.keys(changes).length === 0) return true;
+  const changeOf = (fields: object): Change[] => {
+    const changes = opened && editedFields(fields, opened as object);
+    if (changes && Object.keys(changes).length === 0) return [];
     const change = changes
       ? { kind: `${noun}.update`, payload: { id: ids.record, changes } }
-      : { kind: `${noun}.create`, payload: { id: ids.record, ...parent, ...values } };
-    const result = await device.company.save([{ id: ids.change, ...change } as Change]);
+      : { kind: `${noun}.create`, payload: { id: ids.record, ...parent, ...fields } };
+    return [{ id: ids.change, ...change } as Change];
+  };
+  const save = async (values: Parsed): Promise<boolean> => {
+    const parts = props.partsOf?.(values, ids.record) ?? { fields: values };
+    const changes = [parts.before ?? [], changeOf(parts.fields), parts.after ?? []].flat();
+    if (changes.length === 0) return true;
+    const result = await device.company.save(changes);
     if (!result.saved) {
       haptics.warning();
-      if (onRefused?.(result.rejection)) return false;
+      const refused = changes[device.company.check(changes).findIndex(Boolean)];
+      if (onRefused?.(result.rejection, refused)) return false;
       throw new Error(result.rejection.reason);
     }
     haptics.success();
