@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -12,7 +13,8 @@ export default defineConfig({
   // Playwright would otherwise compile the built server again, in every worker.
   build: { external: [path.join(DIST, '**')] },
   fullyParallel: true,
-  workers: '100%',
+  // Playwright's own percentages also count the cores that this process may not use.
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
