@@ -90,7 +90,6 @@ export function Filters({ filters, report, periodLabel = 'Period' }: Props): Rea
 
   const zonesHere = zones.filter(zone => zone.branchId === params.branchId);
   const placeholder = params.by === 'movement' ? 'Item or note' : 'Name, SKU or barcode';
-  const listsItems = params.by !== 'zone' && params.by !== 'branch';
   const controls: Record<keyof ReportFilters, ReactElement | false> = {
     search: typed('search', 'Search', { type: 'search', placeholder }),
     asOf: day('asOf', 'As of', today),
@@ -98,8 +97,7 @@ export function Filters({ filters, report, periodLabel = 'Period' }: Props): Rea
     to: day('to', 'To', period?.to),
     branchId: choice('branchId', 'Branch', 'All branches', branches),
     zoneId: zonesHere.length > 0 && choice('zoneId', 'Zone', 'All zones', zonesHere),
-    soldOut:
-      listsItems && choice('soldOut', 'Sold out', 'Left out', choicesOf({ true: 'Included' })),
+    soldOut: choice('soldOut', 'Sold out', 'Left out', choicesOf({ true: 'Included' })),
     userId: choice('userId', 'User', 'Everyone', people),
     reason: choice('reason', 'Reason', 'All reasons', choicesOf(MOVEMENT_REASON_LABELS)),
     status: choice('status', 'Status', 'Low and out', choicesOf(SHORTAGE_LABELS)),

@@ -76,7 +76,7 @@ function cellOf(row: ReportRow, key: ColumnKey, timeZone: string): ReactNode {
     case 'quantity':
       return (
         <>
-          {text} {row.unit && <span className="unit">{row.unit}</span>}
+          {text || 0} {row.unit && <span className="unit">{row.unit}</span>}
         </>
       );
     case 'status':

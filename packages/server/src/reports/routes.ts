@@ -78,7 +78,9 @@ export async function reportRoutes(
       today: dayAt(now(), company.timeZone),
       format,
     };
-    if (isInMemory(storage)) return readConsistently(db, tx => buildReport(tx, database, request));
+    if (isInMemory(storage)) {
+      return buildReport(read => readConsistently(db, tx => read(tx, database)), request);
+    }
     return (format ? fileWorkers : pageWorkers).run('build', storage, request);
   }
 

@@ -6,7 +6,7 @@ import { buildReport, type ReportRequest } from './build';
 
 const tasks = {
   build: (storage: Storage, request: ReportRequest) =>
-    readStorage(storage, (tx, database) => buildReport(tx, database, request)),
+    buildReport(read => readStorage(storage, read), request),
 };
 export type ReportTasks = typeof tasks;
 
