@@ -168,7 +168,9 @@ export const answers = {
   activity: z.object({
     entries: z.array(activityEntrySchema),
     next: z.string().nullable(),
-    undoneIds: z.array(z.string()).describe('The operations on this page that have been undone'),
+    undone: z
+      .array(z.object({ operationId: z.string(), userId: z.string(), at: z.string() }))
+      .describe('The operations on this page that have been undone, by whom and when'),
     tallies,
   }),
 };

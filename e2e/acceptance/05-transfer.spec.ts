@@ -19,7 +19,7 @@ test('Check 5: 20 of 50 move from A to B in Shop, as one transfer entry', async 
   await openTab(page, 'Activity');
   await expect(button(page, 'Synced')).toBeVisible();
   await expect(button(page, /Transfer/)).toHaveCount(1);
-  await expect(button(page, /Transfer/)).toContainText(`Depot › ${ZONE_A} → Shop › B`);
+  await expect(button(page, /Transfer/)).toContainText('Depot, A 3·2 → Shop, B');
   expect(await company.quantity(bolt, zoneA)).toBe(30);
   expect(await company.quantity(bolt, zoneB)).toBe(20);
 });

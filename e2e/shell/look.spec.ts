@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { MODAL_PATHS, STACK_PATHS } from '../../mobile/src/navigation/paths';
@@ -42,6 +44,7 @@ const PATHS = {
     'activity',
     'items/history/:itemId',
     'activity/movement/:operationId',
+    'activity/lines/:tallyId',
     'filter-activity/:field',
   ],
   settings: ['settings', 'settings/pending', 'settings/members', 'invite', 'edit-member/:memberId'],
@@ -62,16 +65,24 @@ test('no screen is left out', () => {
 });
 
 /** Long names and large numbers, by the names that paths give them. */
-async function seed({ company, depot, zoneA, zoneB }: NorthGoods): Promise<Record<string, string>> {
+async function seed({
+  company,
+  depot,
+  zoneA,
+  zoneB,
+  bolt,
+}: NorthGoods): Promise<Record<string, string>> {
   const sku = 'HEX-A2-M6-120-FULL-THREAD-0500';
   const itemId = await company.addItem(LONG_NAME, { sku, barcode: BARCODE });
   await company.adjust(itemId, zoneA, 1_000_000);
   const ends = { fromZoneId: zoneA, toZoneId: zoneB };
-  const move = company.operation('stock.transfer', { itemId, ...ends, quantity: 1 });
-  await company.apply(move);
+  const tallyId = randomUUID();
+  const line = { ...ends, quantity: 1, tallyId };
+  const move = company.operation('stock.transfer', { itemId, ...line });
+  await company.apply(move, company.operation('stock.transfer', { itemId: bolt, ...line }));
   const memberId = await invite(company, 'a.very.long.address.indeed@warehouse.example.com');
   const ids = { branchId: depot, zoneId: zoneA, itemId, operationId: move.id, memberId };
-  return { ...ids, barcode: UNKNOWN_BARCODE, field: 'type' };
+  return { ...ids, tallyId, barcode: UNKNOWN_BARCODE, field: 'type' };
 }
 
 async function invite({ id, user }: NorthGoods['company'], email: string) {

@@ -78,7 +78,7 @@ test('3: +50 received shows in the zone, and as one adjustment by this user', as
   await seeRow('Bolt M6', '50');
   await openTab('Activity');
   await see('Synced');
-  await seeRow(/Received · .+ · ann/, '+50');
+  await seeRow(/you · Received/, '+50');
   expect(controls(/Received/)).toHaveLength(1);
   expect(await company.quantity(bolt, zoneA)).toBe(50);
 });

@@ -134,11 +134,14 @@ test('running low', async () => {
 });
 
 test('activity and settings', async () => {
-  const phone = await phoneOf((await northGoods()).owner);
+  const goods = await northGoods();
+  await goods.tally([-1, -2].map(delta => ({ delta, reason: 'sold' })));
+  const phone = await phoneOf(goods.owner);
   await openTabHome('Activity');
   await arriveAt('Today');
   await visit(phone, 'Branch', 'Shop');
   await visit(phone, /Received/, 'Reverse');
+  await visit(phone, 'Sold 1 item', 'Reverse all');
 
   await openTabHome('Settings');
   await arriveAt('Sign out');

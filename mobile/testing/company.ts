@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { MAX_BATCH_OPERATIONS } from '@mbi/domain';
 import { TestUser } from '@mbi/server/src/testing/client';
 
 const { instant, withCodes, mailFolder } = JSON.parse(process.env.PHONE_TEST_SERVERS!);
@@ -46,6 +47,18 @@ export async function northGoods() {
     const reason = delta > 0 ? 'received' : 'sold';
     return company.apply([company.op('stock.adjust', { itemId, zoneId, delta, reason })]);
   };
+  /** A colleague's tally. A line with a `toZoneId` is a transfer. */
+  const tally = async (lines: Record<string, unknown>[]) => {
+    const shared = { itemId: bolt, tallyId: randomUUID() };
+    const operations = lines.map(line =>
+      line.toZoneId
+        ? company.op('stock.transfer', { ...shared, fromZoneId: zoneA, ...line })
+        : company.op('stock.adjust', { ...shared, zoneId: zoneA, ...line }),
+    );
+    for (let at = 0; at < operations.length; at += MAX_BATCH_OPERATIONS) {
+      await company.apply(operations.slice(at, at + MAX_BATCH_OPERATIONS));
+    }
+  };
   await adjust(50);
-  return { company, owner: company.owner, depot, shop, zoneA, zoneB, bolt, adjust };
+  return { company, owner: company.owner, depot, shop, zoneA, zoneB, bolt, adjust, tally };
 }

@@ -17,6 +17,7 @@ export { Inert } from './Modal/Inert';
 export { useDismissKey } from './Modal/useDismissKey';
 export { PlaceRow } from './PlaceRow/PlaceRow';
 export { Problem } from './Problem/Problem';
+export { LargeQuantity } from './Quantity/LargeQuantity';
 export { Quantity } from './Quantity/Quantity';
 export { QuantityStepper } from './QuantityStepper/QuantityStepper';
 export { Row } from './Row/Row';

@@ -19,5 +19,6 @@ export function useCompany<T>(
   }, isEqual);
 }
 
+export const useUserId = (): string | undefined => useDevice(({ user }) => user?.id);
 export const useRole = (): Role => useCompany(view => view.role);
 export const useCan = (permission: Permission): boolean => can(useRole(), permission);

@@ -26,6 +26,7 @@ export const STACK_PATHS: Record<keyof StackParams, string> = {
   ItemStock: 'stock/:itemId/:branchId',
   ItemActivity: 'history/:itemId',
   Movement: 'movement/:operationId',
+  TallyLines: 'lines/:tallyId',
   Members: 'members',
   Pending: 'pending',
 };

@@ -24,6 +24,7 @@ export type StackParams = {
    * `position` finds an entry that only the server has.
    */
   Movement: { operationId: string; corrects?: string; position?: string };
+  TallyLines: { tallyId: string };
   Members: undefined;
   Pending: undefined;
 };
@@ -50,8 +51,21 @@ export type ModalParams = {
   ItemPicker: { zoneId?: string; purpose?: 'filter' };
   FilterPicker: { field: 'branchId' | 'userId' | 'type'; value?: string };
 
-  Adjust: { itemId: string; zoneId?: string; reason?: AdjustReason };
-  Transfer: { itemId: string; zoneId?: string };
+  /** Without a `zoneId`, the sheets start from the item's shelf in `branchId`. */
+  Adjust: {
+    itemId: string;
+    zoneId?: string;
+    branchId?: string;
+    reason?: AdjustReason;
+    delta?: string;
+  };
+  Transfer: {
+    itemId: string;
+    zoneId?: string;
+    branchId?: string;
+    toZoneId?: string;
+    quantity?: string;
+  };
   RetryMovement: { operationId: string };
   RetryRecord: { operationId: string };
 

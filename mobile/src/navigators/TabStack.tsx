@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ItemActivityScreen } from '@/features/activity/ActivityScreen';
 import { MovementScreen } from '@/features/activity/MovementScreen';
+import { TallyLinesScreen } from '@/features/activity/TallyLinesScreen';
 import { BranchScreen } from '@/features/branches/BranchScreen';
 import { ItemScreen } from '@/features/items/ItemScreen';
 import { ItemStockScreen } from '@/features/items/ItemStock';
@@ -38,6 +39,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
       <Screen name="ItemStock" component={ItemStockScreen} options={{ title: 'Item' }} />
       <Screen name="ItemActivity" component={ItemActivityScreen} options={{ title: 'Activity' }} />
       <Screen name="Movement" component={MovementScreen} options={{ title: 'Movement' }} />
+      <Screen name="TallyLines" component={TallyLinesScreen} options={{ title: 'Tally' }} />
       <Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
       <Screen name="Pending" component={PendingScreen} options={{ title: 'Pending changes' }} />
     </Navigator>

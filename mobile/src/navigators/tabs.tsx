@@ -1,10 +1,11 @@
+import { collapseTallies } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
 import { ActivityScreen } from '@/features/activity/ActivityScreen';
 import { addressOf, isMovement } from '@/features/activity/entries';
-import { MovementScreen } from '@/features/activity/MovementScreen';
+import { OpenedEntry } from '@/features/activity/OpenedEntry';
 import { BranchScreen } from '@/features/branches/BranchScreen';
 import { HomeScreen } from '@/features/branches/HomeScreen';
 import { ItemDetail } from '@/features/items/ItemScreen';
@@ -71,9 +72,9 @@ export const TABS: readonly Tab[] = [
     component: ActivityScreen,
     defaultDetail: {
       name: 'Movement',
-      component: MovementScreen,
+      component: OpenedEntry,
       paramsOf(view) {
-        const latest = view.activity().find(isMovement);
+        const latest = collapseTallies(view.activity()).find(isMovement);
         return latest ? addressOf(latest) : null;
       },
     },

@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Overlay } from '@/platform/Overlay';
 import { radius, space, usePalette } from '@/theme';
 
-import { ActionBar } from '../Button/Button';
+import { type Action, ActionBar, Button } from '../Button/Button';
 import { Inert } from '../Modal/Inert';
 import { ModalView } from '../Modal/ModalView';
 import { useDismissKey } from '../Modal/useDismissKey';
@@ -17,6 +17,8 @@ interface Question {
   /** Names what will happen, such as "Delete Depot". */
   confirmLabel: string;
   cancelLabel?: string;
+  /** Another way on. The question is then answered with no. */
+  instead?: Action;
 }
 
 type OpenQuestion = Question & { answer(confirmed: boolean): void };
@@ -46,7 +48,8 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuestion): ReactNode {
+function Dialog(question: OpenQuestion): ReactNode {
+  const { title, message, confirmLabel, cancelLabel, instead, answer } = question;
   const colors = usePalette();
   useDismissKey(() => answer(false));
   return (
@@ -68,12 +71,23 @@ function Dialog({ title, message, confirmLabel, cancelLabel, answer }: OpenQuest
               </Text>
             ) : null}
           </ScrollView>
-          <ActionBar
-            actions={[
-              { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
-              { label: confirmLabel, primary: true, onPress: () => answer(true) },
-            ]}
-          />
+          <View style={styles.texts}>
+            {instead && (
+              <Button
+                label={instead.label}
+                onPress={() => {
+                  answer(false);
+                  return instead.onPress();
+                }}
+              />
+            )}
+            <ActionBar
+              actions={[
+                { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
+                { label: confirmLabel, primary: true, onPress: () => answer(true) },
+              ]}
+            />
+          </View>
         </ModalView>
       </View>
     </Overlay>

@@ -17,11 +17,12 @@ import { useSafePadding } from '../SafeArea/SafeArea';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
 import { LowerSnackbar } from '../Snackbar/Snackbar';
+import type { Phrase } from '../Text/PhraseText';
 import { LargeTitle, TopBar } from './ScreenHeader';
 
 interface Props {
   title: string;
-  subtitle?: string | null;
+  subtitle?: Phrase | string | null;
   leading?: ReactNode;
   /** Those with an icon stand beside the title, the others in the top bar. */
   actions?: Sparse<Action>;

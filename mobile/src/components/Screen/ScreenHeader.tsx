@@ -5,6 +5,7 @@ import { size, space, usePalette } from '@/theme';
 
 import { type Action, Button, IconButton } from '../Button/Button';
 import { FrameContext } from '../Frame/FrameContext';
+import { type Phrase, PhraseText, textOf } from '../Text/PhraseText';
 import { Text } from '../Text/Text';
 
 interface BarProps {
@@ -45,7 +46,7 @@ export function TopBar({ leading, actions, title }: BarProps): ReactNode {
 
 interface TitleProps {
   title: string;
-  subtitle?: string | null;
+  subtitle?: Phrase | string | null;
   actions: Action[];
 }
 
@@ -67,10 +68,8 @@ export function LargeTitle({ title, subtitle, actions }: TitleProps): ReactNode 
             icon && <IconButton key={action.label} icon={icon} {...action} />,
         )}
       </View>
-      {subtitle ? (
-        <Text variant="label" tone="muted" style={styles.subtitle}>
-          {subtitle}
-        </Text>
+      {subtitle && textOf(subtitle) ? (
+        <PhraseText phrase={subtitle} variant="label" tone="muted" style={styles.subtitle} />
       ) : null}
     </View>
   );

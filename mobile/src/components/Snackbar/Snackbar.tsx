@@ -46,6 +46,7 @@ function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
     const timer = setTimeout(dismissSnackbar, shownMs);
     return () => clearTimeout(timer);
   }, [snack]);
+  useEffect(() => snack.watch?.(dismissSnackbar), [snack]);
 
   const { message, action } = snack;
   const act = (): unknown => {

@@ -5,6 +5,8 @@ import { createObservable } from '../observable';
 export interface SnackbarMessage {
   message: string;
   action?: { label: string; onPress: () => unknown };
+  /** Runs while the message shows, so that it can go early. Returns the way to stop. */
+  watch?(dismiss: () => void): () => void;
 }
 
 export const currentSnackbar = createObservable<SnackbarMessage | null>(null);

@@ -1,15 +1,17 @@
-import type { ActivityFilter } from '@mbi/domain';
+import { type ActivityFilter, tallyIdOf } from '@mbi/domain';
 import type { ShownEntry } from '@mbi/sync';
 import { type ReactNode, useMemo } from 'react';
 
-import { EmptyState, Row, Screen, section, useKeptState } from '@/components';
+import { EmptyState, Screen, section, useKeptState } from '@/components';
 import { type ScreenProps, useOpenDetail } from '@/navigation';
 
 import { isAt, isLogged, keyOfEntry } from './entries';
 import { EntryRow } from './EntryRow';
 import { FilterChips } from './FilterChips';
-import { groupByDay } from './times';
-import { type Activity, useActivity } from './useActivity';
+import { olderSection } from './olderSection';
+import { TallyRow } from './TallyRow';
+import { groupByDay, useToday } from './times';
+import { useActivity } from './useActivity';
 
 const PAGE_SIZE = 50;
 
@@ -26,12 +28,17 @@ function Log({ start }: { start: ActivityFilter }): ReactNode {
   const activity = useActivity(filter, PAGE_SIZE);
   const { entries, hasOlder, failure, loadOlder } = activity;
   const opened = useOpenDetail('Movement');
+  const openedTallyId = useOpenDetail('TallyLines')?.tallyId;
+  const isOpen = (entry: ShownEntry): boolean =>
+    isAt(entry, opened) || (openedTallyId !== undefined && tallyIdOf(entry) === openedTallyId);
+  const LogRow = filter.itemId ? EntryRow : TallyRow;
+  const today = useToday();
   const groups = useMemo(
     () => [
       { label: 'Pending', entries: entries.filter(entry => !isLogged(entry)) },
-      ...groupByDay(entries.filter(isLogged)),
+      ...groupByDay(entries.filter(isLogged), today),
     ],
-    [entries],
+    [entries, today],
   );
   const isFiltered = Object.values(filter).some(Boolean);
 
@@ -46,16 +53,12 @@ function Log({ start }: { start: ActivityFilter }): ReactNode {
             header: group.label,
             data: group.entries,
             keyOf: keyOfEntry,
-            renderRow: entry => <EntryRow entry={entry} selected={isAt(entry, opened)} />,
+            renderRow: entry => (
+              <LogRow entry={entry} branchId={filter.branchId} selected={isOpen(entry)} />
+            ),
           }),
         ),
-        hasOlder &&
-          section({
-            key: 'older',
-            data: [activity],
-            keyOf: () => '',
-            renderRow: shown => <OlderRow {...shown} />,
-          }),
+        olderSection(activity, 'Older entries'),
       ]}
     >
       {(entries.length > 0 || isFiltered) && <FilterChips filter={filter} onChange={setFilter} />}
@@ -71,18 +74,5 @@ function Log({ start }: { start: ActivityFilter }): ReactNode {
         />
       )}
     </Screen>
-  );
-}
-
-function OlderRow({ failure, loadOlder }: Activity): ReactNode {
-  if (!failure) return <Row icon="history" title="Loading older entries…" />;
-  return (
-    <Row
-      icon={failure.isOffline ? 'cloud-off-outline' : 'alert-outline'}
-      title={failure.isOffline ? 'Older entries need a connection' : failure.message}
-      detail="Tap to try again"
-      chevron={false}
-      onPress={loadOlder}
-    />
   );
 }

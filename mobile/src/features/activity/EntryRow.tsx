@@ -1,22 +1,31 @@
 import type { ShownEntry } from '@mbi/sync';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { type Press, Row, useTimeAgo } from '@/components';
-import { useCompany } from '@/hooks';
+import { useCompany, useUserId } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { joinDetails } from '../records/wording';
-import { addressOf, entryTextsOf, isLogged, isMovement } from './entries';
+import { joinPhrases } from '../records/wording';
+import {
+  addressOf,
+  authorOf,
+  entryTextsOf,
+  isLogged,
+  isMovement,
+  type ShownMovement,
+} from './entries';
+import { shelvesOf } from './tallyTexts';
 import { clockTime } from './times';
 import { cacheOpenedEntry } from './useMovementEntry';
 
-interface Props {
+export interface EntryRowProps {
   entry: ShownEntry;
+  /** The branch that the whole list is about, which its rows need not name. */
+  branchId?: string;
   selected?: boolean;
 }
-
-const stacked = (...lines: string[]): string => lines.filter(Boolean).join('\n');
 
 /** A movement opens its detail, and another entry the record that it changed. */
 function useOpenEntry(entry: ShownEntry): Press | undefined {
@@ -34,17 +43,31 @@ function useOpenEntry(entry: ShownEntry): Press | undefined {
   return () => navigate('Item', { itemId: entry.entityId });
 }
 
+/** Who made the entry, and who has reversed it. */
+function usePeople(entry: ShownEntry): { author: string; reversal?: string } {
+  const readerId = useUserId();
+  return useCompany(view => {
+    const undo = isMovement(entry) && view.undoOf(entry.entityId);
+    return {
+      author: authorOf(view, entry.userId, readerId),
+      reversal: undo ? `reversed by ${authorOf(view, undo.userId, readerId)}` : undefined,
+    };
+  }, shallowEqual);
+}
+
 /** A line of the log, under the heading of its day. */
-export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
-  const { title, action, details, amount, author } = useCompany(
-    view => entryTextsOf(view, entry),
-    shallowEqual,
+export const EntryRow = memo(({ entry, branchId, selected }: EntryRowProps): ReactNode => {
+  const { title, action, details, amount } = useCompany(
+    view => entryTextsOf(view, entry, branchId),
+    isEqual,
   );
+  const { author, reversal } = usePeople(entry);
   return (
     <Row
       title={title}
-      detail={stacked(joinDetails(action, clockTime(entry.at), author), details)}
+      detail={joinPhrases([clockTime(entry.at), author, action, details, reversal])}
       quantity={amount}
+      quiet={Boolean(reversal)}
       pending={!isLogged(entry)}
       selected={selected}
       onPress={useOpenEntry(entry)}
@@ -53,20 +76,37 @@ export const EntryRow = memo(({ entry, selected }: Props): ReactNode => {
 });
 
 /** A line on its item's own screen, which need not name the item. */
-export const ItemEntryRow = memo(({ entry }: Props): ReactNode => {
-  const { action, details, amount, author } = useCompany(
-    view => entryTextsOf(view, entry),
-    shallowEqual,
-  );
+export const ItemEntryRow = memo(({ entry }: { entry: ShownEntry }): ReactNode => {
+  const { action, details, amount } = useCompany(view => entryTextsOf(view, entry), isEqual);
+  const { author, reversal } = usePeople(entry);
   const open = useOpenEntry(entry);
   const when = useTimeAgo(entry.at);
   return (
     <Row
       title={action}
-      detail={stacked(details, joinDetails(when, author))}
+      detail={joinPhrases([when, author, details, reversal])}
       quantity={amount}
+      quiet={Boolean(reversal)}
       pending={!isLogged(entry)}
       onPress={isMovement(entry) ? open : undefined}
+    />
+  );
+});
+
+/** A line on its tally's screen, which has said who, when and in which branch. */
+export const TallyLineRow = memo(({ entry }: { entry: ShownMovement }): ReactNode => {
+  const { title, action, amount } = useCompany(view => entryTextsOf(view, entry), isEqual);
+  const shelves = useCompany(view => shelvesOf(view, entry), shallowEqual);
+  const { reversal } = usePeople(entry);
+  const isCount = entry.type === 'adjustment' && entry.after.counted !== null;
+  return (
+    <Row
+      title={title}
+      detail={joinPhrases([isCount && action, shelves, reversal])}
+      quantity={amount}
+      quiet={Boolean(reversal)}
+      pending={!isLogged(entry)}
+      onPress={useOpenEntry(entry)}
     />
   );
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Chip, type Press } from '@/components';
+import { Chip, ChipLine, type Press } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { space } from '@/theme';
@@ -34,22 +34,24 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
     return () => navigate('FilterPicker', { field, value: filter[field] }, apply);
   };
   return (
-    <View role="toolbar" aria-label="Filters" style={styles.chips}>
-      {FIELDS.map((field, index) => (
-        <Chip
-          key={field}
-          label={labels[index] ?? ''}
-          selected={Boolean(filter[field])}
-          onPress={pickerOf(field)}
-        />
-      ))}
-      {FIELDS.some(field => filter[field]) && (
-        <Chip label="Clear" icon="close" onPress={() => onChange({})} />
-      )}
+    <View style={styles.chips}>
+      <ChipLine label="Filters">
+        {FIELDS.some(field => filter[field]) && (
+          <Chip label="Clear" icon="close" onPress={() => onChange({})} />
+        )}
+        {FIELDS.map((field, index) => (
+          <Chip
+            key={field}
+            label={labels[index] ?? ''}
+            selected={Boolean(filter[field])}
+            onPress={pickerOf(field)}
+          />
+        ))}
+      </ChipLine>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingBottom: space.md },
+  chips: { paddingBottom: space.md },
 });

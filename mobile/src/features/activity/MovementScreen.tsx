@@ -1,19 +1,17 @@
-import { formatDelta, formatQuantity, zonePath } from '@mbi/domain';
-import { undoOf } from '@mbi/sync';
+import { zonePath } from '@mbi/domain';
+import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { confirm, EmptyState, Group, Quantity, Row, Screen, showSnackbar } from '@/components';
+import { type Action, EmptyState, Group, LargeQuantity, Row, Screen } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useNavigate } from '@/navigation';
-import { device } from '@/platform/device';
-import { haptics } from '@/platform/haptics';
-import { space } from '@/theme';
 
-import { savedOrThrow } from '../records/saving';
-import { joinDetails } from '../records/wording';
+import { joinPhrases } from '../records/wording';
 import { correctedCountOf, entryTextsOf, isLogged, type ShownMovement } from './entries';
+import { reverseMovement } from './reversing';
+import { ReversedBy, Signature } from './Signature';
+import { sharedTallyIdOf } from './TallyRow';
 import { dateAndTime } from './times';
 import { useMovementEntry } from './useMovementEntry';
 
@@ -46,37 +44,42 @@ function endsOf(
   ];
 }
 
-async function reverse(entry: ShownMovement, itemName: string, paths: string[]): Promise<void> {
-  const change = undoOf(entry, device.newId());
-  // There is no use in agreeing to what the stock no longer allows.
-  const [rejection] = device.company.check([change]);
-  if (rejection) throw new Error(rejection.reason);
-  const effects = endsOf(entry).map(
-    ({ was, is }, index) => `${formatDelta(was - is)} in ${paths[index]}`,
-  );
-  const confirmed = await confirm({
-    title: `Reverse this ${entry.type}?`,
-    message: `${itemName}: ${effects.join(' and ')}. The log keeps both entries.`,
-    confirmLabel: `Reverse ${entry.type}`,
-  });
-  if (!confirmed) return;
-  await savedOrThrow(device.company.save([change]));
-  haptics.success();
-  showSnackbar({ message: `Reversed the ${entry.type}` });
+/** The sheet for the opposite movement. A count has none. */
+function useNewMovement({ type, after }: ShownMovement): Action | undefined {
+  const navigate = useNavigate();
+  if (type === 'adjustment' && after.counted !== null) return undefined;
+  const { itemId } = after;
+  const onPress = (): void =>
+    type === 'adjustment'
+      ? navigate('Adjust', {
+          itemId,
+          zoneId: after.zoneId,
+          reason: 'other',
+          delta: String(-after.delta),
+        })
+      : navigate('Transfer', {
+          itemId,
+          zoneId: after.toZoneId,
+          toZoneId: after.fromZoneId,
+          quantity: String(after.quantity),
+        });
+  return { label: 'Record a new movement', onPress };
 }
 
 function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const { itemId, note, undoes } = entry.after;
   const navigate = useNavigate();
+  const newMovement = useNewMovement(entry);
   const ends = endsOf(entry);
   const paths = useCompany(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
-  const { title, action, amount, unit, author, isUndone } = useCompany(
+  const { title, action, amount, unit, isUndone, tallyId } = useCompany(
     view => ({
       ...entryTextsOf(view, entry),
       unit: view.item(itemId)?.unit,
       isUndone: view.isUndone(entry.entityId),
+      tallyId: sharedTallyIdOf(view, entry),
     }),
-    shallowEqual,
+    isEqual,
   );
   const canReverse = useCan('moveStock') && !isUndone && !undoes && !correctedCountOf(entry);
 
@@ -88,33 +91,35 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
         canReverse && {
           label: 'Reverse',
           icon: 'undo',
-          onPress: () => reverse(entry, title, paths),
+          onPress: () => reverseMovement(entry, newMovement),
         },
       ]}
     >
-      <View accessible style={styles.amount}>
-        <Quantity large value={amount ?? ''} unit={unit} pending={!isLogged(entry)} />
-      </View>
-      <Group header="Before and after">
+      <LargeQuantity value={amount ?? ''} unit={unit} pending={!isLogged(entry)} />
+      <Group>
         {ends.map(({ role, zoneId, was, is }, index) => (
           <Row
             key={zoneId}
-            title={paths[index] ?? ''}
-            detail={joinDetails(role, `${formatQuantity(was)} → ${formatQuantity(is)}`)}
-            quantity={formatDelta(is - was)}
+            title={joinPhrases([paths[index]])}
+            detail={role}
+            before={was}
+            quantity={is}
             onPress={() => navigate('Zone', { zoneId })}
           />
         ))}
       </Group>
       <Group>
-        <Row title="Item" value={title} onPress={() => navigate('Item', { itemId })} />
-        <Row title="By" value={author} />
-        <Row title="Made" value={dateAndTime(entry.at)} />
+        <Signature title="By" of={entry} />
         <Row title="Synced" value={isLogged(entry) ? dateAndTime(entry.receivedAt) : 'Not yet'} />
+        <ReversedBy operationId={entry.entityId} />
         {note ? <Row title="Note" detail={note} /> : null}
+      </Group>
+      <Group>
+        <Row title={title} onPress={() => navigate('Item', { itemId })} />
+        {tallyId && (
+          <Row title="The whole tally" onPress={() => navigate('TallyLines', { tallyId })} />
+        )}
       </Group>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ amount: { paddingStart: space.sm, paddingBottom: space.lg } });

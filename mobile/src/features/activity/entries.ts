@@ -1,8 +1,10 @@
 import { type ActivityEntry, describeEntry } from '@mbi/domain';
 import type { CompanyView, MovementEntry, ShownEntry } from '@mbi/sync';
 
+import type { Phrase } from '@/components';
 import type { RouteParams } from '@/navigation';
 
+import { placeOf, routeOf } from '../records/places';
 import { joinDetails } from '../records/wording';
 
 export type ShownMovement = ShownEntry & MovementEntry;
@@ -30,20 +32,25 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
 export const keyOfEntry = (entry: ShownEntry): string =>
   entry.id ?? `${entry.entityId} ${entry.at} ${correctedCountOf(entry)}`;
 
+export const authorOf = (view: CompanyView, userId: string, readerId?: string): string =>
+  userId === readerId ? 'you' : (view.personName(userId) ?? 'a member');
+
 interface EntryTexts {
   /** What it was about: "Bolt M6". */
   title: string;
   /** "Received" */
   action: string;
-  /** Where, or which fields: "Depot › A". */
-  details: string;
+  /** Where, or which fields. */
+  details: Phrase | string;
   amount: string | null;
-  author: string;
 }
 
-export function entryTextsOf(view: CompanyView, entry: ShownEntry): EntryTexts {
+export function entryTextsOf(view: CompanyView, entry: ShownEntry, branchId?: string): EntryTexts {
   const { title, detail, amount } = describeEntry(view, entry);
   const [action = '', ...rest] = detail.split(' · ');
-  const author = view.personName(entry.userId) ?? 'A member';
-  return { title, action, details: joinDetails(...rest), amount, author };
+  const texts = { title, action, amount, details: joinDetails(...rest) };
+  if (!isMovement(entry)) return texts;
+  return entry.type === 'transfer'
+    ? { ...texts, details: routeOf(view, entry.after, branchId) }
+    : { ...texts, details: placeOf(view, entry.after.zoneId, branchId) };
 }

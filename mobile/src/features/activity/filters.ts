@@ -10,8 +10,13 @@ interface Filter {
   nameOf(view: CompanyView, value: string): string | undefined;
 }
 
+function branchNameOf(view: CompanyView, id: string): string | undefined {
+  const branch = view.branch(id);
+  return branch?.deletedAt ? `${branch.name} (deleted)` : branch?.name;
+}
+
 export const FILTERS: Record<FilterField, Filter> = {
-  branchId: { label: 'Branch', nameOf: (view, id) => view.branch(id)?.name },
+  branchId: { label: 'Branch', nameOf: branchNameOf },
   itemId: { label: 'Item', nameOf: (view, id) => view.item(id)?.name },
   userId: { label: 'User', nameOf: (view, id) => view.personName(id) ?? 'A member' },
   type: {
@@ -24,7 +29,10 @@ export const FILTER_LISTS: Record<
   ListedField,
   { all: string; valuesOf(view: CompanyView): readonly string[] }
 > = {
-  branchId: { all: 'All branches', valuesOf: view => view.branches().map(({ id }) => id) },
+  branchId: {
+    all: 'All branches',
+    valuesOf: view => [...view.branches(), ...view.deletedBranches()].map(({ id }) => id),
+  },
   userId: { all: 'All users', valuesOf: view => view.personIds() },
   type: { all: 'All types', valuesOf: () => ACTIVITY_TYPES },
 };

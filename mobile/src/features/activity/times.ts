@@ -1,3 +1,6 @@
+import { useEffect, useState } from 'react';
+
+import { watchForeground } from '@/platform/foreground';
 import { whenIdle } from '@/platform/idle';
 
 /** Building a format costs far more than using one, so it is built once, in a quiet moment. */
@@ -17,9 +20,25 @@ const weekdayAndDate = formatter({ weekday: 'long', ...DATE });
 
 const midnightBefore = (time: string | number): number => new Date(time).setHours(0, 0, 0, 0);
 
-function dayLabel(time: string): string {
+const DAY_CHECK_MS = 30_000;
+
+/** The last midnight, kept current. */
+export function useToday(): number {
+  const [today, setToday] = useState(() => midnightBefore(Date.now()));
+  useEffect(() => {
+    const check = (): void => setToday(midnightBefore(Date.now()));
+    const timer = setInterval(check, DAY_CHECK_MS);
+    const stopWatching = watchForeground(check);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, []);
+  return today;
+}
+
+function dayLabel(time: string, today: number): string {
   const day = midnightBefore(time);
-  const today = midnightBefore(Date.now());
   if (day === today) return 'Today';
   return day === midnightBefore(today - 1) ? 'Yesterday' : weekdayAndDate(time);
 }
@@ -27,13 +46,14 @@ function dayLabel(time: string): string {
 /** Groups consecutive entries by local day. An offline change is logged later, so a day may recur. */
 export function groupByDay<T extends { at: string }>(
   entries: readonly T[],
+  today: number,
 ): { label: string; entries: T[] }[] {
   const runs: { day: number; label: string; entries: T[] }[] = [];
   for (const entry of entries) {
     const day = midnightBefore(entry.at);
     const run = runs.at(-1);
     if (run?.day === day) run.entries.push(entry);
-    else runs.push({ day, label: dayLabel(entry.at), entries: [entry] });
+    else runs.push({ day, label: dayLabel(entry.at, today), entries: [entry] });
   }
   return runs;
 }

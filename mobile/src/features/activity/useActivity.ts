@@ -1,5 +1,10 @@
-import type { ActivityEntry, ActivityFilter } from '@mbi/domain';
-import { ApiError, type DeviceState, type ShownEntry } from '@mbi/sync';
+import {
+  type ActivityEntry,
+  collapseTallies,
+  type EntryFilter,
+  MAX_ACTIVITY_PAGE,
+} from '@mbi/domain';
+import { ApiError, type CompanyView, type DeviceState, type ShownEntry } from '@mbi/sync';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
@@ -8,10 +13,11 @@ import { useCompany, useDevice } from '@/hooks';
 import { device } from '@/platform/device';
 
 import { isLogged } from './entries';
+import { ownLines } from './tallyTexts';
 
 /** The log as read so far. `head` is the position of the device's newest entry at that time. */
 interface Paged {
-  filter: ActivityFilter;
+  filter: EntryFilter;
   head: number;
   entries: readonly ActivityEntry[];
   next: string | null;
@@ -32,23 +38,35 @@ function joined(recent: readonly ShownEntry[], paged: Paged | undefined): readon
   return [...recent, ...paged.entries.filter(({ position }) => position < oldest)];
 }
 
+/** Whether the server can have nothing more. */
+function holdsAll(view: CompanyView, { tallyId }: EntryFilter): boolean {
+  if (view.activitySpan().isWhole) return true;
+  const held = tallyId ? ownLines(view.activity({ tallyId })).length : 0;
+  return held > 0 && held >= view.tallyTotals(tallyId!).lines;
+}
+
 /**
  * The device's entries at once, and older ones from the server on request, or by itself while
- * there are fewer than `pageSize`. `filter` has to keep its identity.
+ * there are fewer than `pageSize`. `filter` has to keep its identity. A tally is there by one of
+ * its lines, unless the filter names an item or a tally.
  */
-export function useActivity(filter: ActivityFilter, pageSize: number): Activity {
+export function useActivity(filter: EntryFilter, pageSize: number): Activity {
   const store = useStore<DeviceState>();
   const recent = useCompany(view => view.activity(filter), shallowEqual);
-  const isWhole = useCompany(view => view.activitySpan().isWhole);
+  const collapse = filter.itemId || filter.tallyId ? undefined : 'tallies';
+  const isWhole = useCompany(view => holdsAll(view, filter));
   const isOnline = useDevice(({ sync }) => sync.connection === 'online');
   const [lastPaged, setPaged] = useState<Paged>();
-  const [failed, setFailed] = useState<{ filter: ActivityFilter; error: unknown }>();
+  const [failed, setFailed] = useState<{ filter: EntryFilter; error: unknown }>();
   // Once the device's entries have moved on past the pages, there would be a gap between them.
   const adjoins = useCompany(view => (lastPaged?.head ?? 0) >= view.activitySpan().oldest);
   const paged = lastPaged?.filter === filter && adjoins ? lastPaged : undefined;
-  const entries = useMemo(() => joined(recent, paged), [recent, paged]);
+  const entries = useMemo(() => {
+    const all = joined(recent, paged);
+    return collapse ? collapseTallies(all) : all;
+  }, [recent, paged, collapse]);
   const hasOlder = !isWhole && paged?.next !== null;
-  const loading = useRef<ActivityFilter>(undefined);
+  const loading = useRef<EntryFilter>(undefined);
 
   const loadOlder = async (): Promise<void> => {
     const span = store.getState().view?.activitySpan();
@@ -57,7 +75,8 @@ export function useActivity(filter: ActivityFilter, pageSize: number): Activity 
     setFailed(undefined);
     try {
       const before = String(Math.min(Number(paged?.next ?? Infinity), span.oldest));
-      const page = await device.company.readActivity({ ...filter, before, limit: pageSize });
+      const limit = Math.min(pageSize, MAX_ACTIVITY_PAGE);
+      const page = await device.company.readActivity({ ...filter, collapse, before, limit });
       if (loading.current !== filter) return;
       const all = [...entries.filter(isLogged), ...page.entries];
       setPaged({ filter, head: span.newest, entries: all, next: page.next });
@@ -72,7 +91,7 @@ export function useActivity(filter: ActivityFilter, pageSize: number): Activity 
   const catchUp = useEffectEvent(() => {
     if (isShort || (isOnline && error)) void loadOlder();
   });
-  useEffect(() => catchUp(), [filter, isShort, isOnline]);
+  useEffect(() => catchUp(), [filter, isShort, isOnline, paged]);
 
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
   return {

@@ -1,4 +1,4 @@
-import { ADJUST_REASONS, formatQuantity, readTypedQuantity, REASONS, zonePath } from '@mbi/domain';
+import { ADJUST_REASONS, formatQuantity, readTypedQuantity, REASONS } from '@mbi/domain';
 import { type Change, usualZoneId } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -7,6 +7,7 @@ import { Chips, QuantityStepper, Segmented, Sheet } from '@/components';
 import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
+import { placeOf } from '../records/places';
 import {
   type AdjustDraft,
   adjustmentOf,
@@ -48,12 +49,13 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   );
   const [draft, setDraft] = useStateFromCompany<AdjustDraft>(view => ({
     usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.recents.lastReason,
+    ...(params.delta && withText({ usualReason: 'other' }, { mode: 'change' }, params.delta)),
   }));
   const [note, setNote] = useState('');
   const { item, book, place } = useCompanyUntilSaved(view => ({
     item: view.item(itemId),
     book: zoneId ? view.quantity(itemId, zoneId) : 0,
-    place: zoneId ? zonePath(view, zoneId) : '',
+    place: zoneId ? placeOf(view, zoneId).text : '',
   }));
 
   const form = formOf(draft, book);
@@ -66,7 +68,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
       : undefined;
   const refusal = useCompanyUntilSaved(() => refusalOf(change));
   const problem = typed.valid || text === '' ? refusal : typed.cause;
-  const words = wordsFor(form, adjustment);
+  const words = wordsFor(form, adjustment, item?.name);
 
   return (
     <Sheet

@@ -36,9 +36,9 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
   const [fromZoneId, setFrom] = useStateFromCompany(
     view => params.zoneId ?? usualSourceId(view, itemId),
   );
-  const [chosenZoneId, setTo] = useState<string>();
+  const [chosenZoneId, setTo] = useState(params.toZoneId);
   const toZoneId = chosenZoneId === fromZoneId ? undefined : chosenZoneId;
-  const [text, setText] = useState('');
+  const [text, setText] = useState(params.quantity ?? '');
   const [note, setNote] = useState('');
   const { item, atSource, atDestination, destination } = useCompanyUntilSaved(view => ({
     item: view.item(itemId),
@@ -65,7 +65,7 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
       subtitle={item?.name}
       dirty={Boolean(text || note)}
       canSave={Boolean(change) && !problem}
-      onSave={() => change && save(change, `Moved ${units} to ${destination}`)}
+      onSave={() => change && save(change, `Moved ${units} ${item?.name} to ${destination}`)}
     >
       <QuantityStepper
         autoFocus

@@ -22,49 +22,54 @@ function adjustment(draft: AdjustDraft) {
 }
 
 test.each<[AdjustDraft, object, string, string]>([
-  [{ usualReason: 'received' }, { delta: 5, reason: 'received' }, 'Receive 5 in', 'Received 5 in'],
-  [{ usualReason: 'sold' }, { delta: -5, reason: 'sold' }, 'Sell 5 from', 'Sold 5 from'],
+  [
+    { usualReason: 'received' },
+    { delta: 5, reason: 'received' },
+    'Receive 5 in',
+    'Received 5 Bolt in',
+  ],
+  [{ usualReason: 'sold' }, { delta: -5, reason: 'sold' }, 'Sell 5 from', 'Sold 5 Bolt from'],
   [
     { usualReason: 'damaged' },
     { delta: -5, reason: 'damaged' },
     'Write off 5 from',
-    'Wrote off 5 from',
+    'Wrote off 5 Bolt from',
   ],
-  [{ usualReason: 'other' }, { delta: 5, reason: 'other' }, 'Add 5 to', 'Added 5 to'],
+  [{ usualReason: 'other' }, { delta: 5, reason: 'other' }, 'Add 5 to', 'Added 5 Bolt to'],
   [
     { usualReason: 'other', sign: -1 },
     { delta: -5, reason: 'other' },
     'Remove 5 from',
-    'Removed 5 from',
+    'Removed 5 Bolt from',
   ],
   [
     { usualReason: 'counted' },
     { delta: -25, reason: 'counted', count: { quantity: 5 } },
     'Count 5 in',
-    'Counted 5 in',
+    'Counted 5 Bolt in',
   ],
   [
     { usualReason: 'counted', mode: 'change' },
     { delta: 5, reason: 'counted' },
     'Add 5 to',
-    'Added 5 to',
+    'Added 5 Bolt to',
   ],
   [
     { usualReason: 'sold', mode: 'set' },
     { delta: -25, reason: 'counted', count: { quantity: 5 } },
     'Count 5 in',
-    'Counted 5 in',
+    'Counted 5 Bolt in',
   ],
   [
     { usualReason: 'sold', mode: 'set', reason: 'sold' },
     { delta: -25, reason: 'sold' },
     'Sell 25 from',
-    'Sold 25 from',
+    'Sold 25 Bolt from',
   ],
 ])('5 typed into %j is %j', (start, expected, intent, done) => {
   const draft = typing(start, '5');
   expect(adjustment(draft)).toEqual(expected);
-  expect(wordsFor(form(draft), adjustment(draft))).toEqual({ intent, done });
+  expect(wordsFor(form(draft), adjustment(draft), 'Bolt')).toEqual({ intent, done });
 });
 
 test('the book quantity that a count starts from never becomes the size of a sale', () => {

@@ -42,7 +42,11 @@ export function withReason(draft: AdjustDraft, reason: AdjustReason): AdjustDraf
 }
 
 /** A sign typed on a full keyboard sets the direction, and leaves the field. */
-export function withText(draft: AdjustDraft, { mode }: AdjustForm, text: string): AdjustDraft {
+export function withText(
+  draft: AdjustDraft,
+  { mode }: Pick<AdjustForm, 'mode'>,
+  text: string,
+): AdjustDraft {
   if (mode === 'set' || !/^[-−+]/.test(text)) return { ...draft, text };
   return { ...draft, sign: text.startsWith('+') ? 1 : -1, text: text.slice(1) };
 }
@@ -75,10 +79,11 @@ const PLAIN_WORDS = {
   [-1]: { verb: 'Remove', label: 'Removed', preposition: 'from' },
 };
 
-/** The words before the zone's name: "Sell 5 from" in the sheet, and "Sold 5 from" once saved. */
+/** The words before the zone's name: "Sell 5 from" in the sheet, and "Sold 5 Bolt from" once saved. */
 export function wordsFor(
   { mode, reason, sign }: AdjustForm,
   adjustment: Adjustment | undefined,
+  itemName = '',
 ): { intent: string; done: string } {
   const isCount = mode === 'set' && reason === 'counted';
   const direction = (Math.sign(adjustment?.delta ?? 0) || sign) as Sign;
@@ -90,6 +95,6 @@ export function wordsFor(
   const rest = adjustment ? `${formatQuantity(units)} ${preposition}` : preposition;
   return {
     intent: `${verb} ${rest}`,
-    done: `${reason === 'damaged' ? 'Wrote off' : label} ${rest}`,
+    done: `${reason === 'damaged' ? 'Wrote off' : label} ${formatQuantity(units)} ${itemName} ${preposition}`,
   };
 }

@@ -6,6 +6,17 @@ import { haptics } from '@/platform/haptics';
 
 import { savedOrThrow } from '../records/saving';
 
+/** While any of them stands, there is still something to undo. */
+function whenAllRejected(operations: readonly Operation[], then: () => void): () => void {
+  const ids = new Set(operations.map(({ id }) => id));
+  const check = (): void => {
+    const rejected = device.store.getState().view?.rejected ?? [];
+    if (rejected.filter(({ operation }) => ids.has(operation.id)).length === ids.size) then();
+  };
+  check();
+  return device.store.subscribe(check);
+}
+
 /** Confirms saved movements with haptics and a snackbar, which offers to undo them. */
 export function offerUndo(message: string, operations: readonly Operation[]): void {
   const { company } = device;
@@ -15,5 +26,9 @@ export function offerUndo(message: string, operations: readonly Operation[]): vo
     showSnackbar({ message: 'Undone' });
   };
   haptics.success();
-  showSnackbar({ message, action: { label: 'Undo', onPress: undo } });
+  showSnackbar({
+    message,
+    action: { label: 'Undo', onPress: undo },
+    watch: dismiss => whenAllRejected(operations, dismiss),
+  });
 }

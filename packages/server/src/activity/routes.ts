@@ -6,6 +6,7 @@ import type { App } from '../http/app';
 import { entryOf } from './rows';
 import { searchActivity } from './search';
 import { readTallyTotals } from './tallies';
+import { readUndone } from './undone';
 
 const DEFAULT_PAGE = 50;
 
@@ -30,16 +31,10 @@ export async function activityRoutes(
       limit: limit + 1,
     });
     const entries = rows.slice(0, limit).map(row => entryOf(row, role));
-    const undos = await database.findRows(db, {
-      table: 'movements',
-      companyId: id,
-      by: ['undoes'],
-      keys: entries.map(entry => [entry.entityId]),
-    });
     return {
       entries,
       next: rows.length > limit ? String(entries.at(-1)?.position) : null,
-      undoneIds: [...new Set(undos.flatMap(line => line.undoes ?? []))],
+      undone: await readUndone(database, id, entries),
       tallies: await readTallyTotals(db, id, entries),
     };
   });

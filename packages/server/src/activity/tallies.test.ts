@@ -63,12 +63,15 @@ describe.each(ENGINES)('tallies in the log on %s', engine => {
     expect(collapseTallies(matching({ type: 'adjustment' }))).toHaveLength(4);
   });
 
-  test('a page says what has been undone, however far back that is', async () => {
+  test('a page says what has been undone, by whom and when, however far back that is', async () => {
     const { company, adjust, lines } = scene;
     const { cursor } = (await company.pages()).at(-1)!;
     await company.apply([adjust(-2, 'received', { undoes: lines[0]!.id })]);
+    const [{ userId, at }] = (await company.activity('limit=1')).entries;
     expect((await company.page(cursor)).tallies).toMatchObject([{ id: delivery, undoneLines: 1 }]);
     const { position } = (await readAll(`tallyId=${delivery}&limit=500`)).at(-3)!;
-    expect((await company.activity(`before=${position}`)).undoneIds).toEqual([lines[0]!.id]);
+    expect((await company.activity(`before=${position}`)).undone).toEqual([
+      { operationId: lines[0]!.id, userId, at },
+    ]);
   });
 });

@@ -43,17 +43,21 @@ function summaryOf(undone: StockOperation | MovementEntry): Original {
 }
 
 /** The opposite of a saved operation or of a logged movement. */
-export function undoOf(undone: StockOperation | MovementEntry, id: string): Change {
+export function undoOf(
+  undone: StockOperation | MovementEntry,
+  id: string,
+  tallyId?: string,
+): Change {
   const [undoes, moved] =
     'payload' in undone ? [undone.id, undone.payload] : [undone.entityId, undone.after];
   const { itemId } = moved;
   const original = summaryOf(undone);
   if ('toZoneId' in moved) {
     const { fromZoneId: toZoneId, toZoneId: fromZoneId, quantity } = moved;
-    const payload = { itemId, fromZoneId, toZoneId, quantity, undoes };
+    const payload = { itemId, fromZoneId, toZoneId, quantity, undoes, tallyId };
     return { id, kind: 'stock.transfer', payload, original };
   }
   const { zoneId, delta, reason } = moved;
-  const payload = { itemId, zoneId, delta: 0 - delta, reason, undoes };
+  const payload = { itemId, zoneId, delta: 0 - delta, reason, undoes, tallyId };
   return { id, kind: 'stock.adjust', payload, original };
 }

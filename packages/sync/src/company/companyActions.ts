@@ -69,16 +69,20 @@ export class CompanyActions {
     return this.outbox.enqueue(() => changes);
   }
 
-  /** Those of the originals that were rejected have nothing to undo, and just leave the list. */
+  /**
+   * Several are undone as a tally of their own, which the log shows as one row. Those that were
+   * rejected have nothing to undo, and just leave the list.
+   */
   undo(originals: readonly (StockOperation | MovementEntry)[]): Promise<SaveResult> {
     const idOf = (original: StockOperation | MovementEntry): string =>
       'payload' in original ? original.id : original.entityId;
+    const tallyId = originals.length > 1 ? this.sources.newId() : undefined;
     return this.outbox.enqueue(
       ({ queue }) => {
         const rejectedIds = new Set(listsOf(queue).rejected.map(({ operation }) => operation.id));
         return originals
           .filter(original => !rejectedIds.has(idOf(original)))
-          .map(original => undoOf(original, this.sources.newId()))
+          .map(original => undoOf(original, this.sources.newId(), tallyId))
           .reverse();
       },
       rejectedDiscarded(originals.map(idOf)),

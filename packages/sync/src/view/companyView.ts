@@ -5,6 +5,7 @@ import {
   type Draft,
   type EntryFilter,
   inWalkingOrder,
+  isStockEntry,
   type Item,
   matchesFilter,
   RECENT_ACTIVITY_ENTRIES,
@@ -31,6 +32,7 @@ import type { Tally } from '../company/tally';
 import { namesInTally, type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
 import { BranchStockView } from './branchStockView';
+import type { Undo } from './confirmedBooks';
 import type { ItemSearch } from './itemSearch';
 import type { ItemScope } from './nameTable';
 import type { Replay } from './replay';
@@ -118,6 +120,11 @@ export class CompanyView {
       const live = [...confirmed, ...this.books.branches.values()].filter(b => !b.deletedAt);
       return sortNaturally(live, branch => branch.name);
     });
+  }
+
+  deletedBranches(): readonly Branch[] {
+    const deleted = this.state.branches.filter(({ id }) => this.branch(id)?.deletedAt);
+    return sortNaturally(deleted, branch => branch.name);
   }
 
   zonesOf(branchId: string): readonly Zone[] {
@@ -235,11 +242,18 @@ export class CompanyView {
     });
   }
 
-  /** As far as this device knows. */
+  /** Who undid the operation and when, as far as this device knows. */
+  undoOf(operationId: string): Undo | undefined {
+    const held = this.listed('undos', () => {
+      const entries: readonly Unlogged[] = this.activity();
+      const movements = entries.filter(isStockEntry);
+      return new Map(movements.map(entry => [entry.after.undoes, entry]));
+    });
+    return held.get(operationId) ?? this.replay.confirmed.olderUndos.get(operationId);
+  }
+
   isUndone(operationId: string): boolean {
-    const isUndo = ({ operation: { payload } }: PendingOp): boolean =>
-      'undoes' in payload && payload.undoes === operationId;
-    return this.replay.confirmed.isUndone(operationId) || this.waiting.some(isUndo);
+    return this.undoOf(operationId) !== undefined;
   }
 
   /** Of all its lines, waiting or confirmed, for any tally of `activity` or `readActivity`. */

@@ -5,7 +5,6 @@ import {
   type Branch,
   type Item,
   lastCountOf,
-  type Movement,
   type PackedLevel,
   placeKeyOf,
   type Shortage,
@@ -50,6 +49,8 @@ import { LazyIndex, rowAt } from './rowIndex';
 /** The stored time of the last contact lags a little behind the records. */
 const CLOCK_MARGIN_MS = 300_000;
 
+export type Undo = Pick<ActivityEntry, 'userId' | 'at'>;
+
 interface ZoneIndex {
   byId: Map<string, Zone>;
   byBranch: Map<string, Zone[]>;
@@ -77,7 +78,7 @@ function indexZones(shards: Shards<Zone>): ZoneIndex {
 export class ConfirmedBooks implements Books {
   records: Confirmed = NOTHING_CONFIRMED;
   /** From pages of the log that were read from the server since the company was opened. */
-  private readonly olderUndoneIds = new Set<string>();
+  readonly olderUndos = new Map<string, Undo>();
   private readonly olderTallyTotals = new Map<string, TallyTotals>();
 
   private horizonMs = Infinity;
@@ -175,14 +176,9 @@ export class ConfirmedBooks implements Books {
     return Array.from(addresses ?? [], address => idOfRow(rowAt(items, address)));
   }
 
-  notePage({ undoneIds, tallies }: ActivityPage): void {
-    for (const id of undoneIds) this.olderUndoneIds.add(id);
+  notePage({ undone, tallies }: ActivityPage): void {
+    for (const undo of undone) this.olderUndos.set(undo.operationId, undo);
     for (const totals of tallies) this.olderTallyTotals.set(totals.id, totals);
-  }
-
-  isUndone(operationId: string): boolean {
-    const isUndo = (line: Movement): boolean => line.undoes === operationId;
-    return this.olderUndoneIds.has(operationId) || this.ledger.linesAbout(operationId).some(isUndo);
   }
 
   tallyTotals(id: string): TallyTotals {
