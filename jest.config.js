@@ -9,6 +9,8 @@ const nodeProject = (displayName, folder) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps much of each test file that it has run.
+  workerIdleMemoryLimit: '2GB',
   globalSetup: '<rootDir>/scripts/buildServerForTests.js',
   projects: [
     nodeProject('domain', 'domain'),

@@ -30,7 +30,7 @@ await bringUpToDate();
 const jestWorkers = Math.ceil(availableParallelism() / 2);
 const results = await Promise.all([
   runSuite('Playwright', 'playwright test', 'inherit'),
-  runSuite('Jest', `jest --maxWorkers ${jestWorkers} --workerIdleMemoryLimit 2GB`, 'pipe'),
+  runSuite('Jest', `jest --maxWorkers ${jestWorkers}`, 'pipe'),
 ]);
 for (const { held } of results) process.stdout.write(held);
 for (const { summary } of results) console.log(summary);

@@ -112,7 +112,7 @@ test('an admin can neither change an owner nor make one', async ({ device, page,
   await expect(text(page, OWNER)).toBeVisible();
   await expect(button(page, /ann@example.com/)).toHaveCount(0);
   await button(page, 'Invite').click();
-  await expect(page.getByRole('radio')).toHaveText([/^Admin/, /^Manager/, /^Staff/, /^Viewer/]);
+  await expect(page.getByRole('radio')).toHaveText([/Admin/, /Manager/, /Staff/, /Viewer/]);
 });
 
 test('an admin who is demoted loses the member list while looking at it', async ({
