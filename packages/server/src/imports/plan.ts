@@ -1,5 +1,6 @@
 import { type Role, toIso } from '@mbi/domain';
 import { type ImportQuery, isLocation, partsOf } from '@mbi/domain/src/imports';
+import { DateTime } from 'luxon';
 
 import { Attempt, type Setting } from './planning/attempt';
 import { type Catalogue, unitsIn } from './planning/catalogue';
@@ -103,6 +104,15 @@ function obstacleIn(
   return undefined;
 }
 
+/** Two days' files can be the same to the byte, so only the user knows whether this is a repeat. */
+function repeatNotices(earlierMs: number[], atMs: number, zone: string): string[] {
+  if (earlierMs.length === 0 || earlierMs.includes(atMs)) return [];
+  const time = DateTime.fromMillis(earlierMs.at(-1)!, { zone }).toFormat('yyyy-MM-dd HH:mm');
+  return [
+    `This very file was imported before, with the time ${time}. With another time, its rows are booked again.`,
+  ];
+}
+
 async function planStock(
   loader: CompanyLoader,
   setting: Setting,
@@ -162,6 +172,11 @@ export async function planImport(
     };
     const { headingLine, headings, sheets, sheet } = table;
     const unread = describeColumns(table, columns, entries, { kind, style: reader.numberStyle });
+    if (kind !== 'stock' && given && entries.some(entry => !entry.when && !entry.skip)) {
+      notices.push(
+        ...repeatNotices(await loader.timesOfFile(fileHash, kind), atMs, company.timeZone),
+      );
+    }
     const outline = {
       before: unitsIn([...catalogue.levels.values()]),
       problems: obstacle ? [{ line: headingLine, column: headings[0] ?? '', ...obstacle }] : [],

@@ -189,6 +189,9 @@ describe.each(ENGINES)('on %s', engine => {
     for (const at of ['2030-03-19', '2030-03-19', '2030-03-20'])
       await goods.apply(file, { ...sold, at });
     expect(await goods.stock()).toEqual([48, 0]);
+    expect((await goods.preview(file, { ...sold, at: '2030-03-19T17:00' })).notices).toEqual([
+      expect.stringContaining('imported before, with the time 2030-03-'),
+    ]);
   });
 
   test('a date that can be read two ways is asked about', async () => {

@@ -108,6 +108,8 @@ describe('a column for each shop', () => {
     const main = await company.create('zone', { branchId: depot, name: 'Main' });
     await goods.apply(csv('Name,Depot', 'Bolt M6,47'), { overwrite: true });
     expect(await goods.holdings()).toEqual({ 'Bolt M6 in Depot/A': 47 });
+    await goods.apply(csv('Name,Depot', 'Bolt M6,47', 'Nut,2'), { zoneId: main });
+    expect(await goods.holdings()).toEqual({ 'Bolt M6 in Depot/A': 47, 'Nut in Depot/Main': 2 });
     await company.apply([transfer(7, { toZoneId: main })]);
     const same = await goods.apply(csv('Name,Depot', 'Bolt M6,47'), { overwrite: true });
     expect([same.problems, same.counts.unchanged]).toEqual([[], 1]);

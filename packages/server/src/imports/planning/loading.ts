@@ -1,4 +1,5 @@
 import { stockLevelIdOf } from '@mbi/domain';
+import type { ImportKind } from '@mbi/domain/src/imports';
 
 import { branchOf, itemOf, levelOf, movementOf, zoneOf } from '../../database/rows';
 import type { Tables } from '../../database/tables';
@@ -47,6 +48,17 @@ export class CompanyLoader extends CompanyReader {
       .execute();
     rows.sort((a, b) => a.position - b.position);
     for (const row of rows) ledger.add(movementOf(row));
+  }
+
+  /** The times that were given for a file when it was imported as that kind before. */
+  async timesOfFile(fileHash: string, kind: ImportKind): Promise<number[]> {
+    const earlier = await this.tx
+      .selectFrom('imports')
+      .select('at')
+      .where(row => row.and({ companyId: this.companyId, fileHash, kind }))
+      .orderBy('importedAt')
+      .execute();
+    return earlier.map(({ at }) => at);
   }
 
   /** By level: the net of the lines that were made by a time, but written after a stamp. */

@@ -81,7 +81,8 @@ export class Places {
     if (kind === 'zone') return this.areaOfZones([attempt.draft.zone(id!)!]);
     const branchId =
       this.branchIdOf(attempt, amount) ?? (this.isStock ? undefined : this.soleBranchId);
-    if (!namesZone(values)) return branchId ? this.areaOfBranch(attempt, branchId) : undefined;
+    if (!namesZone(values))
+      return branchId ? this.areaOfBranch(attempt, branchId, !!kind) : undefined;
     const place = this.placeIn(values);
     return this.areaOfPlace(attempt, branchId ?? this.branchIdWith(attempt, place), place);
   }
@@ -185,11 +186,12 @@ export class Places {
     return this.areaWhere(branchId, () => false, add);
   }
 
-  private areaOfBranch(attempt: Attempt, branchId: string): Area {
+  /** For a shop's column, or for sales, the chosen zone only serves items that have no shelf there. */
+  private areaOfBranch(attempt: Attempt, branchId: string, isShopColumn: boolean): Area {
     const { catalogue } = this.setting;
     const books = this.isStock ? attempt.draft : catalogue;
     const chosen = this.chosenZone?.branchId === branchId ? this.chosenZone : undefined;
-    if (chosen && this.isStock) return this.areaOfZones([chosen]);
+    if (chosen && this.isStock && !isShopColumn) return this.areaOfZones([chosen]);
     const name = books.branch(branchId)?.name ?? '';
     const isZonedByFile =
       this.isStock &&

@@ -45,6 +45,11 @@ test('the other dates show which comes first, unless they disagree', () => {
   expect(read('02/02/2030').value.text).toBe('2030-02-02');
 });
 
+test('a time keeps its milliseconds, so that it stays after what came just before it', () => {
+  const iso = '2030-01-31T14:05:00.250Z';
+  expect(new DateReader('Europe/Paris').readExactly(iso).ms).toBe(Date.parse(iso));
+});
+
 test('the day on which the clocks change is 23 hours long', () => {
   const { startMs, endMs } = read('2030-03-31').value.day;
   expect(endMs - startMs).toBe(23 * 3_600_000);

@@ -18,7 +18,7 @@ type Order = NonNullable<ImportQuery['dateOrder']>;
 type Days = Partial<Record<Order, string>>;
 
 const CLOCK =
-  /T?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(Z|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
+  /T?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?\s?m\.?)?\s*(Z|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
 /** Programs write this after a date whose time they do not know. */
 const MIDNIGHT = /[T ]0?0:00(:00(\.0+)?)?(?=$| \d)/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/i;
@@ -57,6 +57,7 @@ export class DateReader {
   private readonly days = new Map<string, Days>();
   private readonly hours = new Map<string, DateTime>();
   private readonly order?: Order;
+  private last?: { text: string; reading?: Reading<When> };
 
   constructor(
     private readonly timeZone: string,
@@ -72,6 +73,19 @@ export class DateReader {
 
   /** Undefined if the text has no day. */
   read(text: string): Reading<When> | undefined {
+    // The lines of one receipt follow each other, and share its time.
+    if (this.last?.text !== text) this.last = { text, reading: this.readAnew(text) };
+    return this.last.reading;
+  }
+
+  /** For ISO 8601 that the caller chose, in which midnight is a time like any other. */
+  readExactly(iso: string): When | undefined {
+    const [day, clock] = [iso.slice(0, 10), CLOCK.exec(iso)];
+    if (day < FIRST_DAY) return undefined;
+    return clock ? this.timeOn(day, clock) : this.wholeDay(day);
+  }
+
+  private readAnew(text: string): Reading<When> | undefined {
     const { day: written, clock } = partsOf(text);
     if (written === '') return undefined;
     const { dmy, mdy } = this.daysOf(written);
@@ -83,13 +97,6 @@ export class DateReader {
     const value = day && (clock ? this.timeOn(day, clock) : this.wholeDay(day));
     if (value) return { value };
     return errorIn(text) ?? { problem: `${quote(text)} is not a date such as 2030-01-31 09:00.` };
-  }
-
-  /** For ISO 8601 that the caller chose, in which midnight is a time like any other. */
-  readExactly(iso: string): When | undefined {
-    const [day, clock] = [iso.slice(0, 10), CLOCK.exec(iso)];
-    if (day < FIRST_DAY) return undefined;
-    return clock ? this.timeOn(day, clock) : this.wholeDay(day);
   }
 
   private daysOf(text: string): Days {
@@ -111,16 +118,19 @@ export class DateReader {
   }
 
   private timeOn(day: string, clock: RegExpExecArray): When | undefined {
-    const [, hours, minute, second = '00', half, offset] = clock;
+    const [, hours, minute, second = '00', fraction = '0', half, offset] = clock;
     const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
     if (hour > 23 || Number(minute) > 59 || Number(second) > 59) return undefined;
     const text = `${day} ${String(hour).padStart(2, '0')}:${minute}:${second}`;
+    const extraMs = Number(fraction.padEnd(3, '0').slice(0, 3));
     if (!offset) {
       const seconds = Number(minute) * 60 + Number(second);
-      return { text, ms: this.hourOf(day, hour).toMillis() + seconds * 1000 };
+      return { text, ms: this.hourOf(day, hour).toMillis() + seconds * 1000 + extraMs };
     }
     const iso = text.replace(' ', 'T') + offset.replace(/^[a-z]+$/i, 'Z');
     const time = DateTime.fromISO(iso, { zone: this.timeZone });
-    return time.isValid ? { text: time.toSQL().slice(0, 19), ms: time.toMillis() } : undefined;
+    return time.isValid
+      ? { text: time.toSQL().slice(0, 19), ms: time.toMillis() + extraMs }
+      : undefined;
   }
 }
