@@ -29,7 +29,16 @@ await run(
 const host = `${process.platform} ${process.arch}`;
 if (HERMESC[host]) {
   const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[host]);
-  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  // With a source map beside it, as Gradle asks for, the bytecode holds no debug information.
+  await run(hermesc, [
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-emit-binary',
+    '-out',
+    `${bundle}.hbc`,
+    bundle,
+  ]);
 } else {
   console.warn(`Bundled but not compiled: Hermes has no compiler for ${host}.`);
 }
