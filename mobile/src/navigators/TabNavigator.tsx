@@ -22,6 +22,8 @@ const optionsOf = ({ name, icon }: Tab, index: number): BottomTabNavigationOptio
   title: name,
   // A tap on Scan always leads to the camera.
   popToTopOnBlur: name === 'Scan',
+  // Otherwise every visited tab renders again at each save. Scan must render to stop its camera.
+  freezeOnBlur: name !== 'Scan',
   tabBarIcon: ({ color }) => <Icon name={icon} style={{ color }} />,
   // iOS has no role for a tab. The library says so in words only where the label is plain text.
   tabBarAccessibilityLabel: Platform.select({
