@@ -11,7 +11,11 @@ interface Props extends TextInputProps {
 
 interface FieldBurst extends Burst {
   text: string;
+  changes: number;
 }
+
+/** With fewer, a person has only finished or mended what the field held. */
+const MIN_KEYS_TO_REPLACE = 4;
 
 /** What `after` has in place of what was selected in `before`. */
 function insertedInto(before: string, after: string): string {
@@ -35,7 +39,7 @@ export function ScanProofInput(props: Props): ReactNode {
   const isListening = useIsListening();
   // While keys pour in, the field is neither cut short nor corrected, or some would be lost.
   const [typed, setTyped] = useState<string | null>(null);
-  const isTyping = useRef(false);
+  const ownBurst = useRef<FieldBurst>(null);
   const lastScan = useRef<{ value: string; text: string }>(null);
   const change = useRef(onChangeText);
   useLayoutEffect(() => {
@@ -48,12 +52,17 @@ export function ScanProofInput(props: Props): ReactNode {
     const before = held || { value, text: value };
     const burst: FieldBurst = {
       text,
+      changes: 0,
       inField: !rest['aria-hidden'],
-      // Keys that replace a selection leave no trace where they match it.
-      readings: () => [insertedInto(before.text, burst.text), burst.text].flatMap(readingsOf),
+      readings() {
+        const inserted = insertedInto(before.text, burst.text);
+        // Keys that replace a selection leave no trace where they match it.
+        const mayBeWhole = Math.max(inserted.length, burst.changes) >= MIN_KEYS_TO_REPLACE;
+        return (mayBeWhole ? [inserted, burst.text] : [inserted]).flatMap(readingsOf);
+      },
       finish(wasScan) {
         lastScan.current = wasScan ? { value: before.value, text: burst.text } : null;
-        isTyping.current = false;
+        ownBurst.current = null;
         setTyped(null);
         if (wasScan) change.current?.(before.value);
       },
@@ -63,9 +72,11 @@ export function ScanProofInput(props: Props): ReactNode {
 
   function onChange({ nativeEvent: { text }, timeStamp }: TextInputChangeEvent): void {
     if (!isListening) return onChangeText?.(text);
-    if (!isTyping.current) detector.interrupt();
-    detector.key(timeStamp, () => startBurst(text)).text = text;
-    isTyping.current = true;
+    // A scanner never deletes, and a held Backspace is as quick as one.
+    if (!ownBurst.current || text.length < ownBurst.current.text.length) detector.interrupt();
+    const burst = (ownBurst.current = detector.key(timeStamp, () => startBurst(text)));
+    burst.text = text;
+    burst.changes++;
     setTyped(text);
     onChangeText?.(text.slice(0, maxLength));
   }
@@ -81,7 +92,7 @@ export function ScanProofInput(props: Props): ReactNode {
       }}
       onBlur={event => {
         // This is all that a field hears of Tab.
-        if (isTyping.current) detector.ending(event.timeStamp);
+        if (ownBurst.current) detector.ending(event.timeStamp);
         onBlur?.(event);
       }}
     />

@@ -19,14 +19,14 @@ function Listener({ into = scans }) {
 }
 
 /** Like a quantity: short, selected on arrival, and tidied as it is typed. */
-function Quantity({ initial }) {
+function Quantity({ initial, maxLength = 7 }) {
   const [value, setValue] = useState(initial);
   return (
     <ScanProofInput
       aria-label="Quantity"
       autoFocus
       selectTextOnFocus
-      maxLength={7}
+      maxLength={maxLength}
       submitBehavior="submit"
       value={value}
       onChangeText={text => setValue(text.replace(/^0+|\D/g, ''))}
@@ -127,6 +127,19 @@ test('a person’s typing is still cut to the field’s length', () => {
   type(BOLT, 200);
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(BOLT.slice(0, 7));
   expect(scans).toEqual([]);
+});
+
+test('a person who finishes a valid code, or holds Backspace, has not scanned', () => {
+  open(<Quantity initial="" maxLength={32} />);
+  type(BOLT, 600);
+  const { field } = focus;
+  expect(field.text).toBe(BOLT);
+  for (let length = BOLT.length; length > 2; length--) {
+    field.selection = [length - 1, length];
+    act(field.insert('', 30));
+  }
+  wait(500);
+  expect([scans, field.text]).toEqual([[], '40']);
 });
 
 test.each([
