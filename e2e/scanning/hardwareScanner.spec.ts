@@ -25,7 +25,7 @@ test('four scans in a row each open their item, and press no button', async ({
 
 test('a tally counts each scan once, however the scanner is set up', async ({ page }) => {
   await openZone(page, 'Depot', ZONE_A);
-  await button(page, 'Scan').click();
+  await button(page, 'Receive').click();
   await expectReady(page);
   const scans = [
     [BOLT_BARCODE, { ending: '\t' }],

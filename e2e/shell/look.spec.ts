@@ -33,10 +33,11 @@ const PATHS = {
     'add-code/:itemId/:barcode',
   ],
   'a tally': [
-    'tally/:zoneId',
+    'tally',
     'tally-review',
+    'tally-place/:end',
     'tally-line/:itemId',
-    'unknown-code/:barcode',
+    'unknown-code/:code',
     'scan-barcode',
     'scan',
   ],
@@ -82,7 +83,8 @@ async function seed({
   await company.apply(move, company.operation('stock.transfer', { itemId: bolt, ...line }));
   const memberId = await invite(company, 'a.very.long.address.indeed@warehouse.example.com');
   const ids = { branchId: depot, zoneId: zoneA, itemId, operationId: move.id, memberId };
-  return { ...ids, tallyId, barcode: UNKNOWN_BARCODE, field: 'type' };
+  const codes = { barcode: UNKNOWN_BARCODE, code: UNKNOWN_BARCODE };
+  return { ...ids, ...codes, tallyId, end: 'destination', field: 'type' };
 }
 
 async function invite({ id, user }: NorthGoods['company'], email: string) {
@@ -90,13 +92,26 @@ async function invite({ id, user }: NorthGoods['company'], email: string) {
   return (await user.call<{ member: { id: string } }>('POST', address, body)).member.id;
 }
 
+/** Goes through the states that an address alone does not reach, and leaves a move unfinished. */
 async function startTally(page: Page, zoneId?: string) {
-  await page.goto(`/tally/${zoneId}`);
+  await page.goto(`/branches/zone/${zoneId}`);
+  await button(page, 'Count').click();
   await expectReady(page);
   await inspect(page, 'empty tally');
   await typeAsScanner(page, BARCODE);
+  await button(page, 'Review 1').click();
+  await button(page, 'Change purpose').click();
+  await inspect(page, 'a count’s review');
+  await page.goto(`/branches/zone/${zoneId}`);
+  await button(page, 'Move').click();
+  await inspect(page, 'a move’s destinations');
+  await button(page, /^Put away/).click();
+  await heading(page, 'Put away').waitFor();
+  await typeAsScanner(page, BARCODE);
   await typeAsScanner(page, UNKNOWN_BARCODE);
-  await button(page, /1 unknown code/).waitFor();
+  await text(page, /1 code set aside/).waitFor();
+  await page.goto('/');
+  await inspect(page, 'unfinished tallies');
 }
 
 for (const [size, colorScheme, textScale] of [
@@ -119,6 +134,7 @@ for (const [size, colorScheme, textScale] of [
     for (const [area, paths] of Object.entries(PATHS)) {
       test(`the screens of ${area}`, async ({ device, page, northGoods }) => {
         const params = await seed(northGoods);
+        if (area === 'a tally') await northGoods.company.addZone(northGoods.depot, 'Yard');
         await device.enter(OWNER, 'North Goods');
         if (area === 'a tally') await startTally(page, params.zoneId);
         for (const pattern of paths) {
@@ -135,7 +151,8 @@ for (const [size, colorScheme, textScale] of [
     test('a refused camera, and the prompts of forms', async ({ device, page, northGoods }) => {
       await device.enter(OWNER, 'North Goods');
       await device.context.clearPermissions();
-      await page.goto(`/tally/${northGoods.zoneA}`);
+      await page.goto(`/branches/zone/${northGoods.zoneA}`);
+      await button(page, 'Count').click();
       await text(page, 'Camera access is off').waitFor();
       await inspect(page, 'tally without a camera');
 

@@ -26,7 +26,7 @@ test('the URL of a sheet or an editor opens it over the screen that it belongs t
 }) => {
   for (const [path, exit, beneath] of [
     [`/adjust/${bolt}`, 'Close', 'Bolt M6'],
-    [`/tally-line/${bolt}`, 'Close', 'Review'],
+    [`/tally-line/${bolt}`, 'Close', 'Tally'],
     ['/edit-item', 'Cancel', 'Items'],
     ['/invite', 'Cancel', 'Members'],
     ['/switch-company', 'Cancel', 'Branches'],

@@ -79,15 +79,16 @@ test('branches, zones and a tally', async () => {
   await tap(ZONE_A);
   await arriveAt('Bolt M6');
 
-  await tap('Scan');
+  await tap('Receive');
   await arriveAt('Find item');
   await visit(phone, 'Find item', 'Bolt M6');
   await phone.scan(BOLT_BARCODE);
   await phone.scan(UNKNOWN_BARCODE);
   await tap(/^Review/);
-  await arriveAt('Unknown codes');
+  await arriveAt('Set aside');
+  await visit(phone, 'Into', 'Receive into');
   await visit(phone, 'Bolt M6', 'Set');
-  await visit(phone, UNKNOWN_BARCODE, 'Unknown code');
+  await visit(phone, UNKNOWN_BARCODE, 'Remove from tally');
 });
 
 test('items, their sheets and Scan', async () => {

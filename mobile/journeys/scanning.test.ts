@@ -63,10 +63,10 @@ test('a carton whose unit’s code is seen first counts once, and Scan has its c
   await openTab('Scan');
   await see('Point at a barcode');
   await openZone('Depot', ZONE_A);
-  await tap('Scan');
+  await tap('Receive');
   await phone.scan(BOLT_BARCODE);
   await phone.scan('14006381333938');
-  await see('1 unknown code set aside');
+  await see('1 code set aside');
   await seeNo('Bolt M6');
 
   await phone.back();

@@ -13,6 +13,8 @@ import { bookOf, checkShelf } from './shelfOracle';
 import { countOf } from './stockActions';
 import { saveTally } from './tallyActions';
 
+/** Opening a tally, two questions of its review, and Save. */
+const STEPS_TO_SAVE = 4;
 const MOST_ROUNDS = 20;
 
 /** Brings a run to rest once its faults have stopped, and checks it. */
@@ -40,7 +42,7 @@ export class Ending {
         run.roles.get(view.companyId + email) !== null,
       );
       for (const { operation } of view.rejected) listedIds.add(operation.id);
-      for (const { operationId } of view.tally?.lines ?? []) listedIds.add(operationId);
+      for (const { id } of view.tallies.flatMap(tally => tally.lines)) listedIds.add(id);
       await this.requireUnfit(email, view.rejected);
     });
     oracle.checkPromise(listedIds);
@@ -67,9 +69,11 @@ export class Ending {
       await this.reverseTypos();
       const before = journal.outcomes.size;
       await this.visitAll(async phone => {
-        const hasWork = phone.view.tally || phone.view.rejected.length > 0;
+        const hasWork = phone.view.tallies.length > 0 || phone.view.rejected.length > 0;
         if (!hasWork || !phone.view.isLoaded) return;
-        await scheduler.finish(saveTally(new Screen(this.run, phone)));
+        for (let steps = phone.view.tallies.length * STEPS_TO_SAVE; steps > 0; steps--) {
+          await scheduler.finish(saveTally(new Screen(this.run, phone)));
+        }
         await scheduler.finish(retryAll(new Screen(this.run, phone)));
         await scheduler.finish(phone.device.workspace.syncNow());
       });
@@ -155,7 +159,7 @@ export class Ending {
       const isWanted = (email: string, companyId: string): boolean =>
         this.isShowing(phone, email, companyId) ||
         journal.savedOn(phone, email, companyId).length > 0 ||
-        phone.disk.tallyOf(email, companyId) !== null;
+        phone.disk.tallyLinesOf(email, companyId).length > 0;
       const emails = new Set([phone.state.user?.email ?? [], EMAILS].flat());
       for (const email of emails) {
         for (const companyId of companyIds.filter(id => isWanted(email, id))) {

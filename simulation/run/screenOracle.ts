@@ -1,5 +1,5 @@
 import type { Role } from '@mbi/domain';
-import type { CompanyView, DeviceState } from '@mbi/sync';
+import type { CompanyView, DeviceState, TallyLine } from '@mbi/sync';
 
 import type { Phone } from '../world/phone';
 import { add, linesOf, linesOfEntry, ownEntries } from './arithmetic';
@@ -50,8 +50,13 @@ export class ScreenOracle {
 
   private checkRemoval(view: CompanyView): void {
     this.require(view.branches().length === 0, 'data after a removal');
-    const listed = view.strandedTallyLines().length;
-    this.require(listed === (view.tally?.lines.length ?? 0), 'a tally’s lines nowhere');
+    const listedIds = new Set(view.strandedTallyLines().map(({ id }) => id));
+    const isListed = ({ id, scanned, quantity }: TallyLine): boolean =>
+      listedIds.has(id) || !scanned || quantity === 0;
+    this.require(
+      view.tallies.every(({ lines }) => lines.every(isListed)),
+      'a tally’s lines nowhere',
+    );
   }
 
   private checkBanners(view: CompanyView): void {

@@ -40,4 +40,11 @@ export class Shelf {
     this.events.push(event);
     return event;
   }
+
+  /** A second report of what `event` moved, for a scan that changed several lines. */
+  alongWith(event: ShelfEvent): ShelfEvent {
+    const twin = { ...event, moved: [] };
+    this.events.splice(this.events.indexOf(event) + 1, 0, twin);
+    return twin;
+  }
 }

@@ -37,7 +37,7 @@ const STOCK_WORK: Weights = {
   transfer: 8,
   count: 8,
   reverse: 3,
-  scanIntoTally: 4,
+  startTally: 3,
   editItem: 1,
 };
 const CATALOGUE_WORK: Weights = {
@@ -102,7 +102,8 @@ export class User {
       ...ANY_TIME,
       ...STOCK_WORK,
       ...(isUnruly && CATALOGUE_WORK),
-      ...(view.tally && { scanIntoTally: 8, saveTally: 6 }),
+      ...(view.tally && { scanIntoTally: 10 }),
+      ...(view.tallies.length > 0 && { saveTally: 8 }),
       ...(view.rejected.length > 0 && { retry: 5, retryAll: 3, discard: isUnruly ? 3 : 0 }),
       ...(view.notices().length > 0 && { readNotice: 4 }),
       ...(view.banners().length > 0 && { dismissBanner: 10 }),

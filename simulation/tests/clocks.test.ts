@@ -85,36 +85,38 @@ describe.each(['Ann', 'Bob'])('when %s syncs first', first => {
   });
 
   test('a receiving tally scans 20, Bob counts 70, and the tally is saved', async () => {
+    await shop.begin(ann, 'receive');
     await shop.scan(ann, 20);
     await shop.pass(10_000);
     await shop.save(bob, shop.count(70, 50));
     if (first === 'Bob') await syncBoth();
-    await shop.finish(ann.device.company.tally.save({ reason: 'received', sign: 1 }));
+    await shop.saveTally(ann);
     await syncBoth();
     expect(await shop.booked()).toEqual([70, 0]);
   });
 
   test('a count tally scans 20, Bob sells 3, and its line is set to 20 again', async () => {
+    await shop.begin(ann, 'count');
     await shop.scan(ann, 20);
     await shop.pass(10_000);
     await shop.save(bob, shop.adjust(-3));
     if (first === 'Bob') await syncBoth();
     await shop.scan(ann, 20);
-    await shop.finish(ann.device.company.tally.save({ reason: 'counted', sign: 1 }));
+    await shop.saveTally(ann);
     await syncBoth();
-    expect([await shop.booked(), ann.view.tally]).toEqual([[17, 0], null]);
+    expect([await shop.booked(), ann.view.tallies]).toEqual([[17, 0], []]);
   });
 
   test('a code that was set aside keeps the time of its scan, also if the clock was wrong', async () => {
     const { tally } = ann.device.company;
-    await shop.scan(ann, 0);
+    await shop.begin(ann, 'receive');
     ann.clockErrorMs = DAY;
-    await shop.finish(tally.setAside('4006381333931'));
+    await shop.finish(tally.scan('4006381333931'));
     await shop.pass(10_000);
     await shop.save(bob, shop.count(51, 50));
     await syncBoth();
-    await shop.finish(tally.resolveUnknownCode('4006381333931', shop.bolt));
-    await shop.finish(tally.save({ reason: 'received', sign: 1 }));
+    await shop.finish(tally.teachCode('4006381333931', shop.bolt, 1));
+    await shop.saveTally(ann);
     await shop.sync(ann);
     expect(await shop.booked()).toEqual([51, 0]);
   });

@@ -33,9 +33,10 @@ test.each([
   if (state === 'unseen') ann.setOnline(false);
   await shop.office.apply(shop.companyId, [shop.count(48, 50)]);
   await shop.pass(1_000);
+  await shop.begin(ann, 'count');
   await shop.scan(ann, 45);
   await shop.reconnect(ann);
-  await shop.finish(ann.device.company.tally.save({ reason: 'counted', sign: 1 }));
+  await shop.saveTally(ann);
   await shop.sync(ann);
   expect(messagesOf(ann)).toEqual(messages);
 });
@@ -57,17 +58,17 @@ test.each([
   'the unsaved tally of a member who is %s is listed, and can be saved later',
   async (_name, role, banner) => {
     const { tally } = ann.device.company;
+    await shop.begin(ann, 'receive');
     await shop.scan(ann, 20);
-    await shop.finish(tally.setAside('4006381333931'));
-    const choices = { kind: 'received', sign: 1, toZoneId: '', note: 'Order 77' } as const;
-    await shop.finish(tally.edit(held => ({ ...held!, choices })));
+    await shop.finish(tally.scan('4006381333931'));
+    await shop.finish(tally.change({ note: 'Order 77' }));
     expect(ann.view.strandedTallyLines()).toEqual([]);
     await shop.office.setRole(shop.companyId, ANN, role);
     await shop.sync(ann);
     await shop.finish(ann.device.signOut());
     await shop.enter(ann, ANN);
     const common = {
-      detail: 'Received · Depot › A',
+      detail: 'Receive · Depot › A',
       note: 'Order 77',
       at: expect.stringMatching(/^2030/),
     };
@@ -80,7 +81,7 @@ test.each([
     await shop.office.setRole(shop.companyId, ANN, 'staff');
     await shop.sync(ann);
     expect(ann.view.banners()).toMatchObject([{ title: 'Your role is now Staff' }]);
-    await shop.finish(ann.device.company.tally.save({ reason: 'received', sign: 1 }));
+    await shop.saveTally(ann);
     await shop.sync(ann);
     expect(await shop.booked()).toEqual([70, 0]);
   },

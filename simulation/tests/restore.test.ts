@@ -215,6 +215,7 @@ test('a banner names a lost import, and running it again heals the work on its i
 
 describe('a server that starts on an empty folder', () => {
   beforeEach(async () => {
+    await shop.begin(ann, 'receive');
     await shop.scan(ann, 7);
     ann.setOnline(false);
     await shop.save(ann, shop.adjust(-5));

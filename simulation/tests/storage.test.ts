@@ -1,5 +1,3 @@
-import { emptyTally } from '@mbi/sync';
-
 import type { Phone } from '../world/phone';
 import { ANN, badge, idsIn, openShop, pushesOf, type Shop } from './testing/shop';
 
@@ -59,11 +57,11 @@ test.each([
   async (call, left) => {
     ann.setOnline(false);
     const { company } = ann.device;
-    await shop.finish(company.tally.edit(() => emptyTally(shop.zoneA)));
-    await shop.finish(company.tally.count(shop.bolt, () => 5));
+    await shop.begin(ann, 'receive');
+    await shop.scan(ann, 5);
     await shop.pass(100);
     ann.app.callsLeft = call;
-    company.tally.save({ reason: 'received', sign: 1 });
+    company.tally.save(ann.view.tally!.id);
     await shop.finish(ann.app.ended);
     await shop.finish(ann.launch());
     const { tally, waiting } = ann.view;

@@ -38,7 +38,9 @@ test.each(FIXTURES)(
         { description: { title: 'Create item Nut M6' } },
       ],
       rejected: [{ rejection: { reason: 'Only 49 available' } }],
-      tally: { lines: [{ quantity: 18, book: 20 }], unknownCodes: [{ barcode: '050000463916' }] },
+      tallies: [
+        { purpose: null, lines: [{ quantity: 18 }], unknownCodes: [{ code: '050000463916' }] },
+      ],
       pullProgress: { loaded: 2, total: 3 },
       recents: { recentDestinationIds: [shop.zoneB] },
     });
@@ -59,7 +61,9 @@ test.each(FIXTURES)('the work stored in format %d reaches the server', async (_f
   await shop.pass(60_000);
   phone.setOnline(true);
   await shop.finish(phone.signIn(ANN));
-  await shop.finish(phone.device.company.tally.save({ reason: 'counted', sign: 1 }));
+  await expect(shop.saveTally(phone)).rejects.toThrow('needs a purpose');
+  await shop.finish(phone.device.company.tally.change({ purpose: 'count' }));
+  await shop.saveTally(phone);
   await shop.sync(phone);
   await shop.enter(phone, BOB);
   expect(await shop.booked()).toEqual([130, 18]);
@@ -90,7 +94,8 @@ test('format 2 opens with its rejections, count_conflict included, and all its w
     tally: {
       lines: [{ quantity: 6 }],
       unknownCodes: [{ scans: 1 }],
-      choices: { note: 'Order 77' },
+      purpose: 'receive',
+      note: 'Order 77',
     },
   });
 
@@ -107,8 +112,8 @@ test('format 2 opens with its rejections, count_conflict included, and all its w
   const { rejected, tally } = phone.device.company;
   await shop.finish(rejected.retryAll());
   await shop.finish(rejected.giveToExisting(phone.view.rejectedGroups()[0]!));
-  await shop.finish(tally.resolveUnknownCode('050000463916', shop.bolt));
-  await shop.finish(tally.save({ reason: 'received', sign: 1 }));
+  await shop.finish(tally.teachCode('050000463916', shop.bolt, 1));
+  await shop.saveTally(phone);
   await shop.sync(phone);
   expect([await shop.booked(), badge(phone)]).toEqual([[38 + 4 - 5, 5 + 7], 'Synced']);
 });

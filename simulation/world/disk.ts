@@ -1,4 +1,4 @@
-import type { KeyValueStorage, PendingOp, SecretStorage, Tally } from '@mbi/sync';
+import type { KeyValueStorage, PendingOp, SecretStorage, TallyLine } from '@mbi/sync';
 
 import type { AppProcess } from './appProcess';
 import type { World } from './world';
@@ -38,12 +38,14 @@ export class Disk {
     );
   }
 
-  tallyOf(email: string, companyId: string): Tally | null {
+  tallyLinesOf(email: string, companyId: string): TallyLine[] {
     const profiles: { id: string; user: { email: string } }[] = JSON.parse(
       this.storages.account?.profiles ?? '[]',
     );
     const profile = profiles.find(({ user }) => user.email === email);
-    return JSON.parse(this.storages[`${profile?.id}-${companyId}`]?.tally ?? 'null');
+    const entries = this.storages[`${profile?.id}-${companyId}`] ?? {};
+    const shards: string[] = JSON.parse(entries.tallyLines ?? '[]');
+    return shards.flatMap(shard => JSON.parse(entries[`tallyLines/${shard}`]!));
   }
 
   open(name: string, app: AppProcess): KeyValueStorage {

@@ -17,7 +17,7 @@ import {
   tabRouteOf,
 } from './routes';
 
-type Navigation = NativeStackNavigationProp<ParamListBase>;
+export type Navigation = NativeStackNavigationProp<ParamListBase>;
 type OnResultOf<Name> = Name extends keyof RouteResults
   ? (result: RouteResults[Name]) => void
   : never;
@@ -34,7 +34,7 @@ const withoutAbsent = (params: object = {}): object =>
     Object.entries(params).filter(([, value]) => value !== undefined && value !== null),
   );
 
-function rootOf(navigation: Navigation): Navigation {
+export function rootOf(navigation: Navigation): Navigation {
   const parent = navigation.getParent<Navigation | undefined>();
   return parent ? rootOf(parent) : navigation;
 }

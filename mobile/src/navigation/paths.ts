@@ -57,8 +57,9 @@ export const MODAL_PATHS: Record<keyof ModalParams, { path: string; over?: strin
 
   BarcodeCapture: { path: 'scan-barcode' },
   PackSize: { path: 'add-code/:itemId/:barcode', over: 'items/item/:itemId' },
-  Tally: { path: 'tally/:zoneId', over: 'branches/zone/:zoneId' },
+  Tally: { path: 'tally' },
   TallyReview: { path: 'tally-review' },
+  TallyPlace: { path: 'tally-place/:end', over: 'tally-review' },
   TallyLine: { path: 'tally-line/:itemId', over: 'tally-review' },
-  UnknownCode: { path: 'unknown-code/:barcode', over: 'tally-review' },
+  UnknownCode: { path: 'unknown-code/:code', over: 'tally-review' },
 };

@@ -72,10 +72,13 @@ export type ModalParams = {
   BarcodeCapture: undefined;
   /** Asks how many units the code stands for, and adds it to the item. */
   PackSize: { itemId: string; barcode: string };
-  Tally: { zoneId: string };
+  // These all show the open tally.
+  Tally: undefined;
   TallyReview: undefined;
-  TallyLine: { itemId: string };
-  UnknownCode: { barcode: string };
+  /** With `lineId` it chooses that line's shelf. With `next`, the camera opens afterwards. */
+  TallyPlace: { end: 'place' | 'destination'; lineId?: string; next?: 'scan' };
+  TallyLine: { itemId: string; lineId?: string };
+  UnknownCode: { code: string };
 };
 
 export interface EditorResult {

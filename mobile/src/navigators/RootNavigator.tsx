@@ -32,6 +32,7 @@ import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
 import { RemovedScreen } from '@/features/sync/RemovedScreen';
 import { RetryMovementSheet, RetryRecordEditor } from '@/features/sync/RetryScreens';
 import { TallyLineSheet } from '@/features/tally/TallyLineSheet';
+import { TallyPlacePicker } from '@/features/tally/TallyPlacePicker';
 import { TallyReviewScreen } from '@/features/tally/TallyReviewScreen';
 import { TallyScreen } from '@/features/tally/TallyScreen';
 import { UnknownCodeSheet } from '@/features/tally/UnknownCodeSheet';
@@ -117,6 +118,7 @@ const MODALS = (
       options={{ title: 'Choose an item' }}
       initialParams={{}}
     />
+    <Screen name="TallyPlace" component={TallyPlacePicker} options={{ title: 'Choose a place' }} />
     <Screen name="FilterPicker" component={FilterPicker} options={{ title: 'Filter' }} />
     <Screen name="RetryRecord" component={RetryRecordEditor} options={{ title: 'Retry' }} />
   </>

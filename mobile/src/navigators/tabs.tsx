@@ -10,10 +10,9 @@ import { BranchScreen } from '@/features/branches/BranchScreen';
 import { HomeScreen } from '@/features/branches/HomeScreen';
 import { ItemDetail } from '@/features/items/ItemScreen';
 import { ItemsScreen } from '@/features/items/ItemsScreen';
-import { ScanScreen } from '@/features/scan/ScanScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { PendingScreen } from '@/features/sync/PendingScreen';
-import { UnsavedTallyRow } from '@/features/tally/UnsavedTallyRow';
+import { ScanTab } from '@/features/tally/ScanTab';
 import type { ScreenProps, StackParams, TabName } from '@/navigation/routes';
 
 type DefaultDetail = {
@@ -61,11 +60,7 @@ export const TABS: readonly Tab[] = [
       },
     },
   },
-  {
-    name: 'Scan',
-    icon: 'barcode-scan',
-    component: () => <ScanScreen whileIdle={<UnsavedTallyRow />} />,
-  },
+  { name: 'Scan', icon: 'barcode-scan', component: ScanTab },
   {
     name: 'Activity',
     icon: 'history',

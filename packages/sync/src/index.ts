@@ -8,13 +8,39 @@ export type { Notice } from './company/notices';
 export type { SaveResult } from './company/outbox';
 export type { PendingOp, RejectedGroup } from './company/queue';
 export type { Correction } from './company/retries';
-export * from './company/tally';
 export { type UnsentLine, unsentLineOf } from './company/unsentLines';
 export { createDevice, type Device } from './device';
 export type { DeviceState } from './deviceState';
 export type * from './ports';
 export { StorageError } from './storage/durableStore';
 export { TaskQueue } from './storage/taskQueue';
+export { findUnknownCode, meaningOf, type ScanResult } from './tally/codes';
+export { canBeRefilled, refillSourceId } from './tally/pickingLists';
+export type { Review, ReviewedLine } from './tally/review';
+export type { TallySettings, TallyStart } from './tally/settings';
+export {
+  branchIdOf,
+  destinationOfLine,
+  isInUse,
+  sourcesOf,
+  zoneOfLine,
+  zonesInUse,
+} from './tally/shelves';
+export {
+  hasContents,
+  holdsWork,
+  isSaved,
+  latestLineOf,
+  linesOfItem,
+  type Purpose,
+  PURPOSE_LABELS,
+  PURPOSES,
+  takesFromShelves,
+  type Tally,
+  type TallyLine,
+  unitsOf,
+  type UnknownCode,
+} from './tally/tally';
 export { systemClock } from './time/systemClock';
 export type { CompanyView, ShownEntry } from './view/companyView';
 export type { ItemScope } from './view/nameTable';

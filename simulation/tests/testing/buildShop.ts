@@ -1,4 +1,4 @@
-import { type Change, emptyTally } from '@mbi/sync';
+import type { Change, Purpose, TallyStart } from '@mbi/sync';
 
 import type { HostSettings } from '../../world/host';
 import type { Phone } from '../../world/phone';
@@ -74,15 +74,13 @@ export async function buildShop(settings: HostSettings = {}) {
       if (!result.saved) throw new Error(result.rejection.reason);
       return result.operations;
     },
-    /** Begins a tally in zone A, or sets its line. */
+    /** Opens a tally, in zone A unless `start` says otherwise. */
+    begin: ({ device }: Phone, purpose: Purpose, start: Partial<TallyStart> = {}) =>
+      finish(device.company.tally.start({ purpose, placeId: zoneA, ...start })),
+    /** Sets the item's line in the open tally. */
     scan: ({ device }: Phone, quantity: number, itemId = bolt) =>
-      finish(
-        device.company.tally.count(
-          itemId,
-          () => quantity,
-          tally => tally ?? emptyTally(zoneA),
-        ),
-      ),
+      finish(device.company.tally.editLine({ itemId, quantity })),
+    saveTally: ({ device, view }: Phone) => finish(device.company.tally.save(view.tally!.id)),
     async reconnect(phone: Phone) {
       phone.setOnline(true);
       await sync(phone);

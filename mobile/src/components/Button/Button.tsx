@@ -22,6 +22,8 @@ export const compact = <T,>(list: Sparse<T> = []): T[] => list.filter(Boolean) a
 interface Props extends Action {
   /** Text alone, without a shape. */
   plain?: boolean;
+  /** Smaller text, for one of several in a line. */
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +32,7 @@ export function Button({
   icon,
   primary,
   plain,
+  dense,
   disabled,
   style,
   onPress,
@@ -45,7 +48,13 @@ export function Button({
       style={[styles.button, !plain && [styles.shaped, shape], style]}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text strong={!plain || primary} center tone={tone} style={styles.label}>
+      <Text
+        variant={dense ? 'label' : 'body'}
+        strong={!plain || primary}
+        center
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -67,10 +76,17 @@ export function IconButton({
 
 /** Buttons side by side, which stack when their labels need the room. */
 export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
+  const shown = compact(actions);
+  const dense = shown.length > 2;
   return (
-    <View style={styles.bar}>
-      {compact(actions).map((action, index) => (
-        <Button key={index} {...action} style={styles.share} />
+    <View style={[styles.bar, dense && styles.denseBar]}>
+      {shown.map((action, index) => (
+        <Button
+          key={index}
+          {...action}
+          dense={dense}
+          style={[styles.share, dense && styles.dense]}
+        />
       ))}
     </View>
   );
@@ -96,4 +112,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   share: { flexGrow: 1, minWidth: 112, maxWidth: '100%' },
+  denseBar: { gap: 6 },
+  dense: { minWidth: 66, paddingHorizontal: 2 },
 });

@@ -33,6 +33,10 @@ interface Props {
   selected?: boolean;
   /** Makes the row one choice of several, with a tick. */
   checked?: boolean;
+  /** With `checked`: the row is on or off by itself. */
+  isCheckbox?: boolean;
+  /** Cuts a long title, where the row has to stay low. */
+  oneLine?: boolean;
   /** Makes the row open and close the rows below it. */
   expanded?: boolean;
   problem?: boolean;
@@ -46,6 +50,7 @@ interface Props {
 export function Row(props: Props): ReactNode {
   const { indent = 0, selected, checked, problem, onPress, leading, trailing } = props;
   const hasControls = Boolean(leading || trailing);
+  const choiceRole = props.isCheckbox ? 'checkbox' : 'radio';
   const { pressed } = usePalette();
   const fills = useFills();
   const ground = [useRowLine(), selected && fills.pressed, problem && fills.ink];
@@ -58,7 +63,7 @@ export function Row(props: Props): ReactNode {
   ];
   const body = onPress ? (
     <Touchable
-      role={checked === undefined ? 'button' : 'radio'}
+      role={checked === undefined ? 'button' : choiceRole}
       aria-checked={checked}
       aria-expanded={props.expanded}
       accessibilityState={{ selected }}
@@ -111,7 +116,7 @@ function contentOf(props: Props): ReactNode {
   const hasQuantity = quantity !== undefined && quantity !== null;
   const stacked = isTextLarge();
   // A place would lose its end, which is what tells it from the next.
-  const mayBeCut = !problem && typeof title === 'string';
+  const titleLines = !problem && typeof title === 'string' ? 3 : undefined;
   const figures = (
     <>
       {value ? (
@@ -145,7 +150,7 @@ function contentOf(props: Props): ReactNode {
             phrase={title}
             tone={tone}
             strong={strong}
-            numberOfLines={mayBeCut ? 3 : undefined}
+            numberOfLines={props.oneLine ? 1 : titleLines}
           />
         )}
         {detail && textOf(detail) ? (

@@ -32,6 +32,8 @@ interface Props {
   /** Holds typed work that is worth a question before it is dropped. */
   dirty?: boolean;
   error?: string;
+  /** Leaves a hardware scanner's reads to the screen beneath. Otherwise they are refused. */
+  passesScans?: boolean;
   saveLabel?: string;
   canSave?: boolean;
   /** Throw to show why it failed, or return false to stay open. Otherwise the sheet closes. */
@@ -63,7 +65,7 @@ export function Sheet(props: Props): ReactNode {
   useHardwareScanner(() => {
     playSound('bad');
     setRefusedScan(true);
-  }, isFocused);
+  }, isFocused && !props.passesScans);
 
   const save = (): Promise<void> =>
     run(async () => canSave && (await onSave?.()) !== false && closeAsSaved());

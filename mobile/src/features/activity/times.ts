@@ -18,7 +18,8 @@ export const clockTime = formatter(CLOCK);
 export const dateAndTime = formatter({ ...DATE, ...CLOCK });
 const weekdayAndDate = formatter({ weekday: 'long', ...DATE });
 
-const midnightBefore = (time: string | number): number => new Date(time).setHours(0, 0, 0, 0);
+export const midnightBefore = (time: string | number): number =>
+  new Date(time).setHours(0, 0, 0, 0);
 
 const DAY_CHECK_MS = 30_000;
 

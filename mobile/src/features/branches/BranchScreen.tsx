@@ -1,4 +1,4 @@
-import { BRANCH_KIND_LABELS } from '@mbi/domain';
+import { BRANCH_KIND_LABELS, formatQuantity } from '@mbi/domain';
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -9,6 +9,7 @@ import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { MissingRecord } from '../records/MissingRecord';
 import { countOf, joinDetails } from '../records/wording';
+import { useJobActions } from '../tally/useJobs';
 import { useZoneTreeSections } from '../zones/useZoneTreeSections';
 import { SEARCHABLE_FROM, ZONE_SEARCH_HINT } from '../zones/zoneSearch';
 
@@ -22,6 +23,7 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   const zones = useCompany(view => view.zonesOf(branchId), shallowEqual);
   const units = useCompany(view => view.unitsInBranch(branchId));
   const { out, low } = useCompany(view => view.byBranch.shortageCounts(branchId), shallowEqual);
+  const jobs = useJobActions(branchId);
   const [query, setQuery] = useState('');
   const sections = useZoneTreeSections(zones, query);
 
@@ -34,19 +36,25 @@ export function BranchScreen({ route }: ScreenProps<'Branch'>): ReactNode {
   return (
     <Screen
       title={branch.name}
-      subtitle={joinDetails(BRANCH_KIND_LABELS[branch.kind], countOf(units, 'unit'))}
+      subtitle={joinDetails(
+        BRANCH_KIND_LABELS[branch.kind],
+        countOf(zones.filter(zone => !zone.archived).length, 'zone'),
+        countOf(units, 'unit'),
+      )}
       actions={[
         canEdit && { label: 'Edit', onPress: edit },
         add && zones.length > 0 && { ...add, icon: 'plus' },
       ]}
       search={isSearchable && { value: query, onChange: setQuery, placeholder: ZONE_SEARCH_HINT }}
       sections={sections}
+      bottomActions={jobs}
     >
       <ArchivedNotice noun="branch" record={branch} />
       {out + low > 0 && !query && (
         <Group>
           <Row
             title="Running low"
+            detail={out > 0 ? `${formatQuantity(out)} ${out === 1 ? 'is' : 'are'} out` : undefined}
             quantity={out + low}
             onPress={() => navigate('RunningLow', { branchId })}
           />

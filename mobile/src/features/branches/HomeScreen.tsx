@@ -9,6 +9,7 @@ import { useNavigate, useOpenDetail } from '@/navigation';
 import { CompanySwitch } from '../companies/CompanySwitch';
 import { useRecentItemIds } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
+import { UnfinishedTallies } from '../tally/UnfinishedTallies';
 import { BranchRow } from './BranchRow';
 
 export function HomeScreen(): ReactNode {
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
         }),
       ]}
     >
+      <UnfinishedTallies />
       {branches.length === 0 && (
         <EmptyState
           icon="warehouse"

@@ -1,4 +1,5 @@
 import { formatQuantity, lastShelf } from '@mbi/domain';
+import { canBeRefilled } from '@mbi/sync';
 import { memo, type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -9,6 +10,7 @@ import { type ScreenProps, useNavigate } from '@/navigation';
 import { MissingRecord } from '../records/MissingRecord';
 import { usePlace } from '../records/places';
 import { countOf, joinDetails, joinPhrases } from '../records/wording';
+import { useJobs } from '../tally/useJobs';
 import { SEARCHABLE_FROM } from '../zones/zoneSearch';
 import { ITEM_SEARCH_HINT } from './itemLists';
 
@@ -16,6 +18,9 @@ import { ITEM_SEARCH_HINT } from './itemLists';
 export function RunningLowScreen({ route }: ScreenProps<'RunningLow'>): ReactNode {
   const { branchId } = route.params;
   const canSetMinimums = useCan('editItems');
+  const { refill } = useJobs();
+  const canMove = useCan('moveStock');
+  const canRefill = useCompany(view => canMove && canBeRefilled(view, branchId));
   const [query, setQuery] = useState('');
   const branch = useCompany(view => view.branch(branchId));
   const counts = useCompany(view => view.byBranch.shortageCounts(branchId), shallowEqual);
@@ -39,6 +44,9 @@ export function RunningLowScreen({ route }: ScreenProps<'RunningLow'>): ReactNod
       sections={[
         section({ key: 'out', header: 'Out', data: out, ...rows }),
         section({ key: 'low', header: 'Low', data: low, ...rows }),
+      ]}
+      bottomActions={[
+        canRefill && { label: 'Refill', primary: true, onPress: () => refill(branchId) },
       ]}
     >
       {out.length + low.length === 0 &&

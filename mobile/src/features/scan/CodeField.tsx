@@ -10,10 +10,11 @@ interface Props {
   /** Resolves to whether the text was taken. */
   onEnter(text: string): Promise<boolean>;
   submitLabel?: string;
+  autoFocus?: boolean;
 }
 
 /** Manual entry. A refused code stays in the field, selected, to be mended or scanned over. */
-export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNode {
+export function CodeField({ onEnter, submitLabel = 'Look up', autoFocus }: Props): ReactNode {
   const [text, setText] = useState('');
   const [hasLetters, setHasLetters] = useState(false);
   const field = useRef<TextInput>(null);
@@ -37,6 +38,7 @@ export function CodeField({ onEnter, submitLabel = 'Look up' }: Props): ReactNod
           placeholder={hasLetters ? 'Type a SKU' : 'Type a code'}
           value={text}
           ref={field}
+          autoFocus={autoFocus}
           onChangeText={setText}
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           inputMode={hasLetters ? 'text' : 'numeric'}

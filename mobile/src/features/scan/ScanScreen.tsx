@@ -21,13 +21,11 @@ export interface ScanJob {
 
 interface Props {
   job?: ScanJob;
-  /** Lies over the picture of Look up until a code has been read. */
-  whileIdle?: ReactNode;
   footer?: ReactNode;
 }
 
 /** `visit` rises each time that the user leaves for another tab. */
-function useScanTab(): { isOpen: boolean; visit: number } {
+export function useScanTab(): { isOpen: boolean; visit: number } {
   const navigation = useNavigation();
   const [tab, setTab] = useState({ isOpen: true, visit: 0 });
   useEffect(
@@ -44,13 +42,12 @@ function useScanTab(): { isOpen: boolean; visit: number } {
 }
 
 /** The Scan tab. Its one camera keeps running while it changes between Look up and a job. */
-export function ScanScreen({ job, whileIdle, footer }: Props): ReactNode {
+export function ScanScreen({ job, footer }: Props): ReactNode {
   const { isOpen, visit } = useScanTab();
   const { lookUp, lastCode } = useLookUp(visit);
   // Back from an item, its code is not read again while in view. After another tab, it is.
   const input = useCodeInput(job?.onScan ?? lookUp, { visit, listening: isOpen });
-  const lookedUp =
-    input.inFront && !input.refusal && (lastCode ? <LastCode text={lastCode} /> : whileIdle);
+  const lookedUp = input.inFront && !input.refusal && lastCode && <LastCode text={lastCode} />;
   return (
     <KeyboardAvoider>
       <CameraStage

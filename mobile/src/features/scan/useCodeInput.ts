@@ -44,7 +44,7 @@ interface Options {
   listening?: boolean;
 }
 
-async function verdictOn(scan: Scan, onScan: OnScan): Promise<Verdict> {
+export async function verdictOn(scan: Scan, onScan: OnScan): Promise<Verdict> {
   try {
     return await onScan(scan);
   } catch (error) {

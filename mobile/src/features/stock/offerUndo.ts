@@ -1,4 +1,5 @@
-import { isStockOperation, type Operation } from '@mbi/domain';
+import { isStockOperation, type Operation, type StockOperation } from '@mbi/domain';
+import type { SaveResult } from '@mbi/sync';
 
 import { showSnackbar } from '@/components';
 import { device } from '@/platform/device';
@@ -18,10 +19,15 @@ function whenAllRejected(operations: readonly Operation[], then: () => void): ()
 }
 
 /** Confirms saved movements with haptics and a snackbar, which offers to undo them. */
-export function offerUndo(message: string, operations: readonly Operation[]): void {
+export function offerUndo(
+  message: string,
+  operations: readonly Operation[],
+  takeBack?: (originals: StockOperation[]) => Promise<SaveResult>,
+): void {
   const { company } = device;
   const undo = async (): Promise<void> => {
-    await savedOrThrow(company.undo(operations.filter(isStockOperation)));
+    const originals = operations.filter(isStockOperation);
+    await savedOrThrow(takeBack ? takeBack(originals) : company.undo(originals));
     haptics.success();
     showSnackbar({ message: 'Undone' });
   };

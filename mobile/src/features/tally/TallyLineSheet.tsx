@@ -1,18 +1,28 @@
 import { formatQuantity, readTypedQuantity } from '@mbi/domain';
-import { withoutLine } from '@mbi/sync';
+import { isInUse, linesOfItem, type ReviewedLine, type Tally } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Field, isTextLarge, QuantityStepper, Segmented, Sheet } from '@/components';
+import {
+  Button,
+  Field,
+  Group,
+  isTextLarge,
+  PlaceRow,
+  QuantityStepper,
+  Row,
+  Segmented,
+  Sheet,
+} from '@/components';
 import { useCompany } from '@/hooks';
-import { type ScreenProps, useGoBack } from '@/navigation';
+import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
-import { space } from '@/theme';
 
+import { usePlace } from '../records/places';
 import { joinDetails } from '../records/wording';
 import { SavePreview } from '../stock/SavePreview';
 import { casesTimesSize } from './casesTimesSize';
-import { editTally } from './tallyActions';
+import { titleOf } from './wording';
 
 const MODES = [
   { value: 'number', label: 'Number' },
@@ -24,31 +34,46 @@ const CASE_FIELDS = [
   ['loose', 'Loose'],
 ] as const;
 
+/** One line's quantity and shelves. For an item that has no line yet, Set adds one. */
 export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
-  const { itemId } = route.params;
+  const { itemId, lineId } = route.params;
   const goBack = useGoBack();
-  const item = useCompany(view => view.item(itemId));
-  const line = useCompany(view => view.tally?.lines.find(other => other.itemId === itemId));
-  const book = useCompany(view => view.tally && view.quantity(itemId, view.tally.zoneId));
+  const navigate = useNavigate();
+  const view = useCompany(latest => latest);
+  const { tally } = view;
+  const item = view.item(itemId);
+  const lines = tally ? linesOfItem(tally, itemId) : [];
+  const line = lines.find(({ id }) => id === lineId) ?? lines[0];
+  const held = line?.quantity ?? 0;
+  const reviewed =
+    tally && device.company.tally.reviewLine(tally, line ?? { id: '', itemId, quantity: 0 });
+  const caseSize = line?.caseSize ?? item?.otherBarcodes.find(({ units }) => units > 1)?.units;
+
   const [mode, setMode] = useState<'number' | 'cases'>('number');
   const [typedText, setText] = useState<string>();
-  const [packs, setPacks] = useState({ cases: '', size: '', loose: '' });
-
-  // A scan may still add to the line after this sheet is drawn.
-  const text = typedText ?? formatQuantity(line?.quantity ?? 0);
-  const total = mode === 'number' ? readTypedQuantity(text) : casesTimesSize(packs);
+  const [packs, setPacks] = useState({ cases: '', size: String(caseSize ?? ''), loose: '' });
+  // A hardware scan can add to the line after a number was typed, and Set must not erase it.
+  const [heldWhenTyped, setHeldWhenTyped] = useState(held);
+  const text =
+    typedText ?? (line && (held > 0 || line.wanted === undefined) ? formatQuantity(held) : '');
+  const typed = mode === 'number' ? readTypedQuantity(text) : casesTimesSize(packs);
+  const isTyped = mode === 'cases' || typedText !== undefined;
+  const scanned = Math.max(0, held - heldWhenTyped);
+  const total = typed.valid ? typed.quantity + scanned : undefined;
   const isFilledIn = mode === 'number' ? text !== '' : packs.cases !== '' && packs.size !== '';
-  const remove = async (): Promise<void> => {
-    await editTally(tally => withoutLine(tally, itemId));
-    goBack();
-  };
+  if (!isTyped && heldWhenTyped !== held) setHeldWhenTyped(held);
+
+  const actions = device.company.tally;
+  const giveToAnother = (): void =>
+    navigate('ItemPicker', {}, otherId => actions.replaceItem(itemId, otherId).then(goBack));
   return (
     <Sheet
-      title="Tally line"
+      passesScans
+      title={tally ? titleOf(tally) : 'Tally'}
       subtitle={item?.name}
       saveLabel="Set"
-      canSave={total.valid && book !== null}
-      onSave={() => total.valid && device.company.tally.count(itemId, () => total.quantity)}
+      canSave={total !== undefined && tally !== null}
+      onSave={() => actions.editLine({ itemId, lineId: line?.id, quantity: total })}
     >
       <Segmented label="Enter as" options={MODES} value={mode} onChange={setMode} />
       {mode === 'number' ? (
@@ -57,7 +82,7 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
           value={text}
           onChange={setText}
           autoFocus
-          focusKey={line?.quantity}
+          focusKey={held}
         />
       ) : (
         <View style={!isTextLarge() && styles.cases}>
@@ -70,24 +95,68 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
                 autoComplete="off"
                 autoFocus={name === 'cases'}
                 value={packs[name]}
-                onChangeText={typed => setPacks({ ...packs, [name]: typed })}
+                onChangeText={entered => setPacks({ ...packs, [name]: entered })}
               />
             </View>
           ))}
         </View>
       )}
-      <SavePreview problem={isFilledIn && !total.valid ? total.cause : undefined}>
+      <SavePreview problem={isFilledIn && !typed.valid ? typed.cause : undefined}>
         {joinDetails(
-          total.valid && `${formatQuantity(total.quantity)} ${item?.unit ?? ''}`,
-          book !== null && `Book ${formatQuantity(book)}`,
+          total !== undefined && `${formatQuantity(total)} ${item?.unit ?? ''}`,
+          scanned > 0 && `with ${formatQuantity(scanned)} just scanned`,
+          Boolean(line?.wanted) && `${formatQuantity(line!.wanted!)} to pick`,
+          reviewed?.zoneId && `Book ${formatQuantity(view.quantity(itemId, reviewed.zoneId))}`,
         )}
       </SavePreview>
-      {line && <Button plain label="Remove from tally" onPress={remove} />}
+      {line && tally && reviewed && <LineChoices tally={tally} reviewed={reviewed} />}
+      {line && !isInUse(item) && <Button label="Give to another item" onPress={giveToAnother} />}
+      {line && (
+        <Button
+          plain
+          label="Remove from tally"
+          onPress={() => actions.removeLine(line.id).then(goBack)}
+        />
+      )}
     </Sheet>
   );
 }
 
+function LineChoices({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }): ReactNode {
+  const { placeId = '', destinationId = '' } = tally;
+  const { line, zoneId, toZoneId, colleagueCount } = reviewed;
+  const navigate = useNavigate();
+  const from = usePlace(zoneId, placeId);
+  const to = usePlace(toZoneId, destinationId);
+  const hasSources = useCompany(view => Boolean(zoneId) && view.zoneCount(placeId) > 1);
+  const hasDestinations = useCompany(view => view.zoneCount(destinationId) > 1);
+  const earlier = line.added ?? colleagueCount?.quantity;
+  const choose = (end: 'place' | 'destination'): void =>
+    navigate('TallyPlace', { end, lineId: line.id });
+  return (
+    <Group>
+      {hasSources && <PlaceRow lead="From" place={from} onPress={() => choose('place')} />}
+      {hasDestinations && (
+        <PlaceRow
+          lead="To"
+          place={to}
+          placeholder="Choose a shelf"
+          onPress={() => choose('destination')}
+        />
+      )}
+      {earlier !== undefined && (
+        <Row
+          title={`Add to the count of ${formatQuantity(earlier)}`}
+          checked={line.added !== undefined}
+          isCheckbox
+          onPress={() => device.company.tally.toggleColleagueCount(line.id)}
+        />
+      )}
+    </Group>
+  );
+}
+
 const styles = StyleSheet.create({
-  cases: { flexDirection: 'row', gap: space.md },
+  cases: { flexDirection: 'row' },
   field: { flex: 1 },
 });

@@ -1,122 +1,122 @@
-import { zonePath } from '@mbi/domain';
-import type { Tally } from '@mbi/sync';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { formatQuantity } from '@mbi/domain';
+import { hasContents, holdsWork, type Review, type Tally } from '@mbi/sync';
+import { type ReactNode, useMemo, useState } from 'react';
 
-import { Chips, EmptyState, Group, Screen, Segmented, Text, useSubmit } from '@/components';
+import { type Action, confirm, Screen, useSubmit } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
-import { space } from '@/theme';
 
 import { RequirePermission } from '../members/RequirePermission';
-import { savedOrThrow } from '../records/saving';
-import { countOf } from '../records/wording';
-import { DIRECTION_OPTIONS, REASON_OPTIONS } from '../stock/choices';
-import { DestinationChips } from '../stock/DestinationChips';
-import { NoteField } from '../stock/NoteField';
+import { countOf, joinDetails } from '../records/wording';
 import { offerUndo } from '../stock/offerUndo';
-import { discardTally, hasContents } from './tallyActions';
-import { type Review, useReview } from './useReview';
-import { useReviewSections } from './useReviewSections';
-import { describeSaved } from './wording';
-
-const KIND_OPTIONS = [...REASON_OPTIONS, { value: 'transfer', label: 'Transfer' } as const];
+import { NoTally } from './NoTally';
+import { ReviewChoices } from './ReviewChoices';
+import { reviewSections } from './reviewSections';
+import { currentView } from './useJobs';
+import { useTallyNavigation } from './useTallyNavigation';
+import { useTallyScanner } from './useTallyScans';
+import { describeContents, describeSaved, saveLabelOf, titleOf } from './wording';
 
 export function TallyReviewScreen(): ReactNode {
-  const tally = useCompany(view => view.tally);
+  const isOpen = useCompany(view => view.tally !== null);
   return (
     <RequirePermission to="moveStock" title="Review">
-      {hasContents(tally) ? (
-        <TallyReview tally={tally} />
-      ) : (
-        <Screen title="Review">
-          <EmptyState
-            icon="barcode-scan"
-            title="Nothing scanned yet"
-            message="Scan items in a zone, and they are listed here."
-          />
-        </Screen>
-      )}
+      {isOpen ? <TallyReview /> : <NoTally />}
     </RequirePermission>
   );
 }
 
-function TallyReview({ tally }: { tally: Tally }): ReactNode {
-  const { zoneId } = tally;
-  const navigate = useNavigate();
-  const review = useReview(tally);
-  const { choices, purpose, problemCount, canSave } = review;
-  const { run, failure } = useSubmit({ once: true });
-  const place = useCompany(view => zonePath(view, zoneId));
-  const target = useCompany(view =>
-    'toZoneId' in purpose ? zonePath(view, purpose.toZoneId) : place,
+/** It holds still once its tally is saved or discarded, for as long as the screen takes to close. */
+function useReview(endedId: string | undefined): { tally: Tally; review: Review } {
+  const view = useCompany(
+    latest => latest,
+    (held, latest) =>
+      held === latest || (held.tally?.id === endedId && latest.tally?.id !== endedId),
   );
+  return useMemo(
+    () => ({ tally: view.tally!, review: device.company.tally.review(view.tally!) }),
+    [view],
+  );
+}
+
+function TallyReview(): ReactNode {
+  const { toCamera, toReview, close } = useTallyNavigation();
+  const [endedId, setEndedId] = useState<string>();
+  const { tally, review } = useReview(endedId);
+  const [isChoosingPurpose, setChoosingPurpose] = useState(false);
+  const { run, failure } = useSubmit({ once: true });
+  const question = useQuestion(review);
+  useTallyScanner();
 
   const save = async (): Promise<void> => {
-    const saving = device.company.tally.save({ ...purpose, note: choices.note });
-    const operations = await savedOrThrow(saving);
-    navigate('Zone', { zoneId });
-    offerUndo(describeSaved(purpose, operations.length, target), operations);
+    const { company } = device;
+    setEndedId(tally.id);
+    const result = await company.tally.save(tally.id);
+    if (!result.saved) throw new Error(result.rejection.reason);
+    // A scan may have come between the tap and the write.
+    const { operations, tally: saved = tally } = result;
+    if (review.nextZoneId) toCamera();
+    else close();
+    offerUndo(describeSaved(currentView(), saved), operations, async originals => {
+      const undone = await company.tally.undo(saved, originals);
+      if (undone.saved) toReview();
+      return undone;
+    });
   };
-  const discard = (): Promise<void> => discardTally(tally, () => navigate('Zone', { zoneId }));
-  const problems = `${countOf(problemCount, 'line')} cannot be saved. Change or remove ${problemCount > 1 ? 'them' : 'it'}.`;
+  const discard = async (): Promise<void> => {
+    const title = 'Discard this tally?';
+    const message = `${describeContents(tally)}. No stock will change.`;
+    if (holdsWork(tally) && !(await confirm({ title, message, confirmLabel: 'Discard tally' })))
+      return;
+    setEndedId(tally.id);
+    await device.company.tally.discard(tally.id);
+    close();
+  };
+
+  const problemCount = review.lines.filter(line => line.problem).length;
+  const problems = `${countOf(problemCount, 'line')} cannot be saved as ${problemCount > 1 ? 'they are' : 'it is'}.`;
+  const saving = { label: saveLabelOf(tally), disabled: !review.canSave, onPress: () => run(save) };
   return (
     <Screen
-      title="Review"
-      subtitle={place}
-      actions={[{ label: 'Discard', onPress: discard }]}
-      sections={useReviewSections(tally, review)}
+      title={titleOf(tally)}
+      subtitle={joinDetails(
+        describeContents(tally),
+        review.rest.length > 0 && `${formatQuantity(review.rest.length)} not scanned`,
+      )}
+      actions={[
+        hasContents(tally) && { label: 'Discard', onPress: discard },
+        tally.purpose && {
+          label: 'Change purpose',
+          icon: isChoosingPurpose ? 'chevron-up' : 'chevron-down',
+          onPress: () => setChoosingPurpose(!isChoosingPurpose),
+        },
+      ]}
+      sections={reviewSections(tally, review)}
       error={problemCount > 0 ? problems : failure}
       bottomActions={[
-        { label: 'Save', primary: true, disabled: !canSave, onPress: () => run(save) },
+        tally.purpose && { label: 'Scan', onPress: toCamera },
+        { primary: true, ...(question ?? saving) },
       ]}
     >
-      <Choices zoneId={zoneId} review={review} />
+      <ReviewChoices tally={tally} review={review} showsPurposes={isChoosingPurpose} />
     </Screen>
   );
 }
 
-function Choices({ zoneId, review }: { zoneId: string; review: Review }): ReactNode {
-  const { choose, choices } = review;
-  return (
-    <>
-      <View style={styles.choices}>
-        <Chips
-          label="Save as"
-          options={KIND_OPTIONS}
-          value={choices.kind}
-          onChange={kind => choose({ kind })}
-        />
-        {choices.kind === 'other' && (
-          <Segmented
-            label="Direction"
-            options={DIRECTION_OPTIONS}
-            value={choices.sign > 0 ? 'add' : 'remove'}
-            onChange={direction => choose({ sign: direction === 'add' ? 1 : -1 })}
-          />
-        )}
-        {choices.kind === 'transfer' && (
-          <View>
-            <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
-              To
-            </Text>
-            <DestinationChips
-              fromZoneId={zoneId}
-              value={choices.toZoneId}
-              onChange={toZoneId => choose({ toZoneId })}
-            />
-          </View>
-        )}
-      </View>
-      <Group>
-        <NoteField value={choices.note} onChange={note => choose({ note })} />
-      </Group>
-    </>
-  );
+/** What the main button asks before it can save. */
+function useQuestion({ missing, lines }: Review): Action | undefined {
+  const navigate = useNavigate();
+  if (missing === 'purpose' || missing === 'reason')
+    return { label: `Choose a ${missing}`, disabled: true, onPress: () => {} };
+  if (missing) {
+    const label = missing === 'destination' ? 'Choose where to' : 'Choose a zone';
+    return { label, onPress: () => navigate('TallyPlace', { end: missing }) };
+  }
+  const lineId = lines.find(line => line.needsShelf)?.line.id;
+  if (!lineId) return undefined;
+  return {
+    label: 'Choose a shelf',
+    onPress: () => navigate('TallyPlace', { end: 'destination', lineId }),
+  };
 }
-
-const styles = StyleSheet.create({
-  choices: { gap: space.sm, paddingBottom: space.md },
-  label: { paddingHorizontal: space.md, paddingBottom: space.xs },
-});

@@ -1,48 +1,98 @@
-import { barcodeKeyOf } from '@mbi/domain';
-import { withoutUnknownCode } from '@mbi/sync';
-import { type ReactNode, useEffect } from 'react';
+import { readBarcode } from '@mbi/domain';
+import { findUnknownCode } from '@mbi/sync';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { Button, Sheet, useSubmit } from '@/components';
+import { Button, Group, Row, Sheet, Text } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
+import { savedOrThrow } from '../records/saving';
 import { countOf, joinDetails } from '../records/wording';
-import { editTally } from './tallyActions';
+import { PACK_SIZE_QUESTION, presetPackSize, readPackSize } from '../scan/packSize';
+import { PackSizeField } from '../scan/PackSizeField';
+import { whySetAside } from './wording';
 
-/** Gives a code's scans to an item, or drops them. */
+/** Says which item and how many units a code stands for, or drops its scans. */
 export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNode {
-  const { barcode } = route.params;
+  const { code } = route.params;
+  const reading = readBarcode(code);
   const navigate = useNavigate();
   const goBack = useGoBack();
-  const canCreate = useCan('editItems');
-  const { run, failure } = useSubmit();
-  const code = useCompany(view =>
-    view.tally?.unknownCodes.find(other => other.barcode === barcode),
+  const isFocused = useIsFocused();
+  const canKeep = useCan('editItems') && reading.valid;
+  const scans = useCompany(({ tally }) =>
+    tally ? findUnknownCode(tally, code)?.scans : undefined,
   );
-  // A colleague may have added the item since the scan.
-  const item = useCompany(view => view.itemByBarcode(barcodeKeyOf(barcode)));
+  const reason = useCompany(view => whySetAside(view, code).reason);
+  const hint = useCompany(view => whySetAside(view, code).hint);
+  const [itemId, setItemId] = useState('');
+  const item = useCompany(view => view.item(itemId));
+  const [text, setText] = useState(reading.valid ? presetPackSize(reading) : '1');
+  const [keeps, setKeeps] = useState(canKeep);
+  // The code also goes when a new item, or a colleague's edit, makes it known.
   useEffect(() => {
-    if (!code) goBack();
-  }, [code, goBack]);
+    if (!scans && isFocused) goBack();
+  }, [scans, isFocused, goBack]);
 
-  const countAs = (itemId: string): Promise<void> =>
-    run(() => device.company.tally.resolveUnknownCode(barcode, itemId));
-  const create = (): void => navigate('ItemEditor', { barcode }, ({ id }) => countAs(id));
-  const remove = (): Promise<void> =>
-    run(() => editTally(tally => withoutUnknownCode(tally, barcode)));
+  const typed = readPackSize(text);
+  const save = async (): Promise<void> => {
+    if (!typed.valid) return;
+    const { company } = device;
+    const payload = { id: itemId, barcode: code, units: typed.quantity };
+    if (keeps && canKeep)
+      await savedOrThrow(company.save([{ id: device.newId(), kind: 'item.addBarcode', payload }]));
+    await company.tally.teachCode(code, itemId, typed.quantity);
+  };
+  if (item) {
+    return (
+      <Sheet
+        passesScans
+        title={PACK_SIZE_QUESTION}
+        subtitle={joinDetails(code, item.name)}
+        canSave={typed.valid}
+        error={typed.valid || text === '' ? undefined : typed.cause}
+        onSave={save}
+      >
+        <PackSizeField value={text} onChange={setText} unit={item.unit} />
+        <Group>
+          {canKeep && (
+            <Row
+              isCheckbox
+              title="Keep this code for good"
+              detail={keeps ? 'Nobody will be asked again' : 'It holds for this tally only'}
+              checked={keeps}
+              onPress={() => setKeeps(!keeps)}
+            />
+          )}
+        </Group>
+      </Sheet>
+    );
+  }
   return (
-    <Sheet
-      title="Unknown code"
-      subtitle={joinDetails(barcode, code && countOf(code.scans, 'scan'))}
-      error={failure}
-    >
-      {item && <Button primary label={`Count as ${item.name}`} onPress={() => countAs(item.id)} />}
-      {!item && canCreate && (
-        <Button primary label="Create item with this barcode" onPress={create} />
+    <Sheet passesScans title={reason} subtitle={joinDetails(code, countOf(scans ?? 0, 'scan'))}>
+      {hint ? (
+        <Text variant="label" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+      <Button
+        primary
+        label={canKeep ? 'Add to an existing item' : 'Say which item it is'}
+        onPress={() => navigate('ItemPicker', {}, setItemId)}
+      />
+      {canKeep && (
+        <Button
+          label="Create item with this barcode"
+          onPress={() => navigate('ItemEditor', { barcode: code })}
+        />
       )}
-      <Button label="Count as another item" onPress={() => navigate('ItemPicker', {}, countAs)} />
-      <Button plain label="Remove from tally" onPress={remove} />
+      <Button
+        plain
+        label="Remove from tally"
+        onPress={() => device.company.tally.removeCode(code)}
+      />
     </Sheet>
   );
 }

@@ -1,39 +1,147 @@
 import { formatDelta, formatQuantity, REASONS } from '@mbi/domain';
-import type { Tally, TallyLine, TallyPurpose } from '@mbi/sync';
+import {
+  branchIdOf,
+  type CompanyView,
+  isSaved,
+  PURPOSE_LABELS,
+  type ReviewedLine,
+  type Tally,
+  type TallyLine,
+  unitsOf,
+} from '@mbi/sync';
 
-import { countOf, joinDetails } from '../records/wording';
+import type { Phrase } from '@/components';
 
-/** "3 items and 1 unknown code" */
-export function describeContents({ lines, unknownCodes }: Tally): string {
-  return [
-    lines.length > 0 && countOf(lines.length, 'item'),
-    unknownCodes.length > 0 && countOf(unknownCodes.length, 'unknown code'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+import { placeOf } from '../records/places';
+import { countOf, joinDetails, joinPhrases } from '../records/wording';
+
+const LIST_LABELS = { putAway: 'Put away', refill: 'Refill' };
+const PLACE_LEADS = { receive: 'Into', move: 'From', count: 'In', remove: 'From' };
+const SAVED_VERBS = { receive: 'Received', move: 'Moved', count: 'Counted', remove: 'Removed' };
+
+export function titleOf({ purpose, list }: Tally): string {
+  if (list) return LIST_LABELS[list];
+  return purpose ? PURPOSE_LABELS[purpose] : 'Tally';
 }
 
-function describeCount({ quantity, book }: TallyLine, bookNow: number): string {
-  const difference = formatQuantity(Math.abs(quantity - book));
-  const finding = `${difference} ${quantity < book ? 'missing' : 'extra'}`;
+/** The word before the tally's place: "Into" Goods in. */
+export const leadOf = ({ purpose }: Tally): string => (purpose ? PLACE_LEADS[purpose] : 'In');
+
+/** A zone's short place, or a whole branch's name. */
+export function nameOfPlace(
+  view: CompanyView,
+  placeId = '',
+  obviousBranchId?: string,
+): Phrase | undefined {
+  if (view.zone(placeId)) return placeOf(view, placeId, obviousBranchId);
+  const name = view.branch(placeId)?.name;
+  return name === undefined ? undefined : { text: name, spoken: name };
+}
+
+/** "Warehouse → Mill Road" */
+export function placesOf(view: CompanyView, { placeId, destinationId }: Tally): Phrase {
+  const destination = nameOfPlace(view, destinationId, branchIdOf(view, placeId));
+  return joinPhrases([nameOfPlace(view, placeId), destination], ' → ');
+}
+
+const itemCountOf = (lines: readonly TallyLine[]): string =>
+  countOf(new Set(lines.map(line => line.itemId)).size, 'item');
+
+/** "3 of 5 picked · 78 units · 1 code set aside" */
+export function describeContents(tally: Tally): string {
+  const { lines, list, unknownCodes, leftFrom } = tally;
+  const picked = lines.filter(line => line.quantity > 0);
+  return joinDetails(
+    list && `${formatQuantity(picked.length)} of ${formatQuantity(lines.length)} picked`,
+    !list && lines.length > 0 && itemCountOf(lines),
+    picked.length > 0 && countOf(unitsOf(picked), 'unit'),
+    unknownCodes.length > 0 &&
+      `${countOf(unknownCodes.length, 'code')} ${leftFrom ? 'left over' : 'set aside'}`,
+  );
+}
+
+/** What the review's button will do: "Receive 1,405 units". */
+export function saveLabelOf({ purpose, reason, lines }: Tally): string {
+  if (purpose === 'count' || !purpose) return 'Save count';
+  const isNamedByReason = purpose === 'remove' && reason && reason !== 'other';
+  const verb = isNamedByReason ? REASONS[reason].verb : PURPOSE_LABELS[purpose];
+  const units = unitsOf(lines);
+  return units > 0 ? `${verb} ${countOf(units, 'unit')}` : verb;
+}
+
+/** "Received 3 items: Depot, Goods in" */
+export function describeSaved(view: CompanyView, tally: Tally): string {
+  const { purpose, lines, unknownCodes } = tally;
+  const items = itemCountOf(lines.filter(line => isSaved(tally, line)));
+  const saved = `${SAVED_VERBS[purpose!]} ${items}: ${placesOf(view, tally).text}`;
+  const left = countOf(unknownCodes.length, 'unknown code');
+  return unknownCodes.length > 0 ? `${saved}. ${left} left, under Branches.` : saved;
+}
+
+/** "3 cases of 12 + 5" */
+export function describeCases({ quantity, caseSize }: TallyLine): string | undefined {
+  if (!caseSize || quantity < caseSize) return undefined;
+  const cases = `${countOf(Math.floor(quantity / caseSize), 'case')} of ${formatQuantity(caseSize)}`;
+  return quantity % caseSize > 0 ? `${cases} + ${formatQuantity(quantity % caseSize)}` : cases;
+}
+
+/** "12 of 36" while a listed line is not picked in full. */
+export function amountOf({ quantity, wanted }: TallyLine): string {
+  const picked = formatQuantity(quantity);
+  return wanted && quantity !== wanted ? `${picked} of ${formatQuantity(wanted)}` : picked;
+}
+
+/** The shelves of a line that the tally's places do not already name. */
+export function shelvesOf(
+  view: CompanyView,
+  { purpose, placeId = '', destinationId = '' }: Tally,
+  { zoneId, toZoneId }: Pick<ReviewedLine, 'zoneId' | 'toZoneId'>,
+): Phrase | undefined {
+  const shelf = (id?: string): Phrase | undefined => nameOfPlace(view, id, branchIdOf(view, id));
+  if (purpose === 'move' && view.branch(destinationId))
+    return joinPhrases([shelf(zoneId), shelf(toZoneId) ?? 'which shelf?'], ' → ');
+  return view.branch(placeId) && view.zoneCount(placeId) > 1 ? shelf(zoneId) : undefined;
+}
+
+export function describeColleagueCount(
+  view: CompanyView,
+  { line: { added }, colleagueCount }: Pick<ReviewedLine, 'line' | 'colleagueCount'>,
+): string | undefined {
+  if (added !== undefined) return `plus ${formatQuantity(added)} counted before`;
+  if (!colleagueCount) return undefined;
+  const name = view.personName(colleagueCount.userId) ?? 'A colleague';
+  return `${name} counted ${formatQuantity(colleagueCount.quantity)}`;
+}
+
+function describeCount({ quantity, added = 0, book = 0 }: TallyLine, bookNow: number): string {
+  const found = quantity + added - book;
+  const finding = `${formatQuantity(Math.abs(found))} ${found < 0 ? 'missing' : 'extra'}`;
   return joinDetails(
     `Book ${formatQuantity(book)}`,
-    quantity === book ? 'matches' : finding,
+    found === 0 ? 'matches' : finding,
     bookNow !== book && `${formatDelta(bookNow - book)} since the scan`,
   );
 }
 
-/** The book beside a line: "Book 50 → 62", or in a count "Book 50 · 2 missing". */
-export function describeLine(line: TallyLine, bookNow: number, purpose: TallyPurpose): string {
-  if ('reason' in purpose && purpose.reason === 'counted') return describeCount(line, bookNow);
-  const after = bookNow + ('reason' in purpose ? purpose.sign : -1) * line.quantity;
-  return `Book ${formatQuantity(bookNow)}${after < 0 ? '' : ` → ${formatQuantity(after)}`}`;
+/** Beneath a line in the review: its shelves, or else what it does to the book. */
+export function describeLine(view: CompanyView, tally: Tally, reviewed: ReviewedLine): Phrase {
+  const { line, zoneId, problem } = reviewed;
+  const { purpose } = tally;
+  const book = view.quantity(line.itemId, zoneId ?? '');
+  const after = book + (purpose === 'receive' ? line.quantity : -line.quantity);
+  const effect =
+    purpose === 'count'
+      ? describeCount(line, book)
+      : `Book ${formatQuantity(book)} → ${formatQuantity(after)}`;
+  return joinPhrases([
+    shelvesOf(view, tally, reviewed) ?? (purpose && zoneId && !problem && effect),
+    describeColleagueCount(view, reviewed),
+    describeCases(line),
+    problem?.reason,
+  ]);
 }
 
-/** "Received: 3 items in Depot › A" */
-export function describeSaved(purpose: TallyPurpose, itemCount: number, place: string): string {
-  const items = countOf(itemCount, 'item');
-  if ('toZoneId' in purpose) return `Transferred ${items} to ${place}`;
-  const { reason } = purpose;
-  return `${reason === 'other' ? 'Adjusted' : REASONS[reason].label}: ${items} in ${place}`;
+export function whySetAside(view: CompanyView, code: string): { reason: string; hint?: string } {
+  const found = view.resolveCode(code);
+  return found.kind === 'refused' ? found : { reason: 'Unknown code' };
 }

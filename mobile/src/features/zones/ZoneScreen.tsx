@@ -2,15 +2,18 @@ import { placeLabel } from '@mbi/domain';
 import { type ReactNode, useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { EmptyState, IconButton, Screen, section } from '@/components';
+import { EmptyState, Group, IconButton, Row, Screen, section } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
+import { useToday } from '../activity/times';
 import { ITEM_SEARCH_HINT } from '../items/itemLists';
 import { ItemRow } from '../items/ItemRow';
 import { ArchivedNotice } from '../records/ArchivedNotice';
 import { MissingRecord } from '../records/MissingRecord';
 import { countOf, joinDetails } from '../records/wording';
+import { useJobActions } from '../tally/useJobs';
+import { describeLastCount } from './lastCount';
 import { SEARCHABLE_FROM } from './zoneSearch';
 
 export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
@@ -24,6 +27,9 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
   const branch = useCompany(view => zone && view.branch(zone.branchId));
   const itemCount = useCompany(view => view.itemIdsInZone(zoneId).length);
   const itemIds = useCompany(view => view.itemIdsInZone(zoneId, query.trim()), shallowEqual);
+  const today = useToday();
+  const lastCount = useCompany(view => zone && describeLastCount(view, zone, today));
+  const jobs = useJobActions(zoneId);
   const renderControls = useCallback(
     (item: { id: string; name: string }) => <RowControls item={item} zoneId={zoneId} />,
     [zoneId],
@@ -41,11 +47,12 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
       navigate('Adjust', { itemId, zoneId, reason: 'received' }),
     );
   const takesStock = canMove && !zone.archived && !branch?.archived;
+  const add = { label: 'Add item here', onPress: addItem };
   const isSearchable = itemCount >= SEARCHABLE_FROM || query !== '';
   return (
     <Screen
       title={placeLabel(zone)}
-      subtitle={joinDetails(branch?.name, countOf(itemCount, 'item'))}
+      subtitle={joinDetails(branch?.name, countOf(itemCount, 'item'), lastCount)}
       actions={[canEdit && { label: 'Edit', onPress: edit }]}
       search={isSearchable && { value: query, onChange: setQuery, placeholder: ITEM_SEARCH_HINT }}
       sections={[
@@ -63,23 +70,20 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
           ),
         }),
       ]}
-      bottomActions={[
-        takesStock && { label: 'Add item here', onPress: addItem },
-        canMove &&
-          !zone.archived && {
-            label: 'Scan',
-            icon: 'barcode-scan',
-            primary: true,
-            onPress: () => navigate('Tally', { zoneId }),
-          },
-      ]}
+      bottomActions={jobs}
     >
       <ArchivedNotice noun="zone" record={zone} />
+      {takesStock && itemCount > 0 && !query && (
+        <Group>
+          <Row icon="plus" title={add.label} chevron={false} onPress={add.onPress} />
+        </Group>
+      )}
       {itemCount === 0 && !query && (
         <EmptyState
           icon="tray"
           title="Nothing here yet"
-          message={takesStock ? 'Add an item, or scan a whole delivery in.' : undefined}
+          message={takesStock ? 'Add an item, or receive a whole delivery.' : undefined}
+          action={takesStock && add}
         />
       )}
     </Screen>

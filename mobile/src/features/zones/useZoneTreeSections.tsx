@@ -1,4 +1,5 @@
-import { placeLabel, searchZones, type Zone } from '@mbi/domain';
+import { formatQuantity, placeLabel, searchZones, type Zone } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
 import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -6,8 +7,10 @@ import { Row, type Section, section } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 
-import { countOf } from '../records/wording';
-import { type TreeRow, treeRows } from './zoneTree';
+import { useToday } from '../activity/times';
+import { countOf, joinDetails } from '../records/wording';
+import { describeLastCount, isCountedToday } from './lastCount';
+import { type TreeGroup, treeGroups, type TreeRow, treeRows } from './zoneTree';
 
 /** A larger branch opens with its headings folded, so that its outline fits a screen. */
 const UNFOLDED_UP_TO = 30;
@@ -28,40 +31,74 @@ export function useZoneTreeSections(zones: readonly Zone[], query: string): Sect
     [],
   );
   const isSearching = query.trim() !== '';
-  const { inUse, archived } = useMemo(() => {
+  const { groups, matches, archived } = useMemo(() => {
     const found = searchZones(zones, query);
     const live = found.filter(zone => !zone.archived);
     const isExpanded = (key: string): boolean =>
       Object.hasOwn(toggled, key) ? toggled[key]! : startsUnfolded;
     return {
-      inUse: isSearching ? live.map(rowOf) : treeRows(live, isExpanded),
+      groups: (isSearching ? [] : treeGroups(live)).map(group => ({
+        ...group,
+        rows: treeRows(group.zones, isExpanded, group.name ? 1 : 0),
+      })),
+      matches: isSearching ? live.map(rowOf) : [],
       archived: found.filter(zone => zone.archived).map(rowOf),
     };
   }, [zones, query, isSearching, toggled, startsUnfolded]);
+  const today = useToday();
+  const headers = useCompany(
+    view => groups.map(group => headerOf(view, group, today)),
+    shallowEqual,
+  );
 
   const rows = {
     keyOf: (row: TreeRow) => row.key,
-    renderRow: (row: TreeRow) => <ZoneTreeRow row={row} onToggle={toggle} />,
+    renderRow: (row: TreeRow) => <ZoneTreeRow row={row} today={today} onToggle={toggle} />,
   };
   const placeholder = isSearching ? `No zone in use matches “${query}”.` : undefined;
   return [
-    section({ key: 'zones', placeholder, data: inUse, ...rows }),
+    ...groups.map(({ key, rows: data }, at) =>
+      section({ key, header: headers[at], data, ...rows }),
+    ),
+    section({ key: 'matches', placeholder, data: matches, ...rows }),
     section({ key: 'archived', header: 'Archived zones', data: archived, ...rows }),
   ];
 }
 
+const unitsIn = (view: CompanyView, zones: readonly Zone[]): number =>
+  zones.reduce((sum, zone) => sum + view.unitsInZone(zone.id), 0);
+
+/** "2 of 29 counted today", once a count of these zones has begun. */
+function progressOf(zones: readonly Zone[], today: number): string | undefined {
+  const counted = zones.filter(zone => isCountedToday(zone, today)).length;
+  if (counted === 0) return undefined;
+  return `${formatQuantity(counted)} of ${formatQuantity(zones.length)} counted today`;
+}
+
+function headerOf(
+  view: CompanyView,
+  { name, zones }: TreeGroup,
+  today: number,
+): string | undefined {
+  return name && joinDetails(name, countOf(unitsIn(view, zones), 'unit'), progressOf(zones, today));
+}
+
 interface RowProps {
   row: TreeRow;
+  today: number;
   onToggle(row: TreeRow): void;
 }
 
-const ZoneTreeRow = memo(({ row, onToggle }: RowProps): ReactNode => {
+const ZoneTreeRow = memo(({ row, today, onToggle }: RowProps): ReactNode => {
   const { title, depth, zones, expanded } = row;
   const navigate = useNavigate();
   const isHeading = expanded !== undefined;
-  const stock = useCompany(
+  const shown = useCompany(
     view => ({
-      quantity: zones.reduce((sum, zone) => sum + view.unitsInZone(zone.id), 0),
+      detail: isHeading
+        ? progressOf(expanded ? [] : zones, today)
+        : describeLastCount(view, zones[0]!, today),
+      quantity: unitsIn(view, zones),
       pending: zones.some(zone => view.isZonePending(zone.id)),
     }),
     shallowEqual,
@@ -69,12 +106,11 @@ const ZoneTreeRow = memo(({ row, onToggle }: RowProps): ReactNode => {
   return (
     <Row
       title={title}
-      detail={expanded === false ? countOf(zones.length, 'place') : null}
-      indent={depth}
+      indent={Math.max(0, depth - 1)}
       strong={isHeading}
       expanded={expanded}
       onPress={isHeading ? () => onToggle(row) : () => navigate('Zone', { zoneId: row.key })}
-      {...stock}
+      {...shown}
     />
   );
 });

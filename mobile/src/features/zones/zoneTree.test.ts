@@ -1,6 +1,6 @@
 import type { Zone } from '@mbi/domain';
 
-import { treeRows } from './zoneTree';
+import { treeGroups, treeRows } from './zoneTree';
 
 const zones = (...places: [string, string?, string?][]) =>
   places.map(
@@ -26,6 +26,15 @@ test('zones are grouped by name and aisle, and a line without siblings takes one
   ]);
   expect(outline(list, key => key === 'a')).toContain('  Aisle 1 (2)');
   expect(outline(list, () => false)).toEqual(['A (3)', 'B › Aisle 3 › Shelf 2 (1)', 'Yard (1)']);
+});
+
+test('zones of one name share a card, and so do single zones that follow each other', () => {
+  const groups = treeGroups(zones(['A'], ['B'], ['C', '1'], ['c', '2'], ['D', '1']));
+  expect(groups.map(group => [group.name, group.zones.length])).toEqual([
+    [undefined, 2],
+    ['C', 2],
+    [undefined, 1],
+  ]);
 });
 
 test('a zone that is also the heading of others has a row of its own', () => {

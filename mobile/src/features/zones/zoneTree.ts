@@ -45,3 +45,23 @@ export function treeRows(
     return heading.expanded ? [heading, ...treeRows(group, isExpanded, depth + 1)] : [heading];
   });
 }
+
+/** A card of the tree: all the zones of one name, or a run of zones that share theirs with none. */
+export interface TreeGroup {
+  key: string;
+  /** Absent from a run of single zones. */
+  name?: string;
+  zones: Zone[];
+}
+
+export function treeGroups(zones: readonly Zone[]): TreeGroup[] {
+  const groups: TreeGroup[] = [];
+  for (const named of groupedByPart(zones, 0)) {
+    const { id: key, name } = named[0]!;
+    const last = groups.at(-1);
+    if (named.length > 1) groups.push({ key, name, zones: named });
+    else if (last && !last.name) last.zones.push(...named);
+    else groups.push({ key, zones: named });
+  }
+  return groups;
+}

@@ -26,8 +26,15 @@ test('whoever signs in owns the sample company, and can have a change emitted', 
   const server = await startTestServer('sqlite', { standIn: true, sample: true });
   const user = await TestUser.signIn(server);
   const [{ id: companyId }] = (await user.call('GET', '/companies')).body.companies;
-  const { role, branches, items, stockLevels } = await new TestCompany(companyId, user).page();
-  expect([role, branches.length, items.length, stockLevels.length]).toEqual(['owner', 3, 40, 120]);
+  const { role, branches, zones, items, stockLevels } = await new TestCompany(
+    companyId,
+    user,
+  ).page();
+  expect([role, branches.length, items.length]).toEqual(['owner', 3, 40]);
+  expect(items[0]).toMatchObject({ otherBarcodes: [{ units: expect.any(Number) }] });
+  expect(Object.keys(items[0]!.minimums)).toHaveLength(2);
+  const goodsIn = zones.find(zone => zone.name === 'Goods in')!;
+  expect(stockLevels.filter(level => level.zoneId === goodsIn.id).length).toBeGreaterThan(5);
   expect(stockLevels.some(level => level.quantity === 0)).toBe(true);
 
   const device = await connect(user);

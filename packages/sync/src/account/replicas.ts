@@ -6,6 +6,7 @@ import { Replica, type ReplicaSettings } from '../company/replica';
 import { COMPANY_SHAPE } from '../company/storedCompany';
 import type { KeyValueStorage } from '../ports';
 import { DurableStore, failToRead } from '../storage/durableStore';
+import type { TallyHeader } from '../tally/storedTallies';
 
 export interface OpenCompany {
   replica: Replica;
@@ -74,6 +75,8 @@ export class Replicas {
       'databaseId',
       'membership',
       'tally',
+      'tallies',
+      'tallyLines',
       'queue',
       'notices',
       'doubts',
@@ -83,13 +86,16 @@ export class Replicas {
     const read = (field: string): string | null => JSON.parse(texts[field] ?? 'null');
     // A sharded field's own key lists its shards.
     const hasAny = (field: string): boolean => Boolean(read(field)?.length);
+    const headers: TallyHeader[] = JSON.parse(texts.tallies ?? '[]');
+    // A company that was not opened since an upgrade still has the one `tally` of former formats.
+    const hasTally = read('tally') !== null || headers.some(each => each.unknownCodes.length > 0);
     return {
       cursor: read('cursor'),
       databaseId: read('databaseId'),
       membership: (read('membership') ?? 'active') as Membership,
       hasQueue: hasAny('queue'),
       hasHistory: hasAny('history'),
-      hasUnseenWork: read('tally') !== null || ['queue', 'notices', 'doubts'].some(hasAny),
+      hasUnseenWork: hasTally || ['tallyLines', 'queue', 'notices', 'doubts'].some(hasAny),
     };
   }
 

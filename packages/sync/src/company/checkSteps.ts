@@ -2,11 +2,12 @@ import type { SyncCheck } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import { mapShards } from '../storage/shards';
+import { talliesOf, withTallies } from '../tally/storedTallies';
+import { momentsOfTally, withRedatedScans } from '../tally/tally';
 import type { ServerClock } from '../time/serverClock';
 import { datedAt } from './changes';
 import { type CompanyState, type Membership, unlessUnchanged } from './companyState';
 import { listsOf, momentOf } from './queue';
-import { momentsOfTally, withRedatedScans } from './tally';
 
 export function membershipOf(
   { databaseId }: Pick<CompanyState, 'databaseId'>,
@@ -21,7 +22,9 @@ export function membershipOf(
 function withCheckedTimes(state: CompanyState, clock: ServerClock): CompanyState {
   const queued = listsOf(state.queue).waiting.filter(pending => pending.unchecked);
   const moments = new Map(queued.map(pending => [pending, momentOf(pending)]));
-  const scans = momentsOfTally(state.tally).filter(moment => moment.unchecked);
+  const scans = talliesOf(state)
+    .flatMap(momentsOfTally)
+    .filter(moment => moment.unchecked);
   if (moments.size + scans.length === 0) return state;
   const redated = clock.redate([...moments.values(), ...scans]);
   const queue = mapShards(state.queue, pending => {
@@ -30,8 +33,9 @@ function withCheckedTimes(state: CompanyState, clock: ServerClock): CompanyState
     const operation = datedAt(pending.operation, moment.at);
     return { ...pending, operation, unchecked: undefined, doubt: moment.doubt };
   });
-  const { tally } = state;
-  return { ...state, queue, tally: scans.length > 0 ? withRedatedScans(tally!, redated) : tally };
+  if (scans.length === 0) return { ...state, queue };
+  const tallies = talliesOf(state).map(tally => withRedatedScans(tally, redated));
+  return withTallies({ ...state, queue }, tallies);
 }
 
 /** A removal takes effect later, once the queue has been answered. */

@@ -9,7 +9,8 @@ import {
 } from '@mbi/domain';
 
 import type { ActivityQuery, CompanyApi } from '../api/companyApi';
-import { defineAction } from '../storage/action';
+import { type Action, defineAction } from '../storage/action';
+import { TallyActions } from '../tally/tallyActions';
 import { type Banner, bannerDismissed } from './banners';
 import { type Change, datedAt, type MovementEntry, undoOf } from './changes';
 import type { CompanyState } from './companyState';
@@ -20,7 +21,6 @@ import { rejectedDiscarded } from './queueActions';
 import { afterViewing } from './recents';
 import { RejectedActions } from './rejectedActions';
 import type { Replica } from './replica';
-import { TallyActions } from './tallyActions';
 
 const PREVIEW_TIMEOUT_MS = 2_000;
 
@@ -56,7 +56,7 @@ export class CompanyActions {
     private readonly sources: ActionSources,
   ) {
     this.outbox = new Outbox(replica, sources);
-    this.tally = new TallyActions(replica, this.outbox, sources);
+    this.tally = new TallyActions(replica, this.outbox, sources, this.undo.bind(this));
     this.rejected = new RejectedActions(replica, this.outbox, sources);
   }
 
@@ -73,7 +73,10 @@ export class CompanyActions {
    * Several are undone as a tally of their own, which the log shows as one row. Those that were
    * rejected have nothing to undo, and just leave the list.
    */
-  undo(originals: readonly (StockOperation | MovementEntry)[]): Promise<SaveResult> {
+  undo(
+    originals: readonly (StockOperation | MovementEntry)[],
+    ...alongside: Action<CompanyState>[]
+  ): Promise<SaveResult> {
     const idOf = (original: StockOperation | MovementEntry): string =>
       'payload' in original ? original.id : original.entityId;
     const tallyId = originals.length > 1 ? this.sources.newId() : undefined;
@@ -86,6 +89,7 @@ export class CompanyActions {
           .reverse();
       },
       rejectedDiscarded(originals.map(idOf)),
+      ...alongside,
     );
   }
 

@@ -10,6 +10,7 @@ import type {
 } from '@mbi/domain';
 
 import { shardOfId, type Shards } from '../storage/shards';
+import type { StoredTallies } from '../tally/storedTallies';
 import type { Banner } from './banners';
 import type { Doubt } from './doubts';
 import type { History } from './history';
@@ -18,7 +19,6 @@ import type { NameList } from './nameList';
 import type { Notice } from './notices';
 import type { PendingOp } from './queue';
 import type { Recents } from './recents';
-import type { Tally } from './tally';
 import type { TallyNames } from './unsentLines';
 
 // Both counts are part of the stored format. Android reads at most 2 MB an entry, and older
@@ -56,7 +56,7 @@ export interface Confirmed extends ItemRecords {
 export type Membership = SyncCheck['membership'] | 'otherDatabase';
 
 /** Everything that one user's device stores about one company. */
-export interface CompanyState extends Confirmed {
+export interface CompanyState extends Confirmed, StoredTallies {
   /** The pages of an unfinished pull, one a shard. */
   staged: Shards<PackedSnapshot>;
   queue: Shards<PendingOp>;
@@ -64,8 +64,7 @@ export interface CompanyState extends Confirmed {
   doubts: Shards<Doubt>;
   notices: Shards<Notice>;
   banners: readonly Banner[];
-  tally: Tally | null;
-  /** Kept at a removal, so that the tally can still be listed. */
+  /** Kept at a removal, so that tallies can still be listed. */
   tallyNames: TallyNames;
   recents: Recents;
   membership: Membership;

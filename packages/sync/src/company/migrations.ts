@@ -2,18 +2,16 @@ import type { PackedItem, PackedLevel } from '@mbi/domain';
 
 import type { StoredShape } from '../storage/durableStore';
 import { allOf, type Shards } from '../storage/shards';
+import { type FormerTally, migrateTally } from '../tally/formerTally';
+import { NO_TALLIES, withTallies } from '../tally/storedTallies';
+import { hasContents } from '../tally/tally';
 import type { Banner } from './banners';
 import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
 import { ItemMerger } from './itemMerger';
 import { NO_RECENTS, type Recents } from './recents';
-import type { Tally, TallyLine } from './tally';
 
 type Stored = Record<string, unknown>;
 type FormerRow = [item: PackedItem, levels: PackedLevel[]];
-
-type FormerTally = Omit<Tally, 'lines'> & {
-  lines: (Omit<TallyLine, 'scanned'> & { countedAt: string })[];
-};
 
 const FORMER_RESTORE_BANNER: Banner = {
   kind: 'restore',
@@ -22,13 +20,6 @@ const FORMER_RESTORE_BANNER: Banner = {
   isDismissible: true,
 };
 
-function migrateTally({ lines, ...tally }: FormerTally): Tally {
-  return {
-    ...tally,
-    lines: lines.map(({ countedAt, ...line }) => ({ ...line, scanned: { at: countedAt } })),
-  };
-}
-
 /** Formats 1 and 2 differ only in their rows, from which all that follows from an item is rebuilt. */
 function migrate(
   { habits = NO_RECENTS, isRemoved, wasRestored, tally, ...stored }: Stored,
@@ -36,6 +27,7 @@ function migrate(
 ): Partial<CompanyState> {
   const merger = new ItemMerger(NOTHING_CONFIRMED);
   for (const [item, levels] of rows) merger.addItem(item, levels);
+  const tallies = (tally ? [migrateTally(tally as FormerTally)] : []).filter(hasContents);
   return {
     ...stored,
     ...merger.result((stored.zones ?? {}) as CompanyState['zones']),
@@ -43,7 +35,7 @@ function migrate(
     recents: habits as Recents,
     membership: isRemoved ? 'removed' : 'active',
     banners: wasRestored ? [FORMER_RESTORE_BANNER] : [],
-    tally: tally ? migrateTally(tally as FormerTally) : null,
+    ...withTallies(NO_TALLIES, tallies, tallies[0]?.id),
   };
 }
 

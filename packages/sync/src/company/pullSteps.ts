@@ -2,6 +2,7 @@ import type { Directory, PackedSnapshot } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import { allOf, appended } from '../storage/shards';
+import { talliesOf } from '../tally/storedTallies';
 import { type Banner, restoreBanner, roleBanner, withBanner } from './banners';
 import { type CompanyState, NOTHING_CONFIRMED, unlessUnchanged } from './companyState';
 import { countAgainNoticeOf, doubtsOf, reviewDoubts } from './doubts';
@@ -10,7 +11,7 @@ import { mergePages, prepareMerge } from './mergePages';
 import { outcomeNoticesOf, withNotices } from './notices';
 import { listsOf, type PendingOp, without, withOutcomes } from './queue';
 import { NO_RECENTS } from './recents';
-import { namesInTally } from './unsentLines';
+import { namesInTallies } from './unsentLines';
 
 /** The operations that the pages pulled so far are known to contain, and the time to note for them. */
 export interface Covered {
@@ -136,7 +137,8 @@ function afterRemoval(held: CompanyState, covered: Covered, directory: Directory
     banners: [],
     recents: NO_RECENTS,
     membership: 'removed',
-    tallyNames: state.cursor === null ? state.tallyNames : namesInTally(directory, state.tally),
+    tallyNames:
+      state.cursor === null ? state.tallyNames : namesInTallies(directory, talliesOf(state)),
   };
 }
 

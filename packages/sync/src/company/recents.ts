@@ -8,6 +8,8 @@ export interface Recents {
   /** Zones that stock was adjusted in or taken from. */
   recentZoneIds: readonly string[];
   recentDestinationIds: readonly string[];
+  /** Zones that a tally received into. */
+  receivingZoneIds?: readonly string[];
   lastReason: AdjustReason;
   lastBranchId: string | null;
   /** The branch that the list of items is narrowed to. */
@@ -38,6 +40,11 @@ export function afterSaving(recents: Recents, operation: Operation, directory: D
   return {
     ...afterViewing(recents, payload.itemId),
     recentZoneIds: putFirst(recents.recentZoneIds, zoneId),
+    ...(kind === 'stock.adjust' &&
+      payload.tallyId &&
+      payload.reason === 'received' && {
+        receivingZoneIds: putFirst(recents.receivingZoneIds ?? [], zoneId),
+      }),
     lastBranchId: directory.zone(zoneId)?.branchId ?? null,
     ...(kind === 'stock.adjust'
       ? { lastReason: payload.reason }

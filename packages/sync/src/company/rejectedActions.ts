@@ -1,6 +1,8 @@
 import { isStockOperation, placeKeyOf } from '@mbi/domain';
 
 import type { Action } from '../storage/action';
+import { withReplacedId } from '../tally/tally';
+import { talliesChanged } from '../tally/tallyActions';
 import type { Change } from './changes';
 import type { CompanyState } from './companyState';
 import type { ActionSources, Outbox, SaveResult } from './outbox';
@@ -8,8 +10,6 @@ import { listsOf, type PendingOp, type RejectedGroup } from './queue';
 import { rejectedAmong, rejectedDiscarded } from './queueActions';
 import type { Replica } from './replica';
 import { type Correction, retriesOf } from './retries';
-import { withReplacedId } from './tally';
-import { tallyEdited } from './tallyActions';
 
 const idsOf = (changes: readonly PendingOp[]): string[] =>
   changes.map(({ operation }) => operation.id);
@@ -76,7 +76,9 @@ export class RejectedActions {
       idsOf(dependents.filter(({ operation }) => isStockOperation(operation))),
       () => ({ replace: { [payload.id]: existingId } }),
       rejectedDiscarded(idsOf([cause, ...dependents])),
-      tallyEdited(tally => tally && withReplacedId(tally, payload.id, existingId)),
+      talliesChanged(tallies => [
+        tallies.map(tally => withReplacedId(tally, payload.id, existingId)),
+      ]),
     );
   }
 

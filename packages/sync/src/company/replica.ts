@@ -6,6 +6,8 @@ import { SyncLoop } from '../loop/syncLoop';
 import type { Cancel, Clock } from '../ports';
 import type { DurableStore } from '../storage/durableStore';
 import { allOf } from '../storage/shards';
+import { talliesOf } from '../tally/storedTallies';
+import { momentsOfTally } from '../tally/tally';
 import type { Moment } from '../time/moment';
 import type { ServerClock } from '../time/serverClock';
 import { CompanyView } from '../view/companyView';
@@ -13,7 +15,6 @@ import { ItemSearch } from '../view/itemSearch';
 import { Replay } from '../view/replay';
 import type { CompanyState } from './companyState';
 import { listsOf, momentOf } from './queue';
-import { momentsOfTally } from './tally';
 
 // Lets the first screen paint before the indexes are built.
 const WARM_UP_DELAY_MS = 50;
@@ -31,11 +32,12 @@ export interface ReplicaSettings {
 }
 
 /** Whatever the user does next comes after these. */
-function storedMoments({ activity, queue, tally }: CompanyState): Moment[] {
-  const latestEntry = allOf(activity)
+function storedMoments(state: CompanyState): Moment[] {
+  const latestEntry = allOf(state.activity)
     .slice(-1)
     .map(({ receivedAt }) => ({ at: receivedAt }));
-  return [...latestEntry, ...allOf(queue).map(momentOf), ...momentsOfTally(tally)];
+  const scans = talliesOf(state).flatMap(momentsOfTally);
+  return [...latestEntry, ...allOf(state.queue).map(momentOf), ...scans];
 }
 
 /** One company on this device: its store, the view of it, and the loop that keeps it in step. */

@@ -1,4 +1,5 @@
 import type { StoredShape } from '../storage/durableStore';
+import { NO_TALLIES } from '../tally/storedTallies';
 import { type CompanyState, NOTHING_CONFIRMED } from './companyState';
 import { FORMER_FORMATS } from './migrations';
 import { NO_RECENTS } from './recents';
@@ -12,7 +13,7 @@ export const COMPANY_SHAPE: StoredShape<CompanyState> = {
     doubts: {},
     notices: {},
     banners: [],
-    tally: null,
+    ...NO_TALLIES,
     tallyNames: {},
     recents: NO_RECENTS,
     membership: 'active',
@@ -30,6 +31,7 @@ export const COMPANY_SHAPE: StoredShape<CompanyState> = {
     'history',
     'doubts',
     'notices',
+    'tallyLines',
   ],
   lineFields: ['items', 'names', 'history'],
   patchedFields: ['items'],

@@ -1,7 +1,7 @@
 import { type Description, type Directory, formatQuantity, REASONS, zonePath } from '@mbi/domain';
 
+import { holdsWork, isSaved, PURPOSE_LABELS, type Tally, type TallyLine } from '../tally/tally';
 import type { PendingOp } from './queue';
-import type { Tally } from './tally';
 
 /** Something that has not reached the book, in enough words for a colleague to enter it. */
 export interface UnsentLine extends Description {
@@ -16,44 +16,57 @@ export function unsentLineOf({ operation, description }: PendingOp): UnsentLine 
   return { ...description, id, note: ('note' in payload && payload.note) || null, at };
 }
 
-/** By id: the name of each item in a tally, and the path of each zone. */
-export type TallyNames = Readonly<Record<string, string>>;
+/** By id: the name of each item and branch in the tallies, and the path of each zone. */
+export type TallyNames = Readonly<Record<string, string | undefined>>;
 
-export function namesInTally(directory: Directory, tally: Tally | null): TallyNames {
-  const zoneIds = [tally?.zoneId, tally?.choices?.toZoneId].flatMap(id => id || []);
-  return Object.fromEntries([
-    ...zoneIds.map(id => [id, zonePath(directory, id)]),
-    ...(tally?.lines ?? []).map(({ itemId }) => [itemId, directory.item(itemId)?.name]),
+export function namesInTallies(directory: Directory, tallies: readonly Tally[]): TallyNames {
+  const ids = tallies.flatMap(({ placeId, destinationId, lines }) => [
+    ...[placeId, destinationId],
+    ...lines.flatMap(line => [line.itemId, line.fromZoneId, line.toZoneId]),
   ]);
+  const nameOf = (id: string): string | undefined =>
+    directory.zone(id)
+      ? zonePath(directory, id)
+      : (directory.item(id) ?? directory.branch(id))?.name;
+  return Object.fromEntries(ids.flatMap(id => (id ? [[id, nameOf(id)]] : [])));
 }
 
-function placeAndPurpose(names: TallyNames, { zoneId, choices }: Tally): string {
-  const place = names[zoneId] ?? 'Unknown zone';
-  if (!choices) return place;
-  const { kind, sign, toZoneId } = choices;
-  if (kind === 'transfer') return names[toZoneId] ? `${place} → ${names[toZoneId]}` : place;
-  const direction = kind === 'other' ? `, ${sign > 0 ? 'added' : 'removed'}` : '';
-  return `${REASONS[kind].label}${direction} · ${place}`;
+function purposeAndPlaces(names: TallyNames, tally: Tally, line?: TallyLine): string {
+  const { purpose, reason, placeId = '', destinationId = '' } = tally;
+  const places = [line?.fromZoneId ?? placeId, line?.toZoneId ?? destinationId]
+    .flatMap(id => names[id] ?? [])
+    .join(' → ');
+  const labels = [purpose && PURPOSE_LABELS[purpose], reason && REASONS[reason].label, places];
+  return labels.filter(Boolean).join(' · ');
 }
 
-export function unsentLinesOfTally(names: TallyNames, tally: Tally | null): UnsentLine[] {
-  if (!tally) return [];
-  const common = { detail: placeAndPurpose(names, tally), note: tally.choices?.note || null };
+export function unsentLinesOfTally(names: TallyNames, tally: Tally): UnsentLine[] {
+  if (!holdsWork(tally)) return [];
   const lineOf = (
     id: string,
     units: number,
     name: string,
-    at: string | null = null,
-  ): UnsentLine => {
+    line?: TallyLine,
+  ): Omit<UnsentLine, 'at'> => {
     const amount = formatQuantity(units);
-    return { ...common, id, title: `Scanned ${amount} ${name}`, amount, at };
+    const detail = purposeAndPlaces(names, tally, line);
+    return { id, title: `Scanned ${amount} ${name}`, detail, amount, note: tally.note || null };
   };
   return [
-    ...tally.lines.map(({ operationId, itemId, quantity, scanned }) =>
-      lineOf(operationId, quantity, names[itemId] ?? 'Unknown item', scanned.at),
-    ),
-    ...tally.unknownCodes.map(({ barcode, scans, scanned }) =>
-      lineOf(barcode, scans, `of the unknown code ${barcode}`, scanned?.at),
-    ),
+    ...tally.lines
+      .filter(line => isSaved(tally, line))
+      .map(line => ({
+        ...lineOf(
+          line.id,
+          line.quantity + (line.added ?? 0),
+          names[line.itemId] ?? 'Unknown item',
+          line,
+        ),
+        at: line.scanned?.at ?? null,
+      })),
+    ...tally.unknownCodes.map(({ code, scans, scanned }) => ({
+      ...lineOf(tally.id + code, scans, `of the unknown code ${code}`),
+      at: scanned?.at ?? null,
+    })),
   ];
 }

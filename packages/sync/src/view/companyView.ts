@@ -28,9 +28,10 @@ import type { Notice } from '../company/notices';
 import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
 import type { Recents } from '../company/recents';
-import type { Tally } from '../company/tally';
-import { namesInTally, type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
+import { namesInTallies, type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
+import { openTallyOf, talliesOf } from '../tally/storedTallies';
+import { hasContents, type Tally } from '../tally/tally';
 import { BranchStockView } from './branchStockView';
 import type { Undo } from './confirmedBooks';
 import type { ItemSearch } from './itemSearch';
@@ -62,6 +63,7 @@ export class CompanyView {
   readonly waiting: readonly PendingOp[];
   readonly rejected: readonly PendingOp[];
   readonly recents: Recents;
+  /** The one that scans go to. It may be empty. */
   readonly tally: Tally | null;
 
   private readonly books: Draft;
@@ -77,7 +79,8 @@ export class CompanyView {
     ({ waiting: this.waiting, rejected: this.rejected } = listsOf(state.queue));
     this.membership = state.membership;
     this.isRemoved = state.membership === 'removed';
-    ({ recents: this.recents, tally: this.tally } = state);
+    this.recents = state.recents;
+    this.tally = openTallyOf(state);
     this.isLoaded = state.cursor !== null;
     this.pullProgress = pullProgressOf(state);
     this.books = replay.draft;
@@ -280,13 +283,18 @@ export class CompanyView {
     return this.listed('banners', () => [membershipBanner(membership, this.name), ...banners]);
   }
 
-  /** The scans of a tally that this user may no longer save, to list with the unsent changes. */
+  /** Those that are unfinished, oldest first. */
+  get tallies(): readonly Tally[] {
+    return this.listed('tallies', () => talliesOf(this.state).filter(hasContents));
+  }
+
+  /** The scans of the tallies that this user may no longer save, to list with the unsent changes. */
   strandedTallyLines(): readonly UnsentLine[] {
     return this.listed('stranded', () => {
-      if (this.isRemoved) return unsentLinesOfTally(this.state.tallyNames, this.tally);
-      return can(this.role, 'moveStock')
-        ? []
-        : unsentLinesOfTally(namesInTally(this, this.tally), this.tally);
+      const { isRemoved, role, tallies, state } = this;
+      if (!isRemoved && can(role, 'moveStock')) return [];
+      const names = isRemoved ? state.tallyNames : namesInTallies(this, tallies);
+      return tallies.flatMap(tally => unsentLinesOfTally(names, tally));
     });
   }
 

@@ -1,0 +1,173 @@
+import { formatQuantity } from '@mbi/domain';
+import type { Review, ReviewedLine, Tally, UnknownCode } from '@mbi/sync';
+import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Button, Row, type Section, section, Tick } from '@/components';
+import { useCompany } from '@/hooks';
+import { useNavigate } from '@/navigation';
+import { device } from '@/platform/device';
+
+import { countOf } from '../records/wording';
+import { amountOf, describeLine, whySetAside } from './wording';
+
+/** A section whose first row, if there is one, acts on all the others. */
+function listOf<Entry>(
+  texts: Pick<Section, 'key' | 'header' | 'footer' | 'placeholder'>,
+  action: ReactNode,
+  entries: readonly Entry[],
+  rows: { keyOf(entry: Entry): string; renderRow(entry: Entry): ReactNode },
+): Section {
+  const listed = section({ ...texts, data: entries, ...rows });
+  if (!action || entries.length === 0) return listed;
+  return {
+    ...listed,
+    count: entries.length + 1,
+    keyAt: index => (index === 0 ? 'action' : listed.keyAt(index - 1)),
+    renderAt: index => (index === 0 ? action : listed.renderAt(index - 1)),
+  };
+}
+
+export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review): Section[] {
+  const { unknownCodes, placeId: zoneId = '' } = tally;
+  const actions = device.company.tally;
+  const lineRows = {
+    keyOf: ({ line }: ReviewedLine) => line.id,
+    renderRow: (reviewed: ReviewedLine) => <LineRow tally={tally} reviewed={reviewed} />,
+  };
+  const bookRows = {
+    keyOf: (itemId: string) => itemId,
+    renderRow: (itemId: string) => <BookRow itemId={itemId} zoneId={zoneId} />,
+  };
+  const isShort =
+    lines[0]?.problem &&
+    tally.purpose !== 'count' &&
+    lines.some(({ problem }) => problem?.code === 'insufficient_stock');
+  const isEmpty = lines.length + unknownCodes.length + rest.length + passedOver.length === 0;
+  const isWaiting = unknownCodes.length > 0;
+  return [
+    listOf(
+      { key: 'lines', placeholder: isEmpty ? 'Nothing scanned yet.' : undefined },
+      isShort && (
+        <ActionRow title="Take only what is available" onPress={() => actions.takeWhatIsThere()} />
+      ),
+      lines.filter(({ line }) => !line.isRest),
+      lineRows,
+    ),
+    section({
+      key: 'unknown',
+      header: 'Set aside',
+      footer: 'These are not saved. They stay until you say what they are, or remove them.',
+      data: unknownCodes,
+      keyOf: ({ code }) => code,
+      renderRow: unknown => <CodeRow {...unknown} />,
+    }),
+    listOf(
+      {
+        key: 'rest',
+        header: isWaiting
+          ? 'Not scanned. To set them to 0, first settle the codes above'
+          : 'Not scanned',
+        footer: 'These stay as they are, unless you set them.',
+      },
+      !isWaiting && (
+        <ActionRow
+          title="Set the rest to 0"
+          value={countOf(rest.length, 'item')}
+          onPress={() => actions.zeroRest()}
+        />
+      ),
+      rest,
+      bookRows,
+    ),
+    listOf(
+      { key: 'zeroed', header: 'Set to 0' },
+      <ActionRow title="Leave them as they are" onPress={() => actions.keepRest()} />,
+      lines.filter(({ line }) => line.isRest),
+      lineRows,
+    ),
+    section({
+      key: 'passed over',
+      header: 'Counted by a colleague',
+      footer: 'These were counted here in the last 12 hours, and stay as they are.',
+      data: passedOver,
+      ...bookRows,
+    }),
+  ];
+}
+
+function ActionRow(props: { title: string; value?: string; onPress(): unknown }): ReactNode {
+  return <Row strong chevron={false} {...props} />;
+}
+
+function LineRow({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }): ReactNode {
+  const { line, problem, colleagueCount } = reviewed;
+  const { id: lineId, itemId, quantity, wanted } = line;
+  const navigate = useNavigate();
+  const name = useCompany(view => view.item(itemId)?.name ?? 'Unknown item');
+  const detail = useCompany(view => describeLine(view, tally, reviewed), shallowEqual);
+  const open = (): void => navigate('TallyLine', { itemId, lineId });
+  if (problem)
+    return <Row problem title={name} detail={detail} value={amountOf(line)} onPress={open} />;
+
+  const isUnpicked = wanted !== undefined && quantity === 0;
+  const isBlank = isUnpicked && wanted === 0;
+  return (
+    <Row
+      title={name}
+      detail={detail}
+      quantity={isUnpicked ? wanted || '–' : amountOf(line)}
+      quiet={isUnpicked}
+      chevron={false}
+      onPress={open}
+      leading={
+        wanted !== undefined && (
+          <Tick
+            label={`Picked ${name}`}
+            checked={quantity > 0 && quantity >= wanted}
+            onPress={isBlank ? open : () => device.company.tally.tick(lineId)}
+          />
+        )
+      }
+      trailing={
+        colleagueCount &&
+        line.added === undefined && (
+          <Button
+            plain
+            primary
+            label={`Add to ${formatQuantity(colleagueCount.quantity)}`}
+            onPress={() => device.company.tally.toggleColleagueCount(lineId)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** An item that the book has on the shelf, and the count has not met. */
+function BookRow({ itemId, zoneId }: { itemId: string; zoneId: string }): ReactNode {
+  const navigate = useNavigate();
+  const name = useCompany(view => view.item(itemId)?.name ?? 'Unknown item');
+  const book = useCompany(view => view.quantity(itemId, zoneId));
+  return (
+    <Row
+      title={name}
+      value={`Book ${formatQuantity(book)}`}
+      chevron={false}
+      onPress={() => navigate('TallyLine', { itemId })}
+    />
+  );
+}
+
+function CodeRow({ code, scans }: UnknownCode): ReactNode {
+  const navigate = useNavigate();
+  const reason = useCompany(view => whySetAside(view, code).reason);
+  return (
+    <Row
+      title={code}
+      detail={reason}
+      value={countOf(scans, 'scan')}
+      onPress={() => navigate('UnknownCode', { code })}
+    />
+  );
+}
