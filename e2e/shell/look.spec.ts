@@ -109,7 +109,7 @@ async function startTally(page: Page, zoneId?: string) {
   await heading(page, 'Put away').waitFor();
   await typeAsScanner(page, BARCODE);
   await typeAsScanner(page, UNKNOWN_BARCODE);
-  await text(page, /1 code set aside/).waitFor();
+  await text(page, /1 code set aside/).last().waitFor();
   await page.goto('/');
   await inspect(page, 'unfinished tallies');
 }

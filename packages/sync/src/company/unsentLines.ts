@@ -1,6 +1,14 @@
-import { type Description, type Directory, formatQuantity, REASONS, zonePath } from '@mbi/domain';
+import {
+  can,
+  type Description,
+  type Directory,
+  formatQuantity,
+  REASONS,
+  zonePath,
+} from '@mbi/domain';
 
 import { holdsWork, isSaved, PURPOSE_LABELS, type Tally, type TallyLine } from '../tally/tally';
+import type { CompanyView } from '../view/companyView';
 import type { PendingOp } from './queue';
 
 /** Something that has not reached the book, in enough words for a colleague to enter it. */
@@ -40,7 +48,7 @@ function purposeAndPlaces(names: TallyNames, tally: Tally, line?: TallyLine): st
   return labels.filter(Boolean).join(' · ');
 }
 
-export function unsentLinesOfTally(names: TallyNames, tally: Tally): UnsentLine[] {
+function unsentLinesOfTally(names: TallyNames, tally: Tally): UnsentLine[] {
   if (!holdsWork(tally)) return [];
   const lineOf = (
     id: string,
@@ -69,4 +77,12 @@ export function unsentLinesOfTally(names: TallyNames, tally: Tally): UnsentLine[
       at: scanned?.at ?? null,
     })),
   ];
+}
+
+/** After a removal the records are gone, and `keptNames` stands in for them. */
+export function strandedLinesOf(view: CompanyView, keptNames: TallyNames): UnsentLine[] {
+  const { isRemoved, role, tallies } = view;
+  if (!isRemoved && can(role, 'moveStock')) return [];
+  const names = isRemoved ? keptNames : namesInTallies(view, tallies);
+  return tallies.flatMap(tally => unsentLinesOfTally(names, tally));
 }

@@ -1,7 +1,6 @@
 import {
   type ActivityEntry,
   type Branch,
-  can,
   type Draft,
   type EntryFilter,
   inWalkingOrder,
@@ -28,7 +27,7 @@ import type { Notice } from '../company/notices';
 import { type PullProgress, pullProgressOf } from '../company/pullSteps';
 import { groupRejected, listsOf, type PendingOp, type RejectedGroup } from '../company/queue';
 import type { Recents } from '../company/recents';
-import { namesInTallies, type UnsentLine, unsentLinesOfTally } from '../company/unsentLines';
+import { strandedLinesOf, type UnsentLine } from '../company/unsentLines';
 import { allOf } from '../storage/shards';
 import { openTallyOf, talliesOf } from '../tally/storedTallies';
 import { hasContents, type Tally } from '../tally/tally';
@@ -290,12 +289,7 @@ export class CompanyView {
 
   /** The scans of the tallies that this user may no longer save, to list with the unsent changes. */
   strandedTallyLines(): readonly UnsentLine[] {
-    return this.listed('stranded', () => {
-      const { isRemoved, role, tallies, state } = this;
-      if (!isRemoved && can(role, 'moveStock')) return [];
-      const names = isRemoved ? state.tallyNames : namesInTallies(this, tallies);
-      return tallies.flatMap(tally => unsentLinesOfTally(names, tally));
-    });
+    return this.listed('stranded', () => strandedLinesOf(this, this.state.tallyNames));
   }
 
   private listed<T>(key: string, list: () => T): T {
