@@ -135,7 +135,7 @@ test('from a branch, counting a shelf, setting the rest to 0 and starting the ne
     await button(page, 'Review 1').click();
     await row(page, 'Set the rest to 0').click();
     await button(page, 'Save count').click();
-    await expect(button(page, /^Count in.*Till/)).toBeVisible();
+    await expect(button(page, 'Count in Till')).toBeVisible();
   });
   await expect.poll(() => held(item => item.floor)).toEqual([0, 1, 2]);
   expect(taps).toBe(4);

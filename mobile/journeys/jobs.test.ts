@@ -130,7 +130,7 @@ test('Count, from a branch and on to its next shelf', async () => {
 
   await phone.restart();
   await tap('Count', 'Set the rest to 0', 'Save count');
-  await see('Depot, Goods in');
+  await see('Goods in', 'Count in');
   // An empty shelf needs no scan.
   await tap('Review', 'Set the rest to 0', 'Save count');
   phone.goOnline();

@@ -84,7 +84,10 @@ describe('a move from a whole branch', () => {
   test('asks for a line with no shelf there, and the answer serves the rest', async () => {
     await shop.scan(ann, 5);
     await shop.scan(ann, 3, nut);
-    expect(review()).toMatchObject({ canSave: false, lines: [{ needsShelf: true }, {}] });
+    expect(review()).toMatchObject({
+      canSave: false,
+      lines: [{ needsShelf: true }, { toZoneId: shop.zoneB }],
+    });
     await shop.finish(tally().change({ spareZoneId: till }));
     expect(lines()).toEqual(['Nut 3 A→Till', 'Bolt M6 5 A→B']);
   });

@@ -61,15 +61,17 @@ export function Button({
   );
 }
 
+/** `quiet` is for a row, whose quantity has to outweigh its icons. */
 export function IconButton({
   icon,
   label,
   disabled,
+  quiet,
   onPress,
-}: Action & { icon: IconName }): ReactNode {
+}: Action & { icon: IconName; quiet?: boolean }): ReactNode {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={26} tone={disabled ? 'muted' : 'ink'} />
+      <Icon name={icon} size={quiet ? 20 : 26} tone={disabled || quiet ? 'muted' : 'ink'} />
     </Touchable>
   );
 }

@@ -35,7 +35,7 @@ interface Props {
   checked?: boolean;
   /** With `checked`: the row is on or off by itself. */
   isCheckbox?: boolean;
-  /** Cuts a long title, where the row has to stay low. */
+  /** Cuts a long title or place, where the row has to stay low. */
   oneLine?: boolean;
   /** Makes the row open and close the rows below it. */
   expanded?: boolean;
@@ -154,7 +154,12 @@ function contentOf(props: Props): ReactNode {
           />
         )}
         {detail && textOf(detail) ? (
-          <PhraseText phrase={detail} variant="caption" tone={quietTone} />
+          <PhraseText
+            phrase={detail}
+            oneLine={props.oneLine && typeof detail !== 'string'}
+            variant="caption"
+            tone={quietTone}
+          />
         ) : null}
         {stacked && figures}
       </View>

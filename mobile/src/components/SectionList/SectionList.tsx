@@ -18,15 +18,24 @@ interface SectionSource<T> extends GroupTexts {
   data: readonly T[];
   keyOf(entry: T): string;
   renderRow(entry: T): ReactNode;
+  /** A row above the entries, while there are any. */
+  firstRow?: ReactNode;
 }
 
 /** Hides the type of the entries, so that one list can hold sections of different things. */
-export function section<T>({ data, keyOf, renderRow, ...rest }: SectionSource<T>): Section {
+export function section<T>({
+  data,
+  keyOf,
+  renderRow,
+  firstRow,
+  ...rest
+}: SectionSource<T>): Section {
+  const first = firstRow && data.length > 0 ? 1 : 0;
   return {
     ...rest,
-    count: data.length,
-    keyAt: index => keyOf(data[index] as T),
-    renderAt: index => renderRow(data[index] as T),
+    count: first + data.length,
+    keyAt: index => (index < first ? 'first row' : keyOf(data[index - first] as T)),
+    renderAt: index => (index < first ? firstRow : renderRow(data[index - first] as T)),
   };
 }
 

@@ -2,7 +2,7 @@ import { formatQuantity } from '@mbi/domain';
 import { hasContents, holdsWork, type Review, type Tally } from '@mbi/sync';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { type Action, confirm, Screen, useSubmit } from '@/components';
+import { type Action, confirm, dismissSnackbar, Screen, useSubmit } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
@@ -74,6 +74,11 @@ function TallyReview(): ReactNode {
     close();
   };
 
+  const scan = (): void => {
+    dismissSnackbar();
+    toCamera();
+  };
+
   const problemCount = review.lines.filter(line => line.problem).length;
   const problems = `${countOf(problemCount, 'line')} cannot be saved as ${problemCount > 1 ? 'they are' : 'it is'}.`;
   const saving = { label: saveLabelOf(tally), disabled: !review.canSave, onPress: () => run(save) };
@@ -95,7 +100,7 @@ function TallyReview(): ReactNode {
       sections={reviewSections(tally, review)}
       error={problemCount > 0 ? problems : failure}
       bottomActions={[
-        tally.purpose && { label: 'Scan', onPress: toCamera },
+        tally.purpose && { label: 'Scan', onPress: scan },
         { primary: true, ...(question ?? saving) },
       ]}
     >

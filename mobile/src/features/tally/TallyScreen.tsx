@@ -9,7 +9,7 @@ import { useTallyJob } from './useTallyJob';
 
 /** The camera of a job that began on another screen, to which Back returns. */
 export function TallyScreen(): ReactNode {
-  const job = useTallyJob({ namesPurpose: true });
+  const job = useTallyJob({ isFromPlace: true });
   return (
     <RequirePermission to="moveStock" title="Tally">
       {job ? <Camera job={job} /> : <NoTally />}

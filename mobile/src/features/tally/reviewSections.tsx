@@ -11,23 +11,6 @@ import { device } from '@/platform/device';
 import { countOf } from '../records/wording';
 import { amountOf, describeLine, whySetAside } from './wording';
 
-/** A section whose first row, if there is one, acts on all the others. */
-function listOf<Entry>(
-  texts: Pick<Section, 'key' | 'header' | 'footer' | 'placeholder'>,
-  action: ReactNode,
-  entries: readonly Entry[],
-  rows: { keyOf(entry: Entry): string; renderRow(entry: Entry): ReactNode },
-): Section {
-  const listed = section({ ...texts, data: entries, ...rows });
-  if (!action || entries.length === 0) return listed;
-  return {
-    ...listed,
-    count: entries.length + 1,
-    keyAt: index => (index === 0 ? 'action' : listed.keyAt(index - 1)),
-    renderAt: index => (index === 0 ? action : listed.renderAt(index - 1)),
-  };
-}
-
 export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review): Section[] {
   const { unknownCodes, placeId: zoneId = '' } = tally;
   const actions = device.company.tally;
@@ -40,20 +23,20 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
     renderRow: (itemId: string) => <BookRow itemId={itemId} zoneId={zoneId} />,
   };
   const isShort =
-    lines[0]?.problem &&
     tally.purpose !== 'count' &&
     lines.some(({ problem }) => problem?.code === 'insufficient_stock');
   const isEmpty = lines.length + unknownCodes.length + rest.length + passedOver.length === 0;
   const isWaiting = unknownCodes.length > 0;
   return [
-    listOf(
-      { key: 'lines', placeholder: isEmpty ? 'Nothing scanned yet.' : undefined },
-      isShort && (
+    section({
+      key: 'lines',
+      placeholder: isEmpty ? 'Nothing scanned yet.' : undefined,
+      firstRow: isShort && (
         <ActionRow title="Take only what is available" onPress={() => actions.takeWhatIsThere()} />
       ),
-      lines.filter(({ line }) => !line.isRest),
-      lineRows,
-    ),
+      data: lines.filter(({ line }) => !line.isRest),
+      ...lineRows,
+    }),
     section({
       key: 'unknown',
       header: 'Set aside',
@@ -62,30 +45,29 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
       keyOf: ({ code }) => code,
       renderRow: unknown => <CodeRow {...unknown} />,
     }),
-    listOf(
-      {
-        key: 'rest',
-        header: isWaiting
-          ? 'Not scanned. To set them to 0, first settle the codes above'
-          : 'Not scanned',
-        footer: 'These stay as they are, unless you set them.',
-      },
-      !isWaiting && (
+    section({
+      key: 'rest',
+      header: isWaiting
+        ? 'Not scanned. To set them to 0, first settle the codes above'
+        : 'Not scanned',
+      footer: 'These stay as they are, unless you set them.',
+      firstRow: !isWaiting && (
         <ActionRow
           title="Set the rest to 0"
           value={countOf(rest.length, 'item')}
           onPress={() => actions.zeroRest()}
         />
       ),
-      rest,
-      bookRows,
-    ),
-    listOf(
-      { key: 'zeroed', header: 'Set to 0' },
-      <ActionRow title="Leave them as they are" onPress={() => actions.keepRest()} />,
-      lines.filter(({ line }) => line.isRest),
-      lineRows,
-    ),
+      data: rest,
+      ...bookRows,
+    }),
+    section({
+      key: 'zeroed',
+      header: 'Set to 0',
+      firstRow: <ActionRow title="Leave them as they are" onPress={() => actions.keepRest()} />,
+      data: lines.filter(({ line }) => line.isRest),
+      ...lineRows,
+    }),
     section({
       key: 'passed over',
       header: 'Counted by a colleague',

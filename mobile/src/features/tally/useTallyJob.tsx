@@ -1,5 +1,5 @@
 import { formatQuantity } from '@mbi/domain';
-import { hasContents, holdsWork, type Tally } from '@mbi/sync';
+import { branchIdOf, hasContents, holdsWork, type Tally } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -19,8 +19,11 @@ import { useTallyNavigation } from './useTallyNavigation';
 import { useOnTallyScan } from './useTallyScans';
 import { leadOf, placesOf, titleOf } from './wording';
 
-/** The open tally as the camera shows it, on the Scan tab and over any other screen alike. */
-export function useTallyJob({ namesPurpose = false } = {}): ScanJob | undefined {
+/**
+ * The open tally as the camera shows it. With `isFromPlace` it began on a branch or a zone, so its
+ * branch is obvious, and no bar names its purpose.
+ */
+export function useTallyJob({ isFromPlace = false } = {}): ScanJob | undefined {
   const tally = useCompany(view => view.tally);
   const onScan = useOnTallyScan();
   const [isTyping, setTyping] = useState(false);
@@ -29,7 +32,7 @@ export function useTallyJob({ namesPurpose = false } = {}): ScanJob | undefined 
     onScan,
     heading: (
       <View style={styles.heading}>
-        <PlacePill tally={tally} namesPurpose={namesPurpose} />
+        <PlacePill tally={tally} isFromPlace={isFromPlace} />
         <IconButton
           icon={isTyping ? 'keyboard-off-outline' : 'keyboard-outline'}
           label={isTyping ? 'Stop typing codes' : 'Type a code'}
@@ -43,16 +46,19 @@ export function useTallyJob({ namesPurpose = false } = {}): ScanJob | undefined 
 }
 
 /** Once something is scanned, only the review changes a place, so the pill then leads there. */
-function PlacePill({ tally, namesPurpose }: { tally: Tally; namesPurpose: boolean }): ReactNode {
+function PlacePill({ tally, isFromPlace }: { tally: Tally; isFromPlace: boolean }): ReactNode {
   const navigate = useNavigate();
   const { toReview } = useTallyNavigation();
   const { card } = useFills();
   const isUnplaced = useCompany(view => lacksPlace(view, tally));
-  const places = useCompany(view => placesOf(view, tally), shallowEqual);
+  const places = useCompany(
+    view => placesOf(view, tally, isFromPlace ? branchIdOf(view, tally.placeId) : undefined),
+    shallowEqual,
+  );
   const hasChoice = useCompany(view => zonesInUse(view) > 1);
   const isMove = tally.purpose === 'move';
   const lead = isMove && tally.destinationId ? '' : leadOf(tally);
-  const words = namesPurpose ? `${titleOf(tally)} ${lead.toLowerCase()}`.trim() : lead;
+  const words = isFromPlace ? `${titleOf(tally)} ${lead.toLowerCase()}`.trim() : lead;
   const choose = (): void => {
     if ((holdsWork(tally) || tally.list) && !isUnplaced) toReview();
     else navigate('TallyPlace', { end: isMove ? 'destination' : 'place', next: 'scan' });
@@ -60,7 +66,7 @@ function PlacePill({ tally, namesPurpose }: { tally: Tally; namesPurpose: boolea
   const pill = (
     <View style={[styles.pill, card]}>
       {words ? (
-        <Text variant="label" tone="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" tone="muted" maxFontSizeMultiplier={1.3} style={styles.whole}>
           {words}
         </Text>
       ) : null}
@@ -126,5 +132,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.pill,
   },
+  whole: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

@@ -39,9 +39,12 @@ export function nameOfPlace(
 }
 
 /** "Warehouse → Mill Road" */
-export function placesOf(view: CompanyView, { placeId, destinationId }: Tally): Phrase {
-  const destination = nameOfPlace(view, destinationId, branchIdOf(view, placeId));
-  return joinPhrases([nameOfPlace(view, placeId), destination], ' → ');
+export function placesOf(view: CompanyView, tally: Tally, obviousBranchId?: string): Phrase {
+  const { placeId, destinationId, list } = tally;
+  const branchId = branchIdOf(view, placeId);
+  const isSaid = list === 'putAway' && destinationId === branchId;
+  const destination = !isSaid && nameOfPlace(view, destinationId, branchId);
+  return joinPhrases([nameOfPlace(view, placeId, obviousBranchId), destination], ' → ');
 }
 
 const itemCountOf = (lines: readonly TallyLine[]): string =>
@@ -136,7 +139,7 @@ export function describeLine(view: CompanyView, tally: Tally, reviewed: Reviewed
   return joinPhrases([
     shelvesOf(view, tally, reviewed) ?? (purpose && zoneId && !problem && effect),
     describeColleagueCount(view, reviewed),
-    describeCases(line),
+    !tally.list && describeCases(line),
     problem?.reason,
   ]);
 }

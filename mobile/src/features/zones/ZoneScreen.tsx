@@ -2,7 +2,7 @@ import { placeLabel } from '@mbi/domain';
 import { type ReactNode, useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { EmptyState, Group, IconButton, Row, Screen, section } from '@/components';
+import { EmptyState, IconButton, Row, Screen, section } from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useGoBack, useNavigate } from '@/navigation';
 
@@ -59,6 +59,9 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
         section({
           key: 'items',
           placeholder: query ? `Nothing here matches “${query}”.` : undefined,
+          firstRow: takesStock && !query && (
+            <Row icon="plus" title={add.label} chevron={false} onPress={add.onPress} />
+          ),
           data: itemIds,
           keyOf: id => id,
           renderRow: id => (
@@ -73,11 +76,6 @@ export function ZoneScreen({ route }: ScreenProps<'Zone'>): ReactNode {
       bottomActions={jobs}
     >
       <ArchivedNotice noun="zone" record={zone} />
-      {takesStock && itemCount > 0 && !query && (
-        <Group>
-          <Row icon="plus" title={add.label} chevron={false} onPress={add.onPress} />
-        </Group>
-      )}
       {itemCount === 0 && !query && (
         <EmptyState
           icon="tray"
@@ -97,11 +95,13 @@ function RowControls(props: { item: { id: string; name: string }; zoneId: string
   return (
     <>
       <IconButton
+        quiet
         icon="swap-horizontal"
         label={`Transfer ${item.name}`}
         onPress={() => navigate('Transfer', params)}
       />
       <IconButton
+        quiet
         icon="plus-minus-variant"
         label={`Adjust ${item.name}`}
         onPress={() => navigate('Adjust', params)}

@@ -21,7 +21,7 @@ export interface ReviewedLine {
 /** What a tally would be saved as, and what stands in the way. */
 export interface Review {
   missing: ReturnType<typeof missingIn>;
-  /** Those that stand in the way first. Then a picker's walking order, or else the latest first. */
+  /** Those with a problem first. Then a picker's walking order, or else the latest first. */
   lines: ReviewedLine[];
   canSave: boolean;
   /** For a count: the ids of the items that it has not met, and the shelf that saving it opens. */
@@ -61,9 +61,7 @@ function inOrder(view: CompanyView, tally: Tally, lines: ReviewedLine[]): Review
   const steps = new Map<string | undefined, number>(zones.map(({ id }, step) => [id, step]));
   const stepOf = ({ zoneId, toZoneId }: ReviewedLine): number =>
     steps.get(isByDestination ? toZoneId : zoneId) ?? zones.length;
-  const isClear = ({ problem, needsShelf }: ReviewedLine): number =>
-    Number(!problem && !needsShelf);
-  // A list must hold still while it is ticked.
+  const isClear = ({ problem }: ReviewedLine): number => Number(!problem);
   return (tally.list ? lines : lines.reverse()).sort(
     (a, b) => isClear(a) - isClear(b) || stepOf(a) - stepOf(b),
   );
