@@ -182,6 +182,27 @@ describe.each(ENGINES)('on %s', engine => {
     expect([result.units.inFile, await goods.cursor()]).toEqual([36, before]);
   });
 
+  test.each([
+    [
+      'Date,Time,Time Zone,Item,Qty,Price Point Name,SKU,Gross Sales,Event Type,Location,Count',
+      '2030-03-19,10:15:00,London,Bolt M6,2.0,Regular,,£1.00,Payment,Depot,2',
+    ],
+    [
+      'Date,Receipt number,Receipt type,SKU,Item,Variant,Quantity,Gross sales,POS,Store,Status',
+      '3/19/30 10:15 AM,1-1001,Sale,,Bolt M6,,2.000,1.00,POS 1,Depot,Closed',
+    ],
+    [
+      'Name,Financial Status,Created at,Lineitem quantity,Lineitem name,Lineitem price,Location',
+      '#1001,paid,2030-03-19 11:15:00 +0100,2,Bolt M6,0.50,Depot',
+    ],
+  ])('a till’s export is read without mapping: %s', async (...lines) => {
+    const { rows, units, notices } = await goods.preview(csv(...lines), {
+      ...sold,
+      decimal: 'point',
+    });
+    expect([rows[0].date, units.after, notices]).toEqual(['2030-03-19 10:15:00', 48, []]);
+  });
+
   test('a file without dates needs a time', async () => {
     const file = csv('Name,Branch,Qty', 'Bolt M6,Depot,1');
     expect((await goods.preview(file, sold)).questions).toEqual(['at']);

@@ -1,4 +1,5 @@
 import {
+  type Books,
   Draft,
   isStockOperation,
   type Operation,
@@ -18,6 +19,8 @@ import { loadPast } from './past';
 import { keysOf } from './reader';
 import { saveDraft, type Settled } from './saveDraft';
 import { refusalOf, type Submission, submissionOf } from './submission';
+
+const PART_OPERATIONS = 250;
 
 export interface Request {
   caller: Caller;
@@ -68,11 +71,15 @@ async function withoutExcess(
   return settled.filter(each => !excess.has(each));
 }
 
-/** Decides the requests in order and writes what they do. Answers with each one's outcomes. */
+/**
+ * Decides the requests in order and writes what they do. Answers with each one's outcomes. With
+ * several parts, PostgreSQL writes each while the next is decided.
+ */
 export async function applyRequests(
   commit: Commit,
-  requests: readonly Request[],
+  ...parts: (readonly Request[])[]
 ): Promise<Outcome[][]> {
+  const requests = parts.flat();
   const emails = keysOf(requests.map(({ caller }) => caller.email));
   const [members, known] = await Promise.all([
     commit.findRows('memberships', ['email'], emails),
@@ -90,7 +97,8 @@ export async function applyRequests(
   if (await redateFutureLines(commit, books.allLevels())) {
     books = await LoadedBooks.load(commit, operations);
   }
-  const draft = new Draft(books);
+  let base: Books = books;
+  let draft = new Draft(base);
   const now = toIso(commit.nowMs);
   const settled: Settled[] = [];
 
@@ -108,27 +116,36 @@ export async function applyRequests(
     if (memberships.has(caller.email)) settled.push({ caller, submission, outcome });
     return outcome;
   };
-  const outcomes = requests.map(request =>
-    request.submissions.map(
-      submission => known.get(request.caller.id + submission.id) ?? settle(request, submission),
-    ),
-  );
-  if (draft.lateLines.length > 0) reviewDraft(draft, books, await loadPast(commit, draft));
-  saveDraft(commit, draft, books, await withoutExcess(commit, settled, roleOf));
+  const outcomes: Outcome[][] = [];
+  for (const part of parts) {
+    if (outcomes.length > 0) {
+      await commit.startSaving();
+      [base, draft] = [draft, new Draft(draft)];
+    }
+    for (const request of part) {
+      const knownOf = ({ id }: Submission): Outcome | undefined =>
+        known.get(request.caller.id + id);
+      outcomes.push(request.submissions.map(each => knownOf(each) ?? settle(request, each)));
+    }
+    if (draft.lateLines.length > 0) reviewDraft(draft, base, await loadPast(commit, draft));
+    saveDraft(commit, draft, base, await withoutExcess(commit, settled.splice(0), roleOf));
+  }
   return outcomes;
 }
 
 /**
- * Decides new operations that the server made for a user, in order and as `/ops` does, and has the commit write what they do.
- * A commit takes one call, since its rows are written at its end.
+ * Decides new operations that the server made for a user, in order and as `/ops` does, and has the
+ * commit write what they do. A commit takes one call, since its last rows are written at its end.
  */
 export async function applyOperations(
   commit: Commit,
   caller: Caller,
   operations: readonly Operation[],
 ): Promise<Outcome[]> {
-  const [outcomes] = await applyRequests(commit, [
-    { caller, submissions: operations.map(submissionOf), isInternal: true },
-  ]);
-  return outcomes!;
+  const submissions = operations.map(submissionOf);
+  const parts: Request[][] = [];
+  while (submissions.length > 0) {
+    parts.push([{ caller, submissions: submissions.splice(0, PART_OPERATIONS), isInternal: true }]);
+  }
+  return (await applyRequests(commit, ...parts)).flat();
 }

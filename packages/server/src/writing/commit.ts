@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { type ChangeNotice, movementsOf, type Unlogged } from '@mbi/domain';
 
@@ -19,6 +20,7 @@ export class Commit extends CompanyReader {
   readonly tag = newTag();
   private readonly head: CompanyRow;
   private readonly lastBatches: RowBatch[] = [];
+  private readonly saving: Promise<void>[] = [];
 
   constructor(
     database: Database,
@@ -50,6 +52,13 @@ export class Commit extends CompanyReader {
   /** For rows that this commit will not read back. They share the seal's round trip. */
   saveAtEnd(...batches: RowBatch[]): void {
     this.lastBatches.push(...batches);
+  }
+
+  /** Sends the rows that wait for the end, without waiting until they are written. The seal does. */
+  async startSaving(): Promise<void> {
+    const saved = this.saveRows(...this.lastBatches.splice(0));
+    this.saving.push(saved);
+    await Promise.race([saved, setImmediate()]);
   }
 
   editCompany(changes: Partial<CompanyRow>): void {
@@ -87,10 +96,11 @@ export class Commit extends CompanyReader {
     const { company, head, tag } = this;
     const { id: companyId, stamp } = head;
     if (stamp === company.stamp) return;
-    await this.saveRows(
+    const saved = this.saveRows(
       ...this.lastBatches,
       { table: 'companies', rows: [head], replaceBy: ['id'] },
       { table: 'commits', rows: [{ companyId, stamp, tag }] },
     );
+    await Promise.all([...this.saving, saved]);
   }
 }

@@ -43,10 +43,11 @@ export function describeColumns(
     const { heading, target, meaning, index } = column;
     const cell = rows.find(({ cells }) => isFilled(cells[index]))?.cells[index];
     const units = unreadUnitsIn(column, rows, read.style);
-    const isTheirSum =
-      hasShops && units === unitsRead && (meaning === 'quantity' || isTotal(heading));
+    const isSumOfShops = hasShops && (meaning === 'quantity' || isTotal(heading));
+    // A till's export repeats its quantities, as under Square's Count.
+    const isRepeat = units === unitsRead && (isSumOfShops || read.kind !== 'stock');
     const example = cell === undefined ? null : String(cell).slice(0, EXAMPLE_LENGTH);
-    return { heading, target, example, unreadUnits: isTheirSum ? null : units };
+    return { heading, target, example, unreadUnits: isRepeat ? null : units };
   });
   const notices = described.flatMap(({ heading, unreadUnits }) =>
     unreadUnits === null
