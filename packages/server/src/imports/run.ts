@@ -16,7 +16,7 @@ import type { PlanHead } from './plan';
 import { findKnown } from './planning/loading';
 import { dropped, type LinePlan, ResultBuilder } from './result';
 
-export interface PlannedImport {
+interface PlannedImport {
   caller: Caller;
   /** As it was before the file was planned. */
   company: Access;

@@ -29,7 +29,7 @@ interface Codes {
 /** More namesakes than this are too many to tell apart anyway. */
 const MAX_NAMESAKES = 100;
 
-export const nameKeyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, ' ');
+const nameKeyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, ' ');
 const codedNameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
   `${Number(hasSku)}${Number(hasBarcode)}${nameKeyOf(name)}`;
 const branchKeyOf = (name: string): string => fold(name).replace(/\.$/, '');
