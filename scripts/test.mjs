@@ -27,7 +27,7 @@ async function runSuite(name, command, output) {
 await bringUpToDate();
 
 // Browser tests spend much of their time waiting, and Jest fills the gaps.
-const jestWorkers = Math.ceil(availableParallelism() / 2);
+const jestWorkers = Math.ceil(availableParallelism() * 0.75);
 const results = await Promise.all([
   runSuite('Playwright', 'playwright test', 'inherit'),
   runSuite('Jest', `jest --maxWorkers ${jestWorkers}`, 'pipe'),
