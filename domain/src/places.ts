@@ -1,5 +1,5 @@
 import type { Branch, Zone } from './records';
-import { searchAmong, searchTextOf, withoutPunctuation } from './search';
+import { exactAmong, searchAmong, searchTextOf, withoutPunctuation } from './search';
 import { fold, naturalKey, type Place, placeLabel, shortPlace, sortNaturally } from './text';
 
 export function inWalkingOrder<T extends Place>(zones: readonly T[]): T[] {
@@ -28,6 +28,9 @@ export function searchZones<T extends Place>(
   const branch = searchTextOf([branchName]);
   return searchAmong(zones, query, zone => `${searchTextOfPlace(zone)} ${branch}`);
 }
+
+export const exactZones = <T extends Place>(zones: readonly T[], query: string): T[] =>
+  exactAmong(zones, query, searchTextOfPlace);
 
 /** Without case, accents, punctuation or leading zeros. Spaces count only between numbers. */
 function lookOf(label: string): string {

@@ -97,6 +97,16 @@ export function readSearch(query: string): Search {
 const has = (text: string, spellings: Spellings): boolean =>
   spellings.some(spelling => text.includes(spelling));
 
+/** The values that have all that was typed as one of their names. */
+export function exactAmong<T>(
+  values: readonly T[],
+  query: string,
+  textOf: (value: T) => string,
+): T[] {
+  const { whole } = readSearch(query);
+  return values.filter(value => has(textOf(value), whole));
+}
+
 /** The values that a query finds: exact matches first, and otherwise in their order. */
 export function searchAmong<T>(
   values: readonly T[],

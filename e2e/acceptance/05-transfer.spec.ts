@@ -1,5 +1,5 @@
 import { button, openTab } from '../shell/controls';
-import { expectQuantity, fillTransfer, openItem, row, save, ZONE_A } from '../stock/screens';
+import { expectQuantity, fillTransfer, openItem, save, shelf, ZONE_A } from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 
 test.use({ serverMode: 'real' });
@@ -14,8 +14,8 @@ test('Check 5: 20 of 50 move from A to B in Shop, as one transfer entry', async 
   await fillTransfer(page, 20);
   await save(page);
 
-  await expectQuantity(row(page, ZONE_A), 30);
-  await expectQuantity(row(page, 'B'), 20);
+  await expectQuantity(shelf(page, 'Depot', ZONE_A), 30);
+  await expectQuantity(shelf(page, 'Shop', 'B'), 20);
   await openTab(page, 'Activity');
   await expect(button(page, 'Synced')).toBeVisible();
   await expect(button(page, /Transfer/)).toHaveCount(1);

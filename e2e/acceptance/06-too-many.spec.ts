@@ -1,5 +1,5 @@
 import { alert, button, field } from '../shell/controls';
-import { choice, openZone, ZONE_A } from '../stock/screens';
+import { openZone, ZONE_A } from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 
 test.use({ serverMode: 'real' });
@@ -13,7 +13,6 @@ test('Check 6: a transfer of 31 from 30 has Save disabled, and says 30 available
   await device.enter(OWNER, company.name);
   await openZone(page, 'Depot', ZONE_A);
   await button(page, 'Transfer Bolt M6').click();
-  await choice(page, 'Shop › B').click();
 
   await field(page, 'Quantity').fill('31');
   await page.keyboard.press('Enter');

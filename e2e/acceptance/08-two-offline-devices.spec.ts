@@ -1,5 +1,5 @@
 import { button, openTab, text } from '../shell/controls';
-import { expectQuantity, fillTransfer, openItem, row, save, total } from '../stock/screens';
+import { expectQuantity, fillTransfer, openItem, save, shelf, total } from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 
 test.use({ serverMode: 'real' });
@@ -19,9 +19,9 @@ test('Check 8: of two offline transfers of the same 25, one is applied and one i
     await one.enter(OWNER, company.name);
     await one.goOffline();
     await openItem(one.page, 'Bolt M6');
-    await fillTransfer(one.page, 25, `Shop › ${zone}`);
+    await fillTransfer(one.page, 25, zone);
     await save(one.page);
-    await expectQuantity(row(one.page, zone), 25);
+    await expectQuantity(shelf(one.page, 'Shop', zone), 25);
   }
 
   await Promise.all([first.goOnline(), second.goOnline()]);
@@ -35,9 +35,9 @@ test('Check 8: of two offline transfers of the same 25, one is applied and one i
   const [loser, kept, reverted] = inB ? [second, 'B', 'C'] : [first, 'C', 'B'];
 
   await expect(button(loser.page, '1 rejected')).toBeVisible();
-  await expect(row(loser.page, reverted)).toHaveCount(0);
+  await expect(shelf(loser.page, 'Shop', reverted)).toHaveCount(0);
   for (const { page } of [first, second]) {
-    await expectQuantity(row(page, kept), 25);
+    await expectQuantity(shelf(page, 'Shop', kept), 25);
     await expectQuantity(total(page), 25);
   }
   await openTab(loser.page, 'Settings');

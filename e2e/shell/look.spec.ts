@@ -27,6 +27,8 @@ const PATHS = {
     'items/item/:itemId',
     'items/stock/:itemId/:branchId',
     'edit-item?itemId=:itemId',
+    'minimum/:itemId/:branchId',
+    'choose-branch',
     'choose-item',
     'adjust/:itemId',
     'transfer/:itemId',
@@ -109,7 +111,9 @@ async function startTally(page: Page, zoneId?: string) {
   await heading(page, 'Put away').waitFor();
   await typeAsScanner(page, BARCODE);
   await typeAsScanner(page, UNKNOWN_BARCODE);
-  await text(page, /1 code set aside/).last().waitFor();
+  await text(page, /1 code set aside/)
+    .last()
+    .waitFor();
   await page.goto('/');
   await inspect(page, 'unfinished tallies');
 }

@@ -107,8 +107,8 @@ test('a transfer’s detail shows both ends and its note, and reverses once', as
   await save(page);
   await openTab(page, 'Activity');
   await button(page, /Transfer/).click();
-  await expect(row(page, `Depot › ${ZONE_A}`)).toContainText(/From.*50 →.*30/);
-  await expect(row(page, 'Shop › B')).toContainText(/To.*0 →.*20/);
+  await expect(row(page, ZONE_A)).toContainText(/From Depot.*50 →.*30/);
+  await expect(row(page, 'B')).toContainText(/To Shop.*0 →.*20/);
   await expect(text(page, 'For the window')).toBeVisible();
 
   await button(page, 'Reverse').click();
@@ -165,7 +165,7 @@ test.describe('a log longer than the device keeps', () => {
   }) => {
     await openItem(page, 'Bolt M6');
     await row(page, 'Received').click();
-    await expect(row(page, `Depot › ${ZONE_A}`)).toContainText(/0 →.*50/);
+    await expect(row(page, ZONE_A)).toContainText(/0 →.*50/);
     await page.reload();
     await button(page, 'Reverse').click();
     await answer(page, 'Reverse adjustment');

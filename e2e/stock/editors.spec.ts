@@ -41,7 +41,7 @@ test('the barcode of an archived item says so, in any of its forms, and opens it
   const id = await company.addItem('Packing tape', { barcode: TAPE_BARCODE });
   await company.apply(company.operation('item.archive', { id }));
   await openTab(page, 'Items');
-  await expect(choice(page, 'Archived')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Archived' })).toBeVisible();
   await button(page, 'Add item').click();
   await fillIn(page, { Name: 'Tape', Barcode: '14006381333938' });
   await button(page, 'Save').click();
@@ -105,7 +105,7 @@ test('an item with stock cannot be deleted, and is archived instead', async ({ p
 
   await openTabHome(page, 'Items');
   await expect(row(page, 'Bolt M6')).toHaveCount(0);
-  await choice(page, 'Archived').click();
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
   await expect(row(page, 'Bolt M6')).toBeVisible();
 });
 
@@ -144,7 +144,7 @@ test('a branch is renamed, archived, restored and deleted', async ({ page }) => 
   await fillIn(page, { Name: 'Kiosk' });
   await choice(page, 'Other').click();
   await save(page);
-  await expect(text(page, 'Other · 0 units')).toBeVisible();
+  await expect(text(page, /^Other ·.* 0 units$/)).toBeVisible();
 
   await button(page, 'Edit').click();
   await button(page, 'Archive branch').click();

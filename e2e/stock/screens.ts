@@ -7,6 +7,8 @@ export const ZONE_A = 'A › Aisle 3 › Shelf 2';
 /** A row by the start of its name, which runs on into its details and quantity. */
 export const row = (page: Page, title: string) =>
   button(page, new RegExp(`^${title.replace(/[$()*+.?[\]^|]/g, '\\$&')}(\\s|$)`));
+/** On Item detail: a branch that has the item on one shelf. */
+export const shelf = (page: Page, branch: string, zone: string) => row(page, `${branch} ${zone}`);
 export const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 export const sheet = (page: Page) => page.getByRole('dialog');
 export const total = (page: Page) => page.getByTestId('total').filter({ visible: true });
@@ -53,11 +55,13 @@ export async function adjust(page: Page, reason: string, quantity: number | stri
   await save(page);
 }
 
-/** From Item detail, up to the tap on Save. */
-export async function fillTransfer(page: Page, quantity: number, to = 'Shop › B') {
+/** From Item detail, up to the tap on Save. With no `zone`, the only other one is preset. */
+export async function fillTransfer(page: Page, quantity: number, zone?: string) {
   await button(page, 'Transfer').click();
   await field(page, 'Quantity').fill(String(quantity));
-  await choice(page, to).click();
+  if (!zone) return;
+  await button(page, /Choose a zone$/).click();
+  await row(page, zone).click();
 }
 
 /** The taps that the page itself felt while the job was done. */

@@ -14,6 +14,7 @@ import {
   row,
   save,
   sheet,
+  shelf,
   total,
   ZONE_A,
 } from './screens';
@@ -37,8 +38,8 @@ test.describe('with 50 bolts in zone A', () => {
       element.click();
       element.click();
     });
-    await expectQuantity(row(page, ZONE_A), 30);
-    await expectQuantity(row(page, 'B'), 20);
+    await expectQuantity(shelf(page, 'Depot', ZONE_A), 30);
+    await expectQuantity(shelf(page, 'Shop', 'B'), 20);
     await expect(clock(page)).toHaveCount(0);
     expect(await logged(company, 'transfer')).toHaveLength(1);
   });
@@ -92,7 +93,7 @@ test.describe('with 50 bolts in zone A', () => {
     await expect(button(page, 'Save')).toBeDisabled();
   });
 
-  test('the zone is the one the user came from, and then stays in that branch', async ({
+  test('the zone is the one the user came from, and is asked for in a branch that never held the item', async ({
     page,
     northGoods: { company, bolt, zoneA, zoneB },
   }) => {
@@ -102,15 +103,15 @@ test.describe('with 50 bolts in zone A', () => {
     await openZone(page, 'Shop', 'B');
     await row(page, 'Bolt M6').click();
     await adjust(page, 'Sold', 1);
-    await expectQuantity(row(page, 'B'), 1);
+    await expectQuantity(shelf(page, 'Shop', 'B'), 1);
 
     await openItem(page, 'Nut M6');
     await button(page, 'Adjust').click();
-    await button(sheet(page), 'Sell from Shop › B').click();
+    await button(sheet(page), 'From Choose a zone').click();
     await row(page, ZONE_A).click();
     await field(page, 'Quantity').fill('4');
     await save(page);
-    await expectQuantity(row(page, ZONE_A), 5);
+    await expectQuantity(shelf(page, 'Depot', ZONE_A), 5);
   });
 
   test('"Add item here" receives an item that is created on the way', async ({ page }) => {

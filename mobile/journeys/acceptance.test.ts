@@ -157,7 +157,7 @@ test('8: of two offline transfers of the same 25, one is applied and one is reje
     const phone = await phoneOf(owner);
     phone.goOffline();
     await openItem('Bolt M6');
-    await fillTransfer(25, `Shop › ${zone}`);
+    await fillTransfer(25, zone);
     await save();
     await seeRow(zone, '25');
     phones.push(phone);

@@ -108,11 +108,13 @@ test('items, their sheets and Scan', async () => {
   await tap('Bolt M6');
   await arriveAt('Recent activity');
   await visit(phone, /^All \d+ zones/, 'Bin 1');
+  await visit(phone, 'Depot', 'Minimum');
+  await visit(phone, 'Set a minimum', 'Choose a branch');
   await visit(phone, 'All activity', 'Today');
   await visit(phone, 'Transfer', /available/);
   await tap('Adjust');
   await arriveAt('Received');
-  await visit(phone, /Depot ›|Choose a zone/, 'Shop');
+  await visit(phone, /^(A 3·2|Bin \d+)$/, 'Shop');
   await phone.back();
   await tap('Edit');
   await arriveAt('SKU');

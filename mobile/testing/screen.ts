@@ -109,6 +109,17 @@ export const seeRow = (...texts: Words[]) =>
     return lastOf(rows, `row with ${texts.join(', ')}`);
   });
 
+/**
+ * Waits until the texts are shown in this order, with any others between them. Not for a
+ * virtualised list, which reuses its rows in any order.
+ */
+export const seeInOrder = (...texts: string[]) =>
+  eventually(() => {
+    const left = [...texts];
+    for (const shown of shownTexts()) if (normalizer(shown) === left[0]) left.shift();
+    if (left.length > 0) throw new Error(`"${left[0]}" is not in its place`);
+  });
+
 export const seeNo = (text: Words) => eventually(() => expect(withText(text).length).toBe(0));
 
 /** Taps Save, or the button of that name, and waits for its sheet or editor to close. */

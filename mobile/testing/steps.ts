@@ -20,17 +20,17 @@ export async function openZone(branch: string, zone: string) {
 }
 
 /** From Item detail. */
-export async function adjust(reason: string, quantity: number) {
+export async function adjust(reason: string, quantity: number | string) {
   await tap('Adjust', reason);
   await fill({ Quantity: quantity });
   await save();
 }
 
-/** From Item detail, up to the tap on Save. */
-export async function fillTransfer(quantity: number, to = 'Shop › B') {
+/** From Item detail, up to the tap on Save. With no `zone`, the only other one is preset. */
+export async function fillTransfer(quantity: number, zone?: string) {
   await tap('Transfer');
   await fill({ Quantity: quantity });
-  await tap(to);
+  if (zone) await tap('Choose a zone', zone);
 }
 
 /** On Item detail. */

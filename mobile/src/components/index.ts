@@ -28,7 +28,7 @@ export { type Section, section } from './SectionList/SectionList';
 export { Segmented } from './Segmented/Segmented';
 export { Sheet } from './Sheet/Sheet';
 export { SnackbarHost } from './Snackbar/Snackbar';
-export { dismissSnackbar, messageOf, showSnackbar } from './Snackbar/snackbarMessages';
+export { dismissSnackbar, messageOf, showFailure, showSnackbar } from './Snackbar/snackbarMessages';
 export { type Phrase, PhraseText } from './Text/PhraseText';
 export { isTextLarge, Text } from './Text/Text';
 export { Tick } from './Tick/Tick';

@@ -45,7 +45,9 @@ export const MODAL_PATHS: Record<keyof ModalParams, { path: string; over?: strin
   BranchEditor: { path: 'edit-branch', over: 'branches/branch/:branchId' },
   ZoneEditor: { path: 'edit-zone/:branchId', over: 'branches/branch/:branchId' },
   ItemEditor: { path: 'edit-item', over: 'items/item/:itemId' },
+  Minimum: { path: 'minimum/:itemId/:branchId', over: 'items/item/:itemId' },
 
+  BranchPicker: { path: 'choose-branch', over: 'items' },
   ZonePicker: { path: 'choose-zone' },
   ItemPicker: { path: 'choose-item' },
   FilterPicker: { path: 'filter-activity/:field', over: 'activity' },

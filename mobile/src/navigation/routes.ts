@@ -45,8 +45,17 @@ export type ModalParams = {
   /** After Save, `next` opens the item, and with "receive" its Adjust sheet too. */
   ItemEditor: { itemId?: string; name?: string; barcode?: string; next?: 'open' | 'receive' };
 
-  /** `itemId` shows how much of that item each zone holds. */
-  ZonePicker: { purpose?: 'source' | 'destination'; itemId?: string; exceptZoneId?: string };
+  Minimum: { itemId: string; branchId: string };
+
+  /** A filter also offers all branches, and ticks `value`. */
+  BranchPicker: { purpose?: 'filter'; value?: string };
+  /** `itemId` shows how much of that item each zone holds. `branchId` is the branch shown first. */
+  ZonePicker: {
+    purpose?: 'source' | 'destination';
+    itemId?: string;
+    exceptZoneId?: string;
+    branchId?: string;
+  };
   /** `zoneId` shows that zone's quantities. */
   ItemPicker: { zoneId?: string; purpose?: 'filter' };
   FilterPicker: { field: 'branchId' | 'userId' | 'type'; value?: string };
@@ -91,6 +100,7 @@ export interface RouteResults {
   BranchEditor: EditorResult;
   ZoneEditor: EditorResult;
   ItemEditor: EditorResult;
+  BranchPicker: string;
   ZonePicker: string;
   ItemPicker: string;
   FilterPicker: string;

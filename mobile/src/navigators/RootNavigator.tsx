@@ -15,6 +15,7 @@ import { ProfileEditor } from '@/features/account/ProfileEditor';
 import { SignInAgainScreen, SignInScreen } from '@/features/account/SignInScreen';
 import { FilterPicker } from '@/features/activity/FilterPicker';
 import { BranchEditor } from '@/features/branches/BranchEditor';
+import { BranchPicker } from '@/features/branches/BranchPicker';
 import {
   DeleteCompanyEditor,
   NewCompanyEditor,
@@ -23,6 +24,7 @@ import {
 import { CompanyPicker } from '@/features/companies/CompanyPicker';
 import { ItemEditor } from '@/features/items/ItemEditor';
 import { ItemPicker } from '@/features/items/ItemPicker';
+import { MinimumSheet } from '@/features/items/MinimumSheet';
 import { InviteEditor, MemberEditor } from '@/features/members/MemberEditors';
 import { CaptureScreen } from '@/features/scan/CaptureScreen';
 import { PackSizeSheet } from '@/features/scan/PackSizeSheet';
@@ -119,6 +121,12 @@ const MODALS = (
       initialParams={{}}
     />
     <Screen name="TallyPlace" component={TallyPlacePicker} options={{ title: 'Choose a place' }} />
+    <Screen
+      name="BranchPicker"
+      component={BranchPicker}
+      options={{ title: 'Choose a branch' }}
+      initialParams={{}}
+    />
     <Screen name="FilterPicker" component={FilterPicker} options={{ title: 'Filter' }} />
     <Screen name="RetryRecord" component={RetryRecordEditor} options={{ title: 'Retry' }} />
   </>
@@ -128,6 +136,7 @@ const SHEETS = (
   <>
     <Screen name="Adjust" component={AdjustSheet} options={{ title: 'Adjust' }} />
     <Screen name="Transfer" component={TransferSheet} options={{ title: 'Transfer' }} />
+    <Screen name="Minimum" component={MinimumSheet} options={{ title: 'Minimum' }} />
     <Screen name="PackSize" component={PackSizeSheet} options={{ title: 'Add a code' }} />
     <Screen name="RetryMovement" component={RetryMovementSheet} options={{ title: 'Retry' }} />
     <Screen name="TallyLine" component={TallyLineSheet} options={{ title: 'Tally line' }} />

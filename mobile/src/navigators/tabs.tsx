@@ -55,8 +55,11 @@ export const TABS: readonly Tab[] = [
       name: 'Item',
       component: ItemDetail,
       paramsOf(view) {
-        const [itemId] = view.searchItemIds('', 'active', 1);
-        return itemId ? { itemId } : null;
+        const branchId = view.itemsBranchId;
+        const [itemId] = branchId
+          ? view.byBranch.itemIdsIn(branchId, '', 'active')
+          : view.searchItemIds('', 'active', 1);
+        return itemId ? { itemId, branchId } : null;
       },
     },
   },

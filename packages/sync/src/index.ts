@@ -45,5 +45,5 @@ export { systemClock } from './time/systemClock';
 export type { CompanyView, ShownEntry } from './view/companyView';
 export type { ItemScope } from './view/nameTable';
 export type { ResolvedCode } from './view/resolveCode';
-export { usualZoneId } from './view/usualZone';
+export { usualDestinationIds, usualSourceId, usualZoneId } from './view/usualZone';
 export { ApiError, type Challenge, type ChangeListener, type SecretStorage } from '@mbi/client';

@@ -19,7 +19,7 @@ interface ChipProps {
   label: string;
   selected?: boolean;
   icon?: IconName;
-  role?: 'button' | 'radio';
+  role?: 'button' | 'radio' | 'checkbox';
   /** Shares the width of its line with the others. */
   fills?: boolean;
   onPress: Press;
@@ -32,7 +32,7 @@ export function Chip(props: ChipProps): ReactNode {
   return (
     <Touchable
       role={role}
-      aria-checked={role === 'radio' ? Boolean(selected) : undefined}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={onPress}
       style={[styles.target, fills && styles.filling]}
     >
@@ -72,9 +72,9 @@ export function ChipLine({ label, role = 'toolbar', fills, children }: LineProps
 
 /** One choice among a few. With `fills`, they share the line, so that five fit on a phone. */
 export function Chips<Value extends string>(
-  props: ChoiceProps<Value> & { fills?: boolean; trailing?: ReactNode },
+  props: ChoiceProps<Value> & { fills?: boolean },
 ): ReactNode {
-  const { label, options, value, onChange, fills, trailing } = props;
+  const { label, options, value, onChange, fills } = props;
   return (
     <ChipLine role="radiogroup" label={label} fills={fills}>
       {options.map(option => (
@@ -87,7 +87,6 @@ export function Chips<Value extends string>(
           onPress={() => onChange(option.value)}
         />
       ))}
-      {trailing}
     </ChipLine>
   );
 }

@@ -51,7 +51,9 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
 function Dialog(question: OpenQuestion): ReactNode {
   const { title, message, confirmLabel, cancelLabel, instead, answer } = question;
   const colors = usePalette();
-  useDismissKey(() => answer(false));
+  const cancel = { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) };
+  const accept = { label: confirmLabel, primary: true, onPress: () => answer(true) };
+  useDismissKey(cancel.onPress);
   return (
     <Overlay modal>
       <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
@@ -71,8 +73,9 @@ function Dialog(question: OpenQuestion): ReactNode {
               </Text>
             ) : null}
           </ScrollView>
-          <View style={styles.texts}>
-            {instead && (
+          {instead ? (
+            <View style={styles.texts}>
+              <Button {...accept} />
               <Button
                 label={instead.label}
                 onPress={() => {
@@ -80,14 +83,11 @@ function Dialog(question: OpenQuestion): ReactNode {
                   return instead.onPress();
                 }}
               />
-            )}
-            <ActionBar
-              actions={[
-                { label: cancelLabel ?? 'Cancel', onPress: () => answer(false) },
-                { label: confirmLabel, primary: true, onPress: () => answer(true) },
-              ]}
-            />
-          </View>
+              <Button plain {...cancel} />
+            </View>
+          ) : (
+            <ActionBar actions={[cancel, accept]} />
+          )}
         </ModalView>
       </View>
     </Overlay>

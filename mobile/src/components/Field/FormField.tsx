@@ -24,14 +24,17 @@ export function useZodForm<Typed extends FieldValues, Parsed extends FieldValues
 interface Props<Typed extends FieldValues, Parsed> extends FieldProps {
   control: Control<Typed, unknown, Parsed>;
   name: FieldPath<Typed>;
+  /** Another field whose error an edit of this one may settle. */
+  deps?: FieldPath<Typed>;
 }
 
 export function FormField<Typed extends FieldValues, Parsed>({
   control,
   name,
+  deps,
   ...rest
 }: Props<Typed, Parsed>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   return (
     <Field
       ref={field.ref}

@@ -3,7 +3,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, size, space, themed, useFills } from '@/theme';
 
+import type { Action } from '../Button/Button';
 import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
 
 export interface GroupTexts {
   header?: string;
@@ -17,12 +19,13 @@ export function Group({
   header,
   footer,
   placeholder,
+  action,
   children,
-}: GroupTexts & { children?: ReactNode }): ReactNode {
+}: GroupTexts & { action?: Action | false; children?: ReactNode }): ReactNode {
   const hasRows = Children.toArray(children).length > 0;
   if (!hasRows && !placeholder) return null;
   return (
-    <GroupSlice first last header={header} footer={footer}>
+    <GroupSlice first last header={header} footer={footer} action={action}>
       {hasRows ? children : <Placeholder text={placeholder} />}
     </GroupSlice>
   );
@@ -31,11 +34,14 @@ export function Group({
 interface SliceProps extends Omit<GroupTexts, 'placeholder'> {
   first: boolean;
   last: boolean;
+  /** A quiet line under the card, for what is seldom wanted. */
+  action?: Action | false;
   children: ReactNode;
 }
 
 /** A part of a group, so that a virtualised list can draw one a row at a time. */
-export function GroupSlice({ first, last, header, footer, children }: SliceProps): ReactNode {
+export function GroupSlice(props: SliceProps): ReactNode {
+  const { first, last, header, footer, action, children } = props;
   const { card } = useFills();
   if (!first && !last) return <View style={card}>{children}</View>;
   return (
@@ -53,6 +59,13 @@ export function GroupSlice({ first, last, header, footer, children }: SliceProps
           {footer}
         </Text>
       ) : null}
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone="muted">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -78,6 +91,13 @@ const styles = StyleSheet.create({
   group: { paddingBottom: space.lg },
   header: { paddingHorizontal: space.md, paddingBottom: space.sm },
   footer: { paddingHorizontal: space.md, paddingTop: space.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: size.target,
+    marginBottom: -space.sm,
+    paddingHorizontal: space.md,
+  },
   top: { overflow: 'hidden', borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   bottom: {
     overflow: 'hidden',

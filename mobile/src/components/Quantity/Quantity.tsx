@@ -20,6 +20,9 @@ interface Props {
   quiet?: boolean;
 }
 
+/** A longer change takes two lines, to leave room for its row's title. */
+const MOST_FIGURES_IN_LINE = 6;
+
 export function Quantity({ value, before, unit, pending, large, quiet }: Props): ReactNode {
   const clock = pending && (
     <Icon
@@ -30,8 +33,10 @@ export function Quantity({ value, before, unit, pending, large, quiet }: Props):
       style={!large && styles.clock}
     />
   );
+  const isLongChange = before !== undefined && `${before}${value}`.length > MOST_FIGURES_IN_LINE;
+  const small = [styles.small, !isTextLarge() && [styles.atEnd, isLongChange && styles.stacked]];
   return (
-    <View style={large ? styles.large : [styles.small, !isTextLarge() && styles.atEnd]}>
+    <View style={large ? styles.large : small}>
       {!large && clock}
       {before !== undefined && (
         <Text tone="muted" style={styles.figures}>{`${formatQuantity(before)} →`}</Text>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   atEnd: { justifyContent: 'flex-end', maxWidth: '50%' },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   large: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   clock: { alignSelf: 'center', marginEnd: space.xs },
   figures: { fontVariant: ['tabular-nums'] },

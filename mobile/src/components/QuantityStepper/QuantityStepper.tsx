@@ -18,6 +18,7 @@ interface Props {
   /** As typed, so that "1.5" can be refused and not cut. */
   value: string;
   onChange: (text: string) => void;
+  placeholder?: string;
   sign?: string;
   min?: number;
   autoFocus?: boolean;
@@ -82,7 +83,7 @@ export function QuantityStepper(props: Props): ReactNode {
           selectTextOnFocus
           {...onPhones}
           maxFontSizeMultiplier={1}
-          placeholder="0"
+          placeholder={props.placeholder ?? '0'}
           style={[variants.quantity, styles.input, { fontSize, width }]}
         />
       </View>

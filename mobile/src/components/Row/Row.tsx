@@ -40,7 +40,8 @@ interface Props {
   /** Makes the row open and close the rows below it. */
   expanded?: boolean;
   problem?: boolean;
-  chevron?: boolean | 'down';
+  /** 'blank' keeps its room, so that the quantity lines up with those around it. */
+  chevron?: boolean | 'down' | 'blank';
   onPress?: Press;
   /** Controls beside the row, which are targets of their own. */
   leading?: ReactNode;
@@ -168,7 +169,12 @@ function contentOf(props: Props): ReactNode {
         <Icon name="clock-outline" size={16} tone={quietTone} label="Pending" />
       )}
       {chevron && (
-        <Icon name={chevronOf(props)} size={20} tone={quietTone} style={styles.chevron} />
+        <Icon
+          name={chevronOf(props)}
+          size={20}
+          tone={quietTone}
+          style={[styles.chevron, chevron === 'blank' && styles.unseen]}
+        />
       )}
     </>
   );
@@ -193,5 +199,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
+  unseen: { opacity: 0 },
   chevron: { marginHorizontal: -space.xs },
 });

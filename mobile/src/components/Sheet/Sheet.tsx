@@ -38,7 +38,7 @@ interface Props {
   canSave?: boolean;
   /** Throw to show why it failed, or return false to stay open. Otherwise the sheet closes. */
   onSave?: () => unknown;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** With less room than this above the keyboard, the heading scrolls away to show the number. */

@@ -20,3 +20,5 @@ export const dismissSnackbar = (): void => currentSnackbar.set(null);
 
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
+
+export const showFailure = (error: unknown): void => showSnackbar({ message: messageOf(error) });

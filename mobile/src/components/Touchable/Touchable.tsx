@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { messageOf, showSnackbar } from '../Snackbar/snackbarMessages';
+import { showFailure } from '../Snackbar/snackbarMessages';
 
 /** While a returned promise is open, further taps are ignored. Its failure is shown. */
 export type Press = () => unknown;
@@ -28,7 +28,7 @@ export function Touchable({ onPress, style, pressedColor, ...rest }: Props): Rea
     try {
       await onPress();
     } catch (error) {
-      showSnackbar({ message: messageOf(error) });
+      showFailure(error);
     } finally {
       running.current = false;
     }

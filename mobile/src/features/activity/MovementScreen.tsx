@@ -1,4 +1,4 @@
-import { zonePath } from '@mbi/domain';
+import { placeLabel } from '@mbi/domain';
 import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -29,19 +29,41 @@ export function MovementScreen({ route }: ScreenProps<'Movement'>): ReactNode {
   );
 }
 
+interface End {
+  role: 'In' | 'From' | 'To';
+  zoneId: string;
+  was: number;
+  is: number;
+}
+
 /** Each zone that the movement touched, with what it held before and after. */
-function endsOf(
-  entry: ShownMovement,
-): { role?: string; zoneId: string; was: number; is: number }[] {
+function endsOf(entry: ShownMovement): End[] {
   if (entry.type === 'adjustment') {
     const { before, after } = entry;
-    return [{ zoneId: after.zoneId, was: before.quantity, is: after.quantity }];
+    return [{ role: 'In', zoneId: after.zoneId, was: before.quantity, is: after.quantity }];
   }
   const { before, after } = entry;
   return [
     { role: 'From', zoneId: after.fromZoneId, was: before.fromQuantity, is: after.fromQuantity },
     { role: 'To', zoneId: after.toZoneId, was: before.toQuantity, is: after.toQuantity },
   ];
+}
+
+function EndRow({ role, zoneId, was, is }: End): ReactNode {
+  const navigate = useNavigate();
+  const { zone, branch } = useCompany(view => {
+    const found = view.zone(zoneId);
+    return { zone: found, branch: found && view.branch(found.branchId) };
+  }, shallowEqual);
+  return (
+    <Row
+      title={joinPhrases([zone ? placeLabel(zone) : 'Unknown zone'])}
+      detail={branch ? `${role} ${branch.name}` : role}
+      before={was}
+      quantity={is}
+      onPress={() => navigate('Zone', { zoneId })}
+    />
+  );
 }
 
 /** The sheet for the opposite movement. A count has none. */
@@ -70,8 +92,6 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
   const { itemId, note, undoes } = entry.after;
   const navigate = useNavigate();
   const newMovement = useNewMovement(entry);
-  const ends = endsOf(entry);
-  const paths = useCompany(view => ends.map(({ zoneId }) => zonePath(view, zoneId)), shallowEqual);
   const { title, action, amount, unit, isUndone, tallyId } = useCompany(
     view => ({
       ...entryTextsOf(view, entry),
@@ -97,20 +117,13 @@ function Movement({ entry }: { entry: ShownMovement }): ReactNode {
     >
       <LargeQuantity value={amount ?? ''} unit={unit} pending={!isLogged(entry)} />
       <Group>
-        {ends.map(({ role, zoneId, was, is }, index) => (
-          <Row
-            key={zoneId}
-            title={joinPhrases([paths[index]])}
-            detail={role}
-            before={was}
-            quantity={is}
-            onPress={() => navigate('Zone', { zoneId })}
-          />
+        {endsOf(entry).map(end => (
+          <EndRow key={end.zoneId} {...end} />
         ))}
       </Group>
       <Group>
         <Signature title="By" of={entry} />
-        <Row title="Synced" value={isLogged(entry) ? dateAndTime(entry.receivedAt) : 'Not yet'} />
+        <Row title="Synced" detail={isLogged(entry) ? dateAndTime(entry.receivedAt) : 'Not yet'} />
         <ReversedBy operationId={entry.entityId} />
         {note ? <Row title="Note" detail={note} /> : null}
       </Group>

@@ -11,7 +11,7 @@ import { dateAndTime } from './times';
 export function Signature(props: { title: string; of: { userId: string; at: string } }): ReactNode {
   const { title, of } = props;
   const author = useCompany(view => authorOf(view, of.userId));
-  return <Row title={`${title} ${author}`} value={dateAndTime(of.at)} />;
+  return <Row title={`${title} ${author}`} detail={dateAndTime(of.at)} />;
 }
 
 export function ReversedBy({ operationId }: { operationId: string }): ReactNode {

@@ -10,13 +10,13 @@ interface Filter {
   nameOf(view: CompanyView, value: string): string | undefined;
 }
 
-function branchNameOf(view: CompanyView, id: string): string | undefined {
+function labelOfBranch(view: CompanyView, id: string): string | undefined {
   const branch = view.branch(id);
   return branch?.deletedAt ? `${branch.name} (deleted)` : branch?.name;
 }
 
 export const FILTERS: Record<FilterField, Filter> = {
-  branchId: { label: 'Branch', nameOf: branchNameOf },
+  branchId: { label: 'Branch', nameOf: labelOfBranch },
   itemId: { label: 'Item', nameOf: (view, id) => view.item(id)?.name },
   userId: { label: 'User', nameOf: (view, id) => view.personName(id) ?? 'A member' },
   type: {

@@ -1,6 +1,7 @@
-import { BRANCH_KIND_LABELS, BRANCH_KINDS, branchFieldsSchema } from '@mbi/domain';
+import { BRANCH_KIND_LABELS, BRANCH_KINDS, branchFieldsSchema, branchTwinOf } from '@mbi/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 
 import { FormField, Group, Row, useZodForm } from '@/components';
 import { useCompany } from '@/hooks';
@@ -12,7 +13,14 @@ export function BranchEditor({ route }: ScreenProps<'BranchEditor'>): ReactNode 
   const { branchId } = route.params;
   const returnResult = useReturnResult('BranchEditor');
   const branch = useCompany(view => (branchId ? view.branch(branchId) : undefined));
-  const form = useZodForm(branchFieldsSchema, {
+  const branches = useCompany(view => view.branches(), shallowEqual);
+  const schema = branchFieldsSchema.superRefine(({ name }, context) => {
+    const twin = name !== branch?.name && branchTwinOf({ id: branchId, name }, branches);
+    if (!twin) return;
+    const message = `There is already a branch ${twin.name}${twin.archived ? ' (archived)' : ''}`;
+    context.addIssue({ code: 'custom', path: ['name'], message });
+  });
+  const form = useZodForm(schema, {
     name: branch?.name ?? '',
     kind: branch?.kind ?? 'warehouse',
   });

@@ -1,4 +1,5 @@
 import { DEFAULT_UNIT } from '@mbi/domain';
+import type { CompanyView } from '@mbi/sync';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -12,22 +13,29 @@ const SHORT_UNIT_LENGTH = 6;
 
 interface Props {
   itemId: string;
-  /** Shows what this zone holds, not the item's total. */
+  /** Shows what this zone or branch holds, not the item's total. */
   zoneId?: string;
+  branchId?: string;
   selected?: boolean;
   /** Makes the row a choice. Otherwise it opens the item. */
   onChoose?(itemId: string): void;
   renderControls?(item: { id: string; name: string }): ReactNode;
 }
 
+function quantityOf(view: CompanyView, { itemId, zoneId, branchId }: Props): number {
+  if (zoneId) return view.quantity(itemId, zoneId);
+  if (!branchId) return view.unitsOfItem(itemId);
+  return view.byBranch.stockOf(itemId).get(branchId)?.quantity ?? 0;
+}
+
 /** Reads its own item, so that a change to one item renders one row. */
 export const ItemRow = memo((props: Props): ReactNode => {
-  const { itemId, zoneId, selected, onChoose, renderControls } = props;
+  const { itemId, zoneId, branchId, selected, onChoose, renderControls } = props;
   const navigate = useNavigate();
   const { item, quantity, pending } = useCompany(
     view => ({
       item: view.item(itemId),
-      quantity: zoneId ? view.quantity(itemId, zoneId) : view.unitsOfItem(itemId),
+      quantity: quantityOf(view, props),
       pending: zoneId ? view.isLevelPending(itemId, zoneId) : view.isItemPending(itemId),
     }),
     shallowEqual,
@@ -49,7 +57,9 @@ export const ItemRow = memo((props: Props): ReactNode => {
       pending={pending}
       selected={selected}
       chevron={!onChoose && !renderControls}
-      onPress={onChoose ? () => onChoose(itemId) : () => navigate('Item', { itemId, zoneId })}
+      onPress={
+        onChoose ? () => onChoose(itemId) : () => navigate('Item', { itemId, zoneId, branchId })
+      }
       trailing={renderControls?.(item)}
     />
   );

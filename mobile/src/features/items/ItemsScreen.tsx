@@ -1,62 +1,119 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import { Screen, section, Segmented, useKeptState } from '@/components';
+import {
+  Chip,
+  ChipLine,
+  EmptyState,
+  Screen,
+  type Section,
+  section,
+  showFailure,
+  useKeptState,
+} from '@/components';
 import { useCan, useCompany } from '@/hooks';
 import { useNavigate, useOpenDetail } from '@/navigation';
+import { device } from '@/platform/device';
 import { space } from '@/theme';
 
 import { ItemRow } from './ItemRow';
 import { NoItems } from './NoItems';
 import { useItemSearch } from './useItemSearch';
 
-const SCOPES = [
-  { value: 'active', label: 'In use' },
-  { value: 'archived', label: 'Archived' },
-] as const;
+const NONE: readonly string[] = [];
+const OTHER_SCOPE_SHOWN = 200;
 
 export function ItemsScreen(): ReactNode {
   const navigate = useNavigate();
   const canEdit = useCan('editItems');
   const openId = useOpenDetail('Item')?.itemId;
-  const open = (itemId: string): void => navigate('Item', { itemId });
+  const branch = useCompany(view => view.branch(view.itemsBranchId ?? ''));
+  const branchId = branch?.id;
+  const hasBranches = useCompany(view => view.branches().filter(b => !b.archived).length > 1);
   const hasArchived = useCompany(view => view.searchItemIds('', 'archived', 1).length > 0);
-  const [chosenScope, setScope] = useKeptState<'active' | 'archived'>('scope', 'active');
-  const scope = hasArchived ? chosenScope : 'active';
-  const { query, itemIds, findMore, field } = useItemSearch(scope, open);
-  // A search that finds nothing in use may still be for something archived.
-  const archivedIds = useCompany(view =>
-    query && itemIds.length === 0 ? view.searchItemIds(query, 'archived') : undefined,
+  const [wantsArchived, setWantsArchived] = useKeptState('archived', false);
+  const showsArchived = hasArchived && wantsArchived;
+  const scope = showsArchived ? 'archived' : 'active';
+  const { query, itemIds, findMore, field } = useItemSearch(scope, itemId =>
+    navigate('Item', { itemId, branchId }),
   );
-  const shownIds = archivedIds ?? itemIds;
+  const listedIds = useCompany(
+    view => (branchId ? view.byBranch.itemIdsIn(branchId, query, scope) : itemIds),
+    shallowEqual,
+  );
+  // A search also says where its matches are when the filters hide them.
+  const elsewhereIds = useMemo(() => {
+    if (!branchId || !query) return NONE;
+    const listed = new Set(listedIds);
+    return itemIds.filter(id => !listed.has(id));
+  }, [branchId, query, listedIds, itemIds]);
+  const otherScopeIds = useCompany(view =>
+    query && itemIds.length === 0 ? view.itemIdsOutOfScope(query, scope, OTHER_SCOPE_SHOWN) : NONE,
+  );
+
+  const isFound = itemIds.length + otherScopeIds.length > 0;
   const create = (start: object): void => navigate('ItemEditor', { ...start, next: 'open' });
+  const chooseBranch = (): void =>
+    navigate('BranchPicker', { purpose: 'filter', value: branchId }, id => {
+      device.company.narrowItemsTo(id || undefined).catch(showFailure);
+    });
+  const group = (key: string, data: readonly string[], header?: string): Section =>
+    section({
+      key,
+      header,
+      data,
+      keyOf: id => id,
+      renderRow: id => <ItemRow itemId={id} branchId={branchId} selected={id === openId} />,
+    });
+  const offersBranches = branch !== undefined || (hasBranches && (isFound || query !== ''));
 
   return (
     <Screen
       title="Items"
       actions={[
-        canEdit &&
-          shownIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
+        canEdit && isFound && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
       ]}
       search={field}
       onEndReached={findMore}
       sections={[
-        section({
-          key: 'items',
-          data: shownIds,
-          keyOf: id => id,
-          renderRow: id => <ItemRow itemId={id} selected={id === openId} />,
-        }),
+        group('items', listedIds),
+        group('elsewhere', elsewhereIds, `Not in ${branch?.name}`),
+        group('other', otherScopeIds, showsArchived ? 'In use, not archived' : 'Archived'),
       ]}
     >
-      {hasArchived && (
-        <View style={styles.scopes}>
-          <Segmented label="Show" options={SCOPES} value={scope} onChange={setScope} />
+      {(offersBranches || hasArchived) && (
+        <View style={styles.filters}>
+          <ChipLine label="Filters">
+            {offersBranches && (
+              <Chip
+                label={branch?.name ?? 'All branches'}
+                icon="chevron-down"
+                selected={branch !== undefined}
+                onPress={chooseBranch}
+              />
+            )}
+            {hasArchived && (
+              <Chip
+                role="checkbox"
+                label="Archived"
+                selected={showsArchived}
+                onPress={() => setWantsArchived(!showsArchived)}
+              />
+            )}
+          </ChipLine>
         </View>
       )}
-      {shownIds.length === 0 && <NoItems query={query} onCreate={create} />}
+      {!isFound && <NoItems query={query} onCreate={create} />}
+      {isFound && !query && listedIds.length === 0 && (
+        <EmptyState
+          icon="package-variant-closed"
+          title={`None in ${branch?.name}`}
+          message="Search, or choose all branches, to see the other items."
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ scopes: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ filters: { paddingBottom: space.sm } });

@@ -4,23 +4,25 @@ import type { ReactNode } from 'react';
 import { Group, Row, useSubmit } from '@/components';
 
 import type { RecordNoun } from './kinds';
-import { askToArchive, askToDelete, restoreRecord } from './lifecycle';
+import { askToArchive, askToDelete, type Removal, restoreRecord, saveStep } from './lifecycle';
 
 interface Props {
   noun: RecordNoun;
   record: CatalogueRecord;
-  onArchived(): void;
-  onDeleted(): void;
+  /** Saves what the form holds. False if it cannot, and the form says why. */
+  saveEdits(): Promise<boolean>;
+  onRemoved(removal: Removal): void;
 }
 
 /** Archive, restore and delete, at the foot of an editor. */
-export function LifecycleRows({ noun, record, onArchived, onDeleted }: Props): ReactNode {
+export function LifecycleRows({ noun, record, saveEdits, onRemoved }: Props): ReactNode {
   const { run, failure } = useSubmit();
   const remove = (ask: typeof askToDelete): Promise<void> =>
     run(async () => {
       const step = await ask(noun, record);
-      if (step === 'archive') onArchived();
-      if (step === 'delete') onDeleted();
+      if (!step || (step === 'archive' && !(await saveEdits()))) return;
+      await saveStep(noun, step, record);
+      onRemoved(step);
     });
   return (
     <Group>

@@ -10,6 +10,7 @@ import { haptics } from '@/platform/haptics';
 
 import { RequirePermission } from '../members/RequirePermission';
 import { RECORD_KINDS, type RecordNoun } from './kinds';
+import type { Removal } from './lifecycle';
 import { LifecycleRows } from './LifecycleRows';
 import { MissingRecord } from './MissingRecord';
 
@@ -44,12 +45,14 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
   const { noun, recordId, record, subtitle, form, parent, onRefused, onDone, children } = props;
   const [opened] = useState(record);
   const [ids] = useState(() => ({ change: device.newId(), record: recordId ?? device.newId() }));
-  const [wasDeletedHere, setDeletedHere] = useState(false);
-  // The form leaves first, so that nobody is asked about unsaved edits to a deleted record.
-  const closeAsDeleted = useEffectEvent(() => onDone({ id: ids.record, deleted: true }));
+  const [removal, setRemoval] = useState<Removal>();
+  // The form leaves first, so that nobody is asked about edits that are saved or no longer matter.
+  const closeAsRemoved = useEffectEvent(() =>
+    onDone({ id: ids.record, deleted: removal === 'delete' }),
+  );
   useEffect(() => {
-    if (wasDeletedHere) closeAsDeleted();
-  }, [wasDeletedHere]);
+    if (removal) closeAsRemoved();
+  }, [removal]);
   const finish = (): void => onDone({ id: ids.record, deleted: false });
   const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
 
@@ -77,7 +80,15 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
     return true;
   };
 
-  if (wasDeletedHere) return null;
+  const saveEdits = async (): Promise<boolean> => {
+    let saved = false;
+    await form.handleSubmit(async values => {
+      saved = await save(values);
+    })();
+    return saved;
+  };
+
+  if (removal) return null;
   if (recordId && (!opened || opened.deletedAt))
     return <MissingRecord noun={noun} record={opened} />;
   return (
@@ -85,12 +96,7 @@ export function RecordEditor<Typed extends FieldValues, Parsed extends object>(
       <Editor title={title} subtitle={subtitle} form={form} onSave={save} afterSave={finish}>
         {children}
         {record && (
-          <LifecycleRows
-            noun={noun}
-            record={record}
-            onArchived={finish}
-            onDeleted={() => setDeletedHere(true)}
-          />
+          <LifecycleRows noun={noun} record={record} saveEdits={saveEdits} onRemoved={setRemoval} />
         )}
       </Editor>
     </RequirePermission>

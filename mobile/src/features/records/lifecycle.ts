@@ -10,8 +10,8 @@ import { savedOrThrow } from './saving';
 const DONE = { archive: 'Archived', restore: 'Restored', delete: 'Deleted' } as const;
 type Step = keyof typeof DONE;
 
-/** What became of the record; null if the user kept it as it was. */
-type RemovalResult = 'archive' | 'delete' | null;
+/** What the user has agreed to. The questions answer null if the record is to stay as it is. */
+export type Removal = 'archive' | 'delete';
 
 function changeOf(noun: RecordNoun, step: Step, { id }: CatalogueRecord): Change {
   return { id: device.newId(), kind: `${noun}.${step}`, payload: { id } };
@@ -21,14 +21,15 @@ function refusalOf(noun: RecordNoun, step: Step, record: CatalogueRecord): Rejec
   return device.company.check([changeOf(noun, step, record)])[0] ?? null;
 }
 
-async function saveStep<Saved extends Step>(
+export async function saveStep(
   noun: RecordNoun,
-  step: Saved,
+  step: Step,
   record: CatalogueRecord,
-): Promise<Saved> {
+): Promise<void> {
   await savedOrThrow(device.company.save([changeOf(noun, step, record)]));
-  showSnackbar({ message: `${DONE[step]} ${record.name}` });
-  return step;
+  // An edit may have renamed it since it was asked about.
+  const { name } = device.store.getState().view?.[noun](record.id) ?? record;
+  showSnackbar({ message: `${DONE[step]} ${name}` });
 }
 
 export const restoreRecord = (noun: RecordNoun, record: CatalogueRecord): Promise<unknown> =>
@@ -37,7 +38,7 @@ export const restoreRecord = (noun: RecordNoun, record: CatalogueRecord): Promis
 export async function askToArchive(
   noun: RecordNoun,
   record: CatalogueRecord,
-): Promise<RemovalResult> {
+): Promise<Removal | null> {
   const refusal = refusalOf(noun, 'archive', record);
   if (refusal) throw new Error(refusal.reason);
   const confirmed = await confirm({
@@ -45,14 +46,14 @@ export async function askToArchive(
     message: `${RECORD_KINDS[noun].whenArchived} You can restore it at any time.`,
     confirmLabel: `Archive ${noun}`,
   });
-  return confirmed ? saveStep(noun, 'archive', record) : null;
+  return confirmed ? 'archive' : null;
 }
 
 async function offerToArchive(
   noun: RecordNoun,
   record: CatalogueRecord,
   { code, reason }: Rejection,
-): Promise<RemovalResult> {
+): Promise<Removal | null> {
   if (code !== 'holds_stock') throw new Error(reason);
   if (record.archived || refusalOf(noun, 'archive', record)) {
     throw new Error(`${reason}. Move the stock out first.`);
@@ -62,13 +63,13 @@ async function offerToArchive(
     message: `${reason}. Archiving keeps the stock, and can be taken back.`,
     confirmLabel: `Archive ${noun}`,
   });
-  return confirmed ? saveStep(noun, 'archive', record) : null;
+  return confirmed ? 'archive' : null;
 }
 
 export async function askToDelete(
   noun: RecordNoun,
   record: CatalogueRecord,
-): Promise<RemovalResult> {
+): Promise<Removal | null> {
   const refusal = refusalOf(noun, 'delete', record);
   if (refusal) return offerToArchive(noun, record, refusal);
   const confirmed = await confirm({
@@ -76,5 +77,5 @@ export async function askToDelete(
     message: `${RECORD_KINDS[noun].whenDeleted} Its history stays in Activity. This cannot be undone.`,
     confirmLabel: `Delete ${noun}`,
   });
-  return confirmed ? saveStep(noun, 'delete', record) : null;
+  return confirmed ? 'delete' : null;
 }

@@ -7,14 +7,20 @@ import { useCompany } from '@/hooks';
 
 import { joinPhrases } from './wording';
 
+/** Undefined for a company's only branch, which goes without saying. */
+export function branchNameOf(view: CompanyView, branchId: string): string | undefined {
+  const branches = view.branches();
+  return branches.length === 1 && branches[0]!.id === branchId
+    ? undefined
+    : view.branch(branchId)?.name;
+}
+
 /** "Mill Road, Floor 1·1". The branch is left out if it is the obvious one, or the only one. */
 export function placeOf(view: CompanyView, zoneId: string, obviousBranchId?: string): Phrase {
   const zone = view.zone(zoneId);
   if (!zone) return { text: 'Unknown zone', spoken: 'Unknown zone' };
-  const branches = view.branches();
-  const onlyBranchId = branches.length === 1 ? branches[0]!.id : undefined;
-  const isObvious = [obviousBranchId, onlyBranchId].includes(zone.branchId);
-  const branchName = isObvious ? undefined : view.branch(zone.branchId)?.name;
+  const branchName =
+    zone.branchId === obviousBranchId ? undefined : branchNameOf(view, zone.branchId);
   return {
     text: [branchName, shortPlace(zone)].filter(Boolean).join(', '),
     spoken: placeLabel(zone, branchName),

@@ -1,6 +1,7 @@
-import { ADJUST_REASONS, formatQuantity, readTypedQuantity, REASONS } from '@mbi/domain';
+import { ADJUST_REASONS, readTypedQuantity, REASONS } from '@mbi/domain';
 import { type Change, usualZoneId } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Chips, QuantityStepper, Segmented, Sheet } from '@/components';
@@ -17,21 +18,27 @@ import {
   withText,
   wordsFor,
 } from './adjustDraft';
-import { DIRECTION_OPTIONS, REASON_OPTIONS } from './choices';
 import { NoteField } from './NoteField';
 import { obstacleToAdjusting } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
-import { BeforeAndAfter, SavePreview } from './SavePreview';
+import { SavePreview } from './SavePreview';
 import { refusalOf, useMovement } from './useMovement';
 import { useStateFromCompany } from './useStateFromCompany';
-import { ZoneField } from './ZoneField';
+import { ZoneRow } from './ZoneRow';
 
-const MODES = [
-  { value: 'change', label: 'Change by' },
-  { value: 'set', label: 'New quantity' },
+const REASON_OPTIONS = ADJUST_REASONS.map(value => ({ value, label: REASONS[value].label }));
+
+const NEW_QUANTITY = { value: 'set', label: 'New quantity' } as const;
+const MODES = [{ value: 'change', label: 'Change by' }, NEW_QUANTITY] as const;
+/** For the reasons that can move stock either way. */
+const SIGNED_MODES = [
+  { value: 'add', label: 'Add' },
+  { value: 'remove', label: 'Remove' },
+  NEW_QUANTITY,
 ] as const;
 
 const SIGNS = { [1]: '+', [-1]: '−' };
+const DIRECTIONS = { [1]: 'add', [-1]: 'remove' } as const;
 
 export function AdjustSheet({ route }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = route.params;
@@ -45,7 +52,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
   const { itemId } = params;
   const { id, useCompanyUntilSaved, save } = useMovement();
   const [zoneId, setZoneId] = useStateFromCompany(
-    view => params.zoneId ?? usualZoneId(view, itemId),
+    view => params.zoneId ?? usualZoneId(view, itemId, params.branchId),
   );
   const [draft, setDraft] = useStateFromCompany<AdjustDraft>(view => ({
     usualReason: ADJUST_REASONS.find(known => known === params.reason) ?? view.recents.lastReason,
@@ -78,12 +85,27 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
       canSave={Boolean(change) && !problem}
       onSave={() => change && save(change, `${words.done} ${place}`)}
     >
-      <Segmented
-        label="What the number means"
-        options={MODES}
-        value={mode}
-        onChange={chosen => setDraft({ ...draft, mode: chosen })}
-      />
+      {REASONS[reason].sign === 0 && (mode === 'change' || reason !== 'counted') ? (
+        <Segmented
+          label="What the number means"
+          options={SIGNED_MODES}
+          value={mode === 'set' ? mode : DIRECTIONS[sign]}
+          onChange={chosen =>
+            setDraft(
+              chosen === 'set'
+                ? { ...draft, mode: chosen }
+                : { ...draft, mode: 'change', sign: chosen === 'add' ? 1 : -1 },
+            )
+          }
+        />
+      ) : (
+        <Segmented
+          label="What the number means"
+          options={MODES}
+          value={mode}
+          onChange={chosen => setDraft({ ...draft, mode: chosen })}
+        />
+      )}
       <QuantityStepper
         autoFocus
         focusKey={`${mode} ${reason}`}
@@ -93,16 +115,7 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         onChange={entered => setDraft(withText(draft, form, entered))}
         onStep={step => setDraft(withStep(draft, form, step))}
       />
-      <SavePreview problem={problem}>
-        {change && adjustment ? (
-          <>
-            <BeforeAndAfter before={book} delta={adjustment.delta} /> {item?.unit}
-          </>
-        ) : (
-          zoneId && `${formatQuantity(book)} ${item?.unit} here now`
-        )}
-      </SavePreview>
-      <ZoneField lead={words.intent} filter={{ itemId }} value={zoneId} onChange={setZoneId} />
+      <SavePreview problem={problem}>{adjustment && `${words.intent} ${item?.unit}`}</SavePreview>
       <Chips
         fills
         label="Reason"
@@ -110,15 +123,17 @@ function AdjustForm({ route: { params } }: ScreenProps<'Adjust'>): ReactNode {
         value={reason}
         onChange={chosen => setDraft(withReason(draft, chosen))}
       />
-      {mode === 'change' && REASONS[reason].sign === 0 && (
-        <Segmented
-          label="Direction"
-          options={DIRECTION_OPTIONS}
-          value={sign > 0 ? 'add' : 'remove'}
-          onChange={chosen => setDraft({ ...draft, sign: chosen === 'add' ? 1 : -1 })}
+      <View>
+        <ZoneRow
+          lead={words.lead}
+          filter={{ itemId }}
+          zoneId={zoneId}
+          held={book}
+          delta={change && !problem ? adjustment?.delta : undefined}
+          onChange={setZoneId}
         />
-      )}
-      <NoteField value={note} onChange={setNote} />
+        <NoteField value={note} onChange={setNote} />
+      </View>
     </Sheet>
   );
 }

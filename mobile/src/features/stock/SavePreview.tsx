@@ -1,34 +1,31 @@
-import { formatQuantity } from '@mbi/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Problem, Text } from '@/components';
-import { space } from '@/theme';
+import { type Press, Problem, Text, Touchable } from '@/components';
+import { size, space } from '@/theme';
 
-/** What Save would do, or why it cannot. Its height holds, so that no control moves under a thumb. */
-export function SavePreview(props: { problem?: string; children: ReactNode }): ReactNode {
-  return (
-    <View style={styles.effect}>
-      {props.problem ? (
-        <Problem message={props.problem} />
-      ) : (
-        <Text variant="label" tone="muted" center>
-          {props.children}
-        </Text>
-      )}
-    </View>
-  );
+interface Props {
+  problem?: string;
+  /** What a tap does, for screen readers. */
+  hint?: string;
+  onPress?: Press;
+  children: ReactNode;
 }
 
-/** "30 → 25" */
-export function BeforeAndAfter({ before, delta }: { before: number; delta: number }): ReactNode {
+/** What Save would do, or why it cannot. Its height holds, so that no control moves under a thumb. */
+export function SavePreview({ problem, hint, onPress, children }: Props): ReactNode {
+  const words = problem ? (
+    <Problem message={problem} />
+  ) : (
+    <Text variant="label" tone={onPress ? 'ink' : 'muted'} center style={onPress && styles.link}>
+      {children}
+    </Text>
+  );
+  if (!onPress) return <View style={styles.effect}>{words}</View>;
   return (
-    <>
-      {formatQuantity(before)}&nbsp;→&nbsp;
-      <Text variant="label" strong>
-        {formatQuantity(before + delta)}
-      </Text>
-    </>
+    <Touchable accessibilityHint={hint} onPress={onPress} style={[styles.effect, styles.target]}>
+      {words}
+    </Touchable>
   );
 }
 
@@ -40,4 +37,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  target: {
+    minHeight: size.target,
+    marginBottom: -12,
+    paddingHorizontal: space.md,
+    alignSelf: 'center',
+  },
+  link: { textDecorationLine: 'underline' },
 });

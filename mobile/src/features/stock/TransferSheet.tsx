@@ -1,21 +1,23 @@
-import { formatQuantity, readTypedQuantity, zonePath } from '@mbi/domain';
-import { type Change, type CompanyView, usualZoneId } from '@mbi/sync';
+import { formatQuantity, readTypedQuantity } from '@mbi/domain';
+import { type Change, usualSourceId } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { QuantityStepper, Sheet, Text } from '@/components';
+import { QuantityStepper, Sheet } from '@/components';
 import { useCompany } from '@/hooks';
 import type { ScreenProps } from '@/navigation';
 
-import { DestinationChips } from './DestinationChips';
+import { placeOf } from '../records/places';
+import { zoneChoices } from '../zones/zoneSearch';
+import { destinationFilter, Destinations } from './Destinations';
 import { NoteField } from './NoteField';
 import { obstacleToTransferring } from './obstacles';
 import { ObstacleSheet } from './ObstacleSheet';
-import { BeforeAndAfter, SavePreview } from './SavePreview';
+import { SavePreview } from './SavePreview';
 import { available, refusalOf, useMovement } from './useMovement';
 import { useStateFromCompany } from './useStateFromCompany';
-import { ZoneField } from './ZoneField';
+import { ZoneRow } from './ZoneRow';
 
 export function TransferSheet({ route }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = route.params;
@@ -25,27 +27,29 @@ export function TransferSheet({ route }: ScreenProps<'Transfer'>): ReactNode {
   return <ObstacleSheet title="Transfer" itemId={itemId} itemName={itemName} obstacle={obstacle} />;
 }
 
-function usualSourceId(view: CompanyView, itemId: string): string | undefined {
-  const zoneId = usualZoneId(view, itemId);
-  return zoneId && view.quantity(itemId, zoneId) > 0 ? zoneId : undefined;
-}
-
 function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode {
   const { itemId } = params;
   const { id, useCompanyUntilSaved, save } = useMovement();
   const [fromZoneId, setFrom] = useStateFromCompany(
-    view => params.zoneId ?? usualSourceId(view, itemId),
+    view => params.zoneId ?? usualSourceId(view, itemId, params.branchId),
   );
   const [chosenZoneId, setTo] = useState(params.toZoneId);
-  const toZoneId = chosenZoneId === fromZoneId ? undefined : chosenZoneId;
   const [text, setText] = useState(params.quantity ?? '');
   const [note, setNote] = useState('');
-  const { item, atSource, atDestination, destination } = useCompanyUntilSaved(view => ({
-    item: view.item(itemId),
-    atSource: fromZoneId ? view.quantity(itemId, fromZoneId) : 0,
-    atDestination: toZoneId ? view.quantity(itemId, toZoneId) : 0,
-    destination: toZoneId ? zonePath(view, toZoneId) : '',
-  }));
+  const { itemName, toZoneId, atSource, atDestination, destination } = useCompanyUntilSaved(
+    view => {
+      const [first, second] = zoneChoices(view, destinationFilter(itemId, fromZoneId), 2);
+      const onlyId = second ? undefined : first?.id;
+      const zoneId = chosenZoneId && chosenZoneId !== fromZoneId ? chosenZoneId : onlyId;
+      return {
+        itemName: view.item(itemId)?.name,
+        toZoneId: zoneId,
+        atSource: view.quantity(itemId, fromZoneId ?? ''),
+        atDestination: view.quantity(itemId, zoneId ?? ''),
+        destination: zoneId && placeOf(view, zoneId).text,
+      };
+    },
+  );
 
   const typed = readTypedQuantity(text);
   const quantity = typed.valid ? typed.quantity : 0;
@@ -57,15 +61,17 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
   // Too much is said at once, also before a destination is chosen.
   const shortage = fromZoneId && quantity > atSource ? available(atSource) : undefined;
   const problem = typed.valid || text === '' ? (shortage ?? refusal) : typed.cause;
-  const units = formatQuantity(quantity);
+  const moved = quantity > 0 && !problem ? quantity : undefined;
 
   return (
     <Sheet
       title="Transfer"
-      subtitle={item?.name}
+      subtitle={itemName}
       dirty={Boolean(text || note)}
       canSave={Boolean(change) && !problem}
-      onSave={() => change && save(change, `Moved ${units} ${item?.name} to ${destination}`)}
+      onSave={() =>
+        change && save(change, `Moved ${formatQuantity(quantity)} ${itemName} to ${destination}`)
+      }
     >
       <QuantityStepper
         autoFocus
@@ -74,35 +80,32 @@ function TransferForm({ route: { params } }: ScreenProps<'Transfer'>): ReactNode
         value={text}
         onChange={setText}
       />
-      <SavePreview problem={problem}>
-        {change ? (
-          <>
-            <BeforeAndAfter before={atSource} delta={-quantity} />
-            &nbsp;here, <BeforeAndAfter before={atDestination} delta={quantity} />
-            &nbsp;there
-          </>
-        ) : (
-          fromZoneId && available(atSource)
-        )}
+      <SavePreview
+        problem={problem}
+        hint="Takes them all"
+        onPress={atSource > 0 ? () => setText(formatQuantity(atSource)) : undefined}
+      >
+        {quantity === atSource && quantity > 0 ? `All ${available(atSource)}` : available(atSource)}
       </SavePreview>
-      <ZoneField
-        lead={quantity > 0 ? `Move ${units} from` : 'Move from'}
-        filter={{ purpose: 'source', itemId }}
-        value={fromZoneId}
-        onChange={setFrom}
-      />
       <View>
-        <Text aria-hidden variant="caption" tone="muted">
-          To
-        </Text>
-        <DestinationChips
-          fromZoneId={fromZoneId}
+        <ZoneRow
+          lead="From"
+          filter={{ purpose: 'source', itemId }}
+          zoneId={fromZoneId}
+          held={atSource}
+          delta={moved && -moved}
+          onChange={setFrom}
+        />
+        <Destinations
           itemId={itemId}
-          value={toZoneId}
+          fromZoneId={fromZoneId}
+          zoneId={toZoneId}
+          held={atDestination}
+          delta={moved}
           onChange={setTo}
         />
+        <NoteField value={note} onChange={setNote} />
       </View>
-      <NoteField value={note} onChange={setNote} />
     </Sheet>
   );
 }

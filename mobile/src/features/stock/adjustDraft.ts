@@ -16,6 +16,8 @@ export interface AdjustDraft {
   mode?: AdjustMode;
   sign?: Sign;
   text?: string;
+  /** What the text meant when it was entered. */
+  textMode?: AdjustMode;
 }
 
 interface AdjustForm {
@@ -29,11 +31,13 @@ interface AdjustForm {
 export function formOf(draft: AdjustDraft, book: number): AdjustForm {
   const mode = draft.mode ?? ((draft.reason ?? draft.usualReason) === 'counted' ? 'set' : 'change');
   const reason = draft.reason ?? (mode === 'set' ? 'counted' : draft.usualReason);
+  // 56 on the shelf must never turn into a sale of 56.
+  const text = draft.textMode === 'set' && mode === 'change' ? '' : draft.text;
   return {
     mode,
     reason,
     sign: draft.sign ?? (REASONS[reason].sign || 1),
-    text: draft.text ?? (mode === 'set' ? formatQuantity(book) : ''),
+    text: text ?? (mode === 'set' ? formatQuantity(book) : ''),
   };
 }
 
@@ -47,8 +51,8 @@ export function withText(
   { mode }: Pick<AdjustForm, 'mode'>,
   text: string,
 ): AdjustDraft {
-  if (mode === 'set' || !/^[-−+]/.test(text)) return { ...draft, text };
-  return { ...draft, sign: text.startsWith('+') ? 1 : -1, text: text.slice(1) };
+  if (mode === 'set' || !/^[-−+]/.test(text)) return { ...draft, text, textMode: mode };
+  return { ...draft, sign: text.startsWith('+') ? 1 : -1, text: text.slice(1), textMode: mode };
 }
 
 /** Plus always leads to more stock and minus to less, as far as the reason allows. */
@@ -58,7 +62,7 @@ export function withStep(draft: AdjustDraft, form: AdjustForm, step: Sign): Adju
   const next = sign * (typed.valid ? typed.quantity : 0) + step;
   const text = formatQuantity(next * onlySign < 0 ? 0 : Math.min(Math.abs(next), MAX_QUANTITY));
   const turned = next === 0 ? draft.sign : (Math.sign(next) as Sign);
-  return { ...draft, text, sign: onlySign ? undefined : turned };
+  return { ...draft, text, textMode: form.mode, sign: onlySign ? undefined : turned };
 }
 
 interface Adjustment {
@@ -79,12 +83,14 @@ const PLAIN_WORDS = {
   [-1]: { verb: 'Remove', label: 'Removed', preposition: 'from' },
 };
 
-/** The words before the zone's name: "Sell 5 from" in the sheet, and "Sold 5 Bolt from" once saved. */
+const LEADS: Record<string, string> = { in: 'In', to: 'To', from: 'From' };
+
+/** "Sell 5" and "From" for the sheet, and "Sold 5 Bolt from" for once it is saved. */
 export function wordsFor(
   { mode, reason, sign }: AdjustForm,
   adjustment: Adjustment | undefined,
   itemName = '',
-): { intent: string; done: string } {
+): { intent: string; lead: string; done: string } {
   const isCount = mode === 'set' && reason === 'counted';
   const direction = (Math.sign(adjustment?.delta ?? 0) || sign) as Sign;
   const { verb, label, preposition } =
@@ -92,9 +98,9 @@ export function wordsFor(
       ? { ...REASONS[reason], preposition: REASONS[reason].sign < 0 ? 'from' : 'in' }
       : PLAIN_WORDS[direction];
   const units = adjustment?.count?.quantity ?? Math.abs(adjustment?.delta ?? 0);
-  const rest = adjustment ? `${formatQuantity(units)} ${preposition}` : preposition;
   return {
-    intent: `${verb} ${rest}`,
+    intent: `${verb} ${formatQuantity(units)}`,
+    lead: LEADS[preposition]!,
     done: `${reason === 'damaged' ? 'Wrote off' : label} ${formatQuantity(units)} ${itemName} ${preposition}`,
   };
 }

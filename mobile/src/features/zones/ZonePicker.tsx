@@ -1,4 +1,4 @@
-import { placeLabel, searchZones, type Zone } from '@mbi/domain';
+import { exactZones, searchZones, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -8,6 +8,7 @@ import { useCompany } from '@/hooks';
 import { type ScreenProps, useReturnResult } from '@/navigation';
 import { space } from '@/theme';
 
+import { branchNameOf, usePlace } from '../records/places';
 import { likelyZoneIds, SEARCHABLE_FROM, ZONE_SEARCH_HINT, zoneChoices } from './zoneSearch';
 
 const TITLES = { source: 'Transfer from', destination: 'Transfer to' };
@@ -17,8 +18,11 @@ const EVERY_BRANCH = { value: '', label: 'All branches' };
 export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): ReactNode {
   const returnResult = useReturnResult('ZonePicker');
   const [query, setQuery] = useState('');
-  const [branchId, setBranchId] = useState(EVERY_BRANCH.value);
-  const zones = useCompany(view => zoneChoices(view, params), shallowEqual);
+  const [branchId, setBranchId] = useState(params.branchId ?? EVERY_BRANCH.value);
+  const zones = useCompany(
+    view => zoneChoices(view, { ...params, branchId: undefined }),
+    shallowEqual,
+  );
   const likely = useCompany(
     view =>
       likelyZoneIds(view, params)
@@ -29,13 +33,22 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
   const branches = useCompany(view => view.branches(), shallowEqual)
     .map(branch => ({ ...branch, zones: zones.filter(zone => zone.branchId === branch.id) }))
     .filter(branch => branch.zones.length > 0);
+  // The branch that was asked for stays in view, however many chips there are.
+  branches.sort((a, b) => Number(b.id === params.branchId) - Number(a.id === params.branchId));
   const shown = branches
     .filter(({ id }) => !branchId || id === branchId)
     .map(branch => ({ ...branch, zones: searchZones(branch.zones, query, branch.name) }));
   const matches = shown.flatMap(branch => branch.zones);
   const isLong = zones.length >= SEARCHABLE_FROM;
-  const chooseOnlyMatch = (): unknown => matches.length === 1 && returnResult(matches[0]!.id);
-  const group = (key: string, header: string, data: Zone[], namesBranch = false): Section =>
+  const exact = query ? exactZones(matches, query) : [];
+  const meant = exact.length > 0 ? exact : matches;
+  const chooseOnlyMatch = (): unknown => meant.length === 1 && returnResult(meant[0]!.id);
+  const group = (
+    key: string,
+    header: string | undefined,
+    data: Zone[],
+    namesBranch = false,
+  ): Section =>
     section({
       key,
       header,
@@ -62,10 +75,17 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
       }}
       sections={[
         isLong && !query && !branchId && group('likely', 'Suggested', likely, true),
-        ...shown.map(branch => group(branch.id, branch.name, branch.zones)),
+        group('exact', undefined, exact, true),
+        ...shown.map(({ id, name, zones: found }) =>
+          group(
+            id,
+            name,
+            found.filter(zone => !exact.includes(zone)),
+          ),
+        ),
       ]}
     >
-      {isLong && branches.length > 1 && (
+      {(isLong || branchId !== '') && branches.length > 1 && (
         <View style={styles.branches}>
           <Chips
             label="Branch"
@@ -100,13 +120,14 @@ const Choice = memo((props: ChoiceProps): ReactNode => {
   const { zone, itemId, namesBranch, onPress } = props;
   const shown = useCompany(
     view => ({
-      title: placeLabel(zone, namesBranch ? view.branch(zone.branchId)?.name : undefined),
+      detail: namesBranch ? branchNameOf(view, zone.branchId) : undefined,
       quantity: (itemId && view.quantity(itemId, zone.id)) || null,
       pending: itemId ? view.isLevelPending(itemId, zone.id) : false,
     }),
     shallowEqual,
   );
-  return <Row {...shown} chevron={false} onPress={() => onPress(zone.id)} />;
+  const title = usePlace(zone.id, zone.branchId)!;
+  return <Row title={title} {...shown} chevron={false} onPress={() => onPress(zone.id)} />;
 });
 
 const styles = StyleSheet.create({ branches: { paddingBottom: space.md } });

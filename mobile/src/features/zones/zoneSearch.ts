@@ -24,19 +24,26 @@ function isChoice(view: CompanyView, zoneId: string, filter: ZoneFilter): boolea
   return !view.branch(zone.branchId)?.archived || (purpose !== 'destination' && holdsSome());
 }
 
-export function zoneChoices(view: CompanyView, filter: ZoneFilter): Zone[] {
-  return view
-    .branches()
-    .flatMap(branch => view.zonesOf(branch.id))
-    .filter(zone => isChoice(view, zone.id, filter));
+/** In walking order, and at most `limit` of them. */
+export function zoneChoices(view: CompanyView, filter: ZoneFilter, limit = Infinity): Zone[] {
+  const choices: Zone[] = [];
+  for (const { id } of view.branches()) {
+    for (const zone of filter.branchId && id !== filter.branchId ? [] : view.zonesOf(id)) {
+      if (isChoice(view, zone.id, filter) && choices.push(zone) >= limit) return choices;
+    }
+  }
+  return choices;
 }
 
-/** The zones used lately, newest first, and then those that hold the item. */
+export const hasOtherChoice = (view: CompanyView, filter: ZoneFilter, zoneId?: string): boolean =>
+  zoneChoices(view, filter, 2).some(({ id }) => id !== zoneId);
+
+/** The zones that hold the item, and then those used lately, newest first. */
 export function likelyZoneIds(view: CompanyView, filter: ZoneFilter): string[] {
   const { recentDestinationIds, recentZoneIds } = view.recents;
   const recentIds = filter.purpose === 'destination' ? recentDestinationIds : recentZoneIds;
   const holdingIds = (filter.itemId ? view.levelsOfItem(filter.itemId) : [])
     .filter(level => level.quantity > 0)
     .map(level => level.zoneId);
-  return [...new Set([...recentIds, ...holdingIds])].filter(id => isChoice(view, id, filter));
+  return [...new Set([...holdingIds, ...recentIds])].filter(id => isChoice(view, id, filter));
 }

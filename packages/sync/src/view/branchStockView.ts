@@ -8,6 +8,7 @@ import {
 } from '@mbi/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { isInUse } from '../tally/shelves';
 import type { ItemSearch } from './itemSearch';
 import type { ItemScope } from './nameTable';
 import type { Replay } from './replay';
@@ -43,6 +44,14 @@ export class BranchStockView {
     return stockByBranch(draft.item(itemId)?.minimums ?? {}, shares);
   });
 
+  /** An archived item or branch needs no restocking. */
+  shortageOf(itemId: string, branchId: string): Shortage | null {
+    const { draft } = this.replay;
+    if (!isInUse(draft.item(itemId)) || !isInUse(draft.branch(branchId))) return null;
+    const stock = this.stockOf(itemId).get(branchId);
+    return stock ? shortageOf(stock) : null;
+  }
+
   readonly shortageCounts = weakMapMemoize((branchId: string): Record<Shortage, number> => {
     const counts = { out: 0, low: 0 };
     this.shortagesIn(branchId).forEach(shortage => counts[shortage]++);
@@ -76,17 +85,14 @@ export class BranchStockView {
     return itemIds;
   });
 
-  /** By item id. An archived item or branch needs no restocking. */
+  /** By item id. */
   private readonly shortagesIn = weakMapMemoize((branchId: string): Map<string, Shortage> => {
     const { confirmed, draft } = this.replay;
-    const branch = draft.branch(branchId);
-    if (!branch || branch.archived || branch.deletedAt) return new Map();
+    if (!isInUse(draft.branch(branchId))) return new Map();
     const shortages = confirmed.shortagesIn(branchId);
     for (const [itemId, levels] of this.pending) {
       if (!draft.items.has(itemId) && levels.every(level => level.branchId !== branchId)) continue;
-      const item = draft.item(itemId);
-      const stock = item && !item.archived && !item.deletedAt && this.stockOf(itemId).get(branchId);
-      const shortage = stock && shortageOf(stock);
+      const shortage = this.shortageOf(itemId, branchId);
       if (shortage) shortages.set(itemId, shortage);
       else shortages.delete(itemId);
     }
