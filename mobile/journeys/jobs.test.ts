@@ -1,4 +1,6 @@
 // Each job is done offline, across a restart, while a colleague takes some of the same stock.
+import { device } from '@/platform/device';
+
 import {
   BOLT_BARCODE,
   controls,
@@ -152,7 +154,7 @@ test('a count adds to a colleague’s count of the same shelf', async () => {
   await tap('Count');
   await phone.scan(BOLT_BARCODE);
   await see(/counted 30/);
-  await tap('Review 1', 'Add to 30', 'Save count');
+  await tap('Review 1', 'Add to the count of 30', 'Save count');
   await expectBook([bolt, zoneA, 31]);
 });
 
@@ -179,6 +181,20 @@ test('Remove, on the Scan tab of a company that is never asked where', async () 
   await adjust(-2);
   phone.goOnline();
   await eventually(async () => expect(await company.quantity(itemId, zoneId)).toBe(2));
+});
+
+test('a tally that an earlier release left with no purpose asks for one', async () => {
+  const { owner, bolt, zoneA, expectBook } = await shop();
+  const phone = await phoneOf(owner);
+  const { tally } = device.company;
+  await tally.start({ purpose: 'receive', placeId: zoneA });
+  await tally.scan(BOLT_BARCODE);
+  await tally.change({ purpose: null });
+  await phone.restart();
+  await tap('Tally');
+  await see('Choose a purpose', 'Bolt M6');
+  await tap('Count', 'Save count');
+  await expectBook([bolt, zoneA, 1]);
 });
 
 test('a viewer is offered no job', async () => {

@@ -27,7 +27,7 @@ export { SearchField } from './SearchField/SearchField';
 export { type Section, section } from './SectionList/SectionList';
 export { Segmented } from './Segmented/Segmented';
 export { Sheet } from './Sheet/Sheet';
-export { SnackbarHost } from './Snackbar/Snackbar';
+export { SnackbarClearance, SnackbarHost } from './Snackbar/Snackbar';
 export { dismissSnackbar, messageOf, showFailure, showSnackbar } from './Snackbar/snackbarMessages';
 export { type Phrase, PhraseText } from './Text/PhraseText';
 export { isTextLarge, Text } from './Text/Text';

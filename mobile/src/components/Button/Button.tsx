@@ -13,6 +13,8 @@ export interface Action {
   icon?: IconName;
   primary?: boolean;
   disabled?: boolean;
+  /** Takes little of a bar, to leave room for a long label beside it. */
+  slim?: boolean;
 }
 
 /** A list that may have gaps, as `[allowed && entry]` leaves them. */
@@ -87,7 +89,7 @@ export function ActionBar({ actions }: { actions: Sparse<Action> }): ReactNode {
           key={index}
           {...action}
           dense={dense}
-          style={[styles.share, dense && styles.dense]}
+          style={[styles.share, action.slim && styles.slim, dense && styles.dense]}
         />
       ))}
     </View>
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   share: { flexGrow: 1, minWidth: 112, maxWidth: '100%' },
+  slim: { minWidth: size.target },
   denseBar: { gap: 6 },
   dense: { minWidth: 66, paddingHorizontal: 2 },
 });

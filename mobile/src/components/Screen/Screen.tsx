@@ -16,7 +16,7 @@ import { Problem } from '../Problem/Problem';
 import { useSafePadding } from '../SafeArea/SafeArea';
 import { SearchField, type SearchProps } from '../SearchField/SearchField';
 import { type Section, SectionList } from '../SectionList/SectionList';
-import { LowerSnackbar } from '../Snackbar/Snackbar';
+import { SnackbarClearance } from '../Snackbar/Snackbar';
 import type { Phrase } from '../Text/PhraseText';
 import { LargeTitle, TopBar } from './ScreenHeader';
 
@@ -112,7 +112,7 @@ export function Screen(props: Props): ReactNode {
           </View>
         )}
       </View>
-      {inTabStack && bottomActions.length === 0 && <LowerSnackbar />}
+      {inTabStack && bottomActions.length === 0 && <SnackbarClearance height={space.md} />}
     </View>
   );
 }

@@ -22,22 +22,22 @@ export function SnackbarHost(): ReactNode {
   return snack && <Snackbar snack={snack} />;
 }
 
-const bottomIsFree = createObservable(false);
+const clearance = createObservable(ACTIONS_HEIGHT);
 
-/** For a screen with no bottom actions: while it is in front, the snackbar leaves no room for any. */
-export function LowerSnackbar(): null {
+/** For a screen whose controls are not of the usual height: while it is in front, the snackbar clears these. */
+export function SnackbarClearance({ height }: { height: number }): null {
   useFocusEffect(
     useCallback(() => {
-      bottomIsFree.set(true);
-      return () => bottomIsFree.set(false);
-    }, []),
+      clearance.set(height);
+      return () => clearance.set(ACTIONS_HEIGHT);
+    }, [height]),
   );
   return null;
 }
 
 function Snackbar({ snack }: { snack: SnackbarMessage }): ReactNode {
   const fills = useFills();
-  const lift = bottomIsFree.useValue() ? space.md : ACTIONS_HEIGHT;
+  const lift = clearance.useValue();
   const bars = useSafeAreaInsets().bottom + (useIsWide() ? 0 : size.tabBar);
   const { height } = useSafeAreaFrame();
   const bottom = lift + Math.max(bars, height - (useKeyboardTop() ?? height));

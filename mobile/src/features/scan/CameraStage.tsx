@@ -13,7 +13,7 @@ import { Viewfinder } from './Viewfinder';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Stands in the place of the title. */
+  /** Stands in the place of the title and the sync badge. */
   heading?: ReactNode;
   input: CodeInput;
   /** These lie over the picture, so that the frame holds still while they come and go. */
@@ -58,7 +58,9 @@ function Stage(props: Props): ReactNode {
           <Viewfinder readCount={readCount} hint={inFront ? hintFor(scanner) : ''} />
         )}
         <View style={[styles.over, safe, cameraProblem && { backgroundColor }]}>
-          <Bar scanner={scanner}>{heading ?? <Titles title={title} subtitle={subtitle} />}</Bar>
+          <Bar scanner={scanner} hasBadge={!heading}>
+            {heading ?? <Titles title={title} subtitle={subtitle} />}
+          </Bar>
           {cameraProblem && <CameraTrouble problem={cameraProblem} scanner={scanner} />}
           <ScrollView
             tabIndex={isTextLarge() ? 0 : undefined}
@@ -95,14 +97,14 @@ function Titles({ title, subtitle }: { title: string; subtitle?: string }): Reac
   );
 }
 
-function Bar(props: { scanner: Scanner; children: ReactNode }): ReactNode {
+function Bar(props: { scanner: Scanner; hasBadge: boolean; children: ReactNode }): ReactNode {
   const { hasTorch, torchOn, toggleTorch } = props.scanner;
   const { exit, badge } = useContext(FrameContext);
   return (
     <View style={styles.bar}>
       {exit && <IconButton icon="chevron-left" label="Back" onPress={exit.onPress} />}
       <View style={[styles.fill, !exit && styles.indented]}>{props.children}</View>
-      {badge}
+      {props.hasBadge && badge}
       {hasTorch && (
         <IconButton
           icon={torchOn ? 'flashlight-off' : 'flashlight'}

@@ -2,7 +2,7 @@ import { type Purpose, PURPOSE_LABELS } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '@/components';
+import { SnackbarClearance, Text, Touchable } from '@/components';
 import { useCompany } from '@/hooks';
 import { radius, size, space, useFills } from '@/theme';
 
@@ -11,6 +11,9 @@ import { useJobs, usePurposes } from './useJobs';
 import { useTallyJob } from './useTallyJob';
 
 type Mode = Purpose | 'lookUp';
+
+/** This bar, and the field or the buttons above it. */
+const CONTROLS_HEIGHT = 148;
 
 const LABELS: Record<Mode, string> = { lookUp: 'Look up', ...PURPOSE_LABELS };
 
@@ -22,15 +25,16 @@ export function ScanTab(): ReactNode {
   const { start } = useJobs();
   const job = useTallyJob();
   const purpose = useCompany(view => view.tally?.purpose);
-  const mode = visitWithJob === visit && purpose && purposes.length > 0 ? purpose : 'lookUp';
+  const hasJob = visitWithJob === visit && purposes.length > 0;
+  const mode = (hasJob && purpose) || 'lookUp';
   const choose = async (chosen: Mode): Promise<void> => {
-    if (chosen === mode) return;
-    if (chosen !== 'lookUp') await start({ purpose: chosen });
+    // At once, so that a scan which comes while the tally is being stored waits for it.
     setVisitWithJob(chosen === 'lookUp' ? undefined : visit);
+    if (chosen !== 'lookUp' && chosen !== mode) await start({ purpose: chosen });
   };
   return (
     <ScanScreen
-      job={mode === 'lookUp' ? undefined : job}
+      job={hasJob ? job : undefined}
       footer={
         purposes.length > 0 && (
           <ModeBar modes={['lookUp', ...purposes]} mode={mode} onChange={choose} />
@@ -44,6 +48,7 @@ function ModeBar(props: { modes: Mode[]; mode: Mode; onChange(mode: Mode): unkno
   const { pressed } = useFills();
   return (
     <View role="radiogroup" aria-label="Purpose" style={styles.bar}>
+      <SnackbarClearance height={CONTROLS_HEIGHT} />
       {props.modes.map(mode => {
         const checked = mode === props.mode;
         return (

@@ -10,7 +10,6 @@ import {
   isTextLarge,
   PlaceRow,
   QuantityStepper,
-  Row,
   Segmented,
   Sheet,
 } from '@/components';
@@ -21,6 +20,7 @@ import { device } from '@/platform/device';
 import { usePlace } from '../records/places';
 import { joinDetails } from '../records/wording';
 import { SavePreview } from '../stock/SavePreview';
+import { AddToCountRow } from './AddToCountRow';
 import { casesTimesSize } from './casesTimesSize';
 import { titleOf } from './wording';
 
@@ -124,13 +124,12 @@ export function TallyLineSheet({ route }: ScreenProps<'TallyLine'>): ReactNode {
 
 function LineChoices({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }): ReactNode {
   const { placeId = '', destinationId = '' } = tally;
-  const { line, zoneId, toZoneId, colleagueCount } = reviewed;
+  const { line, zoneId, toZoneId } = reviewed;
   const navigate = useNavigate();
   const from = usePlace(zoneId, placeId);
   const to = usePlace(toZoneId, destinationId);
   const hasSources = useCompany(view => Boolean(zoneId) && view.zoneCount(placeId) > 1);
   const hasDestinations = useCompany(view => view.zoneCount(destinationId) > 1);
-  const earlier = line.added ?? colleagueCount?.quantity;
   const choose = (end: 'place' | 'destination'): void =>
     navigate('TallyPlace', { end, lineId: line.id });
   return (
@@ -144,14 +143,7 @@ function LineChoices({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine
           onPress={() => choose('destination')}
         />
       )}
-      {earlier !== undefined && (
-        <Row
-          title={`Add to the count of ${formatQuantity(earlier)}`}
-          checked={line.added !== undefined}
-          isCheckbox
-          onPress={() => device.company.tally.toggleColleagueCount(line.id)}
-        />
-      )}
+      <AddToCountRow reviewed={reviewed} />
     </Group>
   );
 }

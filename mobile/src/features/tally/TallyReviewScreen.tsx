@@ -100,7 +100,7 @@ function TallyReview(): ReactNode {
       sections={reviewSections(tally, review)}
       error={problemCount > 0 ? problems : failure}
       bottomActions={[
-        tally.purpose && { label: 'Scan', onPress: scan },
+        tally.purpose && { label: 'Scan', slim: true, onPress: scan },
         { primary: true, ...(question ?? saving) },
       ]}
     >

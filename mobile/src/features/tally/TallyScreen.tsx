@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
 
+import { useCompany } from '@/hooks';
+
 import { RequirePermission } from '../members/RequirePermission';
 import { CameraStage } from '../scan/CameraStage';
-import type { ScanJob } from '../scan/ScanScreen';
 import { useCodeInput } from '../scan/useCodeInput';
 import { NoTally } from './NoTally';
 import { useTallyJob } from './useTallyJob';
 
 /** The camera of a job that began on another screen, to which Back returns. */
 export function TallyScreen(): ReactNode {
-  const job = useTallyJob({ isFromPlace: true });
+  const isOpen = useCompany(view => view.tally !== null);
   return (
     <RequirePermission to="moveStock" title="Tally">
-      {job ? <Camera job={job} /> : <NoTally />}
+      {isOpen ? <Camera /> : <NoTally />}
     </RequirePermission>
   );
 }
 
-function Camera({ job: { onScan, heading, results, controls } }: { job: ScanJob }): ReactNode {
+function Camera(): ReactNode {
+  const { onScan, heading, results, controls } = useTallyJob({ isFromPlace: true });
   const input = useCodeInput(onScan);
   return (
     <CameraStage title="Tally" heading={heading} input={input} results={results}>

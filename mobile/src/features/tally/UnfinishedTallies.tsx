@@ -1,4 +1,4 @@
-import { holdsWork, type Tally } from '@mbi/sync';
+import type { Tally } from '@mbi/sync';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -9,13 +9,10 @@ import { joinPhrases } from '../records/wording';
 import { useJobs } from './useJobs';
 import { describeContents, placesOf, titleOf } from './wording';
 
-/** An untouched Put away says no more than its zone does, while a Refill is a list to walk with. */
-const isUnfinished = (tally: Tally): boolean => holdsWork(tally) || tally.list === 'refill';
-
 /** The way back to the tallies that were left, or that a restart interrupted. */
 export function UnfinishedTallies(): ReactNode {
   const canMove = useCan('moveStock');
-  const tallies = useCompany(view => view.tallies.filter(isUnfinished), shallowEqual);
+  const tallies = useCompany(view => view.tallies, shallowEqual);
   return (
     <Group header="Unfinished">
       {canMove && tallies.map(tally => <TallyRow key={tally.id} tally={tally} />)}

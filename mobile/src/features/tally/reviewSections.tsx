@@ -3,12 +3,13 @@ import type { Review, ReviewedLine, Tally, UnknownCode } from '@mbi/sync';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { Button, Row, type Section, section, Tick } from '@/components';
+import { Row, type Section, section, Tick } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 
 import { countOf } from '../records/wording';
+import { AddToCountRow } from './AddToCountRow';
 import { amountOf, describeLine, whySetAside } from './wording';
 
 export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review): Section[] {
@@ -16,7 +17,12 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
   const actions = device.company.tally;
   const lineRows = {
     keyOf: ({ line }: ReviewedLine) => line.id,
-    renderRow: (reviewed: ReviewedLine) => <LineRow tally={tally} reviewed={reviewed} />,
+    renderRow: (reviewed: ReviewedLine) => (
+      <>
+        <LineRow tally={tally} reviewed={reviewed} />
+        <AddToCountRow reviewed={reviewed} />
+      </>
+    ),
   };
   const bookRows = {
     keyOf: (itemId: string) => itemId,
@@ -65,7 +71,7 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
       key: 'zeroed',
       header: 'Set to 0',
       firstRow: <ActionRow title="Leave them as they are" onPress={() => actions.keepRest()} />,
-      data: lines.filter(({ line }) => line.isRest),
+      data: lines.filter(({ line }) => line.isRest).reverse(),
       ...lineRows,
     }),
     section({
@@ -83,7 +89,7 @@ function ActionRow(props: { title: string; value?: string; onPress(): unknown })
 }
 
 function LineRow({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }): ReactNode {
-  const { line, problem, colleagueCount } = reviewed;
+  const { line, problem } = reviewed;
   const { id: lineId, itemId, quantity, wanted } = line;
   const navigate = useNavigate();
   const name = useCompany(view => view.item(itemId)?.name ?? 'Unknown item');
@@ -108,17 +114,6 @@ function LineRow({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }):
             label={`Picked ${name}`}
             checked={quantity > 0 && quantity >= wanted}
             onPress={isBlank ? open : () => device.company.tally.tick(lineId)}
-          />
-        )
-      }
-      trailing={
-        colleagueCount &&
-        line.added === undefined && (
-          <Button
-            plain
-            primary
-            label={`Add to ${formatQuantity(colleagueCount.quantity)}`}
-            onPress={() => device.company.tally.toggleColleagueCount(lineId)}
           />
         )
       }

@@ -23,11 +23,11 @@ import { leadOf, placesOf, titleOf } from './wording';
  * The open tally as the camera shows it. With `isFromPlace` it began on a branch or a zone, so its
  * branch is obvious, and no bar names its purpose.
  */
-export function useTallyJob({ isFromPlace = false } = {}): ScanJob | undefined {
+export function useTallyJob({ isFromPlace = false } = {}): ScanJob {
   const tally = useCompany(view => view.tally);
   const onScan = useOnTallyScan();
   const [isTyping, setTyping] = useState(false);
-  if (!tally) return undefined;
+  if (!tally) return { onScan, controls: () => null };
   return {
     onScan,
     heading: (
@@ -58,7 +58,7 @@ function PlacePill({ tally, isFromPlace }: { tally: Tally; isFromPlace: boolean 
   const hasChoice = useCompany(view => zonesInUse(view) > 1);
   const isMove = tally.purpose === 'move';
   const lead = isMove && tally.destinationId ? '' : leadOf(tally);
-  const words = isFromPlace ? `${titleOf(tally)} ${lead.toLowerCase()}`.trim() : lead;
+  const words = isFromPlace || tally.list ? `${titleOf(tally)} ${lead.toLowerCase()}`.trim() : lead;
   const choose = (): void => {
     if ((holdsWork(tally) || tally.list) && !isUnplaced) toReview();
     else navigate('TallyPlace', { end: isMove ? 'destination' : 'place', next: 'scan' });

@@ -37,8 +37,9 @@ export function useOnTallyScan(report: (message: string) => void = announce): On
     const view = currentView();
     const found = view.resolveCode(text);
     // A typing mistake stays in its field to be mended, and a stray QR code stands for no goods.
-    const isKept = source === 'typed' || isLink(text);
-    if (found.kind === 'refused' && isKept && !meaningOf(view, view.tally!, text)) return found;
+    const isRefusable = source === 'typed' || isLink(text);
+    const isTaught = view.tally && meaningOf(view, view.tally, text);
+    if (found.kind === 'refused' && isRefusable && !isTaught) return found;
 
     dismissSnackbar();
     const result = await device.company.tally.scan(text, insteadOf?.digits);

@@ -38,7 +38,8 @@ export function afterSaving(recents: Recents, operation: Operation, directory: D
   const { kind, payload } = operation;
   const zoneId = kind === 'stock.adjust' ? payload.zoneId : payload.fromZoneId;
   return {
-    ...afterViewing(recents, payload.itemId),
+    // A tally's many lines would push out the items that the user opened.
+    ...(payload.tallyId ? recents : afterViewing(recents, payload.itemId)),
     recentZoneIds: putFirst(recents.recentZoneIds, zoneId),
     ...(kind === 'stock.adjust' &&
       payload.tallyId &&
