@@ -109,6 +109,7 @@ test('Refill, by scan and by tick', async () => {
   await company.apply([company.op('item.setMinimum', { id: bolt, branchId, minimum: 6 })]);
   const phone = await offlinePhoneOf(owner);
   await tap('Shop', 'Running low', 'Refill', 'Scan');
+  await see(/^Next · A 3·2/);
   await phone.scan(BOLT_BARCODE);
   await seeRow('Bolt M6', '1 of 11');
 

@@ -15,7 +15,7 @@ export type * from './ports';
 export { StorageError } from './storage/durableStore';
 export { TaskQueue } from './storage/taskQueue';
 export { findUnknownCode, meaningOf, type ScanResult } from './tally/codes';
-export { canBeRefilled, refillSourceId } from './tally/pickingLists';
+export { canBeRefilled, nextLineToPick, refillSourceId } from './tally/pickingLists';
 export type { Review, ReviewedLine } from './tally/review';
 export type { TallySettings, TallyStart } from './tally/settings';
 export {

@@ -2,6 +2,7 @@ import { formatQuantity } from '@mbi/domain';
 import {
   latestLineOf,
   linesOfItem,
+  nextLineToPick,
   type Tally,
   type TallyLine,
   unitsOf,
@@ -35,11 +36,7 @@ export function LatestLines({ tally }: { tally: Tally }): ReactNode {
   const latest = latestLineOf(tally);
   const [unknown] = tally.unknownCodes;
   const isUnknownLast = (unknown?.scanned?.at ?? '') >= (latest?.scanned?.at ?? '');
-  const next = useCompany(view =>
-    view.tally?.list === 'refill'
-      ? device.company.tally.review(view.tally).lines.find(({ line }) => line.quantity === 0)?.line
-      : undefined,
-  );
+  const next = useCompany(view => nextLineToPick(view, tally));
   const setAside = unknown && <SetAsideRow key="aside" tally={tally} latest={unknown} />;
   const rows = [
     isUnknownLast && setAside,

@@ -3,7 +3,7 @@ import { RECENT_COUNT_MS, type Zone } from '@mbi/domain';
 
 import type { CompanyView } from '../view/companyView';
 import { scannedAs } from './quantities';
-import { zonesInUse } from './shelves';
+import { stepsIn, zonesInUse } from './shelves';
 import { type EditContext, laterOf, type Tally, withChangedLine } from './tally';
 
 export interface ColleagueCount {
@@ -28,9 +28,9 @@ export function zoneToCount(view: CompanyView, branchId: string): string | undef
  * on one occasion are taken in walking order from here, so people in different aisles stay apart.
  */
 export function nextZoneToCount(zone: Zone, { view, now }: EditContext): string | undefined {
-  const order = view.zonesOf(zone.branchId).map(({ id }) => id);
+  const steps = stepsIn(view, zone.branchId);
   const stepsTo = ({ id }: Zone): number =>
-    (order.indexOf(id) - order.indexOf(zone.id) + order.length) % order.length;
+    (steps.get(id)! - (steps.get(zone.id) ?? 0) + steps.size) % steps.size;
   const due = zonesToCount(view, zone.branchId).filter(
     other => other.id !== zone.id && Date.parse(now.at) - countedMs(other) > RECENT_COUNT_MS,
   );

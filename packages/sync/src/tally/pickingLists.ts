@@ -2,7 +2,7 @@
 import type { Branch } from '@mbi/domain';
 
 import type { CompanyView } from '../view/companyView';
-import { isInUse, shareOut, sourcesOf, zonesInUse } from './shelves';
+import { isInUse, shareOut, sourcesOf, stepsIn, zonesInUse } from './shelves';
 import type { EditContext, Tally, TallyLine } from './tally';
 
 function lowItemIds(view: CompanyView, branchId: string): string[] {
@@ -79,4 +79,15 @@ export function canList(
 export function listedLines(tally: Tally, context: EditContext): TallyLine[] {
   if (!tally.list) return [];
   return tally.list === 'putAway' ? putAwayLines(tally, context) : refillLines(tally, context);
+}
+
+/** The first line of a refill, in walking order, of which nothing is picked yet. */
+export function nextLineToPick(view: CompanyView, tally: Tally): TallyLine | undefined {
+  if (tally.list !== 'refill') return undefined;
+  const steps = stepsIn(view, tally.placeId);
+  const stepOf = (line?: TallyLine): number => steps.get(line?.fromZoneId) ?? Infinity;
+  let next: TallyLine | undefined;
+  for (const line of tally.lines)
+    if (line.quantity === 0 && stepOf(line) < stepOf(next)) next = line;
+  return next;
 }

@@ -4,7 +4,7 @@ import type { Change } from '../company/changes';
 import type { CompanyView } from '../view/companyView';
 import { type ColleagueCount, colleagueCountOf, unscannedOf } from './counting';
 import { changeOfLine, missingIn, nextZoneOf } from './saving';
-import { branchIdOf, destinationOfLine, zoneOfLine } from './shelves';
+import { branchIdOf, destinationOfLine, stepsIn, zoneOfLine } from './shelves';
 import { type EditContext, isSaved, takesFromShelves, type Tally, type TallyLine } from './tally';
 
 export interface ReviewedLine {
@@ -57,10 +57,9 @@ export function reviewLine(
 function inOrder(view: CompanyView, tally: Tally, lines: ReviewedLine[]): ReviewedLine[] {
   const isByDestination = view.zone(tally.placeId ?? '') !== undefined;
   const branchId = branchIdOf(view, isByDestination ? tally.destinationId : tally.placeId);
-  const zones = takesFromShelves(tally) && branchId ? view.zonesOf(branchId) : [];
-  const steps = new Map<string | undefined, number>(zones.map(({ id }, step) => [id, step]));
+  const steps = stepsIn(view, takesFromShelves(tally) ? branchId : undefined);
   const stepOf = ({ zoneId, toZoneId }: ReviewedLine): number =>
-    steps.get(isByDestination ? toZoneId : zoneId) ?? zones.length;
+    steps.get(isByDestination ? toZoneId : zoneId) ?? steps.size;
   const isClear = ({ problem }: ReviewedLine): number => Number(!problem);
   return (tally.list ? lines : lines.reverse()).sort(
     (a, b) => isClear(a) - isClear(b) || stepOf(a) - stepOf(b),

@@ -14,6 +14,11 @@ export const zonesInUse = (view: CompanyView, branchId: string): Zone[] =>
 export const branchIdOf = (view: CompanyView, placeId = ''): string | undefined =>
   view.zone(placeId)?.branchId ?? view.branch(placeId)?.id;
 
+/** By zone id: how far along the walk through its branch each zone lies. */
+export function stepsIn(view: CompanyView, branchId = ''): Map<string | undefined, number> {
+  return new Map(view.zonesOf(branchId).map(({ id }, step) => [id, step]));
+}
+
 /** The shelves of a branch from which the tally could take the item, in walking order. */
 export function sourcesOf(view: CompanyView, tally: Tally, itemId: string): StockLevel[] {
   const { placeId, destinationId } = tally;
