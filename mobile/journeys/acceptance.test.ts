@@ -23,6 +23,7 @@ import {
   seeRow,
   seeTotal,
   serverWithCodes,
+  submit,
   tap,
   UNKNOWN_BARCODE,
   ZONE_A,
@@ -219,7 +220,7 @@ test('11: with camera permission denied, Scan explains and a manual lookup works
   await openTab('Scan');
   await see('Camera access is off', 'Open settings');
   await fill({ Barcode: BOLT_BARCODE });
-  await tap('Look up');
+  await submit('Barcode');
   await seeTotal(50);
 });
 
