@@ -220,7 +220,7 @@ test('11: with camera permission denied, Scan explains and a manual lookup works
   await openTab('Scan');
   await see('Camera access is off', 'Open settings');
   await fill({ Barcode: BOLT_BARCODE });
-  await submit('Barcode');
+  submit('Barcode');
   await seeTotal(50);
 });
 

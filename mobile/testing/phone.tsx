@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
@@ -18,7 +18,7 @@ import {
 } from './native/hardware';
 import { setOnline, SHOP_ADDRESS } from './native/network';
 import { eventsOfKeys, focus } from './native/textField';
-import { eventually, fill, see, sleep, tap } from './screen';
+import { eventually, fill, happen, see, sleep, tap } from './screen';
 
 const FRAMES_FOR_A_READ = 3;
 /** Longer than the scanner takes to accept that a code has left the view. */
@@ -72,13 +72,13 @@ export class Phone {
 
   goOffline = () => setOnline(false);
   goOnline = () => setOnline(true);
-  setAppState = (state: 'active' | 'inactive' | 'background') => act(() => setAppState(state));
+  setAppState = (state: 'active' | 'inactive' | 'background') => happen(() => setAppState(state));
 
   /** Turns it a quarter. */
   turn() {
     const { width, height } = this.hardware.screen;
     this.hardware.screen = { width: height, height: width };
-    act(() => emit('didUpdateDimensions', dimensions()));
+    happen(() => emit('didUpdateDimensions', dimensions()));
   }
 
   get isKeyboardUp() {
@@ -88,7 +88,7 @@ export class Phone {
   /** Android's own Back button. An iPhone has none, so there it is the screen's way out. */
   async back() {
     if (Platform.OS === 'ios') return tap(/^(Back|Cancel|Close|Keep editing)$/);
-    act(() => emit('hardwareBackPress'));
+    happen(() => emit('hardwareBackPress'));
     await sleep(0);
   }
 
@@ -111,7 +111,7 @@ export class Phone {
   /** One read of a hardware scanner, with its ending: "\n" is Enter, and "\t" is Tab. */
   async pressKeys(keys: string, gapMs?: number) {
     await eventually(() => expect(focus.field !== null).toBe(true));
-    for (const deliver of eventsOfKeys(keys, gapMs)) act(deliver);
+    for (const deliver of eventsOfKeys(keys, gapMs)) happen(deliver);
     await sleep(0);
   }
 }

@@ -11,6 +11,14 @@ const ICON_GLYPHS = /[\u{f0000}-\u{fffff}]/gu;
 
 export const sleep = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
 
+/**
+ * A native event, drawn at once. It returns nothing: awaiting the result of act() reopens its scope
+ * for a moment, and React then warns about whatever the server's answers draw.
+ */
+export function happen(event: () => unknown) {
+  act(() => void event());
+}
+
 const textOf = node =>
   typeof node === 'string' ? node.replace(ICON_GLYPHS, '') : node.children.map(textOf).join('');
 
@@ -82,17 +90,17 @@ export const field = (label: Words) =>
 export async function fill(values: Record<string, string | number>) {
   for (const [label, value] of Object.entries(values)) {
     const native = (await eventually(() => field(label))).props.field;
-    act(() => native.focus());
+    happen(() => native.focus());
     native.selection = [0, native.text.length];
     // In two goes, since text that arrives all at once may be a scanner's.
     for (const keys of [String(value).slice(0, 1), String(value).slice(1)]) {
-      act(native.insert(keys, PERSON_GAP_MS));
+      happen(native.insert(keys, PERSON_GAP_MS));
     }
   }
 }
 
 /** The keyboard's return key, in that field. */
-export const submit = (label: Words) => act(field(label).props.field.pressEnter(PERSON_GAP_MS));
+export const submit = (label: Words) => happen(field(label).props.field.pressEnter(PERSON_GAP_MS));
 
 /** Waits for each text, or a field with that label. */
 export async function see(...texts: Words[]) {
