@@ -1,18 +1,15 @@
-import { DEFAULT_UNIT, type itemFieldsSchema } from '@mbi/domain';
-import { useIsFocused } from '@react-navigation/native';
+import { DEFAULT_UNIT } from '@mbi/domain';
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod';
 
 import { FormField, Group } from '@/components';
-import { useHardwareScanner } from '@/platform/hardwareScanner';
 
 import { ScanBarcodeButton } from '../scan/ScanBarcodeButton';
-
-type Schema = typeof itemFieldsSchema;
+import type { ItemForm } from './itemForm';
+import type { ItemCodes } from './useItemCodes';
 
 interface Props {
-  form: UseFormReturn<z.input<Schema>, unknown, z.output<Schema>>;
+  form: ItemForm;
+  codes: ItemCodes;
   isNew: boolean;
   /** Why the barcode was refused. */
   hint?: string;
@@ -20,26 +17,16 @@ interface Props {
 
 const VERBATIM = { autoCorrect: false, autoComplete: 'off' } as const;
 
-export function ItemFields({ form, isNew, hint }: Props): ReactNode {
-  const { control } = form;
-  const setBarcode = (digits: string): void =>
-    form.setValue('barcode', digits, { shouldDirty: true, shouldValidate: true });
-
-  // Whichever field has the focus. A code with letters, as on a shop's own label, is a SKU.
-  useHardwareScanner(text => {
-    if (/\D/.test(text)) form.setValue('sku', text, { shouldDirty: true, shouldValidate: true });
-    else setBarcode(text);
-    if (!form.getValues('name').trim()) form.setFocus('name');
-  }, useIsFocused());
-
+export function ItemFields({ form: { control }, codes, isNew, hint }: Props): ReactNode {
   return (
-    <Group footer={hint ?? 'Only the name is needed. Barcodes are EAN-13, UPC-A or UPC-E.'}>
+    <Group footer={hint ?? 'Only the name is needed. The barcode is the one on a single unit.'}>
       <FormField control={control} name="name" label="Name" autoFocus={isNew} autoComplete="off" />
       <FormField
         control={control}
         name="sku"
         label="SKU"
         autoCapitalize="characters"
+        {...codes.focusProps('sku')}
         {...VERBATIM}
       />
       <FormField
@@ -57,7 +44,13 @@ export function ItemFields({ form, isNew, hint }: Props): ReactNode {
         label="Barcode"
         inputMode="numeric"
         selectTextOnFocus
-        trailing={<ScanBarcodeButton onScanned={setBarcode} />}
+        trailing={
+          <ScanBarcodeButton
+            label="Scan barcode"
+            onScanned={digits => codes.put(digits, 'barcode')}
+          />
+        }
+        {...codes.focusProps('barcode')}
         {...VERBATIM}
       />
     </Group>

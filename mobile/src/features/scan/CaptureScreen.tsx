@@ -7,8 +7,7 @@ import { useReturnResult } from '@/navigation';
 import { CameraStage } from './CameraStage';
 import { CodeField } from './CodeField';
 import { useCodeInput } from './useCodeInput';
-
-export const NOT_A_BARCODE = { reason: 'That is a QR code', hint: 'Scan the barcode instead.' };
+import { NOT_A_BARCODE } from './useScanFeedback';
 
 /** Hands one barcode back to a form. */
 export function CaptureScreen(): ReactNode {

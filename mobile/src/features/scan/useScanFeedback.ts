@@ -7,6 +7,8 @@ export interface Refusal {
   hint?: string;
 }
 
+export const NOT_A_BARCODE = { reason: 'That is a QR code', hint: 'Scan the barcode instead.' };
+
 export const sentenceOf = ({ reason, hint = '' }: Refusal): string => `${reason}. ${hint}`.trim();
 
 /** Returns the way to let the user hear and feel how a scan went, without looking. */
