@@ -31,7 +31,9 @@ test('each of a hardware scanner’s reads opens its item, over the last one', a
   await tap('Create item with this barcode');
   await see('Name');
   await phone.pressKeys('73513537\n');
-  expect([field('Name').props.value, field('Barcode').props.value]).toEqual(['', '73513537']);
+  await see('Further code');
+  const values = ['Name', 'Barcode', 'Further code'].map(label => field(label).props.value);
+  expect(values).toEqual(['', UNKNOWN_BARCODE, '73513537']);
 });
 
 test('a scan while Adjust is open saves nothing, and sounds refused until sounds are off', async () => {

@@ -56,8 +56,8 @@ export type ModalParams = {
     exceptZoneId?: string;
     branchId?: string;
   };
-  /** `zoneId` shows that zone's quantities. */
-  ItemPicker: { zoneId?: string; purpose?: 'filter' };
+  /** `zoneId` shows that zone's quantities. `barcode` is the unknown code that the item is for. */
+  ItemPicker: { zoneId?: string; purpose?: 'filter'; barcode?: string };
   FilterPicker: { field: 'branchId' | 'userId' | 'type'; value?: string };
 
   /** Without a `zoneId`, the sheets start from the item's shelf in `branchId`. */

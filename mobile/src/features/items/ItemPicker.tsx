@@ -1,25 +1,33 @@
 import type { ReactNode } from 'react';
 
 import { Group, Row, Screen, section } from '@/components';
-import { useCan } from '@/hooks';
+import { useCan, useCompany } from '@/hooks';
 import { type ScreenProps, useNavigate, useReturnResult } from '@/navigation';
+import { device } from '@/platform/device';
 
+import { itemInCase } from '../scan/cartons';
+import { useScansInFront } from '../scan/useScansInFront';
 import { useRecentItemIds } from './itemLists';
 import { ItemRow } from './ItemRow';
 import { NoItems } from './NoItems';
 import { useItemSearch } from './useItemSearch';
 
 export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
-  const { zoneId, purpose } = route.params;
+  const { zoneId, purpose, barcode } = route.params;
   const isFilter = purpose === 'filter';
   const returnResult = useReturnResult('ItemPicker');
   const navigate = useNavigate();
   const canCreate = useCan('editItems') && !isFilter;
   const recentIds = useRecentItemIds();
-  const { query, itemIds, findMore, field } = useItemSearch(
-    isFilter ? 'all' : 'active',
-    returnResult,
-  );
+  const scope = isFilter ? 'all' : 'active';
+  const { query, itemIds, findMore, field } = useItemSearch(scope, returnResult);
+  useScansInFront(text => {
+    const itemId = device.store.getState().view?.itemIdForEnter(text, scope);
+    if (itemId) returnResult(itemId);
+    else field.onChange(text);
+    return itemId ? 'good' : 'bad';
+  });
+  const likelyId = useCompany(view => barcode && !query && itemInCase(view, barcode)?.id);
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
   const create = (start: object): void =>
     navigate('ItemEditor', start, ({ id }) => returnResult(id));
@@ -31,6 +39,7 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
   return (
     <Screen
       title="Choose an item"
+      subtitle={barcode && `For the code ${barcode}`}
       actions={[
         canCreate &&
           itemIds.length > 0 && { label: 'Add item', icon: 'plus', onPress: () => create({}) },
@@ -38,8 +47,20 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
       search={{ ...field, autoFocus: true }}
       onEndReached={findMore}
       sections={[
+        likelyId &&
+          section({
+            key: 'likely',
+            header: 'Its barcode matches the case',
+            data: [likelyId],
+            ...rows,
+          }),
         showsRecent && section({ key: 'recent', header: 'Recent', data: recentIds, ...rows }),
-        section({ key: 'all', header: showsRecent ? 'A to Z' : undefined, data: itemIds, ...rows }),
+        section({
+          key: 'all',
+          header: showsRecent || likelyId ? 'A to Z' : undefined,
+          data: itemIds,
+          ...rows,
+        }),
       ]}
     >
       {isFilter && !query && (

@@ -1,12 +1,10 @@
-import { isLink, MAX_OTHER_BARCODES } from '@mbi/domain';
-import { useIsFocused } from '@react-navigation/native';
+import { INVALID_BARCODE, isLink, MAX_OTHER_BARCODES, readBarcode } from '@mbi/domain';
 import { useRef } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { showSnackbar } from '@/components';
-import { useHardwareScanner } from '@/platform/hardwareScanner';
-
-import { NOT_A_BARCODE, type Refusal, sentenceOf, useScanFeedback } from '../scan/useScanFeedback';
+import type { Verdict } from '../scan/useCodeInput';
+import { NOT_A_BARCODE } from '../scan/useScanFeedback';
+import { showIfRefused, useScansInFront } from '../scan/useScansInFront';
 import { ALREADY_HAS_CODE, isCaseCode, type ItemForm, keyOf, type TypedCode } from './itemForm';
 
 export type CodeFieldName = 'sku' | 'barcode' | `otherBarcodes.${number}.barcode`;
@@ -15,9 +13,9 @@ export interface ItemCodes {
   rows: (TypedCode & { id: string })[];
   addEmptyRow(): void;
   removeRow(index: number): void;
-  /** Puts a code from the camera into that field, or into a further code's if none is named. */
+  /** Puts a valid barcode into that field, or into a new row if none is named. */
   put(digits: string, field?: CodeFieldName): void;
-  /** For each field that takes a code, so that a hardware scan goes to the one with the focus. */
+  /** For each field that takes a code, so that a hardware scan can go to the one with the focus. */
   focusProps(field: CodeFieldName): { onFocus(): void; onBlur(): void };
 }
 
@@ -26,57 +24,55 @@ export const NO_MORE_CODES = {
   hint: 'Remove one to add another.',
 };
 
-function show(refusal: Refusal | undefined): void {
-  if (refusal) showSnackbar({ message: sentenceOf(refusal) });
-}
-
 /** The item form's codes, and the place of each scan among them. */
 export function useItemCodes(form: ItemForm): ItemCodes {
-  const {
-    fields: rows,
-    append,
-    remove,
-  } = useFieldArray({ control: form.control, name: 'otherBarcodes' });
+  const list = useFieldArray({ control: form.control, name: 'otherBarcodes' });
+  const rows = list.fields;
   const focused = useRef<CodeFieldName>(undefined);
-  const giveFeedback = useScanFeedback();
 
-  const fill = (field: CodeFieldName, text: string): undefined => {
+  const fill = (field: CodeFieldName, text: string): Verdict => {
     form.setValue(field, text, { shouldDirty: true, shouldValidate: true });
     if (!form.getValues('name').trim()) form.setFocus('name');
+    return 'good';
   };
-  const put = (digits: string, field?: CodeFieldName): Refusal | undefined => {
+  const put = (digits: string, field?: CodeFieldName): Verdict => {
     if (field && !(field === 'barcode' && isCaseCode(digits))) return fill(field, digits);
     const { barcode: main, otherBarcodes } = form.getValues();
     const keys = [main, ...otherBarcodes.map(({ barcode }) => barcode)].map(keyOf);
-    if (keys.includes(keyOf(digits) ?? digits)) return { reason: ALREADY_HAS_CODE };
+    if (keys.includes(keyOf(digits))) return { reason: ALREADY_HAS_CODE };
     if (rows.length >= MAX_OTHER_BARCODES) return NO_MORE_CODES;
-    append({ barcode: digits, units: '' }, { focusName: `otherBarcodes.${rows.length}.units` });
-    return undefined;
+    const focusName = `otherBarcodes.${rows.length}.units`;
+    list.append({ barcode: digits, units: '' }, { focusName });
+    return 'good';
   };
-  /** Outside the field with the focus, a scan fills what is empty and overwrites nothing. */
-  const place = (text: string): Refusal | undefined => {
+
+  // A scan overwrites only the field that has the focus.
+  useScansInFront(text => {
     if (isLink(text)) return NOT_A_BARCODE;
     const { sku, barcode } = form.getValues();
+    const field = focused.current;
+    const reading = readBarcode(text);
+    if (reading.valid) {
+      const emptyField = barcode ? undefined : 'barcode';
+      return put(reading.digits, field && field !== 'sku' ? field : emptyField);
+    }
     // A code with letters, as on a shop's own label, is a SKU.
-    if (!/\p{L}/u.test(text))
-      return put(text, focused.current ?? (barcode ? undefined : 'barcode'));
-    if (!sku || focused.current === 'sku') return fill('sku', text);
-    return { reason: 'This item has a SKU', hint: 'To replace it, tap it and scan again.' };
-  };
-  useHardwareScanner(text => {
-    const refusal = place(text);
-    giveFeedback(!refusal);
-    show(refusal);
-  }, useIsFocused());
+    const hasLetters = /\p{L}/u.test(text);
+    if (field === 'sku' || (hasLetters && !sku)) return fill('sku', text);
+    if (hasLetters) return { reason: 'This item has a SKU', hint: 'To replace it, tap it first.' };
+    if (!field) return { reason: INVALID_BARCODE, hint: reading.cause };
+    fill(field, text);
+    return 'bad';
+  });
 
   return {
     rows,
-    addEmptyRow: () => append({ barcode: '', units: '' }),
+    addEmptyRow: () => list.append({ barcode: '', units: '' }),
     removeRow(index) {
       focused.current = undefined;
-      remove(index);
+      list.remove(index);
     },
-    put: (digits, field) => show(put(digits, field)),
+    put: (digits, field) => showIfRefused(put(digits, field)),
     focusProps: field => ({
       onFocus: () => (focused.current = field),
       onBlur: () => (focused.current = undefined),

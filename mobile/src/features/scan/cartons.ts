@@ -1,15 +1,23 @@
-import { type Barcode, barcodeKeyOf } from '@mbi/domain';
+import { type Barcode, barcodeKeyOf, checkDigitOf, type Item } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
+
+type Catalogue = Pick<CompanyView, 'itemByBarcode'>;
 
 /** The digits after a key's first are the maker's number, of six digits at least. */
 const makerOf = (key: string): string => key.slice(1, 7);
+
+/** Most makers number a case as its unit, after a first digit of its own and with a new last one. */
+export function itemInCase(view: Catalogue, caseDigits: string): Item | undefined {
+  const unit = `0${barcodeKeyOf(caseDigits).slice(1, -1)}`;
+  return view.itemByBarcode(unit + checkDigitOf(unit));
+}
 
 /**
  * Of the codes seen beside a case's, the one that is printed on the same carton. The others are
  * its neighbours on the shelf. The catalogue decides where it knows both, and otherwise the maker.
  */
 export function unitOnCarton(
-  view: Pick<CompanyView, 'itemByBarcode'>,
+  view: Catalogue,
   caseDigits: string,
   beside: readonly Barcode[],
 ): Barcode | undefined {

@@ -6,7 +6,7 @@ import { useNavigate } from '@/navigation';
 export function useAddToItem(): (barcode: Barcode) => void {
   const navigate = useNavigate();
   return ({ digits }) =>
-    navigate('ItemPicker', {}, itemId =>
+    navigate('ItemPicker', { barcode: digits }, itemId =>
       navigate('PackSize', { itemId, barcode: digits }, () => navigate('Item', { itemId })),
     );
 }

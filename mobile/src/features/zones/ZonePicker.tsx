@@ -1,4 +1,4 @@
-import { exactZones, searchZones, type Zone } from '@mbi/domain';
+import { exactZones, isLink, searchZones, type Zone } from '@mbi/domain';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -6,9 +6,11 @@ import { shallowEqual } from 'react-redux';
 import { Chips, EmptyState, Row, Screen, type Section, section } from '@/components';
 import { useCompany } from '@/hooks';
 import { type ScreenProps, useReturnResult } from '@/navigation';
+import { device } from '@/platform/device';
 import { space } from '@/theme';
 
 import { branchNameOf, usePlace } from '../records/places';
+import { useScansInFront } from '../scan/useScansInFront';
 import { likelyZoneIds, SEARCHABLE_FROM, ZONE_SEARCH_HINT, zoneChoices } from './zoneSearch';
 
 const TITLES = { source: 'Transfer from', destination: 'Transfer to' };
@@ -43,6 +45,15 @@ export function ZonePicker({ route: { params } }: ScreenProps<'ZonePicker'>): Re
   const exact = query ? exactZones(matches, query) : [];
   const meant = exact.length > 0 ? exact : matches;
   const chooseOnlyMatch = (): unknown => meant.length === 1 && returnResult(meant[0]!.id);
+  useScansInFront(text => {
+    const found = device.store.getState().view?.resolveCode(text);
+    if (found?.kind === 'refused' && isLink(text)) return found;
+    if (found?.kind !== 'zone') return { reason: 'Scan a shelf’s label, or choose from the list' };
+    const { id } = found.zone;
+    if (!zones.some(zone => zone.id === id)) return { reason: 'That zone cannot be chosen here' };
+    returnResult(id);
+    return 'good';
+  });
   const group = (
     key: string,
     header: string | undefined,

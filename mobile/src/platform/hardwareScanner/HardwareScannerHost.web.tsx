@@ -46,6 +46,7 @@ function startBurst(field: Field | null): KeyBurst {
     byPosition: '',
     putBack: new Map(),
     inField: field !== null,
+    takesWords: field !== null && field.inputMode !== 'numeric',
     readings: () => [burst.typed, burst.byPosition],
     finish: wasScan => wasScan && burst.putBack.forEach(restore => restore()),
   };

@@ -4,6 +4,8 @@ import { readBarcode, readLabel, withoutScannerPrefix } from '@mbi/domain';
 export interface Burst {
   /** Whether the keys went into a field that a person may be typing in. */
   inField: boolean;
+  /** Whether that field is for words. */
+  takesWords: boolean;
   /** What the keys may mean, the likeliest first. */
   readings(): string[];
   /** Called once. After a scan, the field is to be put back as it was. */
@@ -72,7 +74,10 @@ export class ScanDetector {
 
   private isScan(isEnded: boolean): boolean {
     const gapMs = medianGapMs(this.timesMs);
-    if (isCode(textOf(this.burst!))) return gapMs <= SLOW_SCANNER_GAP_MS;
+    const text = textOf(this.burst!);
+    if (isCode(text)) return gapMs <= SLOW_SCANNER_GAP_MS;
+    // Dictation and text expanders type words as fast as a scanner does.
+    if (!isEnded && this.burst!.takesWords && /\p{L}/u.test(text)) return false;
     return (
       gapMs <= SCANNER_GAP_MS && this.timesMs.length >= MIN_KEYS[isEnded ? 'ended' : 'unended']
     );

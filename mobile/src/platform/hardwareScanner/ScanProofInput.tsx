@@ -54,6 +54,7 @@ export function ScanProofInput(props: Props): ReactNode {
       text,
       changes: 0,
       inField: !rest['aria-hidden'],
+      takesWords: !rest['aria-hidden'] && rest.inputMode !== 'numeric',
       readings() {
         const inserted = insertedInto(before.text, burst.text);
         // Keys that replace a selection leave no trace where they match it.

@@ -24,6 +24,7 @@ function Quantity({ initial, maxLength = 7 }) {
   return (
     <ScanProofInput
       aria-label="Quantity"
+      inputMode="numeric"
       autoFocus
       selectTextOnFocus
       maxLength={maxLength}
@@ -33,6 +34,11 @@ function Quantity({ initial, maxLength = 7 }) {
       onSubmitEditing={() => submitted.push(value)}
     />
   );
+}
+
+function Name() {
+  const [value, setValue] = useState('');
+  return <ScanProofInput aria-label="Name" autoFocus value={value} onChangeText={setValue} />;
 }
 
 const wait = ms => act(() => jest.advanceTimersByTime(ms));
@@ -104,6 +110,21 @@ test('a label is read through a French layout', () => {
   open();
   type(`${garbled}\n`);
   expect(scans).toEqual([LABEL]);
+});
+
+test('dictated words stay in a field for words, where a barcode is still a scan', () => {
+  open(<Name />);
+  type('Oat milk 500 ml');
+  type(BOLT);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Oat milk 500 ml');
+  expect(scans).toEqual([BOLT]);
+});
+
+test('a SKU with no ending does not fill a quantity', () => {
+  open(<Quantity initial="4" />);
+  type('WSH-6-ZINC');
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('4');
+  expect(scans).toEqual(['WSH-6-ZINC']);
 });
 
 test('a slow scanner is known by its valid code', () => {
