@@ -77,7 +77,7 @@ test('a further code is scanned into the item form, and a repeat names its holde
   await expectReady(page);
   camera.show(CASE);
   await expect(field(page, PACK_SIZE)).toBeFocused();
-  await page.keyboard.type('24');
+  await field(page, PACK_SIZE).fill('24');
   await typeAsScanner(page, TAPE_BARCODE);
   await button(page, 'Save').click();
   await expect(alert(page, 'Used by Packing tape')).toBeVisible();

@@ -29,8 +29,12 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
   return entry.entityId === address?.operationId && correctedCountOf(entry) === address.corrects;
 }
 
-export const keyOfEntry = (entry: ShownEntry): string =>
-  entry.id ?? `${entry.entityId} ${entry.at} ${correctedCountOf(entry)}`;
+export function keyOfEntry(entry: ShownEntry): string {
+  if (isLogged(entry)) return entry.id;
+  // One save of an item can change several of its codes.
+  const part = isMovement(entry) ? correctedCountOf(entry) : JSON.stringify([entry.before, entry.after]);
+  return `${entry.entityId} ${entry.at} ${part}`;
+}
 
 export const authorOf = (view: CompanyView, userId: string, readerId?: string): string =>
   userId === readerId ? 'you' : (view.personName(userId) ?? 'a member');

@@ -15,7 +15,7 @@ interface Props {
   codes: ItemCodes;
 }
 
-const PURPOSE = `A case’s code or another barcode, with the units that one scan stands for. Up to ${MAX_OTHER_BARCODES}.`;
+const PURPOSE = `Up to ${MAX_OTHER_BARCODES}, for cases, multipacks or other barcodes. One scan counts as the whole pack.`;
 
 export function FurtherCodes({ form, codes }: Props): ReactNode {
   const isFull = codes.rows.length >= MAX_OTHER_BARCODES;

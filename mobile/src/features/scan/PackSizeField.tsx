@@ -27,7 +27,7 @@ export function PackSizeField({ value, onChange, unit }: Props): ReactNode {
       <Text variant="label" tone="muted" center>
         {typed.valid
           ? `Each scan counts as ${formatQuantity(typed.quantity)} ${unit}`
-          : `The ${unit} that one scan stands for`}
+          : 'Each scan will count as that many'}
       </Text>
     </>
   );

@@ -49,7 +49,7 @@ export function PackSizeSheet({ route }: ScreenProps<'PackSize'>): ReactNode {
   return (
     <Sheet
       title={PACK_SIZE_QUESTION}
-      subtitle={joinDetails(barcode, item?.name)}
+      subtitle={joinDetails(item?.name, barcode)}
       canSave={typed.valid && !obstacle}
       error={obstacle ?? (typed.valid || text === '' ? undefined : typed.cause)}
       onSave={save}
