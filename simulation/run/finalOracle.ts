@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type ActivityEntry, CLOCK_TOLERANCE_MS } from '@mbi/domain';
+import { type ActivityEntry, barcodeKeysOf, CLOCK_TOLERANCE_MS } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
 import type { Records } from '../world/office';
 import { add, linesOf, linesOfEntry, ownEntries, type Quantities } from './arithmetic';
+import { fieldsWrittenBy, valueOf } from './itemFields';
 import type { Journal } from './journal';
 
 /** One company as the server's public calls give it. */
@@ -25,6 +26,7 @@ export class FinalOracle {
       this.checkLedger(state);
       this.checkAppliedOnce(state);
       this.checkLastWrites(state);
+      this.checkCodes(state);
     }
   }
 
@@ -38,7 +40,12 @@ export class FinalOracle {
       records.flatMap(({ id, deletedAt }) => (deletedAt ? [] : id)).sort();
     for (const branch of state.branches) same('a branch', view.branch(branch.id), branch);
     for (const zone of state.zones) same('a zone', view.zone(zone.id), zone);
-    for (const item of state.items) same('an item', view.item(item.id), item);
+    for (const item of state.items) {
+      same('an item', view.item(item.id), item);
+      for (const key of item.deletedAt ? [] : barcodeKeysOf(item)) {
+        same(`the holder of ${key}`, view.itemByBarcode(key)?.id, item.id);
+      }
+    }
     for (const { itemId, zoneId, quantity } of state.stockLevels) {
       same('a quantity', view.quantity(itemId, zoneId), quantity);
     }
@@ -102,25 +109,25 @@ export class FinalOracle {
     }
   }
 
+  private checkCodes({ items }: ServerState): void {
+    const keys = items.flatMap(item => (item.deletedAt ? [] : barcodeKeysOf(item)));
+    this.requireSame('the list of codes', keys, [...new Set(keys)]);
+  }
+
   private checkLastWrites({ items }: ServerState): void {
-    const winners = new Map<string, { atMs: number; value: unknown }>();
-    for (const { operation, outcome, arrivedAtMs } of this.journal.outcomes.values()) {
-      const { kind, payload, clientCreatedAt } = operation;
-      if (outcome.status !== 'applied' || (kind !== 'item.create' && kind !== 'item.update'))
-        continue;
-      const atMs = Math.min(Date.parse(clientCreatedAt), arrivedAtMs);
-      const fields = kind === 'item.create' ? { unit: 'pcs', ...payload } : payload.changes;
-      for (const [field, value] of Object.entries(fields)) {
-        const key = `${field} of ${payload.id}`;
-        const heldMs = winners.get(key)?.atMs ?? 0;
-        if (atMs >= heldMs || heldMs > arrivedAtMs + CLOCK_TOLERANCE_MS)
-          winners.set(key, { atMs, value });
-      }
-    }
     for (const item of items) {
-      for (const field of ['name', 'unit'] as const) {
-        const key = `${field} of ${item.id}`;
-        if (winners.has(key)) this.requireSame(`the ${key}`, item[field], winners.get(key)?.value);
+      const winners = new Map<string, { atMs: number; value: unknown }>();
+      for (const { operation, outcome, arrivedAtMs } of this.journal.outcomes.values()) {
+        if (outcome.status !== 'applied') continue;
+        const atMs = Math.min(Date.parse(operation.clientCreatedAt), arrivedAtMs);
+        for (const [field, value] of fieldsWrittenBy(operation, item.id)) {
+          const heldMs = winners.get(field)?.atMs ?? 0;
+          if (atMs >= heldMs || heldMs > arrivedAtMs + CLOCK_TOLERANCE_MS)
+            winners.set(field, { atMs, value });
+        }
+      }
+      for (const [field, { value }] of winners) {
+        this.requireSame(`the ${field} of ${item.id}`, valueOf(item, field), value);
       }
     }
   }

@@ -43,7 +43,9 @@ const STOCK_WORK: Weights = {
 const CATALOGUE_WORK: Weights = {
   createItem: 6,
   editItem: 3,
-  addBarcode: 1,
+  addBarcode: 3,
+  removeBarcode: 1,
+  setMinimum: 2,
   createZone: 2,
   retire: 4,
 };
