@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { MODAL_PATHS, STACK_PATHS } from '../../mobile/src/navigation/paths';
-import { expectReady, test, typeAsScanner, UNKNOWN_BARCODE } from '../scanning/fixtures';
+import { expectReady, openScan, test, typeAsScanner, UNKNOWN_BARCODE } from '../scanning/fixtures';
 import { expect, type NorthGoods, OWNER, SCREENS } from '../support';
 import { alert, answer, button, field, heading, text } from './controls';
 import { findFlaws, inspect } from './inspection';
@@ -78,6 +78,8 @@ async function seed({
   const sku = 'HEX-A2-M6-120-FULL-THREAD-0500';
   const itemId = await company.addItem(LONG_NAME, { sku, barcode: BARCODE });
   await company.adjust(itemId, zoneA, 1_000_000);
+  const pallet = { id: itemId, barcode: '10049000000440', units: 1_000_000 };
+  await company.apply(company.operation('item.addBarcode', pallet));
   const ends = { fromZoneId: zoneA, toZoneId: zoneB };
   const tallyId = randomUUID();
   const line = { ...ends, quantity: 1, tallyId };
@@ -177,6 +179,23 @@ for (const [size, colorScheme, textScale] of [
         card.style.cssText = 'background: red; min-width: 2000px; translate: 0 2000px';
       });
       expect((await page.evaluate(findFlaws)).join()).toMatch(/coloured.*overflows.*out of reach/);
+    });
+
+    test('unknown and refused codes', async ({ device, page, northGoods }) => {
+      await device.enter(OWNER, northGoods.company.name);
+      await openScan(page);
+      await expectReady(page);
+      await typeAsScanner(page, 'https://example.com/recipes');
+      await text(page, /^This QR code/).waitFor();
+      await inspect(page, 'refused code');
+      await typeAsScanner(page, '14006381333938');
+      await button(page, 'Add to an existing item').waitFor();
+      await inspect(page, 'unknown code');
+      await button(page, 'Create item with this barcode').click();
+      await field(page, 'Name').fill('Bolts');
+      await button(page, 'Save').click();
+      await expect(alert(page, 'Enter the number of units')).toBeInViewport();
+      await inspect(page, 'new item from a case');
     });
 
     test('what is gone, and what cannot be opened', async ({ device, page, northGoods }) => {

@@ -131,7 +131,7 @@ test('a new item from a case’s code keeps it as a further code, and needs its 
   await tap('Create item with this barcode');
   await fill({ Name: 'Cola' });
   await tap('Save');
-  await see('Enter how many one scan stands for');
+  await see('Enter the number of units');
   await fill({ [PACK_SIZE]: '٢٤' });
   await phone.pressKeys('04904403\n');
   await tap('Save');

@@ -1,9 +1,10 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space, textSize } from '@/theme';
 
 import { useRowLine } from '../Group/Group';
+import { RevealFieldContext } from '../Keyboard/FormScrollView';
 import { Problem } from '../Problem/Problem';
 import { Text } from '../Text/Text';
 import { Input, type InputProps } from './Input';
@@ -23,6 +24,11 @@ export function Field({ label, error, trailing, onFocus, onBlur, ...rest }: Fiel
   const line = useRowLine();
   const submit = useContext(SubmitContext);
   const [focused, setFocused] = useState(Boolean(rest.autoFocus));
+  const reveal = useContext(RevealFieldContext);
+  // The focus alone would leave the error of a form's lowest field out of sight.
+  useEffect(() => {
+    if (error && focused) reveal();
+  }, [error, focused, reveal]);
   return (
     <View style={line}>
       <View style={styles.row}>

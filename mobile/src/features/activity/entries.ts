@@ -32,7 +32,9 @@ export function isAt(entry: ShownEntry, address: EntryAddress | undefined): bool
 export function keyOfEntry(entry: ShownEntry): string {
   if (isLogged(entry)) return entry.id;
   // One save of an item can change several of its codes.
-  const part = isMovement(entry) ? correctedCountOf(entry) : JSON.stringify([entry.before, entry.after]);
+  const part = isMovement(entry)
+    ? correctedCountOf(entry)
+    : JSON.stringify([entry.before, entry.after]);
   return `${entry.entityId} ${entry.at} ${part}`;
 }
 

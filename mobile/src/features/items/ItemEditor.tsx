@@ -11,6 +11,7 @@ import { RecordEditor } from '../records/RecordEditor';
 import { FurtherCodes } from './FurtherCodes';
 import { ItemFields } from './ItemFields';
 import {
+  isCaseCode,
   type ItemForm,
   itemFormSchema,
   keyOf,
@@ -34,7 +35,7 @@ function fieldOf(form: ItemForm, { code }: Rejection, change?: Change): CodeFiel
 }
 
 export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
-  const { itemId, next } = route.params;
+  const { itemId, barcode = '', next } = route.params;
   const navigate = useNavigate();
   const returnResult = useReturnResult('ItemEditor');
   const item = useCompany(view => (itemId ? view.item(itemId) : undefined));
@@ -62,11 +63,18 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
     if (next === 'receive') navigate('Adjust', { itemId: result.id, reason: 'received' });
   };
 
+  const isFurther = refusal?.field.startsWith('otherBarcodes');
+  const openHolder = holder && holder.id !== itemId && (
+    <Group>
+      <Row title={`Open ${holder.name}`} onPress={() => navigate('Item', { itemId: holder.id })} />
+    </Group>
+  );
   return (
     <RecordEditor
       noun="item"
       recordId={itemId}
       record={item}
+      subtitle={isCaseCode(barcode) ? `In cases with the code ${barcode}` : undefined}
       form={form}
       partsOf={(values, id) => partsOfItem(values, { id, opened, newId: device.newId })}
       onRefused={showRefusal}
@@ -78,15 +86,9 @@ export function ItemEditor({ route }: ScreenProps<'ItemEditor'>): ReactNode {
         isNew={!itemId}
         hint={refusal?.field === 'barcode' ? refusal.hint : undefined}
       />
+      {!isFurther && openHolder}
       <FurtherCodes form={form} codes={codes} />
-      {holder && holder.id !== itemId && (
-        <Group>
-          <Row
-            title={`Open ${holder.name}`}
-            onPress={() => navigate('Item', { itemId: holder.id })}
-          />
-        </Group>
-      )}
+      {isFurther && openHolder}
     </RecordEditor>
   );
 }

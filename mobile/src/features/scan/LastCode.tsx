@@ -61,7 +61,6 @@ function UnknownCode({ barcode }: { barcode: Barcode }): ReactNode {
       />
       {hasItems && (
         <Row
-          strong
           icon="link-variant"
           title="Add to an existing item"
           chevron={false}
@@ -69,7 +68,6 @@ function UnknownCode({ barcode }: { barcode: Barcode }): ReactNode {
         />
       )}
       <Row
-        strong
         icon="plus"
         title="Create item with this barcode"
         chevron={false}

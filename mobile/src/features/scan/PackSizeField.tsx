@@ -22,6 +22,7 @@ export function PackSizeField({ value, onChange, unit }: Props): ReactNode {
         value={value}
         onChange={onChange}
         min={1}
+        placeholder="?"
         autoFocus
       />
       <Text variant="label" tone="muted" center>

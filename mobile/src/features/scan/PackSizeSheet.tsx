@@ -1,4 +1,4 @@
-import { readBarcode } from '@mbi/domain';
+import { DEFAULT_UNIT, formatQuantity, readBarcode } from '@mbi/domain';
 import type { Change } from '@mbi/sync';
 import { type ReactNode, useState } from 'react';
 
@@ -27,6 +27,7 @@ export function PackSizeSheet({ route }: ScreenProps<'PackSize'>): ReactNode {
   const { itemId: id, barcode } = route.params;
   const returnResult = useReturnResult('PackSize');
   const item = useCompany(view => view.item(id));
+  const unit = item?.unit ?? DEFAULT_UNIT;
   const [changeId] = useState(device.newId);
   const [text, setText] = useState(() => {
     const reading = readBarcode(barcode);
@@ -44,7 +45,7 @@ export function PackSizeSheet({ route }: ScreenProps<'PackSize'>): ReactNode {
     await savedOrThrow(device.company.save(adding(typed.quantity)));
     haptics.success();
     returnResult(typed.quantity);
-    offerToRemove(`Added the code to ${item?.name}`, { id, barcode });
+    offerToRemove(`Added the code, for ${formatQuantity(typed.quantity)} ${unit}`, { id, barcode });
   };
   return (
     <Sheet
@@ -54,7 +55,7 @@ export function PackSizeSheet({ route }: ScreenProps<'PackSize'>): ReactNode {
       error={obstacle ?? (typed.valid || text === '' ? undefined : typed.cause)}
       onSave={save}
     >
-      <PackSizeField value={text} onChange={setText} unit={item?.unit ?? 'units'} />
+      <PackSizeField value={text} onChange={setText} unit={unit} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ export const presetPackSize = ({ type }: Pick<Barcode, 'type'>): string =>
   type === 'gtin14' ? '' : '1';
 
 export function readPackSize(text: string): TypedQuantity {
-  if (text.trim() === '') return { valid: false, cause: 'Enter how many one scan stands for' };
+  if (text.trim() === '') return { valid: false, cause: 'Enter the number of units' };
   const typed = readTypedQuantity(text);
   return typed.valid && typed.quantity === 0 ? { valid: false, cause: 'At least 1' } : typed;
 }
