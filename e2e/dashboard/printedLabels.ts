@@ -33,7 +33,6 @@ export async function readPrintedLabels(pdf: Buffer, template: Template) {
   const pages = [];
   for (const page of (await library.loadDocument(pdf)).pages()) {
     const { data, width, height } = await page.render({ scale: DPI / 72, render: 'bitmap' });
-    const picture = sharp(data, { raw: { width, height, channels: 4 } });
     let strayInk = inkIn(data);
     const reads: string[] = [];
     for (let place = 0; place < 3 * template.rows; place++) {
@@ -44,9 +43,12 @@ export async function readPrintedLabels(pdf: Buffer, template: Template) {
         width: pixels(template.width - 2),
         height: pixels(template.height - 2),
       };
-      const label = await picture.clone().extract(area).raw().toBuffer();
-      strayInk -= inkIn(label);
-      const seen = await decodeFrame({ ...area, data: new Uint8ClampedArray(label) } as never);
+      const picture = sharp(data, { raw: { width, height, channels: 4 } });
+      const label = await picture.extract(area).raw().toBuffer();
+      const ink = inkIn(label);
+      strayInk -= ink;
+      const frame = { ...area, data: new Uint8ClampedArray(label) };
+      const seen = ink > 0 ? await decodeFrame(frame as never) : [];
       reads.push(seen.map(({ text }) => text).join());
     }
     const size = [width, height].map(dots => Math.round((dots / DPI) * 25.4));

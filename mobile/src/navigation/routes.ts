@@ -56,8 +56,11 @@ export type ModalParams = {
     exceptZoneId?: string;
     branchId?: string;
   };
-  /** `zoneId` shows that zone's quantities. `barcode` is the unknown code that the item is for. */
-  ItemPicker: { zoneId?: string; purpose?: 'filter'; barcode?: string };
+  /**
+   * `zoneId` shows that zone's quantities. `barcode` is the unknown code that the item is for.
+   * A hardware scan chooses, unless `scans` passes it to the screen beneath.
+   */
+  ItemPicker: { zoneId?: string; purpose?: 'filter'; barcode?: string; scans?: 'pass' };
   FilterPicker: { field: 'branchId' | 'userId' | 'type'; value?: string };
 
   /** Without a `zoneId`, the sheets start from the item's shelf in `branchId`. */

@@ -12,10 +12,12 @@ interface Props {
   title: string;
   message?: string;
   action?: Action | false;
+  /** Further ways on, below the action. */
+  children?: ReactNode;
 }
 
 /** Says what goes here, and offers the next step. */
-export function EmptyState({ icon, title, message, action }: Props): ReactNode {
+export function EmptyState({ icon, title, message, action, children }: Props): ReactNode {
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={40} tone="muted" />
@@ -28,6 +30,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
         </Text>
       ) : null}
       {action && <Button primary {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { NoItems } from './NoItems';
 import { useItemSearch } from './useItemSearch';
 
 export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
-  const { zoneId, purpose, barcode } = route.params;
+  const { zoneId, purpose, barcode, scans } = route.params;
   const isFilter = purpose === 'filter';
   const returnResult = useReturnResult('ItemPicker');
   const navigate = useNavigate();
@@ -26,7 +26,7 @@ export function ItemPicker({ route }: ScreenProps<'ItemPicker'>): ReactNode {
     if (itemId) returnResult(itemId);
     else field.onChange(text);
     return itemId ? 'good' : 'bad';
-  });
+  }, scans !== 'pass');
   const likelyId = useCompany(view => barcode && !query && itemInCase(view, barcode)?.id);
   const showsRecent = !query && recentIds.length > 0 && itemIds.length > recentIds.length;
   const create = (start: object): void =>

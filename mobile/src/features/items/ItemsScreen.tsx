@@ -104,7 +104,7 @@ export function ItemsScreen(): ReactNode {
           </ChipLine>
         </View>
       )}
-      {!isFound && <NoItems query={query} onCreate={create} />}
+      {!isFound && <NoItems teaches query={query} onCreate={create} />}
       {isFound && !query && listedIds.length === 0 && (
         <EmptyState
           icon="package-variant-closed"

@@ -64,7 +64,7 @@ function UnknownCode({ barcode }: { barcode: Barcode }): ReactNode {
           icon="link-variant"
           title="Add to an existing item"
           chevron={false}
-          onPress={() => addToItem(barcode)}
+          onPress={() => addToItem(digits)}
         />
       )}
       <Row

@@ -1,4 +1,4 @@
-import { type Barcode, barcodeKeyOf, checkDigitOf, type Item } from '@mbi/domain';
+import { type Barcode, barcodeKeyOf, checkDigitOf, type Item, readBarcode } from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
 type Catalogue = Pick<CompanyView, 'itemByBarcode'>;
@@ -8,7 +8,9 @@ const makerOf = (key: string): string => key.slice(1, 7);
 
 /** Most makers number a case as its unit, after a first digit of its own and with a new last one. */
 export function itemInCase(view: Catalogue, caseDigits: string): Item | undefined {
-  const unit = `0${barcodeKeyOf(caseDigits).slice(1, -1)}`;
+  const reading = readBarcode(caseDigits);
+  if (!reading.valid || reading.type !== 'gtin14') return undefined;
+  const unit = `0${reading.key.slice(1, -1)}`;
   return view.itemByBarcode(unit + checkDigitOf(unit));
 }
 

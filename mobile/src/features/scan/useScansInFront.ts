@@ -11,11 +11,11 @@ export function showIfRefused(verdict: Verdict): void {
 }
 
 /** For a form or a picker: while it is in front, a hardware scanner's reads come to it. */
-export function useScansInFront(onScan: (text: string) => Verdict): void {
+export function useScansInFront(onScan: (text: string) => Verdict, enabled = true): void {
   const giveFeedback = useScanFeedback();
   useHardwareScanner(text => {
     const verdict = onScan(text);
     giveFeedback(verdict === 'good');
     showIfRefused(verdict);
-  }, useIsFocused());
+  }, useIsFocused() && enabled);
 }

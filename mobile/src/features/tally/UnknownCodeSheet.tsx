@@ -80,7 +80,7 @@ export function UnknownCodeSheet({ route }: ScreenProps<'UnknownCode'>): ReactNo
       <Button
         primary
         label={canKeep ? 'Add to an existing item' : 'Say which item it is'}
-        onPress={() => navigate('ItemPicker', {}, setItemId)}
+        onPress={() => navigate('ItemPicker', { barcode: code }, setItemId)}
       />
       {canKeep && (
         <Button

@@ -100,7 +100,7 @@ function Controls(props: { tally: Tally; input: CodeInput; isTyping: boolean }):
   const { toReview } = useTallyNavigation();
   const zoneId = useCompany(view => view.zone(tally.placeId ?? '')?.id);
   const findItem = (): void =>
-    navigate('ItemPicker', { zoneId }, itemId => navigate('TallyLine', { itemId }));
+    navigate('ItemPicker', { zoneId, scans: 'pass' }, itemId => navigate('TallyLine', { itemId }));
   const lineCount = tally.lines.length;
   const review = {
     label: lineCount > 0 ? `Review ${formatQuantity(lineCount)}` : 'Review',
