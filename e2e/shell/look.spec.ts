@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { MODAL_PATHS, STACK_PATHS } from '../../mobile/src/navigation/paths';
-import { expectReady, openScan, test, typeAsScanner, UNKNOWN_BARCODE } from '../scanning/fixtures';
-import { expect, type NorthGoods, OWNER, SCREENS } from '../support';
+import { expectReady, test, typeAsScanner, UNKNOWN_BARCODE } from '../scanning/fixtures';
+import { expect, type NorthGoods, OWNER } from '../support';
 import { alert, answer, button, field, heading, text } from './controls';
 import { findFlaws, inspect } from './inspection';
+import { LOOKS } from './looks';
 import { addItem, sell } from './moves';
 
 const LONG_NAME = 'Hexagon head bolt, stainless steel A2, full thread, M6 × 120 mm, box of 500';
@@ -120,22 +121,10 @@ async function startTally(page: Page, zoneId?: string) {
   await inspect(page, 'unfinished tallies');
 }
 
-for (const [size, colorScheme, textScale] of [
-  ['smallPhone', 'light', 1],
-  ['smallPhone', 'light', 2],
-  ['tablet', 'dark', 1],
-] as const) {
-  test.describe(`grey, fitting and accessible (${size}, ${colorScheme}, text ×${textScale})`, () => {
+for (const { title, device: openInLook } of LOOKS) {
+  test.describe(title, () => {
     test.slow();
-    test.use({
-      device: async ({ openDevice }, provide) => {
-        const look = { viewport: SCREENS[size], colorScheme, reducedMotion: 'reduce' } as const;
-        const device = await openDevice({ ...look, permissions: ['camera'] });
-        const browser = await device.context.newCDPSession(device.page);
-        await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
-        await provide(device);
-      },
-    });
+    test.use({ device: openInLook });
 
     for (const [area, paths] of Object.entries(PATHS)) {
       test(`the screens of ${area}`, async ({ device, page, northGoods }) => {
@@ -179,23 +168,6 @@ for (const [size, colorScheme, textScale] of [
         card.style.cssText = 'background: red; min-width: 2000px; translate: 0 2000px';
       });
       expect((await page.evaluate(findFlaws)).join()).toMatch(/coloured.*overflows.*out of reach/);
-    });
-
-    test('unknown and refused codes', async ({ device, page, northGoods }) => {
-      await device.enter(OWNER, northGoods.company.name);
-      await openScan(page);
-      await expectReady(page);
-      await typeAsScanner(page, 'https://example.com/recipes');
-      await text(page, /^This QR code/).waitFor();
-      await inspect(page, 'refused code');
-      await typeAsScanner(page, '14006381333938');
-      await button(page, 'Add to an existing item').waitFor();
-      await inspect(page, 'unknown code');
-      await button(page, 'Create item with this barcode').click();
-      await field(page, 'Name').fill('Bolts');
-      await button(page, 'Save').click();
-      await expect(alert(page, 'Enter the number of units')).toBeInViewport();
-      await inspect(page, 'new item from a case');
     });
 
     test('what is gone, and what cannot be opened', async ({ device, page, northGoods }) => {

@@ -199,8 +199,12 @@ test('a hardware scanner works over Scan: in a zone picker, and past a form', as
   await openTab('Scan');
   await phone.pressKeys(`${labelOf('zone', zoneB)}\n`);
   await tap('Edit');
-  await see('Aisle');
+  await fill({ Aisle: 7 });
   await phone.pressKeys(`${BOLT_BARCODE}\n`);
+  await tap('Keep editing');
+  expect(field('Aisle')).toHaveDisplayValue('7');
+  await phone.pressKeys(`${BOLT_BARCODE}\n`);
+  await tap('Discard');
   await seeTotal(50);
 
   await tap('Adjust', /Aisle 3/);

@@ -1,6 +1,6 @@
 import type { Barcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { announce, messageOf, showSnackbar } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
@@ -42,6 +42,8 @@ interface Options {
   visit?: number;
   /** A hardware scanner also works while other screens lie over this one, unless this is false. */
   listening?: boolean;
+  /** When this changes, the camera is doing something else, and the last refusal goes. */
+  mode?: string;
 }
 
 export async function verdictOn(scan: Scan, onScan: OnScan): Promise<Verdict> {
@@ -53,7 +55,7 @@ export async function verdictOn(scan: Scan, onScan: OnScan): Promise<Verdict> {
 }
 
 /** The camera, a hardware scanner and typing all end in `onScan`, whose verdict is heard and shown. */
-export function useCodeInput(onScan: OnScan, { visit, listening }: Options = {}): CodeInput {
+export function useCodeInput(onScan: OnScan, { visit, listening, mode }: Options = {}): CodeInput {
   const giveFeedback = useScanFeedback();
   const inFront = useIsFocused();
   const [readCount, setReadCount] = useState(0);
@@ -81,6 +83,7 @@ export function useCodeInput(onScan: OnScan, { visit, listening }: Options = {})
       if (view) take({ text, source: 'camera', insteadOf: unitOnCarton(view, text, readBeside) });
     },
   });
+  useEffect(() => setRefusal(null), [mode]);
   if (refusal && !inFront) setRefusal(null);
   const { status } = scanner;
   const cameraProblem = status === 'live' || status === 'starting' ? null : status;
