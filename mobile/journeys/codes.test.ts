@@ -212,6 +212,6 @@ test('a hardware scanner works over Scan: in a zone picker, and past a form', as
   await phone.pressKeys(`${BOLT_BARCODE}\n`);
   await see(/Scan a shelf’s label/);
   await phone.pressKeys(`${labelOf('zone', zoneB)}\n`);
-  await seeRow(/Shop › B/);
+  await seeRow('B', 'Shop');
   await see('Quantity');
 });

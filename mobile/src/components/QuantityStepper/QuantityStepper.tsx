@@ -21,7 +21,6 @@ interface Props {
   placeholder?: string;
   sign?: string;
   min?: number;
-  placeholder?: string;
   autoFocus?: boolean;
   /** With `autoFocus`, the number takes the focus back after a picker, and whenever this changes. */
   focusKey?: unknown;

@@ -46,7 +46,11 @@ export function ScanScreen({ job, footer }: Props): ReactNode {
   const { isOpen, visit } = useScanTab();
   const { lookUp, lastCode } = useLookUp(visit);
   // Back from an item, its code is not read again while in view. After another tab, it is.
-  const input = useCodeInput(job?.onScan ?? lookUp, { visit, listening: isOpen, mode: job ? 'job' : 'lookUp' });
+  const input = useCodeInput(job?.onScan ?? lookUp, {
+    visit,
+    listening: isOpen,
+    mode: job ? 'job' : 'lookUp',
+  });
   const lookedUp = input.inFront && !input.refusal && lastCode && <LastCode text={lastCode} />;
   return (
     <KeyboardAvoider>
