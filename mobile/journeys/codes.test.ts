@@ -83,7 +83,11 @@ test('a carton whose unit’s code is seen first opens its item once, and then o
       { text: BOLT_BARCODE, across: 0.25 },
       { text: CASE, across: 0.75 },
     ];
+    const { sounds } = phone.hardware;
+    const heard = sounds.length;
     await phone.back();
+    // Searching the screen is slow, and would keep the camera's frames too far apart.
+    await eventually(() => expect(sounds).toHaveLength(heard + 1));
   };
   await openTab('Scan');
   await showCarton();
