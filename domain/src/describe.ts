@@ -111,11 +111,15 @@ export function describeOperation(directory: Directory, operation: Operation): D
   return { title: `${ACTIONS[action].verb} ${noun} ${name}`, detail, amount: null };
 }
 
-function adjustmentDeed({ reason, counted, undoes, corrects }: AdjustmentEntry['after']): string {
+function adjustmentDeed(adjustment: AdjustmentEntry['after']): string {
+  const { reason, delta, counted, undoes, corrects } = adjustment;
+  // An imported 0 moves nothing. It only gives the item a place in the zone.
+  const isListing = reason === 'other' && delta === 0;
+  const label = isListing ? 'Listed with no stock' : REASONS[reason].label;
   if (corrects) return 'Count corrected for a late change';
-  if (undoes) return `Undid “${REASONS[reason].label}”`;
+  if (undoes) return `Undid “${label}”`;
   if (counted !== null) return `Counted ${formatQuantity(counted)}`;
-  return reason === 'other' ? 'Adjusted' : REASONS[reason].label;
+  return reason === 'other' && !isListing ? 'Adjusted' : label;
 }
 
 function memberDeed({ userId, before, after }: Unlogged<MemberEntry>): string {

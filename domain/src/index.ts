@@ -6,6 +6,7 @@ export * from './editedFields';
 export * from './fields';
 export * from './labels';
 export * from './limits';
+export * from './lists';
 export * from './movements';
 export * from './operations';
 export * from './outcomes';

@@ -119,6 +119,9 @@ export const importQuerySchema = z
     countDay: z
       .enum(['before', 'after'])
       .describe('Whether goods with only a day moved before or after that day’s count'),
+    overlap: z
+      .enum(['included', 'extra'])
+      .describe('Whether the file includes what other files booked for the same items and days'),
     progress: z.stringbool().describe('Answer with lines of JSON: progress, then the result'),
   })
   .partial();

@@ -59,6 +59,7 @@ export type ImportColumn = z.infer<typeof columnSchema>;
 /** Why units of the file are not booked. */
 export const LEFT_OUT_LABELS = {
   inBook: 'Already in the book',
+  overlap: 'Perhaps in the book from another file',
   kept: 'Not applied: the book differs',
   recounted: 'Counted again since',
   uncovered: 'More than the stock holds',
@@ -92,7 +93,15 @@ const missingSchema = z.object({
 export type ImportMissing = z.infer<typeof missingSchema>;
 
 /** The options whose choice would settle a problem. */
-const questionSchema = z.enum(['encoding', 'decimal', 'dateOrder', 'at', 'countDay', 'zoneId']);
+const questionSchema = z.enum([
+  'encoding',
+  'decimal',
+  'dateOrder',
+  'at',
+  'countDay',
+  'overlap',
+  'zoneId',
+]);
 export type ImportQuestion = z.infer<typeof questionSchema>;
 
 export const importResultSchema = z.object({

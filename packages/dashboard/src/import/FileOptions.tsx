@@ -19,6 +19,7 @@ const QUESTIONS: Record<ImportQuestion, string> = {
   decimal: 'Is 1.200 twelve hundred, or a little over one?',
   dateOrder: 'Is 01/02 the first of February, or January the second?',
   countDay: 'Some rows have no time, and their item was counted that day.',
+  overlap: 'Another file has booked some of these items on the same days.',
 };
 
 const CHOICES = {
@@ -35,8 +36,17 @@ const CHOICES = {
     label: 'On the day of a count, goods moved',
     options: { '': 'Choose', before: 'Before the count', after: 'After the count' },
   },
+  overlap: {
+    label: 'Compared with the other file, this one',
+    options: {
+      '': 'Choose',
+      included: 'Includes those: book only the rest',
+      extra: 'Is extra: book it all',
+    },
+  },
 };
 type Choice = keyof typeof CHOICES;
+const ONLY_IF_ASKED = new Set<Choice>(['countDay', 'overlap']);
 
 /** What the file does not say. A choice about how it is written shows once it is needed. */
 export function FileOptions(props: { open: OpenImport; result?: ImportResult }): ReactElement {
@@ -48,14 +58,11 @@ export function FileOptions(props: { open: OpenImport; result?: ImportResult }):
   const isStock = as === 'stock';
   const questionOf = (name: ImportQuestion): string | undefined =>
     result?.questions.includes(name) ? QUESTIONS[name] : undefined;
-  const applies = {
-    encoding: !result?.sheet,
-    decimal: true,
-    dateOrder: !isStock,
-    countDay: !isStock,
-  };
+  const applies = (name: Choice): boolean =>
+    name === 'encoding' ? !result?.sheet : name === 'decimal' || !isStock;
   const isOffered = (name: Choice): boolean =>
-    applies[name] && Boolean(query[name] ?? questionOf(name) ?? (showsAll && name !== 'countDay'));
+    applies(name) &&
+    Boolean(query[name] ?? questionOf(name) ?? (showsAll && !ONLY_IF_ASKED.has(name)));
 
   const choosePlace = (location: string): void => {
     const [kind, id] = location.split(':');

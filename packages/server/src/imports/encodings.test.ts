@@ -32,6 +32,17 @@ test('a lone accent far down a file is read, or asked about by its word', async 
   expect([problems, questions]).toEqual([[problem(1, 'Name', '“Caf\uFFFD”')], ['encoding']]);
 });
 
+test('a number that Excel wrote with a no-break space is asked about too', async () => {
+  const file = iconv.encode(csv('Name;Qty', 'Nut;3\u00a0000'), 'windows-1252');
+  expect((await preview(file)).questions).toEqual(['encoding']);
+  expect(brief(await preview(file, { encoding: 'windows-1252' }))).toEqual([[2, 'Nut', 3000]]);
+});
+
+test('a byte-order mark outranks the encoding that was chosen', async () => {
+  const result = await preview(`\ufeff${csv('Name', 'Café')}`, { encoding: 'windows-1252' });
+  expect([brief(result), result.notices]).toEqual([[[2, 'Café', null]], []]);
+});
+
 test('nobody is asked about letters in a column that is not read', async () => {
   const result = await preview(iconv.encode(csv('Name,Notes', 'Nut,Café'), 'windows-1252'));
   expect([result.problems, brief(result)]).toEqual([[], [[2, 'Nut', null]]]);

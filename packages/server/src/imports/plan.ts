@@ -5,7 +5,7 @@ import { DateTime } from 'luxon';
 import { Attempt, type Setting } from './planning/attempt';
 import { type Catalogue, unitsIn } from './planning/catalogue';
 import { hashOf } from './planning/ids';
-import { type CompanyLoader, findKnown } from './planning/loading';
+import type { CompanyLoader } from './planning/loading';
 import { isStored } from './planning/matching';
 import { CLOCK_SLACK_MS, MovementPlanner } from './planning/movementLines';
 import { StockPlanner } from './planning/stockLines';
@@ -14,6 +14,7 @@ import { LOST_CHARACTER } from './reading/cells';
 import { type Column, mapColumns } from './reading/columns';
 import { DateReader, type When } from './reading/dates';
 import { type Entry, EntryReader, type Problem } from './reading/entries';
+import { fillReceipts } from './reading/receipts';
 import { badOption, unreadable } from './reading/refusals';
 import { readTable, type Table, wordToCheck } from './reading/table';
 import { describeColumns } from './reading/unread';
@@ -78,12 +79,12 @@ function obstacleIn(
 ): Pick<Problem, 'message' | 'question'> | undefined {
   const has = (...targets: string[]): boolean =>
     columns.some(({ target }) => targets.includes(target));
-  const lost = entries
-    .flatMap(({ problems }) => problems)
-    .filter(found => found.question === 'encoding');
-  const garbled = [...table.headings, ...lost.map(({ message }) => message.slice(1))].find(text =>
-    text.includes(LOST_CHARACTER),
+  const asking = entries.findIndex(({ problems }) =>
+    problems.some(at => at.question === 'encoding'),
   );
+  const garbled = [...table.headings, ...(table.lines[asking]?.cells ?? [])]
+    .map(String)
+    .find(text => text.includes(LOST_CHARACTER));
   if (garbled && table.separator && !encoding) {
     const message = `The file is not in UTF-8, so a word reads as “${wordToCheck(garbled)}”. Choose its encoding, or save it as XLSX or as CSV in UTF-8.`;
     return { message, question: 'encoding' };
@@ -124,21 +125,6 @@ async function planStock(
   return new StockPlanner(setting, stocktake, entries).plan(headingLine);
 }
 
-async function planMovements(
-  loader: CompanyLoader,
-  setting: Setting,
-  entries: Entry[],
-  given?: When,
-): Promise<Iterable<LinePlan>> {
-  const earliestMs = entries.reduce(
-    (earliest, { when = given }) => Math.min(earliest, when?.day?.startMs ?? when?.ms ?? earliest),
-    Date.parse(setting.author.now),
-  );
-  await loader.addHistory(setting.catalogue, earliestMs, 'counts');
-  const planner = new MovementPlanner(setting, entries, given);
-  return planner.plan(await findKnown(loader, planner.firstIds()));
-}
-
 /** Reads a file, and works out what importing it would do. It changes nothing. */
 export async function planImport(
   job: Job,
@@ -155,6 +141,7 @@ export async function planImport(
     const catalogue = await loader.catalogue();
     const { columns, notices } = mapColumns(table, query, catalogue);
     requirePlaces(catalogue, query, columns);
+    if (kind !== 'stock') fillReceipts(table, columns);
     const reader = new EntryReader(table, columns, { ...query, ...company }, (field, written) =>
       isStored(catalogue, field, written),
     );
@@ -192,7 +179,7 @@ export async function planImport(
     }
     const lines = await (kind === 'stock'
       ? planStock(loader, setting, entries, { atMs, stamp, headingLine })
-      : planMovements(loader, setting, entries, given));
+      : new MovementPlanner(setting, entries, given).plan(loader, company.timeZone));
     return { head, lines };
   });
 }

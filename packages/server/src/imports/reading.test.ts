@@ -75,6 +75,13 @@ test('a totals row that also sums the shelves is no item', async () => {
   expect(result.problems).toEqual([problem(3, 'Name', 'totals row')]);
 });
 
+test('a subtotal is known by its sum, and a product that is called Total by having another', async () => {
+  const lines = ['Mug,3', 'Cap,4', 'Kitchen total,7', 'Spade,2', 'Total Garden,2', 'Total Care,5'];
+  const { problems, units } = await preview(csv('Name,Qty', ...lines));
+  expect(problems).toEqual([4, 6].map(line => problem(line, 'Name', 'totals row')));
+  expect(units.inFile).toBe(14);
+});
+
 test('a variant’s name does not depend on the order of the columns', async () => {
   const { rows } = await preview(csv('Option2 Value,Option1 Value,Title', 'S,Red,Tee'));
   expect(rows[0].name).toBe('Tee - Red / S');

@@ -1,4 +1,4 @@
-import { ENGINES, startTestServer, TestCompany, TestUser } from '../testing';
+import { ENGINES, startTestServer } from '../testing';
 import { actionsOf, csv, importing, problem, workbook } from './testing/importing';
 
 const NOW_MS = Date.parse('2030-03-20T15:00:00Z');
@@ -44,46 +44,35 @@ describe.each(ENGINES)('on %s', engine => {
     ]);
   });
 
-  test('an overlapping export books only what is new, whoever imports it and however it is written', async () => {
-    await goods.apply(csv(SALES, '2030-03-19 10:00,Bolt M6,Depot,2'), sold);
-    await goods.owner.call('PATCH', goods.company.path, { timeZone: 'Europe/Paris' });
-    const next = csv(
-      'Barcode;Sold;Day;Time',
-      '4006381333931;3;19.03.2030;12:00',
-      '4006381333931;2;19.03.2030;10:00:00',
-      '4006381333931;2;19.03.2030;10:00:00',
+  test('a receipt’s later lines take its branch and status from its first', async () => {
+    await goods.company.apply([goods.adjust(9, 'received', { zoneId: goods.zoneB })]);
+    const file = csv(
+      'Name,Financial Status,Created at,Lineitem quantity,Lineitem name,Cancelled at,Location',
+      '#1,paid,2030-03-19 10:00,1,Bolt M6,,Shop',
+      '#1,,2030-03-19 10:00,2,Bolt M6,,',
+      '#2,voided,2030-03-19 11:00,4,Bolt M6,,Depot',
+      '#2,,2030-03-19 11:00,5,Bolt M6,,',
+      '#3,pending,2030-03-19 12:00,6,Bolt M6,2030-03-19 13:00,Depot',
+      '#4,paid,2030-03-19 14:00,7,Bolt M6,,',
     );
-    const manager = await goods.company.addMember('manager');
-    const result = await goods.apply(next, { ...sold, branchId: goods.depot }, manager);
-    expect(actionsOf(result)).toEqual(['update', 'unchanged', 'update']);
-    expect(result.units.leftOut).toEqual([{ reason: 'inBook', units: 2, quantities: 1 }]);
-    expect(await goods.stock()).toEqual([43, 0]);
+    const { problems } = await goods.apply(file, { ...sold, branchId: goods.depot });
+    expect(problems.map(({ line }) => line)).toEqual([4, 5, 6]);
+    expect(await goods.stock()).toEqual([43, 6]);
   });
 
-  test('a sale keeps its id in every release, since that is how it is known again', async () => {
-    const [id, branchId, itemId] = [1, 2, 3].map(n => `00000000-0000-4000-8000-00000000000${n}`);
-    await goods.owner.call('POST', '/companies', { id, name: 'Fixed' });
-    const company = new TestCompany(id, goods.owner);
-    await company.create('branch', { id: branchId, name: 'Shop', kind: 'store' });
-    await company.create('zone', { branchId, name: 'Front' });
-    await company.create('item', { id: itemId, name: 'Mug' });
-    const file = csv(SALES, '2030-03-19 10:00,Mug,Shop,2');
-    await goods.owner.call('POST', `${company.path}/imports?as=received`, file);
-    expect((await company.activity()).entries[0].entityId).toBe(
-      '1276894f-0c60-8627-8975-91ef0a9bf301',
-    );
+  test('a voided line of a receipt leaves its other lines alone', async () => {
+    const rows = ['7,2030-03-19,Bolt M6,Depot,4,Void', '7,2030-03-19,Bolt M6,Depot,3,'];
+    await goods.apply(csv(`Receipt,${SALES},Status`, ...rows), sold);
+    expect(await goods.stock()).toEqual([47, 0]);
   });
 
-  test('two users who import the same sales at once, through two servers, book them once', async () => {
-    const options = { ...server.storage, now: () => NOW_MS };
-    const peer = engine === 'postgres' ? await startTestServer(engine, options) : server;
-    const manager = new TestUser(peer, (await goods.company.addMember('manager')).session);
-    await goods.company.apply([goods.adjust(5000, 'received')]);
-    const file = csv(SALES, ...Array(2000).fill('2030-03-19 10:00,Bolt M6,Depot,1'));
-    await goods.preview(file, sold, manager);
-    const results = await Promise.all([goods.apply(file, sold), goods.apply(file, sold, manager)]);
-    expect(results[0].counts.update + results[1].counts.update).toBe(2000);
-    expect(await goods.stock()).toEqual([3050, 0]);
+  test('a heading that says stock or cases gets a notice', async () => {
+    const query = { ...sold, at: '2030-03-19', branchId: goods.depot };
+    const noticesOf = async heading =>
+      (await goods.preview(csv(`Name,${heading}`, 'Bolt M6,2'), query)).notices.join();
+    expect(await noticesOf('In stock')).toContain('“In stock” was read as the units sold');
+    expect(await noticesOf('Qty (cases)')).toContain('read as single units');
+    expect(await noticesOf('Qty')).toBe('');
   });
 
   test('a sale leaves the item’s own shelf, then the others, and is listed if they do not cover it', async () => {

@@ -17,13 +17,3 @@ export function sortedBy<T>(
     .sort((a, b) => compare(keys[a], keys[b]))
     .map(index => values[index]!);
 }
-
-export function groupBy<T, Key>(values: readonly T[], keyOf: (value: T) => Key): Map<Key, T[]> {
-  const groups = new Map<Key, T[]>();
-  for (const value of values) {
-    const group = groups.get(keyOf(value));
-    if (group) group.push(value);
-    else groups.set(keyOf(value), [value]);
-  }
-  return groups;
-}

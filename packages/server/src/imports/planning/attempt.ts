@@ -7,6 +7,7 @@ import {
   type OperationKind,
   type OperationOf,
   type Role,
+  sumOf,
 } from '@mbi/domain';
 import type {
   ImportField,
@@ -44,12 +45,11 @@ export class Obstacle {
 }
 
 function rowOf({ line, values, amounts, when }: Entry): ImportRow {
-  const quantity = amounts.reduce((sum, amount) => sum + amount.quantity, 0);
   return {
     line,
     action: 'unchanged',
     ...values,
-    quantity: amounts.length > 0 ? quantity : null,
+    quantity: amounts.length > 0 ? sumOf(amounts, at => at.quantity) : null,
     date: when?.text ?? null,
     stock: [],
     edits: [],

@@ -9,6 +9,7 @@ import {
   skuKeyOf,
   type StockLevel,
   stockLevelIdOf,
+  sumOf,
   type Zone,
 } from '@mbi/domain';
 
@@ -34,8 +35,7 @@ const codedNameKeyOf = (name: string, { hasSku, hasBarcode }: Codes): string =>
   `${Number(hasSku)}${Number(hasBarcode)}${nameKeyOf(name)}`;
 const branchKeyOf = (name: string): string => fold(name).replace(/\.$/, '');
 
-export const unitsIn = (levels: StockLevel[]): number =>
-  levels.reduce((sum, level) => sum + level.quantity, 0);
+export const unitsIn = (levels: StockLevel[]): number => sumOf(levels, level => level.quantity);
 
 /** One company's records in memory, with the look-ups by name that only an import needs. */
 export class Catalogue implements Books {

@@ -1,13 +1,17 @@
 import { stockLevelIdOf } from '@mbi/domain';
 import type { ImportKind } from '@mbi/domain/src/imports';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { branchOf, itemOf, levelOf, movementOf, zoneOf } from '../../database/rows';
 import type { Tables } from '../../database/tables';
 import { CompanyReader, keysOf } from '../../writing/reader';
 import { Catalogue } from './catalogue';
+import { IMPORTED_ID } from './ids';
+import type { ImportedLine, Span } from './repeats';
 
 /** Lines further ahead were dated by a clock that was wrong. The server takes them for past ones. */
 const FUTURE_MS = 10 * 60_000;
+const DAY_MS = 86_400_000;
 
 /** What planning reads of one company. */
 export class CompanyLoader extends CompanyReader {
@@ -35,19 +39,29 @@ export class CompanyLoader extends CompanyReader {
 
   /** Gives the catalogue's ledger the lines from a time on: all, or only counts and their undos. */
   async addHistory({ ledger }: Catalogue, fromMs: number, which: 'all' | 'counts'): Promise<void> {
-    const rows = await this.tx
-      .selectFrom('movements')
+    const rows = await this.linesBetween(fromMs, this.nowMs + FUTURE_MS)
       .selectAll()
-      .where('companyId', '=', this.companyId)
-      .where('line', '>=', 0)
-      .where('madeAt', '>=', fromMs)
-      .where('madeAt', '<', this.nowMs + FUTURE_MS)
       .$if(which === 'counts', lines =>
         lines.where(is => is.or([is('counted', 'is not', null), is('undoes', 'is not', null)])),
       )
       .execute();
     rows.sort((a, b) => a.position - b.position);
     for (const row of rows) ledger.add(movementOf(row));
+  }
+
+  /** The sales and deliveries that imports booked on the span's days, and that were not undone. */
+  importedLines({ startMs, endMs }: Span): Promise<ImportedLine[]> {
+    const undone = this.tx
+      .selectFrom('movements')
+      .select('undoes')
+      .where('companyId', '=', this.companyId)
+      .where('undoes', 'is not', null);
+    return this.linesBetween(startMs - DAY_MS, endMs + DAY_MS)
+      .select(['operationId', 'itemId', 'branchId', 'madeAt', 'delta', 'reason'])
+      .where('reason', 'in', ['sold', 'received', 'other'])
+      .where('operationId', 'like', IMPORTED_ID)
+      .where('operationId', 'not in', undone)
+      .execute();
   }
 
   /** The times that were given for a file when it was imported as that kind before. */
@@ -75,6 +89,19 @@ export class CompanyLoader extends CompanyReader {
       .groupBy(['itemId', 'zoneId'])
       .execute();
     return new Map(rows.map(row => [stockLevelIdOf(row.itemId, row.zoneId), row.delta ?? 0]));
+  }
+
+  /** PostgreSQL uses `movements_by_time` only for a query that says `line >= 0`. */
+  private linesBetween(
+    fromMs: number,
+    toMs: number,
+  ): SelectQueryBuilder<Tables, 'movements', object> {
+    return this.tx
+      .selectFrom('movements')
+      .where('companyId', '=', this.companyId)
+      .where('line', '>=', 0)
+      .where('madeAt', '>=', fromMs)
+      .where('madeAt', '<', toMs);
   }
 }
 

@@ -4,39 +4,40 @@ import type { When } from '../reading/dates';
 import type { Amount, Entry } from '../reading/entries';
 import type { LinePlan } from '../result';
 import { Attempt, Obstacle, type Setting } from './attempt';
-import { idOf } from './ids';
+import { unitsIn } from './catalogue';
+import { type CompanyLoader, findKnown } from './loading';
 import { matchItem, unitsOf } from './matching';
 import { type Area, labelOf, Places, shelfAmong } from './places';
+import { Repeats, type Sale, spanOf } from './repeats';
 
 /** A till's clock may be this far ahead of the server's. */
 export const CLOCK_SLACK_MS = 5 * 60_000;
 
 /** One quantity of a line of sales or deliveries. */
-interface Move extends Amount {
-  area: Area;
-  when: When;
-  /** Of its operation on the first shelf, and on each further one. */
-  idAt(shelf: number): string;
-}
+type Move = Amount & Sale & { area: Area };
 
 /** Plans the lines of a file of sales or deliveries as ordinary adjustments. */
 export class MovementPlanner {
   private readonly places: Places;
+  private readonly repeats: Repeats;
   private readonly lines: { attempt: Attempt; moves: Move[] }[] = [];
   private readonly skipped: LinePlan[] = [];
-  /** How often each sale has come so far, since two true sales can be alike in everything. */
-  private readonly occurrences = new Map<string, number>();
   /** What a quantity above zero does to stock. */
   private readonly sign: 1 | -1;
 
   constructor(
     private readonly setting: Setting,
-    entries: Entry[],
+    private readonly entries: Entry[],
     /** For lines without a date. */
     private readonly when: When | undefined,
   ) {
     this.places = new Places(setting, entries);
     this.sign = setting.query.as === 'sold' ? -1 : 1;
+    this.repeats = new Repeats(setting.author.companyId, this.sign);
+  }
+
+  async plan(loader: CompanyLoader, timeZone: string): Promise<Iterable<LinePlan>> {
+    const { setting, entries, repeats } = this;
     for (const entry of entries) {
       const attempt = new Attempt(setting, entry);
       const skipped = attempt.inLine(() =>
@@ -44,14 +45,14 @@ export class MovementPlanner {
       );
       if (skipped) this.skipped.push(skipped);
     }
+    const span = spanOf(entries.flatMap(({ when = this.when }) => when ?? []));
+    await loader.addHistory(setting.catalogue, Math.min(span.startMs, loader.nowMs), 'counts');
+    const bookedIds = await findKnown(loader, repeats.firstIds());
+    repeats.compare(bookedIds, await loader.importedLines(span), span, timeZone);
+    return this.planLines();
   }
 
-  /** The ids that the file's sales have if they were booked before. */
-  firstIds(): string[] {
-    return this.lines.flatMap(({ moves }) => moves.map(move => move.idAt(0)));
-  }
-
-  *plan(bookedIds: ReadonlySet<string>): Generator<LinePlan> {
+  private *planLines(): Generator<LinePlan> {
     yield* this.skipped;
     // An item's lines go together, which commits fastest. What adds stock comes first, so that
     // whether a sale fits does not depend on the file's order.
@@ -60,12 +61,11 @@ export class MovementPlanner {
       return { key: `${line.attempt.itemId}${Number(takes)}${line.attempt.row.date}`, line };
     });
     keyed.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key)).reverse();
+    // Each line is let go once it is planned, to keep the memory small.
     while (keyed.length > 0) {
       const { attempt, moves } = keyed.pop()!.line;
       const skipped = attempt.inLine(() => {
-        for (const move of moves) {
-          attempt.inColumn(move, () => this.book(attempt, move, bookedIds.has(move.idAt(0))));
-        }
+        for (const move of moves) attempt.inColumn(move, () => this.book(attempt, move));
       });
       yield skipped ?? attempt.keep();
     }
@@ -85,19 +85,21 @@ export class MovementPlanner {
         'No item has this name, SKU or barcode. Add it in the app, or import it as stock.',
       );
     const when = this.whenOf(attempt);
-    const { companyId } = this.setting.author;
-    attempt.itemId = match.item.id;
+    const itemId = (attempt.itemId = match.item.id);
     attempt.row.date = when.text;
     return placed.map(amount => {
       const quantity = unitsOf(attempt, amount.quantity, match);
-      // The time is the one on the company's clock, so that a change of time zone makes no new sale.
-      const facts = [this.sign, match.item.id, amount.area.branchId, when.text, quantity].join();
-      const occurrence = (this.occurrences.get(facts) ?? 0) + 1;
-      this.occurrences.set(facts, occurrence);
-      const order = Number(when.text.replace(/\D/g, '').padEnd(14, '0'));
-      const firstId = idOf(order, companyId, facts, occurrence);
-      const idAt = (shelf: number): string => (shelf === 0 ? firstId : idOf(order, firstId, shelf));
-      return { ...amount, quantity, when, idAt };
+      const reason = quantity < 0 ? 'other' : this.sign < 0 ? 'sold' : 'received';
+      const move: Move = {
+        ...amount,
+        itemId,
+        branchId: amount.area.branchId,
+        when,
+        quantity,
+        reason,
+      };
+      this.repeats.add(move);
+      return move;
     });
   }
 
@@ -118,32 +120,54 @@ export class MovementPlanner {
     return when;
   }
 
-  private book(attempt: Attempt, move: Move, isBooked: boolean): void {
-    const { draft, row, shares } = attempt;
-    const { column, area, quantity } = move;
-    const itemId = attempt.itemId!;
-    const branch = draft.branch(area.branchId)!.name;
-    if (isBooked) {
-      row.stock.push({ place: branch, quantity, before: null, effect: 'none' });
-      return void shares.push({ units: quantity, reason: 'inBook' });
+  private book(attempt: Attempt, move: Move): void {
+    const { row, shares } = attempt;
+    const branch = this.setting.catalogue.branch(move.branchId)!.name;
+    const quantity = this.unbookedOf(attempt, move, branch);
+    if (quantity !== 0) {
+      this.adjust(attempt, move, quantity, branch);
+      shares.push({ units: quantity, branch });
     }
+    if (quantity === move.quantity) return;
+    const units = move.quantity - quantity;
+    row.stock.push({ place: branch, quantity: units, before: null, effect: 'none' });
+    shares.push({ units, reason: 'inBook' });
+  }
+
+  /** The part of the quantity that the book does not have yet. */
+  private unbookedOf(attempt: Attempt, move: Move, branch: string): number {
+    const { overlap } = this.setting.query;
+    if (this.repeats.isBooked(move)) return 0;
+    const unmatched = this.repeats.unmatchedFor(move);
+    if (unmatched === 0 || overlap === 'extra') return move.quantity;
+    const fact = `Another file booked ${formatQuantity(unmatched)} of this in ${branch} that day`;
+    if (!overlap) {
+      const message = `${fact}. Say whether this file includes them.`;
+      throw new Obstacle(move.column, message, 'overlap', 'overlap');
+    }
+    const rest = this.repeats.subtractUnmatched(move);
+    attempt.row.warnings.push(`${fact}, so this line adds ${formatQuantity(Math.abs(rest))}.`);
+    return rest;
+  }
+
+  private adjust(attempt: Attempt, move: Move, quantity: number, branch: string): void {
+    const { draft, row } = attempt;
+    const { column, area, itemId, reason } = move;
     const levels = area.levelsOf(itemId);
     const at = this.timeOf(attempt, move.when, levels);
-    const parts = this.split(move, levels, at);
+    const parts = this.split(area, quantity * this.sign, levels, at);
     if (!parts) {
-      const held = formatQuantity(levels.reduce((sum, level) => sum + level.quantity, 0));
-      throw new Obstacle(column, `Only ${held} available in ${branch}.`, 'uncovered');
+      const message = `Only ${formatQuantity(unitsIn(levels))} available in ${branch}.`;
+      throw new Obstacle(column, message, 'uncovered');
     }
-    const reason = quantity > 0 ? (this.sign < 0 ? 'sold' : 'received') : 'other';
     const note = quantity > 0 ? this.setting.note : `Returned. ${this.setting.note}`;
     parts.forEach(({ zoneId, delta }, shelf) => {
       const before = draft.level(itemId, zoneId)?.quantity ?? null;
-      const payload = { itemId, zoneId, delta, reason, note } as const;
-      attempt.apply(column, 'stock.adjust', payload, { at, id: move.idAt(shelf) });
+      const id = this.repeats.idOf(move, shelf);
+      attempt.apply(column, 'stock.adjust', { itemId, zoneId, delta, reason, note }, { at, id });
       const place = labelOf(draft, zoneId);
       row.stock.push({ place, quantity: delta * this.sign, before, effect: 'move' });
     });
-    shares.push({ units: quantity, branch });
   }
 
   /** A line with only a day is dated at noon, or on the side of that day's count that the user says. */
@@ -164,12 +188,12 @@ export class MovementPlanner {
 
   /** The item's own shelf first, then the fullest. Undefined if they do not hold enough together. */
   private split(
-    { area, quantity }: Move,
+    area: Area,
+    delta: number,
     levels: StockLevel[],
     at: string,
   ): { zoneId: string; delta: number }[] | undefined {
     const own = shelfAmong(this.setting.catalogue, levels);
-    const delta = quantity * this.sign;
     if (delta > 0) return [{ zoneId: own?.zoneId ?? area.zoneId(), delta }];
     const parts = [];
     let left = -delta;

@@ -9,7 +9,7 @@ import { createItem, detailItem, type Statements, updateItem } from './items';
 import { type Hints, type Match, matchItem, suspectsOf, unitsOf } from './matching';
 import { NamesByCode } from './names';
 import { type Area, namesZone, Places } from './places';
-import type { Stocktake } from './stocktake';
+import { JOIN_OR_TELL_APART, type Stocktake } from './stocktake';
 
 type Placed = Amount & { area: Area };
 
@@ -75,7 +75,7 @@ export class StockPlanner {
 
     const earlier = this.listingLines.get(itemId + placeId);
     if (earlier !== undefined) {
-      const message = `Line ${earlier} has the same item${placeId && ' and zone'}. Make them one line.`;
+      const message = `Line ${earlier} has the same item${placeId && ' and zone'}. ${JOIN_OR_TELL_APART}`;
       attempt.fail(match?.by ?? 'name', message);
     }
     const counted = placed.filter(amount => this.count(attempt, amount, match));

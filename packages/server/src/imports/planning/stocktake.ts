@@ -7,6 +7,9 @@ import { Attempt, Obstacle, type Setting } from './attempt';
 import { lineIdOf } from './ids';
 import { type Area, labelOf, shelfAmong } from './places';
 
+export const JOIN_OR_TELL_APART =
+  'Make them one line, or map the column that tells them apart as a variant option.';
+
 type Adjustment = OperationOf<'stock.adjust'>['payload'];
 
 /** Compares a file's quantities with the book as it was when they were counted. */
@@ -47,7 +50,7 @@ export class Stocktake {
       throw new Obstacle(column, 'Another column is for the same zone.', 'repeated');
     }
     if (earlier) {
-      const message = `Line ${earlier} has the same item and zone. Make them one line.`;
+      const message = `Line ${earlier} has the same item and zone. ${JOIN_OR_TELL_APART}`;
       throw new Obstacle(entry.headingOf(matchedBy), message, 'repeated');
     }
 
@@ -61,7 +64,7 @@ export class Stocktake {
     }
     if (!reason) this.logCount(attempt, column, zoneId, quantity);
     else if (quantity === 0 && !shelves[0]?.carriedSince) {
-      const note = `Belongs here. ${this.setting.note}`;
+      const { note } = this.setting;
       this.log(attempt, column, { itemId, zoneId, delta: 0, reason: 'other', belongs: true, note });
     }
     if (reason === 'recounted') row.warnings.push('This was counted again since, and stays.');

@@ -74,6 +74,9 @@ export function errorIn(text: string): Flaw | undefined {
   if (text === UNSAVED_FORMULA) {
     return { problem: 'This formula has no saved value. Open the workbook, and save it again.' };
   }
+  if (text.includes(LOST_CHARACTER)) {
+    return { problem: `${quote(text)} has a lost character.`, question: 'encoding' };
+  }
   return SPREADSHEET_ERROR.test(text)
     ? { problem: `${text} is a spreadsheet’s error.` }
     : undefined;
@@ -82,9 +85,6 @@ export function errorIn(text: string): Flaw | undefined {
 export function readText(field: TextField, text: string): Reading<string> {
   const error = errorIn(text);
   if (error) return error;
-  if (text.includes(LOST_CHARACTER)) {
-    return { problem: `${quote(text)} has a lost character.`, question: 'encoding' };
-  }
   const whole = WITH_POINT_ZERO.exec(text)?.[1];
   if (whole && ['sku', 'aisle', 'shelf'].includes(field)) return readText(field, whole);
   const reading = field === 'sku' || field === 'barcode' ? readCode(text) : { value: text };

@@ -1,4 +1,4 @@
-import { fields } from '@mbi/domain';
+import { fields, sumOf } from '@mbi/domain';
 import {
   IMPORT_FIELD_LABELS,
   type ImportField,
@@ -15,7 +15,6 @@ import { unguardCell } from '@mbi/domain/src/reports';
 import {
   codeTextOf,
   conflictOf,
-  quote,
   type Reading,
   readText,
   TEXT_FIELDS,
@@ -23,9 +22,11 @@ import {
 } from './cells';
 import type { Column } from './columns';
 import { DateReader, type When } from './dates';
+import { hasTotalWord } from './headings';
 import { type NumberStyle, numberStyleOf, readQuantity, statesQuantity } from './quantities';
+import { whyNotBooked } from './receipts';
 import { isFilled, type Line, refuseAbove } from './sheet';
-import { whyNotARow } from './strayLines';
+import { TOTALS_ROW, whyNotARow } from './strayLines';
 import type { Table } from './table';
 
 export interface Problem extends ImportProblem {
@@ -89,8 +90,6 @@ export const emptyEntry = (line: number): Entry => ({
 
 /** Shopify's and Square's option for a product that has no variants. */
 const NO_OPTION = /^(default title|regular)?$/i;
-const CANCELLED = /^(cancell?ed|void(ed)?)$/i;
-const RETURNED = /^(refund|return)(ed)?$/i;
 
 /** A workbook has the guards too, if it was saved from a CSV export. */
 const textAt = ({ cells }: Line, column?: Column): string =>
@@ -117,6 +116,8 @@ export class EntryReader {
   private readonly byTarget = new Map<ImportTarget, Column[]>();
   private readonly titleByHandle = new Map<string, string>();
   private readonly isMovement: boolean;
+  private unitsAbove = 0;
+  private unitsAboveLastTotal = 0;
 
   constructor(
     private readonly table: Table,
@@ -162,16 +163,31 @@ export class EntryReader {
     };
     const isOfProduct = this.titleByHandle.has(this.textIn(line, 'handle'));
     const stray = whyNotARow(this.table, line, written, this.columnsOf('ignore'), isOfProduct);
-    if (stray) {
-      valueOf(entry, this.table.headings[0] ?? '', { problem: stray });
-      return { ...entry, skip: 'stray' };
-    }
+    if (stray) return this.strayEntry(entry, stray);
     this.readTexts(entry, written);
     for (const column of laterBarcodes) this.readLaterBarcode(entry, line, column);
     this.readQuantities(entry, line);
+    const units = sumOf(entry.amounts, at => at.quantity) + sumOf(entry.unread, Number);
+    if (this.isSubtotal(written, units)) return this.strayEntry(entry, TOTALS_ROW);
+    this.unitsAbove += units;
     if (this.isMovement) this.readMovement(entry, line);
     else this.readItemDetails(entry, line);
     return entry;
+  }
+
+  private strayEntry({ line, values }: Entry, problem: string): Entry {
+    const entry: Entry = { ...emptyEntry(line), values, skip: 'stray' };
+    valueOf(entry, this.table.headings[0] ?? '', { problem });
+    if (problem === TOTALS_ROW) this.unitsAboveLastTotal = this.unitsAbove;
+    return entry;
+  }
+
+  /** "Total Garden" could be a product, unless its quantity is the sum of the rows above it. */
+  private isSubtotal(written: Values, units: number): boolean {
+    const { name, sku, barcode, branch, zone } = written;
+    const isSum = units === this.unitsAbove || units === this.unitsAbove - this.unitsAboveLastTotal;
+    if (!isSum || units === 0 || sku || barcode) return false;
+    return hasTotalWord(name ?? zone ?? branch ?? '') && !this.isStored('name', written);
   }
 
   private columnsOf(target: ImportTarget): Column[] {
@@ -259,12 +275,12 @@ export class EntryReader {
     const reading = this.dates.read(this.dateIn(line));
     entry.when = reading && valueOf(entry, entry.headingOf('date'), reading);
     if (reading && !entry.when) entry.skip ??= 'date';
-    const isOutflow = entry.amounts.some(({ quantity }) => quantity > 0);
+    const isAboveZero = entry.amounts.some(({ quantity }) => quantity > 0);
     for (const { index, heading } of this.columnsOf('ignore')) {
-      const mark = String(line.cells[index]);
-      if (!CANCELLED.test(mark) && !(isOutflow && RETURNED.test(mark))) continue;
-      const advice = RETURNED.test(mark) ? ' A return needs a quantity below zero.' : '';
-      valueOf(entry, heading, { problem: `The line is marked ${quote(mark)}.${advice}` });
+      const cell = line.cells[index];
+      const problem = statesQuantity(cell) && whyNotBooked(heading, cell, isAboveZero);
+      if (!problem) continue;
+      valueOf(entry, heading, { problem });
       entry.skip ??= 'other';
     }
   }

@@ -35,12 +35,13 @@ const USUAL_HEADINGS: Record<Meaning, string> = {
   shelf: 'shelf, fach, regal, etagere, estante, scaffale, ripiano, prateleira, schap, polka, hylla',
   quantity: `quantity, qty, lineitem quantity, physical qoh, variant inventory qty, inventory quantity, on hand,
     on hand current, quantity on hand, qty on hand, stock on hand, stock, stock quantity, stock qty,
-    stock level, current stock, in stock, quantity in stock, qoh, ob qoh, count, counted, inventory,
-    balance qty, balance quantity, closing stock, current quantity, en inventario, existencia,
+    stock level, current stock, in stock, quantity in stock, qty in stock, qoh, ob qoh, count, counted,
+    counted qty, counted quantity, qty counted, quantity counted, physical count, inventory,
+    balance qty, balance quantity, closing stock, closing balance, closing qty, current quantity, en inventario, existencia,
     en stock, auf lager, in magazzino, em estoque, op voorraad,
     menge, bestand, lagerbestand, anzahl, stuckzahl, quantite, qte, cantidad, existencias, quantita,
     giacenza, quantidade, estoque, aantal, voorraad, ilosc, antal, available, available qty,
-    available quantity, available not editable, units`,
+    available quantity, qty available, quantity available, available not editable, balance, units`,
   sold: `net quantity, net items sold, quantity sold, qty sold, sold qty, sold quantity, units sold,
     items sold, sold, verkauft, vendu, vendido, vendidos, articulos vendidos, venduti, verkocht`,
   received: `quantity received, qty received, received qty, received quantity, received,
@@ -95,6 +96,8 @@ const TOTAL =
 
 export const isTotal = (text: string): boolean => TOTAL.test(headingKeyOf(text));
 
+export const hasTotalWord = (text: string): boolean => text.split(' ').some(isTotal);
+
 const anyOf = (words: string): RegExp => new RegExp(`\\b(${words.split(/\s+/).join('|')})s?\\b`);
 const wordsOf = (heading: string): string =>
   fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replace(/_/g, ' ');
@@ -110,6 +113,15 @@ const NOT_STOCK = anyOf(`price cost value amount sale profit margin discount tax
 /** Whether a column of numbers under this heading could be units of stock. */
 export const mayBeStock = (heading: string): boolean =>
   !/[?%#$€£]/.test(heading) && !NOT_STOCK.test(wordsOf(heading));
+
+/** "In stock" is what a shelf holds, where "Qty" may as well be what was sold. */
+export const namesStock = (heading: string): boolean =>
+  /stock|on hand|qoh|invent|balance|available|bestand|lager|existencia|giacenza|estoque|voorraad/.test(
+    wordsOf(heading),
+  );
+
+export const namesPacks = (heading: string): boolean =>
+  /[([](pack|case|carton|box|dozen|pallet)(e?s)?[)\]]/i.test(heading);
 
 const UNIT =
   /^((pc|piece|unit|item|ud|pack|case|carton)s?|box(es)?|ea|each|stk?|stuck|pz|kg|g|l|m|total|)$/;

@@ -4,6 +4,9 @@ import { isTotal } from './headings';
 import { isFilled, type Line } from './sheet';
 import type { Table } from './table';
 
+export const TOTALS_ROW =
+  'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
+
 function swallowsLines({ headings, separator }: Table, { cells }: Line, unread: Column[]): boolean {
   return cells.some(
     (cell, at) =>
@@ -39,7 +42,7 @@ export function whyNotARow(
   // A sum of every column of numbers has one for the aisles and shelves too.
   const sums = [values.aisle, values.shelf].filter(text => /^\d+$/.test(text ?? ''));
   if (texts.length - sums.length <= 1 && isTotal(label)) {
-    return 'This looks like a totals row. If it is an item, give it a SKU or a barcode.';
+    return TOTALS_ROW;
   }
   if (
     separator &&

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { IMPORT_ENCODINGS, IMPORT_LIMITS, type ImportQuery } from '@mbi/domain/src/imports';
 import iconv from 'iconv-lite';
 
@@ -113,14 +113,15 @@ export async function readTable(
 ): Promise<Table> {
   const rate = raterFor(mapping);
   if (isWorkbook(bytes)) return readWorkbookTable(bytes, rate, sheet);
-  const text = encoding ? iconv.decode(bytes, encoding) : legacyHookDecode(bytes);
+  const marked = getBOMEncoding(bytes);
+  const text = iconv.decode(bytes, marked ?? encoding ?? 'utf-8');
   if (text.slice(0, OPENING_LENGTH).includes('\0\0') || text[1] === '\0') {
     throw unreadable(
       'This is neither an XLSX workbook nor plain text in UTF-8. Save it as XLSX or as CSV in UTF-8.',
     );
   }
   const table = tableOf(readDelimited(text, rate), rate);
-  const word = encoding && wordToCheck(text);
+  const word = encoding && !marked && wordToCheck(text);
   if (word) {
     const notice = `The file was read as ${IMPORT_ENCODINGS[encoding]}. If ${quote(word)} is wrong, choose another encoding.`;
     table.notices.unshift(notice);

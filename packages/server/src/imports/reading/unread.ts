@@ -1,18 +1,16 @@
-import { formatQuantity } from '@mbi/domain';
-import type { ImportColumn, ImportKind } from '@mbi/domain/src/imports';
+import { formatQuantity, sumOf } from '@mbi/domain';
+import { type ImportColumn, type ImportKind, isLocation } from '@mbi/domain/src/imports';
 
 import { quote } from './cells';
 import type { Column } from './columns';
 import type { Entry } from './entries';
-import { isTotal, mayBeStock } from './headings';
+import { isTotal, mayBeStock, namesPacks, namesStock } from './headings';
 import { type NumberStyle, readQuantity, statesQuantity } from './quantities';
 import { isFilled, type Line } from './sheet';
 import type { Table } from './table';
 
 const EXAMPLE_LENGTH = 60;
 const QUANTITY_MEANINGS = [undefined, 'quantity', 'sold', 'received', 'branch', 'location'];
-
-const sumOf = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
 
 /** The sum of a column that is not read, if its numbers could be quantities. */
 function unreadUnitsIn(column: Column, rows: Line[], style: NumberStyle): number | null {
@@ -26,7 +24,18 @@ function unreadUnitsIn(column: Column, rows: Line[], style: NumberStyle): number
   // Mostly fractions or very long numbers are prices or codes.
   const otherNumbers = readings.filter(({ units }) => units);
   if (quantities.length < otherNumbers.length || !quantities.some(Boolean)) return null;
-  return sumOf(quantities);
+  return sumOf(quantities, Number);
+}
+
+/** What a column of quantities may hold, if not what it is read as. */
+function doubtAbout({ heading, target }: Column, kind: ImportKind): string | undefined {
+  if (target !== 'quantity' && !isLocation(target)) return undefined;
+  if (namesPacks(heading)) {
+    return `${quote(heading)} was read as single units, and not multiplied by the size of a pack.`;
+  }
+  return kind !== 'stock' && namesStock(heading)
+    ? `${quote(heading)} was read as the units ${kind}. If it is what the shelves hold, import the file as stock, or map another column.`
+    : undefined;
 }
 
 /** The columns as the answer has them, and notices of what the file may hold but is not read. */
@@ -37,8 +46,8 @@ export function describeColumns(
   read: { kind: ImportKind; style: NumberStyle },
 ): { described: ImportColumn[]; notices: string[] } {
   const rows = table.lines.filter((_, index) => entries[index]!.skip !== 'stray');
-  const unitsRead = sumOf(entries.flatMap(({ amounts }) => amounts.map(at => at.quantity)));
-  const hasShops = columns.some(({ target }) => target.includes(':'));
+  const unitsRead = sumOf(entries, ({ amounts }) => sumOf(amounts, at => at.quantity));
+  const hasShops = columns.some(({ target }) => isLocation(target));
   const described = columns.map(column => {
     const { heading, target, meaning, index } = column;
     const cell = rows.find(({ cells }) => isFilled(cells[index]))?.cells[index];
@@ -54,6 +63,7 @@ export function describeColumns(
       ? []
       : `The column ${quote(heading)} was not read, and its numbers add up to ${formatQuantity(unreadUnits)}. If they are units, map it as the quantity or as a branch.`,
   );
+  notices.push(...columns.flatMap(column => doubtAbout(column, read.kind) ?? []));
   const dated = columns.find(({ meaning, holds }) => meaning === 'date' && holds !== 'nothing');
   if (read.kind === 'stock' && dated) {
     notices.push(

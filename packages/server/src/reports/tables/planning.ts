@@ -1,3 +1,4 @@
+import { groupBy } from '@mbi/domain';
 import {
   abcClassifier,
   type ReportQuery,
@@ -9,7 +10,6 @@ import { sql } from 'kysely';
 
 import type { Row } from '../cells';
 import { IS_IN_USE, readFoundIds } from '../items';
-import { groupBy } from '../order';
 import type { Source } from '../source';
 import type { Table } from '../table';
 import { type Position, readPositions } from './demand';

@@ -1,4 +1,4 @@
-import { MAX_QUANTITY, ownShelf } from '@mbi/domain';
+import { groupBy, MAX_QUANTITY, ownShelf } from '@mbi/domain';
 import {
   type Holding,
   rebalance,
@@ -13,7 +13,7 @@ import type { LevelRow } from '../../database/tables';
 import type { Row } from '../cells';
 import { isInUse } from '../directory';
 import { IS_IN_USE } from '../items';
-import { groupBy, sortedBy } from '../order';
+import { sortedBy } from '../order';
 import type { Source } from '../source';
 import type { Table } from '../table';
 import { type Position, readPositions } from './demand';
