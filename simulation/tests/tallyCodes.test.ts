@@ -29,6 +29,14 @@ test('a case adds its units, in place of the unit’s code on the same carton', 
   expect(ann.view.tally!.lines).toMatchObject([{ quantity: 24, caseSize: 12 }]);
 });
 
+test('cases of two sizes add up, and their line names neither', async () => {
+  const halfCase = '24006381333935';
+  await addCode(CASE, 12);
+  await addCode(halfCase, 6);
+  await scan(CASE, halfCase, CASE);
+  expect(ann.view.tally!.lines).toMatchObject([{ quantity: 30, caseSize: null }]);
+});
+
 test('a scan after a colleague’s count does not book the earlier scans again', async () => {
   await shop.scan(ann, 10);
   await shop.pass(1_000);

@@ -41,11 +41,16 @@ export function scannedAs(
 const heldFor = (tally: Tally, line: TallyLine, { view }: EditContext): number =>
   view.quantity(line.itemId, zoneOfLine(view, tally, line) ?? '');
 
+function commonSize(...sizes: TallyLine['caseSize'][]): TallyLine['caseSize'] {
+  const known = [...new Set(sizes)].filter(size => size !== undefined);
+  return known.length > 1 ? null : known[0];
+}
+
 /** One item's lines with more units. Those of a picking list are filled in turn. */
 export function linesWithUnits(
   tally: Tally,
   lines: readonly TallyLine[],
-  { units, caseSize }: { units: number; caseSize?: number },
+  { units, caseSize }: { units: number } & Pick<TallyLine, 'caseSize'>,
   context: EditContext,
 ): readonly TallyLine[] {
   const last = lines.filter(line => line.wanted !== undefined).at(-1) ?? lines.at(-1);
@@ -58,7 +63,7 @@ export function linesWithUnits(
     // Put away has picked all that the zone holds, so a scan then only says which line is in hand.
     const isCapped = tally.list === 'putAway' && line.wanted !== undefined;
     const most = isCapped ? Math.max(line.quantity, heldFor(tally, line, context)) : Infinity;
-    const sized = { ...line, caseSize: caseSize ?? line.caseSize };
+    const sized = { ...line, caseSize: commonSize(line.caseSize, caseSize) };
     return scannedAs(tally, sized, Math.min(line.quantity + share, most), context);
   });
   return withSources(tally, filled, context);

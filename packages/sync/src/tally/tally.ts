@@ -21,8 +21,8 @@ export interface TallyLine {
   quantity: number;
   /** Its last scan, which dates the operation. A listed line has none until it is touched. */
   scanned?: Moment;
-  /** The units in the last case that was scanned. */
-  caseSize?: number;
+  /** The units in each of its cases, or null once they were of different sizes. */
+  caseSize?: number | null;
 
   /** In a count: the book quantity at the last scan, and when that had last been counted. */
   book?: number;
