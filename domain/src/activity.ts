@@ -22,6 +22,8 @@ const id = z.string();
 
 const tallyId = id.optional().describe('Shared by the lines of one tally');
 
+const durationMs = z.int().optional().describe('How long before `at` its first scan was made');
+
 const original = z
   .object({ at: z.string(), counted: z.int().nullable(), tallyId })
   .optional()
@@ -59,6 +61,7 @@ const adjustmentEntrySchema = z.object({
     original,
     corrects: id.nullable().describe('The count whose difference a late change explained'),
     tallyId,
+    durationMs,
   }),
 });
 
@@ -78,6 +81,7 @@ const transferEntrySchema = z.object({
     undoes: id.nullable(),
     original,
     tallyId,
+    durationMs,
   }),
 });
 

@@ -111,8 +111,17 @@ const restoreSchema = z.object({
 export type RestoreDetails = z.infer<typeof restoreSchema>;
 export type LostImport = RestoreDetails['lostImports'][number];
 
+const serverClockSchema = z.object({
+  startedAt: z.string().describe('Changes whenever the server restarts or its clock jumps'),
+  setbacks: z
+    .array(z.object({ at: z.string(), byMs: z.int() }))
+    .describe('The last times since its start that its clock went back'),
+});
+export type ServerClockReport = z.infer<typeof serverClockSchema>;
+
 const syncCheckSchema = z.object({
   serverTime,
+  clock: serverClockSchema,
   databaseId: z.string().describe('Stays the same through backups, restores and upgrades'),
   membership: z
     .enum(['active', 'removed', 'unknown'])

@@ -24,6 +24,7 @@ export * from './rules/draft';
 export * from './rules/forecast';
 export { isTransferOut } from './rules/holding';
 export * from './rules/ledger';
+export { actOf, mayOverlap } from './rules/overlaps';
 export { lastCountOf } from './rules/posting';
 export * from './rules/review';
 export * from './search';

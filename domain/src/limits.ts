@@ -5,6 +5,8 @@ export const MAX_OTHER_BARCODES = 20;
 export const MAX_BATCH_OPERATIONS = 500;
 /** Activity entries that a device keeps for offline reading, and that one pull carries. */
 export const RECENT_ACTIVITY_ENTRIES = 500;
+/** The longest that the scans of one line can be said to have taken: a year. */
+export const MAX_DURATION_MS = 365 * 86_400_000;
 /** How far the clocks of a server's processes may differ, or one be set back, with no effect. */
 export const CLOCK_TOLERANCE_MS = 5_000;
 export const MAX_ACTIVITY_PAGE = 500;

@@ -12,6 +12,8 @@ export interface Movement {
   reason: AdjustReason | 'transfer';
   /** An undo has its original's time. */
   madeAt: string;
+  /** How long before that its first scan was made, if it had several. */
+  durationMs: number | null;
   note: string | null;
   /** What was on the shelf, if this is a count. */
   counted: number | null;
@@ -25,7 +27,7 @@ export interface Movement {
 /** An adjustment has one line; a transfer has its source's, then its destination's. */
 export function movementsOf(entry: Unlogged): Movement[] {
   if (!isStockEntry(entry)) return [];
-  const { itemId, undoes, original, tallyId = null } = entry.after;
+  const { itemId, undoes, original, tallyId = null, durationMs = null } = entry.after;
   const undoesCount = typeof original?.counted === 'number';
   const adjustment = entry.type === 'adjustment' ? entry.after : undefined;
   const line = (zoneId: string, branchId: string, delta: number): Movement => ({
@@ -37,6 +39,7 @@ export function movementsOf(entry: Unlogged): Movement[] {
     delta,
     reason: adjustment?.reason ?? 'transfer',
     madeAt: original?.at ?? entry.at,
+    durationMs,
     note: entry.after.note,
     counted: adjustment?.counted ?? null,
     undoes,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { fields } from './fields';
+import { MAX_DURATION_MS } from './limits';
 
 const { id } = fields;
 type Id = typeof fields.id;
@@ -23,6 +24,12 @@ export const itemFieldsSchema = z.strictObject({
 });
 
 const tallyId = id.nullish().describe('Shared by the lines of one tally');
+const durationMs = z
+  .int()
+  .min(0)
+  .max(MAX_DURATION_MS)
+  .optional()
+  .describe('For a line of several scans: how long before its time the first was made');
 const resent = z
   .boolean()
   .optional()
@@ -49,6 +56,7 @@ const adjustSchema = z
         'Allows a delta of 0, which says that the item belongs in the zone, and is no count',
       ),
     tallyId,
+    durationMs,
   })
   .refine(({ count, reason, undoes }) => !count || (reason === 'counted' && !undoes), {
     error: 'A count needs the reason "counted", and cannot be an undo',
@@ -64,6 +72,7 @@ const transferSchema = z.object({
   note: fields.note.optional(),
   undoes: id.nullish(),
   tallyId,
+  durationMs,
 });
 
 const edit = <Changes extends z.ZodType<object, object>>(

@@ -35,6 +35,10 @@ export const outcomeSchema = z.discriminatedUnion('status', [
     status: z.literal('applied'),
     delta: z.int().optional().describe('What an adjustment really applied'),
     notice: z.string().optional().describe('A sentence that the user should read'),
+    countAgainIn: z
+      .array(z.string())
+      .optional()
+      .describe('With a notice: the zones in which the item should be counted again'),
   }),
   rejectionSchema.extend({
     id: z.string().nullable().describe('Null when the operation had no readable id'),

@@ -3,7 +3,17 @@ const path = require('node:path');
 
 /** The folders and files of `src`. Each may import only those before it, which ESLint checks. */
 const LAYERS = [
-  ...['errors', 'deadline', 'database', 'workers', 'rateLimits', 'mail', 'sessions', 'access'],
+  ...[
+    'errors',
+    'deadline',
+    'clock',
+    'database',
+    'workers',
+    'rateLimits',
+    'mail',
+    'sessions',
+    'access',
+  ],
   ...['http', 'realtime', 'activity', 'writing', 'context'],
   ...['auth', 'companies', 'snapshot', 'labels', 'reports', 'imports', 'backup', 'standIn'],
   ...['server', 'cli', 'index', 'testing'],

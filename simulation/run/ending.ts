@@ -87,7 +87,7 @@ export class Ending {
     for (const companyId of companyIds) {
       const entries = ownEntries(await world.office.log(companyId)) as MovementEntry[];
       const undos = entries
-        .filter(({ entityId }) => shelf.eventsByOperation.get(entityId)?.isTypo)
+        .filter(({ entityId }) => shelf.isTypo(entityId))
         .filter(({ entityId }) => !entries.some(({ after }) => after.undoes === entityId))
         .map(entry => undoOf(entry, ''));
       await world.office.send(companyId, undos);

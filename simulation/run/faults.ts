@@ -2,12 +2,13 @@ import type { DiskBehaviour } from '../world/disk';
 import type { BackupMethod } from '../world/host';
 import { NETWORK_FAULTS } from '../world/link';
 import type { Phone } from '../world/phone';
-import { ClockJumps } from './clockJumps';
 import type { Journal } from './journal';
 import type { Fault } from './plan';
 import { EMAILS, type Run } from './run';
 
 const MINUTE_MS = 60_000;
+const SMALLEST_JUMP_MS = 10_000;
+const FACTORY_DATE_MS = Date.UTC(2016, 0, 1);
 
 interface Backup {
   method: BackupMethod;
@@ -19,14 +20,12 @@ interface Backup {
 export class Faults {
   private isOver = false;
   private backup: Backup | undefined;
-  private readonly clockJumps: ClockJumps;
 
   constructor(private readonly run: Run) {
     const { world, plan } = run;
     const { random } = world;
     const strikes = (fault: Fault, rate: number): boolean =>
       !this.isOver && plan.faults.has(fault) && random.chance(rate);
-    this.clockJumps = new ClockJumps(run);
     world.isChangeEventLost = () => strikes('lost change event', plan.faultRate);
     for (const { link, disk } of world.phones) {
       link.behaviour = () =>
@@ -48,14 +47,11 @@ export class Faults {
       kill: [3, () => (phone.app.callsLeft = random.between(1, 14))],
       'power cut': [2, () => this.cutPower(phone)],
       sleep: [3, () => scheduler.skip(random.between(1, 180) * MINUTE_MS)],
-      'clock jump': [8, () => this.jumpClock(phone)],
+      'clock jump': [8, () => this.jumpPhoneClock(phone)],
       'ended session': [1, () => office.endDeviceSessions(email)],
       'role change': [2, () => this.changeRole(email, false)],
       removal: [2, () => this.changeRole(email, true)],
-      'server clock jump': [
-        4,
-        () => (host.clockErrorMs = host.clockErrorMs ? 0 : random.between(1, 360) * MINUTE_MS),
-      ],
+      'server clock jump': [6, () => this.jumpClock(host)],
       'server power cut': [2, () => this.dropSockets(host.cutPower())],
       restore: [
         6,
@@ -84,15 +80,28 @@ export class Faults {
   }
 
   /** Mostly while the phone is offline, when the server cannot show the error at once. */
-  private jumpClock(phone: Phone): void {
+  private jumpPhoneClock(phone: Phone): void {
     if (this.run.world.random.chance(0.7)) phone.setOnline(false);
-    this.clockJumps.jump(phone);
+    this.jumpClock(phone);
+  }
+
+  /** By anything from seconds to days, either way, or back to the true time. */
+  private jumpClock(machine: { clockErrorMs: number }): void {
+    const { world } = this.run;
+    const { random } = world;
+    const isPutRight = machine.clockErrorMs !== 0 && random.chance(0.4);
+    const sizeMs = Math.round(SMALLEST_JUMP_MS * 10 ** (random.between(0, 430) / 100));
+    const jumpMs = random.chance(0.5) ? sizeMs : -sizeMs;
+    machine.clockErrorMs = isPutRight ? 0 : machine.clockErrorMs + jumpMs;
+    world.trace.push(`  the clock is now out by ${machine.clockErrorMs} ms`);
   }
 
   private cutPower(phone: Phone): void {
     const { world, plan } = this.run;
     phone.app.end();
-    if (plan.faults.has('clock jump') && world.random.chance(0.5)) this.clockJumps.reset(phone);
+    if (!plan.faults.has('clock jump') || world.random.chance(0.5)) return;
+    phone.clockErrorMs = FACTORY_DATE_MS - world.scheduler.now();
+    world.note('flat battery', phone.name);
   }
 
   private async changeRole(email: string, isRemoval: boolean): Promise<void> {

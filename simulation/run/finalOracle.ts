@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type ActivityEntry, barcodeKeysOf, CLOCK_TOLERANCE_MS } from '@mbi/domain';
+import {
+  type ActivityEntry,
+  barcodeKeysOf,
+  CLOCK_TOLERANCE_MS,
+  isStockOperation,
+} from '@mbi/domain';
 import type { CompanyView } from '@mbi/sync';
 
 import type { Records } from '../world/office';
@@ -59,13 +64,21 @@ export class FinalOracle {
   /** `listedIds` are the changes that their authors can see as rejected, or as lines of a tally. */
   checkPromise(listedIds: ReadonlySet<string>): void {
     const { journal } = this;
-    for (const [id, { isWithdrawn, isErased }] of journal.saved) {
+    for (const [id, { operation, isWithdrawn, isErased }] of journal.saved) {
       const outcome = journal.outcomes.get(id)?.outcome;
       const isApplied = outcome?.status === 'applied';
       const isRefused = listedIds.has(id) || (isWithdrawn && !journal.resentIds.has(id));
       journal.require(!isApplied || !isRefused, `${id} was applied, but shown as rejected`);
-      journal.require(isApplied || isRefused || isWithdrawn || isErased, `${id} was lost`);
-      const isTold = !isApplied || !outcome.notice || journal.shownNoticeIds.has(id);
+      const isMeant =
+        !isStockOperation(operation) || journal.unwantedIds.has(id) || journal.retriedIds.has(id);
+      const isAccountedFor = isApplied || listedIds.has(id) || (isWithdrawn && isMeant) || isErased;
+      journal.require(isAccountedFor, `${id} was lost`);
+      const itemId = 'itemId' in operation.payload ? operation.payload.itemId : '';
+      const isTold =
+        !isApplied ||
+        !outcome.notice ||
+        (outcome.countAgainIn?.every(zoneId => journal.toldToCountAtMs.has(itemId + zoneId)) ??
+          journal.shownNoticeIds.has(id));
       journal.require(isTold, `the notice about ${id} was never shown`);
     }
     for (const id of journal.scanned.keys()) {
@@ -114,9 +127,15 @@ export class FinalOracle {
     this.requireSame('the list of codes', keys, [...new Set(keys)]);
   }
 
-  private checkLastWrites({ items }: ServerState): void {
+  private checkLastWrites({ items, log }: ServerState): void {
     for (const item of items) {
       const winners = new Map<string, { atMs: number; value: unknown }>();
+      // The journal does not hold the making of the first items.
+      const made = log.find(entry => entry.type === 'item_created' && entry.entityId === item.id);
+      for (const field of ['name', 'unit'] as const) {
+        if (made?.type === 'item_created')
+          winners.set(field, { atMs: Date.parse(made.at), value: made.after?.[field] });
+      }
       for (const { operation, outcome, arrivedAtMs } of this.journal.outcomes.values()) {
         if (outcome.status !== 'applied') continue;
         const atMs = Math.min(Date.parse(operation.clientCreatedAt), arrivedAtMs);

@@ -1,4 +1,5 @@
 import type { Operation, Outcome } from '@mbi/domain';
+import type { Notice } from '@mbi/sync';
 
 import type { Answer, Request } from '../world/host';
 import { OWNER } from '../world/office';
@@ -34,8 +35,13 @@ export class Journal {
     { phone: Phone; email: string; companyId: string; itemId: string }
   >();
   readonly shownNoticeIds = new Set<string>();
-  /** The levels that a user was told to count again. */
-  readonly toldToCount = new Set<string>();
+  /** By level: when a screen last asked for it to be counted again. */
+  readonly toldToCountAtMs = new Map<string, number>();
+  /** Those that the user has followed with a count. */
+  readonly answeredNotices = new WeakSet<Notice>();
+  /** Rejected changes that a user tried to discard, and stock changes that were retried. */
+  readonly unwantedIds = new Set<string>();
+  readonly retriedIds = new Set<string>();
   /** Those sent again after a restore. One of them may be applied even as it is discarded. */
   readonly resentIds = new Set<string>();
   readonly violations: string[] = [];
@@ -80,6 +86,12 @@ export class Journal {
         saved.email === email &&
         (!companyId || saved.operation.companyId === companyId),
     );
+  }
+
+  witnessNotice(notice: Notice): void {
+    if (notice.kind === 'outcome') this.shownNoticeIds.add(notice.id);
+    else if (!this.answeredNotices.has(notice))
+      this.toldToCountAtMs.set(notice.id, this.world.scheduler.now());
   }
 
   windBack(backedUp: ReadonlyMap<string, Answered>): void {

@@ -18,7 +18,7 @@ const FAULT_SHARES = {
   'ended session': 0.2,
   'role change': 0.3,
   removal: 0.3,
-  'server clock jump': 0.05,
+  'server clock jump': 0.1,
   'server power cut': 0.15,
   restore: 0.3,
 };

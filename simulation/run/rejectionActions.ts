@@ -40,5 +40,5 @@ export const retry: Action = async screen => {
 export const discard: Action = async screen => {
   const rejected = screen.random.pick(screen.view.rejected);
   if (!rejected) return;
-  await screen.withdraw([rejected], () => screen.company.rejected.discard([rejected.operation.id]));
+  await screen.discard([rejected], () => screen.company.rejected.discard([rejected.operation.id]));
 };

@@ -8,9 +8,6 @@ import { EMAILS, type Run, setUpRun } from './run';
 import { ScreenOracle } from './screenOracle';
 import { User } from './user';
 
-/** A corrected clock may be 2 s out, so with wrong clocks no two actions are closer than this. */
-const SHORTEST_PAUSE_MS = 2_500;
-
 export interface Report {
   seed: number;
   violations: string[];
@@ -24,7 +21,7 @@ export type Sabotage = (world: World) => void;
 async function handOutPhones({ world, plan, journal, companyIds }: Run): Promise<void> {
   const { scheduler, random } = world;
   for (const [index, phone] of world.phones.entries()) {
-    const oracle = new ScreenOracle(phone, journal);
+    const oracle = new ScreenOracle(phone, journal, hasWrongClocks(plan));
     phone.onState = state => {
       try {
         oracle.check(state);
@@ -62,7 +59,7 @@ async function play(world: World, plan: Plan, journal: Journal): Promise<void> {
     if (random.chance(0.15)) stealOrMisplace(run);
     random.pick(users)?.act();
     const pauseMs = random.between(10, random.pick([20, 200, 200, 2_000, 8_000]) ?? 0);
-    await scheduler.runFor(pauseMs + (hasWrongClocks(plan) ? SHORTEST_PAUSE_MS : 0));
+    await scheduler.runFor(pauseMs);
   }
   faults.end();
   if (journal.violations.length > 0) return;

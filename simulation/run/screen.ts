@@ -1,8 +1,11 @@
-import type { Operation } from '@mbi/domain';
+import { isDeepStrictEqual } from 'node:util';
+
+import { isStockOperation, type Operation } from '@mbi/domain';
 import type { Change, CompanyView, Device, PendingOp, SaveResult } from '@mbi/sync';
 
 import type { Phone } from '../world/phone';
 import type { Random } from '../world/random';
+import { linesOf } from './arithmetic';
 import type { Run } from './run';
 import type { ShelfEvent } from './shelf';
 
@@ -39,7 +42,7 @@ export class Screen {
   /** Enters a change, as the report of `event`. Now and then Save is tapped twice. */
   readonly save = (change: Omit<Change, 'id'>, event?: ShelfEvent): Promise<unknown> => {
     const id = this.random.id();
-    if (event) this.run.shelf.eventsByOperation.set(id, event);
+    if (event) this.run.shelf.report(id, event);
     const taps = Array.from({ length: this.random.chance(0.1) ? 2 : 1 }, () =>
       this.record(this.company.save([{ ...change, id } as Change])),
     );
@@ -60,6 +63,12 @@ export class Screen {
     return operations;
   }
 
+  /** As `withdraw`, where the user means the changes to go with no retry. */
+  discard(...[rejected, action]: Parameters<Screen['withdraw']>): Promise<void> {
+    for (const { operation } of rejected) this.run.journal.unwantedIds.add(operation.id);
+    return this.withdraw(rejected, action);
+  }
+
   /** Runs what may take rejected changes off the list, and notes which it took and their retries. */
   async withdraw(
     rejected: readonly Pick<PendingOp, 'operation'>[],
@@ -77,12 +86,19 @@ export class Screen {
         entry.isWithdrawn ||= !queuedIds().includes(id) && !this.phone.disk.remembers(id);
       }
     });
-    for (const { id, kind, clientCreatedAt } of retries) {
-      const original = rejected.find(
-        ({ operation }) => operation.kind === kind && operation.clientCreatedAt === clientCreatedAt,
+    // Retries keep their order and their times.
+    const originals = rejected.map(({ operation }) => operation).filter(isStockOperation);
+    for (const { id, kind, payload, clientCreatedAt } of retries.filter(isStockOperation)) {
+      const alike = originals.filter(
+        each => each.kind === kind && each.clientCreatedAt === clientCreatedAt,
       );
-      const event = original && shelf.eventsByOperation.get(original.operation.id);
-      if (event) shelf.eventsByOperation.set(id, event);
+      const original =
+        alike.find(each => isDeepStrictEqual(linesOf(each), linesOf({ payload }))) ?? alike[0];
+      if (!original) continue;
+      originals.splice(originals.indexOf(original), 1);
+      journal.retriedIds.add(original.id);
+      const report = shelf.reports.get(original.id);
+      if (report) shelf.reports.set(id, report);
     }
   }
 }

@@ -14,6 +14,7 @@ export class ScreenOracle {
   constructor(
     private readonly phone: Phone,
     private readonly journal: Journal,
+    private readonly hasWrongClocks: boolean,
   ) {}
 
   check({ view, user, phase }: DeviceState): void {
@@ -43,8 +44,9 @@ export class ScreenOracle {
   }
 
   private noteNotices(view: CompanyView): void {
-    for (const { id, kind } of view.notices()) {
-      this.journal[kind === 'countAgain' ? 'toldToCount' : 'shownNoticeIds'].add(id);
+    for (const notice of view.notices()) {
+      this.journal.witnessNotice(notice);
+      this.require(this.hasWrongClocks || !notice.message.includes('clock'), 'a false alarm');
     }
   }
 

@@ -10,8 +10,13 @@ export interface ShelfEvent {
   phone?: Phone;
   /** What was entered is not what happened, so it is to be reversed. */
   isTypo?: boolean;
-  /** The phone's clock went wrong and came right again while nothing could see it. */
-  isClockErrorHidden?: boolean;
+}
+
+/** What one operation reports: a single event, or for a line of a tally each of its scans. */
+export interface Report {
+  event: ShelfEvent;
+  /** With the units that the line gained by each. The last event has the rest. */
+  earlier: readonly { event: ShelfEvent; units: number }[];
 }
 
 /** What is physically in the shop, and how it came to be there. */
@@ -20,8 +25,8 @@ export class Shelf {
   readonly quantities: Quantities = new Map();
   /** In the order in which they really happened. */
   readonly events: ShelfEvent[] = [];
-  /** By the id of each operation that reports one, retries included. */
-  readonly eventsByOperation = new Map<string, ShelfEvent>();
+  /** By the operation's id. A retry has the same one. */
+  readonly reports = new Map<string, Report>();
 
   constructor(private readonly now: () => number) {}
 
@@ -41,10 +46,15 @@ export class Shelf {
     return event;
   }
 
-  /** A second report of what `event` moved, for a scan that changed several lines. */
-  alongWith(event: ShelfEvent): ShelfEvent {
-    const twin = { ...event, moved: [] };
-    this.events.splice(this.events.indexOf(event) + 1, 0, twin);
-    return twin;
+  /** `unitsBefore` is what the operation already stood for, as a line of a tally. */
+  report(operationId: string, event: ShelfEvent, unitsBefore = 0): void {
+    const held = unitsBefore > 0 ? this.reports.get(operationId) : undefined;
+    const units = held?.earlier.reduce((rest, scan) => rest - scan.units, unitsBefore) ?? 0;
+    const earlier = held ? [...held.earlier, { event: held.event, units }] : [];
+    this.reports.set(operationId, { event, earlier });
+  }
+
+  isTypo(operationId: string): boolean {
+    return this.reports.get(operationId)?.event.isTypo ?? false;
   }
 }

@@ -78,7 +78,7 @@ export const reverse: Action = async screen => {
   const { run, random, view, company } = screen;
   const entries = ownEntries(view.activity()) as (MovementEntry & { id?: string })[];
   const typos = entries.filter(
-    ({ entityId }) => run.shelf.eventsByOperation.get(entityId)?.isTypo && !view.isUndone(entityId),
+    ({ entityId }) => run.shelf.isTypo(entityId) && !view.isUndone(entityId),
   );
   const latest = entries.filter(({ entityId }) => run.journal.saved.has(entityId)).slice(0, 4);
   const entry = random.pick(random.chance(0.15) ? latest : typos);
@@ -86,7 +86,7 @@ export const reverse: Action = async screen => {
   const rejected = view.rejected.filter(({ operation }) => operation.id === entry.entityId);
   const own = run.journal.saved.get(entry.entityId);
   const mayBeRejected = own?.phone === screen.phone && own.email === screen.email && !entry.id;
-  await screen.withdraw(mayBeRejected ? [own] : rejected, () => company.undo([entry]));
+  await screen.discard(mayBeRejected ? [own] : rejected, () => company.undo([entry]));
 };
 
 export const readNotice: Action = async screen => {
@@ -96,5 +96,6 @@ export const readNotice: Action = async screen => {
   const { id, itemId, zoneId } = notice;
   const counting =
     itemId && zoneId && random.chance(0.5) && countLevel(screen, { itemId, zoneId }, false);
+  if (counting) screen.run.journal.answeredNotices.add(notice);
   await Promise.all([counting, company.dismissNotices([id])]);
 };

@@ -78,7 +78,8 @@ async function handle(screen: Screen, moved: Line[], edit: () => Promise<unknown
     return line.scanned && (line.quantity !== quantity || line.fromZoneId !== fromZoneId);
   });
   lines.forEach(({ id, itemId, quantity }, index) => {
-    run.shelf.eventsByOperation.set(id, index === 0 ? event : run.shelf.alongWith(event));
+    // A count that is typed replaces the one before.
+    run.shelf.report(id, event, view.tally?.purpose === 'count' ? 0 : before.get(id)?.quantity);
     // A remainder's line may later join the item's first.
     const isFirst = ![...before.values()].some(line => line.itemId === itemId) && index === 0;
     if (isFirst && quantity > 0) run.journal.scanned.set(id, { phone, email, companyId, itemId });
@@ -134,7 +135,7 @@ async function reviewAndSave(screen: Screen, tally: Tally): Promise<unknown> {
   // What Put away picked in advance is dated now.
   for (const line of tally.lines.filter(each => !each.scanned && each.quantity > 0)) {
     const moved = movedBy(screen, tally, line, line.quantity);
-    run.shelf.eventsByOperation.set(line.id, run.shelf.happen({ moved, phone }));
+    run.shelf.report(line.id, run.shelf.happen({ moved, phone }));
   }
   run.world.note(`saved: ${tally.list ?? tally.purpose}`);
   return screen.record(company.tally.save(tally.id));

@@ -95,6 +95,37 @@ describe.each(['Ann', 'Bob'])('when %s syncs first', first => {
     expect(await shop.booked()).toEqual([70, 0]);
   });
 
+  test('Bob counts between two scans of a delivery, and the later to sync is told', async () => {
+    await shop.begin(ann, 'receive');
+    await shop.scan(ann, 10);
+    await shop.pass(10_000);
+    await shop.save(bob, shop.count(60, 50));
+    await shop.pass(10_000);
+    await shop.scan(ann, 20);
+    await shop.saveTally(ann);
+    await syncBoth();
+    const [earlier, later] = first === 'Ann' ? [ann, bob] : [bob, ann];
+    expect([messagesOf(earlier), messagesOf(later)]).toEqual([[], [COUNT_AGAIN]]);
+    await shop.save(later, shop.count(70, 80));
+    await syncBoth();
+    expect([await shop.booked(), later.view.notices()]).toEqual([[70, 0], []]);
+  });
+
+  test('a sale that the server’s fast clock put before Bob’s count gets a notice', async () => {
+    shop.host.clockErrorMs = HOUR;
+    await shop.reconnect(bob);
+    await shop.save(bob, shop.count(50, 50));
+    await shop.sync(bob);
+    bob.setOnline(false);
+    await shop.pass(10_000);
+    await shop.save(ann, shop.adjust(-10));
+    await shop.pass(10_000);
+    shop.host.clockErrorMs = 0;
+    sleep(2 * HOUR);
+    await syncBoth();
+    expect(messagesOf(ann)).toEqual([COUNT_AGAIN]);
+  });
+
   test('a count tally scans 20, Bob sells 3, and its line is set to 20 again', async () => {
     await shop.begin(ann, 'count');
     await shop.scan(ann, 20);

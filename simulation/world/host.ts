@@ -56,8 +56,10 @@ export class Host {
   /** Another name starts it on a folder with no data. */
   async start(database = 'database'): Promise<void> {
     this.starts++;
+    const startedAtMs = this.trueNow();
     this.app = await buildServer({
       now: this.now,
+      uptimeMs: () => this.trueNow() - startedAtMs,
       databaseFile: this.folder && this.file(database),
       pageRecords: this.settings.pageRecords,
       mailer: {

@@ -52,8 +52,8 @@ export class Link {
   slownessMs = 0;
   /** Each way. Answers count as compressed, as the server sends them. */
   bitsPerSecond = Infinity;
-  /** When the request was sent whose answer last gave the server's time. */
-  lastTimeHeardMs = -Infinity;
+  /** The requests whose answers gave the server's time. */
+  readonly timeChecks: { sentAtMs: number; heardAtMs: number }[] = [];
   readonly sent: (Request & { atMs: number })[] = [];
 
   constructor(private readonly world: World) {}
@@ -68,7 +68,8 @@ export class Link {
           if (!isAwaited || !app.survivesCall()) return;
           isAwaited = false;
           if (!answer) return reject(new Error('Network error'));
-          if (answer.body.includes('"serverTime"')) this.lastTimeHeardMs = atMs;
+          if (answer.body.includes('"serverTime"'))
+            this.timeChecks.push({ sentAtMs: atMs, heardAtMs: this.world.scheduler.now() });
           resolve({
             status: answer.status,
             statusText: '',

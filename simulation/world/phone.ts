@@ -14,6 +14,14 @@ import { Disk } from './disk';
 import { Link, SERVER_URL } from './link';
 import type { World } from './world';
 
+/** What an app saw when it looked at the phone's two clocks. */
+export interface ClockReading {
+  app: AppProcess;
+  atMs: number;
+  errorMs: number;
+  uptimeMs: number;
+}
+
 /** The real sync package on a simulated platform. */
 export class Phone {
   readonly disk: Disk;
@@ -21,6 +29,7 @@ export class Phone {
   app: AppProcess;
   device: Device;
   clockErrorMs = 0;
+  readonly clockReadings: ClockReading[] = [];
   mayKeepStorage = true;
   /** The app that the next launch starts. Another release's can be put here. */
   createDevice = createDevice;
@@ -111,7 +120,12 @@ export class Phone {
       watchForeground: foreground => watch({ foreground }),
       keepStorage: async () => this.mayKeepStorage,
       clock: {
-        now: () => scheduler.now() + this.clockErrorMs,
+        now: () => {
+          const [atMs, errorMs] = [scheduler.now(), this.clockErrorMs];
+          if (!app.isOver)
+            this.clockReadings.push({ app, atMs, errorMs, uptimeMs: scheduler.uptimeMs() });
+          return atMs + errorMs;
+        },
         uptimeMs: scheduler.uptimeMs,
         after,
       },

@@ -33,4 +33,6 @@ export interface Effects {
   delta?: number;
   /** What the user should be told, although it was applied. */
   notice?: string;
+  /** The zones in which the notice asks for the item to be counted again. */
+  countAgainIn?: string[];
 }

@@ -7,6 +7,7 @@ import type { Books, Effects } from './books';
 import { branchRules } from './branches';
 import { addBarcode, removeBarcode, setMinimum } from './itemParts';
 import { itemRules } from './items';
+import { overlapNoticeOf } from './overlaps';
 import { Refusal, refuse, type Rule } from './rule';
 import { transfer } from './transfer';
 import { zoneRules } from './zones';
@@ -73,7 +74,8 @@ export function decide(books: Books, operation: Operation, { userId, role, now }
     if (!can(role, permission)) refuse('forbidden', explainForbidden(role, permission));
     const effects = rule(payload, { books, companyId, operationId, userId, at, now });
     // That later work has replaced a change which is only sent again is no news to its author.
-    return { effects: operation.resent ? { ...effects, notice: undefined } : effects };
+    const notice = operation.resent ? undefined : effects.notice;
+    return { effects: { ...effects, notice, ...overlapNoticeOf(books, operation, at) } };
   } catch (thrown) {
     if (thrown instanceof Refusal) return { rejection: thrown.rejection };
     throw thrown;
@@ -82,11 +84,12 @@ export function decide(books: Books, operation: Operation, { userId, role, now }
 
 export function outcomeOf(id: string, { effects, rejection }: Decision): Outcome {
   if (rejection) return { id, status: 'rejected', ...rejection };
-  const { delta, notice } = effects;
+  const { delta, notice, countAgainIn } = effects;
   return {
     id,
     status: 'applied',
     ...(delta !== undefined && { delta }),
     ...(notice && { notice }),
+    ...(countAgainIn && { countAgainIn }),
   };
 }

@@ -1,8 +1,20 @@
 import { byTime, isFlow, type Movement } from '../movements';
 import { stockLevelIdOf } from '../records';
+import { toIso } from '../time';
 
 /** An item in a zone. */
 export type LevelKey = Pick<Movement, 'itemId' | 'zoneId'>;
+
+type Timed = Pick<Movement, 'madeAt' | 'durationMs'>;
+
+/** A count or a flow, with the time that it took. */
+export type Act = LevelKey & Timed & { isCount: boolean };
+
+export const startOf = ({ madeAt, durationMs }: Timed): string =>
+  durationMs ? toIso(Date.parse(madeAt) - durationMs) : madeAt;
+
+const overlap = (count: Timed, flow: Timed): boolean =>
+  startOf(count) < flow.madeAt && startOf(flow) <= count.madeAt;
 
 /** What the rules ask about the past. An operation that comes in order of time asks next to nothing. */
 export interface Ledger {
@@ -13,6 +25,8 @@ export interface Ledger {
   countsAround(level: LevelKey, time: string): readonly Movement[];
   /** The net of the flows made after one count's time and up to another's. Null is no bound. */
   flowBetween(level: LevelKey, after: string | null, upTo: string | null): number;
+  /** Whether a flow was under way during that count, or a count during that flow. */
+  overlaps(act: Act): boolean;
   /** The lines of an operation, and those that undo or correct it. */
   linesAbout(operationId: string): readonly Movement[];
 }
@@ -20,6 +34,7 @@ export interface Ledger {
 export const NO_HISTORY: Ledger = {
   countsAround: () => [],
   flowBetween: () => 0,
+  overlaps: () => false,
   linesAbout: () => [],
 };
 
@@ -62,6 +77,17 @@ export class MemoryLedger implements Ledger {
       if ((after === null || madeAt > after) && (upTo === null || madeAt <= upTo)) flow += delta;
     }
     return flow;
+  }
+
+  overlaps(act: Act): boolean {
+    const others = (act.isCount ? this.flows : this.counts).get(levelIdOf(act)) ?? [];
+    const stands = ({ undoes, operationId }: Movement): boolean =>
+      !undoes && !this.undoneIds.has(operationId);
+    return (
+      others.some(
+        line => (act.isCount ? overlap(act, line) : overlap(line, act)) && stands(line),
+      ) || this.base.ledger.overlaps(act)
+    );
   }
 
   linesAbout(operationId: string): readonly Movement[] {

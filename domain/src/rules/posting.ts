@@ -11,7 +11,7 @@ import { existing, refuse, refuseIfArchived, type RuleContext } from './rule';
 
 type Logged = AdjustmentEntry['after'];
 type AdjustmentDetails = Pick<Logged, 'delta' | 'reason'> &
-  Partial<Pick<Logged, 'note' | 'counted' | 'undoes' | 'original' | 'corrects'>> & {
+  Partial<Pick<Logged, 'note' | 'counted' | 'undoes' | 'original' | 'corrects' | 'durationMs'>> & {
     tallyId?: string | null;
   };
 
@@ -88,6 +88,7 @@ export function adjustmentEntry(
     original,
     corrects = null,
     tallyId,
+    durationMs,
   }: AdjustmentDetails,
   { companyId, operationId, userId, at }: RuleContext,
 ): Unlogged<AdjustmentEntry> {
@@ -115,6 +116,7 @@ export function adjustmentEntry(
       corrects,
       ...(original && { original }),
       ...(tallyId && { tallyId }),
+      ...(durationMs && { durationMs }),
     },
   };
 }

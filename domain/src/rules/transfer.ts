@@ -56,6 +56,7 @@ function postTransfer(
       undoes,
       ...(undone && { original: summaryOf([undone.from, undone.to].sort(byTime)[0]!) }),
       ...(tallyId && { tallyId }),
+      ...(payload.durationMs && { durationMs: payload.durationMs }),
     },
   };
   return {

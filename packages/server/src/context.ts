@@ -1,3 +1,4 @@
+import type { WatchedClock } from './clock';
 import type { Database, Db } from './database/database';
 import type { Storage } from './database/open';
 import type { Mailer } from './mail';
@@ -16,6 +17,7 @@ export interface Context {
   storage: Storage;
   /** Epoch milliseconds. */
   now: () => number;
+  clock: WatchedClock;
   pageRecords: number;
   inviteOnly: boolean;
   sessions: Sessions;

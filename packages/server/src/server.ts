@@ -5,6 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { activityRoutes } from './activity/routes';
 import { emailCodeRoutes, profileRoutes, sessionRoutes } from './auth/routes';
+import { WatchedClock } from './clock';
 import { invitationRoutes, memberRoutes } from './companies/memberRoutes';
 import { companyRoutes } from './companies/routes';
 import type { App, Context } from './context';
@@ -34,6 +35,8 @@ import { operationRoutes } from './writing/routes';
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
+const processUptimeMs = (): number => performance.now();
+
 const SIGNED_IN_ROUTES = [
   profileRoutes,
   companyRoutes,
@@ -56,6 +59,8 @@ export interface ServerOptions extends Storage, PageFolders {
   mailer?: Mailer;
   /** Epoch milliseconds. */
   now?: () => number;
+  /** A monotonic clock, which shows the jumps of `now`. */
+  uptimeMs?: () => number;
   /** The most records on one page of a pull. */
   pageRecords?: number;
   trustProxy?: FastifyServerOptions['trustProxy'];
@@ -70,13 +75,14 @@ export interface RunningServer {
 
 function createContext(app: App, database: Database, options: ServerOptions): Context {
   const {
-    now = Date.now,
     mailer = terminalMailer,
     standIn = false,
     inviteOnly = false,
     pageRecords = PAGE_RECORDS,
   } = options;
   const { db } = database;
+  const clock = new WatchedClock(options.now ?? Date.now, options.uptimeMs ?? processUptimeMs);
+  const { now } = clock;
   const sessions = new Sessions(db, now, standIn);
   const realtime = new Realtime(app, db, sessions);
   const commits = new Commits(database, now, notice => realtime.announce(notice));
@@ -85,6 +91,7 @@ function createContext(app: App, database: Database, options: ServerOptions): Co
     db,
     storage: { databaseFile: options.databaseFile, databaseUrl: options.databaseUrl },
     now,
+    clock,
     pageRecords,
     inviteOnly,
     mailer,

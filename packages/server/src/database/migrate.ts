@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db, Engine } from './database';
 import { activityFilters } from './migrations/activityFilters';
 import { activityIndex } from './migrations/activityIndex';
+import { durations } from './migrations/durations';
 import { imports } from './migrations/imports';
 import { initial } from './migrations/initial';
 import { itemCodes } from './migrations/itemCodes';
@@ -28,6 +29,7 @@ const MIGRATIONS: readonly Migration[] = [
   activityFilters,
   shelves,
   reportsInSql,
+  durations,
 ];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

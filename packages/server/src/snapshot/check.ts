@@ -35,7 +35,7 @@ async function verdictOf(
 }
 
 export function checkSync(
-  { db, now }: Context,
+  { db, clock }: Context,
   caller: Caller,
   companyId: string,
   since?: string,
@@ -43,6 +43,7 @@ export function checkSync(
   return readConsistently(db, async tx => ({
     ...(await verdictOf(tx, caller, companyId, since)),
     databaseId: (await tx.selectFrom('databaseId').select('id').executeTakeFirstOrThrow()).id,
-    serverTime: toIso(now()),
+    serverTime: toIso(clock.now()),
+    clock: clock.report,
   }));
 }

@@ -13,7 +13,9 @@ async function redateLevel(commit: Commit, level: StockLevel, horizonMs: number)
     .where(row => row.and({ companyId, itemId, zoneId }))
     .where(RULE_TIME, '<=', horizonMs)
     .executeTakeFirstOrThrow();
-  const redatedAt = lastMs === null ? Math.min(company.createdAt, nowMs) : lastMs + 1;
+  // The operation that found them was made a moment ago, and has to come after them.
+  const firstMs = Math.min(company.createdAt, nowMs - CLOCK_TOLERANCE_MS);
+  const redatedAt = lastMs === null ? firstMs : lastMs + 1;
   await tx
     .updateTable('movements')
     .set({ redatedAt })

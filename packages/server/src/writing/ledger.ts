@@ -1,19 +1,29 @@
 import {
+  type Act,
+  actOf,
   byTime,
   earlierOf,
   laterOf,
   type Ledger,
   levelIdOf,
   type LevelKey,
+  mayOverlap,
   MemoryLedger,
   type Movement,
+  startOf,
   type StockLevel,
   type StockOperation,
   toIso,
 } from '@mbi/domain';
 
 import type { OutcomeRow } from '../database/tables';
-import { findCounts, inOrderOfArrival, type Stretch, sumFlows } from './ledgerQueries';
+import {
+  findCounts,
+  findLinesDuring,
+  inOrderOfArrival,
+  type Stretch,
+  sumFlows,
+} from './ledgerQueries';
 import { type CompanyReader, keysOf } from './reader';
 import { notLoaded, type ReadSet } from './readSet';
 
@@ -87,6 +97,7 @@ function stretchOf({ itemId, zoneId }: LevelKey, from: string | null, to: string
  */
 export class LoadedLedger implements Ledger {
   private readonly undone = new MemoryLedger();
+  private readonly concurrent = new MemoryLedger();
   private readonly histories = new Map<string, History>();
 
   constructor(
@@ -104,6 +115,8 @@ export class LoadedLedger implements Ledger {
     }
     await this.loadCounts(reader);
     await this.loadFlows(reader);
+    await this.loadConcurrent(reader, 'counts');
+    await this.loadConcurrent(reader, 'flows');
   }
 
   countsAround(key: LevelKey, time: string): readonly Movement[] {
@@ -120,6 +133,10 @@ export class LoadedLedger implements Ledger {
       this.histories.get(levelIdOf(key))?.netAt.get(time) ??
       notLoaded('flows', `${levelIdOf(key)} at ${time}`);
     return netAt(earlierOf(upTo ?? end, end)) - netAt(after);
+  }
+
+  overlaps(act: Act): boolean {
+    return this.concurrent.overlaps(act);
   }
 
   linesAbout(operationId: string): readonly Movement[] {
@@ -145,6 +162,20 @@ export class LoadedLedger implements Ledger {
     for (const count of (await findCounts(reader, stretches)).sort(byTime)) {
       this.histories.get(levelIdOf(count))?.counts.push(count);
     }
+  }
+
+  /** The counts made during the batch's flows, or the flows during its counts. */
+  private async loadConcurrent(reader: CompanyReader, kind: 'counts' | 'flows'): Promise<void> {
+    const now = toIso(reader.nowMs);
+    const stretches = [...this.readSet.levels.values()].flatMap(read => {
+      const acts = read.operations
+        .flatMap(each => actOf(each, read.zoneId, earlierOf(each.clientCreatedAt, now)) ?? [])
+        .filter(act => act.isCount === (kind === 'flows') && mayOverlap(act, this.levelOf(read)));
+      if (acts.length === 0) return [];
+      const ends = acts.map(act => act.madeAt);
+      return stretchOf(read, acts.map(startOf).reduce(earlierOf), ends.reduce(laterOf));
+    });
+    for (const line of await findLinesDuring(reader, stretches, kind)) this.concurrent.add(line);
   }
 
   private async loadFlows(reader: CompanyReader): Promise<void> {

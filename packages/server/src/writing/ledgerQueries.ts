@@ -76,6 +76,20 @@ export async function findCounts(
   return linesAt(reader, lists);
 }
 
+/** The standing counts, or else the flows, that were under way during each stretch. */
+export async function findLinesDuring(
+  reader: CompanyReader,
+  stretches: readonly Stretch[],
+  kind: 'counts' | 'flows',
+): Promise<Movement[]> {
+  const [isOfKind, time] =
+    kind === 'counts' ? [IS_STANDING_COUNT, sql`"madeAt"`] : [IS_FLOW, RULE_TIME];
+  const positionsOf = (ofLevel: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`select ${POSITIONS} from movements where ${ofLevel} and ${isOfKind}
+      and ${time} >= "fromMs" and ${time} - coalesce("durationMs", 0) <= "toMs"`;
+  return linesAt(reader, await readEach(reader, stretches, positionsOf));
+}
+
 /** The net flow of each stretch, leaving out its first moment. */
 export function sumFlows(reader: CompanyReader, stretches: readonly Stretch[]): Promise<number[]> {
   return readEach(

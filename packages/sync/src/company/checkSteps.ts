@@ -1,13 +1,10 @@
 import type { SyncCheck } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
-import { mapShards } from '../storage/shards';
-import { talliesOf, withTallies } from '../tally/storedTallies';
-import { momentsOfTally, withRedatedScans } from '../tally/tally';
 import type { ServerClock } from '../time/serverClock';
-import { datedAt } from './changes';
+import { recordAfter } from '../time/serverJumps';
 import { type CompanyState, type Membership, unlessUnchanged } from './companyState';
-import { listsOf, momentOf } from './queue';
+import { withRevisedMoments } from './moments';
 
 export function membershipOf(
   { databaseId }: Pick<CompanyState, 'databaseId'>,
@@ -19,24 +16,8 @@ export function membershipOf(
 }
 
 /** Dates again what was done out of contact. From here on it may be sent, and keeps its time. */
-function withCheckedTimes(state: CompanyState, clock: ServerClock): CompanyState {
-  const queued = listsOf(state.queue).waiting.filter(pending => pending.unchecked);
-  const moments = new Map(queued.map(pending => [pending, momentOf(pending)]));
-  const scans = talliesOf(state)
-    .flatMap(momentsOfTally)
-    .filter(moment => moment.unchecked);
-  if (moments.size + scans.length === 0) return state;
-  const redated = clock.redate([...moments.values(), ...scans]);
-  const queue = mapShards(state.queue, pending => {
-    const moment = pending.unchecked && redated.get(moments.get(pending)!);
-    if (!moment) return pending;
-    const operation = datedAt(pending.operation, moment.at);
-    return { ...pending, operation, unchecked: undefined, doubt: moment.doubt };
-  });
-  if (scans.length === 0) return { ...state, queue };
-  const tallies = talliesOf(state).map(tally => withRedatedScans(tally, redated));
-  return withTallies({ ...state, queue }, tallies);
-}
+const withCheckedTimes = (state: CompanyState, clock: ServerClock): CompanyState =>
+  withRevisedMoments(state, moments => clock.redate(moments.filter(each => each.unchecked)));
 
 /** A removal takes effect later, once the queue has been answered. */
 export const checkAnswered = defineAction(
@@ -48,6 +29,7 @@ export const checkAnswered = defineAction(
     }
     return unlessUnchanged(clock.contact ? withCheckedTimes(state, clock) : state, {
       databaseId: check.databaseId,
+      serverClock: recordAfter(state.serverClock, check, clock.movedMs),
       ...(membership === 'active' && { membership }),
     });
   },

@@ -11,6 +11,7 @@ import type {
 
 import { shardOfId, type Shards } from '../storage/shards';
 import type { StoredTallies } from '../tally/storedTallies';
+import type { ServerClockRecord } from '../time/serverJumps';
 import type { Banner } from './banners';
 import type { Doubt } from './doubts';
 import type { History } from './history';
@@ -70,6 +71,7 @@ export interface CompanyState extends Confirmed, StoredTallies {
   membership: Membership;
   /** The database that the records came from. Null until the first check. */
   databaseId: string | null;
+  serverClock: ServerClockRecord | null;
   /** An earlier release stored them without today's fields, so all are to be pulled again. */
   hasOldRecords: boolean;
 }

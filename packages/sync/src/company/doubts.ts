@@ -1,17 +1,22 @@
 import {
   type ActivityEntry,
+  CLOCK_TOLERANCE_MS,
+  describeEntry,
+  isFlow,
+  isOwnLine,
   isStockOperation,
   movementsOf,
   RECENT_ACTIVITY_ENTRIES,
-  stockLevelIdOf,
+  startOf,
   zoneIdsOf,
 } from '@mbi/domain';
 
 import { allOf, appended, mapShards, type Shards } from '../storage/shards';
 import type { TimeSpan } from '../time/moment';
+import { type ServerJump, spanOfJump } from '../time/serverJumps';
 import { ConfirmedBooks } from '../view/confirmedBooks';
 import type { Confirmed } from './companyState';
-import type { Notice } from './notices';
+import { countAgain, type Notice } from './notices';
 import type { PendingOp } from './queue';
 
 const WATCHED_MS = 30 * 86_400_000;
@@ -26,6 +31,8 @@ export interface Doubt extends TimeSpan, Pick<Notice, 'title' | 'detail' | 'at'>
   itemId: string;
   zoneId: string;
   isCount: boolean;
+  /** It is anyone's, from the log as it stood when the server's clock was found to have jumped. */
+  isFromLog?: boolean;
 }
 
 export function doubtsOf({ operation, description, doubt }: PendingOp): Doubt[] {
@@ -34,30 +41,82 @@ export function doubtsOf({ operation, description, doubt }: PendingOp): Doubt[] 
   const { id: operationId, clientCreatedAt: at, payload } = operation;
   const { title, detail } = description;
   const isCount = 'count' in payload && Boolean(payload.count);
-  const change = { ...doubt, title, detail, at, operationId, itemId: payload.itemId, isCount };
+  const from = startOf({ madeAt: doubt.from, durationMs: payload.durationMs ?? null });
+  const change = {
+    ...doubt,
+    from,
+    title,
+    detail,
+    at,
+    operationId,
+    itemId: payload.itemId,
+    isCount,
+  };
   return zoneIdsOf(operation).map(zoneId => ({ ...change, zoneId }));
+}
+
+/** Whoever sends a change that crosses one of these may have been away, and know of no jump. */
+export function doubtsFromLog(records: Confirmed, jump: ServerJump): Doubt[] {
+  const books = Object.assign(booksOf(records), { personName: () => undefined });
+  return allOf(records.activity)
+    .filter(entry => entry.at <= jump.until)
+    .flatMap(entry => {
+      const { title, detail } = describeEntry(books, entry);
+      const change = {
+        ...spanOfJump(entry.at, jump),
+        title,
+        detail,
+        at: entry.at,
+        isFromLog: true,
+      };
+      return movementsOf(entry).flatMap(
+        ({ operationId, itemId, zoneId, counted, undoes, corrects }) =>
+          (undoes ?? corrects)
+            ? []
+            : { ...change, operationId, itemId, zoneId, isCount: counted !== null },
+      );
+    });
 }
 
 export function countAgainNoticeOf({ title, detail, at, itemId, zoneId }: Doubt): Notice {
   const message =
     'A clock was wrong, so it is not certain what came before a count and what after it. ' +
     'Count this item again.';
-  const id = stockLevelIdOf(itemId, zoneId);
-  return { id, kind: 'countAgain', title, detail, message, at, itemId, zoneId };
+  return countAgain({ title, detail, message, at, itemId, zoneId });
 }
 
 function booksOf(records: Confirmed): ConfirmedBooks {
   return Object.assign(new ConfirmedBooks(records.company?.id ?? ''), { records });
 }
 
+const isOtherChange = ({ itemId, operationId }: Doubt, entry: ActivityEntry): boolean =>
+  entry.itemId === itemId && entry.entityId !== operationId;
+
 /** Another entry's own time may be wrong too, but it was certainly made before it arrived. */
 function mayHaveCrossed(doubt: Doubt, entry: ActivityEntry): boolean {
-  if (entry.itemId !== doubt.itemId || entry.at > doubt.to || entry.receivedAt < doubt.from) {
-    return false;
-  }
+  if (!isOtherChange(doubt, entry) || entry.receivedAt < doubt.from) return false;
   return movementsOf(entry).some(
-    ({ zoneId, counted, undoes, corrects }) =>
-      zoneId === doubt.zoneId && !undoes && !corrects && (doubt.isCount || counted !== null),
+    line =>
+      line.zoneId === doubt.zoneId &&
+      !(line.undoes ?? line.corrects) &&
+      (doubt.isCount || line.counted !== null) &&
+      startOf(line) <= doubt.to,
+  );
+}
+
+/** A change that is sent as it is made comes last, as the server will find, unless by a hair. */
+function arrivedAcross(doubt: Doubt, entry: ActivityEntry): boolean {
+  if (!isOtherChange(doubt, entry)) return false;
+  const apartMs = (time: string): number =>
+    Math.abs(Date.parse(entry.receivedAt) - Date.parse(time));
+  return movementsOf(entry).some(
+    line =>
+      line.zoneId === doubt.zoneId &&
+      isOwnLine(line) &&
+      (doubt.isCount || !isFlow(line)) &&
+      startOf(line) <= doubt.to &&
+      line.madeAt >= doubt.from &&
+      (apartMs(startOf(line)) > CLOCK_TOLERANCE_MS || apartMs(doubt.at) <= CLOCK_TOLERANCE_MS),
   );
 }
 
@@ -76,14 +135,17 @@ export function reviewDoubts(
   const [booksBefore, books] = [booksOf(before), booksOf(after)];
   const entries = allOf(after.activity);
   // The order of this device's own changes is known.
-  const ownIds = new Set(all.map(({ operationId }) => operationId));
+  const ownIds = new Set(all.flatMap(doubt => (doubt.isByServer ? [] : doubt.operationId)));
   const others = entries.filter(({ entityId }) => !ownIds.has(entityId));
+  const heldIds = new Set(allOf(before.activity).map(({ id }) => id));
+  const arrived = entries.filter(({ id }) => !heldIds.has(id));
   // The device holds only the latest entries, so those that matter may be out of its sight.
   const oldest = entries.length >= RECENT_ACTIVITY_ENTRIES ? entries[0] : undefined;
-  const skippedEntries = oldest && !allOf(before.activity).some(({ id }) => id === oldest.id);
+  const skippedEntries = oldest && !heldIds.has(oldest.id);
   const freshSet = new Set(fresh);
 
   const raised = all.filter(doubt => {
+    if (doubt.isFromLog) return arrived.some(entry => arrivedAcross(doubt, entry));
     const level = books.level(doubt.itemId, doubt.zoneId);
     const countedAt = level?.countedAt ?? '';
     const isUnchanged = level?.version === booksBefore.level(doubt.itemId, doubt.zoneId)?.version;

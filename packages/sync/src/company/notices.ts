@@ -1,4 +1,4 @@
-import { isStockOperation } from '@mbi/domain';
+import { isStockOperation, stockLevelIdOf } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import { allOf, appended, mapShards, type Shards } from '../storage/shards';
@@ -10,7 +10,7 @@ const NOTICES_PER_SHARD = 500;
 /** What the user should know about an applied change. It stays until it is dismissed. */
 export interface Notice {
   id: string;
-  /** "outcome" is the server's own sentence; "countAgain" follows a jump of the device's clock. */
+  /** With "countAgain" the item's quantity in that zone may be wrong. An "outcome" only informs. */
   kind: 'outcome' | 'countAgain';
   /** The change, in the words that it had in the queue. */
   title: string;
@@ -23,6 +23,11 @@ export interface Notice {
   zoneId?: string;
 }
 
+/** A level has one at most. */
+export function countAgain(notice: Omit<Required<Notice>, 'id' | 'kind'>): Notice {
+  return { ...notice, id: stockLevelIdOf(notice.itemId, notice.zoneId), kind: 'countAgain' };
+}
+
 /** One that is still listed is not listed again. */
 export function withNotices(notices: Shards<Notice>, added: readonly Notice[]): Shards<Notice> {
   if (added.length === 0) return notices;
@@ -31,14 +36,19 @@ export function withNotices(notices: Shards<Notice>, added: readonly Notice[]): 
   return appended(notices, [...fresh.values()], NOTICES_PER_SHARD);
 }
 
-export function outcomeNoticesOf({ operation, description, notice }: PendingOp): Notice[] {
-  // A resent operation that the server still has gets its first outcome, which the user has seen.
-  if (!notice || operation.resent) return [];
+export function outcomeNoticesOf(pending: PendingOp): Notice[] {
+  const { operation, description, notice: message, countAgainIn } = pending;
+  if (!message) return [];
   const { id, clientCreatedAt: at, payload } = operation;
   const { title, detail } = description;
   const itemId = isStockOperation(operation) ? operation.payload.itemId : undefined;
+  const notice = { title, detail, message, at };
+  if (itemId && countAgainIn)
+    return countAgainIn.map(zoneId => countAgain({ ...notice, itemId, zoneId }));
+  // A resent operation that the server still has gets its first outcome, which the user has seen.
+  if (operation.resent) return [];
   const zoneId = 'zoneId' in payload ? payload.zoneId : undefined;
-  return [{ id, kind: 'outcome', title, detail, message: notice, at, itemId, zoneId }];
+  return [{ ...notice, id, kind: 'outcome', itemId, zoneId }];
 }
 
 export const noticesDismissed = defineAction(

@@ -74,7 +74,7 @@ export class Outbox {
     const attempt = ({ moment = now, original, ...change }: Change): Attempt => {
       if (view.isRemoved)
         return { rejection: { code: 'not_a_member', reason: NOT_A_MEMBER_MESSAGE } };
-      const { at, ...timing } = moment;
+      const { at, unchecked, doubt } = moment;
       const dated = datedAt({ ...change, companyId: view.companyId }, at);
       const { data: operation, error } = operationSchema.safeParse(dated);
       if (error)
@@ -90,7 +90,10 @@ export class Outbox {
       const { rejection, changes } = forecast(books, operation, actor);
       if (rejection) return { rejection };
       const unsent = { attempts: 0, lastError: null, rejection: null };
-      return { pending: { operation, description, original, ...unsent, ...timing }, changes };
+      return {
+        pending: { operation, description, original, ...unsent, unchecked, doubt },
+        changes,
+      };
     };
     return { books, attempt };
   }

@@ -3,11 +3,14 @@ import type { Directory, PackedSnapshot } from '@mbi/domain';
 import { defineAction } from '../storage/action';
 import { allOf, appended } from '../storage/shards';
 import { talliesOf } from '../tally/storedTallies';
+import { type Moment, spanOver } from '../time/moment';
+import { spanOfJump } from '../time/serverJumps';
 import { type Banner, restoreBanner, roleBanner, withBanner } from './banners';
 import { type CompanyState, NOTHING_CONFIRMED, unlessUnchanged } from './companyState';
-import { countAgainNoticeOf, doubtsOf, reviewDoubts } from './doubts';
+import { countAgainNoticeOf, doubtsFromLog, doubtsOf, reviewDoubts } from './doubts';
 import { resendsOf, withConfirmed } from './history';
 import { mergePages, prepareMerge } from './mergePages';
+import { withRevisedMoments } from './moments';
 import { outcomeNoticesOf, withNotices } from './notices';
 import { listsOf, type PendingOp, without, withOutcomes } from './queue';
 import { NO_RECENTS } from './recents';
@@ -92,6 +95,20 @@ function bannersAfter(state: CompanyState, pages: readonly PackedSnapshot[]): re
   return withBanner(banners, restoreBanner(role, isThisOne ? restore : undefined));
 }
 
+/** A jump of the server's clock puts in doubt all that this device has in hand. */
+function afterServerJump(state: CompanyState): CompanyState {
+  if (!state.serverClock?.jump) return state;
+  const { jump, ...serverClock } = state.serverClock;
+  const doubted = (moment: Moment): Moment => ({
+    ...moment,
+    doubt: spanOver(moment.doubt, spanOfJump(moment.at, jump)),
+  });
+  return {
+    ...withRevisedMoments(state, moments => new Map(moments.map(each => [each, doubted(each)]))),
+    serverClock,
+  };
+}
+
 /** Shows the whole pull, and in the same step stops replaying the operations that it covers. */
 function withFinishedPull(
   held: CompanyState,
@@ -102,10 +119,11 @@ function withFinishedPull(
   const pages = [...pagesBefore(held, last), last];
   const before = isFullPull(held, last) ? NOTHING_CONFIRMED : held;
   const after = mergePages(before, pages);
-  const answered = withOutcomesOf(held, last);
+  const answered = afterServerJump(withOutcomesOf(held, last));
   const applied = coveredIn(answered, covered);
   const state = withRetired(answered, applied, nowMs);
-  const fresh = applied.flatMap(doubtsOf);
+  const jump = held.serverClock?.jump;
+  const fresh = [...applied.flatMap(doubtsOf), ...(jump ? doubtsFromLog(after, jump) : [])];
   const { doubts, raised } = reviewDoubts(state.doubts, fresh, { before, after, nowMs });
   return unlessUnchanged(state, {
     ...after,
@@ -120,11 +138,15 @@ function withFinishedPull(
 
 /** A removed member keeps nothing of the company but what they have yet to see or pass on. */
 function afterRemoval(held: CompanyState, covered: Covered, directory: Directory): CompanyState {
-  const applied = coveredIn(held, covered);
-  const state = withRetired(held, applied, covered.nowMs);
+  const answered = afterServerJump(held);
+  const applied = coveredIn(answered, covered);
+  const state = withRetired(answered, applied, covered.nowMs);
   if (state === held && state.membership === 'removed') return state;
   // No later pull will settle these.
-  const doubts = [...allOf(state.doubts), ...applied.flatMap(doubtsOf)];
+  const doubts = [
+    ...allOf(state.doubts).filter(each => !each.isFromLog),
+    ...applied.flatMap(doubtsOf),
+  ];
   return {
     ...state,
     ...NOTHING_CONFIRMED,

@@ -14,6 +14,7 @@ export interface PendingOp extends Timing {
   rejection: Rejection | null;
   /** The server's, held until a pull shows the change. */
   notice?: string;
+  countAgainIn?: string[];
 }
 
 export type Queue = Shards<PendingOp>;
@@ -34,6 +35,8 @@ export function without(queue: Queue, isGone: (pending: PendingOp) => boolean): 
   return mapShards(queue, pending => (isGone(pending) ? null : pending));
 }
 
+const NO_NOTICE = { notice: undefined, countAgainIn: undefined };
+
 export function withOutcomes(queue: Queue, outcomes: readonly Outcome[]): Queue {
   if (outcomes.length === 0) return queue;
   const byId = new Map(outcomes.map(outcome => [outcome.id, outcome]));
@@ -41,11 +44,11 @@ export function withOutcomes(queue: Queue, outcomes: readonly Outcome[]): Queue 
     const outcome = byId.get(pending.operation.id);
     if (!outcome) return pending;
     const rejection = outcome.status === 'rejected' ? outcome : null;
-    const notice = outcome.status === 'applied' ? outcome.notice : undefined;
+    const { notice, countAgainIn } = outcome.status === 'applied' ? outcome : NO_NOTICE;
     const isKnown = rejection?.reason === pending.rejection?.reason && notice === pending.notice;
     return isKnown
       ? pending
-      : { ...pending, rejection, notice, lastError: rejection?.reason ?? null };
+      : { ...pending, rejection, notice, countAgainIn, lastError: rejection?.reason ?? null };
   });
 }
 

@@ -18,6 +18,7 @@ export const COMPANY_SHAPE: StoredShape<CompanyState> = {
     recents: NO_RECENTS,
     membership: 'active',
     databaseId: null,
+    serverClock: null,
     hasOldRecords: false,
   },
   shardedFields: [

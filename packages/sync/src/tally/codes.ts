@@ -1,14 +1,14 @@
 // What a scan does to a tally, and the codes that it sets aside.
 import { type Item, readBarcode, withoutScannerPrefix, type Zone } from '@mbi/domain';
 
+import { joinMoments } from '../time/moment';
 import type { CompanyView } from '../view/companyView';
-import { linesToEdit, withoutUnits, withScans } from './quantities';
+import { withoutUnits, withScans } from './quantities';
 import { withSettings } from './settings';
 import { isInUse } from './shelves';
 import {
   type EditContext,
   holdsWork,
-  laterOf,
   latestLineOf,
   type Tally,
   type UnknownCode,
@@ -60,20 +60,19 @@ export function withoutUnknownCode(tally: Tally, code: string): Tally {
 }
 
 function withUnknownScans(tally: Tally, code: string, change: number, context: EditContext): Tally {
-  const held = findUnknownCode(tally, code) ?? { code, scans: 0 };
+  const held: UnknownCode = findUnknownCode(tally, code) ?? { code, scans: 0 };
   const others = withoutUnknownCode(tally, code).unknownCodes;
-  const next = { ...held, scans: held.scans + change, ...(change > 0 && { scanned: context.now }) };
+  const scanned = change > 0 ? joinMoments(held.scanned, context.now) : held.scanned;
+  const next = { ...held, scans: held.scans + change, scanned };
   return { ...tally, unknownCodes: next.scans > 0 ? [next, ...others] : others };
 }
 
 /** Moves the scans of each code that has gained an item to its line. It has the later of their times. */
 export function withKnownCodesJoined(tally: Tally, context: EditContext): Tally {
   return tally.unknownCodes.reduce((held, unknown) => {
-    const { code, scans, scanned = context.now } = unknown;
+    const { code, scans, scanned: now = context.now } = unknown;
     const meaning = meaningOf(context.view, held, code);
     if (!meaning) return held;
-    const lines = linesToEdit(held, meaning.itemId, context).filter(line => !line.isRest);
-    const now = laterOf(latestLineOf({ lines })?.scanned, scanned)!;
     const unknownCodes = held.unknownCodes.filter(each => each !== unknown);
     return withScans({ ...held, unknownCodes }, meaning, scans, { ...context, now });
   }, tally);

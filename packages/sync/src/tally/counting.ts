@@ -1,10 +1,11 @@
 // What is particular to a count: the next shelf, the unscanned rest, and colleagues' counts.
 import { RECENT_COUNT_MS, type Zone } from '@mbi/domain';
 
+import { joinMoments } from '../time/moment';
 import type { CompanyView } from '../view/companyView';
 import { scannedAs } from './quantities';
 import { stepsIn, zonesInUse } from './shelves';
-import { type EditContext, laterOf, type Tally, withChangedLine } from './tally';
+import { type EditContext, type Tally, withChangedLine } from './tally';
 
 export interface ColleagueCount {
   userId: string;
@@ -64,7 +65,7 @@ export function withColleagueCountToggled(
   if (line?.added !== undefined) return withChangedLine(tally, lineId, { added: undefined });
   const theirs = line && colleagueCountOf(tally, line.itemId, context);
   if (!theirs) return tally;
-  const scanned = laterOf(line.scanned, { at: theirs.at })!;
+  const scanned = joinMoments(line.scanned, { at: theirs.at });
   const seen = scannedAs(tally, line, line.quantity, { ...context, now: scanned });
   return withChangedLine(tally, lineId, { ...seen, added: theirs.quantity });
 }

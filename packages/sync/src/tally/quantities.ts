@@ -1,6 +1,7 @@
 // The edits that change how many units a tally holds.
 import { MAX_QUANTITY } from '@mbi/domain';
 
+import { joinMoments } from '../time/moment';
 import { withSources, zoneOfLine } from './shelves';
 import {
   type EditContext,
@@ -27,10 +28,11 @@ export function scannedAs(
   quantity: number,
   { view, now }: EditContext,
 ): TallyLine {
+  const earlier = line.quantity > 0 || line.added !== undefined ? line.scanned : undefined;
   const next = {
     ...line,
     quantity: Math.min(quantity, MAX_QUANTITY),
-    scanned: now,
+    scanned: joinMoments(earlier, now),
     isRest: undefined,
   };
   if (tally.purpose !== 'count') return next;
@@ -126,8 +128,10 @@ export function withLineEdited(tally: Tally, changes: LineChanges, context: Edit
     // Someone who edits one of several lines means the others to stay as they are.
     const kept = lines.length > 1 ? { ...line, isSourceChosen: true } : line;
     if (line !== edited) return kept;
+    // A count that is typed says what is there now, whatever was scanned before.
+    const replaced = tally.purpose === 'count' ? { ...kept, quantity: 0 } : kept;
     return {
-      ...(isDated ? kept : scannedAs(tally, kept, quantity, context)),
+      ...(isDated ? kept : scannedAs(tally, replaced, quantity, context)),
       ...(fromZoneId && { fromZoneId, isSourceChosen: true }),
       ...(toZoneId && { toZoneId }),
     };

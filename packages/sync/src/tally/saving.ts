@@ -26,10 +26,11 @@ export function changeOfLine(view: CompanyView, tally: Tally, line: TallyLine): 
   const { id: tallyId, purpose, reason = 'received', note } = tally;
   const zoneId = zoneOfLine(view, tally, line);
   if (!zoneId) return undefined;
+  const shared = { itemId, note, tallyId, durationMs: moment?.durationMs };
   if (purpose === 'move') {
     const toZoneId = destinationOfLine(view, tally, line);
     if (!toZoneId) return undefined;
-    const payload = { itemId, fromZoneId: zoneId, toZoneId, quantity, note, tallyId };
+    const payload = { ...shared, fromZoneId: zoneId, toZoneId, quantity };
     return { id, kind: 'stock.transfer', payload, moment };
   }
   const count = { quantity: quantity + added, seenCountedAt };
@@ -37,12 +38,7 @@ export function changeOfLine(view: CompanyView, tally: Tally, line: TallyLine): 
     purpose === 'count'
       ? { delta: count.quantity - book, reason: 'counted' as const, count }
       : { delta: purpose === 'remove' ? -quantity : quantity, reason };
-  return {
-    id,
-    kind: 'stock.adjust',
-    payload: { itemId, zoneId, ...effect, note, tallyId },
-    moment,
-  };
+  return { id, kind: 'stock.adjust', payload: { ...shared, zoneId, ...effect }, moment };
 }
 
 /** Unknown codes outlast the saving of the lines, apart from the next tally and without the note. */

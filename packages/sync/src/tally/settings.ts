@@ -7,8 +7,8 @@ import { branchIdOf, isInUse, zonesInUse } from './shelves';
 import {
   type EditContext,
   isTouched,
-  latestLineOf,
   type Purpose,
+  scansOf,
   takesFromShelves,
   type Tally,
   type TallyLine,
@@ -46,7 +46,7 @@ function withLinesCarriedOver(before: Tally, after: Tally, context: EditContext)
       toZoneId,
       quantity: 0,
     }));
-    const now = latestLineOf({ lines: entered })?.scanned ?? context.now;
+    const now = scansOf(entered) ?? context.now;
     // Without its list, so that Put away does not cut what was scanned to what the zone holds.
     const uncapped = { ...after, list: undefined };
     const scans = { units: unitsOf(entered), caseSize };

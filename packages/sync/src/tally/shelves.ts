@@ -1,8 +1,16 @@
 // Which shelves the lines of a tally leave and reach.
 import { lastShelf, ownShelf, type StockLevel, type Zone } from '@mbi/domain';
 
+import { joinMoments } from '../time/moment';
 import type { CompanyView } from '../view/companyView';
-import { type EditContext, takesFromShelves, type Tally, type TallyLine, unitsOf } from './tally';
+import {
+  type EditContext,
+  scansOf,
+  takesFromShelves,
+  type Tally,
+  type TallyLine,
+  unitsOf,
+} from './tally';
 
 export const isInUse = (record: Pick<Zone, 'archived' | 'deletedAt'> | undefined): boolean =>
   record !== undefined && !record.archived && !record.deletedAt;
@@ -82,13 +90,15 @@ export function withSources(
   if (shares.size === 0) return [{ ...first, quantity: excess, fromZoneId: undefined }];
 
   const reusable = lines.filter(line => staying.get(line.fromZoneId ?? '') !== line);
+  // Units may change shelves here, so a line that changes stands for all of the item's scans.
+  const scanned = joinMoments(scansOf(lines), now);
   return [...shares].map(([fromZoneId, share], index) => {
     // What no shelf holds stays in sight, as too much for the first.
     const quantity = share + (index === 0 ? excess : 0);
     const line = staying.get(fromZoneId) ??
       reusable.shift() ?? { id: newId(), itemId, caseSize, toZoneId: first.toZoneId, quantity: 0 };
     const isSame = line.quantity === quantity && line.fromZoneId === fromZoneId;
-    return isSame ? line : { ...line, quantity, fromZoneId, scanned: now };
+    return isSame ? line : { ...line, quantity, fromZoneId, scanned };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { AdjustReason } from '@mbi/domain';
 
-import type { Moment } from '../time/moment';
+import { joinMoments, type Moment } from '../time/moment';
 import type { CompanyView } from '../view/companyView';
 
 export const PURPOSES = ['receive', 'move', 'count', 'remove'] as const;
@@ -107,9 +107,9 @@ export const linesOfItem = ({ lines }: Tally, itemId: string): TallyLine[] =>
 export const unitsOf = (lines: readonly TallyLine[]): number =>
   lines.reduce((sum, line) => sum + line.quantity, 0);
 
-export function laterOf(a: Moment | undefined, b: Moment | undefined): Moment | undefined {
-  return a && b ? (a.at > b.at ? a : b) : (a ?? b);
-}
+/** From the first scan of these lines to the last. */
+export const scansOf = (lines: readonly TallyLine[]): Moment | undefined =>
+  lines.reduce<Moment | undefined>((held, line) => joinMoments(held, line.scanned), undefined);
 
 export function latestLineOf({ lines }: Pick<Tally, 'lines'>): TallyLine | undefined {
   let latest: TallyLine | undefined;
@@ -150,7 +150,7 @@ export function withReplacedId(tally: Tally, oldId: string, newId: string): Tall
   for (const line of tally.lines.map(replaced)) {
     const key = line.itemId === newId ? `${line.fromZoneId}` : line.id;
     const twin = lines.get(key);
-    const scanned = laterOf(twin?.scanned, line.scanned);
+    const scanned = joinMoments(twin?.scanned, line.scanned);
     lines.set(key, twin ? { ...twin, quantity: twin.quantity + line.quantity, scanned } : line);
   }
   const taught = Object.entries(tally.taughtCodes ?? {});

@@ -1,9 +1,9 @@
-import { toIso } from '@mbi/domain';
+import { earlierOf, laterOf, MAX_DURATION_MS, toIso } from '@mbi/domain';
 
 /** A smaller correction of the clock is noise from the network. */
 const NOISE_MS = 2_000;
 /** A smaller correction is taken as drift, which puts no time out by more than the correction. */
-const DRIFT_MS = 60_000;
+export const DRIFT_MS = 60_000;
 
 /** The state of the ServerClock at some moment. */
 export interface ClockSample {
@@ -18,6 +18,8 @@ export interface ClockSample {
 export interface TimeSpan {
   from: string;
   to: string;
+  /** The server's clock jumped, which may also have swapped two changes of one device. */
+  isByServer?: boolean;
 }
 
 /** How far a time can be trusted. With neither field, it is right. */
@@ -31,6 +33,14 @@ export interface Timing {
 /** When the user did something. */
 export interface Moment extends Timing {
   at: string;
+  /** For several scans, of which `at` is the last: how long before that the first was made. */
+  durationMs?: number;
+}
+
+export function spanOver(a: TimeSpan | undefined, b: TimeSpan | undefined): TimeSpan | undefined {
+  return a && b
+    ? { ...a, ...b, from: earlierOf(a.from, b.from), to: laterOf(a.to, b.to) }
+    : (a ?? b);
 }
 
 const clamp = (value: number, min: number, max: number): number =>
@@ -68,6 +78,19 @@ function estimate(
 export const localMsOf = ({ at, unchecked }: Moment): number =>
   Date.parse(at) - (unchecked?.offsetMs ?? 0);
 
+/** The later of two moments, lasting since the earlier began. */
+export function joinMoments<Other extends Moment | undefined>(
+  one: Moment | undefined,
+  other: Other,
+): Moment | Other {
+  if (!one || !other) return one ?? other;
+  const timeOf = one.unchecked && other.unchecked ? localMsOf : ({ at }: Moment) => Date.parse(at);
+  const later = timeOf(one) > timeOf(other) ? one : other;
+  const startMs = Math.min(...[one, other].map(each => timeOf(each) - (each.durationMs ?? 0)));
+  const durationMs = Math.min(Math.round(timeOf(later) - startMs), MAX_DURATION_MS) || undefined;
+  return { ...later, durationMs, doubt: spanOver(one.doubt, other.doubt) };
+}
+
 /** Checked moments in place of unchecked ones, by the clock as a contact has just corrected it. */
 export function redate(
   moments: readonly Moment[],
@@ -88,7 +111,11 @@ export function redate(
       from: toIso(likely.span[0]),
       to: toIso(Math.max(likely.span[1], atMs) + NOISE_MS),
     };
-    redated.set(moment, { at: toIso(atMs), doubt });
+    redated.set(moment, {
+      at: toIso(atMs),
+      durationMs: moment.durationMs,
+      doubt: spanOver(moment.doubt, doubt),
+    });
   }
   return redated;
 }

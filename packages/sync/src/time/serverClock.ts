@@ -90,6 +90,11 @@ export class ServerClock {
     return this.state.lastContactMs;
   }
 
+  /** The sum of all the errors found so far. */
+  get movedMs(): number {
+    return this.state.clockMovedMs;
+  }
+
   /** Now, and later than every moment given before. */
   moment(): Moment {
     this.lastMomentMs = Math.max(this.localMs(), this.lastMomentMs + 1);

@@ -1,4 +1,5 @@
 import {
+  type Act,
   type ActivityEntry,
   groupLine,
   isFlow,
@@ -22,6 +23,7 @@ import { allOf, type Shards } from '../storage/shards';
 const BLANK = {
   userId: '',
   branchId: '',
+  durationMs: null,
   counted: null,
   undoes: null,
   corrects: null,
@@ -93,6 +95,10 @@ export class RecentLedger implements Ledger, Past {
 
   flowBetween(key: LevelKey, after: string | null, upTo: string | null): number {
     return this.ledgerOf(key).flowBetween(key, after, upTo);
+  }
+
+  overlaps(act: Act): boolean {
+    return this.held.overlaps(act);
   }
 
   linesAbout(operationId: string): readonly Movement[] {
