@@ -51,7 +51,14 @@ const PATHS = {
     'activity/lines/:tallyId',
     'filter-activity/:field',
   ],
-  settings: ['settings', 'settings/pending', 'settings/members', 'invite', 'edit-member/:memberId'],
+  settings: [
+    'settings',
+    'settings/pending',
+    'settings/rejected-lines/:tallyId',
+    'settings/members',
+    'invite',
+    'edit-member/:memberId',
+  ],
   account: ['profile', 'switch-company', 'new-company', 'rename-company', 'delete-company'],
 };
 /** These need more than an address, and the tests that stage a mishap open them. */

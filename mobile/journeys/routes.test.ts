@@ -182,6 +182,22 @@ test('pending changes, and the ways to retry them', async () => {
   await visit(phone, 'Retry', /available/);
 });
 
+test('a tally’s rejected lines', async () => {
+  const { company, owner, zoneB } = await northGoods();
+  await company.create('item', { name: 'Nut', barcode: UNKNOWN_BARCODE });
+  const phone = await phoneOf(owner);
+  phone.goOffline();
+  await tap('Shop', 'B', 'Receive');
+  await phone.pressKeys(`${BOLT_BARCODE}\n`);
+  await phone.pressKeys(`${UNKNOWN_BARCODE}\n`);
+  await tap('Review 2', 'Receive 2 units');
+  await company.apply([company.op('zone.delete', { id: zoneB })]);
+  phone.goOnline();
+  await see('2 changes were rejected');
+  await tap('Review');
+  await visit(phone, /2 of 2 lines rejected/, 'Discard all');
+});
+
 test('no route is left out', () => {
   expect(routes.neverOpened).toEqual([]);
 });

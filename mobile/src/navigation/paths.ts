@@ -29,6 +29,7 @@ export const STACK_PATHS: Record<keyof StackParams, string> = {
   TallyLines: 'lines/:tallyId',
   Members: 'members',
   Pending: 'pending',
+  RejectedTally: 'rejected-lines/:tallyId',
 };
 
 /** `over` is what lies beneath a modal that is opened by its URL. Without it, that is Home. */

@@ -27,6 +27,7 @@ export type StackParams = {
   TallyLines: { tallyId: string };
   Members: undefined;
   Pending: undefined;
+  RejectedTally: { tallyId: string };
 };
 
 /** Editors, pickers, sheets and cameras, which lie over the tabs. */

@@ -160,8 +160,8 @@ const DOCUMENT_TITLE = {
 /** The device's state alone decides how far into the app the user is. */
 function firstScreenOf({ user, view }: DeviceState): FirstScreenName {
   if (!user) return 'SignIn';
-  if (!user.name) return 'YourName';
-  if (!view) return 'ChooseCompany';
+  // A server with other data knows no name, and that is not what its user needs to hear first.
+  if (!view) return user.name ? 'ChooseCompany' : 'YourName';
   if (view.isRemoved) return 'Removed';
   return view.isLoaded ? 'Tabs' : 'FirstSync';
 }

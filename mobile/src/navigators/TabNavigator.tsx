@@ -9,7 +9,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components';
-import { Notices } from '@/features/sync/Notices';
+import { Banners } from '@/features/sync/Banners';
 import { tabRouteOf } from '@/navigation';
 import { size, useIsWide, usePalette } from '@/theme';
 
@@ -70,11 +70,11 @@ export function TabNavigator(): ReactNode {
     };
   };
   return (
-    <Notices>
+    <Banners>
       <Navigator backBehavior="fullHistory" screenOptions={screenOptions}>
         {SCREENS}
       </Navigator>
-    </Notices>
+    </Banners>
   );
 }
 

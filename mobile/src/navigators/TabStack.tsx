@@ -10,6 +10,7 @@ import { ItemStockScreen } from '@/features/items/ItemStock';
 import { RunningLowScreen } from '@/features/items/RunningLowScreen';
 import { MembersScreen } from '@/features/members/MembersScreen';
 import { PendingScreen } from '@/features/sync/PendingScreen';
+import { RejectedTallyScreen } from '@/features/sync/RejectedTally';
 import { ZoneScreen } from '@/features/zones/ZoneScreen';
 import type { StackParams, TabName } from '@/navigation/routes';
 import { useIsWide } from '@/theme';
@@ -42,6 +43,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
       <Screen name="TallyLines" component={TallyLinesScreen} options={{ title: 'Tally' }} />
       <Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
       <Screen name="Pending" component={PendingScreen} options={{ title: 'Pending changes' }} />
+      <Screen name="RejectedTally" component={RejectedTallyScreen} options={{ title: 'Tally' }} />
     </Navigator>
   );
 }

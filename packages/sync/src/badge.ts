@@ -3,7 +3,7 @@ import { formatQuantity } from '@mbi/domain';
 import type { DeviceState } from './deviceState';
 
 export interface Badge {
-  state: 'syncing' | 'synced' | 'pending' | 'offline' | 'error' | 'signIn' | 'rejected';
+  state: 'syncing' | 'synced' | 'pending' | 'offline' | 'error' | 'signIn' | 'rejected' | 'notice';
   label: string;
 }
 
@@ -31,5 +31,9 @@ export function badgeOf({ view, sync, needsSignIn }: DeviceState): Badge {
   ) {
     return { state: 'syncing', label: 'Syncing' };
   }
-  return { state: 'synced', label: 'Synced' };
+  const unsaved = view?.strandedTallyLines().length ?? 0;
+  if (unsaved > 0) return { state: 'rejected', label: `${formatQuantity(unsaved)} not saved` };
+  const notices = view?.notices().length ?? 0;
+  const label = `${formatQuantity(notices)} ${notices === 1 ? 'notice' : 'notices'}`;
+  return notices > 0 ? { state: 'notice', label } : { state: 'synced', label: 'Synced' };
 }

@@ -8,23 +8,26 @@ import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { radius, space, usePalette } from '@/theme';
 
+import { mismatchOf } from './wording';
+
 /** The one time that the user waits: the company is not on this device yet. */
 export function FirstSyncScreen(): ReactNode {
   const name = useCompany(view => view.name);
   const { loaded = 0, total = 0 } = useCompany(view => view.pullProgress) ?? {};
   const { connection, problem } = useDevice(state => state.sync);
+  const mismatch = useCompany(view => mismatchOf(view)?.title);
   const needsSignIn = useDevice(state => state.needsSignIn);
   const colors = usePalette();
   const navigate = useNavigate();
   const percent = total > 0 ? Math.floor((100 * loaded) / total) : 0;
-  const stalled = connection === 'offline' || connection === 'error';
+  const stalled = connection === 'offline' || connection === 'error' || Boolean(mismatch);
   const progress =
     total > 0 ? `${formatQuantity(loaded)} of ${formatQuantity(total)} records` : 'Connecting…';
   return (
     <Screen
       title={name}
       subtitle="Copying the company to this device. After this it opens at once, also offline."
-      error={stalled ? (problem ?? 'There is no connection.') : undefined}
+      error={stalled ? (problem ?? mismatch ?? 'There is no connection.') : undefined}
       bottomActions={[
         { label: 'Companies', onPress: () => device.workspace.openCompany(null) },
         needsSignIn

@@ -1,6 +1,7 @@
 import type { PendingOp, RejectedGroup } from '@mbi/sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Button, IconButton, Row, type Section, useRowLine } from '@/components';
 import { useCompany } from '@/hooks';
@@ -8,8 +9,10 @@ import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
 import { space } from '@/theme';
 
-import { changesIn, discard, fieldsOf, quantityOf, retry } from './rejected';
-import { countOfChanges, whereAndWhy } from './wording';
+import { joinPhrases } from '../records/wording';
+import { changesIn, discard, fieldsOf, fitsNow, quantityOf, retry } from './rejected';
+import { useReplacement } from './useReplacement';
+import { circumstancesOf, countOfChanges, explainRejection, sentences } from './wording';
 
 /** A rejected change in short, with those behind it only counted. */
 export function RejectedRows({ group }: { group: RejectedGroup }): ReactNode {
@@ -42,23 +45,30 @@ export function rejectedSection(group: RejectedGroup, header?: string): Section 
 }
 
 function CauseRow({ change }: { change: PendingOp }): ReactNode {
+  const { operation, description, rejection } = change;
+  const circumstances = useCompany(view => circumstancesOf(view, change), shallowEqual);
+  const fits = useCompany(view => fitsNow(view, change));
+  const why = sentences(
+    explainRejection(rejection),
+    operation.resent && 'A restore lost it, and it is tried again as other devices sync',
+  );
   return (
     <Row
-      icon="alert-outline"
+      icon={fits ? 'check-circle-outline' : 'alert-outline'}
       strong
-      title={change.description.title}
-      detail={whereAndWhy(change)}
+      title={description.title}
+      detail={joinPhrases([fits ? 'Fits now.' : why, circumstances], '\n')}
     />
   );
 }
 
 function DependentRow({ change }: { change: PendingOp }): ReactNode {
-  const { title, detail } = change.description;
+  const { title } = change.description;
   return (
     <Row
       icon="subdirectory-arrow-right"
       title={title}
-      detail={detail}
+      detail={useCompany(view => circumstancesOf(view, change), shallowEqual)}
       trailing={
         <IconButton icon="close" label={`Leave out “${title}”`} onPress={() => discard([change])} />
       }
@@ -66,10 +76,16 @@ function DependentRow({ change }: { change: PendingOp }): ReactNode {
   );
 }
 
+/** No correction that a retry offers would get past these. */
+const FINAL_CODES = ['forbidden', 'not_found', 'archived'];
+
 function Choices({ group }: { group: RejectedGroup }): ReactNode {
   const { operation } = group.cause;
   const changes = changesIn(group);
-  const mayRetry = useCompany(() => device.company.check([operation])[0]?.code !== 'forbidden');
+  const mayRetry = useCompany(
+    () => !FINAL_CODES.includes(device.company.check([operation])[0]?.code ?? ''),
+  );
+  const replacement = useReplacement([group]);
   const navigate = useNavigate();
   const startRetry = (): unknown => {
     const params = { operationId: operation.id };
@@ -79,7 +95,8 @@ function Choices({ group }: { group: RejectedGroup }): ReactNode {
   };
   return (
     <View style={[styles.choices, useRowLine()]}>
-      {mayRetry && <Button plain primary label="Retry" onPress={startRetry} />}
+      {replacement && <Button plain primary {...replacement} />}
+      {mayRetry && <Button plain primary={!replacement} label="Retry" onPress={startRetry} />}
       <Button plain label="Discard" onPress={() => discard(changes)} />
     </View>
   );

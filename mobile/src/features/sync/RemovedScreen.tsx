@@ -1,35 +1,38 @@
+import { unsentLineOf } from '@mbi/sync';
 import type { ReactNode } from 'react';
 
-import { Row, Screen, section } from '@/components';
+import { Screen } from '@/components';
 import { useCompany } from '@/hooks';
 import { device } from '@/platform/device';
 
-import { discard } from './rejected';
-
-const leave = (): Promise<void> => device.workspace.openCompany(null);
+import { eraseCopy } from './eraseCopy';
+import { noticeSection } from './NoticeRow';
+import { unsentSection } from './unsentSection';
 
 export function RemovedScreen(): ReactNode {
   const name = useCompany(view => view.name);
   const rejected = useCompany(view => view.rejected);
-  const unsent = section({
-    key: 'unsent',
-    header: 'Changes that were not sent',
-    footer: 'Pass these on to a member, so that the stock stays right.',
-    data: rejected,
-    keyOf: ({ operation }) => operation.id,
-    renderRow: ({ description: { title, detail } }) => <Row title={title} detail={detail} />,
-  });
+  const unsaved = useCompany(view => view.strandedTallyLines());
+  const notices = useCompany(view => view.notices());
+  const lines = [...rejected.map(unsentLineOf), ...unsaved];
   return (
     <Screen
       title="No longer a member"
       subtitle={`You were removed from ${name}, or it was deleted. Its data has left this device.`}
-      sections={[unsent]}
+      sections={[
+        unsentSection(
+          lines,
+          'Changes that were not sent',
+          'Pass these on to a member, so that the stock stays right.',
+        ),
+        noticeSection(notices),
+      ]}
       bottomActions={[
-        rejected.length > 0 && {
+        lines.length + notices.length > 0 && {
           label: 'Discard all',
-          onPress: async () => (await discard(rejected)) && leave(),
+          onPress: () => eraseCopy('Discard all of these?', 'Discard'),
         },
-        { label: 'Companies', primary: true, onPress: leave },
+        { label: 'Companies', primary: true, onPress: () => device.workspace.openCompany(null) },
       ]}
     />
   );

@@ -16,6 +16,7 @@ const ICONS: Record<Badge['state'], IconName> = {
   error: 'sync-alert',
   signIn: 'account-alert-outline',
   rejected: 'alert-outline',
+  notice: 'information-outline',
 };
 
 /** With `quiet`, it is shown only when there is something to say. */

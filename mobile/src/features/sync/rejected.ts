@@ -1,16 +1,17 @@
-import { isStockOperation, type Operation } from '@mbi/domain';
-import type { Correction, PendingOp, RejectedGroup } from '@mbi/sync';
+import { formatQuantity, isStockOperation, type Operation } from '@mbi/domain';
+import type { CompanyView, Correction, PendingOp, RejectedGroup, SaveResult } from '@mbi/sync';
 
 import { confirm, showSnackbar } from '@/components';
 import { device } from '@/platform/device';
 
+import { joinDetails } from '../records/wording';
 import { countOfChanges, explainRejection } from './wording';
 
 export const changesIn = ({ cause, dependents }: RejectedGroup): PendingOp[] => [
   cause,
   ...dependents,
 ];
-const idsOf = (changes: readonly PendingOp[]): string[] => changes.map(c => c.operation.id);
+export const idsOf = (changes: readonly PendingOp[]): string[] => changes.map(c => c.operation.id);
 
 /** The quantity that a retry may correct. An undo has none: it is whatever it undoes. */
 export function quantityOf(operation: Operation): number | undefined {
@@ -37,15 +38,38 @@ export function fieldsOf({ payload }: Operation): TypedFields {
   );
 }
 
-/** Queues the changes again, with the first corrected. Throws the reason if they still fail. */
+/** Throws the reason if the changes still fail. */
+export function announceRetry(result: SaveResult, rest?: string): void {
+  if (!result.saved) throw new Error(explainRejection(result.rejection));
+  const { length } = result.operations;
+  if (length > 0)
+    showSnackbar({ message: joinDetails(`Retrying ${countOfChanges(length)}`, rest) });
+}
+
+/** Queues the changes again, with the first corrected. */
 export async function retry(
   changes: readonly PendingOp[],
   correction: Correction = {},
 ): Promise<void> {
   const ids = idsOf(changes);
-  const result = await device.company.rejected.retry(ids, { [ids[0] ?? '']: correction });
-  if (!result.saved) throw new Error(explainRejection(result.rejection));
-  showSnackbar({ message: `Retrying ${countOfChanges(ids.length)}` });
+  announceRetry(await device.company.rejected.retry(ids, { [ids[0] ?? '']: correction }));
+}
+
+/** Queues those that fit now. The others stay listed. */
+export async function retryAll(changes: readonly PendingOp[]): Promise<void> {
+  const { rejected } = device.company;
+  const result = await rejected.retryAll(idsOf(changes));
+  const left = changes.length - (result.saved ? result.operations.length : 0);
+  if (result.saved && left === changes.length) showSnackbar({ message: 'None of them fits yet' });
+  announceRetry(result, left > 0 ? `${formatQuantity(left)} still rejected` : undefined);
+}
+
+const fittingIds = new WeakMap<CompanyView, ReadonlySet<string>>();
+
+/** Whether a rejected change would be applied now. The rules run once for each view. */
+export function fitsNow(view: CompanyView, { operation }: PendingOp): boolean {
+  if (!fittingIds.has(view)) fittingIds.set(view, new Set(device.company.rejected.fittingIds()));
+  return fittingIds.get(view)!.has(operation.id);
 }
 
 export async function discard(changes: readonly PendingOp[]): Promise<boolean> {

@@ -1,18 +1,14 @@
-import { can, type LostImport, type RestoreDetails, type Role, ROLE_LABELS } from '@mbi/domain';
+import { can, type Role, ROLE_LABELS } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import type { CompanyState, Membership } from './companyState';
+import type { Notice } from './notices';
 
 /** News about the whole company, shown above its screens. There is at most one of each kind. */
 export interface Banner {
   kind: 'role' | 'restore' | Exclude<Membership, 'active'>;
   title: string;
   message: string;
-  /** A banner about the membership stays for as long as it is true. */
-  isDismissible: boolean;
-  /** With "restore": whether the user should be led to Members, and what to import again. */
-  checkMembers?: boolean;
-  lostImports?: readonly LostImport[];
 }
 
 export const withBanner = (banners: readonly Banner[], added: Banner): readonly Banner[] => [
@@ -27,34 +23,26 @@ export function roleBanner(role: Role): Banner {
     message: can(role, 'moveStock')
       ? 'The app shows the actions that this role may use.'
       : 'You can look at stock, but not change it.',
-    isDismissible: true,
   };
 }
 
-/** Without `details`, the database was put back in some other way than by the restore command. */
-export function restoreBanner(role: Role, details?: RestoreDetails): Banner {
-  const checkMembers = can(role, 'manageMembers') && !details?.membersKept;
-  const lostImports = details?.lostImports ?? [];
-  const filenames = lostImports
-    .map(({ filename }) => (filename ? `“${filename}”` : 'a file with no name'))
-    .join(', ');
-  const sentences = [
-    'This device has sent its changes again, and the others will when they sync.',
-    checkMembers && 'Check Members: anyone removed since the backup has access again.',
-    lostImports.length > 0 && `These imports were lost, and need importing again: ${filenames}.`,
+/** `notices` are what the restore has left for this user to do. */
+export function restoreBanner(notices: readonly Notice[]): Banner {
+  const importCount = notices.filter(({ kind }) => kind === 'lostImport').length;
+  const tasks = [
+    notices.some(({ kind }) => kind === 'checkMembers') && 'Check Members.',
+    importCount > 0 && `${importCount > 1 ? `${importCount} imports were` : 'An import was'} lost.`,
   ];
   return {
     kind: 'restore',
     title: 'The server was restored from a backup',
-    message: sentences.filter(Boolean).join(' '),
-    isDismissible: true,
-    checkMembers,
-    lostImports,
+    message: [...tasks.filter(Boolean), 'Each device sends its changes again.'].join(' '),
   };
 }
 
-const KEPT = 'Everything on this device is kept, and nothing is sent';
+const KEPT = 'This device keeps everything, and sends nothing';
 
+/** It is not stored, but stands for as long as it is true. */
 export function membershipBanner(kind: Exclude<Membership, 'active'>, company: string): Banner {
   const wording = {
     removed: {
@@ -70,7 +58,7 @@ export function membershipBanner(kind: Exclude<Membership, 'active'>, company: s
       message: `It is not the database that held ${company}. ${KEPT} until that is back.`,
     },
   };
-  return { kind, ...wording[kind], isDismissible: false };
+  return { kind, ...wording[kind] };
 }
 
 export const bannerDismissed = defineAction(

@@ -26,7 +26,8 @@ const DOUBTS_PER_SHARD = 500;
  * An applied change to one level, whose time is known only within a span. That matters once another
  * device's count turns up in the span, or for a count any change, and those may arrive days later.
  */
-export interface Doubt extends TimeSpan, Pick<Notice, 'title' | 'detail' | 'at'> {
+export interface Doubt extends TimeSpan, Pick<Notice, 'title' | 'detail'> {
+  at: string;
   operationId: string;
   itemId: string;
   zoneId: string;
@@ -79,9 +80,7 @@ export function doubtsFromLog(records: Confirmed, jump: ServerJump): Doubt[] {
 }
 
 export function countAgainNoticeOf({ title, detail, at, itemId, zoneId }: Doubt): Notice {
-  const message =
-    'A clock was wrong, so it is not certain what came before a count and what after it. ' +
-    'Count this item again.';
+  const message = 'A clock was wrong, so the quantity may be too. Count this item again';
   return countAgain({ title, detail, message, at, itemId, zoneId });
 }
 

@@ -17,7 +17,6 @@ const FORMER_RESTORE_BANNER: Banner = {
   kind: 'restore',
   title: 'The server was restored from a backup',
   message: 'Changes that it confirmed after the backup are gone. Your unsent changes were kept.',
-  isDismissible: true,
 };
 
 /** Formats 1 and 2 differ only in their rows, from which all that follows from an item is rebuilt. */

@@ -1,4 +1,4 @@
-import { isStockOperation, stockLevelIdOf } from '@mbi/domain';
+import { can, isStockOperation, type RestoreDetails, type Role, stockLevelIdOf } from '@mbi/domain';
 
 import { defineAction } from '../storage/action';
 import { allOf, appended, mapShards, type Shards } from '../storage/shards';
@@ -7,17 +7,17 @@ import type { PendingOp } from './queue';
 
 const NOTICES_PER_SHARD = 500;
 
-/** What the user should know about an applied change. It stays until it is dismissed. */
+/** What the user should know or do, although nothing was rejected. It stays until it is dismissed. */
 export interface Notice {
   id: string;
-  /** With "countAgain" the item's quantity in that zone may be wrong. An "outcome" only informs. */
-  kind: 'outcome' | 'countAgain';
-  /** The change, in the words that it had in the queue. */
+  /** An "outcome" only informs. The others ask for something, and the last two follow a restore. */
+  kind: 'outcome' | 'countAgain' | 'checkMembers' | 'lostImport';
+  /** For a change, the words that it had in the queue. */
   title: string;
   detail: string;
   message: string;
-  /** When the change was made. */
-  at: string;
+  /** When the change was made, or the time that an import was given. */
+  at?: string;
   /** For a notice about stock, so that the user can go there. */
   itemId?: string;
   zoneId?: string;
@@ -49,6 +49,26 @@ export function outcomeNoticesOf(pending: PendingOp): Notice[] {
   if (operation.resent) return [];
   const zoneId = 'zoneId' in payload ? payload.zoneId : undefined;
   return [{ ...notice, id, kind: 'outcome', itemId, zoneId }];
+}
+
+const IMPORTS: Record<string, string> = { stock: 'Stock', sold: 'Sales', received: 'Deliveries' };
+
+/** Without `details`, the database was put back in some other way than by the restore command. */
+export function restoreNoticesOf(role: Role, details?: RestoreDetails): Notice[] {
+  const imports = (details?.lostImports ?? []).map(({ filename, kind, at }): Notice => ({
+    id: `${filename} ${kind} ${at}`,
+    kind: 'lostImport',
+    title: `Import ${filename ? `“${filename}”` : 'a file with no name'} again`,
+    detail: IMPORTS[kind] ?? kind,
+    message: 'A restore lost it. Give it the same time as before.',
+    at,
+  }));
+  if (details?.membersKept || !can(role, 'manageMembers')) return imports;
+  const message = 'A restore gave access back to anyone who was removed since the backup.';
+  return [
+    { id: 'members', kind: 'checkMembers', title: 'Check Members', detail: '', message },
+    ...imports,
+  ];
 }
 
 export const noticesDismissed = defineAction(

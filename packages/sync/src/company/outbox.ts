@@ -7,6 +7,7 @@ import {
   type Operation,
   operationSchema,
   type Rejection,
+  stockLevelIdOf,
 } from '@mbi/domain';
 
 import { type Action, defineAction } from '../storage/action';
@@ -15,6 +16,7 @@ import { appended } from '../storage/shards';
 import type { ServerClock } from '../time/serverClock';
 import { type Change, datedAt } from './changes';
 import type { CompanyState } from './companyState';
+import { noticesDismissed } from './notices';
 import type { PendingOp } from './queue';
 import { afterSaving, type Recents } from './recents';
 import type { Replica } from './replica';
@@ -50,6 +52,12 @@ const changesQueued = defineAction(
     return alongside.reduce((held, action) => action.reduce(held), next);
   },
 );
+
+/** The id of the notice that a count answers. One with a moment of its own may be older than that. */
+function levelCountedNow({ kind, payload, moment }: Change): string[] {
+  const isCount = kind === 'stock.adjust' && payload.count && !moment;
+  return isCount ? [stockLevelIdOf(payload.itemId, payload.zoneId)] : [];
+}
 
 /** Dates the user's changes, checks them against the view and puts them in the queue. */
 export class Outbox {
@@ -110,9 +118,10 @@ export class Outbox {
     try {
       await this.replica.store.commit(state => {
         const { attempt, books } = this.beginTrial(tapped);
-        const attempts = changesOf(state)
-          .filter(({ id, resent }) => resent || !this.savedIds.has(id))
-          .map(attempt);
+        const changes = changesOf(state).filter(
+          ({ id, resent }) => resent || !this.savedIds.has(id),
+        );
+        const attempts = changes.map(attempt);
         const rejection = attempts.find(each => each.rejection)?.rejection;
         if (rejection) {
           result = { saved: false, rejection };
@@ -127,7 +136,8 @@ export class Outbox {
           (held, op) => afterSaving(held, op, books),
           state.recents,
         );
-        return changesQueued(added, recents, alongside);
+        const answered = noticesDismissed(changes.flatMap(levelCountedNow));
+        return changesQueued(added, recents, [...alongside, answered]);
       });
     } catch (error) {
       for (const id of addedIds) this.savedIds.delete(id);

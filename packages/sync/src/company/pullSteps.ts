@@ -5,13 +5,13 @@ import { allOf, appended } from '../storage/shards';
 import { talliesOf } from '../tally/storedTallies';
 import { type Moment, spanOver } from '../time/moment';
 import { spanOfJump } from '../time/serverJumps';
-import { type Banner, restoreBanner, roleBanner, withBanner } from './banners';
+import { restoreBanner, roleBanner, withBanner } from './banners';
 import { type CompanyState, NOTHING_CONFIRMED, unlessUnchanged } from './companyState';
 import { countAgainNoticeOf, doubtsFromLog, doubtsOf, reviewDoubts } from './doubts';
 import { resendsOf, withConfirmed } from './history';
 import { mergePages, prepareMerge } from './mergePages';
 import { withRevisedMoments } from './moments';
-import { outcomeNoticesOf, withNotices } from './notices';
+import { outcomeNoticesOf, restoreNoticesOf, withNotices } from './notices';
 import { listsOf, type PendingOp, without, withOutcomes } from './queue';
 import { NO_RECENTS } from './recents';
 import { namesInTallies } from './unsentLines';
@@ -83,16 +83,19 @@ function withStagedPage(held: CompanyState, page: PackedSnapshot, covered: Cover
   return withRetired(state, end < 0 ? waiting : waiting.slice(0, end), covered.nowMs);
 }
 
-function bannersAfter(state: CompanyState, pages: readonly PackedSnapshot[]): readonly Banner[] {
+/** Tells of a new role and of a restore. `state` still has the records from before these pages. */
+function withNews(state: CompanyState, pages: readonly PackedSnapshot[]): CompanyState {
   const { role } = pages.at(-1)!;
   const { reset, restore } = pages[0]!;
-  let { banners } = state;
-  if (state.role && state.role !== role) banners = withBanner(banners, roleBanner(role));
-  if (!reset || state.cursor === null) return banners;
+  const hasNewRole = state.role && state.role !== role;
+  const banners = hasNewRole ? withBanner(state.banners, roleBanner(role)) : state.banners;
+  if (!reset || state.cursor === null) return unlessUnchanged(state, { banners });
   // Details from before the latest entry that this device saw are those of an earlier restore.
   const isThisOne =
     restore && restore.restoredAt >= (allOf(state.activity).at(-1)?.receivedAt ?? '');
-  return withBanner(banners, restoreBanner(role, isThisOne ? restore : undefined));
+  const tasks = restoreNoticesOf(role, isThisOne ? restore : undefined);
+  const notices = withNotices(state.notices, tasks);
+  return { ...state, notices, banners: withBanner(banners, restoreBanner(tasks)) };
 }
 
 /** A jump of the server's clock puts in doubt all that this device has in hand. */
@@ -121,7 +124,7 @@ function withFinishedPull(
   const after = mergePages(before, pages);
   const answered = afterServerJump(withOutcomesOf(held, last));
   const applied = coveredIn(answered, covered);
-  const state = withRetired(answered, applied, nowMs);
+  const state = withNews(withRetired(answered, applied, nowMs), pages);
   const jump = held.serverClock?.jump;
   const fresh = [...applied.flatMap(doubtsOf), ...(jump ? doubtsFromLog(after, jump) : [])];
   const { doubts, raised } = reviewDoubts(state.doubts, fresh, { before, after, nowMs });
@@ -132,7 +135,6 @@ function withFinishedPull(
     hasOldRecords: state.hasOldRecords && !pages[0]!.tallies,
     doubts,
     notices: withNotices(state.notices, raised.map(countAgainNoticeOf)),
-    banners: bannersAfter(held, pages),
   });
 }
 

@@ -28,9 +28,9 @@ export class RejectedActions {
   }
 
   /** The ids of those that would be applied now, if retried in order and as they are. */
-  fittingIds(): string[] {
+  fittingIds(among?: readonly string[]): string[] {
     const { view } = this.replica;
-    const { rejected } = view;
+    const rejected = among ? view.rejected.filter(rejectedAmong(among)) : view.rejected;
     if (rejected.length === 0) return [];
     const { attempt } = this.outbox.beginTrial();
     // The device cannot judge an undo of what it does not hold, so there the server's word stands.
@@ -47,9 +47,9 @@ export class RejectedActions {
     return [...retriesOf(rejected, { newId: this.sources.newId, accept }).keys()];
   }
 
-  /** Queues again those that fit now. The others stay listed. */
-  retryAll(): Promise<SaveResult> {
-    return this.retry(this.fittingIds());
+  /** Queues again those that fit now, of all or of `ids`. The others stay listed. */
+  retryAll(ids?: readonly string[]): Promise<SaveResult> {
+    return this.retry(this.fittingIds(ids));
   }
 
   /** Only rejected changes can be discarded: a waiting one may already have been applied. */
@@ -66,11 +66,13 @@ export class RejectedActions {
     return this.replica.replay.draft.zoneByPlace(payload.branchId, place)?.id;
   }
 
-  /** Gives the group's stock changes, and a tally's scans, to that record, and drops the duplicate. */
-  giveToExisting(group: RejectedGroup): Promise<SaveResult> {
+  /** Gives the group's stock changes, and a tally's scans, to that record, and drops its own. */
+  giveToExisting(
+    group: RejectedGroup,
+    existingId = this.existingIdFor(group),
+  ): Promise<SaveResult> {
     const { cause, dependents } = group;
     const { payload } = cause.operation;
-    const existingId = this.existingIdFor(group);
     if (!existingId || !('id' in payload)) throw new Error('This change has no existing record');
     return this.enqueue(
       idsOf(dependents.filter(({ operation }) => isStockOperation(operation))),
