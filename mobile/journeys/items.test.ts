@@ -97,9 +97,12 @@ test('Items is narrowed to a branch, also after a restart, and search still find
   await fill({ Search: 'm6' });
   await see('Bolt M6', 'Not in Shop');
   await seeRow('Nut M6', '0');
-  await tap('Bolt M6');
-  await adjust('Sold', 1);
-  await seeRow('Shop', '3');
+  await tap('Nut M6', 'Adjust', 'Choose a zone', 'B');
+  await fill({ Quantity: 3 });
+  await save();
+  await phone.back();
+  await seeRow('Nut M6', '3');
+  await seeNo('Not in Shop');
 });
 
 test('Enter opens the exact match of several, and spelling is forgiven', async () => {

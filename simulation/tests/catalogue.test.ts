@@ -123,6 +123,9 @@ test('items narrowed to a branch are those it holds or is short of, and the choi
   expect(listed()).toEqual([[bolt], []]);
 
   ann.setOnline(false);
+  const inDepot = ann.view.byBranch.itemIdsIn(depot);
+  await shop.save(ann, shop.adjust(1), shop.adjust(-1));
+  expect(ann.view.byBranch.itemIdsIn(depot)).toBe(inDepot);
   const minimum = change('item.setMinimum', { id: nut, branchId: store, minimum: 1 });
   await shop.save(ann, shop.transfer(50), minimum);
   expect(listed()).toEqual([[bolt], [bolt, nut]]);

@@ -69,21 +69,19 @@ export class BranchStockView {
   );
 
   /** The matches that the branch holds, is short of, or has a waiting movement of. */
-  readonly itemIdsIn = weakMapMemoize(
-    (branchId: string, query: string = '', scope: ItemScope = 'active'): readonly string[] => {
-      const itemIds = this.dealtIn(branchId);
-      return this.search.find(query, scope).filter(id => itemIds.has(id));
-    },
-  );
-
-  private readonly dealtIn = weakMapMemoize((branchId: string): ReadonlySet<string> => {
-    const itemIds = this.replay.confirmed.itemIdsInBranch(branchId);
-    for (const itemId of this.shortagesIn(branchId).keys()) itemIds.add(itemId);
+  itemIdsIn(branchId: string, query = '', scope: ItemScope = 'active'): readonly string[] {
+    const { confirmed, draft } = this.replay;
+    const itemIds = confirmed.itemIdsInBranch(branchId);
+    const added: string[] = [];
     for (const [itemId, levels] of this.pending) {
-      if (levels.some(level => level.branchId === branchId)) itemIds.add(itemId);
+      if (itemIds.has(itemId)) continue;
+      const isMoved = levels.some(level => level.branchId === branchId);
+      if (isMoved || (draft.items.has(itemId) && this.shortageOf(itemId, branchId))) {
+        added.push(itemId);
+      }
     }
-    return itemIds;
-  });
+    return this.search.narrow(this.search.find(query, scope), itemIds, added);
+  }
 
   /** By item id. */
   private readonly shortagesIn = weakMapMemoize((branchId: string): Map<string, Shortage> => {

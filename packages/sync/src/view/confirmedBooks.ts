@@ -93,6 +93,16 @@ export class ConfirmedBooks implements Books {
   private readonly barcodes = new LazyIndex(() => new KeyIndex(barcodeKeysIn));
   private readonly skus = new LazyIndex(() => new KeyIndex(skuKeysIn));
   private readonly shortages = new LazyIndex(() => new ShortageIndex());
+  private readonly branchContents = lruMemoize(
+    (items: Shards<ItemRow>, zones: Zone[], branch?: Branch) => {
+      const { addresses } = this.contents.covering(items, CLUE_TO_ANY_LEVEL);
+      const itemIds = new Set(branch && !branch.archived ? this.shortagesIn(branch.id).keys() : []);
+      for (const { id } of zones) {
+        addresses.get(id)?.forEach(address => itemIds.add(idOfRow(rowAt(items, address))));
+      }
+      return itemIds;
+    },
+  );
 
   constructor(private readonly companyId: string) {}
 
@@ -191,15 +201,9 @@ export class ConfirmedBooks implements Books {
     return this.recentLedger(this.records.activity, this.records.items);
   }
 
-  /** A new set of the items that any of the branch's zones holds. */
-  itemIdsInBranch(branchId: string): Set<string> {
-    const { items } = this.records;
-    const { addresses } = this.contents.covering(items, CLUE_TO_ANY_LEVEL);
-    const itemIds = new Set<string>();
-    for (const { id } of this.zonesOf(branchId)) {
-      addresses.get(id)?.forEach(address => itemIds.add(idOfRow(rowAt(items, address))));
-    }
-    return itemIds;
+  /** The items that the branch holds or is short of. The same set until the records change. */
+  itemIdsInBranch(branchId: string): ReadonlySet<string> {
+    return this.branchContents(this.records.items, this.zonesOf(branchId), this.branch(branchId));
   }
 
   /** A new map, by item id. */

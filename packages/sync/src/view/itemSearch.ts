@@ -6,6 +6,7 @@ import {
   skuKeyOf,
   type Spellings,
 } from '@mbi/domain';
+import { lruMemoize } from '@reduxjs/toolkit';
 
 import { type NameLine, nameLineOf, withLines, withoutLines } from '../company/nameList';
 import { type ItemScope, NameTable, type Places, tablesOf } from './nameTable';
@@ -64,6 +65,16 @@ export class ItemSearch {
     const ids = exact.length > 0 ? exact : this.find(query, scope, 2);
     return ids.length === 1 ? ids[0] : undefined;
   }
+
+  /** Kept, since a branch's list is asked for again at every Save and scan, and seldom differs. */
+  readonly narrow = lruMemoize(
+    (found: readonly string[], itemIds: ReadonlySet<string>, moreIds: string[]) => {
+      const more = new Set(moreIds);
+      return found.filter(id => itemIds.has(id) || more.has(id));
+    },
+    // A tablet asks with and without the query.
+    { maxSize: 2, equalityCheck: (a, b) => a === b || (Array.isArray(a) && areSame(a, b)) },
+  );
 
   findAmong(
     itemIds: ReadonlySet<string> | ReadonlyMap<string, unknown>,
