@@ -143,7 +143,7 @@ function describePartEdit(
     const [from, to] = [before, after].map(({ minimum }) =>
       minimum ? formatQuantity(Number(minimum)) : 'none',
     );
-    return `Minimum in ${nameOf(directory, 'branch', branchId ?? '')} ${from} → ${to}`;
+    return `Minimum in ${nameOf(directory, 'branch', branchId ?? '')}: ${from} → ${to}`;
   }
   if (!('otherBarcode' in after)) return undefined;
   if (!after.otherBarcode) return `Removed barcode ${before.otherBarcode}`;

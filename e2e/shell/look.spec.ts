@@ -93,6 +93,8 @@ async function seed({
   const line = { ...ends, quantity: 1, tallyId };
   const move = company.operation('stock.transfer', { itemId, ...line });
   await company.apply(move, company.operation('stock.transfer', { itemId: bolt, ...line }));
+  const minimum = { id: itemId, branchId: depot, minimum: 1_000_000 };
+  await company.apply(company.operation('item.setMinimum', minimum));
   const memberId = await invite(company, 'a.very.long.address.indeed@warehouse.example.com');
   const ids = { branchId: depot, zoneId: zoneA, itemId, operationId: move.id, memberId };
   const codes = { barcode: UNKNOWN_BARCODE, code: UNKNOWN_BARCODE };

@@ -114,6 +114,18 @@ test.describe('with 50 bolts in zone A', () => {
     await expectQuantity(shelf(page, 'Depot', ZONE_A), 5);
   });
 
+  test('a place that does not fit keeps its end', async ({ page, northGoods }) => {
+    const { company, bolt, shop } = northGoods;
+    const name = 'Temperature-controlled display area by the main doors';
+    const zoneId = await company.addZone(shop, name, { aisle: '4', shelf: '3' });
+    await page.goto(`/adjust/${bolt}?zoneId=${zoneId}`);
+    const inView = await text(sheet(page), `${name} 4·3`).evaluate(place => {
+      const [whole, line] = [place, place.parentElement!].map(part => part.getBoundingClientRect());
+      return { start: whole!.left >= line!.left, end: whole!.right <= line!.right + 1 };
+    });
+    expect(inView).toEqual({ start: false, end: true });
+  });
+
   test('"Add item here" receives an item that is created on the way', async ({ page }) => {
     await openZone(page, 'Shop', 'B');
     await button(page, 'Add item here').click();

@@ -97,12 +97,12 @@ describe('further codes', () => {
 test('a minimum is set, changed and cleared for one branch, which the log names', () => {
   const { setMinimum, item, lastLogged, books, apply, shop, depot } = withBolt();
   setMinimum(depot, 0);
-  expect(lastLogged()).toBe('Minimum in Depot none → 0');
+  expect(lastLogged()).toBe('Minimum in Depot: none → 0');
   setMinimum(shop, 12);
   expect(item().minimums).toEqual({ [depot]: 0, [shop]: 12 });
   setMinimum(shop, null);
   expect([lastLogged(), books.entries.at(-1).branchId]).toEqual([
-    'Minimum in Shop 12 → none',
+    'Minimum in Shop: 12 → none',
     shop,
   ]);
   expect(item().minimums).toEqual({ [depot]: 0 });

@@ -61,9 +61,7 @@ export function GroupSlice(props: SliceProps): ReactNode {
       ) : null}
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" tone="muted">
-            {action.label}
-          </Text>
+          <Text variant="label">{action.label}</Text>
         </Touchable>
       )}
     </View>

@@ -3,7 +3,7 @@ import type { CompanyView } from '@mbi/sync';
 
 export type FilterField = keyof ActivityFilter;
 /** Items are too many for a plain list, and have a picker of their own. */
-export type ListedField = Exclude<FilterField, 'itemId'>;
+type ListedField = Exclude<FilterField, 'itemId'>;
 
 interface Filter {
   label: string;
