@@ -64,9 +64,11 @@ export class Workers<Tasks extends Record<keyof Tasks, Task>> {
   }
 
   /** Starts a process now and keeps it, so that no task has to wait for one to start. */
-  keepOneReady(): void {
+  async keepOneReady(): Promise<void> {
     this.minWorkers = 1;
     this.pool ??= this.start();
+    // This answers once the process has loaded. If it cannot, the first task reports that.
+    await this.pool.proxy().catch(() => {});
   }
 
   async close(): Promise<void> {

@@ -58,7 +58,9 @@ export async function reportRoutes(
   const fileWorkers = new Workers<ReportTasks>('reports', { ...LIMITS, maxWorkers: 1 });
   app.addHook('onClose', () => Promise.all([pageWorkers.close(), fileWorkers.close()]));
   const large = db.selectFrom('companies').select('id').where('stamp', '>', LARGE_COMPANY_STAMP);
-  if (!isInMemory(storage) && (await large.limit(1).executeTakeFirst())) pageWorkers.keepOneReady();
+  if (!isInMemory(storage) && (await large.limit(1).executeTakeFirst())) {
+    await pageWorkers.keepOneReady();
+  }
 
   async function build(
     name: ReportName,

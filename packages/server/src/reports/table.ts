@@ -1,4 +1,4 @@
-import { toIso } from '@mbi/domain';
+import { sumOf, toIso } from '@mbi/domain';
 import {
   type ColumnKey,
   hasTotal,
@@ -45,9 +45,8 @@ async function columnsOf(
 }
 
 function totalsOf(rows: Row[], columns: readonly ColumnKey[]): ReportRow {
-  const sumOf = (key: ColumnKey): number =>
-    rows.reduce((sum, row) => sum + Number(row[key] ?? 0), 0);
-  return Object.fromEntries(columns.filter(hasTotal).map(key => [key, sumOf(key)]));
+  const totalOf = (key: ColumnKey): number => sumOf(rows, row => Number(row[key] ?? 0));
+  return Object.fromEntries(columns.filter(hasTotal).map(key => [key, totalOf(key)]));
 }
 
 export async function sheetOf(
