@@ -14,7 +14,7 @@ const stockSchema = z.object({
 });
 export type ImportStock = z.infer<typeof stockSchema>;
 
-export const IMPORT_ACTIONS = ['create', 'update', 'unchanged', 'skip'] as const;
+const IMPORT_ACTIONS = ['create', 'update', 'unchanged', 'skip'] as const;
 export type ImportAction = (typeof IMPORT_ACTIONS)[number];
 
 const totalSchema = z.object({ before: z.int(), after: z.int() });

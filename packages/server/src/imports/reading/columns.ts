@@ -15,7 +15,7 @@ import { quote } from './cells';
 import { headingKeyOf, type Meaning, meaningBeside, recognise, shopOf } from './headings';
 import { statesQuantity } from './quantities';
 import { badOption } from './refusals';
-import type { Cell } from './sheet';
+import type { Cell, Line } from './sheet';
 import type { Table } from './table';
 
 export interface Column {
@@ -64,14 +64,22 @@ function holdingOf(sample: Cell[], meaning?: Meaning): Column['holds'] {
   return hasFewWords || words.length * 2 <= sample.length ? 'numbers' : 'text';
 }
 
+/** Cells from all over a column. More lines are read only while too few of them are filled. */
+function sampleOf(lines: Line[], index: number): Cell[] {
+  const step = Math.ceil(lines.length / SAMPLE_CELLS);
+  const sample: Cell[] = [];
+  for (let first = 0; first < step && sample.length < SAMPLE_CELLS; first++) {
+    for (let position = first; position < lines.length; position += step) {
+      const cell = lines[position]!.cells[index];
+      if (statesQuantity(cell) && !UNKNOWN.test(String(cell))) sample.push(cell);
+    }
+  }
+  return sample;
+}
+
 function candidatesOf({ headings, lines }: Table): Candidate[] {
   return headings.map((heading, index) => {
-    const cells = lines
-      .map(line => line.cells[index])
-      .filter(statesQuantity)
-      .filter(cell => !UNKNOWN.test(String(cell)));
-    const step = Math.ceil(cells.length / SAMPLE_CELLS);
-    const sample = cells.filter((_, position) => position % step === 0);
+    const sample = sampleOf(lines, index);
     const found = recognise(heading);
     const holds = holdingOf(sample, found?.meaning);
     return { index, heading, sample, holds, rank: Infinity, ...found };
