@@ -26,7 +26,7 @@ test('a file is mapped, previewed and imported, and its changes are logged', asy
   await page.getByLabel('Zone for rows that name none').selectOption(`zone:${zoneA}`);
   await expect(page.getByRole('button', { name: 'Import 2 rows' })).toBeEnabled();
   await expect(page.getByRole('region', { name: 'Left out, and why' })).toContainText(
-    /Not applied.*\(1 quantity\)42/,
+    /Not applied.*\(1 cell\)42/,
   );
   await expect(page.getByRole('row', { name: /Nuss/ })).toContainText('Zahl: “-3” is below zero');
 
@@ -114,6 +114,12 @@ test('a stocktake gains a branch and sets what it leaves out to 0, and sales fol
   await page.getByLabel('Dates').selectOption('dmy');
   await page.getByRole('button', { name: 'Import 1 row' }).click();
   await expect(page.getByRole('row', { name: /Hammer 2020-02-01 Booked/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Another file' }).click();
+  await page.getByRole('button', { name: 'Sales' }).click();
+  await chooseFile(page, 'Date,Item,Store,Qty\n2020-02-01,Hammer,York,5\n');
+  await page.getByLabel('Does this file include those units?').selectOption('included');
+  await expect(page.getByRole('region', { name: 'Sold in' })).toContainText('York2');
 });
 
 test('an unreadable file names its cause', async ({ page, northGoods: { company } }) => {

@@ -37,11 +37,11 @@ const CHOICES = {
     options: { '': 'Choose', before: 'Before the count', after: 'After the count' },
   },
   overlap: {
-    label: 'Compared with the other file, this one',
+    label: 'Does this file include those units?',
     options: {
       '': 'Choose',
-      included: 'Includes those: book only the rest',
-      extra: 'Is extra: book it all',
+      included: 'Yes: book only the rest',
+      extra: 'No: book all of it',
     },
   },
 };

@@ -1,12 +1,11 @@
-import { formatQuantity } from '@mbi/domain';
+import { formatQuantity, sumOf } from '@mbi/domain';
 import { type ImportKind, type ImportResult, LEFT_OUT_LABELS } from '@mbi/domain/src/imports';
 import type { ReactElement } from 'react';
 
 import { Headline } from '../reports/Headline';
 import { counted } from './words';
 
-const sumOf = (parts: { units: number }[]): number =>
-  parts.reduce((sum, { units }) => sum + units, 0);
+const unitsIn = (parts: { units: number }[]): number => sumOf(parts, part => part.units);
 
 function Parts({ title, parts }: { title: string; parts: [string, number][] }): ReactElement {
   return (
@@ -32,7 +31,7 @@ function remarksOn({ created, rows, units, problems }: ImportResult, kind: Impor
   ].filter(Boolean);
   const dates = rows.flatMap(row => row.date?.slice(0, 10) ?? []).sort();
   const [first, last] = [dates[0], dates.at(-1)];
-  const isCovered = Math.abs(units.after - units.before) !== Math.abs(sumOf(units.booked));
+  const isCovered = Math.abs(units.after - units.before) !== Math.abs(unitsIn(units.booked));
   const lines = new Set(problems.map(problem => problem.line));
   const partial = rows.filter(row => row.action !== 'skip' && lines.has(row.line)).length;
   const toCheck = rows.filter(row => row.warnings.length > 0).length;
@@ -44,8 +43,7 @@ function remarksOn({ created, rows, units, problems }: ImportResult, kind: Impor
       'What moved before an item was last counted goes into the reports, and leaves today’s stock as it is.',
     partial > 0 &&
       `${counted(partial, 'row')} with a problem in a cell: see “Partly left out” below.`,
-    toCheck > 0 &&
-      `${counted(toCheck, 'row')} with a warning, such as a twin: see “To check” below.`,
+    toCheck > 0 && `${counted(toCheck, 'row')} with a warning: see “To check” below.`,
   ].filter(remark => typeof remark === 'string');
 }
 
@@ -64,8 +62,8 @@ export function Summary({
       <Headline
         figures={{
           'Units in the file': formatQuantity(inFile),
-          Booked: formatQuantity(sumOf(booked)),
-          'Left out': formatQuantity(sumOf(leftOut)),
+          Booked: formatQuantity(unitsIn(booked)),
+          'Left out': formatQuantity(unitsIn(leftOut)),
           'Company’s stock': `${formatQuantity(before)} → ${formatQuantity(after)}`,
         }}
       />
@@ -83,7 +81,7 @@ export function Summary({
           <Parts
             title="Left out, and why"
             parts={leftOut.map(({ reason, units, quantities }) => [
-              `${LEFT_OUT_LABELS[reason]} (${counted(quantities, 'quantity', 'quantities')})`,
+              `${LEFT_OUT_LABELS[reason]} (${counted(quantities, 'cell')})`,
               units,
             ])}
           />

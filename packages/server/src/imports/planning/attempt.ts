@@ -144,7 +144,7 @@ export class Attempt {
 
   skipped(reason: LeftOutReason): LinePlan {
     const shares = this.entry.amounts.map(({ quantity }) => ({ units: quantity, reason }));
-    return this.planOf({ ...rowOf(this.entry), action: 'skip' }, shares);
+    return this.planOf({ ...rowOf(this.entry), name: this.row.name, action: 'skip' }, shares);
   }
 
   keep(): LinePlan {

@@ -84,6 +84,7 @@ export class MovementPlanner {
         values.sku ? 'sku' : values.barcode ? 'barcode' : 'name',
         'No item has this name, SKU or barcode. Add it in the app, or import it as stock.',
       );
+    attempt.row.name ??= match.item.name;
     const when = this.whenOf(attempt);
     const itemId = (attempt.itemId = match.item.id);
     attempt.row.date = when.text;
