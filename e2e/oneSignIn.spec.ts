@@ -33,10 +33,11 @@ test('app and dashboard follow each other’s sign-in and sign-out', async ({
 });
 
 test('a sign-out on the dashboard reaches an app that was closed, and its work is kept', async ({
-  device,
-  page,
+  openDevice,
   northGoods,
 }) => {
+  const device = await openDevice({ serviceWorkers: 'block' });
+  const { page } = device;
   await device.enter(OWNER, northGoods.company.name);
   await device.context.route('/ops/batch', route => route.abort());
   await sell(page, 5);

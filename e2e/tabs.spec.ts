@@ -19,7 +19,7 @@ for (const insecure of [false, true]) {
       openDevice,
       northGoods,
     }) => {
-      const device = await openDevice({ insecure });
+      const device = await openDevice({ insecure, serviceWorkers: 'block' });
       const first = device.page;
       await device.enter(OWNER, northGoods.company.name);
       expect(await first.evaluate(() => isSecureContext)).toBe(!insecure);

@@ -238,7 +238,7 @@ for (const { title, device: openInLook } of LOOKS) {
     });
 
     test.describe('on a server that sends codes', () => {
-      test.use({ serverMode: 'real' });
+      test.use({ serverMode: 'real', serviceWorkers: 'block' });
 
       test('the way in and the way out', async ({ device, page, server, northGoods }) => {
         const { company } = northGoods;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { save } from '../stock/screens';
+import { row, save } from '../stock/screens';
 import { button, field, openTab } from './controls';
 
 async function openItems(page: Page) {
@@ -23,8 +23,13 @@ export const startSale = (page: Page, quantity: number) =>
 export const sell = (page: Page, quantity: number) =>
   startSale(page, quantity).then(() => save(page));
 
-export const receive = (page: Page, item: string, quantity: number) =>
-  fillAdjustment(page, item, 'Received', quantity).then(() => save(page));
+/** For an item that no zone has held yet. */
+export async function receive(page: Page, item: string, quantity: number, zone: string) {
+  await fillAdjustment(page, item, 'Received', quantity);
+  await button(page, /Choose a zone$/).click();
+  await row(page, zone).click();
+  await save(page);
+}
 
 export async function addItem(page: Page, name: string, barcode: string) {
   await openItems(page);

@@ -1,8 +1,12 @@
+import { ZONE_A } from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 import { alert, answer, button, field, openSetting, openTab, text } from './controls';
 import { addItem, receive, sell } from './moves';
 
-test.beforeEach(({ device, northGoods }) => device.enter(OWNER, northGoods.company.name));
+test.beforeEach(async ({ device, page, northGoods }) => {
+  await page.addInitScript('navigator.storage.persist = async () => false');
+  await device.enter(OWNER, northGoods.company.name);
+});
 
 test('the badge follows the connection and the queue', async ({ device, page }) => {
   await device.goOffline();
@@ -12,9 +16,11 @@ test('the badge follows the connection and the queue', async ({ device, page }) 
   await button(page, 'Offline · 2 pending').click();
   await expect(text(page, /^Sell \d Bolt M6$/)).toHaveText(['Sell 1 Bolt M6', 'Sell 2 Bolt M6']);
   await expect(button(page, 'Discard')).toHaveCount(0);
+  await expect(text(page, 'This browser may clear these changes')).toBeVisible();
 
   await device.goOnline();
   await expect(text(page, 'Nothing pending')).toBeVisible();
+  await expect(text(page, 'This browser may clear')).toHaveCount(0);
   await openTab(page, 'Activity');
   await expect(button(page, 'Synced')).toBeVisible();
 });
@@ -35,14 +41,19 @@ test('requests that hang count as offline, and the change is applied once', asyn
   expect(await company.quantity(bolt, zoneA)).toBe(45);
 });
 
-test('a failing server shows as a sync error, with its cause', async ({ page, context }) => {
-  await context.route('**/ops/batch', route => route.fulfill({ status: 503 }));
-  await sell(page, 5);
-  await button(page, 'Sync error · 1 pending').click();
-  await expect(text(page, 'The server answered 503')).toBeVisible();
+test.describe(() => {
+  // A request can slip past a route while a service worker takes over the page.
+  test.use({ serviceWorkers: 'block' });
 
-  await context.unrouteAll();
-  await expect(text(page, 'Nothing pending')).toBeVisible({ timeout: 40_000 });
+  test('a failing server shows as a sync error, with its cause', async ({ page, context }) => {
+    await context.route('**/ops/batch', route => route.fulfill({ status: 503 }));
+    await sell(page, 5);
+    await button(page, 'Sync error · 1 pending').click();
+    await expect(text(page, 'The server answered 503')).toBeVisible();
+
+    await context.unrouteAll();
+    await expect(text(page, 'Nothing pending')).toBeVisible({ timeout: 40_000 });
+  });
 });
 
 test.describe('a sale of more than is left', () => {
@@ -95,7 +106,7 @@ test('a refused item is listed with its stock, and both are retried after a corr
   await device.goOffline();
   await sell(page, 1);
   await addItem(page, 'Washer', '050000463916');
-  await receive(page, 'Washer', 12);
+  await receive(page, 'Washer', 12, ZONE_A);
   await company.addItem('Nut', { barcode: '050000463916' });
   await device.goOnline();
   await button(page, 'Review').click();
