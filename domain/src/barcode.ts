@@ -47,7 +47,7 @@ export function checkDigitOf(dataDigits: string): number {
   return (10 - (sum % 10)) % 10;
 }
 
-function hasRightCheckDigit(digits: string): boolean {
+export function hasRightCheckDigit(digits: string): boolean {
   return checkDigitOf(digits.slice(0, -1)) === Number(digits.slice(-1));
 }
 

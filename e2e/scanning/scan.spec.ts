@@ -12,12 +12,14 @@ import {
 } from './fixtures';
 
 const CASE = '10049000000440';
+const OWN_CODE = { text: '00000017', symbology: 'ean8' };
 
 test.beforeEach(async ({ device, northGoods: { company } }) => {
   await company.addItem('Packing tape', { barcode: `0${TAPE_BARCODE}` });
   const id = await company.addItem('Cola', { barcode: '049000000443' });
   await company.apply(company.operation('item.addBarcode', { id, barcode: CASE, units: 24 }));
   await company.addItem('Gum', { barcode: '73513537' });
+  await company.addItem('Scones', { sku: OWN_CODE.text });
   await device.enter(OWNER, 'North Goods');
 });
 
@@ -35,6 +37,7 @@ test('each kind of barcode is read, offline after a reload, without having scann
     ['04904403', 'Cola'],
     ['73513537', 'Gum'],
     [CASE, 'Cola'],
+    [OWN_CODE, 'Scones'],
   ]) {
     camera.show(code);
     await openScan(page);

@@ -9,6 +9,7 @@ import {
   northGoods,
   openItem,
   openTab,
+  openZone,
   phoneOf,
   save,
   see,
@@ -18,10 +19,12 @@ import {
   tap,
   TAPE_BARCODE,
   UNKNOWN_BARCODE,
+  ZONE_A,
 } from '../testing';
 
 const CASE = '14006381333938';
 const SMALL = '73513537';
+const OWN_CODES = ['00000017', '00000024'].map(text => ({ text, symbology: 'ean8' }));
 const PACK_SIZE = 'How many in this pack?';
 
 const labelOf = (kind, id) => labelLinkOf('https://stock.example.com', { kind, id });
@@ -37,6 +40,7 @@ test('Look up opens each kind of code offline, and says why it refuses one', asy
   const { company, owner, bolt, zoneB } = await northGoods();
   await company.create('item', { name: 'Gum', barcode: SMALL, sku: 'GUM-1' });
   await company.create('item', { name: 'Tissues', sku: UNKNOWN_BARCODE });
+  await company.create('item', { name: 'Scones', sku: OWN_CODES[0].text });
   await company.apply([company.op('item.addBarcode', { id: bolt, barcode: CASE, units: 12 })]);
   const phone = await phoneOf(owner);
   phone.goOffline();
@@ -45,6 +49,7 @@ test('Look up opens each kind of code offline, and says why it refuses one', asy
     [SMALL, 'Gum', 'Last scanned'],
     [CASE, 'Bolt M6', 'Last scanned · pack of 12'],
     [UNKNOWN_BARCODE, 'Tissues', 'Last scanned'],
+    [OWN_CODES[0], 'Scones', 'Last scanned'],
     [labelOf('item', bolt), 'Bolt M6', 'Last scanned'],
     [labelOf('zone', zoneB), /B$/, 'Last scanned'],
   ]) {
@@ -61,7 +66,9 @@ test('Look up opens each kind of code offline, and says why it refuses one', asy
     ),
   );
   await see('This label is not in this company');
-  expect(phone.hardware.sounds).toEqual([...Array(5).fill('good'), 'bad']);
+  await phone.scan(OWN_CODES[1]);
+  await see(/A shop’s own code can be the item’s SKU/);
+  expect(phone.hardware.sounds).toEqual([...Array(6).fill('good'), 'bad', 'bad']);
 
   await tap('Use letters, for a SKU');
   expect(field('Barcode').props.keyboardType).toBe('default');
@@ -99,9 +106,13 @@ test('a carton whose unit’s code is seen first opens its item once, and then o
   await fill({ [PACK_SIZE]: 12 });
   await save();
   await seeOnServer(company, { id: bolt, otherBarcodes: [{ barcode: CASE, units: 12 }] });
+  // The offer to undo goes, since it would cover the ways on from an unknown code.
+  await seeTotal(50);
+  await phone.pressKeys(`${UNKNOWN_BARCODE}\n`);
+  await see('No item has this barcode');
+  expect(controls('Undo')).toEqual([]);
 
   await openTab('Items');
-  await openTab('Scan');
   await openTab('Scan');
   await showCarton();
   await seeRow('Bolt M6', 'Last scanned · pack of 12');
@@ -119,12 +130,21 @@ test('a code that a search did not find is taught as 1 unit, and Undo takes it o
   await seeOnServer(company, { id: bolt, otherBarcodes: [] });
 });
 
-test('staff are offered neither way on from an unknown case', async () => {
-  const phone = await phoneOf(await (await northGoods()).company.addMember('staff'));
+test('with no camera, staff type a code into a tally, and are offered no way to keep an unknown one', async () => {
+  const { company } = await northGoods();
+  await phoneOf(await company.addMember('staff'), { cameraPermission: 'denied' });
   await openTab('Scan');
-  await phone.scan(CASE);
+  await fill({ Barcode: CASE });
+  submit('Barcode');
   await see('Not found');
   expect(controls(/existing item|Create item/)).toEqual([]);
+
+  await openZone('Depot', ZONE_A);
+  await tap('Receive');
+  await see('Find item');
+  await fill({ Barcode: BOLT_BARCODE });
+  await tap('Add');
+  await see('Review 1');
 });
 
 test('a new item from a case’s code keeps it as a further code, and needs its units', async () => {

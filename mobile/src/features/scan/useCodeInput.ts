@@ -2,7 +2,7 @@ import type { Barcode } from '@mbi/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { announce, messageOf, showSnackbar } from '@/components';
+import { announce, dismissSnackbar, messageOf, showSnackbar } from '@/components';
 import { type CameraProblem, type Scanner, useScanner } from '@/platform/camera';
 import { device } from '@/platform/device';
 import { useHardwareScanner } from '@/platform/hardwareScanner';
@@ -64,6 +64,8 @@ export function useCodeInput(onScan: OnScan, { visit, listening, mode }: Options
   const take = async (scan: Scan): Promise<boolean> => {
     const verdict = await verdictOn(scan, onScan);
     giveFeedback(verdict === 'good');
+    // An earlier message would cover what the stage has to say about this scan.
+    if (verdict !== 'good') dismissSnackbar();
     if (typeof verdict === 'string') {
       setReadCount(count => count + 1);
       setRefusal(null);

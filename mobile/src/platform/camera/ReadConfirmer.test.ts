@@ -1,6 +1,13 @@
 import { ReadConfirmer } from './ReadConfirmer';
 
-const CODES = { A: '4006381333931', B: '9780201310054', C: '14006381333938', X: '4006381333932' };
+const CODES = {
+  A: '4006381333931',
+  B: '9780201310054',
+  C: '14006381333938',
+  S: '00000017',
+  X: '4006381333932',
+  Y: '00000018',
+};
 const NAMES = Object.fromEntries(Object.entries(CODES).map(([name, text]) => [text, name]));
 
 /** Frames are words: the codes in view from the centre outwards, "." for none, "|" for a pause. */
@@ -26,7 +33,8 @@ test.each([
   ['a code reported ten times fires once', 'A A A A A A A A A A', 'A'],
   ['a stray misread is ignored', 'A B A A', 'A'],
   ['codes that keep disagreeing are never read', 'A B A B A B', ''],
-  ['a wrong check digit is never read', 'X X X', ''],
+  ['a wrong check digit is never read', 'X X X Y Y Y', ''],
+  ['a shop’s own EAN-8 that starts with 0 is handed on, once', 'S S S', 'S'],
   ['an empty frame may lie between the two that agree', 'A . A', 'A'],
   ['two sightings far apart in time do not agree', `A ${empty(10)} A`, ''],
   ['dropped frames do not count a code again', `A A . . A ${empty(6)} A A . A A`, 'A'],

@@ -1,4 +1,4 @@
-import { type Barcode, readLabel, readScannedBarcode } from '@mbi/domain';
+import { type Barcode, hasRightCheckDigit, readLabel, readScannedBarcode } from '@mbi/domain';
 
 import { isCaseCode, type Sighting } from './sighting';
 
@@ -40,7 +40,9 @@ function identify(text: string): Code | null {
   const label = readLabel(text);
   if (label) return { key: label.id, text };
   const barcode = readScannedBarcode(text);
-  return barcode && { key: barcode.key, text: barcode.digits, barcode };
+  if (barcode) return { key: barcode.key, text: barcode.digits, barcode };
+  // A shop's own EAN-8 can start with 0. It is no barcode here, but may be a SKU, or is refused aloud.
+  return /^\d{8}$/.test(text) && hasRightCheckDigit(text) ? { key: text, text } : null;
 }
 
 /** Turns what a camera sees, frame by frame, into one read for each time a code is shown to it. */
