@@ -133,7 +133,7 @@ test('from a branch, counting a shelf, setting the rest to 0 and starting the ne
     await button(page, 'Count').click();
     await scanAll(page, [items[0]!.barcode]);
     await button(page, 'Review 1').click();
-    await row(page, 'Set the rest to 0').click();
+    await button(page, 'Set the rest to 0').click();
     await button(page, 'Save count').click();
     await expect(button(page, 'Count in Till')).toBeVisible();
   });
@@ -151,7 +151,7 @@ test('a manager teaches a case’s code for good in 4 taps, where it is met', as
   const taps = await tapsFor(page, async () => {
     await button(page, /1 code set aside/).click();
     await button(page, 'Add to an existing item').click();
-    await row(page, 'Item 10').click();
+    await row(page, 'Item 10').first().click();
     await expect(button(page, 'Save')).toBeDisabled();
     await field(page, 'How many in this pack?').fill('24');
     await button(page, 'Save').click();

@@ -1,3 +1,4 @@
+import { tapsFor } from '../stock/screens';
 import { expect, OWNER, test } from '../support';
 import { alert, answer, button, field, heading, openSetting, openTab, text } from './controls';
 import { sell } from './moves';
@@ -14,10 +15,13 @@ test('switching company takes two taps, and leaves no screen of the other open',
   await button(page, /Bolt M6/).click();
   await openTab(page, 'Branches');
 
-  await button(page, /Switch company/).click();
-  await button(page, /South Supply/).click();
+  const taps = await tapsFor(page, async () => {
+    await button(page, /Switch company/).click();
+    await button(page, /South Supply/).click();
+    await expect(button(page, /Harbour/)).toBeVisible();
+  });
 
-  await expect(button(page, /Harbour/)).toBeVisible();
+  expect(taps).toBe(2);
   await expect(page).toHaveURL('/branches');
   await openTab(page, 'Items');
   await expect(text(page, 'No items yet')).toBeVisible();
