@@ -132,7 +132,11 @@ test('Count, from a branch and on to its next shelf', async () => {
   await adjust(-3);
 
   await phone.restart();
-  await tap('Count', 'Set the rest to 0', 'Save count');
+  await tap('Count', 'Set the rest to 0', 'Keep the rest');
+  await seeRow('Packing tape', 'Book 9');
+  await tap('Set the rest to 0');
+  await seeRow('Packing tape', /9 missing/);
+  await tap('Save count');
   await see('Goods in', 'Count in');
   // An empty shelf needs no scan.
   await tap('Review', 'Set the rest to 0', 'Save count');

@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Button, Chips, Group, messageOf, PlaceRow, showSnackbar } from '@/components';
+import { type Action, Button, Chips, Group, messageOf, PlaceRow, showSnackbar } from '@/components';
 import { useCompany } from '@/hooks';
 import { useNavigate } from '@/navigation';
 import { device } from '@/platform/device';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 import { NoteField } from '../stock/NoteField';
 import { zonesInUse } from '../zones/zoneSearch';
@@ -31,10 +31,10 @@ interface Props {
 
 /** What holds for all of a tally's lines: its purpose, places, reason and note. */
 export function ReviewChoices({ tally, review, showsPurposes }: Props): ReactNode {
-  const { purpose, reason, lines } = tally;
+  const { purpose, reason } = tally;
   const purposes = usePurposes().map(value => ({ value, label: PURPOSE_LABELS[value] }));
   const hasChoice = useCompany(view => zonesInUse(view) > 1);
-  const isUnpicked = lines.some(line => line.quantity < (line.wanted ?? 0));
+  const shortcut = shortcutOf(tally, review);
   return (
     <>
       {(showsPurposes || !purpose) && (
@@ -64,18 +64,22 @@ export function ReviewChoices({ tally, review, showsPurposes }: Props): ReactNod
         <View style={styles.note}>
           <Note key={tally.id} stored={tally.note} />
         </View>
-        {isUnpicked && (
-          <Button
-            plain
-            primary
-            label="Tick all"
-            onPress={() => device.company.tally.tickAll()}
-            style={styles.tickAll}
-          />
-        )}
+        {shortcut && <Button plain primary {...shortcut} style={styles.shortcut} />}
       </View>
     </>
   );
+}
+
+/** What can be done to all the lines at once. It stays above them, since they may fill many screens. */
+function shortcutOf({ lines, unknownCodes }: Tally, { rest }: Review): Action | undefined {
+  const actions = device.company.tally;
+  if (lines.some(line => line.quantity < (line.wanted ?? 0)))
+    return { label: 'Tick all', onPress: () => actions.tickAll() };
+  if (rest.length > 0 && unknownCodes.length === 0)
+    return { label: 'Set the rest to 0', onPress: () => actions.zeroRest() };
+  if (lines.some(line => line.isRest))
+    return { label: 'Keep the rest', onPress: () => actions.keepRest() };
+  return undefined;
 }
 
 function Places({
@@ -85,8 +89,9 @@ function Places({
   const { placeId, destinationId } = tally;
   const navigate = useNavigate();
   const branchId = useCompany(view => branchIdOf(view, placeId));
+  // A move within a branch names that branch once, as its destination.
   const place = useCompany(
-    view => (lacksPlace(view, tally) ? undefined : nameOfPlace(view, placeId)),
+    view => (lacksPlace(view, tally) ? undefined : nameOfPlace(view, placeId, destinationId)),
     shallowEqual,
   );
   const destination = useCompany(view => nameOfPlace(view, destinationId, branchId), shallowEqual);
@@ -129,8 +134,8 @@ function Note({ stored = '' }: { stored?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   chips: { paddingBottom: space.sm },
-  tools: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -space.sm },
   belowCard: { marginTop: -space.lg },
-  note: { flex: 1 },
-  tickAll: { paddingHorizontal: space.md },
+  note: { flex: 1, minWidth: size.target * 2.5 },
+  shortcut: { paddingHorizontal: space.md },
 });

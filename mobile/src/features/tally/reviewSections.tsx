@@ -32,13 +32,26 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
     tally.purpose !== 'count' &&
     lines.some(({ problem }) => problem?.code === 'insufficient_stock');
   const isEmpty = lines.length + unknownCodes.length + rest.length + passedOver.length === 0;
+  const hasZeroed = lines.some(({ line }) => line.isRest);
   const isWaiting = unknownCodes.length > 0;
   return [
     section({
+      key: 'zeroed',
+      header: 'Set to 0',
+      data: lines.filter(({ line }) => line.isRest).reverse(),
+      ...lineRows,
+    }),
+    section({
       key: 'lines',
+      header: hasZeroed ? 'Scanned' : undefined,
       placeholder: isEmpty ? 'Nothing scanned yet.' : undefined,
       firstRow: isShort && (
-        <ActionRow title="Take only what is available" onPress={() => actions.takeWhatIsThere()} />
+        <Row
+          strong
+          chevron={false}
+          title="Take only what is available"
+          onPress={() => actions.takeWhatIsThere()}
+        />
       ),
       data: lines.filter(({ line }) => !line.isRest),
       ...lineRows,
@@ -57,22 +70,8 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
         ? 'Not scanned. To set them to 0, first settle the codes above'
         : 'Not scanned',
       footer: 'These stay as they are, unless you set them.',
-      firstRow: !isWaiting && (
-        <ActionRow
-          title="Set the rest to 0"
-          value={countOf(rest.length, 'item')}
-          onPress={() => actions.zeroRest()}
-        />
-      ),
       data: rest,
       ...bookRows,
-    }),
-    section({
-      key: 'zeroed',
-      header: 'Set to 0',
-      firstRow: <ActionRow title="Leave them as they are" onPress={() => actions.keepRest()} />,
-      data: lines.filter(({ line }) => line.isRest).reverse(),
-      ...lineRows,
     }),
     section({
       key: 'passed over',
@@ -82,10 +81,6 @@ export function reviewSections(tally: Tally, { lines, rest, passedOver }: Review
       ...bookRows,
     }),
   ];
-}
-
-function ActionRow(props: { title: string; value?: string; onPress(): unknown }): ReactNode {
-  return <Row strong chevron={false} {...props} />;
 }
 
 function LineRow({ tally, reviewed }: { tally: Tally; reviewed: ReviewedLine }): ReactNode {

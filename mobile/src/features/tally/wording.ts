@@ -12,12 +12,12 @@ import {
 
 import type { Phrase } from '@/components';
 
+import { tallyTitle } from '../activity/tallyTexts';
 import { placeOf } from '../records/places';
 import { countOf, joinDetails, joinPhrases } from '../records/wording';
 
 const LIST_LABELS = { putAway: 'Put away', refill: 'Refill' };
 const PLACE_LEADS = { receive: 'Into', move: 'From', count: 'In', remove: 'From' };
-const SAVED_VERBS = { receive: 'Received', move: 'Moved', count: 'Counted', remove: 'Removed' };
 
 export function titleOf({ purpose, list }: Tally): string {
   if (list) return LIST_LABELS[list];
@@ -47,8 +47,8 @@ export function placesOf(view: CompanyView, tally: Tally, obviousBranchId?: stri
   return joinPhrases([nameOfPlace(view, placeId, obviousBranchId), destination], ' → ');
 }
 
-const itemCountOf = (lines: readonly TallyLine[]): string =>
-  countOf(new Set(lines.map(line => line.itemId)).size, 'item');
+const itemCountOf = (lines: readonly TallyLine[]): number =>
+  new Set(lines.map(line => line.itemId)).size;
 
 /** "3 of 5 picked · 78 units · 1 code set aside" */
 export function describeContents(tally: Tally): string {
@@ -56,7 +56,7 @@ export function describeContents(tally: Tally): string {
   const picked = lines.filter(line => line.quantity > 0);
   return joinDetails(
     list && `${formatQuantity(picked.length)} of ${formatQuantity(lines.length)} picked`,
-    !list && lines.length > 0 && itemCountOf(lines),
+    !list && lines.length > 0 && countOf(itemCountOf(lines), 'item'),
     picked.length > 0 && countOf(unitsOf(picked), 'unit'),
     unknownCodes.length > 0 &&
       `${countOf(unknownCodes.length, 'code')} ${leftFrom ? 'left over' : 'set aside'}`,
@@ -72,11 +72,12 @@ export function saveLabelOf({ purpose, reason, lines }: Tally): string {
   return units > 0 ? `${verb} ${countOf(units, 'unit')}` : verb;
 }
 
-/** "Received 3 items: Depot, Goods in" */
+/** "Received 3 items: Goods in" */
 export function describeSaved(view: CompanyView, tally: Tally): string {
-  const { purpose, lines, unknownCodes } = tally;
-  const items = itemCountOf(lines.filter(line => isSaved(tally, line)));
-  const saved = `${SAVED_VERBS[purpose!]} ${items}: ${placesOf(view, tally).text}`;
+  const { purpose, reason = 'received', placeId, lines, unknownCodes } = tally;
+  const kind = purpose === 'move' ? 'transfer' : purpose === 'count' ? 'counted' : reason;
+  const title = tallyTitle(kind, itemCountOf(lines.filter(line => isSaved(tally, line))));
+  const saved = `${title}: ${placesOf(view, tally, branchIdOf(view, placeId)).text}`;
   const left = countOf(unknownCodes.length, 'unknown code');
   return unknownCodes.length > 0 ? `${saved}. ${left} left, under Branches.` : saved;
 }
@@ -101,8 +102,12 @@ export function shelvesOf(
   { zoneId, toZoneId }: Pick<ReviewedLine, 'zoneId' | 'toZoneId'>,
 ): Phrase | undefined {
   const shelf = (id?: string): Phrase | undefined => nameOfPlace(view, id, branchIdOf(view, id));
-  if (purpose === 'move' && view.branch(destinationId))
-    return joinPhrases([shelf(zoneId), shelf(toZoneId) ?? 'which shelf?'], ' → ');
+  if (purpose === 'move' && view.branch(destinationId)) {
+    const to = shelf(toZoneId) ?? 'which shelf?';
+    return view.zone(placeId)
+      ? joinPhrases(['To', to], ' ')
+      : joinPhrases([shelf(zoneId), to], ' → ');
+  }
   return view.branch(placeId) && view.zoneCount(placeId) > 1 ? shelf(zoneId) : undefined;
 }
 
