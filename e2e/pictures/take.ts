@@ -1,7 +1,7 @@
 import { openDashboard, rowsOf } from '../dashboard/support';
-import { pass, test } from '../scanning/fixtures';
+import { expectHolding, expectReady, test, typeAsScanner } from '../scanning/fixtures';
 import { answer, button, field, heading, openTab, text } from '../shell/controls';
-import { adjust, choice, openBranch, openItem, openTabHome, row, save } from '../stock/screens';
+import { adjust, openBranch, openItem, openTabHome, openZone, row, save } from '../stock/screens';
 import { ApiCompany, ApiUser, expect, OWNER, SCREENS } from '../support';
 import { saveStrip, shoot } from './strip';
 
@@ -29,10 +29,81 @@ async function sampleRecords(server) {
   return { company, stockLevels, itemNamed: name => items.find(item => item.name === name) };
 }
 
-test('the phone', async ({ device, page, camera, server }) => {
-  const { company, stockLevels, itemNamed } = await sampleRecords(server);
+test('the jobs', async ({ device, page, camera, server }) => {
+  const { itemNamed } = await sampleRecords(server);
+  const caseOf = name => itemNamed(name).otherBarcodes[0].barcode;
+  const scan = async (...codes) => {
+    await expectReady(page);
+    for (const code of codes) await typeAsScanner(page, code);
+  };
   await device.enter(OWNER, COMPANY);
   await findItem(page, 'Claw hammer 450 g');
+  await findItem(page, BOLT);
+  const item = await shoot(page);
+
+  await openZone(page, 'Central Warehouse', 'Goods in');
+  await button(page, 'Receive').click();
+  await scan(caseOf('Hex nut M6'), caseOf('Masking tape 24 mm'), caseOf('LED bulb E27 8 W'));
+  await scan(caseOf('LED bulb E27 8 W'));
+  camera.show(caseOf('LED bulb E27 8 W'));
+  await expectHolding(page);
+  await page.waitForTimeout(FLASH_MS);
+  const receiving = await shoot(page);
+  camera.show();
+  await button(page, 'Review 3').click();
+  await button(page, /^Receive \d/).click();
+  await undoHasGone(page);
+  await button(page, 'Move').click();
+  await row(page, 'Put away').click();
+  await button(page, /^Move \d/).waitFor();
+  const puttingAway = await shoot(page);
+  await button(page, /^Move \d/).click();
+
+  await openBranch(page, 'High Street');
+  await button(page, 'Count').click();
+  await button(page, /^Count in/).click();
+  await row(page, 'Shop floor › Aisle 1 › Shelf 2').click();
+  await scan(...Array(9).fill(itemNamed('Claw hammer 450 g').barcode));
+  await scan(...Array(4).fill(itemNamed('Spirit level 60 cm').barcode));
+  await button(page, 'Review 2').click();
+  await button(page, 'Save count').waitFor();
+  const counting = await shoot(page);
+  await button(page, 'Save count').click();
+  await button(page, /^Count in/).waitFor();
+  await button(page, 'Back').click();
+  await undoHasGone(page);
+  const branch = await shoot(page);
+
+  await row(page, 'Running low').click();
+  await button(page, 'Refill').click();
+  for (const line of [0, 1])
+    await page
+      .getByRole('checkbox', { name: /^Picked/ })
+      .nth(line)
+      .click();
+  await text(page, /^2 of/).waitFor();
+  const refilling = await shoot(page);
+  await button(page, 'Back').click();
+
+  await openTabHome(page, 'Branches');
+  const home = await shoot(page);
+  await openBranch(page, 'High Street');
+  await row(page, 'Shelf 2').click();
+  await expect(button(page, 'Adjust Utility knife')).toBeVisible();
+  const zone = await shoot(page);
+
+  await saveStrip('overview', [branch, receiving, refilling, item]);
+  await saveStrip('places', [home, branch, zone]);
+  await saveStrip('jobs', [receiving, puttingAway, counting]);
+});
+
+test('an item, offline', async ({ device, page, server }) => {
+  const { company, stockLevels, itemNamed } = await sampleRecords(server);
+  // A phone's storage lasts, so its Pending changes has no warning about the browser's.
+  await page.addInitScript(
+    'navigator.storage.persist = navigator.storage.persisted = async () => true',
+  );
+  await device.enter(OWNER, COMPANY);
   await findItem(page, BOLT);
   await device.goOffline();
   await adjust(page, 'Sold', 5);
@@ -54,28 +125,6 @@ test('the phone', async ({ device, page, camera, server }) => {
   await undoHasGone(page);
 
   await openTabHome(page, 'Branches');
-  const home = await shoot(page);
-  await openBranch(page, 'Central Warehouse');
-  const branch = await shoot(page);
-  await row(page, 'Shelf 1').first().click();
-  await expect(button(page, `Adjust ${BOLT}`)).toBeVisible();
-  const zone = await shoot(page);
-
-  await button(page, 'Scan').click();
-  for (const name of ['Washer M6', 'Hex nut M6', 'Hex nut M6']) {
-    await pass(page, camera, itemNamed(name).barcode);
-  }
-  camera.show(itemNamed('Wall plug 8 mm').barcode);
-  await expect(button(page, 'Review 3')).toBeVisible();
-  await page.waitForTimeout(FLASH_MS);
-  const tally = await shoot(page);
-  camera.show();
-  await button(page, 'Review 3').click();
-  await choice(page, 'Received').click();
-  const review = await shoot(page);
-  await save(page);
-  await undoHasGone(page);
-
   await button(page, /^Offline/).click();
   await expect(heading(page, 'Pending changes')).toBeVisible();
   const waiting = await shoot(page);
@@ -92,9 +141,7 @@ test('the phone', async ({ device, page, camera, server }) => {
   await expect(text(page, 'Synced')).toBeVisible();
   const activity = await shoot(page);
 
-  await saveStrip('overview', [home, item, adjusting, tally]);
-  await saveStrip('places', [home, branch, zone]);
-  await saveStrip('stock', [adjusting, transferring, review]);
+  await saveStrip('stock', [item, adjusting, transferring]);
   await saveStrip('sync', [waiting, rejected, activity]);
 });
 
