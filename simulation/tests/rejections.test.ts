@@ -2,7 +2,7 @@ import type { StockOperation } from '@mbi/domain';
 import { type Change, unsentLineOf } from '@mbi/sync';
 
 import type { Phone } from '../world/phone';
-import { ANN, badge, openShop, rejectedIds, type Shop } from './testing/shop';
+import { ANN, badge, BOB, openShop, rejectedIds, type Shop } from './testing/shop';
 
 let shop: Shop;
 let ann: Phone;
@@ -38,6 +38,21 @@ test('an undo whose change stays rejected is not said to fit', async () => {
   expect([rejectedIds(ann).length, rejected.fittingIds()]).toEqual([2, []]);
   await shop.finish(rejected.discard([sale[0]!.id]));
   expect(rejected.fittingIds()).toEqual([]);
+});
+
+test('a count is not said to fit under a later one that no longer stands', async () => {
+  await shop.pass(60_000);
+  await shop.save(ann, shop.count(2, 50));
+  await shop.pass(60_000);
+  await meanwhile(shop.adjust(10));
+  shop.host.clockErrorMs = 600_000;
+  const bob = await shop.phoneOf(BOB);
+  await shop.save(bob, shop.count(4, 60));
+  await shop.sync(bob);
+  shop.host.clockErrorMs = 0;
+  await shop.reconnect(ann);
+  expect(ann.view.rejected[0]!.rejection!.reason).toBe('You counted 2, but 46 have left since');
+  expect(ann.device.company.rejected.fittingIds()).toEqual([]);
 });
 
 test('Undo of a transfer tally with a rejected line takes back the applied lines', async () => {

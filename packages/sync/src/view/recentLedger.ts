@@ -1,6 +1,7 @@
 import {
   type Act,
   type ActivityEntry,
+  earlierOf,
   groupLine,
   isFlow,
   type Ledger,
@@ -129,9 +130,11 @@ export class RecentLedger implements Ledger, Past {
     const ledger = new MemoryLedger();
     if (!level) return ledger;
     const { updatedAt, countedAt } = level;
-    // Whatever is dated after the level's own times, the server has found to lie in its future.
     for (const line of this.latestLines(level)) {
-      if (isFlow(line) && line.madeAt <= updatedAt && !this.cancelsOut(line)) ledger.add(line);
+      // What is dated after the level's own times lay in the server's future, and became a flow.
+      const noLongerStands = line.counted !== null && line.madeAt > (countedAt ?? '');
+      if (this.cancelsOut(line) || !(isFlow(line) || noLongerStands)) continue;
+      ledger.add({ ...line, counted: null, madeAt: earlierOf(line.madeAt, updatedAt) });
     }
     const counts = this.held
       .countsAround(level, updatedAt)
