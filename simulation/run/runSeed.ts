@@ -29,7 +29,10 @@ async function handOutPhones({ world, plan, journal, companyIds }: Run): Promise
         journal.require(false, `${phone.name} could not be read: ${(error as Error).stack}`);
       }
     };
-    phone.disk.onErasure = companyId => journal.witnessErasure(phone, companyId);
+    phone.disk.onErasure = companyId => {
+      journal.witnessErasure(phone, companyId);
+      oracle.forgetHistory(companyId);
+    };
     await scheduler.finish(phone.launch());
     await scheduler.finish(phone.signIn(EMAILS[index % EMAILS.length] as string));
     const companyId = companyIds[random.chance(0.8) ? 0 : companyIds.length - 1] as string;

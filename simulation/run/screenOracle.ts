@@ -17,6 +17,11 @@ export class ScreenOracle {
     private readonly hasWrongClocks: boolean,
   ) {}
 
+  /** A device that has erased its copy, even of a company that is not open, has no history left. */
+  forgetHistory(companyId: string): void {
+    delete this.lastShown.get(companyId)?.newestEntryId;
+  }
+
   check({ view, user, phase }: DeviceState): void {
     if (phase === 'signedOut') this.lastShown.clear();
     if (!view || view === this.lastView) return;
