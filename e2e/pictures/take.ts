@@ -100,9 +100,7 @@ test('the jobs', async ({ device, page, camera, server }) => {
 test('an item, offline', async ({ device, page, server }) => {
   const { company, stockLevels, itemNamed } = await sampleRecords(server);
   // A phone's storage lasts, so its Pending changes has no warning about the browser's.
-  await page.addInitScript(
-    'navigator.storage.persist = navigator.storage.persisted = async () => true',
-  );
+  await page.addInitScript('navigator.storage.persist = async () => true');
   await device.enter(OWNER, COMPANY);
   await findItem(page, BOLT);
   await device.goOffline();
