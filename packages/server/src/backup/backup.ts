@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 
 import { type Db, readConsistently } from '../database/database';
 import { LOCK_SUFFIX } from '../database/lock';
-import { SCHEMA_VERSION } from '../database/migrate';
+import { requireCurrentSchema, SCHEMA_VERSION } from '../database/migrate';
 import { openDatabase, type Storage } from '../database/open';
 import type { ColumnOf, TableName } from '../database/tables';
 import { explained } from '../errors';
@@ -104,6 +104,6 @@ export async function backup(file: string, storage: Storage): Promise<void> {
   ) {
     throw new Error(`${file} is the database itself. Choose another name for the backup.`);
   }
-  const { db } = await openDatabase(storage);
+  const { db } = await openDatabase(storage, { prepareSchema: requireCurrentSchema });
   await readConsistently(db, tx => writeBackup(tx, file)).finally(() => db.destroy());
 }

@@ -35,11 +35,7 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 
 const SCHEMA_LOCK = 0x6d6269;
 
-/**
- * Brings the schema up to `target` inside the caller's transaction, so that a crash leaves none of
- * it half made. Kysely's own migrator uses no transaction on SQLite.
- */
-export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): Promise<void> {
+async function storedVersion(tx: Db, engine: Engine): Promise<number> {
   if (engine === 'postgres') await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(tx);
   await sql`create table if not exists "schemaVersion" (version integer not null)`.execute(tx);
   const stored = await tx.selectFrom('schemaVersion').select('version').executeTakeFirst();
@@ -47,6 +43,26 @@ export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): 
   if (version > SCHEMA_VERSION) {
     throw new Error('The database was written by a newer release. Upgrade this server to open it.');
   }
+  return version;
+}
+
+/** For a command that may run beside a server, whose schema it must not change. */
+export async function requireCurrentSchema(tx: Db, engine: Engine): Promise<void> {
+  const version = await storedVersion(tx, engine);
+  if (version === 0) throw new Error('No server has run on it yet.');
+  if (version < SCHEMA_VERSION) {
+    throw new Error(
+      'An earlier release wrote it. Back it up with that release, or upgrade it by starting this server.',
+    );
+  }
+}
+
+/**
+ * Brings the schema up to `target` inside the caller's transaction, so that a crash leaves none of
+ * it half made. Kysely's own migrator uses no transaction on SQLite.
+ */
+export async function migrate(tx: Db, engine: Engine, target = SCHEMA_VERSION): Promise<void> {
+  const version = await storedVersion(tx, engine);
   if (version >= target) return;
   for (const statement of MIGRATIONS.slice(version, target).flatMap(step => step(engine))) {
     if (typeof statement === 'function') await statement(tx);

@@ -27,7 +27,7 @@ export function prepareFolder(file: string): void {
 
 export async function openDatabase(
   { databaseFile, databaseUrl }: Storage,
-  use?: PoolUse,
+  { prepareSchema = migrate, ...use }: PoolUse & { prepareSchema?: typeof migrate } = {},
 ): Promise<Database> {
   if (databaseFile && !databaseUrl) prepareFolder(databaseFile);
   let database: Database | undefined;
@@ -36,7 +36,7 @@ export async function openDatabase(
       ? connectPostgres(databaseUrl, use)
       : connectSqlite(databaseFile ?? ':memory:');
     const { db, engine } = database;
-    await db.transaction().execute(tx => migrate(tx, engine));
+    await db.transaction().execute(tx => prepareSchema(tx, engine));
     return database;
   } catch (error) {
     await database?.db.destroy();

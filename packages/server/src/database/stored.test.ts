@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { backup } from '../backup/backup';
 import { restore } from '../backup/restore';
 import {
   ENGINES,
@@ -22,6 +23,16 @@ const STORED = join(__dirname, '../testing/stored');
 
 test('the current schema version is stored', () => {
   expect(readdirSync(STORED)).toContain(String(SCHEMA_VERSION));
+});
+
+test('a backup leaves an earlier release’s database as it is, since its server may be running', async () => {
+  const storage = await newStorage('sqlite');
+  const stored = gunzipSync(readFileSync(join(STORED, '3/inventory.sqlite.gz')));
+  writeFileSync(storage.databaseFile!, stored);
+  await expect(backup(`${storage.databaseFile}.backup`, storage)).rejects.toThrow(
+    'Back it up with that release',
+  );
+  expect(readFileSync(storage.databaseFile!).equals(stored)).toBe(true);
 });
 
 describe.each(readdirSync(STORED))('data of schema version %s', version => {
