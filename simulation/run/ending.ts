@@ -63,7 +63,7 @@ export class Ending {
 
   /** Saves tallies, retries what fits and reverses typos, until that changes nothing more. */
   private async tidyUp(): Promise<void> {
-    const { world, journal } = this.run;
+    const { world, journal, plan } = this.run;
     const { scheduler } = world;
     for (let round = 0; round < MOST_ROUNDS; round++) {
       await this.reverseTypos();
@@ -79,7 +79,10 @@ export class Ending {
       });
       if (journal.outcomes.size === before) return;
     }
-    journal.require(false, 'a change that is said to fit is rejected again and again');
+    // The log lacks the times that the server gave to lines from its future, so a device can only guess.
+    const isGuessing = plan.faults.has('server clock jump');
+    if (isGuessing) world.note('said to fit, and rejected again');
+    journal.require(isGuessing, 'a change that is said to fit is rejected again and again');
   }
 
   private async reverseTypos(): Promise<void> {
