@@ -166,6 +166,19 @@ describe.each(['Ann', 'Bob'])('when %s syncs first', first => {
   });
 });
 
+test('a delivery from long before a count that stops standing asks for a recount', async () => {
+  await shop.save(ann, shop.adjust(10));
+  sleep(2 * HOUR);
+  shop.host.clockErrorMs = 10 * MINUTE;
+  await shop.reconnect(bob);
+  await shop.save(bob, shop.count(60, 50));
+  await shop.sync(bob);
+  bob.setOnline(false);
+  shop.host.clockErrorMs = 0;
+  await shop.reconnect(ann);
+  expect(messagesOf(ann)).toEqual([COUNT_AGAIN]);
+});
+
 test('with true clocks, a day of sleep and restarts offline moves no time and brings no notice', async () => {
   sleep(8 * HOUR);
   await shop.finish(ann.launch());

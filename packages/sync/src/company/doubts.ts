@@ -144,9 +144,13 @@ export function reviewDoubts(
   const freshSet = new Set(fresh);
 
   const raised = all.filter(doubt => {
-    if (doubt.isFromLog) return arrived.some(entry => arrivedAcross(doubt, entry));
     const level = books.level(doubt.itemId, doubt.zoneId);
     const countedAt = level?.countedAt ?? '';
+    if (doubt.isFromLog) {
+      // A count that has stopped standing no longer covers even what was certainly before it.
+      const span = doubt.isCount && countedAt < doubt.at ? { ...doubt, from: '' } : doubt;
+      return arrived.some(entry => arrivedAcross(span, entry));
+    }
     const isUnchanged = level?.version === booksBefore.level(doubt.itemId, doubt.zoneId)?.version;
     if (isUnchanged || countedAt > doubt.to) return false;
     const isOutOfSight =
