@@ -13,7 +13,8 @@ import { Stocktake } from './planning/stocktake';
 import { LOST_CHARACTER } from './reading/cells';
 import { type Column, mapColumns } from './reading/columns';
 import { DateReader, type When } from './reading/dates';
-import { type Entry, EntryReader, type Problem } from './reading/entries';
+import type { Entry, Problem } from './reading/entries';
+import { EntryReader } from './reading/entryReader';
 import { fillReceipts } from './reading/receipts';
 import { badOption, unreadable } from './reading/refusals';
 import { readTable, type Table, wordToCheck } from './reading/table';
@@ -80,7 +81,7 @@ function obstacleIn(
   const has = (...targets: string[]): boolean =>
     columns.some(({ target }) => targets.includes(target));
   const asking = entries.findIndex(({ problems }) =>
-    problems.some(at => at.question === 'encoding'),
+    problems.some(({ question }) => question === 'encoding'),
   );
   const garbled = [...table.headings, ...(table.lines[asking]?.cells ?? [])]
     .map(String)
