@@ -11,6 +11,8 @@ async function main(mailFolder: string) {
   };
   const instant = await startServer({ mailer, standIn: true });
   const withCodes = await startServer({ mailer });
+  // A worker that is busy compiling misses the end of an idle connection, and then sends on it.
+  for (const { app } of [instant, withCodes]) app.server.keepAliveTimeout = 0;
   process.send!({ instant: instant.url, withCodes: withCodes.url, mailFolder });
 }
 
