@@ -10,7 +10,7 @@ const nodeProject = (displayName, folder) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // A worker keeps much of each file that it has run. The limit would also defeat `jest -i`.
   ...(process.env.npm_lifecycle_event === 'test' && { workerIdleMemoryLimit: '1500MB' }),
   globalSetup: '<rootDir>/scripts/buildServerForTests.js',

@@ -41,6 +41,6 @@ const project = (platform, testMatch) => ({
 const BOTH = ['**/journeys/*.test.ts', '**/*.test.tsx'];
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [project('ios', [...BOTH, '**/*.test.ts']), project('android', BOTH)],
 };

@@ -5,7 +5,8 @@ import { PERSON_GAP_MS } from './native/textField';
 
 type Words = string | RegExp;
 
-const WAIT = { timeout: 10_000, interval: 20 };
+// Long, since with a cold cache a screen's first use compiles its modules.
+const WAIT = { timeout: 30_000, interval: 20 };
 const CONTROL = /^(button|link|radio|checkbox|switch|menuitem)$/;
 const ICON_GLYPHS = /[\u{f0000}-\u{fffff}]/gu;
 
