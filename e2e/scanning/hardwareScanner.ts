@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const KEY_GAP_S = 0.01;
+export const KEY_GAP_S = 0.01;
 const NAMED_KEYS = {
   '\n': { key: 'Enter', code: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
   '\t': { key: 'Tab', code: 'Tab', windowsVirtualKeyCode: 9 },
